@@ -1,0 +1,3 @@
+export * from './amount';
+export * from './food';
+export * from './nutrients';

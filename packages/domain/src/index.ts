@@ -1,0 +1,3 @@
+export * from './dates';
+export * from './diet';
+export * from './foods';
