@@ -1,0 +1,3 @@
+export * from './eligibility';
+export * from './profile';
+export * from './targets';

@@ -1,0 +1,63 @@
+/** Code points of zero in the Arabic, Persian, Indic, Thai, Lao, Tibetan and Myanmar scripts. */
+const ZERO_CODE_POINTS = [
+  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20,
+  0x1040,
+];
+
+const FRACTION_PATTERN = /^(?:(\d+) )?(\d+) ?\/ ?(\d+)$/;
+const UNGROUPED_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
+/** Groups of two digits are the Indian format (1,00,000). */
+const GROUPED_PATTERN = /^([1-9]\d{0,2}([., '])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
+/** One separator before exactly three digits can be a decimal or a group separator. */
+const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
+
+function convertToAsciiDigit(character: string): string {
+  const codePoint = character.charCodeAt(0);
+  const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
+  return zero === undefined ? character : String(codePoint - zero);
+}
+
+function normalizeNumberText(text: string): string {
+  return (
+    text
+      // Without the space, NFKC turns "1½" into "11⁄2".
+      .replace(/[¼-¾⅐-⅞]/g, ' $&')
+      .normalize('NFKC')
+      .replace(/[\u0660-\u1049]/g, convertToAsciiDigit)
+      .replace(/[\u061c\u200e\u200f\u066c]/g, '')
+      .replace(/\u066b/g, '.')
+      .replace(/\u2044/g, '/')
+      .replace(/\u2019/g, "'")
+      .replace(/\u2212/g, '-')
+      .replace(/\s+/g, ' ')
+      .trim()
+  );
+}
+
+function getDecimalSeparator(locale: string): string {
+  return new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.';
+}
+
+function parseUnsigned(text: string, locale: string): number | null {
+  const fraction = FRACTION_PATTERN.exec(text);
+  if (fraction) return Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3]);
+
+  const ambiguousSeparator = AMBIGUOUS_PATTERN.exec(text)?.[1];
+  const isDecimal = ambiguousSeparator && ambiguousSeparator === getDecimalSeparator(locale);
+  const grouped = isDecimal ? null : GROUPED_PATTERN.exec(text);
+  if (grouped?.[1]) return Number(`${grouped[1].replace(/\D/g, '')}.${grouped[3] ?? ''}`);
+
+  return UNGROUPED_PATTERN.test(text) ? Number(text.replace(',', '.')) : null;
+}
+
+/**
+ * Parses typed text: either decimal separator, digit groups, fractions and non-Latin digits.
+ * `locale` decides only the ambiguous form: "1,200" is 1200 in en-US and 1.2 in de-DE.
+ * Returns `null` when `text` is not a number.
+ */
+export function parseDecimal(text: string, locale: string): number | null {
+  const normalizedText = normalizeNumberText(text);
+  const magnitude = parseUnsigned(normalizedText.replace(/^[+-]/, ''), locale);
+  if (magnitude === null || !Number.isFinite(magnitude)) return null;
+  return normalizedText.startsWith('-') ? -magnitude : magnitude;
+}
