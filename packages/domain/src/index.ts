@@ -1,3 +1,5 @@
 export * from './dates';
 export * from './diet';
 export * from './foods';
+export * from './profile';
+export * from './units';

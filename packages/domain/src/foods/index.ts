@@ -1,3 +1,4 @@
 export * from './amount';
 export * from './food';
+export * from './illustrations';
 export * from './nutrients';
