@@ -1,0 +1,69 @@
+import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+
+const APPLICATION_ID = process.env.SORREL_APPLICATION_ID || 'app.sorrel.mobile';
+const ASYNC_STORAGE_SIZE_MB = 1024;
+const CAMERA_PERMISSION = 'Sorrel uses the camera to photograph meals and scan barcodes.';
+
+/** Android's default limit of 6 MB is reached after a few years of logs. */
+const withAsyncStorageSize: ConfigPlugin = (config) =>
+  withGradleProperties(config, (gradleConfig) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    gradleConfig.modResults = [
+      ...gradleConfig.modResults.filter((item) => item.type !== 'property' || item.key !== key),
+      { type: 'property', key, value: String(ASYNC_STORAGE_SIZE_MB) },
+    ];
+    return gradleConfig;
+  });
+
+const config: ExpoConfig = {
+  name: 'Sorrel',
+  slug: 'sorrel',
+  scheme: 'sorrel',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_PLIST || './GoogleService-Info.plist',
+  },
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON || './google-services.json',
+    // Android's automatic backup would copy the diary and the session to a cloud drive.
+    allowBackup: false,
+  },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    '@react-native-firebase/app',
+    '@react-native-firebase/crashlytics',
+    [
+      'expo-build-properties',
+      {
+        android: { minSdkVersion: 26 },
+        ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] },
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        photosPermission: 'Sorrel opens the meal and recipe photos that you choose.',
+        microphonePermission: false,
+      },
+    ],
+    'expo-localization',
+    'expo-notifications',
+  ],
+};
+
+export default withAsyncStorageSize(config);

@@ -1,0 +1,14 @@
+import { TextInput } from 'react-native';
+
+import { nativeComponents, type PlatformComponents } from '@/services/PlatformComponents';
+
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { PhoneSafeAreaProvider } from './PhoneSafeAreaProvider';
+
+export const browserComponents: PlatformComponents = {
+  ...nativeComponents,
+  // The sheet's own input calls TextInput.State.currentlyFocusedInput, which the web build lacks.
+  BottomSheetTextInput: TextInput,
+  DateTimePicker: BrowserDateTimePicker,
+  SafeAreaProvider: PhoneSafeAreaProvider,
+};

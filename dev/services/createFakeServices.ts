@@ -1,0 +1,15 @@
+import { ObservableNetworkStatus } from '@/services/network/ObservableNetworkStatus';
+
+import { FakeClock } from './FakeClock';
+import { FakeCrashReporter } from './FakeCrashReporter';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** Creates the controllable stand-ins that the tests and the dev entry start from. */
+export function createFakeServices() {
+  return {
+    clock: new FakeClock(),
+    crashReporter: new FakeCrashReporter(),
+    network: new ObservableNetworkStatus(),
+  };
+}

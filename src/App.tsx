@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import type { AppServices } from '@/services/AppServices';
+import {
+  nativeComponents,
+  type PlatformComponents,
+  PlatformComponentsContext,
+} from '@/services/PlatformComponents';
+import { ServicesContext } from '@/services/ServicesContext';
+
+interface AppProps {
+  services: AppServices;
+  platformComponents?: PlatformComponents;
+}
+
+export function App({ services, platformComponents = nativeComponents }: AppProps): ReactElement {
+  const { SafeAreaProvider } = platformComponents;
+  return (
+    <ServicesContext value={services}>
+      <PlatformComponentsContext value={platformComponents}>
+        <GestureHandlerRootView style={styles.root}>
+          <SafeAreaProvider>
+            <KeyboardProvider>{null}</KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </PlatformComponentsContext>
+    </ServicesContext>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

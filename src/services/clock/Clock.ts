@@ -1,0 +1,4 @@
+export interface Clock {
+  /** Returns the current time in milliseconds since the Unix epoch. */
+  now(): number;
+}
