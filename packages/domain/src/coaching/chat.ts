@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import type { LocalDate } from '../dates';
+
+export const MAX_MESSAGE_LENGTH = 2000;
+export const MAX_CLIENT_NOTE_LENGTH = 5000;
+
+export const messageTextSchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
+export const clientNoteSchema = z.string().trim().max(MAX_CLIENT_NOTE_LENGTH);
+
+export type ChatContent =
+  | { type: 'text'; text: string }
+  | { type: 'mealPlan'; weekStart: LocalDate; averageKcal: number };
+
+export interface ChatMessage {
+  /** Chosen by the sender, which makes a retry idempotent. */
+  id: string;
+  senderId: string;
+  /** Counts from 1 within a thread, without gaps; it is the paging and polling cursor. */
+  sequence: number;
+  at: number;
+  content: ChatContent;
+}
+
+/** A member and a coach have one subscription and one chat thread, which share this id. */
+export function getThreadId(memberId: string, coachId: string): string {
+  return `${memberId}_${coachId}`;
+}

@@ -1,0 +1,6 @@
+export * from './attention';
+export * from './chat';
+export * from './coach';
+export * from './coachPlan';
+export * from './directory';
+export * from './subscription';

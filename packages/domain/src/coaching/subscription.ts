@@ -1,0 +1,61 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { z } from 'zod';
+
+export type SubscriptionStatus = 'active' | 'cancelled' | 'expired';
+
+/** A plan that does not renew itself is "ending", and can be renewed, in its last days. */
+const RENEWAL_WINDOW_DAYS = 7;
+
+export interface SubscriptionTerm {
+  expiresAt: number;
+  /** False for a free plan, and for a paid plan after its cancellation. */
+  autoRenews: boolean;
+  isCancelled: boolean;
+}
+
+/** The status is derived from the clock, so no scheduled job has to expire a subscription. */
+export function getSubscriptionStatus(term: SubscriptionTerm, now: number): SubscriptionStatus {
+  if (now >= term.expiresAt) return 'expired';
+  return term.isCancelled ? 'cancelled' : 'active';
+}
+
+/** A cancelled subscription grants access until `expiresAt`. */
+export function hasCoachingAccess(term: SubscriptionTerm, now: number): boolean {
+  return getSubscriptionStatus(term, now) !== 'expired';
+}
+
+export function countRemainingDays(term: SubscriptionTerm, now: number): number {
+  return Math.max(0, Math.ceil((term.expiresAt - now) / millisecondsInDay));
+}
+
+export function isTermEnding(term: SubscriptionTerm, now: number): boolean {
+  return !term.autoRenews && countRemainingDays(term, now) <= RENEWAL_WINDOW_DAYS;
+}
+
+/** A member has one plan with a coach at a time, and never pays for two at once. */
+export function canStartPlan(term: SubscriptionTerm | undefined, now: number): boolean {
+  return term === undefined || !hasCoachingAccess(term, now) || isTermEnding(term, now);
+}
+
+export const ENTITLEMENT_AUDIENCE = 'sorrel-coaching';
+export const ENTITLEMENT_ALGORITHM = 'ES256';
+export const signedEntitlementSchema = z.string().min(1).max(8192);
+
+const identifierSchema = z.string().regex(/^[\w.:-]{1,128}$/);
+
+/** The payload of a signed entitlement. Times are epoch milliseconds. */
+export const entitlementSchema = z.object({
+  /** Identifies one billing period; each renewal has a new one. */
+  transactionId: identifierSchema,
+  memberId: identifierSchema,
+  coachId: identifierSchema,
+  planId: identifierSchema,
+  productId: identifierSchema,
+  /** The first purchase, which renewals keep. */
+  originalPurchaseAt: z.int(),
+  expiresAt: z.int(),
+  autoRenews: z.boolean(),
+  /** Orders the states of one subscription. */
+  signedAt: z.int(),
+});
+export type Entitlement = z.infer<typeof entitlementSchema>;
