@@ -1,3 +1,4 @@
+export * from './coaching';
 export * from './dates';
 export * from './diet';
 export * from './foods';

@@ -9,8 +9,7 @@ export const messageTextSchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH
 export const clientNoteSchema = z.string().trim().max(MAX_CLIENT_NOTE_LENGTH);
 
 export type ChatContent =
-  | { type: 'text'; text: string }
-  | { type: 'mealPlan'; weekStart: LocalDate; averageKcal: number };
+  { type: 'text'; text: string } | { type: 'mealPlan'; weekStart: LocalDate; averageKcal: number };
 
 export interface ChatMessage {
   /** Chosen by the sender, which makes a retry idempotent. */
