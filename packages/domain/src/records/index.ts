@@ -1,0 +1,3 @@
+export * from './recordEnvelope';
+export * from './recordSchemas';
+export * from './syncProtocol';

@@ -1,0 +1,44 @@
+import type { z } from 'zod';
+
+import type { LocalDate } from '../dates';
+import { foodEntrySchema, targetPeriodSchema, waterEntrySchema, weightEntrySchema } from '../diary';
+import { foodSchema } from '../foods';
+import { profileFieldsSchema } from '../profile';
+
+/**
+ * Every type of record that a member owns. A line here gives a type local storage and sync.
+ * Names are persisted, so they never change, and a field added later must be optional.
+ */
+const recordSchemas = {
+  customFood: foodSchema,
+  foodEntry: foodEntrySchema,
+  profile: profileFieldsSchema,
+  targetPeriod: targetPeriodSchema,
+  waterEntry: waterEntrySchema,
+  weightEntry: weightEntrySchema,
+} satisfies Record<string, z.ZodObject>;
+
+export type RecordType = keyof typeof recordSchemas;
+export type RecordData<Type extends RecordType> = z.infer<(typeof recordSchemas)[Type]>;
+
+/** The types whose data has a `date`. They are stored and queried by date. */
+export type DatedRecordType = {
+  [Type in RecordType]: RecordData<Type> extends { date: LocalDate } ? Type : never;
+}[RecordType];
+
+export const PROFILE_RECORD_ID = 'profile';
+
+export function isRecordType(type: string): type is RecordType {
+  return Object.hasOwn(recordSchemas, type);
+}
+
+export function isDatedRecordType(type: RecordType): type is DatedRecordType {
+  return 'date' in recordSchemas[type].shape;
+}
+
+export function parseRecordData<Type extends RecordType>(
+  type: Type,
+  data: unknown,
+): z.ZodSafeParseResult<RecordData<Type>> {
+  return recordSchemas[type].safeParse(data) as z.ZodSafeParseResult<RecordData<Type>>;
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import { type RecordEnvelope, recordEnvelopeSchema } from './recordEnvelope';
+
+export const MAX_PUSH_RECORD_COUNT = 100;
+/** Limit of the summed JSON length of the records in one push or one pull page. */
+export const MAX_SYNC_BATCH_LENGTH = 1_000_000;
+/** The server refuses an `updatedAt` that is further ahead of its own clock than this. */
+export const MAX_CLOCK_SKEW_MS = 5 * 60_000;
+
+export const pushRequestSchema = z.strictObject({
+  records: z.array(recordEnvelopeSchema.strict()).min(1).max(MAX_PUSH_RECORD_COUNT),
+});
+export type PushRequest = z.infer<typeof pushRequestSchema>;
+
+export type PushResult =
+  | { status: 'accepted' }
+  /** The server holds `current`, which is the same version or a newer one. */
+  | { status: 'superseded'; current: RecordEnvelope }
+  /** `updatedAt` exceeds the clock skew limit. The device corrects it and pushes again. */
+  | { status: 'future_timestamp'; current?: RecordEnvelope }
+  | { status: 'rejected' };
+
+export interface PushResponse {
+  /** One result for each pushed record, in order. */
+  results: PushResult[];
+  /** The account's sequence number before this push. A device at that cursor has nothing to pull. */
+  previousCursor: number;
+  cursor: number;
+  serverTime: number;
+}
+
+export const pullRequestSchema = z.strictObject({ cursor: z.int().nonnegative() });
+export type PullRequest = z.infer<typeof pullRequestSchema>;
+
+export interface PullResponse {
+  records: RecordEnvelope[];
+  cursor: number;
+  hasMore: boolean;
+}
+
+/** Returns the longest prefix of `items` within the batch length limit, and at least one item. */
+export function limitBatchLength<Item>(
+  items: readonly Item[],
+  getLength: (item: Item) => number,
+): Item[] {
+  let totalLength = 0;
+  const overflowIndex = items.findIndex((item) => {
+    totalLength += getLength(item);
+    return totalLength > MAX_SYNC_BATCH_LENGTH;
+  });
+  return items.slice(0, overflowIndex === -1 ? items.length : Math.max(overflowIndex, 1));
+}
