@@ -1,0 +1,30 @@
+import { parseDecimal } from '@sorrel/domain';
+
+import { numberLocale } from '../deviceLocale';
+
+// Constructing an Intl formatter crosses into native code on Hermes, so instances are reused.
+const numberFormats = new Map<number, Intl.NumberFormat>();
+const inputFormat = new Intl.NumberFormat(numberLocale, {
+  maximumFractionDigits: 2,
+  useGrouping: false,
+});
+
+export function formatNumber(value: number, maximumFractionDigits = 0): string {
+  const numberFormat =
+    numberFormats.get(maximumFractionDigits) ??
+    new Intl.NumberFormat(numberLocale, { maximumFractionDigits });
+  numberFormats.set(maximumFractionDigits, numberFormat);
+  // A small negative value would otherwise be displayed as "-0".
+  const roundsToZero = Math.abs(value) * 10 ** maximumFractionDigits < 0.5;
+  return numberFormat.format(roundsToZero ? 0 : value);
+}
+
+/** Returns the text of a number field; empty for `undefined`, `null` and `NaN`. */
+export function formatNumberInput(value: number | null | undefined): string {
+  return typeof value === 'number' && !Number.isNaN(value) ? inputFormat.format(value) : '';
+}
+
+/** Returns `undefined` for blank text and `NaN` for text that is not a number. */
+export function parseNumberInput(text: string): number | undefined {
+  return text.trim() === '' ? undefined : (parseDecimal(text, numberLocale) ?? NaN);
+}

@@ -1,0 +1,87 @@
+export const lightColors = {
+  background: '#F8F4EC',
+  surface: '#FFFDF9',
+  inset: '#EEE8DC',
+  border: '#E4DCCC',
+  borderStrong: '#8C8471',
+  text: '#252A23',
+  textSecondary: '#595F54',
+  primary: '#3C6346',
+  onPrimary: '#FFFDF9',
+  primaryTint: '#E2ECDE',
+  accent: '#9E4B2B',
+  accentTint: '#F8E6DB',
+  warning: '#765410',
+  warningTint: '#F8ECCF',
+  danger: '#A1322A',
+  dangerTint: '#FAE6E2',
+  protein: '#2F66A6',
+  proteinTint: '#E0EBF7',
+  carbs: '#3E7339',
+  carbsTint: '#E3F0DC',
+  fat: '#806210',
+  fatTint: '#F6EBC6',
+  water: '#1C6F7E',
+  waterTint: '#DCEFF1',
+  proteinFill: '#4C88CC',
+  carbsFill: '#5A9E52',
+  fatFill: '#B98C17',
+  /** Dims the screen behind a sheet or dialog. */
+  scrim: 'rgba(20, 24, 20, 0.48)',
+  shadow: 'rgba(37, 42, 35, 0.14)',
+  /** Camera, video and photo surfaces, which are dark in both schemes. */
+  media: '#141814',
+  mediaScrim: 'rgba(20, 24, 20, 0.56)',
+  onMedia: '#FFFDF9',
+};
+
+export type ColorName = keyof typeof lightColors;
+export type Colors = Record<ColorName, string>;
+
+export const darkColors: Colors = {
+  ...lightColors,
+  background: '#141814',
+  surface: '#1E241F',
+  inset: '#2A312A',
+  border: '#303830',
+  borderStrong: '#73806F',
+  text: '#F3F1E9',
+  textSecondary: '#B4B9AC',
+  primary: '#9CC59F',
+  onPrimary: '#13201A',
+  primaryTint: '#253528',
+  accent: '#E8A485',
+  accentTint: '#3A2820',
+  warning: '#EBCB86',
+  warningTint: '#372D17',
+  danger: '#F1A399',
+  dangerTint: '#3B2220',
+  protein: '#92BDEE',
+  proteinTint: '#202F41',
+  carbs: '#9BD092',
+  carbsTint: '#233622',
+  fat: '#E4C566',
+  fatTint: '#38301A',
+  water: '#83CEDA',
+  waterTint: '#1B3438',
+  proteinFill: '#6FA6E3',
+  carbsFill: '#7DBB73',
+  fatFill: '#D6AE3C',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  shadow: 'rgba(0, 0, 0, 0.4)',
+};
+
+/** A foreground colour with the tint on which it reaches 4.5:1. */
+export const TONES = {
+  neutral: { color: 'textSecondary', tint: 'inset' },
+  primary: { color: 'primary', tint: 'primaryTint' },
+  accent: { color: 'accent', tint: 'accentTint' },
+  warning: { color: 'warning', tint: 'warningTint' },
+  danger: { color: 'danger', tint: 'dangerTint' },
+  protein: { color: 'protein', tint: 'proteinTint' },
+  carbs: { color: 'carbs', tint: 'carbsTint' },
+  fat: { color: 'fat', tint: 'fatTint' },
+  water: { color: 'water', tint: 'waterTint' },
+} as const satisfies Record<string, { color: ColorName; tint: ColorName }>;
+
+export type Tone = keyof typeof TONES;
