@@ -1,18 +1,27 @@
 import '@/polyfills';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import { initializeApp } from 'firebase/app';
+import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import { createElement } from 'react';
 
 import { App } from '@/App';
 import { readEnvironment } from '@/environment';
 import type { AppServices } from '@/services/AppServices';
+import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
 import { systemClock } from '@/services/clock/systemClock';
 import { createCrashlyticsReporter } from '@/services/crashReporter/createCrashlyticsReporter';
 import { createNetInfoNetworkStatus } from '@/services/network/createNetInfoNetworkStatus';
 
 const environment = readEnvironment();
+const firebaseAuth = initializeAuth(initializeApp(environment.firebaseOptions), {
+  persistence: getReactNativePersistence(AsyncStorage),
+});
+const auth = createFirebaseAuthService(firebaseAuth, AsyncStorage);
 
 const services: AppServices = {
+  auth,
   clock: systemClock,
   crashReporter: createCrashlyticsReporter(),
   network: createNetInfoNetworkStatus(),

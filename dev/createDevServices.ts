@@ -1,10 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
 import type { AppServices } from '@/services/AppServices';
+import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
 import { createNetInfoNetworkStatus } from '@/services/network/createNetInfoNetworkStatus';
 
 import type { EmulatorEnvironment } from './emulatorEnvironment';
 import { consoleCrashReporter } from './services/consoleCrashReporter';
+import { createEmulatorAuth } from './services/createEmulatorAuth';
 import { createFakeServices } from './services/createFakeServices';
 
 /** Real adapters that need a phone but no custom native module. */
@@ -18,10 +22,17 @@ function createBrowserServices(): Partial<AppServices> {
 }
 
 export function createDevServices(environment: EmulatorEnvironment): AppServices {
+  const isBrowser = Platform.OS === 'web';
+  const persistence = isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage);
+  const auth = createFirebaseAuthService(
+    createEmulatorAuth(environment, persistence),
+    AsyncStorage,
+  );
   return {
     ...createFakeServices(),
+    auth,
     crashReporter: consoleCrashReporter,
     network: createNetInfoNetworkStatus(),
-    ...(Platform.OS === 'web' ? createBrowserServices() : createPhoneServices()),
+    ...(isBrowser ? createBrowserServices() : createPhoneServices()),
   };
 }

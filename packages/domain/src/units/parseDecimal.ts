@@ -1,8 +1,4 @@
-/** Code points of zero in the Arabic, Persian, Indic, Thai, Lao, Tibetan and Myanmar scripts. */
-const ZERO_CODE_POINTS = [
-  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20,
-  0x1040,
-];
+import { normalizeDigits } from './normalizeDigits';
 
 const FRACTION_PATTERN = /^(?:(\d+) )?(\d+) ?\/ ?(\d+)$/;
 const UNGROUPED_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
@@ -11,27 +7,16 @@ const GROUPED_PATTERN = /^([1-9]\d{0,2}([., '])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,]
 /** One separator before exactly three digits can be a decimal or a group separator. */
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
-function convertToAsciiDigit(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
-  return zero === undefined ? character : String(codePoint - zero);
-}
-
 function normalizeNumberText(text: string): string {
-  return (
-    text
-      // Without the space, NFKC turns "1½" into "11⁄2".
-      .replace(/[¼-¾⅐-⅞]/g, ' $&')
-      .normalize('NFKC')
-      .replace(/[\u0660-\u1049]/g, convertToAsciiDigit)
-      .replace(/[\u061c\u200e\u200f\u066c]/g, '')
-      .replace(/\u066b/g, '.')
-      .replace(/\u2044/g, '/')
-      .replace(/\u2019/g, "'")
-      .replace(/\u2212/g, '-')
-      .replace(/\s+/g, ' ')
-      .trim()
-  );
+  // Without the space, NFKC turns "1½" into "11⁄2".
+  return normalizeDigits(text.replace(/[¼-¾⅐-⅞]/g, ' $&'))
+    .replace(/[\u061c\u200e\u200f\u066c]/g, '')
+    .replace(/\u066b/g, '.')
+    .replace(/\u2044/g, '/')
+    .replace(/\u2019/g, "'")
+    .replace(/\u2212/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 function getDecimalSeparator(locale: string): string {

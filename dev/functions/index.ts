@@ -1,0 +1,18 @@
+import { createFunctions } from '../../functions/src/createFunctions';
+import { createSmtpMailer } from '../../functions/src/mail/createSmtpMailer';
+import type { ServerServices } from '../../functions/src/services';
+import { getPorts } from '../ports';
+import { createFakeServerServices } from './services/createFakeServerServices';
+
+function createServices(): ServerServices {
+  const ports = getPorts(Number(process.env.SORREL_PORT_OFFSET ?? 0));
+  return {
+    ...createFakeServerServices(),
+    mailer: createSmtpMailer({
+      url: `smtp://127.0.0.1:${ports.smtp}`,
+      from: 'Sorrel <hello@sorrel.example>',
+    }),
+  };
+}
+
+export const { api, signIn } = createFunctions(createServices);

@@ -1,0 +1,17 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { ServerServices } from './services';
+
+/** The dependencies of a procedure, a scheduled job or an operator script. */
+export interface ServerContext {
+  firestore: Firestore;
+  auth: Auth;
+  services: ServerServices;
+}
+
+export interface RequestContext extends ServerContext {
+  /** The Bearer token as received. Only the procedures in `trpc.ts` verify it. */
+  idToken: string | undefined;
+  clientIp: string | undefined;
+}

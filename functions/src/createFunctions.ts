@@ -1,0 +1,40 @@
+import { initializeApp } from 'firebase-admin/app';
+import { type HttpsFunction, onRequest } from 'firebase-functions/https';
+import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
+
+import type { ServerContext } from './context';
+import { createServerContext } from './createServerContext';
+import { createRouterHandler } from './http/createRouterHandler';
+import { runScheduledJobs } from './jobs';
+import { apiFunctionRouter, signInFunctionRouter } from './router';
+import type { ServerServices } from './services';
+
+const KIBIBYTE = 1024;
+const MEBIBYTE = 1024 * KIBIBYTE;
+
+/**
+ * `createServices` runs at the first request, because the Firebase CLI loads this module during
+ * deployment, when secrets are not available.
+ */
+export function createFunctions(
+  createServices: () => ServerServices,
+): Record<string, HttpsFunction | ScheduleFunction> {
+  let context: ServerContext | undefined;
+  const getContext = (): ServerContext =>
+    (context ??= createServerContext(initializeApp(), createServices()));
+
+  return {
+    api: onRequest(
+      { cors: true, memory: '1GiB', timeoutSeconds: 60 },
+      createRouterHandler({ router: apiFunctionRouter, getContext, maxBodyBytes: 4 * MEBIBYTE }),
+    ),
+    signIn: onRequest(
+      { cors: true, memory: '512MiB', timeoutSeconds: 30, maxInstances: 10 },
+      createRouterHandler({ router: signInFunctionRouter, getContext, maxBodyBytes: 4 * KIBIBYTE }),
+    ),
+    scheduledJobs: onSchedule(
+      { schedule: 'every 15 minutes', memory: '512MiB', timeoutSeconds: 540 },
+      () => runScheduledJobs(getContext()),
+    ),
+  };
+}

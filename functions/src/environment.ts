@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+const environmentSchema = z.object({
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().min(1),
+  SIGN_IN_CODE_KEY: z.string().min(32),
+});
+
+export type ServerEnvironment = z.infer<typeof environmentSchema>;
+
+export function parseServerEnvironment(variables: Record<string, unknown>): ServerEnvironment {
+  const result = environmentSchema.safeParse(variables);
+  if (!result.success) {
+    throw new Error(`invalid functions configuration:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}

@@ -1,0 +1,56 @@
+import type { AnyTRPCRouter } from '@trpc/server';
+import { createHTTPHandler } from '@trpc/server/adapters/standalone';
+import type { Response } from 'express';
+import type { Request } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
+import type { IncomingMessage } from 'node:http';
+
+import type { RequestContext, ServerContext } from '../context';
+
+const MAX_BATCH_SIZE = 20;
+
+interface RouterHandlerOptions {
+  router: AnyTRPCRouter;
+  getContext: () => ServerContext;
+  maxBodyBytes: number;
+}
+
+/** Google's front end appends the peer address; earlier entries come from the client. */
+export function getClientIp(request: IncomingMessage): string | undefined {
+  return request.headers['x-forwarded-for']?.toString().split(',').at(-1)?.trim();
+}
+
+export function createRouterHandler({
+  router,
+  getContext,
+  maxBodyBytes,
+}: RouterHandlerOptions): (request: Request, response: Response) => void {
+  const handleRequest = createHTTPHandler({
+    router,
+    // Lets the app send queries as POST, which keeps search text and dates out of request logs.
+    allowMethodOverride: true,
+    maxBatchSize: MAX_BATCH_SIZE,
+    createContext: ({ req }): RequestContext => ({
+      ...getContext(),
+      idToken: req.headers.authorization?.match(/^Bearer (.+)$/)?.[1],
+      clientIp: getClientIp(req),
+    }),
+    onError: ({ error, path }) => {
+      // The input is never logged, because it can hold health data.
+      if (error.code === 'INTERNAL_SERVER_ERROR')
+        logger.error(`procedure ${path} failed`, error.cause ?? error);
+    },
+  });
+
+  return (request, response) => {
+    // Cloud Functions parses the body first, so tRPC's own `maxBodySize` never applies.
+    const bodyBytes = (request.rawBody as Buffer | undefined)?.length ?? 0;
+    if (bodyBytes > maxBodyBytes) {
+      response
+        .status(413)
+        .send(`body must be at most ${maxBodyBytes} bytes, received ${bodyBytes}`);
+      return;
+    }
+    handleRequest(request, response);
+  };
+}

@@ -1,0 +1,22 @@
+import { setGlobalOptions } from 'firebase-functions/options';
+import { defineJsonSecret } from 'firebase-functions/params';
+
+import { createFunctions } from './createFunctions';
+import { parseServerEnvironment } from './environment';
+import { createSmtpMailer } from './mail/createSmtpMailer';
+import type { ServerServices } from './services';
+
+// One JSON secret, because a deployment fails when any declared secret is missing and most are optional.
+const secrets = defineJsonSecret<Record<string, unknown>>('SORREL_SECRETS');
+setGlobalOptions({ secrets: [secrets] });
+
+function createServices(): ServerServices {
+  const environment = parseServerEnvironment({ ...process.env, ...secrets.value() });
+  return {
+    clock: Date,
+    mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
+    signInCodeKey: environment.SIGN_IN_CODE_KEY,
+  };
+}
+
+export const { api, signIn, scheduledJobs } = createFunctions(createServices);
