@@ -5,5 +5,6 @@ export * from './diary';
 export * from './diet';
 export * from './foods';
 export * from './profile';
+export * from './recipes';
 export * from './records';
 export * from './units';

@@ -1,0 +1,5 @@
+export * from './ingredient';
+export * from './ingredientLookup';
+export * from './recipe';
+export * from './recipeNutrients';
+export * from './suitability';
