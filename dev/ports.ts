@@ -1,7 +1,7 @@
 const BASE_PORTS = {
   auth: 9099,
   firestore: 9080,
-  firestoreWebsocket: 9081,
+  firestoreWebsocket: 9079,
   functions: 9001,
   hub: 9002,
   logging: 9003,
@@ -19,3 +19,10 @@ export function getPorts(portOffset: number): Ports {
   const entries = Object.entries(BASE_PORTS).map(([name, port]) => [name, port + portOffset]);
   return Object.fromEntries(entries) as Ports;
 }
+
+export const LOOPBACK_HOST = '127.0.0.1';
+
+export const DEV_PORT_OFFSET = Number(process.env.SORREL_PORT_OFFSET ?? 0);
+
+/** Tests have their own emulators, so that they never touch the data of `npm run dev`. */
+export const TEST_PORT_OFFSET = DEV_PORT_OFFSET + 50;

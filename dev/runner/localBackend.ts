@@ -1,0 +1,71 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+
+import { context as createBuildContext } from 'esbuild';
+
+import { getBundleOptions } from '../../functions/bundleOptions';
+import { getPorts, LOOPBACK_HOST, TEST_PORT_OFFSET } from '../ports';
+import {
+  DEV_FUNCTIONS_DIRECTORY,
+  type EmulatorOptions,
+  startFirebaseEmulators,
+} from './firebaseEmulators';
+import { type ReceivedMail, startMailServer } from './mailServer';
+import { ROOT_DIRECTORY } from './paths';
+import { assertPortsAvailable, isPortAvailable } from './prerequisites';
+
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+
+export interface LocalBackend {
+  stop(): Promise<void>;
+}
+
+interface LocalBackendOptions extends EmulatorOptions {
+  onMail?: (mail: ReceivedMail) => void;
+}
+
+function buildCatalog(): void {
+  execFileSync('npm', ['run', '--silent', '--if-present', 'catalog'], {
+    cwd: ROOT_DIRECTORY,
+    stdio: ['ignore', process.stderr, process.stderr],
+  });
+}
+
+/**
+ * Builds the catalog and the dev functions, then starts the emulators and the mail server.
+ * The functions are rebuilt when their source changes. A stop signal ends the process cleanly.
+ */
+export async function startLocalBackend(options: LocalBackendOptions): Promise<LocalBackend> {
+  const ports = getPorts(options.portOffset);
+  const { metro: _metroPort, ...backendPorts } = ports;
+  await assertPortsAvailable(LOOPBACK_HOST, backendPorts);
+
+  buildCatalog();
+  const functionsBuild = await createBuildContext(
+    getBundleOptions(path.join(DEV_FUNCTIONS_DIRECTORY, 'index.ts'), DEV_FUNCTIONS_DIRECTORY),
+  );
+  await functionsBuild.rebuild();
+  await functionsBuild.watch();
+  const stopMailServer = await startMailServer(ports, options.onMail);
+  const emulatorsStart = startFirebaseEmulators(options);
+
+  async function stop(): Promise<void> {
+    stopMailServer();
+    const stopEmulators = await emulatorsStart;
+    await stopEmulators();
+    await functionsBuild.dispose();
+  }
+  for (const signal of STOP_SIGNALS) {
+    process.on(signal, () => void stop().finally(() => process.exit(130)));
+  }
+
+  await emulatorsStart;
+  return { stop };
+}
+
+/** Starts the backend on the test ports, unless `npm run emulators` already serves it there. */
+export async function ensureTestBackend(): Promise<LocalBackend> {
+  const isRunning = !(await isPortAvailable(LOOPBACK_HOST, getPorts(TEST_PORT_OFFSET).functions));
+  if (isRunning) return { stop: () => Promise.resolve() };
+  return startLocalBackend({ portOffset: TEST_PORT_OFFSET, host: LOOPBACK_HOST });
+}

@@ -1,0 +1,88 @@
+const SUPPORT_DIRECTORY = '<rootDir>/test/support/jest';
+const ESBUILD_TRANSFORMER = `${SUPPORT_DIRECTORY}/esbuildTransformer.js`;
+
+/** Packages that resolve to ES modules, which Jest cannot load without a transform. */
+const ES_MODULE_PACKAGES = [
+  '@?firebase/',
+  '@reduxjs/',
+  'd3-',
+  'immer/',
+  'internmap/',
+  'jose/',
+  'lucide-react-native/',
+  'react-redux/',
+  'uuid/',
+].join('|');
+
+/** Packages that ship Flow, JSX or worklets, and so need Babel. */
+const NATIVE_PACKAGES = [
+  '@?expo',
+  '@?react-native',
+  '@gorhom/',
+  '@react-navigation/',
+  '@shopify/flash-list/',
+  'standard-navigation/',
+].join('|');
+
+function createProject(name, testPatterns) {
+  return {
+    id: `sorrel-${name}`,
+    displayName: name,
+    testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
+    modulePathIgnorePatterns: ['<rootDir>/(\\.cache|dist|android|ios)/'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    setupFiles: [],
+  };
+}
+
+function createNodeProject(name, testPatterns) {
+  return {
+    ...createProject(name, testPatterns),
+    transform: { '\\.(ts|m?js)$': ESBUILD_TRANSFORMER },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
+  };
+}
+
+function createNativeProject(name, platform, testPatterns) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const { '\\.[jt]sx?$': babelTransform, ...assetTransforms } = preset.transform;
+  const project = createProject(name, testPatterns);
+  return {
+    ...preset,
+    ...project,
+    testEnvironment: `${SUPPORT_DIRECTORY}/NativeEnvironment.js`,
+    moduleNameMapper: { ...preset.moduleNameMapper, ...project.moduleNameMapper },
+    transform: {
+      [`/node_modules/(${ES_MODULE_PACKAGES}).*\\.m?js$`]: ESBUILD_TRANSFORMER,
+      '\\.[jt]sx?$': [`${SUPPORT_DIRECTORY}/babelTransformer.js`, babelTransform[1]],
+      ...assetTransforms,
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ES_MODULE_PACKAGES}|${NATIVE_PACKAGES}|@lobehub/)`,
+      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    ],
+    setupFiles: [...preset.setupFiles, `${SUPPORT_DIRECTORY}/setUpNative.ts`],
+    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/configureTestingLibrary.ts`],
+  };
+}
+
+/** Jest runs a project's globalSetup only when one of its tests is selected. */
+function addEmulators(project) {
+  return {
+    ...project,
+    globalSetup: `${SUPPORT_DIRECTORY}/globalSetup.ts`,
+    globalTeardown: `${SUPPORT_DIRECTORY}/globalTeardown.ts`,
+    setupFiles: [...project.setupFiles, `${SUPPORT_DIRECTORY}/setUpEmulators.ts`],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createNodeProject('unit', ['{bench,dev,functions,packages,src}/**/*.test.ts']),
+    createNativeProject('components', 'ios', ['{dev,src}/**/*.test.tsx']),
+    addEmulators(createNodeProject('backend', ['test/backend/**/*.test.ts'])),
+    addEmulators(createNativeProject('ios', 'ios', ['test/acceptance/**/*.test.tsx'])),
+    addEmulators(createNativeProject('android', 'android', ['test/acceptance/**/*.test.tsx'])),
+  ],
+};

@@ -1,0 +1,15 @@
+const { transformSync } = require('esbuild');
+
+/** Compiles TypeScript and ES modules that need no Babel plugin, many times faster than Babel. */
+module.exports = {
+  process(source, sourcePath) {
+    return transformSync(source, {
+      loader: sourcePath.endsWith('.ts') ? 'ts' : 'js',
+      format: 'cjs',
+      target: 'node20',
+      supported: { 'dynamic-import': false },
+      sourcefile: sourcePath,
+      sourcemap: 'both',
+    });
+  },
+};

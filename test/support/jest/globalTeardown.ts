@@ -1,0 +1,3 @@
+export default async function stopTestBackend(): Promise<void> {
+  await globalThis.testBackend.stop();
+}
