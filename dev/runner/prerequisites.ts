@@ -15,7 +15,7 @@ function isExecutable(filePath: string): boolean {
 export function findExecutable(command: string, installHint: string): string {
   const executablePath = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .map((directory) => path.join(directory, command))
+    .map((directory: string) => path.join(directory, command))
     .find(isExecutable);
   if (!executablePath) throw new Error(`${command} was not found on PATH. ${installHint}`);
   return executablePath;
