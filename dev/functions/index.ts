@@ -1,11 +1,11 @@
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createSmtpMailer } from '../../functions/src/mail/createSmtpMailer';
 import type { ServerServices } from '../../functions/src/services';
-import { getPorts } from '../ports';
+import { DEV_PORT_OFFSET, getPorts } from '../ports';
 import { createFakeServerServices } from './services/createFakeServerServices';
 
 function createServices(): ServerServices {
-  const ports = getPorts(Number(process.env.SORREL_PORT_OFFSET ?? 0));
+  const ports = getPorts(DEV_PORT_OFFSET);
   return {
     ...createFakeServerServices(),
     mailer: createSmtpMailer({

@@ -106,7 +106,7 @@ export async function startFirebaseEmulators(
     env: {
       ...process.env,
       TMPDIR: temporaryDirectory,
-      SORREL_SMTP_PORT: String(getPorts(portOffset).smtp),
+      SORREL_PORT_OFFSET: String(portOffset),
       // The emulator starts one Node process per concurrent request, up to this limit.
       FUNCTIONS_EMULATOR_PARALLEL: '3',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',

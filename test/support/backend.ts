@@ -36,10 +36,16 @@ export interface TestBackend extends ServerContext {
   close(): Promise<void>;
 }
 
-/** Creates the router's dependencies on an empty Firestore project that no other backend shares. */
-export function createTestBackend(): TestBackend {
+/**
+ * Creates the router's dependencies on an empty Firestore project that no other backend shares,
+ * or on `projectId` when it is given.
+ */
+export function createTestBackend(projectId?: string): TestBackend {
   const backendId = randomUUID().slice(0, 8);
-  const firestoreApp = initializeApp({ projectId: `demo-${backendId}` }, `firestore-${backendId}`);
+  const firestoreApp = initializeApp(
+    { projectId: projectId ?? `demo-${backendId}` },
+    `firestore-${backendId}`,
+  );
   // The Auth emulator signs in to its default project only; unique addresses isolate the tests.
   const authApp = initializeApp({ projectId: DEMO_PROJECT_ID }, `auth-${backendId}`);
   const services = createFakeServerServices();
