@@ -2,20 +2,33 @@ import type { z } from 'zod';
 
 import type { LocalDate } from '../dates';
 import { foodEntrySchema, targetPeriodSchema, waterEntrySchema, weightEntrySchema } from '../diary';
+import { checkInFieldsSchema } from '../expenditure';
 import { foodSchema } from '../foods';
+import { habitFieldsSchema } from '../habits';
 import { profileFieldsSchema } from '../profile';
+import { reminderFieldsSchema } from '../reminders';
+import { stepDayFieldsSchema, stepGoalFieldsSchema } from '../steps';
+import { badgeFieldsSchema } from '../streaks';
+import { workoutFieldsSchema } from '../workouts';
 
 /**
  * Every type of record that a member owns. A line here gives a type local storage and sync.
  * Names are persisted, so they never change, and a field added later must be optional.
  */
 const recordSchemas = {
+  badge: badgeFieldsSchema,
+  checkIn: checkInFieldsSchema,
   customFood: foodSchema,
   foodEntry: foodEntrySchema,
+  habit: habitFieldsSchema,
   profile: profileFieldsSchema,
+  reminder: reminderFieldsSchema,
+  stepDay: stepDayFieldsSchema,
+  stepGoal: stepGoalFieldsSchema,
   targetPeriod: targetPeriodSchema,
   waterEntry: waterEntrySchema,
   weightEntry: weightEntrySchema,
+  workoutEntry: workoutFieldsSchema,
 } satisfies Record<string, z.ZodObject>;
 
 export type RecordType = keyof typeof recordSchemas;

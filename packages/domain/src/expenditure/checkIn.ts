@@ -1,0 +1,125 @@
+import { z } from 'zod';
+
+import { countDaysBetween, localDateSchema, type LocalDate } from '../dates';
+import {
+  calculateGoalTargets,
+  calculateMacroTargets,
+  explainDailyTargets,
+  MIN_KCAL_TARGET,
+  type DailyTargets,
+  type ProfileFields,
+  type TargetInputs,
+} from '../profile';
+import { clampNumber } from '../statistics';
+import { calculateWeightTrend, hasReachedGoalWeight, type WeightTrend } from '../weightTrend';
+import {
+  estimateExpenditure,
+  listWeightReadings,
+  type EnergyBalanceDay,
+  type ExpenditureEstimate,
+} from './estimateExpenditure';
+
+export const CHECK_IN_WINDOW_DAYS = 42;
+export const MAX_TARGET_STEP_KCAL = 200;
+export const MIN_COMPLETE_DAY_COUNT = 7;
+export const MIN_WEIGH_IN_COUNT = 3;
+const MIN_TARGET_STEP_KCAL = 25;
+const MAX_WEIGH_IN_AGE_DAYS = 14;
+
+/** The member's answer to a check-in. */
+export const checkInFieldsSchema = z.object({
+  date: localDateSchema,
+  decision: z.enum(['accepted', 'declined']),
+  expenditureKcal: z.number().int().min(0).max(20_000),
+});
+
+export interface TargetProposal {
+  targets: DailyTargets;
+  /** The trend weight that the macros were calculated from. */
+  weightKg: number;
+  changeKcal: number;
+  isStepLimited: boolean;
+  isFloorApplied: boolean;
+  effectiveWeeklyRateKg: number;
+}
+
+interface CheckInAnalysis {
+  estimate: ExpenditureEstimate;
+  formulaKcal: number;
+  weeklyChangeKg?: number;
+  hasEnoughMeals: boolean;
+  hasEnoughWeights: boolean;
+}
+
+export type CheckIn = CheckInAnalysis &
+  (
+    | { outcome: 'insufficient_data' }
+    /** With `goal_reached`, `proposal` is the first step towards the `keep` target. */
+    | { outcome: 'unchanged' | 'adjust' | 'goal_reached'; proposal: TargetProposal }
+  );
+
+type CheckInProfile = TargetInputs & Pick<ProfileFields, 'targetWeightKg'>;
+
+function proposeTargets(
+  expenditureKcal: number,
+  profile: CheckInProfile,
+  currentKcalTarget: number,
+): TargetProposal {
+  const goalTargets = calculateGoalTargets(expenditureKcal, profile);
+  const requestedChangeKcal = goalTargets.targets.kcalTarget - currentKcalTarget;
+  const changeKcal = clampNumber(requestedChangeKcal, -MAX_TARGET_STEP_KCAL, MAX_TARGET_STEP_KCAL);
+  const kcalTarget = currentKcalTarget + changeKcal;
+  return {
+    targets: calculateMacroTargets(kcalTarget, profile.weightKg),
+    weightKg: profile.weightKg,
+    changeKcal,
+    isStepLimited: changeKcal !== requestedChangeKcal,
+    isFloorApplied: goalTargets.isFloorApplied && kcalTarget === MIN_KCAL_TARGET,
+    effectiveWeeklyRateKg: goalTargets.effectiveWeeklyRateKg,
+  };
+}
+
+function isTrendCurrent(trend: WeightTrend, currentDate: LocalDate): boolean {
+  const latestPoint = trend.points.at(-1);
+  if (!latestPoint || trend.weeklyChangeKg === undefined) return false;
+  return countDaysBetween(latestPoint.date, currentDate) <= MAX_WEIGH_IN_AGE_DAYS;
+}
+
+/** `days` are consecutive and end on `currentDate`, whose unfinished intake is ignored. */
+export function createCheckIn(
+  days: readonly EnergyBalanceDay[],
+  profile: CheckInProfile,
+  currentKcalTarget: number,
+  currentDate: LocalDate,
+): CheckIn {
+  const readings = listWeightReadings(days);
+  const trend = calculateWeightTrend(readings);
+  const currentProfile = { ...profile, weightKg: trend.points.at(-1)?.kg ?? profile.weightKg };
+  const formulaKcal = Math.round(explainDailyTargets(currentProfile, currentDate).expenditureKcal);
+  const estimate = estimateExpenditure(
+    days.map((day) =>
+      day.date < currentDate ? day : { ...day, loggedKcal: 0, loggedSlotCount: 0 },
+    ),
+    formulaKcal,
+  );
+  const analysis: CheckInAnalysis = {
+    estimate,
+    formulaKcal,
+    weeklyChangeKg: trend.weeklyChangeKg,
+    hasEnoughMeals: estimate.completeDayCount >= MIN_COMPLETE_DAY_COUNT,
+    hasEnoughWeights:
+      estimate.weighInCount >= MIN_WEIGH_IN_COUNT && isTrendCurrent(trend, currentDate),
+  };
+
+  if (hasReachedGoalWeight(profile, readings)) {
+    const keepProfile = { ...currentProfile, goal: 'keep' as const };
+    const proposal = proposeTargets(estimate.kcal, keepProfile, currentKcalTarget);
+    return { ...analysis, outcome: 'goal_reached', proposal };
+  }
+  if (!analysis.hasEnoughMeals || !analysis.hasEnoughWeights) {
+    return { ...analysis, outcome: 'insufficient_data' };
+  }
+  const proposal = proposeTargets(estimate.kcal, currentProfile, currentKcalTarget);
+  const isUnchanged = Math.abs(proposal.changeKcal) < MIN_TARGET_STEP_KCAL;
+  return { ...analysis, outcome: isUnchanged ? 'unchanged' : 'adjust', proposal };
+}

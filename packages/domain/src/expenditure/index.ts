@@ -1,0 +1,2 @@
+export * from './estimateExpenditure';
+export * from './checkIn';

@@ -1,0 +1,3 @@
+export * from './chooseHabit';
+export * from './habitReasons';
+export * from './habitTemplates';

@@ -1,0 +1,3 @@
+export * from './weightOutliers';
+export * from './weightTrend';
+export * from './goalProgress';

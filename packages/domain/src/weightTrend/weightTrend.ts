@@ -1,0 +1,81 @@
+import { countDaysBetween, DAYS_PER_WEEK } from '../dates';
+import { removeWeightOutliers, type WeightReading } from './weightOutliers';
+
+export interface WeightTrend {
+  /** The smoothed weight on the date of each reading that is not an outlier. */
+  points: WeightReading[];
+  /** Negative when losing. Absent until the recent readings span a week. */
+  weeklyChangeKg?: number;
+}
+
+interface Sample {
+  dayOffset: number;
+  kg: number;
+}
+
+const TREND_BANDWIDTH_DAYS = 6;
+const RATE_BANDWIDTH_DAYS = 14;
+const KERNEL_CUTOFF_BANDWIDTHS = 3;
+const MIN_READINGS_FOR_RATE = 3;
+/** Ridge penalty in days², so that two adjacent readings do not imply a steep slope. */
+const SLOPE_PENALTY = 12;
+
+/** Readings older than this many days before a date do not affect the trend on that date. */
+export const TREND_LOOKBACK_DAYS = TREND_BANDWIDTH_DAYS * KERNEL_CUTOFF_BANDWIDTHS;
+
+function selectNeighbours(samples: Sample[], centre: Sample, bandwidthDays: number): Sample[] {
+  const maxDistance = bandwidthDays * KERNEL_CUTOFF_BANDWIDTHS;
+  return samples.filter(({ dayOffset }) => Math.abs(dayOffset - centre.dayOffset) <= maxDistance);
+}
+
+/** Gaussian-weighted linear regression. Unlike a moving average, it does not lag the readings. */
+function fitLocalLine(
+  samples: Sample[],
+  centre: Sample,
+  bandwidthDays: number,
+): { kg: number; kgPerDay: number } {
+  let sumWeights = 0;
+  let sumX = 0;
+  let sumY = 0;
+  let sumXX = 0;
+  let sumXY = 0;
+  for (const { dayOffset, kg } of selectNeighbours(samples, centre, bandwidthDays)) {
+    const x = dayOffset - centre.dayOffset;
+    const weight = Math.exp(-0.5 * (x / bandwidthDays) ** 2);
+    sumWeights += weight;
+    sumX += weight * x;
+    sumY += weight * kg;
+    sumXX += weight * x * x;
+    sumXY += weight * x * kg;
+  }
+  const kgPerDay =
+    (sumXY - (sumX * sumY) / sumWeights) / (sumXX - (sumX * sumX) / sumWeights + SLOPE_PENALTY);
+  return { kg: (sumY - kgPerDay * sumX) / sumWeights, kgPerDay };
+}
+
+function calculateWeeklyChange(samples: Sample[]): number | undefined {
+  const latestSample = samples.at(-1);
+  if (!latestSample) return undefined;
+  const recentSamples = selectNeighbours(samples, latestSample, RATE_BANDWIDTH_DAYS);
+  const spanDays = latestSample.dayOffset - (recentSamples[0] ?? latestSample).dayOffset;
+  if (recentSamples.length < MIN_READINGS_FOR_RATE || spanDays < DAYS_PER_WEEK) return undefined;
+  return fitLocalLine(recentSamples, latestSample, RATE_BANDWIDTH_DAYS).kgPerDay * DAYS_PER_WEEK;
+}
+
+/** `readings` must be in date order, with at most one for each date. */
+export function calculateWeightTrend(readings: readonly WeightReading[]): WeightTrend {
+  const [firstReading] = readings;
+  if (!firstReading) return { points: [] };
+  const samples = removeWeightOutliers(readings).map(({ date, kg }) => ({
+    date,
+    kg,
+    dayOffset: countDaysBetween(firstReading.date, date),
+  }));
+  return {
+    points: samples.map((sample) => ({
+      date: sample.date,
+      kg: fitLocalLine(samples, sample, TREND_BANDWIDTH_DAYS).kg,
+    })),
+    weeklyChangeKg: calculateWeeklyChange(samples),
+  };
+}
