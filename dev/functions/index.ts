@@ -15,4 +15,4 @@ function createServices(): ServerServices {
   };
 }
 
-export const { api, signIn } = createFunctions(createServices);
+export const { api, signIn, photos } = createFunctions(createServices);

@@ -6,6 +6,7 @@ import type { ServerContext } from './context';
 import { createServerContext } from './createServerContext';
 import { createRouterHandler } from './http/createRouterHandler';
 import { runScheduledJobs } from './jobs';
+import { servePhoto } from './photos/servePhoto';
 import { apiFunctionRouter, signInFunctionRouter } from './router';
 import type { ServerServices } from './services';
 
@@ -31,6 +32,9 @@ export function createFunctions(
     signIn: onRequest(
       { cors: true, memory: '512MiB', timeoutSeconds: 30, maxInstances: 10 },
       createRouterHandler({ router: signInFunctionRouter, getContext, maxBodyBytes: 4 * KIBIBYTE }),
+    ),
+    photos: onRequest({ cors: true, memory: '512MiB', timeoutSeconds: 20 }, (request, response) =>
+      servePhoto(getContext(), request, response),
     ),
     scheduledJobs: onSchedule(
       { schedule: 'every 15 minutes', memory: '512MiB', timeoutSeconds: 540 },

@@ -4,6 +4,15 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(1),
   SIGN_IN_CODE_KEY: z.string().min(32),
+  APNS: z
+    .object({
+      url: z.url().default('https://api.push.apple.com'),
+      bundleId: z.string(),
+      teamId: z.string(),
+      keyId: z.string(),
+      privateKey: z.string(),
+    })
+    .optional(),
 });
 
 export type ServerEnvironment = z.infer<typeof environmentSchema>;

@@ -1,9 +1,12 @@
+import { getMessaging } from 'firebase-admin/messaging';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { defineJsonSecret } from 'firebase-functions/params';
 
 import { createFunctions } from './createFunctions';
 import { parseServerEnvironment } from './environment';
 import { createSmtpMailer } from './mail/createSmtpMailer';
+import { createApnsSender } from './push/createApnsSender';
+import { createFcmSender } from './push/createFcmSender';
 import type { ServerServices } from './services';
 
 // One JSON secret, because a deployment fails when any declared secret is missing and most are optional.
@@ -15,8 +18,12 @@ function createServices(): ServerServices {
   return {
     clock: Date,
     mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
+    pushSenders: {
+      android: createFcmSender(getMessaging()),
+      ios: environment.APNS && createApnsSender(environment.APNS, Date),
+    },
     signInCodeKey: environment.SIGN_IN_CODE_KEY,
   };
 }
 
-export const { api, signIn, scheduledJobs } = createFunctions(createServices);
+export const { api, signIn, photos, scheduledJobs } = createFunctions(createServices);

@@ -1,10 +1,12 @@
 import { signInRouter } from './signIn/signInRouter';
 import { accountStatusRouter } from './account/accountStatusRouter';
+import { noticesRouter } from './notices/noticesRouter';
 import { createRouter, mergeRouters } from './trpc';
 
 /** The procedures of the `api` function. */
 export const apiFunctionRouter = createRouter({
   accountStatus: accountStatusRouter,
+  notices: noticesRouter,
 });
 
 /** The `signIn` function is separate because it accepts anonymous callers and sends mail. */

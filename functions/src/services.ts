@@ -1,9 +1,11 @@
 import type { Mailer } from './mail/Mailer';
+import type { PushSenders } from './push/PushSender';
 
 /** Everything that the functions take from outside Firebase. Each entry point supplies its own. */
 export interface ServerServices {
   clock: { now(): number };
   mailer: Mailer;
+  pushSenders: PushSenders;
   /** HMAC key for sign-in codes and for the addresses in rate-limit document ids. */
   signInCodeKey: string;
 }

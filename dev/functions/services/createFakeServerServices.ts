@@ -1,5 +1,6 @@
 import { FakeClock } from '../../services/FakeClock';
 import { FakeMailer } from './FakeMailer';
+import { FakePushSender } from './FakePushSender';
 
 export type FakeServerServices = ReturnType<typeof createFakeServerServices>;
 
@@ -8,6 +9,7 @@ export function createFakeServerServices() {
   return {
     clock: new FakeClock(),
     mailer: new FakeMailer(),
+    pushSenders: { android: new FakePushSender(), ios: new FakePushSender() },
     signInCodeKey: 'development-sign-in-code-key',
   };
 }

@@ -6,6 +6,8 @@ export * from './diet';
 export * from './expenditure';
 export * from './foods';
 export * from './habits';
+export * from './notices';
+export * from './photos';
 export * from './profile';
 export * from './recipes';
 export * from './records';

@@ -1,0 +1,27 @@
+import { NOTICE_CHANNEL_ID } from '@sorrel/domain';
+import { FirebaseMessagingError, type Messaging } from 'firebase-admin/messaging';
+
+import type { PushSender } from './PushSender';
+
+export function createFcmSender(messaging: Messaging): PushSender {
+  return {
+    async sendPush(token, { title, body, target }) {
+      try {
+        await messaging.send({
+          token,
+          notification: { title, body },
+          // expo-notifications reads a notification's data from the JSON in `data.body`.
+          data: { body: JSON.stringify(target ?? {}) },
+          android: { priority: 'high', notification: { channelId: NOTICE_CHANNEL_ID } },
+        });
+        return 'sent';
+      } catch (error) {
+        const isUnregistered =
+          error instanceof FirebaseMessagingError &&
+          error.code === 'messaging/registration-token-not-registered';
+        if (isUnregistered) return 'unregistered';
+        throw error;
+      }
+    },
+  };
+}
