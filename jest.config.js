@@ -39,7 +39,7 @@ function createNodeProject(name, testPatterns) {
   return {
     ...createProject(name, testPatterns),
     transform: { '\\.(ts|m?js)$': ESBUILD_TRANSFORMER },
-    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
+    transformIgnorePatterns: [`/node_modules/(?!.*/node_modules/|${ES_MODULE_PACKAGES})`],
   };
 }
 
@@ -58,7 +58,7 @@ function createNativeProject(name, platform, testPatterns) {
       ...assetTransforms,
     },
     transformIgnorePatterns: [
-      `/node_modules/(?!${ES_MODULE_PACKAGES}|${NATIVE_PACKAGES}|@lobehub/)`,
+      `/node_modules/(?!.*/node_modules/|${ES_MODULE_PACKAGES}|${NATIVE_PACKAGES}|@lobehub/)`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
     ],
     setupFiles: [...preset.setupFiles, `${SUPPORT_DIRECTORY}/setUpNative.ts`],

@@ -1,9 +1,11 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 
-/** Keeps Node's Fetch API, which the jest-expo preset replaces with stubs, for setUpNative.ts. */
 module.exports = class NativeEnvironment extends ReactNativeEnvironment {
+  #timers = new Set();
+
   constructor(config, context) {
     super(config, context);
+    // The jest-expo preset replaces these with stubs; setUpNative.ts restores them.
     this.global.nodeFetchApi = {
       fetch,
       Headers,
@@ -15,5 +17,16 @@ module.exports = class NativeEnvironment extends ReactNativeEnvironment {
       TextDecoder,
       structuredClone,
     };
+    this.global.setTimeout = (...timerArguments) => {
+      const timer = setTimeout(...timerArguments);
+      this.#timers.add(timer);
+      return timer;
+    };
+  }
+
+  /** Firebase Auth and RTK Query leave timeouts of up to a minute, which would keep Jest running. */
+  async teardown() {
+    this.#timers.forEach(clearTimeout);
+    await super.teardown();
   }
 };

@@ -8,7 +8,8 @@ module.exports = {
       format: 'cjs',
       target: 'node20',
       supported: { 'dynamic-import': false },
-      sourcefile: sourcePath,
+      // For an .mjs name, esbuild would treat a dependency's whole exports object as its default.
+      sourcefile: sourcePath.replace(/\.mjs$/, '.js'),
       sourcemap: 'both',
     });
   },
