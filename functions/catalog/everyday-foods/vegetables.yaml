@@ -31,7 +31,7 @@
 - id: lettuce
   name: Lettuce
   sr28: '11253'
-  synonyms: [salad leaves, mixed greens, green salad, salad, lechuga]
+  synonyms: [salad leaves, mixed greens, lechuga]
   portions: { cup: 36, bowl: 85, leaf: 10 }
   illustration: leafy_green
 - id: spinach-raw

@@ -1,0 +1,243 @@
+cuisine: american
+dishes:
+  - id: caesar-salad
+    name: Caesar salad
+    portions: { bowl: 180, cup: 75 }
+    illustration: green_salad
+    cookedWeightG: 180
+    ingredients: { lettuce: 125, caesar_dressing: 28, croutons: 17, parmesan: 10 }
+  - id: chicken-caesar-salad
+    name: Chicken Caesar salad
+    portions: { bowl: 290 }
+    illustration: green_salad
+    cookedWeightG: 290
+    ingredients:
+      { lettuce: 130, chicken_breast: 135, caesar_dressing: 30, croutons: 17, parmesan: 10 }
+  - id: garden-salad
+    name: Garden salad
+    synonyms: [salad, green salad, side salad, tossed salad, mixed salad]
+    portions: { bowl: 150, cup: 75 }
+    illustration: green_salad
+    cookedWeightG: 150
+    ingredients: { lettuce: 65, tomato: 40, cucumber: 30, carrot: 15 }
+  - id: peanut-butter-and-jelly-sandwich
+    name: Peanut butter and jelly sandwich
+    synonyms: [pb&j, pbj, peanut butter sandwich]
+    portions: { sandwich: 110 }
+    illustration: sandwich
+    cookedWeightG: 110
+    ingredients: { white_bread: 58, peanut_butter: 32, jam: 20 }
+  - id: grilled-cheese-sandwich
+    name: Grilled cheese sandwich
+    synonyms: [grilled cheese, cheese toastie, cheese sandwich]
+    portions: { sandwich: 110 }
+    illustration: sandwich
+    cookedWeightG: 110
+    ingredients: { white_bread: 58, cheddar: 45, butter: 10 }
+  - id: ham-and-cheese-sandwich
+    name: Ham and cheese sandwich
+    synonyms: [ham sandwich, sandwich]
+    portions: { sandwich: 150 }
+    illustration: sandwich
+    cookedWeightG: 150
+    ingredients: { white_bread: 58, ham: 56, cheddar: 21, mayonnaise: 7, lettuce: 8 }
+  - id: tuna-sandwich
+    name: Tuna sandwich
+    synonyms: [tuna mayo sandwich]
+    portions: { sandwich: 160 }
+    illustration: sandwich
+    cookedWeightG: 160
+    ingredients: { white_bread: 58, canned_tuna: 72, mayonnaise: 20, celery: 10 }
+  - id: blt-sandwich
+    name: BLT sandwich
+    synonyms: [blt]
+    portions: { sandwich: 150 }
+    illustration: sandwich
+    cookedWeightG: 150
+    ingredients: { white_bread: 58, cooked_bacon: 24, tomato: 40, lettuce: 14, mayonnaise: 14 }
+  - id: egg-salad-sandwich
+    name: Egg salad sandwich
+    synonyms: [egg mayo sandwich, egg sandwich]
+    portions: { sandwich: 165 }
+    illustration: sandwich
+    cookedWeightG: 165
+    ingredients: { white_bread: 58, egg: 88, mayonnaise: 17, mustard: 2 }
+  - id: club-sandwich
+    name: Club sandwich
+    portions: { sandwich: 270 }
+    illustration: sandwich
+    cookedWeightG: 270
+    ingredients:
+      {
+        white_bread: 84,
+        sliced_turkey: 85,
+        cooked_bacon: 23,
+        tomato: 40,
+        lettuce: 16,
+        mayonnaise: 22,
+      }
+  - id: avocado-toast
+    name: Avocado toast
+    portions: { slice: 120 }
+    illustration: avocado
+    cookedWeightG: 120
+    ingredients: { sourdough: 48, avocado: 68, olive_oil: 2, lemon_juice: 3, salt: 0.2 }
+  - id: overnight-oats
+    name: Overnight oats
+    portions: { jar: 260, cup: 240 }
+    illustration: bowl_with_spoon
+    cookedWeightG: 260
+    ingredients: { oats: 45, milk: 130, greek_yogurt: 65, chia_seeds: 10, honey: 10 }
+  - id: oatmeal-with-milk
+    name: Oatmeal with milk
+    synonyms: [porridge, porridge with milk]
+    portions: { bowl: 260, cup: 240 }
+    illustration: bowl_with_spoon
+    cookedWeightG: 260
+    ingredients: { oats: 40, milk: 250 }
+  - id: cheese-omelet
+    name: Cheese omelet
+    synonyms: [cheese omelette]
+    portions: { omelet: 130 }
+    illustration: cooking
+    cookedWeightG: 130
+    ingredients: { egg: 100, cheddar: 28, butter: 6, salt: 0.1 }
+  - id: vegetable-omelet
+    name: Vegetable omelet
+    synonyms: [veggie omelette]
+    portions: { omelet: 170 }
+    illustration: cooking
+    cookedWeightG: 170
+    ingredients: { egg: 100, red_pepper: 30, mushroom: 30, onion: 20, oil: 6, salt: 0.9 }
+  - id: eggs-benedict
+    name: Eggs Benedict
+    portions: { serving: 280 }
+    illustration: cooking
+    cookedWeightG: 280
+    ingredients: { egg: 100, english_muffin: 60, ham: 56, butter: 32, egg_yolk: 17, lemon_juice: 5 }
+  - id: cobb-salad
+    name: Cobb salad
+    portions: { bowl: 380 }
+    illustration: green_salad
+    cookedWeightG: 380
+    ingredients:
+      {
+        lettuce: 110,
+        chicken_breast: 95,
+        egg: 50,
+        avocado: 50,
+        tomato: 45,
+        cooked_bacon: 16,
+        feta: 20,
+        olive_oil: 14,
+        salt: 0.9,
+      }
+  - id: chicken-salad
+    name: Chicken salad
+    synonyms: [chicken mayo]
+    portions: { serving: 150, cup: 210 }
+    illustration: green_salad
+    cookedWeightG: 150
+    ingredients: { chicken_breast: 130, mayonnaise: 30, celery: 22, salt: 0.2 }
+  - id: meatloaf
+    name: Meatloaf
+    portions: { slice: 110 }
+    illustration: cut_of_meat
+    cookedWeightG: 110
+    ingredients: { ground_beef: 105, egg: 11, breadcrumbs: 10, onion: 14, ketchup: 10, salt: 0.2 }
+  - id: beef-stew
+    name: Beef stew
+    synonyms: [beef casserole]
+    portions: { bowl: 350, cup: 245 }
+    illustration: pot_of_food
+    cookedWeightG: 350
+    ingredients:
+      {
+        stewing_beef: 130,
+        potato: 90,
+        carrot: 50,
+        onion: 35,
+        flour: 7,
+        oil: 7,
+        water: 60,
+        salt: 1.8,
+      }
+  - id: buffalo-wings
+    name: Buffalo wings
+    synonyms: [hot wings]
+    portions: { six wings: 180, wing: 30 }
+    illustration: poultry_leg
+    cookedWeightG: 180
+    ingredients: { chicken_wings: 230, butter: 12, hot_sauce: 22 }
+  - id: jambalaya
+    name: Jambalaya
+    portions: { bowl: 350, cup: 200 }
+    illustration: shallow_pan_of_food
+    cookedWeightG: 350
+    ingredients:
+      {
+        white_rice: 62,
+        chicken_thigh: 65,
+        smoked_sausage: 45,
+        shrimp: 40,
+        canned_tomato: 60,
+        green_pepper: 30,
+        oil: 6,
+        water: 70,
+        salt: 1.2,
+      }
+  - id: gumbo
+    name: Gumbo
+    portions: { bowl: 350, cup: 245 }
+    illustration: pot_of_food
+    cookedWeightG: 350
+    ingredients:
+      {
+        chicken_thigh: 65,
+        smoked_sausage: 45,
+        okra: 40,
+        onion: 35,
+        green_pepper: 25,
+        flour: 14,
+        oil: 14,
+        water: 140,
+        salt: 0.9,
+      }
+  - id: shrimp-and-grits
+    name: Shrimp and grits
+    portions: { bowl: 330 }
+    illustration: shrimp
+    cookedWeightG: 330
+    ingredients:
+      { shrimp: 120, grits: 40, cheddar: 20, butter: 12, cooked_bacon: 10, water: 155, salt: 1.2 }
+  - id: sloppy-joe
+    name: Sloppy joe
+    portions: { sandwich: 180 }
+    illustration: hamburger
+    cookedWeightG: 180
+    ingredients: { burger_bun: 50, ground_beef: 110, ketchup: 30, onion: 20 }
+  - id: poke-bowl
+    name: Poke bowl
+    synonyms: [poke]
+    portions: { bowl: 400 }
+    illustration: bento_box
+    cookedWeightG: 400
+    ingredients:
+      {
+        short_grain_rice: 70,
+        tuna_steak: 100,
+        avocado: 40,
+        edamame: 30,
+        cucumber: 35,
+        soy_sauce: 15,
+        sesame_oil: 5,
+        water: 135,
+        salt: 1.6,
+      }
+  - id: roasted-vegetables
+    name: Roasted vegetables
+    synonyms: [roast vegetables, grilled vegetables]
+    portions: { serving: 150, cup: 160 }
+    illustration: broccoli
+    cookedWeightG: 150
+    ingredients: { zucchini: 70, red_pepper: 55, carrot: 45, onion: 35, olive_oil: 8, salt: 1.1 }
