@@ -165,7 +165,7 @@ dishes:
   - id: buffalo-wings
     name: Buffalo wings
     synonyms: [hot wings]
-    portions: { six wings: 180, wing: 30 }
+    portions: { serving of 6: 180, wing: 30 }
     illustration: poultry_leg
     cookedWeightG: 180
     ingredients: { chicken_wings: 230, butter: 12, hot_sauce: 22 }

@@ -3,14 +3,14 @@ dishes:
   - id: pork-dumplings
     name: Pork dumplings
     synonyms: [dumplings, jiaozi, boiled dumplings]
-    portions: { six dumplings: 168, dumpling: 28 }
+    portions: { serving of 6: 168, dumpling: 28 }
     illustration: dumpling
     cookedWeightG: 168
     ingredients:
       { flour: 50, ground_pork: 65, napa_cabbage: 40, soy_sauce: 6, sesame_oil: 3, salt: 0.6 }
   - id: vegetable-dumplings
     name: Vegetable dumplings
-    portions: { six dumplings: 168, dumpling: 28 }
+    portions: { serving of 6: 168, dumpling: 28 }
     illustration: dumpling
     cookedWeightG: 168
     ingredients:
@@ -113,7 +113,7 @@ dishes:
   - id: xiaolongbao
     name: Xiaolongbao
     synonyms: [soup dumplings]
-    portions: { six dumplings: 168, dumpling: 28 }
+    portions: { serving of 6: 168, dumpling: 28 }
     illustration: dumpling
     cookedWeightG: 168
     ingredients: { flour: 42, ground_pork: 75, gelatin: 2, soy_sauce: 5, water: 55, salt: 0.7 }

@@ -53,7 +53,7 @@ dishes:
       }
   - id: sashimi
     name: Sashimi
-    portions: { six pieces: 90, piece: 15 }
+    portions: { serving of 6: 90, piece: 15 }
     illustration: sushi
     cookedWeightG: 90
     ingredients: { salmon: 45, tuna_steak: 45 }
@@ -219,7 +219,7 @@ dishes:
   - id: gyoza
     name: Gyoza
     synonyms: [potstickers]
-    portions: { six pieces: 144, piece: 24 }
+    portions: { serving of 6: 144, piece: 24 }
     illustration: dumpling
     cookedWeightG: 144
     ingredients: { wonton_wrappers: 45, ground_pork: 55, cabbage: 48, oil: 8, soy_sauce: 4 }
@@ -262,7 +262,7 @@ dishes:
       }
   - id: takoyaki
     name: Takoyaki
-    portions: { six pieces: 180, piece: 30 }
+    portions: { serving of 6: 180, piece: 30 }
     illustration: dango
     cookedWeightG: 180
     ingredients:

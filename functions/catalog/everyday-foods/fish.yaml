@@ -14,7 +14,7 @@
   name: Shrimp, cooked
   sr28: '15271'
   synonyms: [shrimp, prawns, camarones, gambas, jhinga]
-  portions: { serving: 85, large: 6, cup: 145 }
+  portions: { serving: 85, shrimp: 6, cup: 145 }
   illustration: shrimp
 - id: tuna-canned-in-oil
   name: Tuna, canned in oil
@@ -157,7 +157,7 @@
 - id: scallops-cooked
   name: Scallops, cooked
   sr28: '90240'
-  portions: { serving: 85, large: 20 }
+  portions: { serving: 85, scallop: 20 }
   illustration: oyster
 - id: clams-cooked
   name: Clams, cooked

@@ -20,13 +20,13 @@
   name: Strawberries
   sr28: '09316'
   synonyms: [fresas]
-  portions: { cup: 144, berry: 12, handful: 70 }
+  portions: { cup: 144, strawberry: 12, handful: 70 }
   illustration: strawberry
 - id: blueberries
   name: Blueberries
   sr28: '09050'
   synonyms: [arándanos]
-  portions: { cup: 148, handful: 50 }
+  portions: { cup: 148, handful: 50, blueberry: 1.4 }
   illustration: blueberries
 - id: grapes
   name: Grapes
@@ -38,7 +38,7 @@
   name: Avocado
   sr28: '09037'
   synonyms: [aguacate, palta, avo]
-  portions: { half: 68, whole: 136, slice: 15, 'cup, sliced': 146 }
+  portions: { whole: 136, half: 68, slice: 15, 'cup, sliced': 146 }
   illustration: avocado
 - id: watermelon
   name: Watermelon
@@ -103,13 +103,13 @@
   name: Raspberries
   sr28: '09302'
   synonyms: [frambuesas]
-  portions: { cup: 123, handful: 50, berry: 2 }
+  portions: { cup: 123, handful: 50, raspberry: 2 }
   illustration: strawberry
 - id: blackberries
   name: Blackberries
   sr28: '09042'
   synonyms: [moras]
-  portions: { cup: 144, handful: 50 }
+  portions: { cup: 144, handful: 50, blackberry: 5 }
   illustration: blueberries
 - id: cherries
   name: Cherries
@@ -138,7 +138,7 @@
   name: Grapefruit
   sr28: '09112'
   synonyms: [toronja]
-  portions: { half: 123, whole: 246, cup: 230 }
+  portions: { whole: 246, half: 123, cup: 230 }
   illustration: tangerine
 - id: papaya
   name: Papaya
@@ -180,7 +180,7 @@
   name: Lychee
   sr28: '09164'
   synonyms: [litchi]
-  portions: { cup: 190, whole: 10 }
+  portions: { cup: 190, lychee: 10 }
   illustration: grapes
 - id: passion-fruit
   name: Passion fruit
@@ -232,7 +232,7 @@
   name: Raisins
   sr28: '09298'
   synonyms: [sultanas, kishmish, pasas]
-  portions: { handful: 30, tbsp: 9, small box: 43, cup: 145 }
+  portions: { handful: 30, raisin: 0.5, tbsp: 9, small box: 43, cup: 145 }
   illustration: grapes
 - id: prunes
   name: Prunes
@@ -243,7 +243,7 @@
 - id: dried-apricots
   name: Dried apricots
   sr28: '09032'
-  portions: { handful: 35, whole: 7, cup: 130 }
+  portions: { handful: 35, apricot: 7, cup: 130 }
   illustration: peach
 - id: dried-cranberries
   name: Dried cranberries

@@ -14,13 +14,13 @@
   name: Peanuts, roasted
   sr28: '16090'
   synonyms: [peanuts, groundnuts, moongphali, cacahuates, maní]
-  portions: { handful: 28, tbsp: 9, cup: 146 }
+  portions: { handful: 28, peanut: 1, tbsp: 9, cup: 146 }
   illustration: peanuts
 - id: walnuts
   name: Walnuts
   sr28: '12155'
   synonyms: [akhrot, nueces]
-  portions: { handful: 28, half: 2, 'cup, chopped': 117 }
+  portions: { handful: 28, walnut: 4, half: 2, 'cup, chopped': 117 }
   illustration: chestnut
 - id: cashews
   name: Cashews
@@ -38,18 +38,18 @@
   name: Pistachios
   sr28: '12152'
   synonyms: [pista]
-  portions: { handful: 28, kernel: 0.7, cup: 123 }
+  portions: { handful: 28, pistachio: 0.7, cup: 123 }
   illustration: chestnut
 - id: pecans
   name: Pecans
   sr28: '12142'
-  portions: { handful: 28, half: 1.4, 'cup, chopped': 109 }
+  portions: { handful: 28, pecan: 2.8, half: 1.4, 'cup, chopped': 109 }
   illustration: chestnut
 - id: hazelnuts
   name: Hazelnuts
   sr28: '12120'
   synonyms: [avellanas, filberts]
-  portions: { handful: 28, nut: 1.4 }
+  portions: { handful: 28, hazelnut: 1.4 }
   illustration: chestnut
 - id: macadamia-nuts
   name: Macadamia nuts
@@ -70,7 +70,7 @@
   name: Chestnuts, roasted
   sr28: '12167'
   synonyms: [castañas]
-  portions: { serving: 84, nut: 8.4 }
+  portions: { serving: 84, chestnut: 8.4 }
   illustration: chestnut
 - id: almond-butter
   name: Almond butter

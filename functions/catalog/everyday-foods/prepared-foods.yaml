@@ -57,7 +57,7 @@
   name: Chicken nuggets
   sr28: '21229'
   synonyms: [nuggets]
-  portions: { six pieces: 96, nugget: 16 }
+  portions: { serving of 6: 96, nugget: 16 }
   illustration: poultry_leg
 - id: chicken-tenders
   name: Chicken tenders

@@ -25,7 +25,7 @@
 - id: pretzels
   name: Pretzels
   sr28: '19047'
-  portions: { handful: 28, twist: 6 }
+  portions: { handful: 28, pretzel: 6 }
   illustration: pretzel
 - id: soft-pretzel
   name: Soft pretzel
