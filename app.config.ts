@@ -33,11 +33,25 @@ const config: ExpoConfig = {
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON || './google-services.json',
     // Android's automatic backup would copy the diary and the session to a cloud drive.
     allowBackup: false,
+    permissions: [
+      'android.permission.health.READ_STEPS',
+      'android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND',
+    ],
   },
   plugins: [
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthShareUsageDescription: 'Sorrel reads your daily step count to show your progress.',
+        // App Store validation requires this key from every app that links HealthKit.
+        NSHealthUpdateUsageDescription: 'Sorrel does not write to Apple Health.',
+        background: false,
+      },
+    ],
     '@react-native-community/datetimepicker',
     '@react-native-firebase/app',
     '@react-native-firebase/crashlytics',
+    'expo-background-task',
     [
       'expo-build-properties',
       {
@@ -62,7 +76,9 @@ const config: ExpoConfig = {
       },
     ],
     'expo-localization',
-    'expo-notifications',
+    ['expo-notifications', { defaultChannel: 'default' }],
+    'expo-web-browser',
+    'react-native-health-connect',
   ],
 };
 

@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import { createElement } from 'react';
+import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import { readEnvironment } from '@/environment';
@@ -13,6 +14,9 @@ import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthSer
 import { systemClock } from '@/services/clock/systemClock';
 import { createCrashlyticsReporter } from '@/services/crashReporter/createCrashlyticsReporter';
 import { createNetInfoNetworkStatus } from '@/services/network/createNetInfoNetworkStatus';
+import { createExpoPushService } from '@/services/push/createExpoPushService';
+import { healthConnectStepSource } from '@/services/steps/healthConnectStepSource';
+import { healthKitStepSource } from '@/services/steps/healthKitStepSource';
 
 const environment = readEnvironment();
 const firebaseAuth = initializeAuth(initializeApp(environment.firebaseOptions), {
@@ -24,7 +28,9 @@ const services: AppServices = {
   auth,
   clock: systemClock,
   crashReporter: createCrashlyticsReporter(),
+  deviceSteps: Platform.OS === 'ios' ? healthKitStepSource : healthConnectStepSource,
   network: createNetInfoNetworkStatus(),
+  push: createExpoPushService(),
 };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import type { AppServices } from '@/services/AppServices';
 import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
 import { createNetInfoNetworkStatus } from '@/services/network/createNetInfoNetworkStatus';
+import { createExpoPushService } from '@/services/push/createExpoPushService';
 
 import type { EmulatorEnvironment } from './emulatorEnvironment';
 import { consoleCrashReporter } from './services/consoleCrashReporter';
@@ -13,7 +14,7 @@ import { createFakeServices } from './services/createFakeServices';
 
 /** Real adapters that need a phone but no custom native module. */
 function createPhoneServices(): Partial<AppServices> {
-  return {};
+  return { push: createExpoPushService() };
 }
 
 /** Replacements for the stand-ins that only make sense in a browser. */

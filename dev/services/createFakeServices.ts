@@ -2,6 +2,8 @@ import { ObservableNetworkStatus } from '@/services/network/ObservableNetworkSta
 
 import { FakeClock } from './FakeClock';
 import { FakeCrashReporter } from './FakeCrashReporter';
+import { FakePushService } from './FakePushService';
+import { FakeStepSource } from './FakeStepSource';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -10,6 +12,8 @@ export function createFakeServices() {
   return {
     clock: new FakeClock(),
     crashReporter: new FakeCrashReporter(),
+    deviceSteps: new FakeStepSource(),
     network: new ObservableNetworkStatus(),
+    push: new FakePushService(),
   };
 }

@@ -4,6 +4,7 @@ import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler'
 
 import type { ServerContext } from './context';
 import { createServerContext } from './createServerContext';
+import { createFitbitReturnUrl } from './fitbit/fitbitReturnUrl';
 import { createRouterHandler } from './http/createRouterHandler';
 import { runScheduledJobs } from './jobs';
 import { servePhoto } from './photos/servePhoto';
@@ -35,6 +36,9 @@ export function createFunctions(
     ),
     photos: onRequest({ cors: true, memory: '512MiB', timeoutSeconds: 20 }, (request, response) =>
       servePhoto(getContext(), request, response),
+    ),
+    fitbitRedirect: onRequest({ maxInstances: 2 }, (request, response) =>
+      response.redirect(createFitbitReturnUrl(request.query)),
     ),
     scheduledJobs: onSchedule(
       { schedule: 'every 15 minutes', memory: '512MiB', timeoutSeconds: 540 },

@@ -4,6 +4,7 @@ import { defineJsonSecret } from 'firebase-functions/params';
 
 import { createFunctions } from './createFunctions';
 import { parseServerEnvironment } from './environment';
+import { createGoogleHealthClient } from './fitbit/createGoogleHealthClient';
 import { createSmtpMailer } from './mail/createSmtpMailer';
 import { createApnsSender } from './push/createApnsSender';
 import { createFcmSender } from './push/createFcmSender';
@@ -15,8 +16,17 @@ setGlobalOptions({ secrets: [secrets] });
 
 function createServices(): ServerServices {
   const environment = parseServerEnvironment({ ...process.env, ...secrets.value() });
+  const {
+    FITBIT_CLIENT_ID: clientId,
+    FITBIT_CLIENT_SECRET: clientSecret,
+    FITBIT_REDIRECT_URI: redirectUri,
+  } = environment;
   return {
     clock: Date,
+    fitbit:
+      clientId && clientSecret && redirectUri
+        ? createGoogleHealthClient({ clientId, clientSecret, redirectUri })
+        : undefined,
     mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
     pushSenders: {
       android: createFcmSender(getMessaging()),
@@ -26,4 +36,5 @@ function createServices(): ServerServices {
   };
 }
 
-export const { api, signIn, photos, scheduledJobs } = createFunctions(createServices);
+export const { api, fitbitRedirect, signIn, photos, scheduledJobs } =
+  createFunctions(createServices);

@@ -1,11 +1,13 @@
 import { signInRouter } from './signIn/signInRouter';
 import { accountStatusRouter } from './account/accountStatusRouter';
 import { noticesRouter } from './notices/noticesRouter';
+import { fitbitRouter } from './fitbit/fitbitRouter';
 import { createRouter, mergeRouters } from './trpc';
 
 /** The procedures of the `api` function. */
 export const apiFunctionRouter = createRouter({
   accountStatus: accountStatusRouter,
+  fitbit: fitbitRouter,
   notices: noticesRouter,
 });
 

@@ -1,9 +1,12 @@
+import type { FitbitClient } from './fitbit/FitbitClient';
 import type { Mailer } from './mail/Mailer';
 import type { PushSenders } from './push/PushSender';
 
 /** Everything that the functions take from outside Firebase. Each entry point supplies its own. */
 export interface ServerServices {
   clock: { now(): number };
+  /** Absent when the deployment has no Google Health OAuth client. */
+  fitbit?: FitbitClient;
   mailer: Mailer;
   pushSenders: PushSenders;
   /** HMAC key for sign-in codes and for the addresses in rate-limit document ids. */

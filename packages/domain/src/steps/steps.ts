@@ -69,3 +69,11 @@ export function selectHigherSteps(
       stepCountSchema.safeParse(steps).success && steps > (getStoredSteps(date) ?? 0),
   );
 }
+
+/** Where the Fitbit consent screen returns to the app. */
+export const FITBIT_RETURN_URL = 'sorrel://fitbit';
+
+export const fitbitAuthorizationResponseSchema = z.object({
+  code: z.string().min(1).max(2048),
+  state: z.string().min(1).max(128),
+});

@@ -1,0 +1,50 @@
+import type {
+  DevicePushToken,
+  LocalNotification,
+  NotificationPermission,
+  PushService,
+} from '@/services/push/PushService';
+
+/** Records what is scheduled and delivers nothing. */
+export class FakePushService implements PushService {
+  permission: NotificationPermission = 'undetermined';
+  /** What the member answers in the system prompt. */
+  promptResult: NotificationPermission = 'granted';
+  registerCount = 0;
+  pendingNotifications: LocalNotification[] = [];
+  private readonly tapListeners = new Set<(data: unknown) => void>();
+
+  async getPermission(): Promise<NotificationPermission> {
+    return this.permission;
+  }
+
+  async requestPermission(): Promise<NotificationPermission> {
+    if (this.permission === 'undetermined') this.permission = this.promptResult;
+    return this.permission;
+  }
+
+  async register(): Promise<DevicePushToken> {
+    this.registerCount += 1;
+    return { platform: 'android', token: 'fake-device-push-token' };
+  }
+
+  async send(notification: LocalNotification): Promise<void> {
+    const others = this.pendingNotifications.filter(({ id }) => id !== notification.id);
+    this.pendingNotifications = [...others, notification];
+  }
+
+  async cancel(idPrefix: string): Promise<void> {
+    this.pendingNotifications = this.pendingNotifications.filter(
+      ({ id }) => !id.startsWith(idPrefix),
+    );
+  }
+
+  subscribeToTaps(listener: (data: unknown) => void): () => void {
+    this.tapListeners.add(listener);
+    return () => this.tapListeners.delete(listener);
+  }
+
+  emitTap(data: unknown): void {
+    this.tapListeners.forEach((listener) => listener(data));
+  }
+}

@@ -1,0 +1,35 @@
+import { fitbitAuthorizationResponseSchema, stepRangeSchema } from '@sorrel/domain';
+
+import { enforceMemberRateLimit } from '../shared/rateLimit';
+import { createRouter, memberProcedure } from '../trpc';
+import {
+  completeAuthorization,
+  disconnectFitbit,
+  readFitbitSteps,
+  startAuthorization,
+} from './fitbitConnection';
+
+const RATE_LIMIT = { name: 'fitbit', maxCount: 60, windowMs: 60 * 60_000 };
+
+const limitedProcedure = memberProcedure.use(async ({ ctx, next }) => {
+  await enforceMemberRateLimit(ctx, ctx.caller.uid, RATE_LIMIT);
+  return next();
+});
+
+export const fitbitRouter = createRouter({
+  isConfigured: memberProcedure.query(({ ctx }) => ctx.services.fitbit !== undefined),
+
+  startAuthorization: limitedProcedure.mutation(({ ctx }) =>
+    startAuthorization(ctx, ctx.caller.uid),
+  ),
+
+  completeAuthorization: limitedProcedure
+    .input(fitbitAuthorizationResponseSchema)
+    .mutation(({ ctx, input }) => completeAuthorization(ctx, ctx.caller.uid, input)),
+
+  readSteps: limitedProcedure
+    .input(stepRangeSchema)
+    .query(({ ctx, input }) => readFitbitSteps(ctx, ctx.caller.uid, input)),
+
+  disconnect: memberProcedure.mutation(({ ctx }) => disconnectFitbit(ctx, ctx.caller.uid)),
+});

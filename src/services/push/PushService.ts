@@ -1,0 +1,36 @@
+import type { NotificationTrigger } from '@sorrel/domain';
+
+/** With `undetermined` the system prompt can still be shown; `denied` needs the Settings app. */
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface DevicePushToken {
+  /** `ios` is an APNs token and `android` an FCM token. */
+  platform: 'ios' | 'android';
+  token: string;
+}
+
+export interface LocalNotification {
+  /** Scheduling an id again replaces the pending notification. */
+  id: string;
+  title: string;
+  body: string;
+  /** Passed to the tap listener. */
+  data: Record<string, unknown>;
+  trigger: NotificationTrigger;
+}
+
+export interface PushService {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  /** Registers this device for remote notifications. Rejects when it cannot be reached. */
+  register(): Promise<DevicePushToken>;
+  /** Schedules a local notification. */
+  send(notification: LocalNotification): Promise<void>;
+  /** Cancels the pending notifications whose id starts with `idPrefix`, and no others. */
+  cancel(idPrefix: string): Promise<void>;
+  /**
+   * Reports the data of each tapped notification, local or remote, including the one that
+   * launched the app. Returns the unsubscribe function.
+   */
+  subscribeToTaps(listener: (data: unknown) => void): () => void;
+}
