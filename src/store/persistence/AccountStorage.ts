@@ -1,0 +1,84 @@
+import { v4 as createUuid } from 'uuid';
+import { z } from 'zod';
+
+import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
+
+import { FORMAT_VERSION, MANIFEST_KEY } from './storageFormat';
+
+const versionedValueSchema = z.object({
+  formatVersion: z.literal(FORMAT_VERSION),
+  value: z.unknown().optional(),
+});
+
+interface ReadOptions<Value> {
+  /** Stored and returned instead of an unreadable value. */
+  replacement?: Value;
+  /** Awaited after an unreadable value is copied to quarantine and before it is replaced. */
+  onUnreadable?: () => Promise<void>;
+}
+
+/** Returns `null` when `text` is not JSON, has another format version or fails `schema`. */
+function parseStoredValue<Value>(text: string, schema: z.ZodType<Value>): { value?: Value } | null {
+  try {
+    const { value } = versionedValueSchema.parse(JSON.parse(text));
+    return { value: schema.optional().parse(value) };
+  } catch {
+    return null;
+  }
+}
+
+/** Reads and writes the versioned, validated values of one account. */
+export class AccountStorage {
+  private readonly keyPrefix: string;
+  private isClosed = false;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    accountId: string,
+  ) {
+    this.keyPrefix = `accounts/${accountId}/`;
+  }
+
+  /** Returns `undefined` when `key` has no value. */
+  async read<Value>(
+    key: string,
+    schema: z.ZodType<Value>,
+    { replacement, onUnreadable }: ReadOptions<Value> = {},
+  ): Promise<Value | undefined> {
+    const text = await this.storage.getItem(this.keyPrefix + key);
+    if (text === null) return undefined;
+    const parsed = parseStoredValue(text, schema);
+    if (parsed) return parsed.value;
+    await this.writeText(`quarantine/${key}/${createUuid()}`, text);
+    await onUnreadable?.();
+    await this.write(key, replacement);
+    return replacement;
+  }
+
+  async write(key: string, value: unknown): Promise<void> {
+    await this.writeText(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value }));
+  }
+
+  async listKeys(prefix: string): Promise<string[]> {
+    const keys = await this.storage.getAllKeys();
+    return keys
+      .filter((key) => key.startsWith(this.keyPrefix + prefix))
+      .map((key) => key.slice(this.keyPrefix.length));
+  }
+
+  /** Discards every later write, such as that of a response that arrives after sign-out. */
+  close(): void {
+    this.isClosed = true;
+  }
+
+  /** Removes the manifest first, so that an interrupted erase is followed by a full pull. */
+  async erase(): Promise<void> {
+    await this.storage.multiRemove([this.keyPrefix + MANIFEST_KEY]);
+    const keys = await this.listKeys('');
+    if (keys.length > 0) await this.storage.multiRemove(keys.map((key) => this.keyPrefix + key));
+  }
+
+  private async writeText(key: string, text: string): Promise<void> {
+    if (!this.isClosed) await this.storage.setItem(this.keyPrefix + key, text);
+  }
+}

@@ -1,0 +1,172 @@
+import {
+  calculateWaterGoalMl,
+  type DailyTargets,
+  getNextUpdatedAt,
+  getRecordKey,
+  MAX_RECORD_DATA_LENGTH,
+  parseRecordData,
+  PROFILE_RECORD_ID,
+  type ProfileFields,
+  type RecordData,
+  recordIdSchema,
+  type RecordIdentity,
+  type RecordType,
+  toLocalDate,
+} from '@sorrel/domain';
+import { v7 as createUuid } from 'uuid';
+
+import type { Clock } from '@/services/clock/Clock';
+
+import type { AppStore } from '../createStore';
+import type { StateLoader } from '../persistence/StateLoader';
+import { type DateRange, getPartitionKey } from './partitionKeys';
+import { putRecords } from './putRecords';
+import { selectRecords, selectStoredRecord } from './recordSelectors';
+import { type MemberRecord, type StoredRecord, toMemberRecord } from './storedRecord';
+
+/** Creates or replaces a record. Without `id` it gets a time-ordered UUID. */
+type SaveOperation = { [Type in RecordType]: SaveOperationOf<Type> }[RecordType];
+interface SaveOperationOf<Type extends RecordType> {
+  type: Type;
+  data: RecordData<Type>;
+  id?: string;
+}
+export type WriteOperation = SaveOperation | { remove: RecordIdentity };
+
+/** Restores what a write replaced. It is itself a newer write, so it syncs like any other. */
+export type Undo = () => Promise<void>;
+
+export interface RecordActions {
+  /** Applies `operations` in one state change. Rejects, and writes nothing, on invalid data. */
+  writeRecords: (operations: readonly WriteOperation[]) => Promise<Undo>;
+  saveRecord: <Type extends RecordType>(
+    type: Type,
+    data: RecordData<Type>,
+    id?: string,
+  ) => Promise<Undo>;
+  /** A changed `date` moves the record, because the date is part of its identity. */
+  updateRecord: <Type extends RecordType>(
+    record: MemberRecord<Type>,
+    changes: Partial<RecordData<Type>>,
+  ) => Promise<Undo>;
+  deleteRecord: (record: RecordIdentity) => Promise<Undo>;
+  /** `targets` take effect today; earlier dates keep theirs. */
+  saveProfile: (profile: ProfileFields, targets?: DailyTargets) => Promise<Undo>;
+  readRecords: <Type extends RecordType>(
+    type: Type,
+    range?: DateRange,
+  ) => Promise<MemberRecord<Type>[]>;
+}
+
+/** The new content of a record; `data` is absent for a deletion. */
+type RecordChange = RecordIdentity & Pick<StoredRecord, 'data'>;
+
+function toSaveChange({ type, data, id = createUuid() }: SaveOperationOf<RecordType>): RecordChange {
+  const result = parseRecordData(type, data);
+  if (!result.success) {
+    // Paths only: the values are health data, and this message can reach a crash report.
+    const paths = result.error.issues.map((issue) => issue.path.join('.'));
+    throw new Error(`data of type "${type}" is invalid at: ${paths.join(', ')}`);
+  }
+  const dataLength = JSON.stringify(result.data).length;
+  if (dataLength > MAX_RECORD_DATA_LENGTH) {
+    throw new Error(`data length must be at most ${MAX_RECORD_DATA_LENGTH}, received ${dataLength}`);
+  }
+  const date = 'date' in result.data ? result.data.date : undefined;
+  return { type, id: recordIdSchema.parse(id), date, data: result.data };
+}
+
+function toRemoveChange({ type, id, date }: RecordIdentity): RecordChange {
+  return { type, id, date };
+}
+
+/** Returns the fields that a later release added to `record`, which an edit must not drop. */
+function getUnknownFields(record: StoredRecord | undefined): StoredRecord['data'] {
+  const knownData = record && toMemberRecord(record)?.data;
+  if (!knownData) return {};
+  return Object.fromEntries(
+    Object.entries(record.data ?? {}).filter(([field]) => !(field in knownData)),
+  );
+}
+
+interface RecordActionDependencies {
+  store: AppStore;
+  loader: StateLoader;
+  clock: Clock;
+  deviceId: string;
+  onWrite: () => void;
+}
+
+/** Creates the only path by which the app changes a member's records. */
+export function createRecordActions({
+  store,
+  loader,
+  clock,
+  deviceId,
+  onWrite,
+}: RecordActionDependencies): RecordActions {
+  function createVersion({ data, ...identity }: RecordChange): StoredRecord {
+    const previous = selectStoredRecord(store.getState(), identity);
+    const updatedAt = getNextUpdatedAt(clock.now(), previous?.updatedAt);
+    return {
+      ...identity,
+      ...(data ? { data: { ...getUnknownFields(previous), ...data } } : { deletedAt: updatedAt }),
+      updatedAt,
+      deviceId,
+      syncState: 'pending',
+      baseUpdatedAt: previous?.syncState === 'synced' ? previous.updatedAt : previous?.baseUpdatedAt,
+    };
+  }
+
+  async function applyChanges(changes: readonly RecordChange[]): Promise<Undo> {
+    await loader.loadPartitions(changes.map(getPartitionKey));
+    const inverseChanges = changes.map((change) => ({
+      ...change,
+      data: selectStoredRecord(store.getState(), change)?.data,
+    }));
+    putRecords(store, changes.map(createVersion));
+    onWrite();
+    return async () => {
+      await applyChanges(inverseChanges);
+    };
+  }
+
+  const writeRecords: RecordActions['writeRecords'] = async (operations) =>
+    applyChanges(
+      operations.map((operation) =>
+        'remove' in operation ? toRemoveChange(operation.remove) : toSaveChange(operation),
+      ),
+    );
+
+  return {
+    writeRecords,
+    saveRecord: async (type, data, id) => applyChanges([toSaveChange({ type, data, id })]),
+    deleteRecord: (record) => writeRecords([{ remove: record }]),
+
+    async updateRecord(record, changes) {
+      const { type, id, date } = record;
+      const change = toSaveChange({ type, id, data: { ...record.data, ...changes } });
+      if (getRecordKey(change) === getRecordKey(record)) return applyChanges([change]);
+      // An id that is the date, as for a weight, follows the date.
+      const movedId = id === date ? (change.date ?? id) : id;
+      return applyChanges([{ ...change, id: movedId }, toRemoveChange(record)]);
+    },
+
+    saveProfile(profile, targets) {
+      const operations: WriteOperation[] = [
+        { type: 'profile', id: PROFILE_RECORD_ID, data: profile },
+      ];
+      if (targets) {
+        const effectiveDate = toLocalDate(clock.now());
+        const data = { ...targets, effectiveDate, waterMl: calculateWaterGoalMl(profile.weightKg) };
+        operations.unshift({ type: 'targetPeriod', id: effectiveDate, data });
+      }
+      return writeRecords(operations);
+    },
+
+    async readRecords(type, range) {
+      await loader.loadRecords(type, range);
+      return selectRecords(store.getState(), type, range);
+    },
+  };
+}

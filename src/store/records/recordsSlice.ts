@@ -1,0 +1,58 @@
+import { createSlice, type Draft, type PayloadAction } from '@reduxjs/toolkit';
+import { calculateDailyTotals, type DailyTotal, type RecordType } from '@sorrel/domain';
+
+import { createDayMask, type LoggedDayMasks } from './loggedDays';
+import { getPartitionKey, type Month, parsePartitionKey, type PartitionKey } from './partitionKeys';
+import { listMemberRecords, type Partition } from './storedRecord';
+
+export interface RecordsState {
+  /** The loaded partitions. A loaded partition without records is `{}`. */
+  partitions: Record<PartitionKey, Partition>;
+  /** The types of which every partition is loaded. */
+  completeTypes: Partial<Record<RecordType, true>>;
+  /** The loaded months of the index that is derived from food entries. */
+  monthTotals: Record<Month, DailyTotal[]>;
+  loggedDayMasks: LoggedDayMasks;
+}
+
+const initialState: RecordsState = {
+  partitions: {},
+  completeTypes: {},
+  monthTotals: {},
+  loggedDayMasks: {},
+};
+
+function updateTotals(state: Draft<RecordsState>, key: PartitionKey, partition: Partition): void {
+  const { type, month } = parsePartitionKey(key);
+  if (type !== 'foodEntry' || month === undefined) return;
+  const entries = listMemberRecords<'foodEntry'>(partition).map((record) => record.data);
+  const totals = (state.monthTotals[month] ?? [])
+    .filter(({ date }) => getPartitionKey({ type, date }) !== key)
+    .concat(calculateDailyTotals(entries))
+    .sort((left, right) => (left.date < right.date ? -1 : 1));
+  state.monthTotals[month] = totals;
+  state.loggedDayMasks[month] = createDayMask(totals.map(({ date }) => date));
+}
+
+export const recordsSlice = createSlice({
+  name: 'records',
+  initialState,
+  reducers: {
+    /** The totals of a food partition's month must be loaded before the partition is set. */
+    setPartitions(state, { payload }: PayloadAction<Record<PartitionKey, Partition>>) {
+      for (const [key, partition] of Object.entries(payload)) {
+        state.partitions[key] = partition;
+        updateTotals(state, key, partition);
+      }
+    },
+    setMonthTotals(state, { payload }: PayloadAction<Record<Month, DailyTotal[]>>) {
+      Object.assign(state.monthTotals, payload);
+    },
+    setLoggedDayMasks(state, { payload }: PayloadAction<LoggedDayMasks>) {
+      state.loggedDayMasks = payload;
+    },
+    markTypeComplete(state, { payload }: PayloadAction<RecordType>) {
+      state.completeTypes[payload] = true;
+    },
+  },
+});

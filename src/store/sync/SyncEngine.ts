@@ -1,0 +1,109 @@
+import {
+  limitBatchLength,
+  MAX_PUSH_RECORD_COUNT,
+  type PullRequest,
+  type PullResponse,
+  type PushRequest,
+  type PushResponse,
+  recordEnvelopeSchema,
+} from '@sorrel/domain';
+
+import type { Clock } from '@/services/clock/Clock';
+
+import type { AppStore } from '../createStore';
+import type { StateLoader } from '../persistence/StateLoader';
+import type { StatePersister } from '../persistence/StatePersister';
+import { getPartitionKey } from '../records/partitionKeys';
+import { putRecords } from '../records/putRecords';
+import { selectStoredRecord, selectUnsyncedRecords } from '../records/recordSelectors';
+import { getJsonLength, type StoredRecord } from '../records/storedRecord';
+import { mergeServerRecord, resolvePushResult } from './resolvePushResult';
+import { syncSlice } from './syncSlice';
+
+export interface SyncTransport {
+  push: (request: PushRequest) => Promise<PushResponse>;
+  pull: (request: PullRequest) => Promise<PullResponse>;
+}
+
+/** Exchanges records with the server. Any request can be lost or repeated without harm. */
+export class SyncEngine {
+  private isStopped = false;
+
+  constructor(
+    private readonly store: AppStore,
+    private readonly loader: StateLoader,
+    private readonly persister: StatePersister,
+    private readonly transport: SyncTransport,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Pushes every pending record, then pulls to the end. Calls must not overlap. */
+  async sync(): Promise<void> {
+    let isUpToDate = false;
+    while (!this.isStopped) {
+      const batch = this.selectBatch();
+      if (batch.length > 0) isUpToDate = await this.pushBatch(batch);
+      else if (!isUpToDate) isUpToDate = await this.pullPage();
+      else break;
+    }
+    const progress = { hasPulledAll: isUpToDate, lastSyncedAt: this.clock.now() };
+    if (!this.isStopped) this.store.dispatch(syncSlice.actions.setProgress(progress));
+  }
+
+  requeueFailedRecords(): void {
+    const records = selectUnsyncedRecords(this.store.getState(), 'failed');
+    putRecords(
+      this.store,
+      records.map((record) => ({ ...record, syncState: 'pending' })),
+    );
+  }
+
+  /** No request starts after this call, so none carries the next account's token. */
+  stop(): void {
+    this.isStopped = true;
+  }
+
+  private selectBatch(): StoredRecord[] {
+    const records = selectUnsyncedRecords(this.store.getState(), 'pending');
+    return limitBatchLength(records.slice(0, MAX_PUSH_RECORD_COUNT), getJsonLength);
+  }
+
+  /** Resolves to whether the device holds everything that the server does. */
+  private async pushBatch(batch: StoredRecord[]): Promise<boolean> {
+    // A version that the server holds but a restart forgot could be issued again for other data.
+    await this.persister.flush();
+    if (this.isStopped) return false;
+    const records = batch.map((record) => recordEnvelopeSchema.parse(record));
+    const { results, previousCursor, cursor, serverTime } = await this.transport.push({ records });
+    const clockReading = { deviceTime: this.clock.now(), serverTime };
+    const state = this.store.getState();
+    const resolvedRecords = batch.flatMap((record, index) => {
+      const result = results[index];
+      // A record that was edited during the request stays pending.
+      const isUnchanged = selectStoredRecord(state, record) === record;
+      return result && isUnchanged ? resolvePushResult(record, result, clockReading) : [];
+    });
+    putRecords(this.store, resolvedRecords);
+    return this.advanceCursor(previousCursor, cursor);
+  }
+
+  /** Resolves to whether the device holds everything that the server does. */
+  private async pullPage(): Promise<boolean> {
+    const previousCursor = this.store.getState().sync.cursor;
+    const { records, cursor, hasMore } = await this.transport.pull({ cursor: previousCursor });
+    await this.loader.loadPartitions(records.map(getPartitionKey));
+    const state = this.store.getState();
+    const mergedRecords = records.flatMap(
+      (record) => mergeServerRecord(selectStoredRecord(state, record), record) ?? [],
+    );
+    putRecords(this.store, mergedRecords);
+    return this.advanceCursor(previousCursor, cursor) && !hasMore;
+  }
+
+  /** Returns `false`, and keeps the cursor, when that would skip records. */
+  private advanceCursor(expectedCursor: number, cursor: number): boolean {
+    if (this.store.getState().sync.cursor !== expectedCursor) return false;
+    this.store.dispatch(syncSlice.actions.setProgress({ cursor }));
+    return true;
+  }
+}

@@ -1,0 +1,30 @@
+import { shallowEqual } from 'react-redux';
+
+import type { RootState } from '../createStore';
+import { selectUnsyncedRecords } from '../records/recordSelectors';
+import { useAppSelector } from '../useAppSelector';
+import type { SyncPhase } from './syncSlice';
+
+interface SyncStatus {
+  phase: SyncPhase;
+  pendingCount: number;
+  /** Number of records that the server rejected. `syncNow` sends them again. */
+  failedCount: number;
+  lastSyncedAt: number | null;
+  /** Whether the device's storage is failing. Reads and writes are retried until it recovers. */
+  hasStorageError: boolean;
+}
+
+export function selectSyncStatus(state: RootState): SyncStatus {
+  return {
+    phase: state.sync.phase,
+    pendingCount: selectUnsyncedRecords(state, 'pending').length,
+    failedCount: selectUnsyncedRecords(state, 'failed').length,
+    lastSyncedAt: state.sync.lastSyncedAt,
+    hasStorageError: state.storageStatus.hasReadError || state.storageStatus.hasWriteError,
+  };
+}
+
+export function useSyncStatus(): SyncStatus {
+  return useAppSelector(selectSyncStatus, shallowEqual);
+}
