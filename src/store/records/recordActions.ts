@@ -61,7 +61,11 @@ export interface RecordActions {
 /** The new content of a record; `data` is absent for a deletion. */
 type RecordChange = RecordIdentity & Pick<StoredRecord, 'data'>;
 
-function toSaveChange({ type, data, id = createUuid() }: SaveOperationOf<RecordType>): RecordChange {
+function toSaveChange({
+  type,
+  data,
+  id = createUuid(),
+}: SaveOperationOf<RecordType>): RecordChange {
   const result = parseRecordData(type, data);
   if (!result.success) {
     // Paths only: the values are health data, and this message can reach a crash report.
@@ -70,7 +74,9 @@ function toSaveChange({ type, data, id = createUuid() }: SaveOperationOf<RecordT
   }
   const dataLength = JSON.stringify(result.data).length;
   if (dataLength > MAX_RECORD_DATA_LENGTH) {
-    throw new Error(`data length must be at most ${MAX_RECORD_DATA_LENGTH}, received ${dataLength}`);
+    throw new Error(
+      `data length must be at most ${MAX_RECORD_DATA_LENGTH}, received ${dataLength}`,
+    );
   }
   const date = 'date' in result.data ? result.data.date : undefined;
   return { type, id: recordIdSchema.parse(id), date, data: result.data };
@@ -114,7 +120,8 @@ export function createRecordActions({
       updatedAt,
       deviceId,
       syncState: 'pending',
-      baseUpdatedAt: previous?.syncState === 'synced' ? previous.updatedAt : previous?.baseUpdatedAt,
+      baseUpdatedAt:
+        previous?.syncState === 'synced' ? previous.updatedAt : previous?.baseUpdatedAt,
     };
   }
 

@@ -1,0 +1,78 @@
+import {
+  createTRPCClient,
+  httpBatchLink,
+  httpLink,
+  retryLink,
+  splitLink,
+  type TRPCClient,
+  type TRPCLink,
+} from '@trpc/client';
+
+import type { AppRouter } from '../../../functions/src/router';
+import type { AuthService } from '../auth/AuthService';
+import { fetchWithTimeout } from './fetchWithTimeout';
+
+export type ApiClient = TRPCClient<AppRouter>;
+
+const MAX_BATCH_SIZE = 20;
+const TIMEOUTS_MS = { signIn: 20_000, query: 30_000, mutation: 60_000, photoAnalysis: 90_000 };
+
+/** Creates the client of the functions. A request carries the token of the current session. */
+export function createApiClient(functionsUrl: string, auth: AuthService): ApiClient {
+  let uid: string | undefined;
+  let isTokenExpired = false;
+  auth.subscribe((session) => {
+    uid = session?.uid;
+  });
+
+  async function createHeaders(): Promise<Record<string, string>> {
+    const forceRefresh = isTokenExpired;
+    isTokenExpired = false;
+    const idToken = uid && (await auth.getIdToken(uid, { forceRefresh }));
+    return idToken ? { authorization: `Bearer ${idToken}` } : {};
+  }
+
+  const createLinkOptions = (functionName: string, timeoutMs: number) => ({
+    url: `${functionsUrl}/${functionName}`,
+    // Keeps search text and dates out of request logs.
+    methodOverride: 'POST' as const,
+    headers: createHeaders,
+    fetch: (url: unknown, init?: object) => fetchWithTimeout(String(url), init, timeoutMs),
+  });
+
+  const routeFunction = (
+    functionName: 'signIn' | 'photoAnalysis',
+    otherLink: TRPCLink<AppRouter>,
+  ): TRPCLink<AppRouter> =>
+    splitLink({
+      condition: ({ path }) => path.startsWith(`${functionName}.`),
+      true: httpLink(createLinkOptions(functionName, TIMEOUTS_MS[functionName])),
+      false: otherLink,
+    });
+
+  // A mutation is never batched: it can be large, and its failure must be its own.
+  const apiFunctionLink = splitLink<AppRouter>({
+    condition: ({ type }) => type === 'query',
+    true: httpBatchLink({
+      ...createLinkOptions('api', TIMEOUTS_MS.query),
+      maxItems: MAX_BATCH_SIZE,
+    }),
+    false: httpLink(createLinkOptions('api', TIMEOUTS_MS.mutation)),
+  });
+
+  // The SDK judges expiry by the device clock, so a clock that is behind sends an expired token.
+  const tokenRefreshLink = retryLink<AppRouter>({
+    retry({ error, attempts }) {
+      if (attempts > 1 || error.data?.reason !== 'token_expired') return false;
+      isTokenExpired = true;
+      return true;
+    },
+  });
+
+  return createTRPCClient<AppRouter>({
+    links: [
+      tokenRefreshLink,
+      routeFunction('signIn', routeFunction('photoAnalysis', apiFunctionLink)),
+    ],
+  });
+}

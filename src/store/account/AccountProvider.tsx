@@ -1,0 +1,54 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { Provider } from 'react-redux';
+
+import { useServices } from '@/services/ServicesContext';
+
+import { AccountContext } from './AccountContext';
+import { type Account, openAccount } from './openAccount';
+import { startAccount } from './startAccount';
+
+interface AccountProviderProps {
+  accountId: string;
+  /** Rendered while the account's data is read from storage. */
+  fallback?: ReactNode;
+  children: ReactNode;
+}
+
+/** Provides the store of a signed-in account. An unreadable storage reaches the error boundary. */
+export function AccountProvider({
+  accountId,
+  fallback = null,
+  children,
+}: AccountProviderProps): ReactNode {
+  const services = useServices();
+  const [account, setAccount] = useState<Account>();
+  const [failure, setFailure] = useState<{ error: unknown }>();
+
+  useEffect(() => {
+    let isCancelled = false;
+    let stopAccount: (() => void) | undefined;
+    const opening = openAccount(accountId, services).then(
+      (openedAccount) => {
+        if (!isCancelled) {
+          stopAccount = startAccount(openedAccount, services);
+          setAccount(openedAccount);
+        }
+        return openedAccount;
+      },
+      (error: unknown) => setFailure({ error }),
+    );
+    return () => {
+      isCancelled = true;
+      stopAccount?.();
+      void opening.then((openedAccount) => openedAccount?.close());
+    };
+  }, [accountId, services]);
+
+  if (failure) throw failure.error;
+  if (account?.accountId !== accountId) return fallback;
+  return (
+    <AccountContext value={account}>
+      <Provider store={account.store}>{children}</Provider>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,33 @@
+import { useCallback, useEffect, useEffectEvent } from 'react';
+
+import { useServices } from '@/services/ServicesContext';
+
+import { useAccount } from './AccountContext';
+import { signOutAccount } from './signOutAccount';
+
+export function useAccountId(): string {
+  return useAccount().accountId;
+}
+
+/** Returns an id that is stable on this device until the member signs out. */
+export function useDeviceId(): string {
+  return useAccount().deviceId;
+}
+
+/** Returns a function that erases the account's local data, synced or not, and signs out. */
+export function useSignOut(): () => Promise<void> {
+  const account = useAccount();
+  const services = useServices();
+  return useCallback(() => signOutAccount(account, services), [account, services]);
+}
+
+/** Runs `cleanup` at sign-out, if the calling component is mounted then. */
+export function useSignOutCleanup(cleanup: () => Promise<void> | void): void {
+  const { signOutCleanups } = useAccount();
+  const runLatestCleanup = useEffectEvent(cleanup);
+  useEffect(() => {
+    const runCleanup = (): Promise<void> | void => runLatestCleanup();
+    signOutCleanups.add(runCleanup);
+    return () => void signOutCleanups.delete(runCleanup);
+  }, [signOutCleanups]);
+}

@@ -1,0 +1,43 @@
+import { setupListeners } from '@reduxjs/toolkit/query';
+import { AppState } from 'react-native';
+
+import type { AppServices } from '@/services/AppServices';
+
+import { trackCurrentDate } from '../calendar/trackCurrentDate';
+import { serverApi } from '../server/serverApi';
+import type { Account } from './openAccount';
+import { signOutAccount } from './signOutAccount';
+
+/** Connects an open account to the app's life cycle. Returns a function that disconnects it. */
+export function startAccount(account: Account, services: AppServices): () => void {
+  const { store, scheduler } = account;
+  const stopTrackingDate = trackCurrentDate(store, services.clock);
+
+  const stopListening = setupListeners(store.dispatch, (dispatch, queryEvents) => {
+    const unsubscribeNetwork = services.network.subscribe((isOnline) => {
+      dispatch(isOnline ? queryEvents.onOnline() : queryEvents.onOffline());
+      void scheduler.sync();
+    });
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'inactive') return;
+      dispatch(appState === 'active' ? queryEvents.onFocus() : queryEvents.onFocusLost());
+      void scheduler.sync();
+    });
+    return () => {
+      unsubscribeNetwork();
+      subscription.remove();
+    };
+  });
+
+  scheduler.start(({ reason }) => {
+    if (reason === 'account_deleted') void signOutAccount(account, services);
+    // The data stays, so that signing in again after a password reset loses no unsynced record.
+    if (reason === 'token_revoked') void services.auth.signOut();
+  });
+
+  return () => {
+    stopTrackingDate();
+    stopListening();
+    store.dispatch(serverApi.util.resetApiState());
+  };
+}
