@@ -9,6 +9,7 @@ import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import { readEnvironment } from '@/environment';
+import { createApiClient } from '@/services/api/createApiClient';
 import type { AppServices } from '@/services/AppServices';
 import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
 import { systemClock } from '@/services/clock/systemClock';
@@ -25,12 +26,14 @@ const firebaseAuth = initializeAuth(initializeApp(environment.firebaseOptions), 
 const auth = createFirebaseAuthService(firebaseAuth, AsyncStorage);
 
 const services: AppServices = {
+  api: createApiClient(environment.functionsUrl, auth),
   auth,
   clock: systemClock,
   crashReporter: createCrashlyticsReporter(),
   deviceSteps: Platform.OS === 'ios' ? healthKitStepSource : healthConnectStepSource,
   network: createNetInfoNetworkStatus(),
   push: createExpoPushService(),
+  storage: AsyncStorage,
 };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
+import { createApiClient } from '@/services/api/createApiClient';
 import type { AppServices } from '@/services/AppServices';
 import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
 import { createNetInfoNetworkStatus } from '@/services/network/createNetInfoNetworkStatus';
@@ -31,9 +32,11 @@ export function createDevServices(environment: EmulatorEnvironment): AppServices
   );
   return {
     ...createFakeServices(),
+    api: createApiClient(environment.functionsUrl, auth),
     auth,
     crashReporter: consoleCrashReporter,
     network: createNetInfoNetworkStatus(),
+    storage: AsyncStorage,
     ...(isBrowser ? createBrowserServices() : createPhoneServices()),
   };
 }

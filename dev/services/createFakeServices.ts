@@ -4,6 +4,7 @@ import { FakeClock } from './FakeClock';
 import { FakeCrashReporter } from './FakeCrashReporter';
 import { FakePushService } from './FakePushService';
 import { FakeStepSource } from './FakeStepSource';
+import { InMemoryKeyValueStorage } from './InMemoryKeyValueStorage';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -15,5 +16,6 @@ export function createFakeServices() {
     deviceSteps: new FakeStepSource(),
     network: new ObservableNetworkStatus(),
     push: new FakePushService(),
+    storage: new InMemoryKeyValueStorage(),
   };
 }

@@ -2,6 +2,7 @@ import { signInRouter } from './signIn/signInRouter';
 import { accountStatusRouter } from './account/accountStatusRouter';
 import { noticesRouter } from './notices/noticesRouter';
 import { fitbitRouter } from './fitbit/fitbitRouter';
+import { syncRouter } from './sync/syncRouter';
 import { createRouter, mergeRouters } from './trpc';
 
 /** The procedures of the `api` function. */
@@ -9,6 +10,7 @@ export const apiFunctionRouter = createRouter({
   accountStatus: accountStatusRouter,
   fitbit: fitbitRouter,
   notices: noticesRouter,
+  sync: syncRouter,
 });
 
 /** The `signIn` function is separate because it accepts anonymous callers and sends mail. */

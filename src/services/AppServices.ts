@@ -1,16 +1,20 @@
+import type { ApiClient } from './api/createApiClient';
 import type { AuthService } from './auth/AuthService';
 import type { Clock } from './clock/Clock';
 import type { CrashReporter } from './crashReporter/CrashReporter';
 import type { NetworkStatus } from './network/NetworkStatus';
 import type { PushService } from './push/PushService';
 import type { StepSource } from './steps/StepSource';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
 
 /** Every device and outside service that the app uses. An entry point supplies the adapters. */
 export interface AppServices {
+  api: ApiClient;
   auth: AuthService;
   clock: Clock;
   crashReporter: CrashReporter;
   deviceSteps: StepSource;
   network: NetworkStatus;
   push: PushService;
+  storage: KeyValueStorage;
 }

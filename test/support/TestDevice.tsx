@@ -4,6 +4,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
 
 import { App } from '@/App';
+import { createApiClient } from '@/services/api/createApiClient';
 import type { AppServices } from '@/services/AppServices';
 import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
 
@@ -67,6 +68,6 @@ export class TestDevice {
       createEmulatorAuth(testEnvironment, persistence, this.firebaseAppName),
       this.authStorage,
     );
-    return { ...this.services, auth };
+    return { ...this.services, api: createApiClient(testEnvironment.functionsUrl, auth), auth };
   }
 }
