@@ -1,0 +1,143 @@
+import { createGoogleHealthClient } from '../../functions/src/fitbit/createGoogleHealthClient';
+import { createFitbitReturnUrl } from '../../functions/src/fitbit/fitbitReturnUrl';
+import { type ApiCaller, createTestBackend } from '../support/backend';
+import { GoogleHealthServer, REFRESH_TOKEN } from '../support/GoogleHealthServer';
+
+const RANGE = { startDate: '2027-01-04', endDate: '2027-01-08' };
+const backend = createTestBackend();
+let server: GoogleHealthServer;
+let fitbit: ApiCaller['fitbit'];
+
+async function connect() {
+  return fitbit.completeAuthorization(server.grantConsent(await fitbit.startAuthorization()));
+}
+
+beforeEach(async () => {
+  server = new GoogleHealthServer();
+  server.days = [9, 8, 7, 6, 5, 4, 3].map((day) => ({
+    date: { year: 2027, month: 1, day },
+    steps: day === 6 ? undefined : day * 1000,
+  }));
+  const url = await server.start();
+  const client = createGoogleHealthClient({
+    clientId: 'client-id',
+    clientSecret: 'client-secret',
+    redirectUri: 'https://functions.example/fitbitRedirect',
+    apiUrl: url,
+    oauthUrl: url,
+  });
+  Object.assign(backend.services, { fitbit: client });
+  fitbit = (await backend.createTestUser()).api.fitbit;
+});
+afterEach(() => server.close());
+afterAll(() => backend.close());
+
+describe('authorization', () => {
+  it('is not offered without a configured client', async () => {
+    Object.assign(backend.services, { fitbit: undefined });
+    expect(await fitbit.isConfigured()).toBe(false);
+    await expect(fitbit.startAuthorization()).rejects.toMatchObject({
+      reason: 'fitbit_not_configured',
+    });
+  });
+
+  it('connects with state and PKCE, and returns no token', async () => {
+    const url = await fitbit.startAuthorization();
+    expect(url).toContain('code_challenge_method=S256');
+    const result = await fitbit.completeAuthorization(server.grantConsent(url));
+    expect(result).toBe('granted');
+    expect(JSON.stringify([url, await fitbit.readSteps(RANGE)])).not.toContain(REFRESH_TOKEN);
+  });
+
+  it('refuses the state of another account', async () => {
+    const response = server.grantConsent(await fitbit.startAuthorization());
+    const otherFitbit = (await backend.createTestUser()).api.fitbit;
+    await otherFitbit.startAuthorization();
+    await expect(otherFitbit.completeAuthorization(response)).rejects.toMatchObject({
+      reason: 'invalid_state',
+    });
+  });
+
+  it('refuses a state that was already used', async () => {
+    const response = server.grantConsent(await fitbit.startAuthorization());
+    await fitbit.completeAuthorization(response);
+    await expect(fitbit.completeAuthorization(response)).rejects.toMatchObject({
+      reason: 'invalid_state',
+    });
+  });
+
+  it('refuses a state after 15 minutes', async () => {
+    const response = server.grantConsent(await fitbit.startAuthorization());
+    backend.services.clock.advanceBy(16 * 60_000);
+    await expect(fitbit.completeAuthorization(response)).rejects.toMatchObject({
+      reason: 'invalid_state',
+    });
+  });
+
+  it('reports an account without a Google Health profile, and stores nothing', async () => {
+    server.isLinked = false;
+    expect(await connect()).toBe('account_not_linked');
+    server.isLinked = true;
+    expect(await fitbit.readSteps(RANGE)).toEqual({ status: 'denied' });
+  });
+
+  it('reports an unticked scope as denied', async () => {
+    server.isScopeGranted = false;
+    expect(await connect()).toBe('denied');
+  });
+
+  it('forwards only the code and the state to the app', () => {
+    expect(createFitbitReturnUrl({ code: '4/a&b', state: 's', scope: 'x' })).toBe(
+      'sorrel://fitbit?code=4%2Fa%26b&state=s',
+    );
+    expect(createFitbitReturnUrl({ error: 'access_denied' })).toBe('sorrel://fitbit');
+  });
+});
+
+describe('readSteps', () => {
+  const expectedResult = {
+    status: 'granted',
+    days: [8, 7, 5, 4].map((day) => ({ date: `2027-01-0${day}`, steps: day * 1000 })),
+  };
+
+  beforeEach(connect);
+
+  it('reads every page of an inclusive range and omits days without data', async () => {
+    expect(await fitbit.readSteps(RANGE)).toEqual(expectedResult);
+  });
+
+  it('retries after 429', async () => {
+    server.throttledRequestCount = 2;
+    expect(await fitbit.readSteps(RANGE)).toEqual(expectedResult);
+  });
+
+  it('stays connected when 429 outlasts the retries', async () => {
+    server.throttledRequestCount = 4;
+    await expect(fitbit.readSteps(RANGE)).rejects.toMatchObject({ reason: 'fitbit_unavailable' });
+    expect(await fitbit.readSteps(RANGE)).toEqual(expectedResult);
+  });
+
+  it('reports a revoked token as denied, and deletes it', async () => {
+    server.isRevoked = true;
+    expect(await fitbit.readSteps(RANGE)).toEqual({ status: 'denied' });
+    server.isRevoked = false;
+    expect(await fitbit.readSteps(RANGE)).toEqual({ status: 'denied' });
+  });
+
+  it('does not use the token of another account', async () => {
+    const { api } = await backend.createTestUser();
+    expect(await api.fitbit.readSteps(RANGE)).toEqual({ status: 'denied' });
+  });
+
+  it('refuses a range over 90 days', async () => {
+    await expect(fitbit.readSteps({ ...RANGE, startDate: '2026-01-01' })).rejects.toMatchObject({
+      code: 'BAD_REQUEST',
+    });
+  });
+
+  it('ends with a disconnect, which revokes the token', async () => {
+    await fitbit.disconnect();
+    expect(server.isRevoked).toBe(true);
+    expect(await fitbit.readSteps(RANGE)).toEqual({ status: 'denied' });
+  });
+});
