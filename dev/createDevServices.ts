@@ -9,6 +9,7 @@ import { createNetInfoNetworkStatus } from '@/services/network/createNetInfoNetw
 import { createExpoPushService } from '@/services/push/createExpoPushService';
 
 import type { EmulatorEnvironment } from './emulatorEnvironment';
+import { createBrowserNetworkStatus } from './preview/createBrowserNetworkStatus';
 import { consoleCrashReporter } from './services/consoleCrashReporter';
 import { createEmulatorAuth } from './services/createEmulatorAuth';
 import { createFakeServices } from './services/createFakeServices';
@@ -35,7 +36,7 @@ export function createDevServices(environment: EmulatorEnvironment): AppServices
     api: createApiClient(environment.functionsUrl, auth),
     auth,
     crashReporter: consoleCrashReporter,
-    network: createNetInfoNetworkStatus(),
+    network: isBrowser ? createBrowserNetworkStatus() : createNetInfoNetworkStatus(),
     storage: AsyncStorage,
     ...(isBrowser ? createBrowserServices() : createPhoneServices()),
   };

@@ -8,13 +8,16 @@ import { App } from '@/App';
 
 import { createDevServices } from './createDevServices';
 import { getEmulatorEnvironment } from './emulatorEnvironment';
+import { getBundleServerAddress } from './getBundleServerAddress';
+import { getPorts } from './ports';
 import { browserComponents } from './preview/browserComponents';
 
-const environment = getEmulatorEnvironment(
-  process.env.EXPO_PUBLIC_EMULATOR_HOST ?? '127.0.0.1',
-  Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0),
-);
-const services = createDevServices(environment);
+// The emulators run on the host that serves the bundle, at the same port offset.
+const { host, port } = getBundleServerAddress();
+const services = createDevServices(getEmulatorEnvironment(host, port - getPorts(0).metro));
 const platformComponents = Platform.OS === 'web' ? browserComponents : undefined;
+
+// Lets the debugger console and the browser tests control the stand-ins.
+Object.assign(globalThis, { devServices: services });
 
 registerRootComponent(() => createElement(App, { services, platformComponents }));

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-export const TEST_PASSWORD = 'test-password-1';
+import { TEST_LOGIN_PASSWORD } from '../../dev/seed/testLogins';
+
+export const TEST_PASSWORD = TEST_LOGIN_PASSWORD;
 
 export function createTestEmail(): string {
   return `member-${randomUUID()}@example.com`;

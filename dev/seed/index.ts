@@ -1,0 +1,15 @@
+import type { ServerContext } from '../../functions/src/context';
+import { seedAccounts } from './accounts';
+
+/** Runs at every start, so it must neither duplicate its data nor undo a developer's changes. */
+type Seeder = (context: ServerContext) => Promise<void>;
+
+/** In dependency order. */
+const SEEDERS: Seeder[] = [
+  // Every other seeder refers to these accounts.
+  seedAccounts,
+];
+
+export async function seedDemoData(context: ServerContext): Promise<void> {
+  for (const runSeeder of SEEDERS) await runSeeder(context);
+}
