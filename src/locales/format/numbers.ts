@@ -24,7 +24,7 @@ export function formatNumberInput(value: number | null | undefined): string {
   return typeof value === 'number' && !Number.isNaN(value) ? inputFormat.format(value) : '';
 }
 
-/** Returns `undefined` for blank text and `NaN` for text that is not a number. */
-export function parseNumberInput(text: string): number | undefined {
-  return text.trim() === '' ? undefined : (parseDecimal(text, numberLocale) ?? NaN);
+/** Returns `null` for blank text and `NaN` for text that is not a number. */
+export function parseNumberInput(text: string): number | null {
+  return text.trim() === '' ? null : (parseDecimal(text, numberLocale) ?? NaN);
 }

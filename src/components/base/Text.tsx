@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import {
+  type ColorName,
+  fontFamilies,
+  type FontWeight,
+  type TextVariant,
+  typography,
+  useTheme,
+} from '@/theme';
+
+const MAX_FONT_SCALE = 2;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** Defaults to `textSecondary` for `supporting` and `label`, else to `text`. */
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: 'center' | 'right';
+  /** Gives every digit the same width, for figures that change. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = variant === 'supporting' || variant === 'label' ? 'textSecondary' : 'text',
+  weight,
+  align,
+  isTabular,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        weight && { fontFamily: fontFamilies[weight] },
+        align && { textAlign: align },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

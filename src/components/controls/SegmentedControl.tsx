@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStyles, radius, sizes, spacing } from '@/theme';
+
+import { Text } from '../base/Text';
+import { Touchable } from '../base/Touchable';
+import type { Option } from './option';
+
+interface SegmentedControlProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  /** `tab` switches views; `radio` chooses a form value. */
+  role?: 'tab' | 'radio';
+  accessibilityLabel?: string;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  role = 'tab',
+  accessibilityLabel,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={accessibilityLabel}
+      style={styles.track}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role={role}
+            {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+              <Text
+                variant="rowTitle"
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={isSelected ? 'text' : 'textSecondary'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: { flexDirection: 'row', borderRadius: radius.button, backgroundColor: colors.inset },
+  segment: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  thumb: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderRadius: radius.button - spacing.xs,
+  },
+  selectedThumb: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` },
+  label: { fontSize: 14 },
+}));

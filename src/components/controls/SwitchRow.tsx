@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+
+import { useTheme } from '@/theme';
+
+import { ListRow, type ListRowProps } from '../content/ListRow';
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({
+  isOn,
+  onChange,
+  isDisabled,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={isOn}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          trackColor={{ false: colors.borderStrong, true: colors.primary }}
+          ios_backgroundColor={colors.borderStrong}
+          thumbColor={colors.onMedia}
+          style={{ alignSelf: 'center' }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { createStyles, radius, sizes, spacing } from '@/theme';
+
+import { Column } from '../base/Stack';
+import { Text } from '../base/Text';
+
+export interface FieldProps {
+  label: string;
+  /** Screen readers still read the label. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  /** Replaces the hint. */
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The label, hint and error around any form control. */
+export function Field({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  style,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  return (
+    <Column gap="none" style={[{ gap: 6 }, style]}>
+      {!isLabelHidden && (
+        <Text variant="supporting" weight="medium">
+          {label}
+        </Text>
+      )}
+      {children}
+      {error !== undefined && (
+        <Text variant="supporting" color="danger" role="alert" aria-live="polite">
+          {error}
+        </Text>
+      )}
+      {error === undefined && hint !== undefined && <Text variant="supporting">{hint}</Text>}
+    </Column>
+  );
+}
+
+export const useFieldBoxStyles = createStyles(({ colors }) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
+  invalid: { borderColor: colors.danger, boxShadow: `inset 0 0 0 1px ${colors.danger}` },
+  disabled: { borderColor: colors.inset, backgroundColor: colors.inset },
+}));

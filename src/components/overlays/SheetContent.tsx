@@ -1,0 +1,92 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, spacing } from '@/theme';
+
+import { Column, Row } from '../base/Stack';
+import { Text } from '../base/Text';
+import { IconButton } from '../buttons/IconButton';
+import { ActionBar } from '../layout/ActionBar';
+
+export interface SheetContentProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: ReactNode;
+  subtitle?: string;
+  children: ReactNode;
+  footer?: ReactNode;
+  /** Fills the screen. `children` then get no padding and bring their own sheet scrollable. */
+  isFullHeight?: boolean;
+}
+
+function SheetLayout({
+  onClose,
+  title,
+  subtitle,
+  children,
+  footer,
+  isFullHeight,
+}: SheetContentProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  const header = (
+    <View style={styles.header}>
+      <Row gap="md">
+        <Column flex={1} gap="none">
+          {typeof title === 'string' ? (
+            <Text variant="heading" role="heading" numberOfLines={2}>
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+          {subtitle !== undefined && <Text variant="supporting">{subtitle}</Text>}
+        </Column>
+        <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
+      </Row>
+    </View>
+  );
+
+  if (isFullHeight) {
+    return (
+      <View style={styles.fill}>
+        {header}
+        <View style={styles.fill}>{children}</View>
+        {footer && <ActionBar>{footer}</ActionBar>}
+      </View>
+    );
+  }
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+      {header}
+      <Column style={[styles.body, { paddingBottom: insets.bottom + spacing.lg }]}>
+        {children}
+        {footer && (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </Column>
+    </BottomSheetScrollView>
+  );
+}
+
+/** Keeps its last content during the closing animation, when the owner has cleared its state. */
+export const SheetContent = memo(SheetLayout, (_, nextProps) => !nextProps.isOpen);
+
+const useStyles = createStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  header: {
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.background,
+  },
+  body: { paddingHorizontal: spacing.gutter },
+  footer: { marginTop: spacing.sm },
+}));

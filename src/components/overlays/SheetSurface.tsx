@@ -1,0 +1,128 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, use, useEffect, useId, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, radius, spacing } from '@/theme';
+
+import { SheetContent, type SheetContentProps } from './SheetContent';
+import { IsInSheetContext, SheetStackContext } from './sheetStack';
+import { useBackHandler } from './useBackHandler';
+import { useConfirmDiscard } from './useDiscardGuard';
+
+export const SHEET_ANIMATION_MS = 260;
+
+const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS, easing: Easing.out(Easing.cubic) };
+const FULL_SNAP_POINTS = ['100%'];
+
+export interface SheetSurfaceProps extends SheetContentProps {
+  /** Asks before a dismissal calls `onClose`. */
+  hasUnsavedChanges?: boolean;
+  /** Leaves vertical drags to the content, such as a spinner. The handle still drags. */
+  isPanDisabled?: boolean;
+}
+
+function Backdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[backdropProps.style, styles.backdrop]}
+    />
+  );
+}
+
+/** Registers an open sheet and returns whether it is the topmost one. */
+function useIsTopSheet(isOpen: boolean): boolean {
+  const sheetId = useId();
+  const { sheetIds, setSheetIds } = use(SheetStackContext);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  }, [isOpen, setSheetIds, sheetId]);
+
+  return sheetIds.at(-1) === sheetId;
+}
+
+export function SheetSurface({
+  hasUnsavedChanges = false,
+  isPanDisabled = false,
+  onClose,
+  ...contentProps
+}: SheetSurfaceProps): ReactElement {
+  const { isOpen, isFullHeight } = contentProps;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const isTopSheet = useIsTopSheet(isOpen);
+  const confirmDiscard = useConfirmDiscard();
+
+  async function closeAfterConfirmation(): Promise<void> {
+    if (await confirmDiscard()) onClose();
+    else sheetRef.current?.snapToIndex(0);
+  }
+
+  function requestClose(): void {
+    if (!isOpen) return;
+    if (hasUnsavedChanges) void closeAfterConfirmation();
+    else onClose();
+  }
+
+  useBackHandler(isTopSheet, requestClose);
+  useEffect(() => {
+    if (isOpen) return;
+    Keyboard.dismiss();
+    sheetRef.current?.forceClose();
+  }, [isOpen]);
+
+  return (
+    <View
+      aria-hidden={!isTopSheet}
+      onAccessibilityEscape={requestClose}
+      style={[StyleSheet.absoluteFill, isOpen ? styles.open : styles.closing]}
+    >
+      <BottomSheet
+        ref={sheetRef}
+        // The default merges the whole content into one accessibility element on iOS.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={ANIMATION_CONFIG}
+        backdropComponent={Backdrop}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+        enableBlurKeyboardOnGesture
+        enableContentPanningGesture={!isPanDisabled}
+        enableDynamicSizing={!isFullHeight}
+        enablePanDownToClose
+        keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
+        keyboardBlurBehavior="restore"
+        snapPoints={isFullHeight ? FULL_SNAP_POINTS : undefined}
+        topInset={insets.top + spacing.md}
+        onClose={requestClose}
+      >
+        <IsInSheetContext value>
+          <SheetContent {...contentProps} onClose={requestClose} />
+        </IsInSheetContext>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  open: { pointerEvents: 'auto' },
+  closing: { pointerEvents: 'none' },
+  backdrop: { backgroundColor: colors.scrim },
+  background: { backgroundColor: colors.background, borderRadius: radius.sheet },
+  handle: { width: 40, backgroundColor: colors.borderStrong },
+}));

@@ -1,0 +1,14 @@
+import { createContext, type Dispatch, type SetStateAction } from 'react';
+
+interface SheetStack {
+  /** Ids of the open sheets, the topmost last. */
+  sheetIds: string[];
+  setSheetIds: Dispatch<SetStateAction<string[]>>;
+}
+
+export const SheetStackContext = createContext<SheetStack>({
+  sheetIds: [],
+  setSheetIds: () => undefined,
+});
+
+export const IsInSheetContext = createContext(false);
