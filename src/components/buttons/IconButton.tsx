@@ -40,7 +40,11 @@ export function IconButton({
       aria-label={label}
       disabled={isInactive}
       onPress={handlePress}
-      style={[styles.button, fill && { backgroundColor: colors[fill] }, isInactive && styles.disabled]}
+      style={[
+        styles.button,
+        fill && { backgroundColor: colors[fill] },
+        isInactive && styles.disabled,
+      ]}
     >
       <Icon icon={icon} color={content} />
     </Touchable>

@@ -134,5 +134,8 @@ export const ILLUSTRATIONS: Record<IllustrationId, [source: number, tone: Tone]>
   beverage_box: [require('@lobehub/fluent-emoji-3d/assets/1f9c3.webp'), 'carbs'],
   droplet: [require('@lobehub/fluent-emoji-3d/assets/1f4a7.webp'), 'water'],
   spoon: [require('@lobehub/fluent-emoji-3d/assets/1f944.webp'), 'protein'],
-  fork_and_knife_with_plate: [require('@lobehub/fluent-emoji-3d/assets/1f37d-fe0f.webp'), 'primary'],
+  fork_and_knife_with_plate: [
+    require('@lobehub/fluent-emoji-3d/assets/1f37d-fe0f.webp'),
+    'primary',
+  ],
 };

@@ -28,6 +28,11 @@ export function ProgressBar({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.inset, overflow: 'hidden' },
+  track: {
+    height: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.inset,
+    overflow: 'hidden',
+  },
   fill: { height: '100%', borderRadius: radius.pill },
 }));

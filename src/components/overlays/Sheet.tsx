@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useId, useState } from 'react';
 
 import { SHEET_ANIMATION_MS, SheetSurface, type SheetSurfaceProps } from './SheetSurface';
 
@@ -9,6 +9,7 @@ import { SHEET_ANIMATION_MS, SheetSurface, type SheetSurfaceProps } from './Shee
  * at the root: it receives no React context from the screen. It hides while its screen is covered.
  */
 export function Sheet({ isOpen, ...sheetProps }: SheetSurfaceProps): ReactElement | null {
+  const sheetId = useId();
   const isVisible = useIsFocused() && isOpen;
   const [presentation, setPresentation] = useState({ key: 0, isVisible, isMounted: isVisible });
 
@@ -29,8 +30,8 @@ export function Sheet({ isOpen, ...sheetProps }: SheetSurfaceProps): ReactElemen
 
   if (!presentation.isMounted) return null;
   return (
-    <Portal key={presentation.key}>
-      <SheetSurface key={presentation.key} isOpen={isVisible} {...sheetProps} />
+    <Portal>
+      <SheetSurface key={`${sheetId}-${presentation.key}`} isOpen={isVisible} {...sheetProps} />
     </Portal>
   );
 }
