@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import type { Nutrients } from '@sorrel/domain';
 import { parse } from 'csv-parse/sync';
 
+import type { Measure } from './sourceTypes';
+
 export interface Sr28Food {
   /** Five digits, with leading zeros: "09040". */
   ndbNumber: string;
@@ -13,7 +15,7 @@ export interface Sr28Food {
   manufacturer: string;
   nutrientsPer100G: Nutrients;
   /** Household measures as published: "1 cup, mashed", ".5 cup". */
-  measures: { description: string; grams: number }[];
+  measures: Measure[];
 }
 
 const ABBREV_COLUMNS = {
@@ -43,7 +45,7 @@ function parseNutrients(row: string[]): Nutrients {
   return nutrients;
 }
 
-function parseMeasures(row: string[]): Sr28Food['measures'] {
+function parseMeasures(row: string[]): Measure[] {
   return ABBREV_WEIGHT_COLUMNS.map((column) => ({
     description: row[column + 1] ?? '',
     grams: Number(row[column]),

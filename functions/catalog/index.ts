@@ -1,0 +1,37 @@
+import { parseArgs } from 'node:util';
+
+import { buildCatalog, removeStaleParts } from './build/buildCatalog';
+import {
+  DEPLOYED_CATALOG_DIRECTORY,
+  getCatalogOutputDirectory,
+  getCatalogSourceDirectory,
+} from './directories';
+
+async function runBuild(): Promise<void> {
+  const { values: flags } = parseArgs({
+    options: { core: { type: 'boolean' }, release: { type: 'boolean' } },
+  });
+  const outputDirectory = flags.release ? DEPLOYED_CATALOG_DIRECTORY : getCatalogOutputDirectory();
+  const manifest = await buildCatalog({
+    sourceDirectory: flags.core ? undefined : getCatalogSourceDirectory(),
+    outputDirectory,
+    onPartBuild: (partName) => console.log(`Building the catalog's ${partName}`),
+  });
+  // Other checkouts may still read the older parts of a shared output directory.
+  if (outputDirectory === DEPLOYED_CATALOG_DIRECTORY) removeStaleParts(outputDirectory, manifest);
+
+  // An environment variable, because `firebase deploy` passes no arguments to its predeploy hook.
+  if (flags.release && manifest.tier === 'core' && process.env.CATALOG_ALLOW_CORE !== '1') {
+    throw new Error(
+      'Only the core catalog was built: it has no barcodes and few restaurants. Set ' +
+        'CATALOG_SOURCE_DIRECTORY (docs/food-data.md), or CATALOG_ALLOW_CORE=1 to deploy it anyway.',
+    );
+  }
+  const foodCount = manifest.sources.reduce((sum, source) => sum + source.foodCount, 0);
+  console.log(`Catalog (${manifest.tier}, ${foodCount} foods) is up to date in ${outputDirectory}`);
+}
+
+runBuild().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -1,0 +1,5 @@
+export * from './barcode';
+export * from './foodRow';
+export * from './genericFoods';
+export * from './manifest';
+export * from './starterRecipes';

@@ -1,0 +1,6 @@
+export * from './filterByName';
+export * from './foodSearcher';
+export * from './queryIndex';
+export { buildSearchIndex, type SearchDocument, type SearchIndex } from './searchIndex';
+export { extractTerms, tokenize } from './tokenize';
+export { isNeutralTerm } from './vocabulary';
