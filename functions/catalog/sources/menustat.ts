@@ -1,4 +1,4 @@
-import { convertToMl, GRAMS_PER_OUNCE, KCAL_PER_GRAM, type Nutrients } from '@sorrel/domain';
+import { GRAMS_PER_OUNCE, KCAL_PER_GRAM, ML_PER_FLUID_OUNCE, type Nutrients } from '@sorrel/domain';
 
 import { type CsvRow, readCsv } from './readCsv';
 import type { MenuItem } from './sourceTypes';
@@ -18,7 +18,7 @@ const SERVING_UNITS: Record<string, { size: number; isLiquid: boolean }> = {
   g: { size: 1, isLiquid: false },
   oz: { size: GRAMS_PER_OUNCE, isLiquid: false },
   ml: { size: 1, isLiquid: true },
-  'fl oz': { size: convertToMl(1, 'fl_oz'), isLiquid: true },
+  'fl oz': { size: ML_PER_FLUID_OUNCE, isLiquid: true },
 };
 const CHAIN_NAME_CORRECTIONS: Record<string, string> = {
   '7 Eleven': '7-Eleven',

@@ -1,0 +1,113 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import {
+  type BrandedSearchResults,
+  type CatalogDownloadName,
+  type CatalogManifest,
+  decodeFoodRow,
+  type Food,
+  loadGenericFoodSearcher,
+  type RestaurantChain,
+  type RestaurantMenu,
+} from '@sorrel/domain';
+
+import { openBrandedTable } from './brandedTable';
+import {
+  type CatalogPartName,
+  CHAINS_FILE_NAME,
+  getMenuFileName,
+  MANIFEST_FILE_NAME,
+  SHARD_BARCODES_FILE_NAME,
+  type StoredManifest,
+} from './layout';
+import { memoizeAsync } from './memoizeAsync';
+
+export interface Catalog {
+  getManifest(): Promise<CatalogManifest>;
+  /** Returns `null` unless `fileName` belongs to the current `version` of the download. */
+  readDownloadFile(
+    downloadName: CatalogDownloadName,
+    version: string,
+    fileName: string,
+  ): Promise<string | null>;
+  findProduct(gtin14: string): Promise<Food | null>;
+  listChains(): Promise<RestaurantChain[]>;
+  findMenu(chainId: string): Promise<RestaurantMenu | null>;
+  searchBrandedFoods(query: string): Promise<BrandedSearchResults>;
+  /** Returns the generic food that `name` names, per 100 g, or `null` without a close match. */
+  matchGenericFood(name: string): Promise<Food | null>;
+}
+
+const BRANDED_RESULT_COUNT = 12;
+/** Reached when the query covers nearly all of a name, or most of an everyday food's name. */
+const MIN_GENERIC_MATCH_SCORE = 2.15;
+
+/** Opens the output of `npm run catalog`. Each file is read when a request first needs it. */
+export function openCatalog(directory: string): Catalog {
+  const getStoredManifest = memoizeAsync(
+    async () =>
+      JSON.parse(await readFile(join(directory, MANIFEST_FILE_NAME), 'utf8')) as StoredManifest,
+  );
+
+  async function readPartFile(partName: CatalogPartName, fileName: string): Promise<string> {
+    const { directoryNames } = await getStoredManifest();
+    return readFile(join(directory, directoryNames[partName], fileName), 'utf8');
+  }
+
+  const restaurants = openBrandedTable((fileName) => readPartFile('restaurants', fileName));
+  const products = openBrandedTable((fileName) => readPartFile('products', fileName));
+  const listChains = memoizeAsync(
+    async () =>
+      JSON.parse(await readPartFile('restaurants', CHAINS_FILE_NAME)) as RestaurantChain[],
+  );
+  const getShardBarcodes = memoizeAsync(
+    async () => JSON.parse(await readPartFile('products', SHARD_BARCODES_FILE_NAME)) as string[],
+  );
+  const getGenericSearcher = memoizeAsync(async () => {
+    const { fileNames } = (await getStoredManifest()).downloads.foods;
+    return loadGenericFoodSearcher(fileNames, (fileName) => readPartFile('foods', fileName));
+  });
+
+  return {
+    listChains,
+
+    async getManifest() {
+      const { tier, sources, downloads } = await getStoredManifest();
+      return { tier, sources, downloads };
+    },
+
+    async readDownloadFile(downloadName, version, fileName) {
+      const download = (await getStoredManifest()).downloads[downloadName];
+      if (download.version !== version || !download.fileNames.includes(fileName)) return null;
+      return readPartFile(downloadName, fileName);
+    },
+
+    async findProduct(gtin14) {
+      const shardIndex = (await getShardBarcodes()).findLastIndex((barcode) => barcode <= gtin14);
+      if (shardIndex < 0) return null;
+      const lines = (await products.readShard(shardIndex)).filter((line) => line.includes(gtin14));
+      return lines.map(decodeFoodRow).find((food) => food.barcode === gtin14) ?? null;
+    },
+
+    async findMenu(chainId) {
+      if (!(await listChains()).some(({ id }) => id === chainId)) return null;
+      const text = await readPartFile('restaurants', getMenuFileName(chainId));
+      return JSON.parse(text) as RestaurantMenu;
+    },
+
+    async searchBrandedFoods(query) {
+      const [restaurantFoods, packagedFoods] = await Promise.all([
+        restaurants.search(query, BRANDED_RESULT_COUNT),
+        products.search(query, BRANDED_RESULT_COUNT),
+      ]);
+      return { restaurantFoods, packagedFoods };
+    },
+
+    async matchGenericFood(name) {
+      const [match] = (await getGenericSearcher()).search(name, 1);
+      const isClose = match && !match.isPartial && match.score >= MIN_GENERIC_MATCH_SCORE;
+      return isClose ? match.food : null;
+    },
+  };
+}

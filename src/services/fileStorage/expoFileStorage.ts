@@ -1,0 +1,55 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { v4 as createUuid } from 'uuid';
+
+import type { FileStorage } from './FileStorage';
+
+function getFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function getDirectory(path: string): Directory {
+  return new Directory(Paths.document, path);
+}
+
+/** Fills a temporary file and moves it to `path`. The system clears abandoned cache files. */
+async function replaceFile(
+  path: string,
+  fill: (temporaryFile: File) => Promise<void> | void,
+): Promise<void> {
+  const temporaryFile = new File(Paths.cache, createUuid());
+  await fill(temporaryFile);
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  await temporaryFile.move(file, { overwrite: true });
+}
+
+export const expoFileStorage: FileStorage = {
+  exists: async (path) => getFile(path).exists,
+
+  async list(path) {
+    const directory = getDirectory(path);
+    return directory.exists ? directory.list().map(({ name }) => name) : [];
+  },
+
+  async readText(path) {
+    const file = getFile(path);
+    return file.exists ? file.text() : null;
+  },
+
+  async readBase64(path) {
+    const file = getFile(path);
+    return file.exists ? file.base64() : null;
+  },
+
+  writeText: (path, text) => replaceFile(path, (temporaryFile) => temporaryFile.write(text)),
+
+  importFile: (path, sourceUri) =>
+    replaceFile(path, (temporaryFile) => new File(sourceUri).copy(temporaryFile)),
+
+  getUri: async (path) => getFile(path).uri,
+
+  async remove(path) {
+    const { exists, isDirectory } = Paths.info(getFile(path).uri);
+    if (exists) (isDirectory ? getDirectory(path) : getFile(path)).delete();
+  },
+};
