@@ -1,6 +1,7 @@
 import { type CatalogSource, GENERIC_ROWS_PER_SHARD } from '@sorrel/domain';
 
 import { type ContentFood, REFERENCE_GRAMS } from '../contentFood';
+import { loadDishes } from '../dishes/loadDishes';
 import { loadEverydayFoods } from '../everyday-foods/loadEverydayFoods';
 import type { Source, TableFood } from '../sources/sourceTypes';
 import { type CatalogPart, createTableFiles, type IndexedFood } from './catalogPart';
@@ -11,6 +12,7 @@ import { createPortions } from './portions';
 
 /** The boost falls from `first` to `last` along a list that starts with the most common food. */
 const EVERYDAY_BOOSTS = { first: 0.6, last: 0.48 };
+const DISH_BOOSTS = { first: 0.47, last: 0.42 };
 
 /** Each rule that a table's food meets adds its value to the boost. */
 const TABLE_BOOST_RULES: [value: number, isMet: (row: TableFood) => boolean][] = [
@@ -71,6 +73,7 @@ function compareTableFoods(first: IndexedFood, second: IndexedFood): number {
 /** Builds the generic foods that the phone downloads: the project's own first, then the tables. */
 export async function buildFoods(tables: readonly Source<TableFood>[]): Promise<CatalogPart> {
   const everydayFoods = loadEverydayFoods();
+  const dishes = loadDishes();
   const sources: CatalogSource[] = [];
   const tableFoods: IndexedFood[][] = [];
   for (const { description, readRows } of tables) {
@@ -81,7 +84,8 @@ export async function buildFoods(tables: readonly Source<TableFood>[]): Promise<
 
   const rows = [
     ...indexContentFoods(everydayFoods, EVERYDAY_BOOSTS),
-    ...collapseDuplicates([...everydayFoods], tableFoods.flat().sort(compareTableFoods)),
+    ...indexContentFoods(dishes, DISH_BOOSTS),
+    ...collapseDuplicates([...everydayFoods, ...dishes], tableFoods.flat().sort(compareTableFoods)),
   ];
   return { files: createTableFiles(rows, GENERIC_ROWS_PER_SHARD), sources };
 }

@@ -49,7 +49,7 @@ export const expoFileStorage: FileStorage = {
   getUri: async (path) => getFile(path).uri,
 
   async remove(path) {
-    const { exists, isDirectory } = Paths.info(getFile(path).uri);
+    const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
     if (exists) (isDirectory ? getDirectory(path) : getFile(path)).delete();
   },
 };
