@@ -22,13 +22,15 @@ export function parseGtin(text: string): string | null {
 function parseBarcode(row: CsvRow): string {
   const text = row.getRequiredText('gtin14');
   const barcode = parseGtin(text);
-  if (!barcode) throw new Error(`gtin14 must be digits with a valid check digit, received "${text}"`);
+  if (!barcode)
+    throw new Error(`gtin14 must be digits with a valid check digit, received "${text}"`);
   return barcode;
 }
 
 function parseFood(row: CsvRow, hasBarcodes: boolean): TableFood {
   const basis = row.getText('basis').toLowerCase();
-  if (basis !== 'g' && basis !== 'ml') throw new Error(`basis must be g or ml, received "${basis}"`);
+  if (basis !== 'g' && basis !== 'ml')
+    throw new Error(`basis must be g or ml, received "${basis}"`);
   const servingAmount = row.getNumber('serving_amount');
   return {
     sourceId: row.getRequiredText('source_id'),

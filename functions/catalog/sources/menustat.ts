@@ -60,7 +60,8 @@ function parseNutrients(row: CsvRow): Nutrients | undefined {
 function parseServing(row: CsvRow, nutrients: Nutrients): Pick<MenuItem, 'servingG' | 'isLiquid'> {
   const unit = SERVING_UNITS[row.getText('serving_size_unit').toLowerCase()];
   const servingG = unit ? (row.getNumber('serving_size') ?? 0) * unit.size : 0;
-  const isPlausible = servingG > 0 && servingG >= nutrients.protein + nutrients.fat + nutrients.carbs;
+  const isPlausible =
+    servingG > 0 && servingG >= nutrients.protein + nutrients.fat + nutrients.carbs;
   return isPlausible ? { servingG, isLiquid: unit?.isLiquid } : {};
 }
 

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './catalog';
 export * from './coaching';
 export * from './dates';
 export * from './diary';
@@ -12,6 +13,7 @@ export * from './profile';
 export * from './recipes';
 export * from './records';
 export * from './reminders';
+export * from './search';
 export * from './statistics';
 export * from './steps';
 export * from './streaks';

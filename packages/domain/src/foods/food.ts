@@ -3,7 +3,10 @@ import { z } from 'zod';
 import { nutrientsSchema } from './nutrients';
 
 export const MAX_FOOD_NAME_LENGTH = 200;
+export const MAX_BRAND_LENGTH = 120;
 export const MAX_PORTION_COUNT = 12;
+
+export const gtin14Schema = z.string().regex(/^\d{14}$/);
 
 /** One household measure. `label` is singular and has no leading count: "slice", "cup, chopped". */
 export const portionSchema = z.object({
@@ -29,12 +32,8 @@ export const foodSchema = z.object({
   id: z.string().min(1).max(128),
   name: z.string().trim().min(1).max(MAX_FOOD_NAME_LENGTH),
   source: foodSourceSchema,
-  brand: z.string().trim().max(120).optional(),
-  /** GTIN-14. */
-  barcode: z
-    .string()
-    .regex(/^\d{14}$/)
-    .optional(),
+  brand: z.string().trim().max(MAX_BRAND_LENGTH).optional(),
+  barcode: gtin14Schema.optional(),
   /** Nutrients of one serving. */
   nutrients: nutrientsSchema,
   /** Size of one serving; absent when the publisher gives none. Generic foods use 100. */

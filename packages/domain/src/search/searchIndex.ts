@@ -43,7 +43,8 @@ function weighTerms(name: string): Map<string, number> {
   const [subject = '', ...qualifiers] = name.split(/[,(]| (?:with|w\/|in) /);
   const subjectTerms = extractTerms(subject);
   const importances = new Map<string, number>();
-  for (const term of extractTerms(qualifiers.join(' '))) importances.set(term, QUALIFIER_IMPORTANCE);
+  for (const term of extractTerms(qualifiers.join(' ')))
+    importances.set(term, QUALIFIER_IMPORTANCE);
   for (const term of subjectTerms) importances.set(term, 1);
 
   let totalImportance = 0;

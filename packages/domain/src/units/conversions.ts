@@ -25,8 +25,9 @@ export interface FeetAndInches {
   inches: number;
 }
 
+export const ML_PER_FLUID_OUNCE = 29.5735295625;
 const KG_PER_WEIGHT_UNIT: Record<WeightUnit, number> = { kg: 1, lb: 0.45359237 };
-const ML_PER_VOLUME_UNIT: Record<VolumeUnit, number> = { ml: 1, fl_oz: 29.5735295625 };
+const ML_PER_VOLUME_UNIT: Record<VolumeUnit, number> = { ml: 1, fl_oz: ML_PER_FLUID_OUNCE };
 const CM_PER_INCH = 2.54;
 const INCHES_PER_FOOT = 12;
 
