@@ -14,6 +14,7 @@ import type { AppServices } from '@/services/AppServices';
 import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
 import { systemClock } from '@/services/clock/systemClock';
 import { createCrashlyticsReporter } from '@/services/crashReporter/createCrashlyticsReporter';
+import { expoFileStorage } from '@/services/fileStorage/expoFileStorage';
 import { createNetInfoNetworkStatus } from '@/services/network/createNetInfoNetworkStatus';
 import { createExpoPushService } from '@/services/push/createExpoPushService';
 import { healthConnectStepSource } from '@/services/steps/healthConnectStepSource';
@@ -31,6 +32,7 @@ const services: AppServices = {
   clock: systemClock,
   crashReporter: createCrashlyticsReporter(),
   deviceSteps: Platform.OS === 'ios' ? healthKitStepSource : healthConnectStepSource,
+  fileStorage: expoFileStorage,
   network: createNetInfoNetworkStatus(),
   push: createExpoPushService(),
   storage: AsyncStorage,

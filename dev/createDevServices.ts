@@ -5,10 +5,12 @@ import { Platform } from 'react-native';
 import { createApiClient } from '@/services/api/createApiClient';
 import type { AppServices } from '@/services/AppServices';
 import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
+import { expoFileStorage } from '@/services/fileStorage/expoFileStorage';
 import { createNetInfoNetworkStatus } from '@/services/network/createNetInfoNetworkStatus';
 import { createExpoPushService } from '@/services/push/createExpoPushService';
 
 import type { EmulatorEnvironment } from './emulatorEnvironment';
+import { browserFileStorage } from './preview/browserFileStorage';
 import { createBrowserNetworkStatus } from './preview/createBrowserNetworkStatus';
 import { consoleCrashReporter } from './services/consoleCrashReporter';
 import { createEmulatorAuth } from './services/createEmulatorAuth';
@@ -16,12 +18,12 @@ import { createFakeServices } from './services/createFakeServices';
 
 /** Real adapters that need a phone but no custom native module. */
 function createPhoneServices(): Partial<AppServices> {
-  return { push: createExpoPushService() };
+  return { fileStorage: expoFileStorage, push: createExpoPushService() };
 }
 
 /** Replacements for the stand-ins that only make sense in a browser. */
 function createBrowserServices(): Partial<AppServices> {
-  return {};
+  return { fileStorage: browserFileStorage };
 }
 
 export function createDevServices(environment: EmulatorEnvironment): AppServices {

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { getCatalogEnvironment } from '../catalogEnvironment';
 import { DEMO_PROJECT_ID } from '../emulatorEnvironment';
 import { getPorts, LOOPBACK_HOST } from '../ports';
 import { CACHE_DIRECTORY, ROOT_DIRECTORY } from './paths';
@@ -105,6 +106,7 @@ export async function startFirebaseEmulators(
     stdio: ['ignore', logFile, logFile],
     env: {
       ...process.env,
+      ...getCatalogEnvironment(portOffset),
       TMPDIR: temporaryDirectory,
       SORREL_PORT_OFFSET: String(portOffset),
       // The emulator starts one Node process per concurrent request, up to this limit.

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { context as createBuildContext } from 'esbuild';
 
 import { getBundleOptions } from '../../functions/bundleOptions';
+import { getCatalogEnvironment } from '../catalogEnvironment';
 import { getPorts, LOOPBACK_HOST, TEST_PORT_OFFSET } from '../ports';
 import {
   DEV_FUNCTIONS_DIRECTORY,
@@ -24,9 +25,10 @@ interface LocalBackendOptions extends EmulatorOptions {
   onMail?: (mail: ReceivedMail) => void;
 }
 
-function buildCatalog(): void {
-  execFileSync('npm', ['run', '--silent', '--if-present', 'catalog'], {
+function buildCatalog(portOffset: number): void {
+  execFileSync('npm', ['run', '--silent', 'catalog'], {
     cwd: ROOT_DIRECTORY,
+    env: { ...process.env, ...getCatalogEnvironment(portOffset) },
     stdio: ['ignore', process.stderr, process.stderr],
   });
 }
@@ -40,7 +42,7 @@ export async function startLocalBackend(options: LocalBackendOptions): Promise<L
   const { metro: _metroPort, ...backendPorts } = ports;
   await assertPortsAvailable(LOOPBACK_HOST, backendPorts);
 
-  buildCatalog();
+  buildCatalog(options.portOffset);
   const functionsBuild = await createBuildContext(
     getBundleOptions(path.join(DEV_FUNCTIONS_DIRECTORY, 'index.ts'), DEV_FUNCTIONS_DIRECTORY),
   );

@@ -4,6 +4,7 @@ import { FakeClock } from './FakeClock';
 import { FakeCrashReporter } from './FakeCrashReporter';
 import { FakePushService } from './FakePushService';
 import { FakeStepSource } from './FakeStepSource';
+import { InMemoryFileStorage } from './InMemoryFileStorage';
 import { InMemoryKeyValueStorage } from './InMemoryKeyValueStorage';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -14,6 +15,7 @@ export function createFakeServices() {
     clock: new FakeClock(),
     crashReporter: new FakeCrashReporter(),
     deviceSteps: new FakeStepSource(),
+    fileStorage: new InMemoryFileStorage(),
     network: new ObservableNetworkStatus(),
     push: new FakePushService(),
     storage: new InMemoryKeyValueStorage(),

@@ -1,7 +1,10 @@
+import { join } from 'node:path';
+
 import { getMessaging } from 'firebase-admin/messaging';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { defineJsonSecret } from 'firebase-functions/params';
 
+import { openCatalog } from './catalog/catalog';
 import { createFunctions } from './createFunctions';
 import { parseServerEnvironment } from './environment';
 import { createGoogleHealthClient } from './fitbit/createGoogleHealthClient';
@@ -22,6 +25,7 @@ function createServices(): ServerServices {
     FITBIT_REDIRECT_URI: redirectUri,
   } = environment;
   return {
+    catalog: openCatalog(join(__dirname, '../catalog-data')),
     clock: Date,
     fitbit:
       clientId && clientSecret && redirectUri

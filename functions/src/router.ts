@@ -1,5 +1,6 @@
 import { signInRouter } from './signIn/signInRouter';
 import { accountStatusRouter } from './account/accountStatusRouter';
+import { catalogRouter } from './catalog/catalogRouter';
 import { noticesRouter } from './notices/noticesRouter';
 import { fitbitRouter } from './fitbit/fitbitRouter';
 import { syncRouter } from './sync/syncRouter';
@@ -8,6 +9,7 @@ import { createRouter, mergeRouters } from './trpc';
 /** The procedures of the `api` function. */
 export const apiFunctionRouter = createRouter({
   accountStatus: accountStatusRouter,
+  catalog: catalogRouter,
   fitbit: fitbitRouter,
   notices: noticesRouter,
   sync: syncRouter,

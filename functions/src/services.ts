@@ -1,9 +1,11 @@
+import type { Catalog } from './catalog/catalog';
 import type { FitbitClient } from './fitbit/FitbitClient';
 import type { Mailer } from './mail/Mailer';
 import type { PushSenders } from './push/PushSender';
 
 /** Everything that the functions take from outside Firebase. Each entry point supplies its own. */
 export interface ServerServices {
+  catalog: Catalog;
   clock: { now(): number };
   /** Absent when the deployment has no Google Health OAuth client. */
   fitbit?: FitbitClient;

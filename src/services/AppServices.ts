@@ -2,6 +2,7 @@ import type { ApiClient } from './api/createApiClient';
 import type { AuthService } from './auth/AuthService';
 import type { Clock } from './clock/Clock';
 import type { CrashReporter } from './crashReporter/CrashReporter';
+import type { FileStorage } from './fileStorage/FileStorage';
 import type { NetworkStatus } from './network/NetworkStatus';
 import type { PushService } from './push/PushService';
 import type { StepSource } from './steps/StepSource';
@@ -14,6 +15,7 @@ export interface AppServices {
   clock: Clock;
   crashReporter: CrashReporter;
   deviceSteps: StepSource;
+  fileStorage: FileStorage;
   network: NetworkStatus;
   push: PushService;
   storage: KeyValueStorage;

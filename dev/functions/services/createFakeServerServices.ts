@@ -1,3 +1,5 @@
+import { openCatalog } from '../../../functions/src/catalog/catalog';
+import { TEST_CATALOG_DIRECTORY } from '../../catalogEnvironment';
 import { FakeClock } from '../../services/FakeClock';
 import { FakeMailer } from './FakeMailer';
 import { FakePushSender } from './FakePushSender';
@@ -7,6 +9,7 @@ export type FakeServerServices = ReturnType<typeof createFakeServerServices>;
 /** Creates the controllable stand-ins that the backend tests and the dev functions start from. */
 export function createFakeServerServices() {
   return {
+    catalog: openCatalog(TEST_CATALOG_DIRECTORY),
     clock: new FakeClock(),
     mailer: new FakeMailer(),
     pushSenders: { android: new FakePushSender(), ios: new FakePushSender() },
