@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
 import type { LocalDate } from '../dates';
+import type { CoachSummary } from './coach';
+import type { CoachPlan } from './coachPlan';
+import type { Subscription } from './subscription';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_CLIENT_NOTE_LENGTH = 5000;
@@ -19,6 +22,29 @@ export interface ChatMessage {
   sequence: number;
   at: number;
   content: ChatContent;
+}
+
+export type ChatSide = 'member' | 'coach';
+
+export interface ReadReceipt {
+  /** The last message that was read, or 0. */
+  sequence: number;
+  at: number;
+}
+
+/** A subscription and its chat, as one of the two participants sees them. */
+export interface ChatThread {
+  id: string;
+  side: ChatSide;
+  member: { id: string; name: string };
+  coach: Pick<CoachSummary, 'id' | 'name' | 'kind' | 'photoId'> & { isAvailable: boolean };
+  subscription: Subscription;
+  /** The subscribed plan at its current price; absent once it is retired. */
+  renewalPlan?: CoachPlan;
+  ownRating?: number;
+  lastMessage?: ChatMessage;
+  unreadCount: number;
+  peerReadReceipt: ReadReceipt;
 }
 
 /** A member and a coach have one subscription and one chat thread, which share this id. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { cuisineSchema, restrictionSchema } from '../diet';
+import type { CoachPlan, PlanPrice } from './coachPlan';
 
 export const COACH_KINDS = ['nutritionist', 'trainer', 'dietitian', 'yoga'] as const;
 export const coachKindSchema = z.enum(COACH_KINDS);
@@ -88,5 +89,33 @@ export type CoachApplication = z.infer<typeof coachApplicationSchema>;
 /** The applicant or coach is shown this text. */
 export const decisionReasonSchema = createTextSchema(COACH_LIMITS.decisionReason);
 
+export const coachDecisionSchema = z.discriminatedUnion('status', [
+  z.object({ status: z.literal('approved') }),
+  z.object({ status: z.enum(['declined', 'suspended']), reason: decisionReasonSchema }),
+]);
+export type CoachDecision = z.infer<typeof coachDecisionSchema>;
+
 export const MAX_RATING = 5;
 export const ratingSchema = z.number().int().min(1).max(MAX_RATING);
+
+export interface CoachSummary extends Omit<CoachProfile, 'bio'> {
+  id: string;
+  kind: CoachKind;
+  photoId?: string;
+  /** The mean rating; absent until the first one. */
+  rating?: number;
+  ratingCount: number;
+  /** Absent when the coach has no active plan. */
+  lowestPrice?: PlanPrice;
+}
+
+export interface CoachDetail extends CoachSummary, CoachApplication {
+  plans: CoachPlan[];
+}
+
+/** What a coach and the moderators see: `plans` includes retired ones. */
+export interface CoachAccount extends CoachDetail {
+  status: CoachStatus;
+  statusChangedAt: number;
+  decisionReason?: string;
+}

@@ -1,6 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
+import type { PlanPrice } from './coachPlan';
+
+/** Active subscriptions of one coach, and of one member. */
+export const MAX_CLIENT_COUNT = 150;
+export const MAX_COACH_COUNT = 10;
+
 export type SubscriptionStatus = 'active' | 'cancelled' | 'expired';
 
 /** A plan that does not renew itself is "ending", and can be renewed, in its last days. */
@@ -11,6 +17,15 @@ export interface SubscriptionTerm {
   /** False for a free plan, and for a paid plan after its cancellation. */
   autoRenews: boolean;
   isCancelled: boolean;
+}
+
+export interface Subscription extends SubscriptionTerm, PlanPrice {
+  planId: string;
+  planTitle: string;
+  /** By the server's clock, when the response was created. */
+  status: SubscriptionStatus;
+  startedAt: number;
+  sharesDiary: boolean;
 }
 
 /** The status is derived from the clock, so no scheduled job has to expire a subscription. */

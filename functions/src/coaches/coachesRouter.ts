@@ -1,0 +1,76 @@
+import { directoryFilterSchema, getDirectoryKey, getThreadId, ratingSchema } from '@sorrel/domain';
+import type { Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import { ApiError } from '../shared/ApiError';
+import { documentIdSchema } from '../shared/documentId';
+import { pageCursorSchema, readPage } from '../shared/paging';
+import { getSubscriptions } from '../subscriptions/subscriptionDocument';
+import { activeProcedure, createRouter, memberProcedure } from '../trpc';
+import {
+  addQueryFields,
+  assertCoachApproved,
+  type CoachDocument,
+  getCoaches,
+  readCoach,
+} from './coachDocument';
+import { toCoachDetail, toCoachSummary } from './coachViews';
+
+export const DIRECTORY_PAGE_SIZE = 20;
+
+function rateCoach(
+  firestore: Firestore,
+  memberId: string,
+  coachId: string,
+  rating: number,
+): Promise<void> {
+  const subscriptionReference = getSubscriptions(firestore).doc(getThreadId(memberId, coachId));
+  return firestore.runTransaction(async (transaction) => {
+    const subscription = (await transaction.get(subscriptionReference)).data();
+    if (!subscription) {
+      throw new ApiError('FORBIDDEN', 'not_subscribed', `caller never subscribed to ${coachId}`);
+    }
+    if (subscription.rating !== undefined) {
+      throw new ApiError('CONFLICT', 'already_rated', `caller already rated ${coachId}`);
+    }
+    const coach = await readCoach(firestore, coachId, transaction);
+    const totals = { ratingSum: coach.ratingSum + rating, ratingCount: coach.ratingCount + 1 };
+    transaction.update(subscriptionReference, { rating });
+    transaction.set(getCoaches(firestore).doc(coachId), addQueryFields({ ...coach, ...totals }));
+  });
+}
+
+export const coachesRouter = createRouter({
+  list: memberProcedure
+    .input(directoryFilterSchema.extend({ cursor: pageCursorSchema.nullish() }))
+    .query(async ({ ctx, input }) => {
+      const key = getDirectoryKey(input);
+      const { items, nextCursor } = await readPage(
+        getCoaches(ctx.firestore).where('directoryKeys', 'array-contains', key),
+        {
+          sortField: 'rankScore',
+          direction: 'desc',
+          pageSize: DIRECTORY_PAGE_SIZE,
+          cursor: input.cursor,
+        },
+      );
+      return {
+        items: items.map((snapshot) => toCoachSummary(snapshot.data() as CoachDocument)),
+        nextCursor,
+      };
+    }),
+
+  get: memberProcedure
+    .input(z.object({ coachId: documentIdSchema }))
+    .query(async ({ ctx, input }) => {
+      const coach = await readCoach(ctx.firestore, input.coachId);
+      assertCoachApproved(coach);
+      return toCoachDetail(coach);
+    }),
+
+  rate: activeProcedure
+    .input(z.object({ coachId: documentIdSchema, rating: ratingSchema }))
+    .mutation(({ ctx, input }) =>
+      rateCoach(ctx.firestore, ctx.caller.uid, input.coachId, input.rating),
+    ),
+});

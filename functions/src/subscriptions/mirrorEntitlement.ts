@@ -1,0 +1,105 @@
+import {
+  type Entitlement,
+  getProductId,
+  getThreadId,
+  listPaidPrices,
+  type PlanPrice,
+} from '@sorrel/domain';
+
+import { getCoachPlan, readCoach, type StoredCoachPlan } from '../coaches/coachDocument';
+import type { ServerContext } from '../context';
+import { ApiError } from '../shared/ApiError';
+import { announceNewClient, readMemberName } from './newClient';
+import { getSubscriptions } from './subscriptionDocument';
+import { applySubscriptionPeriod } from './subscriptionPeriod';
+
+/** Covers a price change while the store's payment sheet is open or awaits approval. */
+const PRICE_CHANGE_GRACE_MS = 24 * 60 * 60 * 1000;
+
+/** Account deletion removes `threadId` and `memberId` and keeps the document, against replay. */
+interface PurchaseTransactionDocument {
+  threadId?: string;
+  memberId?: string;
+}
+
+function createRefusal(reason: string, message: string): ApiError {
+  return new ApiError('FORBIDDEN', reason, message);
+}
+
+async function verifyEntitlement(
+  { services }: ServerContext,
+  memberId: string,
+  signedEntitlement: string,
+): Promise<Entitlement> {
+  const entitlement = await services.entitlementVerifier.verify(signedEntitlement);
+  if (!entitlement) throw createRefusal('entitlement_invalid', 'signature or payload is invalid');
+  if (entitlement.memberId !== memberId || entitlement.coachId === memberId) {
+    throw createRefusal('entitlement_other_member', 'entitlement was not issued for the caller');
+  }
+  if (entitlement.expiresAt <= services.clock.now()) {
+    throw createRefusal('entitlement_expired', `entitlement expired at ${entitlement.expiresAt}`);
+  }
+  return entitlement;
+}
+
+/** Returns what the member paid, provided that the plan was sold at that price when they bought. */
+function getPaidPrice(plan: StoredCoachPlan, entitlement: Entitlement): PlanPrice {
+  const { productId, originalPurchaseAt } = entitlement;
+  const price = listPaidPrices().find((candidate) => getProductId(candidate) === productId);
+  const replacedAt =
+    productId === getProductId(plan) ? Infinity : plan.replacedAtByProductId[productId];
+  if (!price || !replacedAt || originalPurchaseAt > replacedAt + PRICE_CHANGE_GRACE_MS) {
+    throw createRefusal('entitlement_wrong_product', `${productId} does not sell plan ${plan.id}`);
+  }
+  return price;
+}
+
+/**
+ * Mirrors a purchase, renewal, cancellation or restore into the member's subscription.
+ * Sending the current entitlement again changes no date, so the app can retry safely.
+ */
+export async function mirrorEntitlement(
+  context: ServerContext,
+  memberId: string,
+  signedEntitlement: string,
+  sharesDiary: boolean | undefined,
+): Promise<void> {
+  const { firestore, services } = context;
+  const entitlement = await verifyEntitlement(context, memberId, signedEntitlement);
+  const { coachId, transactionId, autoRenews, signedAt } = entitlement;
+  const storedPlan = getCoachPlan(await readCoach(firestore, coachId), entitlement.planId);
+  const plan = { ...storedPlan, ...getPaidPrice(storedPlan, entitlement) };
+  const memberName = await readMemberName(firestore, memberId);
+  const threadId = getThreadId(memberId, coachId);
+  const subscriptionReference = getSubscriptions(firestore).doc(threadId);
+  const purchaseReference = firestore.collection('purchaseTransactions').doc(transactionId);
+  const now = services.clock.now();
+
+  const subscription = await firestore.runTransaction(async (transaction) => {
+    const current = (await transaction.get(subscriptionReference)).data();
+    const purchaseSnapshot = await transaction.get(purchaseReference);
+    const purchase = purchaseSnapshot.data() as PurchaseTransactionDocument | undefined;
+    if (purchase && purchase.threadId !== threadId) {
+      throw createRefusal('entitlement_replayed', `transaction ${transactionId} is already used`);
+    }
+    if (current && signedAt < current.entitlementSignedAt) {
+      throw createRefusal('entitlement_replayed', `signedAt ${signedAt} is not the newest state`);
+    }
+    // The member has since moved to another plan, which an ending purchase must not replace.
+    const isSuperseded = current && current.expiresAt > entitlement.expiresAt && !autoRenews;
+    if (purchase && isSuperseded) return current;
+
+    const expiresAt = Math.max(entitlement.expiresAt, current?.expiresAt ?? 0);
+    const term = { expiresAt, autoRenews, isCancelled: !autoRenews };
+    const period = { memberId, coachId, memberName, plan, term, sharesDiary };
+    const updated = {
+      ...applySubscriptionPeriod(current, period, now),
+      paidUntil: Math.max(entitlement.expiresAt, current?.paidUntil ?? 0),
+      entitlementSignedAt: signedAt,
+    };
+    transaction.set(subscriptionReference, updated);
+    transaction.set(purchaseReference, { threadId, memberId });
+    return updated;
+  });
+  if (subscription.startedAt === now) await announceNewClient(context, subscription);
+}
