@@ -1,9 +1,11 @@
-import type { ChatContent, ChatMessage } from '@sorrel/domain';
+import { type ChatContent, type ChatMessage, getThreadId } from '@sorrel/domain';
 import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { assertCoachApproved, type CoachDocument, readCoach } from '../coaches/coachDocument';
 import type { ServerContext } from '../context';
+import { pushToMember } from '../push/pushTokens';
 import { ApiError } from '../shared/ApiError';
+import { assertNotBlocked } from '../subscriptions/purchaseCheck';
 import {
   assertCoachingAccess,
   getChatSide,
@@ -31,7 +33,23 @@ export async function readChatMessage(
   return message;
 }
 
-export interface MessageDraft {
+/** The push quotes no text, because it can appear on a lock screen. */
+function notifyRecipient(
+  context: ServerContext,
+  { memberId, coachId, memberName }: SubscriptionDocument,
+  coach: CoachDocument,
+  { senderId, content }: ChatMessage,
+): Promise<void> {
+  const isFromCoach = senderId === coachId;
+  return pushToMember(context, isFromCoach ? memberId : coachId, {
+    category: 'coaching',
+    title: isFromCoach ? coach.name : memberName,
+    body: content.type === 'mealPlan' ? 'Sent you a meal plan' : 'Sent you a message',
+    target: { screen: 'Chat', params: { threadId: getThreadId(memberId, coachId) } },
+  });
+}
+
+interface MessageDraft {
   threadId: string;
   messageId: string;
   senderId: string;

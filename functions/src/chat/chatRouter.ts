@@ -57,7 +57,7 @@ async function readMessages(
 export const chatRouter = createRouter({
   /** The caller's threads on either side, the most recently active first. */
   listThreads: memberProcedure
-    .input(z.object({ cursor: pageCursorSchema.nullish() }))
+    .input(z.object({ cursor: pageCursorSchema.optional() }))
     .query(async ({ ctx, input }) => {
       const { firestore, caller, services } = ctx;
       const { items, nextCursor } = await readPage(

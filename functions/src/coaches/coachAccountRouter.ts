@@ -3,11 +3,13 @@ import {
   coachApplicationSchema,
   coachPlanInputSchema,
   coachProfileSchema,
+  photoUploadSchema,
 } from '@sorrel/domain';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { ServerContext } from '../context';
+import { deletePhoto, savePhoto } from '../photos/photoStore';
 import { ApiError } from '../shared/ApiError';
 import { documentIdSchema } from '../shared/documentId';
 import { enforceMemberRateLimit } from '../shared/rateLimit';
@@ -71,6 +73,19 @@ export const coachAccountRouter = createRouter({
   updateProfile: editProcedure.input(coachProfileSchema).mutation(async ({ ctx, input }) => {
     await updateCoach(ctx.firestore, ctx.caller.uid, () => input);
   }),
+
+  /** A `null` photo removes the current one. */
+  setPhoto: editProcedure
+    .input(z.object({ photo: photoUploadSchema.nullable() }))
+    .mutation(async ({ ctx, input }) => {
+      const photoId = input.photo ? await savePhoto(ctx, ctx.caller.uid, input.photo) : undefined;
+      let previousPhotoId: string | undefined;
+      await updateCoach(ctx.firestore, ctx.caller.uid, (coach) => {
+        previousPhotoId = coach.photoId;
+        return { photoId };
+      });
+      if (previousPhotoId) await deletePhoto(ctx.firestore, previousPhotoId);
+    }),
 
   /** The app chooses `planId`, so a repeated request creates one plan. */
   savePlan: editProcedure

@@ -1,10 +1,12 @@
-import type { CoachDecision, CoachStatus } from '@sorrel/domain';
+import type { CoachDecision, CoachStatus, NoticeContent } from '@sorrel/domain';
 
 import { updateAccountClaims } from '../account/accountStatus';
 import type { ServerContext } from '../context';
 import { logModerationDecision } from '../moderation/decisionLog';
+import { notifyMembers } from '../notices/notifyMembers';
 import { ApiError } from '../shared/ApiError';
-import { updateCoach } from './coachDocument';
+import { queryActiveSubscriptions } from '../subscriptions/subscriptionDocument';
+import { type CoachDocument, updateCoach } from './coachDocument';
 
 /** Each list holds its own target, so a decision that failed before the role changed can be retried. */
 const PREVIOUS_STATUSES: Record<CoachDecision['status'], CoachStatus[]> = {
@@ -12,6 +14,40 @@ const PREVIOUS_STATUSES: Record<CoachDecision['status'], CoachStatus[]> = {
   declined: ['pending', 'declined'],
   suspended: ['approved', 'suspended'],
 };
+
+const NOTICE_BY_STATUS: Record<CoachDecision['status'], Omit<NoticeContent, 'category'>> = {
+  approved: {
+    title: 'You’re a Sorrel coach',
+    body: 'Your console is ready. Members can find you while you offer a plan.',
+    target: { screen: 'CoachConsole' },
+  },
+  declined: {
+    title: 'We’ve reviewed your coach application',
+    body: 'We couldn’t approve it this time. Open it to see why.',
+    target: { screen: 'CoachApplication' },
+  },
+  suspended: {
+    title: 'Your coaching is paused',
+    body: 'A moderator has suspended your coach profile. Open it to see why.',
+    target: { screen: 'CoachApplication' },
+  },
+};
+
+async function notifyClientsOfSuspension(context: ServerContext, coach: CoachDocument): Promise<void> {
+  const now = context.services.clock.now();
+  const { docs } = await queryActiveSubscriptions(context.firestore, 'coachId', coach.userId, now).get();
+  const memberIds = docs.map((snapshot) => snapshot.data().memberId);
+  await notifyMembers(context, memberIds, {
+    id: `coach-unavailable-${coach.statusChangedAt}`,
+    sourceUid: coach.userId,
+    content: {
+      category: 'coaching',
+      title: `${coach.name} isn’t coaching at the moment`,
+      body: 'Your messages are still there. You can cancel your plan in Subscriptions.',
+      target: { screen: 'Subscriptions' },
+    },
+  });
+}
 
 /** Approves, reinstates, declines or suspends a coach, and sets the account's role to match. */
 export async function applyCoachDecision(
@@ -23,7 +59,7 @@ export async function applyCoachDecision(
   const { status } = decision;
   const reason = 'reason' in decision ? decision.reason : undefined;
   let isChanged = false;
-  await updateCoach(context.firestore, coachId, (coach) => {
+  const updatedCoach = await updateCoach(context.firestore, coachId, (coach) => {
     if (!PREVIOUS_STATUSES[status].includes(coach.status)) {
       throw new ApiError(
         'CONFLICT',
@@ -43,4 +79,9 @@ export async function applyCoachDecision(
   await updateAccountClaims(context.auth, coachId, {
     role: status === 'approved' ? 'coach' : 'member',
   });
+  await notifyMembers(context, [coachId], {
+    id: `coach-${status}-${updatedCoach.statusChangedAt}`,
+    content: { category: 'coaching', ...NOTICE_BY_STATUS[status] },
+  });
+  if (status === 'suspended') await notifyClientsOfSuspension(context, updatedCoach);
 }

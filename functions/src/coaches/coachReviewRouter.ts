@@ -15,7 +15,7 @@ const LAST_CODE_POINT = '\u{10FFFF}';
 const listInputSchema = z.object({
   status: coachStatusSchema,
   namePrefix: z.string().trim().max(COACH_LIMITS.name.max).optional(),
-  cursor: pageCursorSchema.nullish(),
+  cursor: pageCursorSchema.optional(),
 });
 
 export const coachReviewRouter = createRouter({

@@ -42,7 +42,7 @@ function rateCoach(
 
 export const coachesRouter = createRouter({
   list: memberProcedure
-    .input(directoryFilterSchema.extend({ cursor: pageCursorSchema.nullish() }))
+    .input(directoryFilterSchema.extend({ cursor: pageCursorSchema.optional() }))
     .query(async ({ ctx, input }) => {
       const key = getDirectoryKey(input);
       const { items, nextCursor } = await readPage(

@@ -1,5 +1,7 @@
 import { canStartPlan, getThreadId, MAX_CLIENT_COUNT, MAX_COACH_COUNT } from '@sorrel/domain';
+import type { Firestore } from 'firebase-admin/firestore';
 
+import { isBlockedBetween } from '../blocks/blockedMembers';
 import {
   assertCoachApproved,
   getCoachPlan,
@@ -8,12 +10,21 @@ import {
 } from '../coaches/coachDocument';
 import type { ServerContext } from '../context';
 import { ApiError } from '../shared/ApiError';
-import { getSubscriptions, type SubscriptionDocument } from './subscriptionDocument';
+import { getSubscriptions, queryActiveSubscriptions, type SubscriptionDocument } from './subscriptionDocument';
 
 export interface PlanSelection {
   memberId: string;
   coachId: string;
   planId: string;
+}
+
+export async function assertNotBlocked(
+  firestore: Firestore,
+  memberId: string,
+  coachId: string,
+): Promise<void> {
+  if (!(await isBlockedBetween(firestore, memberId, coachId))) return;
+  throw new ApiError('FORBIDDEN', 'blocked', 'one participant has blocked the other');
 }
 
 export function assertCanStartPlan(current: SubscriptionDocument | undefined, now: number): void {
@@ -26,11 +37,8 @@ async function countActiveSubscriptions(
   field: 'memberId' | 'coachId',
   uid: string,
 ): Promise<number> {
-  const active = getSubscriptions(firestore)
-    .where(field, '==', uid)
-    .where('expiresAt', '>', services.clock.now())
-    .orderBy('expiresAt', 'desc');
-  return (await active.limit(MAX_CLIENT_COUNT).count().get()).data().count;
+  const active = queryActiveSubscriptions(firestore, field, uid, services.clock.now());
+  return (await active.count().get()).data().count;
 }
 
 /**
@@ -50,6 +58,7 @@ export async function readPurchasablePlan(
     getSubscriptions(firestore).doc(getThreadId(memberId, coachId)).get(),
     countActiveSubscriptions(context, 'coachId', coachId),
     countActiveSubscriptions(context, 'memberId', memberId),
+    assertNotBlocked(firestore, memberId, coachId),
   ]);
   assertCoachApproved(coach);
   const plan = getCoachPlan(coach, planId);

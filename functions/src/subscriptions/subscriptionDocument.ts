@@ -2,13 +2,17 @@ import {
   type ChatMessage,
   type ChatSide,
   hasCoachingAccess,
+  MAX_CLIENT_COUNT,
   type PlanPrice,
   type ReadReceipt,
   type SubscriptionTerm,
 } from '@sorrel/domain';
-import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { CollectionReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 
 import { ApiError } from '../shared/ApiError';
+
+/** A purchase that was already paid is honoured, so a practice can exceed `MAX_CLIENT_COUNT`. */
+const MAX_ACTIVE_QUERY_COUNT = 2 * MAX_CLIENT_COUNT;
 
 /**
  * One member's relationship with one coach, over every plan that they buy. It also holds the state
@@ -35,6 +39,19 @@ export interface SubscriptionDocument extends SubscriptionTerm, PlanPrice {
 
 export function getSubscriptions(firestore: Firestore): CollectionReference<SubscriptionDocument> {
   return firestore.collection('subscriptions') as CollectionReference<SubscriptionDocument>;
+}
+
+export function queryActiveSubscriptions(
+  firestore: Firestore,
+  field: 'memberId' | 'coachId',
+  uid: string,
+  now: number,
+): Query<SubscriptionDocument> {
+  return getSubscriptions(firestore)
+    .where(field, '==', uid)
+    .where('expiresAt', '>', now)
+    .orderBy('expiresAt', 'desc')
+    .limit(MAX_ACTIVE_QUERY_COUNT);
 }
 
 /** A subscription of other people is reported exactly like one that does not exist. */

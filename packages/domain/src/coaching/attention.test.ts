@@ -16,43 +16,43 @@ function listReasons(overrides: Partial<AttentionInput>) {
 }
 
 test('a client who logs and loses weight steadily needs no attention', () => {
-  const loggedDays = [createDay(3), createDay(2), createDay(1)];
-  const weights = [createWeight(14, 80), createWeight(7, 79), createWeight(0, 78)];
-  expect(listReasons({ activity: { loggedDays, weights } })).toEqual([]);
+  const recentDays = [createDay(3), createDay(2), createDay(1)];
+  const recentWeights = [createWeight(14, 80), createWeight(7, 79), createWeight(0, 78)];
+  expect(listReasons({ activity: { recentDays, recentWeights } })).toEqual([]);
 });
 
 test('reports the number of days since the last log', () => {
-  expect(listReasons({ activity: { loggedDays: [createDay(4)], weights: [] } })).toEqual([
+  expect(listReasons({ activity: { recentDays: [createDay(4)], recentWeights: [] } })).toEqual([
     { type: 'noLogs', dayCount: 4 },
   ]);
 });
 
 test('counts from the start of the plan for a client who has never logged', () => {
-  expect(listReasons({ startDate: TODAY, activity: { loggedDays: [], weights: [] } })).toEqual([]);
+  expect(listReasons({ startDate: TODAY, activity: { recentDays: [], recentWeights: [] } })).toEqual([]);
 });
 
 test('reports a very low average intake, without the incomplete current day', () => {
-  const loggedDays = [createDay(3, 900), createDay(2, 800), createDay(1, 850), createDay(0, 100)];
-  expect(listReasons({ activity: { loggedDays, weights: [] } })).toEqual([
+  const recentDays = [createDay(3, 900), createDay(2, 800), createDay(1, 850), createDay(0, 100)];
+  expect(listReasons({ activity: { recentDays, recentWeights: [] } })).toEqual([
     { type: 'lowIntake', averageKcal: 850 },
   ]);
 });
 
 test('two low days are not reported as low intake', () => {
-  const loggedDays = [createDay(2, 500), createDay(1, 500)];
-  expect(listReasons({ activity: { loggedDays, weights: [] } })).toEqual([]);
+  const recentDays = [createDay(2, 500), createDay(1, 500)];
+  expect(listReasons({ activity: { recentDays, recentWeights: [] } })).toEqual([]);
 });
 
 test('reports rapid loss as a weekly rate', () => {
-  const weights = [createWeight(14, 80), createWeight(7, 78), createWeight(0, 76)];
-  expect(listReasons({ activity: { loggedDays: [createDay(0)], weights } })).toEqual([
+  const recentWeights = [createWeight(14, 80), createWeight(7, 78), createWeight(0, 76)];
+  expect(listReasons({ activity: { recentDays: [createDay(0)], recentWeights } })).toEqual([
     { type: 'rapidLoss', kgPerWeek: expect.closeTo(2) },
   ]);
 });
 
 test('a drop between two consecutive days is not reported as rapid loss', () => {
-  const weights = [createWeight(1, 80), createWeight(0, 78.5)];
-  expect(listReasons({ activity: { loggedDays: [createDay(0)], weights } })).toEqual([]);
+  const recentWeights = [createWeight(1, 80), createWeight(0, 78.5)];
+  expect(listReasons({ activity: { recentDays: [createDay(0)], recentWeights } })).toEqual([]);
 });
 
 test.each([

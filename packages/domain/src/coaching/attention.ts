@@ -26,9 +26,9 @@ const REASON_WEIGHTS: Record<AttentionReason['type'], number> = {
 
 export interface ClientActivity {
   /** The most recent days with a food entry, oldest first. */
-  loggedDays: readonly { date: LocalDate; kcal: number }[];
+  recentDays: readonly { date: LocalDate; kcal: number }[];
   /** The most recent weigh-ins, oldest first. */
-  weights: readonly { date: LocalDate; kg: number }[];
+  recentWeights: readonly { date: LocalDate; kg: number }[];
 }
 
 export interface AttentionInput {
@@ -45,7 +45,7 @@ function calculateMean(values: readonly number[]): number {
 
 function findLowIntake(activity: ClientActivity, today: LocalDate): AttentionReason | undefined {
   // Today is left out because it is incomplete.
-  const dailyKcal = activity.loggedDays
+  const dailyKcal = activity.recentDays
     .filter(({ date }) => date < today && countDaysBetween(date, today) <= DAYS_PER_WEEK)
     .map(({ kcal }) => kcal);
   if (dailyKcal.length < LOW_INTAKE_MIN_DAY_COUNT) return undefined;
@@ -54,7 +54,7 @@ function findLowIntake(activity: ClientActivity, today: LocalDate): AttentionRea
 }
 
 function findRapidLoss(activity: ClientActivity, today: LocalDate): AttentionReason | undefined {
-  const points = activity.weights
+  const points = activity.recentWeights
     .map(({ date, kg }) => ({ day: countDaysBetween(today, date), kg }))
     .filter(({ day }) => day >= -WEIGHT_WINDOW_DAYS);
   const days = points.map(({ day }) => day);
@@ -74,7 +74,7 @@ function findMissingLogs(
   startDate: LocalDate,
   today: LocalDate,
 ): AttentionReason | undefined {
-  const dayCount = countDaysBetween(activity.loggedDays.at(-1)?.date ?? startDate, today);
+  const dayCount = countDaysBetween(activity.recentDays.at(-1)?.date ?? startDate, today);
   return dayCount >= DAYS_WITHOUT_LOGS_THRESHOLD ? { type: 'noLogs', dayCount } : undefined;
 }
 

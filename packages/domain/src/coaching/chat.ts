@@ -6,10 +6,8 @@ import type { CoachPlan } from './coachPlan';
 import type { Subscription } from './subscription';
 
 export const MAX_MESSAGE_LENGTH = 2000;
-export const MAX_CLIENT_NOTE_LENGTH = 5000;
 
 export const messageTextSchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
-export const clientNoteSchema = z.string().trim().max(MAX_CLIENT_NOTE_LENGTH);
 
 export type ChatContent =
   { type: 'text'; text: string } | { type: 'mealPlan'; weekStart: LocalDate; averageKcal: number };

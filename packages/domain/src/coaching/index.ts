@@ -1,5 +1,6 @@
 export * from './attention';
 export * from './chat';
+export * from './client';
 export * from './coach';
 export * from './coachPlan';
 export * from './directory';
