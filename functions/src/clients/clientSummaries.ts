@@ -1,5 +1,4 @@
 import {
-  type ActivitySummary,
   calculateAttentionScore,
   type ClientSummary,
   getThreadId,
@@ -17,7 +16,7 @@ import {
   type SubscriptionDocument,
 } from '../subscriptions/subscriptionDocument';
 import { toSubscription } from '../subscriptions/subscriptionViews';
-import { parseActivitySummary } from '../sync/activitySummary';
+import { type ActivitySummary, parseActivitySummary } from '../sync';
 
 /** Returns the activity of the members who share their diary, at one read for each. */
 export async function readSharedActivity(

@@ -14,7 +14,7 @@ import type { ServerContext } from '../context';
 import { ApiError } from '../shared/ApiError';
 import { documentIdSchema } from '../shared/documentId';
 import { getSubscriptions } from '../subscriptions/subscriptionDocument';
-import { readMemberProfile, readMemberRecords } from '../sync/memberRecords';
+import { readMemberProfile, readMemberRecords } from '../sync';
 import { coachProcedure, createRouter } from '../trpc';
 import { readActiveClient } from './activeClient';
 import { listClients, readSharedActivity, toClientSummary } from './clientSummaries';

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { ServerContext } from '../context';
 import { notifyMembers } from '../notices/notifyMembers';
-import { readMemberProfile } from '../sync/memberRecords';
+import { readMemberProfile } from '../sync';
 import type { SubscriptionDocument } from './subscriptionDocument';
 
 /** Shown until the profile of a member who has just signed up reaches the server. */

@@ -1,13 +1,20 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { addLocalDays } from '../dates';
-import { type AttentionInput, calculateAttentionScore, listAttentionReasons } from './attention';
+import { type AttentionInput, calculateAttentionScore, type ClientActivity, listAttentionReasons } from './attention';
 
 const TODAY = '2027-03-10';
 const NOW = Date.UTC(2027, 2, 10, 12);
 
 const createDay = (daysAgo: number, kcal = 1700) => ({ date: addLocalDays(TODAY, -daysAgo), kcal });
 const createWeight = (daysAgo: number, kg: number) => ({ date: addLocalDays(TODAY, -daysAgo), kg });
+
+function createActivity(
+  recentDays: ClientActivity['recentDays'],
+  recentWeights: ClientActivity['recentWeights'] = [],
+) {
+  return { lastLoggedDate: recentDays.at(-1)?.date ?? null, recentDays, recentWeights };
+}
 
 function listReasons(overrides: Partial<AttentionInput>) {
   const term = { expiresAt: NOW + 20 * millisecondsInDay, autoRenews: true, isCancelled: false };
@@ -18,41 +25,41 @@ function listReasons(overrides: Partial<AttentionInput>) {
 test('a client who logs and loses weight steadily needs no attention', () => {
   const recentDays = [createDay(3), createDay(2), createDay(1)];
   const recentWeights = [createWeight(14, 80), createWeight(7, 79), createWeight(0, 78)];
-  expect(listReasons({ activity: { recentDays, recentWeights } })).toEqual([]);
+  expect(listReasons({ activity: createActivity(recentDays, recentWeights) })).toEqual([]);
 });
 
 test('reports the number of days since the last log', () => {
-  expect(listReasons({ activity: { recentDays: [createDay(4)], recentWeights: [] } })).toEqual([
+  expect(listReasons({ activity: createActivity([createDay(4)]) })).toEqual([
     { type: 'noLogs', dayCount: 4 },
   ]);
 });
 
 test('counts from the start of the plan for a client who has never logged', () => {
-  expect(listReasons({ startDate: TODAY, activity: { recentDays: [], recentWeights: [] } })).toEqual([]);
+  expect(listReasons({ startDate: TODAY, activity: createActivity([]) })).toEqual([]);
 });
 
 test('reports a very low average intake, without the incomplete current day', () => {
   const recentDays = [createDay(3, 900), createDay(2, 800), createDay(1, 850), createDay(0, 100)];
-  expect(listReasons({ activity: { recentDays, recentWeights: [] } })).toEqual([
+  expect(listReasons({ activity: createActivity(recentDays) })).toEqual([
     { type: 'lowIntake', averageKcal: 850 },
   ]);
 });
 
 test('two low days are not reported as low intake', () => {
   const recentDays = [createDay(2, 500), createDay(1, 500)];
-  expect(listReasons({ activity: { recentDays, recentWeights: [] } })).toEqual([]);
+  expect(listReasons({ activity: createActivity(recentDays) })).toEqual([]);
 });
 
 test('reports rapid loss as a weekly rate', () => {
   const recentWeights = [createWeight(14, 80), createWeight(7, 78), createWeight(0, 76)];
-  expect(listReasons({ activity: { recentDays: [createDay(0)], recentWeights } })).toEqual([
+  expect(listReasons({ activity: createActivity([createDay(0)], recentWeights) })).toEqual([
     { type: 'rapidLoss', kgPerWeek: expect.closeTo(2) },
   ]);
 });
 
 test('a drop between two consecutive days is not reported as rapid loss', () => {
   const recentWeights = [createWeight(1, 80), createWeight(0, 78.5)];
-  expect(listReasons({ activity: { recentDays: [createDay(0)], recentWeights } })).toEqual([]);
+  expect(listReasons({ activity: createActivity([createDay(0)], recentWeights) })).toEqual([]);
 });
 
 test.each([

@@ -25,6 +25,7 @@ const REASON_WEIGHTS: Record<AttentionReason['type'], number> = {
 };
 
 export interface ClientActivity {
+  lastLoggedDate: LocalDate | null;
   /** The most recent days with a food entry, oldest first. */
   recentDays: readonly { date: LocalDate; kcal: number }[];
   /** The most recent weigh-ins, oldest first. */
@@ -74,7 +75,7 @@ function findMissingLogs(
   startDate: LocalDate,
   today: LocalDate,
 ): AttentionReason | undefined {
-  const dayCount = countDaysBetween(activity.recentDays.at(-1)?.date ?? startDate, today);
+  const dayCount = countDaysBetween(activity.lastLoggedDate ?? startDate, today);
   return dayCount >= DAYS_WITHOUT_LOGS_THRESHOLD ? { type: 'noLogs', dayCount } : undefined;
 }
 
