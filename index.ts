@@ -12,6 +12,7 @@ import { readEnvironment } from '@/environment';
 import { createApiClient } from '@/services/api/createApiClient';
 import type { AppServices } from '@/services/AppServices';
 import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
+import { unavailableBilling } from '@/services/billing/unavailableBilling';
 import { systemClock } from '@/services/clock/systemClock';
 import { createCrashlyticsReporter } from '@/services/crashReporter/createCrashlyticsReporter';
 import { expoFileStorage } from '@/services/fileStorage/expoFileStorage';
@@ -29,6 +30,7 @@ const auth = createFirebaseAuthService(firebaseAuth, AsyncStorage);
 const services: AppServices = {
   api: createApiClient(environment.functionsUrl, auth),
   auth,
+  billing: unavailableBilling,
   clock: systemClock,
   crashReporter: createCrashlyticsReporter(),
   deviceSteps: Platform.OS === 'ios' ? healthKitStepSource : healthConnectStepSource,

@@ -12,7 +12,10 @@ export function signEntitlement(
   entitlement: Entitlement,
   privateKeyHex: string = DEV_ENTITLEMENT_PRIVATE_KEY_HEX,
 ): string {
-  const signingInput = [{ alg: ENTITLEMENT_ALGORITHM }, { ...entitlement, aud: ENTITLEMENT_AUDIENCE }]
+  const signingInput = [
+    { alg: ENTITLEMENT_ALGORITHM },
+    { ...entitlement, aud: ENTITLEMENT_AUDIENCE },
+  ]
     .map((part) => encodeBase64Url(JSON.stringify(part)))
     .join('.');
   const signature = p256

@@ -1,5 +1,6 @@
 import { ObservableNetworkStatus } from '@/services/network/ObservableNetworkStatus';
 
+import { FakeBilling } from './FakeBilling';
 import { FakeClock } from './FakeClock';
 import { FakeCrashReporter } from './FakeCrashReporter';
 import { FakePushService } from './FakePushService';
@@ -11,8 +12,10 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 
 /** Creates the controllable stand-ins that the tests and the dev entry start from. */
 export function createFakeServices() {
+  const clock = new FakeClock();
   return {
-    clock: new FakeClock(),
+    billing: new FakeBilling(clock),
+    clock,
     crashReporter: new FakeCrashReporter(),
     deviceSteps: new FakeStepSource(),
     fileStorage: new InMemoryFileStorage(),

@@ -4,7 +4,8 @@ import { getAuth } from 'firebase-admin/auth';
 import { grantModerator } from './grantModerator';
 
 async function runCommand([projectId, email]: string[]): Promise<void> {
-  if (!projectId || !email) throw new Error('usage: npm run grant-moderator -- <projectId> <email>');
+  if (!projectId || !email)
+    throw new Error('usage: npm run grant-moderator -- <projectId> <email>');
   await grantModerator(getAuth(initializeApp({ projectId })), email);
   console.log(`${email} is now a moderator of ${projectId}`);
 }

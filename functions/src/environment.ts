@@ -4,6 +4,7 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(1),
   SIGN_IN_CODE_KEY: z.string().min(32),
+  ENTITLEMENT_PUBLIC_KEY: z.string().min(1).optional(),
   FITBIT_CLIENT_ID: z.string().min(1).optional(),
   FITBIT_CLIENT_SECRET: z.string().min(1).optional(),
   FITBIT_REDIRECT_URI: z.url({ protocol: /^https$/ }).optional(),

@@ -12,6 +12,7 @@ import { createSmtpMailer } from './mail/createSmtpMailer';
 import { createApnsSender } from './push/createApnsSender';
 import { createFcmSender } from './push/createFcmSender';
 import type { ServerServices } from './services';
+import { createJwsEntitlementVerifier } from './subscriptions/createJwsEntitlementVerifier';
 
 // One JSON secret, because a deployment fails when any declared secret is missing and most are optional.
 const secrets = defineJsonSecret<Record<string, unknown>>('SORREL_SECRETS');
@@ -27,6 +28,7 @@ function createServices(): ServerServices {
   return {
     catalog: openCatalog(join(__dirname, '../catalog-data')),
     clock: Date,
+    entitlementVerifier: createJwsEntitlementVerifier(environment.ENTITLEMENT_PUBLIC_KEY),
     fitbit:
       clientId && clientSecret && redirectUri
         ? createGoogleHealthClient({ clientId, clientSecret, redirectUri })

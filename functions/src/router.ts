@@ -1,8 +1,14 @@
+import { chatRouter } from './chat/chatRouter';
+import { clientsRouter } from './clients/clientsRouter';
+import { coachAccountRouter } from './coaches/coachAccountRouter';
+import { coachesRouter } from './coaches/coachesRouter';
+import { coachReviewRouter } from './coaches/coachReviewRouter';
 import { signInRouter } from './signIn/signInRouter';
 import { accountStatusRouter } from './account/accountStatusRouter';
 import { catalogRouter } from './catalog/catalogRouter';
 import { noticesRouter } from './notices/noticesRouter';
 import { fitbitRouter } from './fitbit/fitbitRouter';
+import { subscriptionsRouter } from './subscriptions/subscriptionsRouter';
 import { syncRouter } from './sync/syncRouter';
 import { createRouter, mergeRouters } from './trpc';
 
@@ -10,8 +16,14 @@ import { createRouter, mergeRouters } from './trpc';
 export const apiFunctionRouter = createRouter({
   accountStatus: accountStatusRouter,
   catalog: catalogRouter,
+  chat: chatRouter,
+  clients: clientsRouter,
+  coachAccount: coachAccountRouter,
+  coaches: coachesRouter,
+  coachReview: coachReviewRouter,
   fitbit: fitbitRouter,
   notices: noticesRouter,
+  subscriptions: subscriptionsRouter,
   sync: syncRouter,
 });
 

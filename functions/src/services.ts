@@ -2,11 +2,13 @@ import type { Catalog } from './catalog/catalog';
 import type { FitbitClient } from './fitbit/FitbitClient';
 import type { Mailer } from './mail/Mailer';
 import type { PushSenders } from './push/PushSender';
+import type { EntitlementVerifier } from './subscriptions/EntitlementVerifier';
 
 /** Everything that the functions take from outside Firebase. Each entry point supplies its own. */
 export interface ServerServices {
   catalog: Catalog;
   clock: { now(): number };
+  entitlementVerifier: EntitlementVerifier;
   /** Absent when the deployment has no Google Health OAuth client. */
   fitbit?: FitbitClient;
   mailer: Mailer;

@@ -1,5 +1,6 @@
 import type { ApiClient } from './api/createApiClient';
 import type { AuthService } from './auth/AuthService';
+import type { Billing } from './billing/Billing';
 import type { Clock } from './clock/Clock';
 import type { CrashReporter } from './crashReporter/CrashReporter';
 import type { FileStorage } from './fileStorage/FileStorage';
@@ -12,6 +13,7 @@ import type { KeyValueStorage } from './storage/KeyValueStorage';
 export interface AppServices {
   api: ApiClient;
   auth: AuthService;
+  billing: Billing;
   clock: Clock;
   crashReporter: CrashReporter;
   deviceSteps: StepSource;

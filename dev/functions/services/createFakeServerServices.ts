@@ -1,4 +1,6 @@
 import { openCatalog } from '../../../functions/src/catalog/catalog';
+import { createJwsEntitlementVerifier } from '../../../functions/src/subscriptions/createJwsEntitlementVerifier';
+import { DEV_ENTITLEMENT_PUBLIC_KEY_PEM } from '../../billing/entitlementKeys';
 import { TEST_CATALOG_DIRECTORY } from '../../catalogEnvironment';
 import { FakeClock } from '../../services/FakeClock';
 import { FakeMailer } from './FakeMailer';
@@ -11,6 +13,7 @@ export function createFakeServerServices() {
   return {
     catalog: openCatalog(TEST_CATALOG_DIRECTORY),
     clock: new FakeClock(),
+    entitlementVerifier: createJwsEntitlementVerifier(DEV_ENTITLEMENT_PUBLIC_KEY_PEM),
     mailer: new FakeMailer(),
     pushSenders: { android: new FakePushSender(), ios: new FakePushSender() },
     signInCodeKey: 'development-sign-in-code-key',

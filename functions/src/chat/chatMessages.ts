@@ -15,7 +15,10 @@ import {
   type SubscriptionDocument,
 } from '../subscriptions/subscriptionDocument';
 
-export function getMessages(firestore: Firestore, threadId: string): CollectionReference<ChatMessage> {
+export function getMessages(
+  firestore: Firestore,
+  threadId: string,
+): CollectionReference<ChatMessage> {
   const messages = getSubscriptions(firestore).doc(threadId).collection('messages');
   return messages as CollectionReference<ChatMessage>;
 }

@@ -25,7 +25,11 @@ const MAX_DIARY_ENTRY_COUNT = 300;
 const clientInputSchema = z.object({ memberId: documentIdSchema });
 
 /** The note is not a field of the subscription, which the member's requests read. */
-function getNoteReference(firestore: Firestore, coachId: string, memberId: string): DocumentReference {
+function getNoteReference(
+  firestore: Firestore,
+  coachId: string,
+  memberId: string,
+): DocumentReference {
   const subscription = getSubscriptions(firestore).doc(getThreadId(memberId, coachId));
   return subscription.collection('coachNotes').doc('note');
 }
@@ -46,7 +50,9 @@ async function readClientDetail(
     readMemberRecords(firestore, memberId, 'targetPeriod'),
     getNoteReference(firestore, coachId, memberId).get(),
     readSharedActivity(firestore, [subscription]),
-    subscription.sharesDiary ? readMemberRecords(firestore, memberId, 'weightEntry', weightRange) : [],
+    subscription.sharesDiary
+      ? readMemberRecords(firestore, memberId, 'weightEntry', weightRange)
+      : [],
   ]);
   const activity = activityByMemberId.get(memberId);
   const targetHistory = targetRecords

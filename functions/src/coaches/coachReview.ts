@@ -33,9 +33,17 @@ const NOTICE_BY_STATUS: Record<CoachDecision['status'], Omit<NoticeContent, 'cat
   },
 };
 
-async function notifyClientsOfSuspension(context: ServerContext, coach: CoachDocument): Promise<void> {
+async function notifyClientsOfSuspension(
+  context: ServerContext,
+  coach: CoachDocument,
+): Promise<void> {
   const now = context.services.clock.now();
-  const { docs } = await queryActiveSubscriptions(context.firestore, 'coachId', coach.userId, now).get();
+  const { docs } = await queryActiveSubscriptions(
+    context.firestore,
+    'coachId',
+    coach.userId,
+    now,
+  ).get();
   const memberIds = docs.map((snapshot) => snapshot.data().memberId);
   await notifyMembers(context, memberIds, {
     id: `coach-unavailable-${coach.statusChangedAt}`,

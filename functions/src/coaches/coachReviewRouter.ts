@@ -24,7 +24,10 @@ export const coachReviewRouter = createRouter({
     const coaches = getCoaches(ctx.firestore).where('status', '==', input.status);
     if (input.namePrefix) {
       const prefix = toSearchName(input.namePrefix);
-      const matches = coaches.orderBy('searchName').startAt(prefix).endAt(prefix + LAST_CODE_POINT);
+      const matches = coaches
+        .orderBy('searchName')
+        .startAt(prefix)
+        .endAt(prefix + LAST_CODE_POINT);
       const { docs } = await matches.limit(PAGE_SIZE).get();
       return { items: docs.map((snapshot) => toCoachAccount(snapshot.data())), nextCursor: null };
     }

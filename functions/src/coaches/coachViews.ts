@@ -8,7 +8,14 @@ import {
 
 import type { CoachDocument } from './coachDocument';
 
-export function toCoachPlan({ id, title, description, weeks, priceUsd, active }: CoachPlan): CoachPlan {
+export function toCoachPlan({
+  id,
+  title,
+  description,
+  weeks,
+  priceUsd,
+  active,
+}: CoachPlan): CoachPlan {
   return { id, title, description, weeks, priceUsd, active };
 }
 

@@ -10,7 +10,11 @@ import {
 } from '../coaches/coachDocument';
 import type { ServerContext } from '../context';
 import { ApiError } from '../shared/ApiError';
-import { getSubscriptions, queryActiveSubscriptions, type SubscriptionDocument } from './subscriptionDocument';
+import {
+  getSubscriptions,
+  queryActiveSubscriptions,
+  type SubscriptionDocument,
+} from './subscriptionDocument';
 
 export interface PlanSelection {
   memberId: string;
@@ -62,7 +66,8 @@ export async function readPurchasablePlan(
   ]);
   assertCoachApproved(coach);
   const plan = getCoachPlan(coach, planId);
-  if (!plan.active) throw new ApiError('NOT_FOUND', 'plan_unavailable', `plan ${planId} is retired`);
+  if (!plan.active)
+    throw new ApiError('NOT_FOUND', 'plan_unavailable', `plan ${planId} is retired`);
   const now = services.clock.now();
   assertCanStartPlan(current.data(), now);
 

@@ -1,9 +1,18 @@
-import { type ChatThread, getSubscriptionStatus, getThreadId, type Subscription } from '@sorrel/domain';
+import {
+  type ChatThread,
+  getSubscriptionStatus,
+  getThreadId,
+  type Subscription,
+} from '@sorrel/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { type CoachDocument, readCoachesById } from '../coaches/coachDocument';
 import { toCoachPlan } from '../coaches/coachViews';
-import { countUnreadMessages, getChatSide, type SubscriptionDocument } from './subscriptionDocument';
+import {
+  countUnreadMessages,
+  getChatSide,
+  type SubscriptionDocument,
+} from './subscriptionDocument';
 
 export function toSubscription(subscription: SubscriptionDocument, now: number): Subscription {
   return {

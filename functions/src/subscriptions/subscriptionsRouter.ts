@@ -66,6 +66,8 @@ export const subscriptionsRouter = createRouter({
     .mutation(async ({ ctx, input }) => {
       const threadId = getThreadId(ctx.caller.uid, input.coachId);
       await readParticipantSubscription(ctx.firestore, ctx.caller.uid, threadId);
-      await getSubscriptions(ctx.firestore).doc(threadId).update({ sharesDiary: input.sharesDiary });
+      await getSubscriptions(ctx.firestore)
+        .doc(threadId)
+        .update({ sharesDiary: input.sharesDiary });
     }),
 });

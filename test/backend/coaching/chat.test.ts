@@ -6,7 +6,12 @@ import { MESSAGE_PAGE_SIZE } from '../../../functions/src/chat/chatRouter';
 import { registerPushToken } from '../../../functions/src/push/pushTokens';
 import { getUserReference } from '../../../functions/src/shared/userDocument';
 import { createTestBackend, type TestUser } from '../../support/backend';
-import { buyPaidPlan, createTestCoach, PLAN_LENGTH_MS, type TestCoach } from '../../support/coaching';
+import {
+  buyPaidPlan,
+  createTestCoach,
+  PLAN_LENGTH_MS,
+  type TestCoach,
+} from '../../support/coaching';
 
 const backend = createTestBackend();
 afterAll(() => backend.close());
@@ -41,7 +46,9 @@ test('a retried message is stored once and pushed once, without its text', async
   expect((await member.api.chat.poll({ threadId })).messages).toHaveLength(1);
   const { sentPushes } = backend.services.pushSenders.android;
   expect(sentPushes.filter((push) => push.token === token)).toMatchObject([
-    { content: { title: 'Anjali R.', body: 'Sent you a message', target: { params: { threadId } } } },
+    {
+      content: { title: 'Anjali R.', body: 'Sent you a message', target: { params: { threadId } } },
+    },
   ]);
 });
 
@@ -54,7 +61,12 @@ test('history pages join without a gap or an overlap', async () => {
   const messageCount = MESSAGE_PAGE_SIZE + 3;
   for (let index = 0; index < messageCount; index += 1) {
     const content = { type: 'text', text: `Message ${index}` } as const;
-    await sendChatMessage(backend, { threadId, messageId: `m${index}`, senderId: coach.uid, content });
+    await sendChatMessage(backend, {
+      threadId,
+      messageId: `m${index}`,
+      senderId: coach.uid,
+      content,
+    });
   }
   const { messages } = await member.api.chat.poll({ threadId });
   const beforeSequence = messages[0]?.sequence ?? 0;

@@ -70,7 +70,10 @@ test('a second moderator cannot decline an application that is already approved'
 
 test('a moderator finds a coach by the start of the name, without case or accents', async () => {
   await createApplicant('Lucía M.');
-  const { items } = await moderator.api.coachReview.list({ status: 'pending', namePrefix: 'LUCIA' });
+  const { items } = await moderator.api.coachReview.list({
+    status: 'pending',
+    namePrefix: 'LUCIA',
+  });
   expect(items.map(({ name }) => name)).toEqual(['Lucía M.']);
 });
 

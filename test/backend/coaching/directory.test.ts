@@ -1,6 +1,10 @@
 import type { DirectoryFilter } from '@sorrel/domain';
 
-import { addQueryFields, getCoaches, readCoach } from '../../../functions/src/coaches/coachDocument';
+import {
+  addQueryFields,
+  getCoaches,
+  readCoach,
+} from '../../../functions/src/coaches/coachDocument';
 import { DIRECTORY_PAGE_SIZE } from '../../../functions/src/coaches/coachesRouter';
 import { createTestBackend, type TestBackend, type TestUser } from '../../support/backend';
 import { buyPaidPlan, createTestCoach, PLAN_LENGTH_MS } from '../../support/coaching';
@@ -42,7 +46,9 @@ test('paging returns each of many equally rated coaches once', async () => {
   const template = await readCoach(backend.firestore, (await createTestCoach(backend)).uid);
   await Promise.all(
     Array.from({ length: DIRECTORY_PAGE_SIZE }, (_, index) => `copy-${index}`).map((userId) =>
-      getCoaches(backend.firestore).doc(userId).set(addQueryFields({ ...template, userId })),
+      getCoaches(backend.firestore)
+        .doc(userId)
+        .set(addQueryFields({ ...template, userId })),
     ),
   );
   const first = await member.api.coaches.list({});

@@ -3,10 +3,16 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { randomBytes } from 'node:crypto';
 
 import { signEntitlement } from '../../../dev/billing/signEntitlement';
-import { createJwsEntitlementVerifier } from '../../../functions/src/subscriptions/jwsEntitlementVerifier';
+import { createJwsEntitlementVerifier } from '../../../functions/src/subscriptions/createJwsEntitlementVerifier';
 import { hasActivePaidSubscription } from '../../../functions/src/subscriptions/subscriptionDocument';
 import { createTestBackend, type TestUser } from '../../support/backend';
-import { createEntitlement, createTestCoach, PAID_PLAN, PLAN_LENGTH_MS, type TestCoach } from '../../support/coaching';
+import {
+  createEntitlement,
+  createTestCoach,
+  PAID_PLAN,
+  PLAN_LENGTH_MS,
+  type TestCoach,
+} from '../../support/coaching';
 
 const backend = createTestBackend();
 afterAll(() => backend.close());
@@ -105,7 +111,11 @@ test('a renewal extends the subscription and keeps the diary choice', async () =
   clock.advanceBy(PLAN_LENGTH_MS);
   const expiresAt = entitlement.expiresAt + PLAN_LENGTH_MS;
   await sendEntitlement({ transactionId: 'renewal-1', expiresAt, signedAt: clock.now() });
-  expect(await readSubscription()).toMatchObject({ status: 'active', expiresAt, sharesDiary: true });
+  expect(await readSubscription()).toMatchObject({
+    status: 'active',
+    expiresAt,
+    sharesDiary: true,
+  });
 });
 
 test('a cancelled subscription runs until expiresAt', async () => {

@@ -2,7 +2,12 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { getUserReference } from '../../../functions/src/shared/userDocument';
 import { createTestBackend, type TestUser } from '../../support/backend';
-import { buyPaidPlan, createTestCoach, PLAN_LENGTH_MS, type TestCoach } from '../../support/coaching';
+import {
+  buyPaidPlan,
+  createTestCoach,
+  PLAN_LENGTH_MS,
+  type TestCoach,
+} from '../../support/coaching';
 
 const backend = createTestBackend();
 afterAll(() => backend.close());

@@ -1,7 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { addLocalDays } from '../dates';
-import { type AttentionInput, calculateAttentionScore, type ClientActivity, listAttentionReasons } from './attention';
+import {
+  type AttentionInput,
+  calculateAttentionScore,
+  type ClientActivity,
+  listAttentionReasons,
+} from './attention';
 
 const TODAY = '2027-03-10';
 const NOW = Date.UTC(2027, 2, 10, 12);

@@ -5,7 +5,9 @@ import { createPublicKey } from 'node:crypto';
 import type { EntitlementVerifier } from './EntitlementVerifier';
 
 /** Without `publicKeyPem`, every entitlement is refused. */
-export function createJwsEntitlementVerifier(publicKeyPem: string | undefined): EntitlementVerifier {
+export function createJwsEntitlementVerifier(
+  publicKeyPem: string | undefined,
+): EntitlementVerifier {
   const publicKey = publicKeyPem ? createPublicKey(publicKeyPem) : undefined;
   return {
     async verify(signedEntitlement) {
