@@ -1,5 +1,6 @@
 export * from './ingredient';
 export * from './ingredientLookup';
+export * from './memberRecipes';
 export * from './recipe';
 export * from './recipeNutrients';
 export * from './suitability';

@@ -1,0 +1,72 @@
+import { v5 as createNameBasedUuid } from 'uuid';
+
+import { listMealIngredients, listMeals, type MealPlan } from '../planner';
+import { type Aisle, type IngredientFood, normalizeIngredientName } from '../recipes';
+import { type GroceryItem, isManualGroceryItem } from './groceryItem';
+import { calculateShoppingAmount, type ShoppingAmount } from './shoppingAmount';
+
+const GROCERY_ID_NAMESPACE = '5b0e7f0c-3d52-4c1b-9a47-6f1d2c8e90a3';
+/** Covers water that a member typed as free text or picked from the catalog. */
+const TAP_WATER_KEYS = new Set(
+  ['water', 'tap water', 'hot water', 'cold water', 'warm water', 'boiling water'].map(
+    normalizeIngredientName,
+  ),
+);
+
+export interface GroceryEntry {
+  id: string;
+  data: GroceryItem;
+}
+
+interface IngredientTotal {
+  name: string;
+  grams: number;
+  aisle: Aisle;
+  unit: IngredientFood['unit'];
+}
+
+/** Every ingredient has grams, so "onion" typed by hand joins "Onions" and takes its unit. */
+function sumIngredients(plan: MealPlan): Map<string, IngredientTotal> {
+  const totals = new Map<string, IngredientTotal>();
+  for (const { name, grams, food } of listMeals(plan).flatMap(listMealIngredients)) {
+    const key = normalizeIngredientName(name);
+    if (TAP_WATER_KEYS.has(key) || (food && !food.aisle)) continue;
+    const previous = totals.get(key);
+    const details =
+      previous && previous.aisle !== 'other'
+        ? previous
+        : { name, aisle: food?.aisle ?? 'other', unit: food?.unit };
+    totals.set(key, { ...details, grams: (previous?.grams ?? 0) + grams * plan.householdSize });
+  }
+  return totals;
+}
+
+function isSameAmount(first: ShoppingAmount | undefined, second: ShoppingAmount): boolean {
+  return first?.unit === second.unit && first.quantity === second.quantity;
+}
+
+/**
+ * Returns the writes that bring `currentEntries`, the week's list, up to date with `plan`. Manual
+ * items and checked items are never removed, and an edited amount is kept until the planned amount
+ * changes. Unchanged items are not written, so they cannot overwrite a tick from another phone.
+ */
+export function generateGroceryList<Entry extends GroceryEntry>(
+  plan: MealPlan,
+  currentEntries: readonly Entry[],
+): { entriesToSave: GroceryEntry[]; entriesToRemove: Entry[] } {
+  const unmatchedById = new Map(currentEntries.map((entry) => [entry.id, entry]));
+  const entriesToSave: GroceryEntry[] = [];
+  for (const [key, { name, grams, aisle, unit }] of sumIngredients(plan)) {
+    const id = createNameBasedUuid(`${plan.date} ${key}`, GROCERY_ID_NAMESPACE);
+    const amount = calculateShoppingAmount(grams, unit);
+    const item = unmatchedById.get(id)?.data ?? { date: plan.date, name, aisle, isChecked: false };
+    unmatchedById.delete(id);
+    if (!isSameAmount(item.plannedAmount, amount)) {
+      entriesToSave.push({ id, data: { ...item, amount, plannedAmount: amount } });
+    }
+  }
+  const entriesToRemove = [...unmatchedById.values()].filter(
+    ({ data }) => !isManualGroceryItem(data) && !data.isChecked,
+  );
+  return { entriesToSave, entriesToRemove };
+}

@@ -1,0 +1,3 @@
+export * from './generateGroceryList';
+export * from './groceryItem';
+export * from './shoppingAmount';

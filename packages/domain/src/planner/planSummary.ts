@@ -1,0 +1,44 @@
+import { DAYS_PER_WEEK, listLocalDates, type LocalDate } from '../dates';
+import { MEAL_SLOTS, type Restriction } from '../diet';
+import { type Nutrients, sumNutrients } from '../foods';
+import { listRestrictionWarnings, type RestrictionWarning } from '../recipes';
+import { calculateMealNutrients, listMealIngredients, type Meal } from './meal';
+import { listMeals, type MealPlan } from './mealPlan';
+
+/** The fraction of the protein target that counts as reaching it. */
+export const PROTEIN_REACHED_FRACTION = 0.9;
+
+export interface PlanDay {
+  date: LocalDate;
+  meals: Meal[];
+  nutrients: Nutrients;
+}
+
+/** Returns Monday to Sunday, including days without meals. */
+export function listPlanDays(plan: MealPlan): PlanDay[] {
+  const weekMeals = listMeals(plan);
+  return listLocalDates(plan.date, DAYS_PER_WEEK).map((date) => {
+    const meals = weekMeals.filter((meal) => meal.date === date);
+    return { date, meals, nutrients: sumNutrients(meals.map(calculateMealNutrients)) };
+  });
+}
+
+/** Returns the mean daily protein of the fully planned days if it misses `targetProteinG`. */
+export function findProteinShortfall(
+  plan: MealPlan,
+  targetProteinG: number,
+): { plannedProteinG: number; targetProteinG: number } | undefined {
+  const fullDays = listPlanDays(plan).filter(({ meals }) => meals.length === MEAL_SLOTS.length);
+  if (fullDays.length === 0) return undefined;
+  const meanProteinG = sumNutrients(fullDays.map((day) => day.nutrients)).protein / fullDays.length;
+  if (meanProteinG >= targetProteinG * PROTEIN_REACHED_FRACTION) return undefined;
+  return { plannedProteinG: Math.round(meanProteinG), targetProteinG };
+}
+
+/** Generated meals have none; a meal added by hand or a changed profile can cause warnings. */
+export function listMealWarnings(
+  meal: Meal,
+  restrictions: readonly Restriction[],
+): RestrictionWarning[] {
+  return listRestrictionWarnings(listMealIngredients(meal), restrictions);
+}

@@ -1,0 +1,66 @@
+import { KCAL_PER_GRAM } from '../profile';
+import { SLOT_ENERGY_FRACTIONS } from './budgets';
+import type { Candidate, PlannerContext } from './candidates';
+import type { MealGroup } from './mealGroups';
+
+/** Costs are relative; a lower total is a better choice. */
+const COSTS = {
+  otherCuisineMainMeal: 2.2,
+  otherCuisineLightMeal: 0.35,
+  favorite: -0.8,
+  leftoversDoNotKeep: 4,
+  perExcessMinute: 0.02,
+  perExcessFatFraction: 12,
+  perExcessServing: 3,
+} as const;
+
+const MAX_FAT_ENERGY_FRACTION = 0.32;
+/** Narrower than `PLANNED_SERVINGS`, so that portioning can adjust in both directions. */
+const PREFERRED_SERVINGS = { min: 0.7, max: 1.9 } as const;
+const PREFERRED_MAX_MINUTES = { breakfast: 20, lunch: 30, dinner: 50, snack: 15 } as const;
+/** Longer recipes mostly soak, chill or simmer unattended. */
+const MAX_ACTIVE_MINUTES = 70;
+
+export function isMainMeal([{ slot }]: MealGroup): boolean {
+  return slot === 'lunch' || slot === 'dinner';
+}
+
+function calculatePreferenceCost(
+  { recipe }: Candidate,
+  isMain: boolean,
+  { cuisines, favoriteRecipeIds }: PlannerContext,
+): number {
+  if (favoriteRecipeIds?.includes(recipe.id)) return COSTS.favorite;
+  if (cuisines.length === 0 || (recipe.cuisine && cuisines.includes(recipe.cuisine))) return 0;
+  return isMain ? COSTS.otherCuisineMainMeal : COSTS.otherCuisineLightMeal;
+}
+
+/** Returns the part of the cost of `candidate` that does not depend on the other meals. */
+export function calculateRecipeCost(
+  candidate: Candidate,
+  group: MealGroup,
+  context: PlannerContext,
+): number {
+  const { recipe, nutrients } = candidate;
+  const { slot } = group[0];
+  const isMain = isMainMeal(group);
+
+  const servings = (context.targets.kcalTarget * SLOT_ENERGY_FRACTIONS[slot]) / nutrients.kcal;
+  const excessServings = Math.max(
+    0,
+    servings - PREFERRED_SERVINGS.max,
+    PREFERRED_SERVINGS.min / servings - 1,
+  );
+  const fatFraction = (nutrients.fat * KCAL_PER_GRAM.fat) / nutrients.kcal;
+  const costPerMeal =
+    calculatePreferenceCost(candidate, isMain, context) +
+    COSTS.perExcessServing * excessServings +
+    COSTS.perExcessFatFraction *
+      SLOT_ENERGY_FRACTIONS[slot] *
+      Math.max(0, fatFraction - MAX_FAT_ENERGY_FRACTION);
+
+  const activeMinutes = Math.min(recipe.minutes ?? 0, MAX_ACTIVE_MINUTES);
+  const timeCost = COSTS.perExcessMinute * Math.max(0, activeMinutes - PREFERRED_MAX_MINUTES[slot]);
+  const storageCost = isMain && group.length > 1 && !recipe.storage ? COSTS.leftoversDoNotKeep : 0;
+  return costPerMeal * group.length + timeCost + storageCost;
+}
