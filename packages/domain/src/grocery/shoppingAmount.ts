@@ -70,7 +70,9 @@ export function convertAmountForDisplay(
   }
   if (unit !== 'g' && unit !== 'ml') return amount;
   if (unitSystem === 'metric') {
-    return quantity < 1000 ? amount : { quantity: quantity / 1000, unit: unit === 'g' ? 'kg' : 'l' };
+    return quantity < 1000
+      ? amount
+      : { quantity: quantity / 1000, unit: unit === 'g' ? 'kg' : 'l' };
   }
   if (unit === 'ml') {
     return { quantity: roundUp(quantity / MILLILITERS_PER_FLUID_OUNCE, 0.5), unit: 'fl_oz' };

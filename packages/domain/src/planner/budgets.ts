@@ -2,7 +2,6 @@ import type { MealSlot } from '../diet';
 import { KCAL_PER_GRAM } from '../profile';
 import type { PlannerContext } from './candidates';
 
-
 /** The fraction of a day's energy that each slot aims for. */
 export const SLOT_ENERGY_FRACTIONS: Record<MealSlot, number> = {
   breakfast: 0.25,

@@ -34,7 +34,9 @@ export const mealPlanSchema = z
   })
   .refine(
     ({ meals, recipes }) =>
-      meals.every((meal) => Math.max(meal.recipeIndex, meal.side?.recipeIndex ?? 0) < recipes.length),
+      meals.every(
+        (meal) => Math.max(meal.recipeIndex, meal.side?.recipeIndex ?? 0) < recipes.length,
+      ),
     'recipeIndex must be less than recipes.length',
   )
   .refine(

@@ -4,8 +4,11 @@ import type { LocalDate } from '../dates';
 import { foodEntrySchema, targetPeriodSchema, waterEntrySchema, weightEntrySchema } from '../diary';
 import { checkInFieldsSchema } from '../expenditure';
 import { foodSchema } from '../foods';
+import { groceryItemSchema } from '../grocery';
 import { habitFieldsSchema } from '../habits';
+import { mealPlanSchema } from '../planner';
 import { profileFieldsSchema } from '../profile';
+import { ownRecipeSchema, savedRecipeSchema } from '../recipes';
 import { reminderFieldsSchema } from '../reminders';
 import { stepDayFieldsSchema, stepGoalFieldsSchema } from '../steps';
 import { badgeFieldsSchema } from '../streaks';
@@ -20,9 +23,13 @@ const recordSchemas = {
   checkIn: checkInFieldsSchema,
   customFood: foodSchema,
   foodEntry: foodEntrySchema,
+  groceryItem: groceryItemSchema,
   habit: habitFieldsSchema,
+  mealPlan: mealPlanSchema,
+  ownRecipe: ownRecipeSchema,
   profile: profileFieldsSchema,
   reminder: reminderFieldsSchema,
+  savedRecipe: savedRecipeSchema,
   stepDay: stepDayFieldsSchema,
   stepGoal: stepGoalFieldsSchema,
   targetPeriod: targetPeriodSchema,
