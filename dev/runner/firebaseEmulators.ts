@@ -8,13 +8,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { getCatalogEnvironment } from '../catalogEnvironment';
 import { DEMO_PROJECT_ID } from '../emulatorEnvironment';
 import { getPorts, LOOPBACK_HOST } from '../ports';
-import { CACHE_DIRECTORY, ROOT_DIRECTORY } from './paths';
+import { CACHE_DIRECTORY, DEV_DIRECTORY, ROOT_DIRECTORY } from './paths';
 import { findExecutable } from './prerequisites';
 
 const START_TIMEOUT_MS = 240_000;
 const LOG_POLL_INTERVAL_MS = 200;
 
-export const DEV_FUNCTIONS_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/functions');
+export const DEV_FUNCTIONS_DIRECTORY = path.join(DEV_DIRECTORY, 'functions');
 
 export interface EmulatorOptions {
   portOffset: number;

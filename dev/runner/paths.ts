@@ -2,3 +2,4 @@ import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache');
+export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');

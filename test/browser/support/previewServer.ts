@@ -9,9 +9,8 @@ import serveStatic from 'serve-static';
 import { getPorts, LOOPBACK_HOST, TEST_PORT_OFFSET } from '../../../dev/ports';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../../dev/runner/expoCli';
 import { ensureTestBackend, type LocalBackend } from '../../../dev/runner/localBackend';
-import { ROOT_DIRECTORY } from '../../../dev/runner/paths';
+import { DEV_DIRECTORY } from '../../../dev/runner/paths';
 
-const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
 const PREVIEW_PORT = getPorts(TEST_PORT_OFFSET).metro;
 
 async function exportPreview(): Promise<void> {
