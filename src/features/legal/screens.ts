@@ -1,0 +1,3 @@
+import { LegalDocumentScreen } from './LegalDocumentScreen';
+
+export const legalScreens = { LegalDocument: LegalDocumentScreen };

@@ -1,0 +1,45 @@
+import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactElement, useMemo } from 'react';
+
+import { useSession } from '@/services/auth/useSession';
+import { AccountProvider, useProfileStatus } from '@/store';
+import { useTheme } from '@/theme';
+
+import { RootStack } from './RootStack';
+import { type SessionStage, SessionStageContext } from './sessionStage';
+
+const Navigation = createStaticNavigation(RootStack);
+
+function StageNavigation({ stage }: { stage: SessionStage }): ReactElement {
+  const { scheme, colors } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.background, card: colors.surface },
+    }),
+    [scheme, colors],
+  );
+  return (
+    <SessionStageContext value={stage}>
+      {/* The key discards the history of the previous stage, shared screens included. */}
+      <Navigation key={stage} theme={navigationTheme} onReady={hideSplashScreen} />
+    </SessionStageContext>
+  );
+}
+
+function AccountNavigation(): ReactElement {
+  return <StageNavigation stage={useProfileStatus()} />;
+}
+
+export function AppNavigation(): ReactElement | null {
+  const session = useSession();
+  if (session === undefined) return null;
+  if (session === null) return <StageNavigation stage="signedOut" />;
+  return (
+    <AccountProvider key={session.uid} accountId={session.uid}>
+      <AccountNavigation />
+    </AccountProvider>
+  );
+}

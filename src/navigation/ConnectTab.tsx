@@ -1,0 +1,40 @@
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen, SegmentedControl } from '@/components';
+
+type ConnectPaneId = 'coaches' | 'classes' | 'community';
+
+interface ConnectPane {
+  id: ConnectPaneId;
+  Content: ComponentType;
+  HeaderActions?: ComponentType;
+}
+
+/** In display order: coaches, classes, community. */
+const PANES: ConnectPane[] = [];
+
+export function ConnectTab({
+  route,
+}: StaticScreenProps<{ pane?: ConnectPaneId } | undefined>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const pane = PANES.find(({ id }) => id === route.params?.pane) ?? PANES[0];
+  return (
+    <Screen
+      title={t('tabs.connect')}
+      headerActions={pane?.HeaderActions && <pane.HeaderActions />}
+      toolbar={
+        <SegmentedControl
+          options={PANES.map(({ id }) => ({ value: id, label: t(`connectPanes.${id}`) }))}
+          value={pane?.id}
+          onChange={(paneId) => navigation.dispatch(CommonActions.setParams({ pane: paneId }))}
+        />
+      }
+      isScrollable={false}
+    >
+      {pane && <pane.Content />}
+    </Screen>
+  );
+}

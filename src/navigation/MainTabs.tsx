@@ -1,0 +1,13 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { ConnectTab } from './ConnectTab';
+import { TabBar } from './TabBar';
+
+export const MainTabs = createBottomTabNavigator({
+  tabBar: (tabBarProps) => <TabBar {...tabBarProps} />,
+  screenOptions: { headerShown: false },
+  // In display order: Today, Plan, Progress, Connect.
+  screens: {
+    Connect: ConnectTab,
+  },
+});
