@@ -1,8 +1,11 @@
+import '@/locales/i18n';
+
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { AppNavigation } from '@/navigation/AppNavigation';
 import type { AppServices } from '@/services/AppServices';
 import {
   nativeComponents,
@@ -10,6 +13,7 @@ import {
   PlatformComponentsContext,
 } from '@/services/PlatformComponents';
 import { ServicesContext } from '@/services/ServicesContext';
+import { ThemeProvider } from '@/theme/ThemeProvider';
 
 interface AppProps {
   services: AppServices;
@@ -23,7 +27,11 @@ export function App({ services, platformComponents = nativeComponents }: AppProp
       <PlatformComponentsContext value={platformComponents}>
         <GestureHandlerRootView style={styles.root}>
           <SafeAreaProvider>
-            <KeyboardProvider>{null}</KeyboardProvider>
+            <KeyboardProvider>
+              <ThemeProvider>
+                <AppNavigation />
+              </ThemeProvider>
+            </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </PlatformComponentsContext>

@@ -1,5 +1,5 @@
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactElement, useMemo } from 'react';
 
 import { useSession } from '@/services/auth/useSession';
@@ -8,6 +8,9 @@ import { useTheme } from '@/theme';
 
 import { RootStack } from './RootStack';
 import { type SessionStage, SessionStageContext } from './sessionStage';
+
+// The splash screen covers the loading of fonts, the session and the account's storage.
+void preventAutoHideAsync();
 
 const Navigation = createStaticNavigation(RootStack);
 

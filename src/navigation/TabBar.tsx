@@ -79,7 +79,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.container, { paddingBottom: Math.max(insets.bottom - spacing.xs, spacing.sm) }]}
+      style={[
+        styles.container,
+        { paddingBottom: Math.max(insets.bottom - spacing.xs, spacing.sm) },
+      ]}
     >
       <View style={styles.surface} />
       <View style={styles.side}>{tabButtons.slice(0, middleIndex)}</View>

@@ -1,2 +1,3 @@
 export { common } from './common';
+export { legal } from './legal';
 export { reminders } from './reminders';
