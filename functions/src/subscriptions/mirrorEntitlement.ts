@@ -16,10 +16,10 @@ import { applySubscriptionPeriod } from './subscriptionPeriod';
 /** Covers a price change while the store's payment sheet is open or awaits approval. */
 const PRICE_CHANGE_GRACE_MS = 24 * 60 * 60 * 1000;
 
-/** Account deletion removes `threadId` and `memberId` and keeps the document, against replay. */
+/** Account deletion removes both fields and keeps the document, against replay. */
 interface PurchaseTransactionDocument {
-  threadId?: string;
   memberId?: string;
+  coachId?: string;
 }
 
 function createRefusal(reason: string, message: string): ApiError {
@@ -79,7 +79,7 @@ export async function mirrorEntitlement(
     const current = (await transaction.get(subscriptionReference)).data();
     const purchaseSnapshot = await transaction.get(purchaseReference);
     const purchase = purchaseSnapshot.data() as PurchaseTransactionDocument | undefined;
-    if (purchase && purchase.threadId !== threadId) {
+    if (purchase && (purchase.memberId !== memberId || purchase.coachId !== coachId)) {
       throw createRefusal('entitlement_replayed', `transaction ${transactionId} is already used`);
     }
     if (current && signedAt < current.entitlementSignedAt) {
@@ -98,7 +98,7 @@ export async function mirrorEntitlement(
       entitlementSignedAt: signedAt,
     };
     transaction.set(subscriptionReference, updated);
-    transaction.set(purchaseReference, { threadId, memberId });
+    transaction.set(purchaseReference, { memberId, coachId });
     return updated;
   });
   if (subscription.startedAt === now) await announceNewClient(context, subscription);
