@@ -1,4 +1,5 @@
 import { chatRouter } from './chat/chatRouter';
+import { assignedPlansRouter } from './clients/assignedPlansRouter';
 import { clientsRouter } from './clients/clientsRouter';
 import { coachAccountRouter } from './coaches/coachAccountRouter';
 import { coachesRouter } from './coaches/coachesRouter';
@@ -15,6 +16,7 @@ import { createRouter, mergeRouters } from './trpc';
 /** The procedures of the `api` function. */
 export const apiFunctionRouter = createRouter({
   accountStatus: accountStatusRouter,
+  assignedPlans: assignedPlansRouter,
   catalog: catalogRouter,
   chat: chatRouter,
   clients: clientsRouter,

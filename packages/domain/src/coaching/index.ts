@@ -1,3 +1,4 @@
+export * from './assignedMealPlan';
 export * from './attention';
 export * from './chat';
 export * from './client';

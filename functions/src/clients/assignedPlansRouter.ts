@@ -1,0 +1,104 @@
+import {
+  assignablePlanSchema,
+  type AssignedMealPlan,
+  calculateAverageDailyKcal,
+  getThreadId,
+  type LocalDate,
+  localDateSchema,
+  type MealPlan,
+} from '@sorrel/domain';
+import { millisecondsInHour } from 'date-fns/constants';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import { sendChatMessage } from '../chat/chatMessages';
+import { readCoach } from '../coaches/coachDocument';
+import { documentIdSchema } from '../shared/documentId';
+import { enforceMemberRateLimit } from '../shared/rateLimit';
+import { getSubscriptions, queryActiveSubscriptions } from '../subscriptions/subscriptionDocument';
+import { coachProcedure, createRouter, memberProcedure } from '../trpc';
+import { readActiveClient } from './activeClient';
+
+const ASSIGN_RATE_LIMIT = { name: 'assignPlan', maxCount: 120, windowMs: millisecondsInHour };
+
+interface AssignedPlanDocument {
+  /** JSON text, so that Firestore indexes none of the plan's thousands of fields. */
+  planJson: string;
+  assignedAt: number;
+}
+
+function getPlanReference(
+  firestore: Firestore,
+  threadId: string,
+  weekStart: LocalDate,
+): DocumentReference {
+  return getSubscriptions(firestore).doc(threadId).collection('mealPlans').doc(weekStart);
+}
+
+async function readAssignedPlan(
+  firestore: Firestore,
+  memberId: string,
+  coachId: string,
+  weekStart: LocalDate,
+): Promise<AssignedMealPlan | null> {
+  const snapshot = await getPlanReference(
+    firestore,
+    getThreadId(memberId, coachId),
+    weekStart,
+  ).get();
+  if (!snapshot.exists) return null;
+  const { planJson, assignedAt } = snapshot.data() as AssignedPlanDocument;
+  const coach = await readCoach(firestore, coachId);
+  if (coach.status !== 'approved') return null;
+  return { coachId, coachName: coach.name, assignedAt, plan: JSON.parse(planJson) as MealPlan };
+}
+
+/** An assigned plan is stored apart from the member's records, so it never replaces their own. */
+export const assignedPlansRouter = createRouter({
+  /** The week's plans from the caller's current coaches, newest first, each with its end of access. */
+  list: memberProcedure
+    .input(z.object({ weekStart: localDateSchema }))
+    .query(async ({ ctx: { firestore, caller, services }, input }) => {
+      const active = queryActiveSubscriptions(
+        firestore,
+        'memberId',
+        caller.uid,
+        services.clock.now(),
+      );
+      const subscriptions = (await active.get()).docs.map((snapshot) => snapshot.data());
+      const plans = await Promise.all(
+        subscriptions.map(async ({ coachId, expiresAt }) => {
+          const assigned = await readAssignedPlan(firestore, caller.uid, coachId, input.weekStart);
+          return assigned ? [{ ...assigned, expiresAt }] : [];
+        }),
+      );
+      return plans.flat().sort((left, right) => right.assignedAt - left.assignedAt);
+    }),
+
+  getForClient: coachProcedure
+    .input(z.object({ memberId: documentIdSchema, weekStart: localDateSchema }))
+    .query(async ({ ctx, input: { memberId, weekStart } }) => {
+      await readActiveClient(ctx, ctx.caller.uid, memberId);
+      return readAssignedPlan(ctx.firestore, memberId, ctx.caller.uid, weekStart);
+    }),
+
+  /** Replaces the coach's plan for that week and announces it in the chat, once per `messageId`. */
+  assign: coachProcedure
+    .input(
+      z.object({ memberId: documentIdSchema, messageId: z.uuid(), plan: assignablePlanSchema }),
+    )
+    .mutation(async ({ ctx, input: { memberId, messageId, plan } }) => {
+      const senderId = ctx.caller.uid;
+      const threadId = getThreadId(memberId, senderId);
+      await enforceMemberRateLimit(ctx, senderId, ASSIGN_RATE_LIMIT);
+      const averageKcal = calculateAverageDailyKcal(plan);
+      const content = { type: 'mealPlan', weekStart: plan.date, averageKcal } as const;
+      const document: AssignedPlanDocument = {
+        planJson: JSON.stringify(plan),
+        assignedAt: ctx.services.clock.now(),
+      };
+      await sendChatMessage(ctx, { threadId, messageId, senderId, content }, (transaction) => {
+        transaction.set(getPlanReference(ctx.firestore, threadId, plan.date), document);
+      });
+    }),
+});
