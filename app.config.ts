@@ -33,6 +33,7 @@ const config: ExpoConfig = {
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON || './google-services.json',
     // Android's automatic backup would copy the diary and the session to a cloud drive.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     permissions: [
       'android.permission.health.READ_STEPS',
       'android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND',
@@ -49,7 +50,8 @@ const config: ExpoConfig = {
       },
     ],
     '@react-native-community/datetimepicker',
-    '@react-native-firebase/app',
+    // Firebase's Swift packages cannot be linked into static frameworks; its CocoaPods can.
+    ['@react-native-firebase/app', { ios: { disableSPM: true } }],
     '@react-native-firebase/crashlytics',
     'expo-background-task',
     [

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { AppErrorBoundary } from '@/components/feedback/AppErrorBoundary';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import type { AppServices } from '@/services/AppServices';
 import {
@@ -29,7 +30,9 @@ export function App({ services, platformComponents = nativeComponents }: AppProp
           <SafeAreaProvider>
             <KeyboardProvider>
               <ThemeProvider>
-                <AppNavigation />
+                <AppErrorBoundary>
+                  <AppNavigation />
+                </AppErrorBoundary>
               </ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

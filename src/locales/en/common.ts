@@ -25,6 +25,8 @@ export const common = {
     offline: 'You’re offline. What you log is saved on this phone.',
     errorTitle: 'That didn’t load',
     errorMessage: 'Nothing was lost. Check your connection and try again.',
+    crashTitle: 'Sorrel hit a snag',
+    crashMessage: 'Everything you’ve saved is still here.',
     offlineTitle: 'You’re offline',
     offlineMessage: 'This needs a connection. Try again when you’re back online.',
   },
