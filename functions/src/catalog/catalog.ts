@@ -7,9 +7,13 @@ import {
   type CatalogManifest,
   decodeFoodRow,
   type Food,
+  getShardFileName,
+  type KnownIngredient,
   loadGenericFoodSearcher,
   type RestaurantChain,
   type RestaurantMenu,
+  STARTER_RECIPES_FILE_NAME,
+  type StarterRecipes,
 } from '@sorrel/domain';
 
 import { openBrandedTable } from './brandedTable';
@@ -37,6 +41,8 @@ export interface Catalog {
   searchBrandedFoods(query: string): Promise<BrandedSearchResults>;
   /** Returns the generic food that `name` names, per 100 g, or `null` without a close match. */
   matchGenericFood(name: string): Promise<Food | null>;
+  findGenericFood(foodId: string): Promise<Food | null>;
+  listKnownIngredients(): Promise<KnownIngredient[]>;
 }
 
 const BRANDED_RESULT_COUNT = 12;
@@ -68,9 +74,27 @@ export function openCatalog(directory: string): Catalog {
     const { fileNames } = (await getStoredManifest()).downloads.foods;
     return loadGenericFoodSearcher(fileNames, (fileName) => readPartFile('foods', fileName));
   });
+  const getGenericFoodsById = memoizeAsync(async () => {
+    const { fileNames } = (await getStoredManifest()).downloads.foods;
+    const foodsById = new Map<string, Food>();
+    for (let shardIndex = 0; fileNames.includes(getShardFileName(shardIndex)); shardIndex++) {
+      const lines = (await readPartFile('foods', getShardFileName(shardIndex))).split('\n');
+      for (const food of lines.map(decodeFoodRow)) foodsById.set(food.id, food);
+    }
+    return foodsById;
+  });
+  const listKnownIngredients = memoizeAsync(async () => {
+    const text = await readPartFile('recipes', STARTER_RECIPES_FILE_NAME);
+    return (JSON.parse(text) as StarterRecipes).ingredients;
+  });
 
   return {
     listChains,
+    listKnownIngredients,
+
+    async findGenericFood(foodId) {
+      return (await getGenericFoodsById()).get(foodId) ?? null;
+    },
 
     async getManifest() {
       const { tier, sources, downloads } = await getStoredManifest();

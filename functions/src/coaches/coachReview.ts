@@ -81,7 +81,7 @@ export async function applyCoachDecision(
       : {};
   });
   if (isChanged) {
-    const action = `coach_${status}`;
+    const action = `coach_${status}` as const;
     await logModerationDecision(context, { moderatorId, subjectId: coachId, action, reason });
   }
   await updateAccountClaims(context.auth, coachId, {

@@ -1,18 +1,34 @@
+import type { ModerationAction } from '@sorrel/domain';
+import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
+
 import type { ServerContext } from '../context';
 
 export interface ModerationDecision {
   moderatorId: string;
   /** The account that the decision concerns. */
   subjectId: string;
-  action: string;
+  action: ModerationAction;
   reason?: string;
 }
 
+/** Deleting an account removes its id, and the reason of a decision that concerns it. */
+export interface DecisionDocument extends Partial<ModerationDecision> {
+  action: ModerationAction;
+  decidedAt: number;
+}
+
+export function getDecisions(firestore: Firestore): CollectionReference<DecisionDocument> {
+  return firestore.collection('moderationDecisions') as CollectionReference<DecisionDocument>;
+}
+
+/** With `transaction`, the entry commits together with the change that it records. */
 export async function logModerationDecision(
   { firestore, services }: ServerContext,
   decision: ModerationDecision,
+  transaction?: Transaction,
 ): Promise<void> {
-  await firestore
-    .collection('moderationDecisions')
-    .add({ ...decision, decidedAt: services.clock.now() });
+  const reference = getDecisions(firestore).doc();
+  const document = { ...decision, decidedAt: services.clock.now() };
+  if (transaction) transaction.create(reference, document);
+  else await reference.create(document);
 }

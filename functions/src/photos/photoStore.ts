@@ -1,6 +1,6 @@
 import type { PhotoSize } from '@sorrel/domain';
 import { millisecondsInDay } from 'date-fns/constants';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
 import type { ServerContext } from '../context';
@@ -13,7 +13,7 @@ const LIMITS_BY_SIZE: Record<PhotoSize, JpegLimits> = {
   thumbnail: { maxSidePixels: 320, maxBytes: 40_000 },
 };
 
-function getPhotoReference(firestore: Firestore, photoId: string): DocumentReference {
+export function getPhotoReference(firestore: Firestore, photoId: string): DocumentReference {
   return firestore.collection('photos').doc(photoId);
 }
 
@@ -44,4 +44,17 @@ export async function readPhoto(
 
 export async function deletePhoto(firestore: Firestore, photoId: string): Promise<void> {
   await getPhotoReference(firestore, photoId).delete();
+}
+
+/** Returns the id of a copy that outlives the original, or `undefined` if that is already gone. */
+export async function copyPhoto(
+  firestore: Firestore,
+  transaction: Transaction,
+  photoId: string,
+): Promise<string | undefined> {
+  const photo = (await transaction.get(getPhotoReference(firestore, photoId))).data();
+  if (!photo) return undefined;
+  const copyId = randomUUID();
+  transaction.create(getPhotoReference(firestore, copyId), photo);
+  return copyId;
 }

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './catalog';
 export * from './coaching';
+export * from './community';
 export * from './dates';
 export * from './diary';
 export * from './diet';
@@ -8,6 +9,7 @@ export * from './expenditure';
 export * from './foods';
 export * from './grocery';
 export * from './habits';
+export * from './moderation';
 export * from './notices';
 export * from './photos';
 export * from './planner';
