@@ -17,6 +17,7 @@ import { systemClock } from '@/services/clock/systemClock';
 import { createCrashlyticsReporter } from '@/services/crashReporter/createCrashlyticsReporter';
 import { expoFileStorage } from '@/services/fileStorage/expoFileStorage';
 import { createNetInfoNetworkStatus } from '@/services/network/createNetInfoNetworkStatus';
+import { createPhotoHost } from '@/services/photos/PhotoHost';
 import { createExpoPushService } from '@/services/push/createExpoPushService';
 import { healthConnectStepSource } from '@/services/steps/healthConnectStepSource';
 import { healthKitStepSource } from '@/services/steps/healthKitStepSource';
@@ -36,6 +37,7 @@ const services: AppServices = {
   deviceSteps: Platform.OS === 'ios' ? healthKitStepSource : healthConnectStepSource,
   fileStorage: expoFileStorage,
   network: createNetInfoNetworkStatus(),
+  photoHost: createPhotoHost(environment.functionsUrl),
   push: createExpoPushService(),
   storage: AsyncStorage,
 };

@@ -7,6 +7,7 @@ import type { AppServices } from '@/services/AppServices';
 import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
 import { expoFileStorage } from '@/services/fileStorage/expoFileStorage';
 import { createNetInfoNetworkStatus } from '@/services/network/createNetInfoNetworkStatus';
+import { createPhotoHost } from '@/services/photos/PhotoHost';
 import { createExpoPushService } from '@/services/push/createExpoPushService';
 
 import type { EmulatorEnvironment } from './emulatorEnvironment';
@@ -39,6 +40,7 @@ export function createDevServices(environment: EmulatorEnvironment): AppServices
     auth,
     crashReporter: consoleCrashReporter,
     network: isBrowser ? createBrowserNetworkStatus() : createNetInfoNetworkStatus(),
+    photoHost: createPhotoHost(environment.functionsUrl),
     storage: AsyncStorage,
     ...(isBrowser ? createBrowserServices() : createPhoneServices()),
   };

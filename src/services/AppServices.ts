@@ -5,6 +5,7 @@ import type { Clock } from './clock/Clock';
 import type { CrashReporter } from './crashReporter/CrashReporter';
 import type { FileStorage } from './fileStorage/FileStorage';
 import type { NetworkStatus } from './network/NetworkStatus';
+import type { PhotoHost } from './photos/PhotoHost';
 import type { PushService } from './push/PushService';
 import type { StepSource } from './steps/StepSource';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
@@ -19,6 +20,7 @@ export interface AppServices {
   deviceSteps: StepSource;
   fileStorage: FileStorage;
   network: NetworkStatus;
+  photoHost: PhotoHost;
   push: PushService;
   storage: KeyValueStorage;
 }

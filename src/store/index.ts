@@ -9,4 +9,5 @@ export type { Undo, WriteOperation } from './records/recordActions';
 export * from './records/recordHooks';
 export type { MemberRecord } from './records/storedRecord';
 export { callPagedProcedure, callProcedure, serverApi } from './server/serverApi';
+export { useRefetchOnScreenFocus } from './server/useRefetchOnScreenFocus';
 export { useSyncStatus } from './sync/useSyncStatus';

@@ -7,6 +7,7 @@ import { App } from '@/App';
 import { createApiClient } from '@/services/api/createApiClient';
 import type { AppServices } from '@/services/AppServices';
 import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
+import { createPhotoHost } from '@/services/photos/PhotoHost';
 
 import { createEmulatorAuth } from '../../dev/services/createEmulatorAuth';
 import { createFakeServices, type FakeServices } from '../../dev/services/createFakeServices';
@@ -68,6 +69,11 @@ export class TestDevice {
       createEmulatorAuth(testEnvironment, persistence, this.firebaseAppName),
       this.authStorage,
     );
-    return { ...this.services, api: createApiClient(testEnvironment.functionsUrl, auth), auth };
+    return {
+      ...this.services,
+      api: createApiClient(testEnvironment.functionsUrl, auth),
+      photoHost: createPhotoHost(testEnvironment.functionsUrl),
+      auth,
+    };
   }
 }

@@ -16,6 +16,7 @@ export const common = {
     remove: 'Remove',
     retry: 'Try again',
     save: 'Save',
+    showMore: 'Show more',
     undo: 'Undo',
     increase: 'Increase {{label}}',
     decrease: 'Decrease {{label}}',
