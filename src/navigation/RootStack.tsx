@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
+import { signedOutScreens, verificationScreens } from '@/features/auth/screens';
 import { legalScreens } from '@/features/legal/screens';
 
 import { MainTabs } from './MainTabs';
@@ -14,12 +15,13 @@ export const RootStack = createNativeStackNavigator({
   groups: {
     SignedOut: {
       if: createStageCondition('signedOut'),
-      screens: {},
+      screens: signedOutScreens,
     },
     Member: {
       if: createStageCondition('present'),
       screens: {
         Tabs: { screen: MainTabs, layout: ({ children }) => <MemberShell>{children}</MemberShell> },
+        ...verificationScreens,
       },
     },
     Shared: { screens: legalScreens },
