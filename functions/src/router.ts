@@ -1,5 +1,7 @@
 import { chatRouter } from './chat/chatRouter';
 import { assignedPlansRouter } from './clients/assignedPlansRouter';
+import { classesRouter } from './classes/classesRouter';
+import { classHostingRouter } from './classes/classHostingRouter';
 import { clientsRouter } from './clients/clientsRouter';
 import { coachAccountRouter } from './coaches/coachAccountRouter';
 import { coachesRouter } from './coaches/coachesRouter';
@@ -19,6 +21,8 @@ export const apiFunctionRouter = createRouter({
   assignedPlans: assignedPlansRouter,
   catalog: catalogRouter,
   chat: chatRouter,
+  classes: classesRouter,
+  classHosting: classHostingRouter,
   clients: clientsRouter,
   coachAccount: coachAccountRouter,
   coaches: coachesRouter,

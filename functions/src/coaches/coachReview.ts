@@ -1,6 +1,7 @@
 import type { CoachDecision, CoachStatus, NoticeContent } from '@sorrel/domain';
 
 import { updateAccountClaims } from '../account/accountStatus';
+import { cancelCoachClasses } from '../classes/classChanges';
 import type { ServerContext } from '../context';
 import { logModerationDecision } from '../moderation/decisionLog';
 import { notifyMembers } from '../notices/notifyMembers';
@@ -91,5 +92,8 @@ export async function applyCoachDecision(
     id: `coach-${status}-${updatedCoach.statusChangedAt}`,
     content: { category: 'coaching', ...NOTICE_BY_STATUS[status] },
   });
-  if (status === 'suspended') await notifyClientsOfSuspension(context, updatedCoach);
+  if (status === 'suspended') {
+    await notifyClientsOfSuspension(context, updatedCoach);
+    await cancelCoachClasses(context, coachId);
+  }
 }

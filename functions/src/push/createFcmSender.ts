@@ -1,4 +1,3 @@
-import { NOTICE_CHANNEL_ID } from '@sorrel/domain';
 import { FirebaseMessagingError, type Messaging } from 'firebase-admin/messaging';
 
 import type { PushSender } from './PushSender';
@@ -12,7 +11,7 @@ export function createFcmSender(messaging: Messaging): PushSender {
           notification: { title, body },
           // expo-notifications reads a notification's data from the JSON in `data.body`.
           data: { body: JSON.stringify(target ?? {}) },
-          android: { priority: 'high', notification: { channelId: NOTICE_CHANNEL_ID } },
+          android: { priority: 'high' },
         });
         return 'sent';
       } catch (error) {

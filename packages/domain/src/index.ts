@@ -1,5 +1,6 @@
 export * from './account';
 export * from './catalog';
+export * from './classes';
 export * from './coaching';
 export * from './community';
 export * from './dates';

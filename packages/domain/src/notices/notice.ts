@@ -1,8 +1,5 @@
 import { z } from 'zod';
 
-/** The Android channel of remote notifications. */
-export const NOTICE_CHANNEL_ID = 'updates';
-
 /** The screen that a tap on a notification opens. */
 export const notificationTargetSchema = z.object({
   screen: z.string(),

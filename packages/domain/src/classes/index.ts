@@ -1,0 +1,2 @@
+export * from './classTiming';
+export * from './liveClass';
