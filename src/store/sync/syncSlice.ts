@@ -12,6 +12,8 @@ interface SyncProgress {
 
 interface SyncState extends SyncProgress {
   phase: SyncPhase;
+  /** Whether the last finished attempt failed. Unlike `phase`, it holds during a retry. */
+  isDelayed: boolean;
 }
 
 const initialState: SyncState = {
@@ -19,6 +21,7 @@ const initialState: SyncState = {
   hasPulledAll: false,
   lastSyncedAt: null,
   phase: 'idle',
+  isDelayed: false,
 };
 
 export const syncSlice = createSlice({
@@ -32,6 +35,7 @@ export const syncSlice = createSlice({
     resetCursor: (state) => ({ ...state, cursor: 0, hasPulledAll: false }),
     setPhase(state, { payload }: PayloadAction<SyncPhase>) {
       state.phase = payload;
+      if (payload !== 'syncing') state.isDelayed = payload !== 'idle';
     },
   },
 });

@@ -28,3 +28,8 @@ export function selectSyncStatus(state: RootState): SyncStatus {
 export function useSyncStatus(): SyncStatus {
   return useAppSelector(selectSyncStatus, shallowEqual);
 }
+
+/** Returns whether the last attempt to sync failed, so that pending records have to wait. */
+export function useIsSyncDelayed(): boolean {
+  return useAppSelector(({ sync }) => sync.isDelayed);
+}

@@ -1,0 +1,51 @@
+import type { Nutrients } from '@sorrel/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { formatGrams, formatNumber } from '@/locales/format';
+import { radius, spacing, useTheme } from '@/theme';
+
+import { Column, Row } from '../base/Stack';
+import { Text } from '../base/Text';
+
+const TILES = [
+  { nutrient: 'kcal', color: 'primary', tint: 'primaryTint' },
+  { nutrient: 'protein', color: 'protein', tint: 'proteinTint' },
+  { nutrient: 'carbs', color: 'carbs', tint: 'carbsTint' },
+  { nutrient: 'fat', color: 'fat', tint: 'fatTint' },
+] as const;
+
+/** Calories and macros side by side. Without `nutrients` each tile shows a dash. */
+export function NutrientTiles({ nutrients }: { nutrients: Nutrients | null }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Row align="stretch">
+      {TILES.map(({ nutrient, color, tint }) => {
+        const formatValue = nutrient === 'kcal' ? formatNumber : formatGrams;
+        return (
+          <Column
+            key={nutrient}
+            accessible
+            flex={1}
+            gap="none"
+            align="center"
+            style={[styles.tile, { backgroundColor: colors[tint] }]}
+          >
+            <Text variant="heading" isTabular numberOfLines={1} adjustsFontSizeToFit>
+              {nutrients ? formatValue(nutrients[nutrient]) : '–'}
+            </Text>
+            <Text variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              {t(`nutrients.${nutrient}`)}
+            </Text>
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: radius.tile, paddingVertical: spacing.md, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,71 @@
+import { calculateEntryNutrients } from '@sorrel/domain';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Column, Text, Touchable } from '@/components';
+import { formatFoodAmount, formatKcal } from '@/locales/format';
+import { type MemberRecord, useIsSyncDelayed } from '@/store';
+import { sizes, spacing } from '@/theme';
+
+interface EntryRowProps {
+  entry: MemberRecord<'foodEntry'>;
+  onPress: () => void;
+}
+
+export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
+  const { t } = useTranslation('today');
+  // While sync works, an entry is pending for a moment only, and a badge would flicker.
+  const isWaiting = useIsSyncDelayed() && entry.syncState === 'pending';
+  const isFailed = entry.syncState === 'failed';
+  const { food } = entry.data;
+  const amount = formatFoodAmount(entry.data.amount, food.basis);
+  const kcal = formatKcal(calculateEntryNutrients(entry.data).kcal);
+  const syncText = isFailed ? t('sync.failed') : isWaiting ? t('sync.pending') : undefined;
+  const label = t('entry.label', { name: food.name, amount, kcal });
+
+  return (
+    <Touchable
+      aria-label={syncText ? `${label}, ${syncText}` : label}
+      accessibilityHint={t('entry.hint')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Column flex={1} gap="none">
+        <Text weight="medium" numberOfLines={2}>
+          {food.name}
+        </Text>
+        <Text variant="supporting" numberOfLines={1}>
+          {food.brand ? `${amount} · ${food.brand}` : amount}
+        </Text>
+        {syncText && (
+          <Column style={styles.badge}>
+            <Badge
+              label={syncText}
+              tone={isFailed ? 'warning' : 'neutral'}
+              icon={isFailed ? CloudAlert : CloudOff}
+            />
+          </Column>
+        )}
+      </Column>
+      <Text variant="supporting" isTabular>
+        {kcal}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+    // Aligns with the title of the meal's row.
+    paddingLeft: sizes.tile + spacing.md,
+  },
+  badge: { marginTop: spacing.xs },
+});

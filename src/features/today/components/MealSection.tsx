@@ -1,0 +1,96 @@
+import {
+  calculateEntryNutrients,
+  type LocalDate,
+  type MealSlot,
+  sumNutrients,
+} from '@sorrel/domain';
+import Apple from 'lucide-react-native/icons/apple';
+import Moon from 'lucide-react-native/icons/moon';
+import Plus from 'lucide-react-native/icons/plus';
+import Sun from 'lucide-react-native/icons/sun';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FoodTile, IconButton, IconTile, ListRow } from '@/components';
+import { formatKcal, formatNumber } from '@/locales/format';
+import type { MemberRecord } from '@/store';
+import { sizes, spacing } from '@/theme';
+
+import type { MealListSlots } from '../todaySlots';
+import { EntryRow } from './EntryRow';
+
+const SLOT_ICONS = { breakfast: Sunrise, lunch: Sun, dinner: Moon, snack: Apple };
+const MACROS = ['protein', 'carbs', 'fat'] as const;
+
+interface MealSectionProps extends Omit<MealListSlots, 'mealShortcuts'> {
+  date: LocalDate;
+  slot: MealSlot;
+  entries: MemberRecord<'foodEntry'>[];
+  onAddFood: () => void;
+  onEditEntry: (entry: MemberRecord<'foodEntry'>) => void;
+}
+
+export function MealSection({
+  date,
+  slot,
+  entries,
+  onAddFood,
+  onEditEntry,
+  MealActions,
+  MealAccessory,
+  getPhotoUri,
+}: MealSectionProps): ReactElement {
+  const { t } = useTranslation(['today', 'common']);
+  const slotName = t(`common:slots.${slot}`);
+  const [firstEntry] = entries;
+  const slotProps = { date, slot, hasEntries: firstEntry !== undefined };
+  const nutrients = sumNutrients(entries.map(({ data }) => calculateEntryNutrients(data)));
+  const macroText = MACROS.map(
+    (macro) => `${t(`common:macroInitials.${macro}`)} ${formatNumber(nutrients[macro])}`,
+  ).join(' · ');
+  const photoFileName = entries.find(({ data }) => data.photoFileName)?.data.photoFileName;
+
+  const headerProps = firstEntry
+    ? {
+        title: t('meals.slotTitle', { slot: slotName, kcal: formatKcal(nutrients.kcal) }),
+        subtitle: macroText,
+        leading: (
+          <FoodTile
+            illustration={firstEntry.data.food.illustration}
+            photoUri={photoFileName && getPhotoUri?.(photoFileName)}
+          />
+        ),
+      }
+    : {
+        title: slotName,
+        subtitle: t('meals.emptySlot'),
+        leading: <IconTile icon={SLOT_ICONS[slot]} tone="neutral" size={sizes.tile} />,
+      };
+
+  return (
+    <View style={firstEntry && styles.withEntries}>
+      <ListRow
+        {...headerProps}
+        trailing={
+          <>
+            {MealActions && <MealActions {...slotProps} />}
+            <IconButton
+              variant="tinted"
+              icon={Plus}
+              label={t('meals.addTo', { slot: slotName })}
+              onPress={onAddFood}
+            />
+          </>
+        }
+      />
+      {entries.map((entry) => (
+        <EntryRow key={entry.id} entry={entry} onPress={() => onEditEntry(entry)} />
+      ))}
+      {MealAccessory && <MealAccessory {...slotProps} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ withEntries: { paddingBottom: spacing.sm } });

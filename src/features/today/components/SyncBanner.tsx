@@ -1,0 +1,33 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components';
+import { useRecordActions, useSyncStatus } from '@/store';
+
+export function SyncBanner(): ReactElement | null {
+  const { t } = useTranslation('today');
+  const { hasStorageError, failedCount } = useSyncStatus();
+  const { syncNow } = useRecordActions();
+
+  if (hasStorageError) {
+    return (
+      <Banner
+        tone="warning"
+        icon={HardDrive}
+        title={t('sync.storageTitle')}
+        message={t('sync.storageMessage')}
+      />
+    );
+  }
+  if (failedCount === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={CloudAlert}
+      message={t('sync.failedMessage', { count: failedCount })}
+      action={{ label: t('sync.retry'), onPress: syncNow }}
+    />
+  );
+}

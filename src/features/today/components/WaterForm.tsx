@@ -1,0 +1,105 @@
+import Droplet from 'lucide-react-native/icons/droplet';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Chip,
+  Column,
+  IconButton,
+  ListGroup,
+  ListRow,
+  NumberField,
+  Row,
+} from '@/components';
+import { formatNumber, formatQuantity, formatTime, formatVolume } from '@/locales/format';
+
+import type { WaterLog } from '../hooks/useWaterLog';
+import {
+  getWaterLimits,
+  isValidWaterVolume,
+  PRESET_WATER_AMOUNTS,
+  toWaterMl,
+} from '../waterAmounts';
+
+interface WaterFormProps {
+  waterLog: WaterLog;
+  onAdded: () => void;
+}
+
+export function WaterForm({ waterLog, onAdded }: WaterFormProps): ReactElement {
+  const { t } = useTranslation(['today', 'common']);
+  const { entries, unit, addWater, removeEntry } = waterLog;
+  const [volume, setVolume] = useState<number | null>(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  // The form stays pressable while its sheet closes.
+  const hasAdded = useRef(false);
+
+  function addVolume(addedVolume: number): void {
+    if (hasAdded.current) return;
+    hasAdded.current = true;
+    onAdded();
+    void addWater(toWaterMl(addedVolume, unit));
+  }
+
+  function submit(): void {
+    setIsSubmitted(true);
+    if (isValidWaterVolume(volume, unit)) addVolume(volume);
+  }
+
+  const { min, max } = getWaterLimits(unit);
+  const rangeText = t('common:validation.range', {
+    min: formatNumber(min, 1),
+    max: formatQuantity(max, unit, 1),
+  });
+
+  return (
+    <Column gap="lg">
+      <Row wrap>
+        {PRESET_WATER_AMOUNTS[unit].map((preset) => (
+          <Chip
+            key={preset}
+            label={formatQuantity(preset, unit)}
+            accessibilityLabel={t('water.quickAdd', { amount: formatQuantity(preset, unit) })}
+            onPress={() => addVolume(preset)}
+          />
+        ))}
+      </Row>
+      <NumberField
+        label={t('water.customAmount')}
+        suffix={t(`common:units.${unit}`)}
+        value={volume}
+        onChange={setVolume}
+        onSubmitEditing={submit}
+        error={isSubmitted && !isValidWaterVolume(volume, unit) ? rangeText : undefined}
+      />
+      <Button label={t('water.add')} onPress={submit} />
+      {entries.length > 0 && (
+        <ListGroup title={t('water.logged')}>
+          {[...entries].reverse().map((entry) => {
+            const amount = formatVolume(entry.data.ml, unit);
+            const time = formatTime(entry.data.loggedAt);
+            return (
+              <ListRow
+                key={entry.id}
+                icon={Droplet}
+                tone="water"
+                title={amount}
+                subtitle={time}
+                trailing={
+                  <IconButton
+                    variant="plain"
+                    icon={Trash}
+                    label={t('water.remove', { amount, time })}
+                    onPress={() => removeEntry(entry)}
+                  />
+                }
+              />
+            );
+          })}
+        </ListGroup>
+      )}
+    </Column>
+  );
+}
