@@ -2,12 +2,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { ConnectTab } from './ConnectTab';
 import { TabBar } from './TabBar';
+import { TodayTab } from './TodayTab';
 
 export const MainTabs = createBottomTabNavigator({
   tabBar: (tabBarProps) => <TabBar {...tabBarProps} />,
   screenOptions: { headerShown: false },
   // In display order: Today, Plan, Progress, Connect.
   screens: {
+    Today: TodayTab,
     Connect: ConnectTab,
   },
 });

@@ -21,7 +21,7 @@ export function DateHeading({ displayName }: { displayName: string }): ReactElem
   const isToday = date === currentDate;
   const dateText = formatDate(date, isToday ? 'full' : 'withYear');
   const title = isToday
-    ? t('greeting', { name: displayName.split(/\s/)[0] })
+    ? t('greeting', { name: displayName.replace(/\s.*/, '') })
     : formatRelativeDate(date, currentDate, 'weekday');
 
   return (
