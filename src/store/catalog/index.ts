@@ -1,0 +1,3 @@
+export * from './catalogApi';
+export * from './catalogHooks';
+export type { CatalogStatus } from './CatalogResource';
