@@ -1,0 +1,2 @@
+export * from './parseMealText';
+export * from './parseQuickAdd';

@@ -1,0 +1,53 @@
+import { readAddedFraction, readQuantity } from './readQuantity';
+import { findSize, findUnit, isExactUnit, type Size, type Unit } from './units';
+
+/** An amount as it was typed, before a food gives it a weight. */
+export interface TypedMeasure {
+  count?: number;
+  size?: Size;
+  unit?: Unit;
+  /** The index of the first word after the measure. */
+  endIndex: number;
+}
+
+/**
+ * Reads "2 large bowls of" or "a 330 ml can of" at `startIndex`. `isFoodName(index)` is true when
+ * the words from `index` name a food, which protects "pot roast" and "three bean salad".
+ */
+export function readMeasure(
+  words: readonly string[],
+  startIndex: number,
+  locale: string,
+  isFoodName: (index: number) => boolean,
+): TypedMeasure {
+  const quantityIndex = words[startIndex] === 'x' ? startIndex + 1 : startIndex;
+  const quantity = readQuantity(words, quantityIndex, locale, isFoodName);
+  const measure: TypedMeasure = {
+    count: quantity?.value,
+    endIndex: quantity?.endIndex ?? startIndex,
+  };
+  if (quantity && words[measure.endIndex] === 'x') measure.endIndex++;
+
+  const size = findSize(words[measure.endIndex]);
+  if (size && !isFoodName(measure.endIndex)) {
+    measure.size = size;
+    measure.endIndex++;
+  }
+
+  const unit = findUnit(words[measure.endIndex]);
+  const isUnit = isExactUnit(unit) ? quantity !== undefined : unit && !isFoodName(measure.endIndex);
+  if (isUnit) {
+    measure.unit = unit;
+    measure.endIndex++;
+    const fraction = readAddedFraction(words, measure.endIndex, locale);
+    if (fraction) {
+      measure.count = (measure.count ?? 1) + fraction.value;
+      measure.endIndex = fraction.endIndex;
+    }
+    const hasContainer = findUnit(words[measure.endIndex]) && words[measure.endIndex + 1] === 'of';
+    if (isExactUnit(unit) && hasContainer) measure.endIndex++;
+  }
+
+  if (measure.endIndex > startIndex && words[measure.endIndex] === 'of') measure.endIndex++;
+  return measure;
+}

@@ -1,0 +1,67 @@
+import { isNumberWord, isNumeral } from './readQuantity';
+import { findUnit } from './units';
+import { splitWords } from './words';
+
+/** The words of one food, and the conjunction that may join it to the previous phrase. */
+export interface Phrase {
+  words: string[];
+  conjunction?: string;
+}
+
+const SEPARATORS = [',', ';', '+', '\n', 'plus', 'then'];
+const CONJUNCTIONS = ['and', 'with', '&', 'on'];
+const FILLER_PATTERN =
+  /\b(i (just )?(had|ate|drank)|(just )?(had|ate|drank)|for (breakfast|brunch|lunch|dinner|supper|dessert|a snack)|on (the side|top)|(a (little )?)?bit of|about|around|approx(imately)?|roughly|some|also|topped|served)\b|\b(breakfast|lunch|dinner|snack) ?:/gi;
+/** After a comma these continue the food's name: "rice, cooked". */
+const QUALIFIERS = new Set(
+  'baked boiled canned chopped cooked diced dried dry fresh fried frozen grated grilled mashed plain poached raw roasted scrambled skim skimmed sliced steamed toasted unsweetened whole'.split(
+    ' ',
+  ),
+);
+
+/** True for the "and" of "one and a half", "a cup and a half of" and "a hundred and fifty". */
+function continuesQuantity(phraseWords: readonly string[], nextWords: readonly string[]): boolean {
+  const isAmountWord = (word: string): boolean =>
+    isNumeral(word) || isNumberWord(word) || findUnit(word) !== undefined;
+  const [nextWord] = nextWords;
+  return (
+    phraseWords.length > 0 &&
+    phraseWords.every(isAmountWord) &&
+    (isNumeral(nextWord) || isNumberWord(nextWord))
+  );
+}
+
+/** True for a part without a food of its own: the "cooked" or "150 g" after "rice,". */
+function isQualifier({ words }: Phrase): boolean {
+  const [firstWord, secondWord] = words;
+  const isAmount = isNumeral(firstWord) && words.length === 2 && findUnit(secondWord) !== undefined;
+  return isAmount || words.every((word) => QUALIFIERS.has(word));
+}
+
+export function splitPhrases(text: string): Phrase[] {
+  const words = splitWords(text.replace(FILLER_PATTERN, ' '));
+  let phrase: Phrase = { words: [] };
+  const phrases = [phrase];
+  words.forEach((word, index) => {
+    const isConjunction =
+      CONJUNCTIONS.includes(word) && !continuesQuantity(phrase.words, words.slice(index + 1));
+    if (isConjunction || SEPARATORS.includes(word)) {
+      const canJoin = isConjunction && phrase.words.length > 0;
+      phrase = { words: [], conjunction: canJoin ? word.replace('&', 'and') : undefined };
+      phrases.push(phrase);
+    } else {
+      phrase.words.push(word);
+    }
+  });
+
+  const mergedPhrases: Phrase[] = [];
+  for (const current of phrases.filter((candidate) => candidate.words.length > 0)) {
+    const previous = mergedPhrases[mergedPhrases.length - 1];
+    if (previous && !current.conjunction && isQualifier(current)) {
+      previous.words.push(...current.words);
+    } else {
+      mergedPhrases.push(current);
+    }
+  }
+  return mergedPhrases;
+}
