@@ -1,8 +1,6 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import type { LocalDate } from '@sorrel/domain';
 
-import type { ApiClient } from '@/services/api/createApiClient';
-
 import { calendarSlice } from './calendar/calendarSlice';
 import { deviceStateSlice } from './deviceState/deviceStateSlice';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
@@ -23,8 +21,7 @@ export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = Store<RootState>;
 
 /** Creates the store of one account, so that no state or cached response outlives a sign-out. */
-export function createStore(api: ApiClient, currentDate: LocalDate): AppStore {
-  const extraArgument: ThunkExtra = { api };
+export function createStore(extraArgument: ThunkExtra, currentDate: LocalDate): AppStore {
   return configureStore({
     reducer: rootReducer,
     preloadedState: { calendar: { currentDate, selectedDate: null } },

@@ -16,7 +16,10 @@ import { SyncEngine } from '../sync/SyncEngine';
 import { SyncScheduler } from '../sync/SyncScheduler';
 import { syncSlice } from '../sync/syncSlice';
 
-export type AccountServices = Pick<AppServices, 'api' | 'clock' | 'network' | 'storage'>;
+export type AccountServices = Pick<
+  AppServices,
+  'api' | 'clock' | 'fileStorage' | 'network' | 'storage'
+>;
 
 /** The local data of one signed-in account, and the parts that keep it stored and synced. */
 export interface Account {
@@ -49,7 +52,7 @@ function createManifest(): Manifest {
 /** Loads what Today needs and every unsynced record. It starts no timer and no request. */
 export async function openAccount(
   accountId: string,
-  { api, clock, network, storage }: AccountServices,
+  { api, clock, fileStorage, network, storage }: AccountServices,
 ): Promise<Account> {
   const accountStorage = new AccountStorage(storage, accountId);
   const storedManifest = await accountStorage.read(MANIFEST_KEY, manifestSchema);
@@ -57,7 +60,7 @@ export async function openAccount(
   const { deviceId, cursor, hasPulledAll, lastSyncedAt } = manifest;
 
   const date = toLocalDate(clock.now());
-  const store = createStore(api, date);
+  const store = createStore({ api, fileStorage }, date);
   store.dispatch(syncSlice.actions.setProgress({ cursor, hasPulledAll, lastSyncedAt }));
   store.dispatch(recordsSlice.actions.setLoggedDayMasks(manifest.loggedDayMasks));
 

@@ -2,9 +2,11 @@ import { type BaseQueryApi, createApi, fakeBaseQuery } from '@reduxjs/toolkit/qu
 
 import { type ApiFailure, getApiFailure } from '@/services/api/apiFailure';
 import type { ApiClient } from '@/services/api/createApiClient';
+import type { FileStorage } from '@/services/fileStorage/FileStorage';
 
 export interface ThunkExtra {
   api: ApiClient;
+  fileStorage: FileStorage;
 }
 
 /** The cache of server-first data. Each feature injects its own endpoints. */
@@ -16,7 +18,10 @@ export const serverApi = createApi({
   endpoints: () => ({}),
 });
 
-type ProcedureSelector<Input, Output> = (api: ApiClient) => (input: Input) => Promise<Output>;
+type ProcedureSelector<Input, Output> = (
+  api: ApiClient,
+  fileStorage: FileStorage,
+) => (input: Input) => Promise<Output>;
 type QueryFunction<Argument, Output> = (
   argument: Argument,
   queryApi: BaseQueryApi,
@@ -29,7 +34,8 @@ export function callProcedure<Input, Output>(
   return {
     async queryFn(input, { extra }) {
       try {
-        const output = await selectProcedure((extra as ThunkExtra).api)(input);
+        const { api, fileStorage } = extra as ThunkExtra;
+        const output = await selectProcedure(api, fileStorage)(input);
         // RTK Query reports `data: undefined`, the result of a void procedure, as a mistake.
         return { data: (output ?? null) as Output };
       } catch (error) {

@@ -7,7 +7,16 @@ const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety';
 const NUMBERS_BY_WORD = new Map([
   ...CARDINALS.split(' ').map((word, value) => [word, value] as const),
   ...TENS.split(' ').map((word, index) => [word, (index + 2) * 10] as const),
-  ...Object.entries({ a: 1, an: 1, single: 1, couple: 2, pair: 2, few: 3, dozen: 12, hundred: 100 }),
+  ...Object.entries({
+    a: 1,
+    an: 1,
+    single: 1,
+    couple: 2,
+    pair: 2,
+    few: 3,
+    dozen: 12,
+    hundred: 100,
+  }),
   ...Object.entries({ half: 1 / 2, third: 1 / 3, thirds: 1 / 3, quarter: 1 / 4, quarters: 1 / 4 }),
 ]);
 /** Words between the factors of one quantity: "half of a", "2 x 150". */

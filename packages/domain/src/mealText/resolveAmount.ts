@@ -25,7 +25,8 @@ function convertMeasure(food: Food, { count, unit, size }: TypedMeasure): FoodAm
     return createGramAmount(quantity * unit.size * density);
   }
 
-  const portion = food.servingG === undefined ? undefined : selectPortion(food, quantity, unit, size);
+  const portion =
+    food.servingG === undefined ? undefined : selectPortion(food, quantity, unit, size);
   const exceedsCountLimit = quantity > SERVING_LIMITS.max;
   // "rice 150" is a weight, and "30 grapes" is a count.
   const isBareWeight = !unit && exceedsCountLimit && (!portion || isBulkPortion(portion));
