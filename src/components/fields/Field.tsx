@@ -16,6 +16,12 @@ export interface FieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
+interface FieldFrameProps extends FieldProps {
+  /** For tall controls, whose end may be scrolled out of view. */
+  isErrorAbove?: boolean;
+  children: ReactNode;
+}
+
 /** The label, hint and error around any form control. */
 export function Field({
   label,
@@ -23,8 +29,14 @@ export function Field({
   hint,
   error,
   style,
+  isErrorAbove,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+}: FieldFrameProps): ReactElement {
+  const errorText = error !== undefined && (
+    <Text variant="supporting" color="danger" role="alert" aria-live="polite">
+      {error}
+    </Text>
+  );
   return (
     <Column gap="none" style={[{ gap: 6 }, style]}>
       {!isLabelHidden && (
@@ -32,12 +44,9 @@ export function Field({
           {label}
         </Text>
       )}
+      {isErrorAbove && errorText}
       {children}
-      {error !== undefined && (
-        <Text variant="supporting" color="danger" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      )}
+      {!isErrorAbove && errorText}
       {error === undefined && hint !== undefined && <Text variant="supporting">{hint}</Text>}
     </Column>
   );

@@ -64,3 +64,8 @@ export function formatFoodAmount(amount: FoodAmount, basis?: Food['basis']): str
         : i18n.t('amounts.portions', { quantity, label: amount.portion.label });
   }
 }
+
+/** Kilograms need two digits, because rates are set in steps of 0.25 kg. */
+export function formatWeeklyRate(rateKg: number, unit: WeightUnit): string {
+  return formatWeight(rateKg, unit, unit === 'kg' ? 2 : 1);
+}

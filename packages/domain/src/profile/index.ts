@@ -1,3 +1,4 @@
 export * from './eligibility';
 export * from './profile';
+export * from './profileSections';
 export * from './targets';

@@ -23,7 +23,7 @@ export const weightKgSchema = z.number().min(WEIGHT_KG_LIMITS.min).max(WEIGHT_KG
 export const displayNameSchema = z.string().trim().min(1).max(MAX_DISPLAY_NAME_LENGTH);
 
 /** 6 to 15 digits (the E.164 maximum) with an optional leading plus and common punctuation. */
-const phoneSchema = z
+export const phoneSchema = z
   .string()
   .trim()
   .max(MAX_PHONE_LENGTH)

@@ -7,14 +7,15 @@ const GROUPED_PATTERN = /^([1-9]\d{0,2}([., '])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,]
 /** One separator before exactly three digits can be a decimal or a group separator. */
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
-function normalizeNumberText(text: string): string {
+/** Converts digits and separators to ASCII, and collapses white space. */
+export function normalizeNumberText(text: string): string {
   // Without the space, NFKC turns "1½" into "11⁄2".
   return normalizeDigits(text.replace(/[¼-¾⅐-⅞]/g, ' $&'))
-    .replace(/[\u061c\u200e\u200f\u066c]/g, '')
+    .replace(/[\u061c\u066c\u200e\u200f\u202a-\u202e]/g, '')
     .replace(/\u066b/g, '.')
     .replace(/\u2044/g, '/')
     .replace(/\u2019/g, "'")
-    .replace(/\u2212/g, '-')
+    .replace(/[\u2010-\u2013\u2212]/g, '-')
     .replace(/\s+/g, ' ')
     .trim();
 }

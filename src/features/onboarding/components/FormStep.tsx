@@ -1,0 +1,58 @@
+import {
+  bodySectionSchema,
+  createAboutSectionSchema,
+  foodSectionSchema,
+  goalSectionSchema,
+  type ProfileDraft,
+} from '@sorrel/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Column } from '@/components';
+import {
+  AboutFields,
+  BodyFields,
+  FoodFields,
+  GoalFields,
+  useProfileForm,
+} from '@/components/profile';
+import { useCurrentDate } from '@/store';
+
+import type { OnboardingStep } from '../steps';
+import { StepLayout } from './StepLayout';
+import { TermsField } from './TermsField';
+import { UnitSystemField } from './UnitSystemField';
+
+const STEP_FORMS = {
+  about: { createSchema: createAboutSectionSchema, fieldGroups: [AboutFields, TermsField] },
+  body: { createSchema: () => bodySectionSchema, fieldGroups: [UnitSystemField, BodyFields] },
+  goal: { createSchema: () => goalSectionSchema, fieldGroups: [GoalFields] },
+  food: { createSchema: () => foodSectionSchema, fieldGroups: [FoodFields] },
+};
+
+interface FormStepProps {
+  step: Exclude<OnboardingStep, 'targets'>;
+  draft: ProfileDraft;
+  /** Receives the unvalidated values, so that going back loses nothing. */
+  onBack: (values: ProfileDraft) => void;
+  onContinue: (values: ProfileDraft) => void;
+}
+
+export function FormStep({ step, draft, onBack, onContinue }: FormStepProps): ReactElement {
+  const { t } = useTranslation();
+  const { createSchema, fieldGroups } = STEP_FORMS[step];
+  const form = useProfileForm(createSchema(useCurrentDate()), draft);
+  return (
+    <StepLayout
+      step={step}
+      onBack={() => onBack(form.getValues())}
+      footer={<Button label={t('actions.continue')} onPress={form.handleSubmit(onContinue)} />}
+    >
+      <Column gap="lg">
+        {fieldGroups.map((FieldGroup, groupIndex) => (
+          <FieldGroup key={groupIndex} control={form.control} />
+        ))}
+      </Column>
+    </StepLayout>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column, ErrorState, Screen, Skeleton, SkeletonList } from '@/components';
+import { useServices } from '@/services/ServicesContext';
+import { useRecordActions, useSyncStatus } from '@/store';
+import { radius, sizes, spacing } from '@/theme';
+
+/** Shown on a new device until the server has answered whether the account has a profile. */
+export function ProfileLoadingScreen(): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const { phase } = useSyncStatus();
+  const { syncNow } = useRecordActions();
+  const { auth } = useServices();
+
+  if (phase === 'offline' || phase === 'error') {
+    return (
+      <Screen onBack={null}>
+        <Column flex={1} justify="center">
+          <ErrorState
+            title={t('loading.title')}
+            message={t('loading.message')}
+            onRetry={syncNow}
+            // Keeps local data: the profile may be unreadable while unsynced records still exist.
+            secondaryAction={{ label: t('signOut.action'), onPress: () => auth.signOut() }}
+          />
+        </Column>
+      </Screen>
+    );
+  }
+  return (
+    <Screen onBack={null}>
+      <Column style={{ paddingTop: spacing.lg }}>
+        <Skeleton width="55%" height={sizes.touchTarget} />
+        <Skeleton height={sizes.control} />
+        <Skeleton height={164} borderRadius={radius.card} />
+        <SkeletonList />
+      </Column>
+    </Screen>
+  );
+}
