@@ -3,10 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
 import { signedOutScreens, verificationScreens } from '@/features/auth/screens';
 import { legalScreens } from '@/features/legal/screens';
+import { OnboardingScreen } from '@/features/onboarding/screens/OnboardingScreen';
+import { ProfileLoadingScreen } from '@/features/onboarding/screens/ProfileLoadingScreen';
+import { settingsScreens } from '@/features/settings/screens';
 
 import { MainTabs } from './MainTabs';
 import { MemberShell } from './MemberShell';
 import { createStageCondition } from './sessionStage';
+import { SettingsRoute } from './SettingsRoute';
 
 /** The first screen of the first active group is the initial route. */
 export const RootStack = createNativeStackNavigator({
@@ -17,10 +21,20 @@ export const RootStack = createNativeStackNavigator({
       if: createStageCondition('signedOut'),
       screens: signedOutScreens,
     },
+    ProfileUnknown: {
+      if: createStageCondition('unknown'),
+      screens: { ProfileLoading: ProfileLoadingScreen },
+    },
+    ProfileAbsent: {
+      if: createStageCondition('absent'),
+      screens: { Onboarding: OnboardingScreen },
+    },
     Member: {
       if: createStageCondition('present'),
       screens: {
         Tabs: { screen: MainTabs, layout: ({ children }) => <MemberShell>{children}</MemberShell> },
+        Settings: SettingsRoute,
+        ...settingsScreens,
         ...verificationScreens,
       },
     },

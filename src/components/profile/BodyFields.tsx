@@ -33,7 +33,12 @@ export function BodyFields({ control }: ProfileFieldsProps): ReactElement {
   return (
     <Column gap="lg">
       <HeightField control={control} />
-      <WeightField control={control} name="weightKg" label={t('weight.label')} unit={units.weight} />
+      <WeightField
+        control={control}
+        name="weightKg"
+        label={t('weight.label')}
+        unit={units.weight}
+      />
       <Controller
         control={control}
         name="activity"

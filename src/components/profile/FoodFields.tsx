@@ -57,7 +57,11 @@ export function FoodFields({ control }: ProfileFieldsProps): ReactElement {
               onPress={() => setCuisines(toggleValue(cuisines, cuisine))}
               style={[styles.cuisine, isSelected && styles.selected]}
             >
-              <FoodTile illustration={CUISINE_ILLUSTRATIONS[cuisine]} size={52} style={styles.tile} />
+              <FoodTile
+                illustration={CUISINE_ILLUSTRATIONS[cuisine]}
+                size={52}
+                style={styles.tile}
+              />
               <Text variant="caption" align="center" maxFontSizeMultiplier={1.4}>
                 {t(`common:cuisines.${cuisine}`)}
               </Text>

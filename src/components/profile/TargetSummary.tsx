@@ -37,7 +37,11 @@ function GoalRow({ profile, rateKg }: { profile: ProfileFields; rateKg: number }
   const weight = formatWeight(profile.targetWeightKg, profile.units.weight);
   if (profile.goal === 'keep') {
     return (
-      <ListRow icon={Flag} title={t('targets.keep', { weight })} subtitle={t('targets.keepDetail')} />
+      <ListRow
+        icon={Flag}
+        title={t('targets.keep', { weight })}
+        subtitle={t('targets.keepDetail')}
+      />
     );
   }
 

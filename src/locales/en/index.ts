@@ -1,6 +1,9 @@
 export { auth } from './auth';
 export { common } from './common';
 export { legal } from './legal';
+export { onboarding } from './onboarding';
 export { portion } from './portion';
+export { profile } from './profile';
 export { reminders } from './reminders';
+export { settings } from './settings';
 export { today } from './today';

@@ -14,7 +14,8 @@ export const onboarding = {
   },
   units: { label: 'Units', metric: 'kg and cm', us: 'lb and ft' },
   terms: {
-    label: 'I agree to the terms, and to Sorrel using my health data as the privacy page describes.',
+    label:
+      'I agree to the terms, and to Sorrel using my health data as the privacy page describes.',
     error: 'Please agree to continue',
     links: { terms: 'Terms', privacy: 'Privacy', health: 'Health notice' },
   },

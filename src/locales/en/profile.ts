@@ -1,5 +1,9 @@
 export const profile = {
-  name: { label: 'Name', hint: 'Coaches and other members see this name.', error: 'Enter your name' },
+  name: {
+    label: 'Name',
+    hint: 'Coaches and other members see this name.',
+    error: 'Enter your name',
+  },
   sex: {
     label: 'Sex',
     hint: 'Used only to estimate your energy needs.',

@@ -10,14 +10,24 @@ export const settings = {
   },
   about: { title: 'Your profile' },
   goal: { title: 'Body and goal', summary: '{{goal}} · {{kcal}} a day' },
-  food: { title: 'Food preferences', none: 'Any cuisine, no restrictions', andMore: '{{listedPreferences}} and {{unlistedCount}} more' },
+  food: {
+    title: 'Food preferences',
+    none: 'Any cuisine, no restrictions',
+    andMore: '{{listedPreferences}} and {{unlistedCount}} more',
+  },
   newTargets: {
     title: 'Your new targets',
     subtitle: 'Now {{kcal}} a day. Earlier days keep their targets.',
     accept: 'Use these targets',
     decline: 'Save and keep my current targets',
   },
-  units: { title: 'Units', weight: 'Weight', height: 'Height', volume: 'Water', ft_in: 'ft and in' },
+  units: {
+    title: 'Units',
+    weight: 'Weight',
+    height: 'Height',
+    volume: 'Water',
+    ft_in: 'ft and in',
+  },
   theme: { title: 'Appearance', system: 'Match my phone', light: 'Light', dark: 'Dark' },
   sources: {
     title: 'Data sources',
@@ -37,7 +47,8 @@ export const settings = {
       'Signing out clears this phone, and anything not synced is lost. Connect to the internet first to keep it.',
     confirm: 'Sign out anyway',
     title: 'Sign out of Sorrel?',
-    message: 'Your diary is safe in your account. Meal photos are kept only on this phone, and will be removed.',
+    message:
+      'Your diary is safe in your account. Meal photos are kept only on this phone, and will be removed.',
     cancel: 'Stay signed in',
     failed: 'We couldn’t sign you out. Please try again.',
   },

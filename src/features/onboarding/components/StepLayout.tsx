@@ -25,7 +25,10 @@ export function StepLayout({ step, onBack, footer, children }: StepLayoutProps):
     <Row flex={1} gap="md">
       <Row flex={1} gap="xs">
         {ONBOARDING_STEPS.map((segmentStep, stepIndex) => (
-          <View key={segmentStep} style={[styles.segment, stepIndex < stepNumber && styles.reached]} />
+          <View
+            key={segmentStep}
+            style={[styles.segment, stepIndex < stepNumber && styles.reached]}
+          />
         ))}
       </Row>
       <Text variant="supporting" isTabular>

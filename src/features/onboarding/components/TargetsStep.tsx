@@ -21,7 +21,11 @@ export function TargetsStep({ profile, onBack }: TargetsStepProps): ReactElement
   /** Saving the profile ends onboarding, so it is the last write. */
   async function completeOnboarding(): Promise<void> {
     playImpactHaptic();
-    await actions.saveRecord('weightEntry', { date: currentDate, kg: profile.weightKg }, currentDate);
+    await actions.saveRecord(
+      'weightEntry',
+      { date: currentDate, kg: profile.weightKg },
+      currentDate,
+    );
     await actions.saveProfile(profile, calculateDailyTargets(profile, currentDate));
   }
 
