@@ -3,6 +3,7 @@ import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
 
 const APPLICATION_ID = process.env.SORREL_APPLICATION_ID || 'app.sorrel.mobile';
 const ASYNC_STORAGE_SIZE_MB = 1024;
+const BRAND_COLOR = '#3C6346';
 const CAMERA_PERMISSION = 'Sorrel uses the camera to photograph meals and scan barcodes.';
 
 /** Android's default limit of 6 MB is reached after a few years of logs. */
@@ -22,6 +23,7 @@ const config: ExpoConfig = {
   scheme: 'sorrel',
   version: '1.0.0',
   platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: {
@@ -30,6 +32,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON || './google-services.json',
     // Android's automatic backup would copy the diary and the session to a cloud drive.
     allowBackup: false,
@@ -78,7 +85,19 @@ const config: ExpoConfig = {
       },
     ],
     'expo-localization',
-    ['expo-notifications', { defaultChannel: 'default' }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: '#F8F4EC',
+        dark: { backgroundColor: '#141814' },
+      },
+    ],
     'expo-web-browser',
     'react-native-health-connect',
   ],

@@ -3,12 +3,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
 import { signedOutScreens, verificationScreens } from '@/features/auth/screens';
 import { legalScreens } from '@/features/legal/screens';
-import { OnboardingScreen } from '@/features/onboarding/screens/OnboardingScreen';
 import { ProfileLoadingScreen } from '@/features/onboarding/screens/ProfileLoadingScreen';
 import { settingsScreens } from '@/features/settings/screens';
 
 import { MainTabs } from './MainTabs';
 import { MemberShell } from './MemberShell';
+import { OnboardingRoute } from './OnboardingRoute';
 import { createStageCondition } from './sessionStage';
 import { SettingsRoute } from './SettingsRoute';
 
@@ -27,7 +27,7 @@ export const RootStack = createNativeStackNavigator({
     },
     ProfileAbsent: {
       if: createStageCondition('absent'),
-      screens: { Onboarding: OnboardingScreen },
+      screens: { Onboarding: OnboardingRoute },
     },
     Member: {
       if: createStageCondition('present'),

@@ -4,16 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, Screen } from '@/components';
 
 import { AboutGroup } from '../components/AboutGroup';
-import { IdentityCard } from '../components/IdentityCard';
+import { IdentityRow } from '../components/IdentityRow';
 import { PlanGroup } from '../components/PlanGroup';
 import { SignOutButton } from '../components/SignOutButton';
 import { ThemeRow } from '../components/ThemeRow';
 import { UnitsRow } from '../components/UnitsRow';
 
 /** Rows that other features contribute, by group. Each component renders one row. */
-export type SettingsRows = Record<'preferences' | 'community' | 'account', ComponentType[]>;
+export type SettingsRows = Record<
+  'identity' | 'preferences' | 'community' | 'account',
+  ComponentType[]
+>;
 
-function RowGroup({ title, rows }: { title: string; rows: ComponentType[] }): ReactElement | null {
+function RowGroup({ title, rows }: { title?: string; rows: ComponentType[] }): ReactElement | null {
   if (rows.length === 0) return null;
   return (
     <ListGroup title={title}>
@@ -28,7 +31,7 @@ export function SettingsScreen({ rows }: { rows: SettingsRows }): ReactElement {
   const { t } = useTranslation('settings');
   return (
     <Screen title={t('title')}>
-      <IdentityCard />
+      <RowGroup rows={[IdentityRow, ...rows.identity]} />
       <PlanGroup />
       <RowGroup title={t('groups.preferences')} rows={[...rows.preferences, UnitsRow, ThemeRow]} />
       <RowGroup title={t('groups.community')} rows={rows.community} />
