@@ -57,19 +57,30 @@ function createFirebaseConfig({ portOffset, host }: EmulatorOptions): object {
   };
 }
 
-function hasExited(child: ChildProcess): boolean {
-  return child.exitCode !== null || child.signalCode !== null;
+function readLog(portOffset: number): string {
+  const logPath = getEmulatorLogPath(portOffset);
+  return fs.existsSync(logPath) ? fs.readFileSync(logPath, 'utf8') : '';
 }
 
-async function waitUntilReady(child: ChildProcess, logPath: string): Promise<void> {
+/** Returns whether this checkout has started emulators at `portOffset` and not stopped them. */
+export function hasActiveEmulatorLog(portOffset: number): boolean {
+  return (
+    fs.existsSync(getEmulatorLogPath(portOffset)) && !readLog(portOffset).includes('Shutting down')
+  );
+}
+
+/** Resolves when the functions have loaded. Rejects early if `child`, the CLI process, exits. */
+export async function waitForEmulators(portOffset: number, child?: ChildProcess): Promise<void> {
+  const logPath = getEmulatorLogPath(portOffset);
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (Date.now() < deadline) {
-    const log = fs.readFileSync(logPath, 'utf8');
-    const failure = /^.*(Error: |Failed to load function).*$/m.exec(log)?.[0];
-    if (hasExited(child) || log.includes('Failed to load function')) {
-      throw new Error(`The Firebase emulators did not start. ${failure ?? ''} See ${logPath}`);
+    const log = readLog(portOffset);
+    const isReady = log.includes('All emulators ready');
+    if (isReady && log.includes('Loaded functions definitions')) return;
+    if (isReady || (child && (child.exitCode ?? child.signalCode) !== null)) {
+      const failure = /^.*(Error: |Failed to load function).*$/m.exec(log)?.[0] ?? '';
+      throw new Error(`The Firebase emulators did not start. ${failure} See ${logPath}`);
     }
-    if (log.includes('All emulators ready')) return;
     await sleep(LOG_POLL_INTERVAL_MS);
   }
   throw new Error(`The Firebase emulators timed out after ${START_TIMEOUT_MS} ms. See ${logPath}`);
@@ -97,8 +108,7 @@ export async function startFirebaseEmulators(
 
   // The CLI writes one locator file per project id to TMPDIR, which other instances would share.
   const temporaryDirectory = fs.mkdtempSync(path.join(tmpdir(), 'sorrel-'));
-  const logPath = getEmulatorLogPath(portOffset);
-  const logFile = fs.openSync(logPath, 'w');
+  const logFile = fs.openSync(getEmulatorLogPath(portOffset), 'w');
   const child = spawn(firebasePath, cliArguments, {
     cwd: runtimeDirectory,
     // A second SIGINT aborts the data export, so the terminal's Ctrl-C must not reach the CLI.
@@ -132,7 +142,7 @@ export async function startFirebaseEmulators(
   process.once('exit', interrupt);
 
   try {
-    await waitUntilReady(child, logPath);
+    await waitForEmulators(portOffset, child);
   } catch (error) {
     await stop();
     throw error;

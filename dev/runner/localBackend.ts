@@ -9,7 +9,9 @@ import { getPorts, LOOPBACK_HOST, TEST_PORT_OFFSET } from '../ports';
 import {
   DEV_FUNCTIONS_DIRECTORY,
   type EmulatorOptions,
+  hasActiveEmulatorLog,
   startFirebaseEmulators,
+  waitForEmulators,
 } from './firebaseEmulators';
 import { type ReceivedMail, startMailServer } from './mailServer';
 import { ROOT_DIRECTORY } from './paths';
@@ -65,9 +67,15 @@ export async function startLocalBackend(options: LocalBackendOptions): Promise<L
   return { stop };
 }
 
-/** Starts the backend on the test ports, unless `npm run emulators` already serves it there. */
+/**
+ * Starts the backend on the test ports, unless this checkout's `npm run emulators` serves it there.
+ * Another checkout's backend runs other code, so it is reported as a busy port.
+ */
 export async function ensureTestBackend(): Promise<LocalBackend> {
-  const isRunning = !(await isPortAvailable(LOOPBACK_HOST, getPorts(TEST_PORT_OFFSET).functions));
-  if (isRunning) return { stop: () => Promise.resolve() };
+  const isListening = !(await isPortAvailable(LOOPBACK_HOST, getPorts(TEST_PORT_OFFSET).inbox));
+  if (isListening && hasActiveEmulatorLog(TEST_PORT_OFFSET)) {
+    await waitForEmulators(TEST_PORT_OFFSET);
+    return { stop: () => Promise.resolve() };
+  }
   return startLocalBackend({ portOffset: TEST_PORT_OFFSET, host: LOOPBACK_HOST });
 }
