@@ -52,10 +52,11 @@ export interface PublishedRecipe extends RecipeSummary {
   recipe: Recipe;
   /** True when the catalog lacks an ingredient, whose nutrients are then the author's own. */
   hasAuthorNutrients: boolean;
+  /** The id of the private recipe; only its author receives it. */
+  sourceRecipeId?: string;
 }
 
-export interface OwnRecipeSummary extends RecipeSummary {
-  /** The id of the author's private recipe. */
+export interface OwnRecipeSummary extends Omit<RecipeSummary, 'isLiked'> {
   sourceRecipeId: string;
   updatedAt: number;
 }

@@ -1,0 +1,3 @@
+export { deleteCommunityData } from './deleteCommunityData';
+export { exportCommunityData } from './exportCommunityData';
+export { unpublishRecipes } from './publishRecipe';
