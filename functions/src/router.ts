@@ -8,7 +8,11 @@ import { coachesRouter } from './coaches/coachesRouter';
 import { coachReviewRouter } from './coaches/coachReviewRouter';
 import { signInRouter } from './signIn/signInRouter';
 import { accountStatusRouter } from './account/accountStatusRouter';
+import { blocksRouter } from './blocks/blocksRouter';
 import { catalogRouter } from './catalog/catalogRouter';
+import { communityRouter } from './community/communityRouter';
+import { moderationRouter } from './moderation/moderationRouter';
+import { reportsRouter } from './moderation/reportsRouter';
 import { noticesRouter } from './notices/noticesRouter';
 import { fitbitRouter } from './fitbit/fitbitRouter';
 import { subscriptionsRouter } from './subscriptions/subscriptionsRouter';
@@ -19,6 +23,7 @@ import { createRouter, mergeRouters } from './trpc';
 export const apiFunctionRouter = createRouter({
   accountStatus: accountStatusRouter,
   assignedPlans: assignedPlansRouter,
+  blocks: blocksRouter,
   catalog: catalogRouter,
   chat: chatRouter,
   classes: classesRouter,
@@ -27,8 +32,11 @@ export const apiFunctionRouter = createRouter({
   coachAccount: coachAccountRouter,
   coaches: coachesRouter,
   coachReview: coachReviewRouter,
+  community: communityRouter,
   fitbit: fitbitRouter,
+  moderation: moderationRouter,
   notices: noticesRouter,
+  reports: reportsRouter,
   subscriptions: subscriptionsRouter,
   sync: syncRouter,
 });

@@ -23,7 +23,7 @@ type CommunityExport = Record<
 
 async function readAllPages<Data>(query: Query<Data>): Promise<(Data & { id: string })[]> {
   const snapshots: QueryDocumentSnapshot<Data>[] = [];
-  for (let page = query; ; ) {
+  for (let page = query; ;) {
     const { docs } = await page.limit(PAGE_SIZE).get();
     snapshots.push(...docs);
     if (docs.length < PAGE_SIZE) break;
@@ -55,7 +55,9 @@ export async function exportCommunityData(
       ...reports.find(({ reporterId }) => reporterId === uid),
     })),
     blockedPeople: await Promise.all(
-      blockedUids.map(async (blockedUid) => ({ name: await readPublicName(firestore, blockedUid) })),
+      blockedUids.map(async (blockedUid) => ({
+        name: await readPublicName(firestore, blockedUid),
+      })),
     ),
     suspensions: [suspension.data() ?? []].flat(),
     moderationDecisions: decisions.map(({ action, reason, decidedAt }) => ({

@@ -74,7 +74,9 @@ export async function readFeedPage(
   );
   return {
     items: snapshots.map((snapshot) => ({
-      ...toRecipeSummary(snapshot.id, snapshot.data() as RecipeDocument), isLiked: likedIds.has(snapshot.id) })),
+      ...toRecipeSummary(snapshot.id, snapshot.data() as RecipeDocument),
+      isLiked: likedIds.has(snapshot.id),
+    })),
     nextCursor,
   };
 }
@@ -90,7 +92,7 @@ export async function readPublishedRecipe(
   ]);
   return {
     ...toRecipeSummary(recipeId, document),
- isLiked: likedIds.has(recipeId),
+    isLiked: likedIds.has(recipeId),
     recipe: document.recipe,
     hasAuthorNutrients: document.hasAuthorNutrients,
     sourceRecipeId: document.authorId === uid ? document.sourceRecipeId : undefined,
@@ -109,7 +111,7 @@ export async function readOwnRecipes(
     .map((snapshot) => {
       const document = snapshot.data();
       const { sourceRecipeId, updatedAt } = document;
- return { ...toRecipeSummary(snapshot.id, document), sourceRecipeId, updatedAt };
+      return { ...toRecipeSummary(snapshot.id, document), sourceRecipeId, updatedAt };
     })
     .sort((first, second) => second.publishedAt - first.publishedAt);
 }

@@ -39,7 +39,11 @@ function assertDecidable(
     throw new ApiError('CONFLICT', 'case_changed', message);
   }
   if (reportCase.target.type === 'person' && decision.action === 'remove') {
-    throw new ApiError('BAD_REQUEST', 'not_removable', 'action "remove" does not apply to a person');
+    throw new ApiError(
+      'BAD_REQUEST',
+      'not_removable',
+      'action "remove" does not apply to a person',
+    );
   }
 }
 

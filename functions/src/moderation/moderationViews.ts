@@ -45,7 +45,9 @@ export async function readLoggedDecisions(
   return Promise.all(
     snapshots.map(async (snapshot) => {
       const { moderatorId, subjectId, ...decision } = snapshot.data() as DecisionDocument;
-      const [moderatorName, subjectName] = await Promise.all([moderatorId, subjectId].map(readName));
+      const [moderatorName, subjectName] = await Promise.all(
+        [moderatorId, subjectId].map(readName),
+      );
       return { ...decision, id: snapshot.id, moderatorName, subjectName };
     }),
   );
