@@ -69,8 +69,9 @@ export async function saveMemberRecords(
   context: ServerContext,
   uid: string,
   records: readonly SeedRecord[],
+  updatedAt = context.services.clock.now(),
 ): Promise<void> {
-  const envelopes = records.map((record) => toSeedEnvelope(record, context.services.clock.now()));
+  const envelopes = records.map((record) => toSeedEnvelope(record, updatedAt));
   for (let startIndex = 0; startIndex < envelopes.length; startIndex += MAX_PUSH_RECORD_COUNT) {
     const batch = envelopes.slice(startIndex, startIndex + MAX_PUSH_RECORD_COUNT);
     const { results } = await pushRecords(context, uid, batch);
