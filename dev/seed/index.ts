@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../functions/src/context';
 import { seedAccounts } from './accounts';
+import { seedDiaries } from './diary';
 
 /** Runs at every start, so it must neither duplicate its data nor undo a developer's changes. */
 type Seeder = (context: ServerContext) => Promise<void>;
@@ -8,6 +9,7 @@ type Seeder = (context: ServerContext) => Promise<void>;
 const SEEDERS: Seeder[] = [
   // Every other seeder refers to these accounts.
   seedAccounts,
+  seedDiaries,
 ];
 
 export async function seedDemoData(context: ServerContext): Promise<void> {

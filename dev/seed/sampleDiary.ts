@@ -51,7 +51,9 @@ const DAILY_LOSS_KG = 0.05;
 let foodsById: Map<string, Food> | undefined;
 
 function getCatalogFood(id: string): Food {
-  foodsById ??= new Map([...loadEverydayFoods(), ...loadDishes()].map(({ food }) => [food.id, food]));
+  foodsById ??= new Map(
+    [...loadEverydayFoods(), ...loadDishes()].map(({ food }) => [food.id, food]),
+  );
   const food = foodsById.get(id);
   if (!food) throw new Error(`the catalog has no food with id "${id}"`);
   return food;

@@ -44,7 +44,11 @@ export async function captureEmptyDay(context: ScenarioContext): Promise<void> {
   await context.capture(page, 'empty');
 }
 
-export async function captureOffline({ backend, openApp, capture }: ScenarioContext): Promise<void> {
+export async function captureOffline({
+  backend,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
   const records = createMealRecords(toLocalDate(backend.services.clock.now()), 'breakfast');
   const profile = { displayName: 'Maximiliana-Josephine Featherstonehaugh' };
   const page = await openApp({ user: await createOnboardedMember(backend, { records, profile }) });
