@@ -1,5 +1,6 @@
 import {
   limitBatchLength,
+  MAX_CLOCK_SKEW_MS,
   MAX_PUSH_RECORD_COUNT,
   type PullRequest,
   type PullResponse,
@@ -84,6 +85,12 @@ export class SyncEngine {
       return result && isUnchanged ? resolvePushResult(record, result, clockReading) : [];
     });
     putRecords(this.store, resolvedRecords);
+    // The edit of a version that is at the skew limit is acceptable only after time has passed.
+    const isBeyondSkewLimit = resolvedRecords.some(
+      ({ syncState, updatedAt }) =>
+        syncState === 'pending' && updatedAt > serverTime + MAX_CLOCK_SKEW_MS,
+    );
+    if (isBeyondSkewLimit) throw new Error('corrected updatedAt exceeds MAX_CLOCK_SKEW_MS');
     return this.advanceCursor(previousCursor, cursor);
   }
 

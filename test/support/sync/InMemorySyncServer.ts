@@ -1,0 +1,54 @@
+import {
+  getRecordKey,
+  type PullRequest,
+  type PullResponse,
+  type PushRequest,
+  pushRequestSchema,
+  type PushResponse,
+  type RecordEnvelope,
+} from '@sorrel/domain';
+
+import type { Clock } from '@/services/clock/Clock';
+import type { SyncTransport } from '@/store/sync/SyncEngine';
+
+import { mergePushedRecords } from '../../../functions/src/sync/pushRecords';
+
+/** One account on the server: the production merge logic, with a map in place of Firestore. */
+export class InMemorySyncServer implements SyncTransport {
+  readonly records = new Map<string, RecordEnvelope>();
+  private readonly sequences = new Map<string, number>();
+  private lastSequence = 0;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly pageSize = 3,
+  ) {}
+
+  /** Stores `record` unchecked, as a server of a later release could. */
+  insertRecord(record: RecordEnvelope): void {
+    this.lastSequence += 1;
+    this.records.set(getRecordKey(record), record);
+    // Deleting first keeps the map in order of sequence.
+    this.sequences.delete(getRecordKey(record));
+    this.sequences.set(getRecordKey(record), this.lastSequence);
+  }
+
+  async push(request: PushRequest): Promise<PushResponse> {
+    const { records } = pushRequestSchema.parse(request);
+    const previousCursor = this.lastSequence;
+    const serverTime = this.clock.now();
+    const { results, changes } = mergePushedRecords(records, this.records, serverTime);
+    changes.forEach(({ next }) => this.insertRecord(next));
+    return { results, previousCursor, cursor: this.lastSequence, serverTime };
+  }
+
+  async pull({ cursor }: PullRequest): Promise<PullResponse> {
+    const newer = [...this.sequences].filter(([, sequence]) => sequence > cursor);
+    const page = newer.slice(0, this.pageSize);
+    return {
+      records: page.flatMap(([key]) => this.records.get(key) ?? []),
+      cursor: page.at(-1)?.[1] ?? cursor,
+      hasMore: newer.length > page.length,
+    };
+  }
+}
