@@ -1,0 +1,69 @@
+import { US_UNITS } from '@sorrel/domain';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createOnboardedMember } from '../support/onboardedMember';
+import { renderApp } from '../support/renderApp';
+import { sharedBackend } from '../support/sharedBackend';
+
+async function press(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function openSettings(options?: Parameters<typeof createOnboardedMember>[1]) {
+  const device = await renderApp({ user: await createOnboardedMember(sharedBackend, options) });
+  await press('button', 'Settings');
+  return device;
+}
+
+async function submitSlowerPace() {
+  await press('button', /Body and goal/);
+  await press('radio', '0.25 kg');
+  await press('button', 'Save');
+}
+
+it('reopens 233 lb and 5 ft 11 in with the same values', async () => {
+  await openSettings({ profile: { units: US_UNITS } });
+  await press('button', /Body and goal/);
+  fireEvent.changeText(await screen.findByLabelText('Weight'), '233');
+  fireEvent.changeText(screen.getByLabelText('Inches'), '11');
+  await press('button', 'Save');
+  await press('button', 'Use these targets');
+  await press('button', /Body and goal/);
+
+  expect(await screen.findByLabelText('Weight')).toHaveDisplayValue('233');
+  expect(screen.getByLabelText('Height in feet')).toHaveDisplayValue('5');
+  expect(screen.getByLabelText('Inches')).toHaveDisplayValue('11');
+});
+
+it.each([
+  ['Use these targets', '1,926'],
+  ['Save and keep my current targets', '1,651'],
+])('after "%s" the target is %s kcal', async (choice, expectedKcal) => {
+  await openSettings();
+  await submitSlowerPace();
+  await press('button', choice);
+
+  expect(await screen.findByText(`Lose weight · ${expectedKcal} kcal a day`)).toBeOnTheScreen();
+});
+
+it('asks before discarding an edited form', async () => {
+  await openSettings();
+  await press('button', /Your profile/);
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Mira');
+  await press('button', 'Back');
+  await press('button', 'Discard');
+
+  expect(await screen.findByRole('button', { name: 'Your profile, Meera' })).toBeOnTheScreen();
+});
+
+it('warns about unsynced changes before signing out', async () => {
+  const device = await openSettings();
+  device.setOnline(false);
+  await submitSlowerPace();
+  await press('button', 'Use these targets');
+  await press('button', 'Sign out');
+
+  expect(await screen.findByText('2 changes haven’t synced yet')).toBeOnTheScreen();
+  await press('button', 'Sign out anyway');
+  expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+});
