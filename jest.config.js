@@ -51,7 +51,12 @@ function createNativeProject(name, platform, testPatterns) {
     ...preset,
     ...project,
     testEnvironment: `${SUPPORT_DIRECTORY}/NativeEnvironment.js`,
-    moduleNameMapper: { ...preset.moduleNameMapper, ...project.moduleNameMapper },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      ...project.moduleNameMapper,
+      // The entry that Metro uses. Worklets of the CommonJS build capture all of react-native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+    },
     transform: {
       [`/node_modules/(${ES_MODULE_PACKAGES}).*\\.m?js$`]: ESBUILD_TRANSFORMER,
       '\\.[jt]sx?$': [`${SUPPORT_DIRECTORY}/babelTransformer.js`, babelTransform[1]],

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Replaces the Android back action with `onBack` while `isEnabled`. */
 export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
@@ -9,7 +9,7 @@ export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
   });
 
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!isEnabled || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, [isEnabled]);
