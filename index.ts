@@ -1,3 +1,6 @@
+import { refreshInBackground } from '@/refreshInBackground';
+import { registerHourlyTask } from '@/services/backgroundTask/registerHourlyTask';
+import { createFitbitStepSource } from '@/services/steps/createFitbitStepSource';
 import '@/polyfills';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -27,19 +30,22 @@ const firebaseAuth = initializeAuth(initializeApp(environment.firebaseOptions), 
   persistence: getReactNativePersistence(AsyncStorage),
 });
 const auth = createFirebaseAuthService(firebaseAuth, AsyncStorage);
+const api = createApiClient(environment.functionsUrl, auth);
 
 const services: AppServices = {
-  api: createApiClient(environment.functionsUrl, auth),
+  api,
   auth,
   billing: unavailableBilling,
   clock: systemClock,
   crashReporter: createCrashlyticsReporter(),
   deviceSteps: Platform.OS === 'ios' ? healthKitStepSource : healthConnectStepSource,
   fileStorage: expoFileStorage,
+  fitbitSteps: createFitbitStepSource(api),
   network: createNetInfoNetworkStatus(),
   photoHost: createPhotoHost(environment.functionsUrl),
   push: createExpoPushService(),
   storage: AsyncStorage,
 };
 
+registerHourlyTask(() => refreshInBackground(services), services.crashReporter);
 registerRootComponent(() => createElement(App, { services }));

@@ -4,15 +4,19 @@ import type { StepAccess, StepReadResult, StepSource } from '@/services/steps/St
 
 /** Granted with `days`, granted but empty (the default), or denied through `promptResult`. */
 export class FakeStepSource implements StepSource {
-  readonly id = 'health';
   /** What the member answers on the consent screen. */
   promptResult: StepAccess = 'granted';
   isGranted = false;
   days: DailySteps[] = [];
   readonly requestedRanges: StepRange[] = [];
 
+  constructor(
+    readonly id: StepSource['id'],
+    public isOffered = true,
+  ) {}
+
   async isAvailable(): Promise<boolean> {
-    return true;
+    return this.isOffered;
   }
 
   async requestAccess(): Promise<StepAccess> {

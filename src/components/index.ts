@@ -53,4 +53,5 @@ export { OptionSheet } from './overlays/OptionSheet';
 export { Sheet } from './overlays/Sheet';
 export { useToast } from './overlays/ToastProvider';
 export { useBackHandler } from './overlays/useBackHandler';
+export { useCloseAfterWrite } from './overlays/useCloseAfterWrite';
 export { useDiscardGuard } from './overlays/useDiscardGuard';

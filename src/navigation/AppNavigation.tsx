@@ -2,6 +2,7 @@ import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactElement, useMemo } from 'react';
 
+import { useReminderCancellation } from '@/features/reminders/hooks/useReminderScheduling';
 import { useSession } from '@/services/auth/useSession';
 import { AccountProvider, useProfileStatus } from '@/store';
 import { useTheme } from '@/theme';
@@ -38,6 +39,7 @@ function AccountNavigation(): ReactElement {
 
 export function AppNavigation(): ReactElement | null {
   const session = useSession();
+  useReminderCancellation(session === null);
   if (session === undefined) return null;
   if (session === null) return <StageNavigation stage="signedOut" />;
   return (

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { ProgressScreen } from '@/features/progress/screens/ProgressScreen';
+
 import { ConnectTab } from './ConnectTab';
 import { TabBar } from './TabBar';
 import { TodayTab } from './TodayTab';
@@ -10,6 +12,7 @@ export const MainTabs = createBottomTabNavigator({
   // In display order: Today, Plan, Progress, Connect.
   screens: {
     Today: TodayTab,
+    Progress: ProgressScreen,
     Connect: ConnectTab,
   },
 });

@@ -1,9 +1,28 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { BadgeCelebration } from '@/features/progress/components/BadgeCelebration';
+import { useReminderScheduling } from '@/features/reminders/hooks/useReminderScheduling';
+import { useStepPull } from '@/features/steps/hooks/useStepPull';
+
 import { type AddFoodRequest, OpenAddFoodContext } from './addFoodRequest';
+import { NotificationTapHandler } from './NotificationTapHandler';
+
+/** A component of its own, so that what these hooks subscribe to does not render the tabs. */
+function MemberTasks(): null {
+  useReminderScheduling();
+  useStepPull();
+  return null;
+}
 
 /** Wraps the tabs, and stays mounted for as long as a member with a profile is signed in. */
 export function MemberShell({ children }: { children: ReactNode }): ReactElement {
   const [, setAddFoodRequest] = useState<AddFoodRequest | null>(null);
-  return <OpenAddFoodContext value={setAddFoodRequest}>{children}</OpenAddFoodContext>;
+  return (
+    <OpenAddFoodContext value={setAddFoodRequest}>
+      {children}
+      <MemberTasks />
+      <BadgeCelebration />
+      <NotificationTapHandler />
+    </OpenAddFoodContext>
+  );
 }

@@ -4,7 +4,10 @@ import { OverlayProvider } from '@/components/overlays/OverlayProvider';
 import { signedOutScreens, verificationScreens } from '@/features/auth/screens';
 import { legalScreens } from '@/features/legal/screens';
 import { ProfileLoadingScreen } from '@/features/onboarding/screens/ProfileLoadingScreen';
+import { progressScreens } from '@/features/progress/screens';
+import { reminderScreens } from '@/features/reminders/screens';
 import { settingsScreens } from '@/features/settings/screens';
+import { stepScreens } from '@/features/steps/screens';
 
 import { MainTabs } from './MainTabs';
 import { MemberShell } from './MemberShell';
@@ -34,7 +37,10 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Tabs: { screen: MainTabs, layout: ({ children }) => <MemberShell>{children}</MemberShell> },
         Settings: SettingsRoute,
+        ...progressScreens,
+        ...reminderScreens,
         ...settingsScreens,
+        ...stepScreens,
         ...verificationScreens,
       },
     },

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { VerifyEmailRow } from '@/features/auth/components/VerifyEmailRow';
+import { RemindersRow } from '@/features/reminders/components/RemindersRow';
 import { type SettingsRows, SettingsScreen } from '@/features/settings/screens/SettingsScreen';
+import { StepGoalRow } from '@/features/steps/components/StepGoalRow';
+import { StepSourcesRow } from '@/features/steps/components/StepSourcesRow';
 
 const ROWS: SettingsRows = {
   identity: [VerifyEmailRow],
-  preferences: [],
+  preferences: [RemindersRow, StepSourcesRow, StepGoalRow],
   community: [],
   account: [],
 };

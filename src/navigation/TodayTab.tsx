@@ -1,18 +1,28 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { HabitCard } from '@/features/habits/components/HabitCard';
+import { StreakBadge } from '@/features/progress/components/StreakBadge';
+import { DueReminderBanner } from '@/features/reminders/components/DueReminderBanner';
+import { StepsCard } from '@/features/steps/components/StepsCard';
 import { TodayScreen } from '@/features/today/screens/TodayScreen';
 
 import { useOpenAddFood } from './addFoodRequest';
+import { useOpenTarget } from './useOpenTarget';
 
 /** Composes Today with what other features add to it; see `TodaySlots`. */
 export function TodayTab(): ReactElement {
   const navigation = useNavigation();
   const openAddFood = useOpenAddFood();
+  const openTarget = useOpenTarget();
   return (
     <TodayScreen
       onAddFood={(slot) => openAddFood({ slot })}
       onOpenSettings={() => navigation.dispatch(CommonActions.navigate('Settings'))}
+      headerAccessory={<StreakBadge />}
+      topCards={<DueReminderBanner onOpen={openTarget} />}
+      stepsCard={<StepsCard />}
+      habitCard={<HabitCard />}
     />
   );
 }

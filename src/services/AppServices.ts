@@ -19,6 +19,7 @@ export interface AppServices {
   crashReporter: CrashReporter;
   deviceSteps: StepSource;
   fileStorage: FileStorage;
+  fitbitSteps: StepSource;
   network: NetworkStatus;
   photoHost: PhotoHost;
   push: PushService;

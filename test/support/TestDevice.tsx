@@ -40,9 +40,9 @@ export class TestDevice {
     await openDevice?.close();
     openDevice = this;
     // The Firebase SDK accepts no fetch argument, so airplane mode has to replace the global one.
-    globalThis.fetch = (...fetchArguments: Parameters<typeof nodeFetch>) =>
+    globalThis.fetch = (input: RequestInfo | URL, init?: RequestInit) =>
       this.services.network.isOnline()
-        ? nodeFetch(...fetchArguments)
+        ? nodeFetch(input, init)
         : Promise.reject(new TypeError('Network request failed'));
 
     const services = this.createAppServices();

@@ -47,6 +47,14 @@ function getRefusalReason(error: unknown): 'access_denied' | 'account_not_linked
   throw new ApiError('SERVICE_UNAVAILABLE', 'fitbit_unavailable', error.message);
 }
 
+export async function getFitbitStatus(
+  context: ServerContext,
+  uid: string,
+): Promise<'not_configured' | 'disconnected' | 'connected'> {
+  if (!context.services.fitbit) return 'not_configured';
+  return (await readRefreshToken(context, uid)) ? 'connected' : 'disconnected';
+}
+
 /** Returns the URL of the consent screen. */
 export async function startAuthorization(context: ServerContext, uid: string): Promise<string> {
   const state = randomBytes(32).toString('base64url');

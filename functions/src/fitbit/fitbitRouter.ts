@@ -5,6 +5,7 @@ import { createRouter, memberProcedure } from '../trpc';
 import {
   completeAuthorization,
   disconnectFitbit,
+  getFitbitStatus,
   readFitbitSteps,
   startAuthorization,
 } from './fitbitConnection';
@@ -17,7 +18,7 @@ const limitedProcedure = memberProcedure.use(async ({ ctx, next }) => {
 });
 
 export const fitbitRouter = createRouter({
-  isConfigured: memberProcedure.query(({ ctx }) => ctx.services.fitbit !== undefined),
+  getStatus: memberProcedure.query(({ ctx }) => getFitbitStatus(ctx, ctx.caller.uid)),
 
   startAuthorization: limitedProcedure.mutation(({ ctx }) =>
     startAuthorization(ctx, ctx.caller.uid),

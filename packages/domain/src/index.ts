@@ -17,6 +17,7 @@ export * from './photos';
 export * from './planner';
 export * from './prep';
 export * from './profile';
+export * from './progress';
 export * from './recipes';
 export * from './records';
 export * from './reminders';

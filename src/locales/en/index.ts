@@ -1,9 +1,13 @@
 export { auth } from './auth';
+export { charts } from './charts';
 export { common } from './common';
+export { habits } from './habits';
 export { legal } from './legal';
 export { onboarding } from './onboarding';
 export { portion } from './portion';
 export { profile } from './profile';
+export { progress } from './progress';
 export { reminders } from './reminders';
 export { settings } from './settings';
+export { steps } from './steps';
 export { today } from './today';

@@ -9,6 +9,8 @@ export interface StepSource {
   readonly id: Exclude<StepSourceId, 'manual'>;
   /** Whether this device or deployment offers the source at all. */
   isAvailable(): Promise<boolean>;
+  /** For a source that belongs to the account: whether any device has connected it. */
+  isConnectedToAccount?(): Promise<boolean>;
   /** Shows the source's consent screen. */
   requestAccess(): Promise<StepAccess>;
   /** Returns the source's own de-duplicated total for each date that has data. */

@@ -4,7 +4,8 @@ import { Provider } from 'react-redux';
 import { useServices } from '@/services/ServicesContext';
 
 import { AccountContext } from './AccountContext';
-import { type Account, openAccount } from './openAccount';
+import { acquireAccount } from './acquireAccount';
+import type { Account } from './openAccount';
 import { startAccount } from './startAccount';
 
 interface AccountProviderProps {
@@ -27,20 +28,20 @@ export function AccountProvider({
   useEffect(() => {
     let isCancelled = false;
     let stopAccount: (() => void) | undefined;
-    const opening = openAccount(accountId, services).then(
+    const lease = acquireAccount(accountId, services);
+    lease.account.then(
       (openedAccount) => {
         if (!isCancelled) {
           stopAccount = startAccount(openedAccount, services);
           setAccount(openedAccount);
         }
-        return openedAccount;
       },
       (error: unknown) => setFailure({ error }),
     );
     return () => {
       isCancelled = true;
       stopAccount?.();
-      void opening.then((openedAccount) => openedAccount?.close());
+      void lease.release();
     };
   }, [accountId, services]);
 

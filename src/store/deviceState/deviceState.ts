@@ -29,6 +29,14 @@ export function selectDeviceState<Value>(state: RootState, definition: DeviceSta
   return value === undefined ? definition.defaultValue : (value as Value);
 }
 
+export async function readDeviceState<Value>(
+  { store, loader }: { store: AppStore; loader: StateLoader },
+  definition: DeviceState<Value>,
+): Promise<Value> {
+  await loader.loadDeviceState(definition);
+  return selectDeviceState(store.getState(), definition);
+}
+
 /** Applies `update` synchronously when the value is loaded, so that it can back a text input. */
 export async function updateDeviceState<Value>(
   { store, loader }: { store: AppStore; loader: StateLoader },

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { countDaysBetween, localDateSchema, type LocalDate } from '../dates';
+import {
+  addLocalDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  localDateSchema,
+  type LocalDate,
+} from '../dates';
 import {
   calculateGoalTargets,
   calculateMacroTargets,
@@ -29,9 +35,11 @@ const MAX_WEIGH_IN_AGE_DAYS = 14;
 /** The member's answer to a check-in. */
 export const checkInFieldsSchema = z.object({
   date: localDateSchema,
+  outcome: z.enum(['unchanged', 'adjust', 'goal_reached']),
   decision: z.enum(['accepted', 'declined']),
   expenditureKcal: z.number().int().min(0).max(20_000),
 });
+type CheckInFields = z.infer<typeof checkInFieldsSchema>;
 
 export interface TargetProposal {
   targets: DailyTargets;
@@ -122,4 +130,19 @@ export function createCheckIn(
   const proposal = proposeTargets(estimate.kcal, currentProfile, currentKcalTarget);
   const isUnchanged = Math.abs(proposal.changeKcal) < MIN_TARGET_STEP_KCAL;
   return { ...analysis, outcome: isUnchanged ? 'unchanged' : 'adjust', proposal };
+}
+
+/**
+ * Returns the date of the next check-in, or `undefined` when one is due. Answers are a week apart,
+ * except that arriving at the goal weight is offered at once.
+ */
+export function findNextCheckInDate(
+  lastAnswer: CheckInFields | undefined,
+  outcome: CheckIn['outcome'],
+  currentDate: LocalDate,
+): LocalDate | undefined {
+  if (!lastAnswer) return undefined;
+  if (outcome === 'goal_reached' && lastAnswer.outcome !== 'goal_reached') return undefined;
+  const nextDate = addLocalDays(lastAnswer.date, DAYS_PER_WEEK);
+  return nextDate > currentDate ? nextDate : undefined;
 }

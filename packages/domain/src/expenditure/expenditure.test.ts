@@ -1,5 +1,5 @@
 import { listLocalDates } from '../dates';
-import { createCheckIn } from './checkIn';
+import { createCheckIn, findNextCheckInDate } from './checkIn';
 import { type EnergyBalanceDay, estimateExpenditure } from './estimateExpenditure';
 
 const FORMULA_KCAL = 2200;
@@ -115,5 +115,23 @@ describe('createCheckIn', () => {
       outcome: 'goal_reached',
       proposal: { changeKcal: 200 },
     });
+  });
+});
+
+describe('findNextCheckInDate', () => {
+  const answer = {
+    date: '2027-01-04',
+    outcome: 'adjust',
+    decision: 'accepted',
+    expenditureKcal: 2100,
+  } as const;
+
+  it('allows one answer a week', () => {
+    expect(findNextCheckInDate(answer, 'adjust', '2027-01-10')).toBe('2027-01-11');
+    expect(findNextCheckInDate(answer, 'adjust', '2027-01-11')).toBeUndefined();
+  });
+
+  it('does not make the member wait to keep a reached goal', () => {
+    expect(findNextCheckInDate(answer, 'goal_reached', '2027-01-05')).toBeUndefined();
   });
 });

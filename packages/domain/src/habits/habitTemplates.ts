@@ -83,10 +83,10 @@ export const HABIT_TEMPLATES = {
   screenFreeMeal: { kind: 'mindful' },
   threeBreaths: { kind: 'mindful' },
   halfwayPause: { kind: 'mindful' },
-  nameFlavours: { kind: 'mindful' },
+  nameFlavors: { kind: 'mindful' },
   plateSnack: { kind: 'mindful' },
   slowFirstBites: { kind: 'mindful' },
-  savourFavourite: { kind: 'mindful' },
+  savorFavorite: { kind: 'mindful' },
   shareMeal: { kind: 'mindful' },
 } as const satisfies Record<string, HabitRules>;
 

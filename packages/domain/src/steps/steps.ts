@@ -77,3 +77,12 @@ export const fitbitAuthorizationResponseSchema = z.object({
   code: z.string().min(1).max(2048),
   state: z.string().min(1).max(128),
 });
+
+/** Sources describe the same walks, so a date has the highest of their counts, never the sum. */
+export function mapHighestSteps(stepDays: readonly DailySteps[]): Map<LocalDate, number> {
+  const stepsByDate = new Map<LocalDate, number>();
+  for (const { date, steps } of stepDays) {
+    if (steps > (stepsByDate.get(date) ?? 0)) stepsByDate.set(date, steps);
+  }
+  return stepsByDate;
+}

@@ -1,0 +1,57 @@
+import { addLocalDays, type LocalDate } from '../dates';
+import type { DailyTotal } from '../diary';
+import { calculateMean } from '../statistics';
+import { type DailySteps, mapHighestSteps } from '../steps';
+import { TREND_LOOKBACK_DAYS, type WeightReading } from '../weightTrend';
+
+export const PROGRESS_RANGE_DAYS = [7, 30, 90] as const;
+export type ProgressRangeDays = (typeof PROGRESS_RANGE_DAYS)[number];
+
+/** The longest chart, plus the earlier readings that shape the start of its trend. */
+export const WEIGHT_WINDOW_DAYS = Math.max(...PROGRESS_RANGE_DAYS) + TREND_LOOKBACK_DAYS;
+
+/** An absent value was not logged, which is not the same as zero. */
+export interface ProgressDay {
+  date: LocalDate;
+  total?: DailyTotal;
+  weightKg?: number;
+  steps?: number;
+}
+
+interface ProgressLogs {
+  totals: readonly DailyTotal[];
+  weights: readonly WeightReading[];
+  stepDays: readonly DailySteps[];
+}
+
+/** Returns the first date of the `dayCount` days that end on `endDate`. */
+export function getRangeStart(endDate: LocalDate, dayCount: number): LocalDate {
+  return addLocalDays(endDate, 1 - dayCount);
+}
+
+export function listProgressDays(
+  dates: readonly LocalDate[],
+  { totals, weights, stepDays }: ProgressLogs,
+): ProgressDay[] {
+  const totalByDate = new Map(totals.map((total) => [total.date, total]));
+  const weightByDate = new Map(weights.map(({ date, kg }) => [date, kg]));
+  const stepsByDate = mapHighestSteps(stepDays);
+  return dates.map((date) => ({
+    date,
+    total: totalByDate.get(date),
+    weightKg: weightByDate.get(date),
+    steps: stepsByDate.get(date),
+  }));
+}
+
+/** Averages the logged days. The unfinished `currentDate` counts only when it is the only one. */
+export function averageLoggedDays(
+  days: readonly ProgressDay[],
+  getValue: (day: ProgressDay) => number | undefined,
+  currentDate: LocalDate,
+): number | undefined {
+  const listValues = (selectedDays: readonly ProgressDay[]): number[] =>
+    selectedDays.flatMap((day) => getValue(day) ?? []);
+  const finishedDays = days.filter(({ date }) => date < currentDate);
+  return calculateMean(listValues(finishedDays)) ?? calculateMean(listValues(days));
+}

@@ -1,0 +1,2 @@
+export { BarChart } from './BarChart';
+export { WeightChart } from './WeightChart';

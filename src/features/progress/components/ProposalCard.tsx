@@ -1,0 +1,49 @@
+import {
+  type CheckIn,
+  MAX_TARGET_STEP_KCAL,
+  MIN_KCAL_TARGET,
+  type TargetProposal,
+} from '@sorrel/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Text } from '@/components';
+import { formatKcal, formatNumber, formatWeight } from '@/locales/format';
+import { useProfile } from '@/store';
+
+import { CardHeading } from './CardHeading';
+
+interface ProposalCardProps {
+  outcome: Exclude<CheckIn['outcome'], 'insufficient_data'>;
+  proposal: TargetProposal;
+  kcalTarget: number;
+}
+
+export function ProposalCard({ outcome, proposal, kcalTarget }: ProposalCardProps): ReactElement {
+  const { t } = useTranslation('progress');
+  const { goal, units } = useProfile();
+  const changeKcal = outcome === 'unchanged' ? 0 : proposal.changeKcal;
+  const changeKey = changeKcal > 0 ? 'checkIn.proposal.more' : 'checkIn.proposal.less';
+  const rate = formatWeight(proposal.effectiveWeeklyRateKg, units.weight, 2);
+  const sentences = [
+    t(`checkIn.proposal.${outcome === 'goal_reached' ? 'reached' : goal}`, { rate }),
+    proposal.isStepLimited &&
+      t('checkIn.proposal.stepLimited', { kcal: formatKcal(MAX_TARGET_STEP_KCAL) }),
+    proposal.isFloorApplied && t('checkIn.proposal.floor', { kcal: formatKcal(MIN_KCAL_TARGET) }),
+  ];
+  return (
+    <Card tone="primary">
+      <CardHeading
+        isProminent
+        label={t(`checkIn.proposal.${outcome}`)}
+        value={formatNumber(kcalTarget + changeKcal)}
+        unit={
+          changeKcal === 0
+            ? t('checkIn.proposal.unit')
+            : t(changeKey, { kcal: formatNumber(Math.abs(changeKcal)) })
+        }
+      />
+      <Text>{sentences.filter(Boolean).join(' ')}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import {
+  type BadgeCode,
+  CHECK_IN_WINDOW_DAYS,
+  getRangeStart,
+  hasReachedGoalWeight,
+  listNewBadges,
+} from '@sorrel/domain';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useServices } from '@/services/ServicesContext';
+import {
+  useCurrentDate,
+  useProfile,
+  useRecordActions,
+  useRecords,
+  useRecordsInRange,
+  useStreakLength,
+  useSyncStatus,
+} from '@/store';
+
+/** Saves each badge when its condition first holds. The record id is the badge's code. */
+export function useBadgeAwards(onAwarded: (code: BadgeCode) => void): void {
+  const { clock } = useServices();
+  const { saveRecord } = useRecordActions();
+  const profile = useProfile();
+  const currentDate = useCurrentDate();
+  const streakDays = useStreakLength();
+  const badges = useRecords('badge');
+  const startDate = getRangeStart(currentDate, CHECK_IN_WINDOW_DAYS);
+  const weights = useRecordsInRange('weightEntry', startDate, currentDate);
+  // A new phone must not award a badge that it has yet to download.
+  const hasSynced = useSyncStatus().lastSyncedAt !== null;
+
+  const readings = weights.records.map(({ data }) => data);
+  const [newCode] =
+    hasSynced && !badges.isLoading && !weights.isLoading
+      ? listNewBadges(
+          { streakDays, isGoalReached: hasReachedGoalWeight(profile, readings) },
+          badges.records.map(({ data }) => data.code),
+        )
+      : [];
+
+  const reportAward = useEffectEvent(onAwarded);
+  useEffect(() => {
+    if (!newCode) return;
+    reportAward(newCode);
+    void saveRecord('badge', { code: newCode, earnedAt: clock.now() }, newCode);
+  }, [newCode, saveRecord, clock]);
+}

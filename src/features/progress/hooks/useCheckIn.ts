@@ -1,0 +1,85 @@
+import {
+  CHECK_IN_WINDOW_DAYS,
+  type CheckIn,
+  clampNumber,
+  createCheckIn,
+  DAYS_PER_WEEK,
+  findNextCheckInDate,
+  getRangeStart,
+  type LocalDate,
+  type ProgressDay,
+  roundToDigits,
+  WEIGHT_KG_LIMITS,
+} from '@sorrel/domain';
+import { useMemo } from 'react';
+
+import {
+  useCurrentDate,
+  useProfile,
+  useProgressDays,
+  useRecordActions,
+  useRecordsInRange,
+  useTargets,
+} from '@/store';
+
+const CHECK_IN_RECORD_ID = 'checkIn';
+
+export interface CheckInState {
+  checkIn: CheckIn;
+  /** The seven days before the current date. */
+  weekDays: ProgressDay[];
+  kcalTarget: number;
+  /** Absent when a check-in is due. */
+  nextDate?: LocalDate;
+  answer: (decision: 'accepted' | 'declined') => Promise<void>;
+}
+
+/** Returns `undefined` while the logs are loading. */
+export function useCheckIn(): CheckInState | undefined {
+  const currentDate = useCurrentDate();
+  const profile = useProfile();
+  const { kcalTarget } = useTargets(currentDate);
+  const { saveProfile, saveRecord } = useRecordActions();
+  const { days, isLoading } = useProgressDays(currentDate, CHECK_IN_WINDOW_DAYS);
+  const answers = useRecordsInRange(
+    'checkIn',
+    getRangeStart(currentDate, DAYS_PER_WEEK),
+    currentDate,
+  );
+
+  const checkIn = useMemo(() => {
+    const balanceDays = days.map(({ date, total, weightKg }) => ({
+      date,
+      weightKg,
+      loggedKcal: total?.kcal ?? 0,
+      loggedSlotCount: total?.slotCount ?? 0,
+    }));
+    return createCheckIn(balanceDays, profile, kcalTarget, currentDate);
+  }, [days, profile, kcalTarget, currentDate]);
+
+  async function answer(decision: 'accepted' | 'declined'): Promise<void> {
+    if (checkIn.outcome === 'insufficient_data') return;
+    const { outcome, proposal, estimate } = checkIn;
+    const fields = { date: currentDate, outcome, decision, expenditureKcal: estimate.kcal };
+    await saveRecord('checkIn', fields, CHECK_IN_RECORD_ID);
+    if (decision === 'declined' || outcome === 'unchanged') return;
+
+    const weightKg = clampNumber(
+      roundToDigits(proposal.weightKg, 1),
+      WEIGHT_KG_LIMITS.min,
+      WEIGHT_KG_LIMITS.max,
+    );
+    const goal = outcome === 'goal_reached' ? 'keep' : profile.goal;
+    const targetWeightKg = goal === 'keep' ? weightKg : profile.targetWeightKg;
+    await saveProfile({ ...profile, weightKg, goal, targetWeightKg }, proposal.targets);
+  }
+
+  if (isLoading || answers.isLoading) return undefined;
+  return {
+    checkIn,
+    weekDays: days.slice(-DAYS_PER_WEEK - 1, -1),
+    kcalTarget,
+    nextDate: findNextCheckInDate(answers.records.at(-1)?.data, checkIn.outcome, currentDate),
+    answer,
+  };
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import Weight from 'lucide-react-native/icons/weight';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components';
+import { formatRelativeDate, formatWeight } from '@/locales/format';
+import { useCurrentDate, useProfile } from '@/store';
+
+import { HistoryScreen } from '../components/HistoryScreen';
+
+export function WeightHistoryScreen(): ReactElement {
+  const { t } = useTranslation('progress');
+  const navigation = useNavigation();
+  const currentDate = useCurrentDate();
+  const unit = useProfile().units.weight;
+  return (
+    <HistoryScreen
+      type="weightEntry"
+      title={t('weight.history')}
+      addLabel={t('weight.log')}
+      onAdd={() => navigation.navigate('WeightEntry')}
+      emptyState={{
+        icon: Weight,
+        title: t('weight.emptyTitle'),
+        message: t('weight.emptyMessage'),
+      }}
+      renderRow={({ data }) => (
+        <ListRow
+          title={formatWeight(data.kg, unit, 2)}
+          value={formatRelativeDate(data.date, currentDate, 'withYear')}
+          onPress={() => navigation.navigate('WeightEntry', { entry: data })}
+        />
+      )}
+    />
+  );
+}

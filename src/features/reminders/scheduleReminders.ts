@@ -1,0 +1,87 @@
+import { planReminders, toLocalDate } from '@sorrel/domain';
+import { z } from 'zod';
+
+import { i18n } from '@/locales/i18n';
+import type { AppServices } from '@/services/AppServices';
+import type { LocalNotification, PushService } from '@/services/push/PushService';
+import type { Account } from '@/store/account/openAccount';
+import { defineDeviceState, updateDeviceState } from '@/store/deviceState/deviceState';
+
+import { REMINDER_TARGETS } from './reminderTargets';
+
+type ReminderServices = Pick<AppServices, 'clock' | 'crashReporter' | 'push'>;
+
+const NOTIFICATION_ID_PREFIX = 'reminder:';
+
+/** The outcome of the last scheduling: the notification permission, or `failed`. */
+export const reminderDeliveryState = defineDeviceState(
+  'reminderDelivery',
+  z.enum(['granted', 'denied', 'undetermined', 'failed']),
+  'granted',
+);
+
+/** Each update resolves to the signature of what it left scheduled, if that is known. */
+const lastUpdates = new WeakMap<PushService, Promise<string | undefined>>();
+
+/** Updates run in order, so that a slow one cannot undo a later one or a sign-out. */
+async function enqueueUpdate(
+  { push, crashReporter }: ReminderServices,
+  update: (scheduledSignature: string | undefined) => Promise<string | undefined>,
+): Promise<string | undefined> {
+  const result = Promise.resolve(lastUpdates.get(push))
+    .then(update)
+    .catch((error: unknown) => void crashReporter.recordError(error));
+  lastUpdates.set(push, result);
+  return result;
+}
+
+async function listNotifications({ actions }: Account, now: number): Promise<LocalNotification[]> {
+  const date = toLocalDate(now);
+  const reminders = await actions.readRecords('reminder');
+  const entries = await actions.readRecords('foodEntry', { startDate: date, endDate: date });
+  const plan = planReminders(
+    reminders.map((record) => record.data),
+    entries.map((record) => record.data.slot),
+    now,
+  );
+  return plan.map(({ topic, trigger }, index) => ({
+    id: `${NOTIFICATION_ID_PREFIX}${topic}:${index}`,
+    title: i18n.t(`reminders:notifications.${topic}.title`),
+    body: i18n.t(`reminders:notifications.${topic}.body`),
+    data: REMINDER_TARGETS[topic],
+    trigger,
+  }));
+}
+
+/** Makes the device's pending reminders match the account's records. It never rejects. */
+export async function scheduleReminders(
+  account: Account,
+  services: ReminderServices,
+): Promise<void> {
+  const { push, clock } = services;
+  await enqueueUpdate(services, async (scheduledSignature) => {
+    const permission = await push.getPermission();
+    const now = clock.now();
+    const notifications = permission === 'granted' ? await listNotifications(account, now) : [];
+    // Android fixes the next alarm as an instant, so a new UTC offset needs new triggers.
+    const signature = JSON.stringify([new Date(now).getTimezoneOffset(), notifications]);
+    try {
+      if (signature !== scheduledSignature) {
+        await push.cancel(NOTIFICATION_ID_PREFIX);
+        for (const notification of notifications) await push.send(notification);
+      }
+    } catch (error) {
+      await updateDeviceState(account, reminderDeliveryState, 'failed');
+      throw error;
+    }
+    await updateDeviceState(account, reminderDeliveryState, permission);
+    return signature;
+  });
+}
+
+export async function cancelReminders(services: ReminderServices): Promise<void> {
+  await enqueueUpdate(services, async () => {
+    await services.push.cancel(NOTIFICATION_ID_PREFIX);
+    return undefined;
+  });
+}

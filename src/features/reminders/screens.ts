@@ -1,0 +1,3 @@
+import { RemindersScreen } from './screens/RemindersScreen';
+
+export const reminderScreens = { Reminders: RemindersScreen };

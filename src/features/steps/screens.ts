@@ -1,0 +1,3 @@
+import { StepsScreen } from './screens/StepsScreen';
+
+export const stepScreens = { Steps: StepsScreen };
