@@ -12,6 +12,13 @@ import type { AppRouter } from '../../../functions/src/router';
 import type { AuthService } from '../auth/AuthService';
 import { fetchWithTimeout } from './fetchWithTimeout';
 
+interface LinkOptions {
+  url: string;
+  methodOverride: 'POST';
+  headers: () => Promise<Record<string, string>>;
+  fetch: (url: unknown, init?: object) => Promise<Response>;
+}
+
 export type ApiClient = TRPCClient<AppRouter>;
 
 const MAX_BATCH_SIZE = 20;
@@ -32,12 +39,12 @@ export function createApiClient(functionsUrl: string, auth: AuthService): ApiCli
     return idToken ? { authorization: `Bearer ${idToken}` } : {};
   }
 
-  const createLinkOptions = (functionName: string, timeoutMs: number) => ({
+  const createLinkOptions = (functionName: string, timeoutMs: number): LinkOptions => ({
     url: `${functionsUrl}/${functionName}`,
     // Keeps search text and dates out of request logs.
-    methodOverride: 'POST' as const,
+    methodOverride: 'POST',
     headers: createHeaders,
-    fetch: (url: unknown, init?: object) => fetchWithTimeout(String(url), init, timeoutMs),
+    fetch: (url, init) => fetchWithTimeout(String(url), init, timeoutMs),
   });
 
   const routeFunction = (
