@@ -1,45 +1,51 @@
-import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
+import { DataSet, englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
 
 /** Foods and kitchen terms that contain one of the library's patterns. */
 const FOOD_TERMS = [
   'arroz negro',
-  'black cock',
-  'chili negro',
+  'assort',
+  'bastard halibut',
   'chile negro',
+  'chinkiang',
   'cock-a-leekie',
   'cock a leekie',
-  'cumin',
+  'cumi',
+  'cummin',
   'cumquat',
-  'cum cum',
-  'dickinson',
-  'fagioli',
-  'fagiolini',
-  'fagottini',
   'fage',
+  'fagiol',
+  'fagottini',
   'frijol negro',
   'frijoles negros',
   'fu fu',
-  'fu yung',
+  'fu-fu',
+  'fu ru',
   'fu yong',
-  'fukujinzuke',
+  'fu yung',
+  'fuki',
+  'fukujin',
   'mole negro',
   'pissaladi',
   'rapeseed',
   'rape seed',
-  'retarder',
-  'retarding',
   'retard the dough',
+  'schinken',
   'shiitake',
   'shito',
   'spotted dick',
-  'sticky rice bich',
+  'turdal',
 ];
+/** A cooking verb far more often than an insult. */
+const ALLOWED_WORD = 'prick';
 
 /** The matcher reads digits as letters, so it would take "455 g" for a word. */
 const QUANTITY_PATTERN = /\b\d+(?:[.,]\d+)?(?:k?g|ml|l|oz|[cfs])?\b/gi;
 const WORD_CHARACTER_PATTERN = /[^\s.,;:?"()]/;
 
-const { blacklistedTerms, whitelistedTerms = [] } = englishDataset.build();
+const { blacklistedTerms, whitelistedTerms = [] } = new DataSet<{ originalWord: string }>()
+  .addAll(englishDataset)
+  .removePhrasesIf(({ metadata }) => metadata?.originalWord === ALLOWED_WORD)
+  .build();
 const matcher = new RegExpMatcher({
   blacklistedTerms,
   whitelistedTerms: [...whitelistedTerms, ...FOOD_TERMS],

@@ -1,0 +1,158 @@
+import { FEED_PAGE_SIZE, type FeedFilter, RESTRICTIONS } from '@sorrel/domain';
+import { randomUUID } from 'node:crypto';
+
+import { indexes } from '../../../firestore.indexes.json';
+import { publishRecipe } from '../../../functions/src/community/publishRecipe';
+import { createTestBackend, type TestBackend, type TestUser } from '../../support/backend';
+import {
+  addTestComment,
+  createTestIngredients,
+  createTestRecipe,
+  listFeedTitles,
+  publishTestRecipe,
+} from '../../support/community';
+import { createOnboardedMember } from '../../support/onboardedMember';
+
+let backend: TestBackend;
+let author: TestUser;
+let reader: TestUser;
+let recipeId: string;
+
+beforeEach(async () => {
+  backend = createTestBackend();
+  [author, reader] = await Promise.all([
+    createOnboardedMember(backend, { profile: { displayName: 'Noor' } }),
+    createOnboardedMember(backend),
+  ]);
+  recipeId = await publishTestRecipe(author, createTestRecipe({ title: 'Chickpeas' }));
+});
+afterEach(() => backend.close());
+
+const readRecipe = () => reader.api.community.getRecipe({ recipeId });
+const listCommentTexts = async (member: TestUser) =>
+  (await member.api.community.listComments({ recipeId })).items.map(({ text }) => text);
+
+describe('the feed', () => {
+  it.each<[FeedFilter, string[]]>([
+    [{ sort: 'newest' }, ['Chicken', 'Chickpeas']],
+    [{ sort: 'most_liked' }, ['Chickpeas', 'Chicken']],
+    [{ sort: 'newest', cuisine: 'indian' }, ['Chicken']],
+    [{ sort: 'newest', restrictions: ['vegan', 'gluten_free'] }, ['Chickpeas']],
+    [{ sort: 'newest', cuisine: 'indian', restrictions: ['vegetarian'] }, []],
+  ])('applies %j', async (filter, expectedTitles) => {
+    const ingredients = createTestIngredients({ chicken_breast: 300 });
+    const chicken = createTestRecipe({ title: 'Chicken', cuisine: 'indian', ingredients });
+    await publishTestRecipe(author, chicken);
+    await reader.api.community.setLike({ recipeId, isLiked: true });
+    const { items } = await reader.api.community.listFeed(filter);
+    expect(items.map(({ title }) => title)).toEqual(expectedTitles);
+  });
+
+  it('pages through recipes with equal like counts, each once', async () => {
+    for (let index = 0; index < FEED_PAGE_SIZE; index++) {
+      await publishRecipe(backend, author.uid, { recipe: createTestRecipe() });
+    }
+    const firstPage = await reader.api.community.listFeed({ sort: 'most_liked' });
+    const cursor = firstPage.nextCursor!;
+    const lastPage = await reader.api.community.listFeed({ sort: 'most_liked', cursor });
+    const ids = [...firstPage.items, ...lastPage.items].map(({ id }) => id);
+    expect(new Set(ids).size).toBe(FEED_PAGE_SIZE + 1);
+    expect(lastPage.nextCursor).toBeNull();
+  });
+
+  it('has an index for each restriction in each order', () => {
+    const indexNames = indexes.map(({ fields }) => fields.map((field) => field.fieldPath).join());
+    const expectedNames = RESTRICTIONS.flatMap((restriction) => [
+      `suitability.${restriction},publishedAt`,
+      `suitability.${restriction},likeCount`,
+    ]);
+    expect(indexNames).toEqual(expect.arrayContaining(expectedNames));
+  });
+});
+
+describe('likes', () => {
+  it('count fifty concurrent members as fifty', async () => {
+    const members = await Promise.all(Array.from({ length: 50 }, () => backend.createTestUser()));
+    await Promise.all(members.map(({ api }) => api.community.setLike({ recipeId, isLiked: true })));
+    expect(await readRecipe()).toMatchObject({ likeCount: 50, isLiked: false });
+  }, 120_000);
+
+  it('count one member once', async () => {
+    await Promise.all([1, 2].map(() => reader.api.community.setLike({ recipeId, isLiked: true })));
+    expect(await readRecipe()).toMatchObject({ likeCount: 1, isLiked: true });
+  });
+
+  it('are withdrawn once', async () => {
+    for (const isLiked of [true, false, false]) {
+      await reader.api.community.setLike({ recipeId, isLiked });
+    }
+    expect(await readRecipe()).toMatchObject({ likeCount: 0, isLiked: false });
+  });
+});
+
+describe('a comment', () => {
+  it('is stored and announced once when its request is repeated', async () => {
+    const draft = { recipeId, commentId: randomUUID(), text: '  Lovely  ' };
+    await reader.api.community.addComment(draft);
+    await reader.api.community.addComment(draft);
+    expect(await listCommentTexts(author)).toEqual(['Lovely']);
+    expect((await readRecipe()).commentCount).toBe(1);
+    expect((await author.api.notices.list({})).items).toHaveLength(1);
+  });
+
+  it('is refused with a blocked word', async () => {
+    const draft = { recipeId, commentId: randomUUID(), text: 'Tastes like shit' };
+    expect(await reader.api.community.addComment(draft)).toEqual({ blockedWord: 'shit' });
+    expect(await listCommentTexts(author)).toEqual([]);
+  });
+
+  it('is deleted by its author, with its count and its notice', async () => {
+    const commentId = await addTestComment(reader, recipeId);
+    await reader.api.community.deleteComment({ commentId });
+    await reader.api.community.deleteComment({ commentId });
+    expect((await readRecipe()).commentCount).toBe(0);
+    expect((await author.api.notices.list({})).items).toEqual([]);
+  });
+
+  it('is neither deleted nor replaced by another member', async () => {
+    const commentId = await addTestComment(reader, recipeId, 'Mine');
+    const refusal = { reason: 'not_author' };
+    await expect(author.api.community.deleteComment({ commentId })).rejects.toMatchObject(refusal);
+    await expect(
+      author.api.community.addComment({ recipeId, commentId, text: 'Replaced' }),
+    ).rejects.toMatchObject(refusal);
+    expect(await listCommentTexts(reader)).toEqual(['Mine']);
+  });
+});
+
+describe('a block', () => {
+  it('hides recipes in both directions until it is removed', async () => {
+    await publishTestRecipe(reader, createTestRecipe({ title: 'Dal' }));
+    await reader.api.blocks.add({ personId: author.uid });
+    expect(await listFeedTitles(reader)).toEqual(['Dal']);
+    expect(await listFeedTitles(author)).toEqual(['Chickpeas']);
+    await reader.api.blocks.remove({ personId: author.uid });
+    expect(await listFeedTitles(reader)).toEqual(['Dal', 'Chickpeas']);
+  });
+
+  it('hides existing comments and refuses new ones', async () => {
+    await addTestComment(reader, recipeId);
+    await author.api.blocks.add({ personId: reader.uid });
+    expect(await listCommentTexts(author)).toEqual([]);
+    await expect(addTestComment(reader, recipeId)).rejects.toMatchObject({
+      reason: 'recipe_unavailable',
+    });
+  });
+
+  it('is listed once, by display name', async () => {
+    await reader.api.blocks.add({ personId: author.uid });
+    await reader.api.blocks.add({ personId: author.uid });
+    expect(await reader.api.blocks.list()).toEqual([{ id: author.uid, name: 'Noor' }]);
+  });
+
+  it('needs another existing account', async () => {
+    const block = (personId: string) => reader.api.blocks.add({ personId });
+    await expect(block(reader.uid)).rejects.toMatchObject({ reason: 'own_account' });
+    await expect(block('unknown')).rejects.toMatchObject({ reason: 'not_found' });
+  });
+});

@@ -1,0 +1,89 @@
+import { deleteCommunityData, exportCommunityData } from '../../../functions/src/community';
+import { createTestBackend, type TestBackend, type TestUser } from '../../support/backend';
+import {
+  addTestComment,
+  createTestRecipe,
+  listFeedTitles,
+  publishTestRecipe,
+  reportAsNewMembers,
+} from '../../support/community';
+import { createOnboardedMember } from '../../support/onboardedMember';
+import { createTestPhoto, decideFirstCase } from './support';
+
+const COLLECTION_NAMES = [
+  'recipes',
+  'recipeLikes',
+  'recipeComments',
+  'reportCases',
+  'suspensions',
+  'moderationDecisions',
+  'photos',
+];
+
+let backend: TestBackend;
+let member: TestUser;
+let other: TestUser;
+let moderator: TestUser;
+let otherRecipeId: string;
+
+/** Every text of `member` contains "private". Their report is the third that hides `other`'s recipe. */
+beforeEach(async () => {
+  backend = createTestBackend();
+  [member, other, moderator] = await Promise.all([
+    createOnboardedMember(backend, { profile: { displayName: 'private name' } }),
+    backend.createTestUser(),
+    backend.createTestUser({ role: 'moderator' }),
+  ]);
+  const recipe = createTestRecipe({ title: 'private title' });
+  const recipeId = await publishTestRecipe(member, recipe, await createTestPhoto());
+  otherRecipeId = await publishTestRecipe(other, createTestRecipe({ title: 'Dal' }));
+  for (const { api } of [member, other]) {
+    await api.community.setLike({ recipeId, isLiked: true });
+    await api.community.setLike({ recipeId: otherRecipeId, isLiked: true });
+  }
+  await addTestComment(other, recipeId);
+  await addTestComment(member, otherRecipeId, 'private comment');
+  await other.api.reports.create({ target: { type: 'person', id: member.uid }, reason: 'spam' });
+  await other.api.reports.create({ target: { type: 'recipe', id: recipeId }, reason: 'spam' });
+  const target = { type: 'recipe', id: otherRecipeId } as const;
+  await reportAsNewMembers(backend, target, 2);
+  await member.api.reports.create({ target, reason: 'other', note: 'private note' });
+  await other.api.blocks.add({ personId: member.uid });
+  await decideFirstCase(moderator, { action: 'suspend', reason: 'spam' });
+});
+afterEach(() => backend.close());
+
+it('exports the posts, likes, reports and decisions of a member, and no id of another', async () => {
+  const data = await exportCommunityData(backend.firestore, member.uid);
+  expect(data).toMatchObject({
+    publishedRecipes: [{ recipe: { title: 'private title' } }],
+    comments: [{ text: 'private comment' }],
+    likes: [{}, {}],
+    reports: [{ targetType: 'recipe', note: 'private note' }],
+    suspensions: [{ reason: 'spam' }],
+    moderationDecisions: [{ action: 'account_suspended' }],
+  });
+  expect(JSON.stringify(data)).not.toMatch(new RegExp(`${other.uid}|${moderator.uid}`));
+});
+
+it('deletes every id and text of a member and keeps the decision', async () => {
+  await deleteCommunityData(backend, member.uid);
+  const snapshots = await Promise.all(
+    COLLECTION_NAMES.map((name) => backend.firestore.collection(name).get()),
+  );
+  const documents = snapshots.flatMap(({ docs }) => docs.map((item) => [item.id, item.data()]));
+  expect(JSON.stringify(documents)).not.toMatch(new RegExp(`${member.uid}|private`));
+  expect(await other.api.blocks.list()).toEqual([]);
+  const [decision] = (await moderator.api.moderation.listDecisions({})).items;
+  expect(decision).toMatchObject({ action: 'account_suspended', subjectName: undefined });
+});
+
+it('corrects counts and review status once, however often the deletion runs', async () => {
+  await deleteCommunityData(backend, member.uid);
+  await deleteCommunityData(backend, member.uid);
+  expect(await listFeedTitles(moderator)).toEqual(['Dal']);
+  expect(await other.api.community.getRecipe({ recipeId: otherRecipeId })).toMatchObject({
+    likeCount: 1,
+    commentCount: 0,
+  });
+});
