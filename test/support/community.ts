@@ -68,5 +68,5 @@ export async function reportAsNewMembers(
 
 export async function listFeedTitles(reader: TestUser): Promise<string[]> {
   const { items } = await reader.api.community.listFeed({ sort: 'newest' });
-  return items.map(({ title }) => title);
+  return items.map(({ recipe }) => recipe.title);
 }

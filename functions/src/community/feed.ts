@@ -5,7 +5,6 @@ import {
   MAX_PUBLISHED_RECIPE_COUNT,
   type OwnRecipeSummary,
   type PublishedRecipe,
-  type RecipeSummary,
 } from '@sorrel/domain';
 import type { Firestore, Query } from 'firebase-admin/firestore';
 
@@ -24,23 +23,34 @@ const FIELD_BY_SORT = { newest: 'publishedAt', most_liked: 'likeCount' } satisfi
   keyof RecipeDocument
 >;
 
-function toRecipeSummary(id: string, document: RecipeDocument): Omit<RecipeSummary, 'isLiked'> {
-  const { title, cuisine, illustration, minutes } = document.recipe;
-  const { photoId, nutrients, publishedAt, likeCount, commentCount, moderationStatus } = document;
+function toPublishedRecipe(
+  id: string,
+  document: RecipeDocument,
+  readerId: string,
+  likedIds: ReadonlySet<string>,
+): PublishedRecipe {
+  const { authorId, authorName, recipe, photoId, nutrients, hasAuthorNutrients } = document;
+  const { publishedAt, likeCount, commentCount, moderationStatus, sourceRecipeId } = document;
   return {
     id,
-    author: { id: document.authorId, name: document.authorName },
-    title,
-    cuisine,
-    illustration,
-    minutes,
+    author: { id: authorId, name: authorName },
+    recipe,
     photoId,
     nutrients,
+    hasAuthorNutrients,
     publishedAt,
     likeCount,
     commentCount,
+    isLiked: likedIds.has(id),
     moderationStatus,
+    sourceRecipeId: authorId === readerId ? sourceRecipeId : undefined,
   };
+}
+
+function toOwnRecipeSummary(id: string, document: RecipeDocument): OwnRecipeSummary {
+  const { title, illustration } = document.recipe;
+  const { photoId, likeCount, commentCount, moderationStatus, sourceRecipeId, updatedAt } = document;
+  return { id, title, illustration, photoId, likeCount, commentCount, moderationStatus, sourceRecipeId, updatedAt };
 }
 
 /** Every filter is an equality with its own index, and Firestore merges those that a query uses. */
@@ -59,7 +69,7 @@ export async function readFeedPage(
   uid: string,
   filter: FeedFilter,
   cursor?: string,
-): Promise<Page<RecipeSummary>> {
+): Promise<Page<PublishedRecipe>> {
   const { items, nextCursor } = await readPage(queryFeed(firestore, filter), {
     sortField: FIELD_BY_SORT[filter.sort],
     direction: 'desc',
@@ -73,10 +83,7 @@ export async function readFeedPage(
     snapshots.map(({ id }) => id),
   );
   return {
-    items: snapshots.map((snapshot) => ({
-      ...toRecipeSummary(snapshot.id, snapshot.data() as RecipeDocument),
-      isLiked: likedIds.has(snapshot.id),
-    })),
+    items: snapshots.map((snapshot) => toPublishedRecipe(snapshot.id, snapshot.data() as RecipeDocument, uid, likedIds)),
     nextCursor,
   };
 }
@@ -90,16 +97,10 @@ export async function readPublishedRecipe(
     readVisibleRecipe(firestore, uid, recipeId),
     readLikedRecipeIds(firestore, uid, [recipeId]),
   ]);
-  return {
-    ...toRecipeSummary(recipeId, document),
-    isLiked: likedIds.has(recipeId),
-    recipe: document.recipe,
-    hasAuthorNutrients: document.hasAuthorNutrients,
-    sourceRecipeId: document.authorId === uid ? document.sourceRecipeId : undefined,
-  };
+  return toPublishedRecipe(recipeId, document, uid, likedIds);
 }
 
-/** Returns the author's published recipes, hidden and removed ones included, newest first. */
+/** Returns the author's published recipes, hidden and removed ones included, the last updated first. */
 export async function readOwnRecipes(
   firestore: Firestore,
   uid: string,
@@ -107,11 +108,5 @@ export async function readOwnRecipes(
   const { docs } = await queryPublishedRecipes(firestore, uid)
     .limit(MAX_PUBLISHED_RECIPE_COUNT)
     .get();
-  return docs
-    .map((snapshot) => {
-      const document = snapshot.data();
-      const { sourceRecipeId, updatedAt } = document;
-      return { ...toRecipeSummary(snapshot.id, document), sourceRecipeId, updatedAt };
-    })
-    .sort((first, second) => second.publishedAt - first.publishedAt);
+  return docs.map((snapshot) => toOwnRecipeSummary(snapshot.id, snapshot.data())).sort((first, second) => second.updatedAt - first.updatedAt);
 }

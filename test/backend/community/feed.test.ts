@@ -45,7 +45,7 @@ describe('the feed', () => {
     await publishTestRecipe(author, chicken);
     await reader.api.community.setLike({ recipeId, isLiked: true });
     const { items } = await reader.api.community.listFeed(filter);
-    expect(items.map(({ title }) => title)).toEqual(expectedTitles);
+    expect(items.map(({ recipe }) => recipe.title)).toEqual(expectedTitles);
   });
 
   it('pages through recipes with equal like counts, each once', async () => {

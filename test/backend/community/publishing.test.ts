@@ -109,7 +109,7 @@ it('lets no other member change or unpublish a recipe', async () => {
   const recipeId = await publishTestRecipe(author, recipe);
   await publishTestRecipe(reader, { ...recipe, title: 'Overwritten' });
   await reader.api.community.unpublish({ sourceRecipeId: recipe.id });
-  expect((await readRecipe(recipeId)).title).toBe('Original');
+  expect((await readRecipe(recipeId)).recipe.title).toBe('Original');
 });
 
 it('shows the display name and no contact detail', async () => {

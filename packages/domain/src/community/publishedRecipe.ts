@@ -32,31 +32,30 @@ export type Person = z.infer<typeof personSchema>;
 export const moderationStatusSchema = z.enum(['clear', 'under_review', 'removed']);
 export type ModerationStatus = z.infer<typeof moderationStatusSchema>;
 
-/** A card of the feed. The phone validates its offline copy of the feed against it. */
-export const recipeSummarySchema = z.object({
-  ...recipeSchema.pick({ title: true, cuisine: true, illustration: true, minutes: true }).shape,
+/** The feed carries whole recipes, so that one opens at once and is readable offline. */
+export const publishedRecipeSchema = z.object({
   id: z.string(),
   author: personSchema,
+  recipe: recipeSchema,
   photoId: z.string().optional(),
   /** Nutrients of one serving. */
   nutrients: nutrientsSchema,
+  /** True when the catalog lacks an ingredient, whose nutrients are then the author's own. */
+  hasAuthorNutrients: z.boolean(),
   publishedAt: z.number(),
   likeCount: z.number(),
   commentCount: z.number(),
   isLiked: z.boolean(),
   moderationStatus: moderationStatusSchema,
-});
-export type RecipeSummary = z.infer<typeof recipeSummarySchema>;
-
-export interface PublishedRecipe extends RecipeSummary {
-  recipe: Recipe;
-  /** True when the catalog lacks an ingredient, whose nutrients are then the author's own. */
-  hasAuthorNutrients: boolean;
   /** The id of the private recipe; only its author receives it. */
-  sourceRecipeId?: string;
-}
+  sourceRecipeId: z.string().optional(),
+});
+export type PublishedRecipe = z.infer<typeof publishedRecipeSchema>;
 
-export interface OwnRecipeSummary extends Omit<RecipeSummary, 'isLiked'> {
+export interface OwnRecipeSummary
+  extends
+    Pick<PublishedRecipe, 'id' | 'photoId' | 'likeCount' | 'commentCount' | 'moderationStatus'>,
+    Pick<Recipe, 'title' | 'illustration'> {
   sourceRecipeId: string;
   updatedAt: number;
 }
