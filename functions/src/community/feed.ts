@@ -49,8 +49,19 @@ function toPublishedRecipe(
 
 function toOwnRecipeSummary(id: string, document: RecipeDocument): OwnRecipeSummary {
   const { title, illustration } = document.recipe;
-  const { photoId, likeCount, commentCount, moderationStatus, sourceRecipeId, updatedAt } = document;
-  return { id, title, illustration, photoId, likeCount, commentCount, moderationStatus, sourceRecipeId, updatedAt };
+  const { photoId, likeCount, commentCount, moderationStatus, sourceRecipeId, updatedAt } =
+    document;
+  return {
+    id,
+    title,
+    illustration,
+    photoId,
+    likeCount,
+    commentCount,
+    moderationStatus,
+    sourceRecipeId,
+    updatedAt,
+  };
 }
 
 /** Every filter is an equality with its own index, and Firestore merges those that a query uses. */
@@ -83,7 +94,9 @@ export async function readFeedPage(
     snapshots.map(({ id }) => id),
   );
   return {
-    items: snapshots.map((snapshot) => toPublishedRecipe(snapshot.id, snapshot.data() as RecipeDocument, uid, likedIds)),
+    items: snapshots.map((snapshot) =>
+      toPublishedRecipe(snapshot.id, snapshot.data() as RecipeDocument, uid, likedIds),
+    ),
     nextCursor,
   };
 }
@@ -108,5 +121,7 @@ export async function readOwnRecipes(
   const { docs } = await queryPublishedRecipes(firestore, uid)
     .limit(MAX_PUBLISHED_RECIPE_COUNT)
     .get();
-  return docs.map((snapshot) => toOwnRecipeSummary(snapshot.id, snapshot.data())).sort((first, second) => second.updatedAt - first.updatedAt);
+  return docs
+    .map((snapshot) => toOwnRecipeSummary(snapshot.id, snapshot.data()))
+    .sort((first, second) => second.updatedAt - first.updatedAt);
 }

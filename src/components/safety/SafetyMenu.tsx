@@ -100,7 +100,7 @@ export function SafetyMenu({
         isOpen={report !== undefined}
         onClose={() => setReport(undefined)}
         title={report ? formatReportTitle(report) : ''}
-        subtitle={t('report.subtitle', { name: report?.personName })}
+        subtitle={report && t('report.subtitle', { name: report.personName })}
         hasUnsavedChanges={report?.hasNote}
       >
         {report && (

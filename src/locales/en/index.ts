@@ -8,6 +8,7 @@ export { portion } from './portion';
 export { profile } from './profile';
 export { progress } from './progress';
 export { reminders } from './reminders';
+export { safety } from './safety';
 export { settings } from './settings';
 export { steps } from './steps';
 export { today } from './today';

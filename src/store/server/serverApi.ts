@@ -27,17 +27,20 @@ type QueryFunction<Argument, Output> = (
   queryApi: BaseQueryApi,
 ) => Promise<{ data: Output } | { error: ApiFailure }>;
 
+/** tRPC types the result of a void procedure as `never`, which RTK Query's types reject. */
+type ProcedureResult<Output> = [Output] extends [never] ? null : Output;
+
 /** Returns the part of a query or mutation definition that calls one tRPC procedure. */
 export function callProcedure<Input, Output>(
   selectProcedure: ProcedureSelector<Input, Output>,
-): { queryFn: QueryFunction<Input, Output> } {
+): { queryFn: QueryFunction<Input, ProcedureResult<Output>> } {
   return {
     async queryFn(input, { extra }) {
       try {
         const { api, fileStorage } = extra as ThunkExtra;
         const output = await selectProcedure(api, fileStorage)(input);
         // RTK Query reports `data: undefined`, the result of a void procedure, as a mistake.
-        return { data: (output ?? null) as Output };
+        return { data: (output ?? null) as ProcedureResult<Output> };
       } catch (error) {
         return { error: getApiFailure(error) };
       }
@@ -61,7 +64,7 @@ interface PagedDefinition<Input, Output> {
 export function callPagedProcedure<Input extends { cursor?: string | null }, Output extends Page>(
   selectProcedure: ProcedureSelector<Input, Output>,
 ): PagedDefinition<Input, Output> {
-  const { queryFn } = callProcedure(selectProcedure);
+  const queryFn = callProcedure(selectProcedure).queryFn as QueryFunction<Input, Output>;
   return {
     infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
     queryFn: ({ queryArg, pageParam }, queryApi) =>
