@@ -16,7 +16,7 @@ interface LinkOptions {
   url: string;
   methodOverride: 'POST';
   headers: () => Promise<Record<string, string>>;
-  fetch: (url: unknown, init?: object) => Promise<Response>;
+  fetch: (url: unknown, init?: object) => ReturnType<typeof fetchWithTimeout>;
 }
 
 export type ApiClient = TRPCClient<AppRouter>;
