@@ -6,9 +6,9 @@ import { createSampleDiary } from './sampleDiary';
 import { createProfileRecords, createSampleProfile, saveMemberRecords } from './sampleMember';
 import { TEST_LOGINS } from './testLogins';
 
-const DIARY_DAY_COUNT = 42;
+export const DIARY_DAY_COUNT = 42;
 /** Older than any edit, so that seeding again never replaces a developer's change. */
-const SEED_UPDATED_AT = 1;
+export const SEED_UPDATED_AT = 1;
 
 const DISPLAY_NAMES = [
   [TEST_LOGINS.member.uid, 'Meera'],

@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../functions/src/context';
 import { seedAccounts } from './accounts';
+import { seedActivity } from './activity';
 import { seedDiaries } from './diary';
 
 /** Runs at every start, so it must neither duplicate its data nor undo a developer's changes. */
@@ -10,6 +11,7 @@ const SEEDERS: Seeder[] = [
   // Every other seeder refers to these accounts.
   seedAccounts,
   seedDiaries,
+  seedActivity,
 ];
 
 export async function seedDemoData(context: ServerContext): Promise<void> {
