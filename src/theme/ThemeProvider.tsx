@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { ThemeContext, themes } from './theme';
@@ -12,9 +13,14 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const areFontsReady = useAppFonts();
   const preferenceState = useStoredThemePreference();
   const { preference } = preferenceState;
-  if (!areFontsReady || preference === undefined) return null;
+  const scheme = preference === 'light' || preference === 'dark' ? preference : systemScheme;
 
-  const scheme = preference === 'system' ? systemScheme : preference;
+  // The native root view is visible during screen transitions and behind the keyboard.
+  useEffect(() => {
+    void setBackgroundColorAsync(themes[scheme].colors.background);
+  }, [scheme]);
+
+  if (!areFontsReady || preference === undefined) return null;
   return (
     <ThemePreferenceContext value={preferenceState}>
       <ThemeContext value={themes[scheme]}>

@@ -1,6 +1,6 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +34,7 @@ function SheetLayout({
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   const header = (
     <View style={styles.header}>
@@ -62,18 +63,24 @@ function SheetLayout({
       </View>
     );
   }
+  // The footer overlays padding of the scroll content, whose height gives the sheet its size.
+  const paddingBottom = footer ? footerHeight : insets.bottom + spacing.lg;
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
-      {header}
-      <Column style={[styles.body, { paddingBottom: insets.bottom + spacing.lg }]}>
-        {children}
-        {footer && (
-          <Column gap="sm" style={styles.footer}>
-            {footer}
-          </Column>
-        )}
-      </Column>
-    </BottomSheetScrollView>
+    <View style={styles.fill}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+        {header}
+        <Column style={[styles.body, { paddingBottom }]}>{children}</Column>
+      </BottomSheetScrollView>
+      {footer && (
+        <Column
+          gap="sm"
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+        >
+          {footer}
+        </Column>
+      )}
+    </View>
   );
 }
 
@@ -88,5 +95,13 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   body: { paddingHorizontal: spacing.gutter },
-  footer: { marginTop: spacing.sm },
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.background,
+  },
 }));

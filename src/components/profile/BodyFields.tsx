@@ -7,8 +7,9 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Column } from '../base/Stack';
+import { Column, Row } from '../base/Stack';
 import { OptionCards } from '../controls/OptionCards';
 import { Field } from '../fields/Field';
 import { HeightField } from './HeightField';
@@ -32,13 +33,20 @@ export function BodyFields({ control }: ProfileFieldsProps): ReactElement {
   }));
   return (
     <Column gap="lg">
-      <HeightField control={control} />
-      <WeightField
-        control={control}
-        name="weightKg"
-        label={t('weight.label')}
-        unit={units.weight}
-      />
+      <Row gap="md" align="flex-start" wrap>
+        <View style={units.height === 'cm' ? styles.halfWidth : styles.fullWidth}>
+          <HeightField control={control} />
+        </View>
+        <View style={styles.halfWidth}>
+          {' '}
+          <WeightField
+            control={control}
+            name="weightKg"
+            label={t('weight.label')}
+            unit={units.weight}
+          />
+        </View>
+      </Row>
       <Controller
         control={control}
         name="activity"
@@ -60,3 +68,8 @@ export function BodyFields({ control }: ProfileFieldsProps): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  halfWidth: { flexGrow: 1, flexBasis: '40%' },
+  fullWidth: { width: '100%' },
+});

@@ -25,7 +25,7 @@ export const profile = {
     sedentary: { label: 'Mostly sitting', description: 'A desk day and little exercise' },
     light: { label: 'Lightly active', description: 'Walks, or exercise on 1 to 3 days' },
     moderate: { label: 'Moderately active', description: 'Exercise on 3 to 5 days' },
-    active: { label: 'Very active', description: 'Hard exercise most days, or a physical job' },
+    active: { label: 'Very active', description: 'Daily exercise, or a physical job' },
   },
   goal: {
     label: 'Goal',
@@ -47,7 +47,7 @@ export const profile = {
       'Below {{minWeight}} is under the healthy range for your height, so we don’t plan for it. We’d love to help you eat well at the weight you are.',
     action: 'Keep my weight instead',
   },
-  rate: { label: 'Pace a week', hint: 'A gentler pace is easier to keep.' },
+  rate: { label: 'Weekly pace', hint: 'A gentler pace is easier to keep.' },
   cuisines: { label: 'Cuisines you love' },
   restrictions: { label: 'How you eat' },
   targets: {
@@ -70,7 +70,7 @@ export const profile = {
     summaryPlus: '{{expenditure}} used, plus {{adjustment}}',
     summaryEqual: '{{expenditure}} used in a day',
     resting: 'At rest',
-    restingDetail: 'From your sex, age, height and weight',
+    restingDetail: 'From your age and body',
     activity: 'Moving about',
     floor: 'Safety margin',
     floorDetail: 'Brings you up to our minimum',

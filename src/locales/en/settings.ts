@@ -17,7 +17,7 @@ export const settings = {
   },
   newTargets: {
     title: 'Your new targets',
-    subtitle: 'Now {{kcal}} a day. Earlier days keep their targets.',
+    subtitle: 'From today, in place of {{kcal}}',
     accept: 'Use these targets',
     decline: 'Save and keep my current targets',
   },

@@ -53,6 +53,7 @@ export async function captureCalorieFloor({ openApp, capture, backend }: Scenari
   const page = await openApp({ user: await backend.createTestUser() });
   await fillAboutStep(page);
   await pressButton(page, 'Continue');
+  await page.getByRole('radio', { name: 'lb and ft' }).click();
   await page.getByLabel('Height in feet').fill('5');
   await page.getByLabel('Inches').fill('2');
   await page.getByLabel('Weight').fill('140');

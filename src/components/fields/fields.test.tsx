@@ -1,0 +1,52 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { pickDateTime } from '../../../test/support/pickDateTime';
+import { renderComponent } from '../../../test/support/renderComponent';
+import { DateField } from './DateField';
+import { NumberField } from './NumberField';
+import { TimeField } from './TimeField';
+
+describe('NumberField', () => {
+  function AmountField() {
+    const [value, setValue] = useState<number | null>(1);
+    return <NumberField label="Amount" value={value} onChange={setValue} />;
+  }
+
+  it.each([
+    ['1,51', 1.51],
+    ['', null],
+    ['abc', NaN],
+  ])('reports %j as %p', (text, expectedValue) => {
+    const onChange = jest.fn();
+    renderComponent(<NumberField label="Amount" value={1} onChange={onChange} />);
+    fireEvent.changeText(screen.getByLabelText('Amount'), text);
+    expect(onChange).toHaveBeenCalledWith(expectedValue);
+  });
+
+  it.each(['2,', '2.50', 'abc'])('keeps the text %j as typed', (text) => {
+    renderComponent(<AmountField />);
+    fireEvent.changeText(screen.getByLabelText('Amount'), text);
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue(text);
+  });
+
+  it('shows a value that is changed from outside', () => {
+    renderComponent(<NumberField label="Amount" value={1} onChange={jest.fn()} />);
+    screen.rerender(<NumberField label="Amount" value={1200} onChange={jest.fn()} />);
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1200');
+  });
+});
+
+it('TimeField reports 8 pm as 20:00', async () => {
+  const onChange = jest.fn();
+  renderComponent(<TimeField label="Time" value="08:00" onChange={onChange} />);
+  await pickDateTime('Time', new Date(2024, 0, 15, 20, 0));
+  expect(onChange).toHaveBeenCalledWith('20:00');
+});
+
+it('DateField reports the local calendar date of the picked instant', async () => {
+  const onChange = jest.fn();
+  renderComponent(<DateField label="Date" value="2027-04-01" onChange={onChange} />);
+  await pickDateTime('Date', new Date(2027, 3, 20, 23, 30));
+  expect(onChange).toHaveBeenCalledWith('2027-04-20');
+});

@@ -1,0 +1,79 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { renderComponent } from '../../../test/support/renderComponent';
+import { Button } from '../buttons/Button';
+import { TextField } from '../fields/TextField';
+import { Sheet } from './Sheet';
+import { useToast } from './ToastProvider';
+
+function NoteEditor({ hasUnsavedChanges = false, onUndo = jest.fn() }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const showToast = useToast();
+  return (
+    <>
+      <Button label="Edit" onPress={() => setIsOpen(true)} />
+      <Sheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title="Note"
+        hasUnsavedChanges={hasUnsavedChanges}
+      >
+        <TextField label="Text" />
+        <Button label="Delete" onPress={() => showToast({ message: 'Deleted', onUndo })} />
+      </Sheet>
+    </>
+  );
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+it('hides the screen from assistive technology while a sheet is open', async () => {
+  renderComponent(<NoteEditor />);
+  await pressButton('Edit');
+
+  expect(await screen.findByLabelText('Text')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
+it('unmounts the content of a closed sheet', async () => {
+  renderComponent(<NoteEditor />);
+  await pressButton('Edit');
+  await pressButton('Close');
+
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Text', { includeHiddenElements: true })).toBeNull(),
+  );
+});
+
+it('resets the content of a sheet that reopens during its closing animation', async () => {
+  renderComponent(<NoteEditor />);
+  await pressButton('Edit');
+  fireEvent.changeText(await screen.findByLabelText('Text'), 'draft');
+  await pressButton('Close');
+  await pressButton('Edit');
+
+  expect(await screen.findByLabelText('Text')).toHaveDisplayValue('');
+});
+
+it('keeps a sheet with unsaved changes open after Keep editing', async () => {
+  renderComponent(<NoteEditor hasUnsavedChanges />);
+  await pressButton('Edit');
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(await screen.findByLabelText('Text')).toBeOnTheScreen();
+});
+
+it('offers Undo above an open sheet, once', async () => {
+  const onUndo = jest.fn();
+  renderComponent(<NoteEditor onUndo={onUndo} />);
+  await pressButton('Edit');
+  await pressButton('Delete');
+  await pressButton('Undo');
+
+  expect(onUndo).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Deleted')).toBeNull();
+});
