@@ -17,6 +17,7 @@ export const onboarding = {
     label:
       'I agree to the terms, and to Sorrel using my health data as the privacy page describes.',
     error: 'Please agree to continue',
+    reminder: 'One more thing: agree to the terms at the end of this page',
     links: { terms: 'Terms', privacy: 'Privacy', health: 'Health notice' },
   },
   signOut: {

@@ -6,9 +6,10 @@ import {
   type ProfileDraft,
 } from '@sorrel/domain';
 import type { ReactElement } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column } from '@/components';
+import { Button, Column, useToast } from '@/components';
 import {
   AboutFields,
   BodyFields,
@@ -39,14 +40,28 @@ interface FormStepProps {
 }
 
 export function FormStep({ step, draft, onBack, onContinue }: FormStepProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'onboarding']);
+  const showToast = useToast();
   const { createSchema, fieldGroups } = STEP_FORMS[step];
   const form = useProfileForm(createSchema(useCurrentDate()), draft);
+
+  /** The checkbox takes no focus, and on a small phone its error is scrolled out of view. */
+  function reportMissingConsent(errors: FieldErrors<ProfileDraft>): void {
+    if (errors.termsAcceptedAt && Object.keys(errors).length === 1) {
+      showToast({ message: t('onboarding:terms.reminder') });
+    }
+  }
+
   return (
     <StepLayout
       step={step}
       onBack={() => onBack(form.getValues())}
-      footer={<Button label={t('actions.continue')} onPress={form.handleSubmit(onContinue)} />}
+      footer={
+        <Button
+          label={t('actions.continue')}
+          onPress={form.handleSubmit(onContinue, reportMissingConsent)}
+        />
+      }
     >
       <Column gap="lg">
         {fieldGroups.map((FieldGroup, groupIndex) => (
