@@ -33,7 +33,7 @@ oils_sauces:
   ketchup: { name: Ketchup, sr28: '11935', tags: [allium] }
   barbecue_sauce: { name: Barbecue sauce, sr28: '06150', tags: [allium, gluten, soy, fish] }
   mayonnaise: { name: Mayonnaise, sr28: '04025', tags: [egg, soy] }
-  mustard: { name: Mustard, sr28: '02046', unit: [tsp, 5] }
+  mustard: { name: Mustard, sr28: '02046', unit: [tsp, 5], tags: [allium] }
   salsa: { name: Salsa, sr28: '06164', tags: [allium] }
   pesto: { name: Pesto, sr28: '06626', tags: [dairy, animal_rennet, tree_nut, allium] }
   marinara: { name: Marinara sauce, sr28: '06931', tags: [allium] }
@@ -41,7 +41,7 @@ oils_sauces:
   vinegar: { name: Cider vinegar, sr28: '02048', unit: [ml, 1] }
   # Closest SR28 row: distilled vinegar.
   rice_vinegar: { name: Rice vinegar, sr28: '02053', unit: [ml, 1] }
-  wine_vinegar: { name: Red wine vinegar, sr28: '02068', unit: [ml, 1] }
+  wine_vinegar: { name: Red wine vinegar, sr28: '02068', unit: [ml, 1], tags: [alcohol] }
   balsamic: { name: Balsamic vinegar, sr28: '02069', unit: [ml, 1.06] }
   rice_wine: { name: Rice wine, sr28: '43479', unit: [ml, 1], tags: [alcohol, gluten] }
   # Closest SR28 row: raw laver.

@@ -8,8 +8,7 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice, sesame-bok-choy]
-    ingredients:
-      { chicken_thigh: 700, broccoli: 400, tamari: 50, sugar: 24, ginger: 12, oil: 8, water: 60 }
+    ingredients: { chicken_thigh: 700, broccoli: 400, tamari: 50, sugar: 24, ginger: 12, oil: 8, water: 60 }
     steps:
       - Sear the chicken in the oil for 5 minutes a side and steam the broccoli for 4.
       - Add the tamari, sugar, grated ginger and water to the chicken.
@@ -23,8 +22,7 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice, sesame-bok-choy]
-    ingredients:
-      { cod: 740, spinach: 400, miso: 60, sugar: 16, sesame_seeds: 12, sesame_oil: 14, water: 20 }
+    ingredients: { cod: 740, spinach: 400, miso: 60, sugar: 16, sesame_seeds: 12, sesame_oil: 14, water: 20 }
     steps:
       - Mix the miso, sugar and water, spread over the cod and leave for 20 minutes.
       - Wipe off the excess and broil for 8 minutes, until browned in patches and flaking.
@@ -37,7 +35,7 @@ recipes:
     minutes: 30
     servings: 2
     sideIds: [short-grain-rice]
-    ingredients: { mackerel: 280, daikon: 160, green_beans: 200, lemon_juice: 12, salt: 3 }
+    ingredients: { mackerel: 280, daikon: 160, green_beans: 200, lemon_juice: 12, salt: 2 }
     steps:
       - Salt the fillets, leave for 15 minutes and blot dry.
       - Broil skin side up for 8 minutes, until blistered, and boil the beans for 4.
@@ -64,16 +62,7 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, sesame-bok-choy]
-    ingredients:
-      {
-        beef_sirloin: 620,
-        onion: 330,
-        dashi: 300,
-        soy_sauce: 60,
-        rice_wine: 45,
-        sugar: 20,
-        ginger: 12,
-      }
+    ingredients: { beef_sirloin: 620, onion: 330, dashi: 300, soy_sauce: 60, rice_wine: 45, sugar: 20, ginger: 12 }
     steps:
       - Slice the beef paper thin; 15 minutes in the freezer helps.
       - Simmer the sliced onions in the dashi, soy sauce, rice wine and sugar for 7 minutes, until translucent.
@@ -87,16 +76,7 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice]
-    ingredients:
-      {
-        pork_tenderloin: 660,
-        cabbage: 400,
-        ginger: 35,
-        soy_sauce: 50,
-        rice_wine: 40,
-        sugar: 10,
-        oil: 20,
-      }
+    ingredients: { pork_tenderloin: 660, cabbage: 400, ginger: 35, soy_sauce: 50, rice_wine: 40, sugar: 10, oil: 20 }
     steps:
       - Shred the cabbage hair thin and crisp it in cold water.
       - Fry thin slices of pork in the oil for 90 seconds a side.
@@ -110,19 +90,7 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice]
-    ingredients:
-      {
-        chicken_breast: 620,
-        onion: 220,
-        carrot: 180,
-        potato: 260,
-        apple: 90,
-        curry_powder: 14,
-        rice_flour: 24,
-        oil: 24,
-        water: 800,
-        salt: 8,
-      }
+    ingredients: { chicken_breast: 620, onion: 220, carrot: 180, potato: 260, apple: 90, curry_powder: 14, rice_flour: 24, oil: 24, water: 800, salt: 5 }
     steps:
       - Cook the sliced onions in the oil for 10 minutes, then the chicken chunks for 3.
       - Stir in the curry powder and rice flour, then the water, salt, grated apple and chunks of carrot and potato.
@@ -136,8 +104,7 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, sesame-bok-choy]
-    ingredients:
-      { chicken_thigh: 720, leek: 270, green_pepper: 120, lemon_juice: 24, oil: 6, salt: 7 }
+    ingredients: { chicken_thigh: 720, leek: 270, green_pepper: 120, lemon_juice: 24, oil: 6, salt: 4.5 }
     steps:
       - Cut the chicken, leeks and pepper into 3 cm pieces and thread them tightly onto skewers.
       - Brush with the oil and salt evenly from a height.
@@ -150,16 +117,7 @@ recipes:
     minutes: 15
     servings: 2
     sideIds: [short-grain-rice, brown-rice]
-    ingredients:
-      {
-        tuna_steak: 300,
-        avocado: 100,
-        cucumber: 150,
-        tamari: 22,
-        rice_vinegar: 12,
-        sesame_seeds: 6,
-        oil: 5,
-      }
+    ingredients: { tuna_steak: 300, avocado: 100, cucumber: 150, tamari: 22, rice_vinegar: 12, sesame_seeds: 6, oil: 5 }
     steps:
       - Sear the tuna in the very hot oil for 1 minute a side, or longer to cook it through.
       - Slice it with the avocado and cucumber.
@@ -173,7 +131,7 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice]
-    ingredients: { salmon: 560, shiitake: 240, cabbage: 300, onion: 110, lemon_juice: 36, salt: 6 }
+    ingredients: { salmon: 560, shiitake: 240, cabbage: 300, onion: 110, lemon_juice: 36, salt: 4 }
     steps:
       - Divide the sliced cabbage and onion between four sheets of foil.
       - Top with the salted salmon and the mushrooms and seal tightly.
@@ -187,17 +145,7 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice, sesame-bok-choy]
-    ingredients:
-      {
-        tofu: 720,
-        spinach: 400,
-        tamari: 48,
-        sugar: 14,
-        cornstarch: 16,
-        sesame_seeds: 12,
-        oil: 8,
-        water: 50,
-      }
+    ingredients: { tofu: 720, spinach: 400, tamari: 48, sugar: 14, cornstarch: 16, sesame_seeds: 12, oil: 8, water: 50 }
     steps:
       - Blanch the spinach for 45 seconds, squeeze it and toss with the crushed sesame seeds and a spoonful of the tamari.
       - Dust slabs of tofu with the cornstarch and fry in the oil for 4 minutes a side.
@@ -211,16 +159,7 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [short-grain-rice, brown-rice, sesame-bok-choy]
-    ingredients:
-      {
-        soy_mince: 210,
-        peas: 240,
-        green_beans: 200,
-        tamari: 55,
-        sugar: 18,
-        sesame_oil: 22,
-        water: 480,
-      }
+    ingredients: { soy_mince: 210, peas: 240, green_beans: 200, tamari: 55, sugar: 18, sesame_oil: 22, water: 480 }
     steps:
       - Soak the mince in the boiling water for 8 minutes, and boil the peas and sliced beans for 3.
       - Fry the undrained mince in the sesame oil with the tamari and sugar.
@@ -233,17 +172,7 @@ recipes:
     minutes: 15
     servings: 2
     storage: fridge
-    ingredients:
-      {
-        soba: 110,
-        tofu: 220,
-        edamame: 140,
-        cucumber: 120,
-        soy_sauce: 30,
-        rice_vinegar: 15,
-        sugar: 5,
-        nori: 2,
-      }
+    ingredients: { soba: 110, tofu: 220, edamame: 140, cucumber: 120, soy_sauce: 30, rice_vinegar: 15, sugar: 5, nori: 2 }
     steps:
       - Boil the soba and edamame together for 4 minutes and rub under cold water to remove the starch.
       - Stir the soy sauce, vinegar and sugar until dissolved.
@@ -257,8 +186,7 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice]
-    ingredients:
-      { tofu: 680, napa_cabbage: 500, shiitake: 200, leek: 180, carrot: 120, miso: 85, water: 1200 }
+    ingredients: { tofu: 680, napa_cabbage: 500, shiitake: 200, leek: 180, carrot: 120, miso: 85, water: 1200 }
     steps:
       - Simmer the sliced mushrooms and carrots in the water for 8 minutes to make a broth.
       - Arrange the cabbage, leeks and tofu in the pot, cover and cook for 7 minutes.
@@ -270,18 +198,7 @@ recipes:
     slots: [lunch, dinner]
     minutes: 25
     servings: 2
-    ingredients:
-      {
-        cabbage: 320,
-        shrimp: 220,
-        egg: 150,
-        flour: 80,
-        dashi: 90,
-        scallion: 30,
-        ketchup: 24,
-        worcestershire: 12,
-        oil: 8,
-      }
+    ingredients: { cabbage: 320, shrimp: 220, egg: 150, flour: 80, dashi: 90, scallion: 30, ketchup: 24, worcestershire: 12, oil: 8 }
     steps:
       - Whisk the flour, dashi and eggs and fold in the finely chopped cabbage, scallions and shrimp.
       - Pat into two thick rounds in the oil, cover and cook on medium for 6 minutes a side, until firm.
@@ -295,8 +212,7 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice]
-    ingredients:
-      { adzuki_beans: 300, pumpkin: 600, sesame_seeds: 24, sugar: 8, water: 1300, salt: 7 }
+    ingredients: { adzuki_beans: 300, pumpkin: 600, sesame_seeds: 24, sugar: 8, water: 1300, salt: 4.5 }
     steps:
       - Boil the beans hard for 10 minutes in the water, then simmer for 40, until almost soft.
       - Lay the pumpkin chunks on top with the sugar and salt, cover and cook for 15 minutes.
@@ -309,7 +225,7 @@ recipes:
     minutes: 20
     servings: 2
     sideIds: [short-grain-rice]
-    ingredients: { salmon: 220, spinach: 200, sesame_seeds: 4, salt: 2 }
+    ingredients: { salmon: 220, spinach: 200, sesame_seeds: 4, salt: 1.5 }
     steps:
       - Salt the salmon, leave for 10 minutes and blot dry.
       - Broil for 7 minutes, until the edges crisp.
@@ -323,7 +239,7 @@ recipes:
     servings: 2
     storage: fridge
     sideIds: [short-grain-rice]
-    ingredients: { egg: 200, egg_white: 200, cucumber: 150, sugar: 6, oil: 6, salt: 2 }
+    ingredients: { egg: 200, egg_white: 200, cucumber: 150, sugar: 6, oil: 6, salt: 1.5 }
     steps:
       - Beat the eggs and whites with the sugar and salt.
       - Cook a thin layer in a lightly oiled pan for 40 seconds and roll it to one side.
@@ -354,3 +270,16 @@ recipes:
       - Whip the natto with chopsticks for 30 seconds, until pale and stringy.
       - Stir in the tamari and mustard.
       - Top with the diced cucumber and shredded nori.
+
+  - id: salted-edamame
+    title: Salted edamame
+    illustration: pea_pod
+    slots: [snack]
+    minutes: 7
+    servings: 1
+    storage: fridge
+    ingredients: { edamame: 150, salt: 0.5 }
+    steps:
+      - Drop the frozen beans into boiling water.
+      - Cook for 4 minutes, until bright and tender.
+      - Drain and toss with the salt.

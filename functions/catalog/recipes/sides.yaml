@@ -49,7 +49,7 @@ recipes:
     servings: 2
     isStaple: true
     cookedWeightG: 340
-    ingredients: { white_rice: 120, water: 240, salt: 1 }
+    ingredients: { white_rice: 120, water: 240, salt: 0.6 }
     steps:
       - Bring the rinsed rice, water and salt to a boil.
       - Cover and simmer on low for 15 minutes, until the water is absorbed.
@@ -78,7 +78,7 @@ recipes:
     storage: fridge
     isStaple: true
     cookedWeightG: 300
-    ingredients: { quinoa: 100, water: 210, salt: 1 }
+    ingredients: { quinoa: 100, water: 210, salt: 0.6 }
     steps:
       - Rinse the quinoa in a sieve to remove its bitter coating.
       - Simmer with the water and salt, covered, for 14 minutes, until the little tails uncurl.
@@ -93,7 +93,7 @@ recipes:
     storage: fridge
     isStaple: true
     cookedWeightG: 270
-    ingredients: { couscous: 110, water: 160, olive_oil: 4, salt: 1 }
+    ingredients: { couscous: 110, water: 160, olive_oil: 4, salt: 0.6 }
     steps:
       - Rub the couscous with the oil and salt in a bowl.
       - Pour on the boiling water and cover for 6 minutes.
@@ -108,7 +108,7 @@ recipes:
     storage: fridge
     isStaple: true
     cookedWeightG: 320
-    ingredients: { bulgur: 110, water: 230, olive_oil: 5, salt: 1 }
+    ingredients: { bulgur: 110, water: 230, olive_oil: 5, salt: 0.6 }
     steps:
       - Toast the bulgur in the oil for 2 minutes, until it smells nutty.
       - Add the water and salt, cover and simmer for 10 minutes.
@@ -123,7 +123,7 @@ recipes:
     storage: fridge
     isStaple: true
     cookedWeightG: 320
-    ingredients: { millet: 100, water: 250, salt: 1 }
+    ingredients: { millet: 100, water: 250, salt: 0.6 }
     steps:
       - Toast the millet in a dry pan for 3 minutes, until it crackles.
       - Add the water and salt, cover and simmer for 18 minutes.
@@ -137,7 +137,7 @@ recipes:
     servings: 2
     isStaple: true
     cookedWeightG: 400
-    ingredients: { cornmeal: 90, water: 420, olive_oil: 5, salt: 2 }
+    ingredients: { cornmeal: 90, water: 420, olive_oil: 5, salt: 1.5 }
     steps:
       - Whisk the cornmeal into the boiling salted water in a thin stream.
       - Cook on low for 20 minutes, stirring often, until it pulls from the side of the pan.
@@ -152,7 +152,7 @@ recipes:
     storage: fridge
     isStaple: true
     cookedWeightG: 340
-    ingredients: { potato: 450, olive_oil: 8, salt: 2 }
+    ingredients: { potato: 450, olive_oil: 8, salt: 1.5 }
     steps:
       - Heat the oven to 220°C (425°F) and cut the potatoes into 3 cm chunks.
       - Toss with the oil and salt and spread out on a tray.
@@ -167,7 +167,7 @@ recipes:
     storage: fridge
     isStaple: true
     cookedWeightG: 320
-    ingredients: { sweet_potato: 420, olive_oil: 4, salt: 1 }
+    ingredients: { sweet_potato: 420, olive_oil: 4, salt: 0.6 }
     steps:
       - Heat the oven to 210°C (410°F) and halve the sweet potatoes lengthwise.
       - Rub with the oil and salt and lay them cut side down on a tray.
@@ -182,7 +182,7 @@ recipes:
     storage: fridge
     isStaple: true
     cookedWeightG: 340
-    ingredients: { yam: 340, water: 800, salt: 2 }
+    ingredients: { yam: 340, water: 800, salt: 1.5 }
     steps:
       - Peel the yam and cut it into thick half-rounds.
       - Boil in the salted water for 15 to 20 minutes, until a fork slides in.
@@ -194,7 +194,6 @@ recipes:
     slots: []
     minutes: 25
     servings: 2
-    storage: fridge
     isStaple: true
     cookedWeightG: 280
     ingredients: { plantain: 340, oil: 5 }
@@ -210,7 +209,7 @@ recipes:
     minutes: 30
     servings: 2
     storage: fridge
-    ingredients: { whole_wheat_flour: 120, water: 80, salt: 1 }
+    ingredients: { whole_wheat_flour: 120, water: 80, salt: 0.6 }
     steps:
       - Knead the flour, salt and water into a soft dough and rest it for 15 minutes.
       - Divide into four and roll each into a thin 16 cm round.
@@ -258,7 +257,7 @@ recipes:
     slots: []
     minutes: 5
     servings: 2
-    ingredients: { lettuce: 160, cucumber: 120, olive_oil: 8, lemon_juice: 12, salt: 1 }
+    ingredients: { lettuce: 160, cucumber: 120, olive_oil: 8, lemon_juice: 12, salt: 0.6 }
     steps:
       - Tear the lettuce and slice the cucumber.
       - Shake the oil, lemon juice and salt in a jar for 10 seconds.
@@ -270,7 +269,7 @@ recipes:
     slots: []
     minutes: 10
     servings: 2
-    ingredients: { cucumber: 200, tomato: 200, lemon_juice: 15, salt: 1 }
+    ingredients: { cucumber: 200, tomato: 200, lemon_juice: 15, salt: 0.6 }
     steps:
       - Cut the cucumber and tomatoes into small dice.
       - Toss with the lemon juice and salt.
@@ -282,7 +281,7 @@ recipes:
     slots: []
     minutes: 10
     servings: 2
-    ingredients: { broccoli: 300, salt: 1 }
+    ingredients: { broccoli: 300, salt: 0.6 }
     steps:
       - Cut the broccoli into florets and slice the peeled stem.
       - Steam for 4 minutes, until bright green and just tender.
@@ -294,7 +293,7 @@ recipes:
     slots: []
     minutes: 10
     servings: 2
-    ingredients: { bok_choy: 350, sesame_oil: 5, salt: 1 }
+    ingredients: { bok_choy: 350, sesame_oil: 5, salt: 0.6 }
     steps:
       - Quarter the bok choy and rinse between the leaves.
       - Blanch in boiling water for 90 seconds and drain well.
@@ -306,7 +305,7 @@ recipes:
     slots: []
     minutes: 15
     servings: 2
-    ingredients: { cabbage: 250, lime_juice: 25, cilantro: 8, salt: 1 }
+    ingredients: { cabbage: 250, lime_juice: 25, cilantro: 8, salt: 0.6 }
     steps:
       - Shred the cabbage very finely.
       - Scrunch it with the salt and lime juice and leave for 10 minutes to soften.
@@ -319,7 +318,7 @@ recipes:
     minutes: 10
     servings: 2
     storage: fridge
-    ingredients: { greek_yogurt: 240, cucumber: 150, cumin: 1, salt: 1 }
+    ingredients: { greek_yogurt: 240, cucumber: 150, cumin: 1, salt: 0.6 }
     steps:
       - Toast the cumin in a dry pan for 1 minute and crush it.
       - Grate the cucumber and squeeze out its water.

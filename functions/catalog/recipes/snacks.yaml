@@ -23,19 +23,6 @@ recipes:
       - Spoon the cottage cheese into a bowl.
       - Add the fruit just before eating, or the cheese turns bitter.
 
-  - id: salted-edamame
-    title: Salted edamame
-    illustration: pea_pod
-    slots: [snack]
-    minutes: 7
-    servings: 1
-    storage: fridge
-    ingredients: { edamame: 150, salt: 0.5 }
-    steps:
-      - Drop the frozen beans into boiling water.
-      - Cook for 4 minutes, until bright and tender.
-      - Drain and toss with the salt.
-
   - id: apple-with-peanut-butter
     title: Apple with peanut butter
     illustration: red_apple
@@ -61,18 +48,6 @@ recipes:
       - Cool in cold water and keep in their shells until needed.
       - Peel, halve, salt and eat with the tomatoes.
 
-  - id: hummus-with-carrot-sticks
-    title: Hummus with carrot sticks
-    illustration: carrot
-    slots: [snack]
-    minutes: 5
-    servings: 1
-    ingredients: { hummus: 70, carrot: 120, paprika: 0.5 }
-    steps:
-      - Peel the carrots and cut them into sticks.
-      - Spoon the hummus into a small bowl and dust with the paprika.
-      - Serve the sticks alongside for dipping.
-
   - id: crunchy-roasted-chickpeas
     title: Crunchy roasted chickpeas
     illustration: beans
@@ -80,7 +55,7 @@ recipes:
     minutes: 35
     servings: 2
     storage: fridge
-    ingredients: { chickpeas: 250, olive_oil: 5, smoked_paprika: 2, salt: 1 }
+    ingredients: { chickpeas: 250, olive_oil: 5, smoked_paprika: 2, salt: 0.6 }
     steps:
       - Rinse the chickpeas and rub them very dry in a towel.
       - Toss with the oil and roast at 200°C (400°F) for 28 minutes, until they rattle.
@@ -134,18 +109,6 @@ recipes:
       - Add the protein powder and cocoa.
       - Shake hard for 30 seconds, until no lumps remain.
 
-  - id: mango-lassi
-    title: Mango lassi
-    illustration: mango
-    slots: [snack]
-    minutes: 5
-    servings: 1
-    ingredients: { greek_yogurt: 170, mango: 110, water: 80, cardamom: 0.3 }
-    steps:
-      - Peel and chop the mango.
-      - Blend with the yogurt, ice-cold water and cardamom for 40 seconds, until frothy.
-      - Pour into a tall glass.
-
   - id: banana-with-pumpkin-seeds
     title: Banana with pumpkin seeds
     illustration: banana
@@ -164,25 +127,11 @@ recipes:
     slots: [snack]
     minutes: 7
     servings: 2
-    ingredients: { popcorn: 60, oil: 8, salt: 1 }
+    ingredients: { popcorn: 60, oil: 8, salt: 0.6 }
     steps:
       - Heat the oil with three kernels in a covered pot until they pop.
       - Add the rest and shake for 3 minutes, until the pops are 2 seconds apart.
       - Tip out at once and salt.
-
-  - id: moong-chaat
-    title: Moong chaat
-    illustration: green_salad
-    slots: [snack]
-    minutes: 30
-    servings: 2
-    storage: fridge
-    ingredients:
-      { moong_dal: 80, tomato: 120, cucumber: 100, lemon_juice: 15, cumin: 1, water: 400, salt: 1 }
-    steps:
-      - Simmer the moong in the water for 20 minutes, until tender but whole, and drain.
-      - Dice the tomato and cucumber finely.
-      - Toss everything with the lemon juice, crushed cumin and salt.
 
   - id: paprika-tofu-bites
     title: Paprika tofu bites
@@ -191,7 +140,7 @@ recipes:
     minutes: 25
     servings: 2
     storage: fridge
-    ingredients: { tofu: 240, cornstarch: 8, smoked_paprika: 2, salt: 2 }
+    ingredients: { tofu: 240, cornstarch: 8, smoked_paprika: 2, salt: 1.5 }
     steps:
       - Tear the tofu into bite-size pieces and pat dry.
       - Toss with the cornstarch, paprika and salt.

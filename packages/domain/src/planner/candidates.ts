@@ -21,7 +21,7 @@ export interface Candidate {
   sideNutrients: Nutrients | undefined;
   /** One serving of the dish plus one serving of the side. */
   nutrients: Nutrients;
-  /** Identifies the ingredient that supplies the most protein: "poultry", "Dry red lentils". */
+  /** The kind of ingredient that supplies the most protein: "poultry", "grains_pulses". */
   proteinSource: string;
   /** Names of the ingredients that add a line to the grocery list, spices excluded. */
   groceryNames: string[];
@@ -33,7 +33,7 @@ function getProteinSource({ ingredients }: Recipe): string {
   const source = ingredients.reduce((best, ingredient) =>
     calculateProtein(ingredient) > calculateProtein(best) ? ingredient : best,
   );
-  return source.food?.dietTags?.[0] ?? source.name;
+  return source.food?.dietTags?.[0] ?? source.food?.aisle ?? source.name;
 }
 
 function listGroceryNames({ ingredients }: Recipe): string[] {

@@ -9,7 +9,7 @@ const ENERGY_BUCKET_KCAL = 6;
 /** The cost of missing the day's energy by 100%, on the scale of `PortionOption.cost`. */
 const ENERGY_ERROR_COST = 25;
 /** Rewards for the whole protein goal, tried in order until the day has enough protein. */
-const PROTEIN_REWARDS = [0, 1.5, 5];
+const PROTEIN_REWARDS = [0, 1, 2.5];
 const SUFFICIENT_PROTEIN_FRACTION = 0.95;
 /** Keeps the open slots' energy positive when locked meals already exceed the target. */
 const MIN_OPEN_KCAL = 100;

@@ -9,9 +9,12 @@ import {
 } from './meal';
 
 const MAX_OPTION_COUNT = 36;
+const MIN_BATCH_SERVINGS = 4;
 /** Side servings per dish serving that still look like one plate. */
 const SIDE_RATIO_LIMITS = { min: 0.35, max: 1.6 } as const;
 const SIDE_RATIO_COST = 0.08;
+/** One apple or one omelet is easier to serve than 1.25 of them. */
+const FRACTIONAL_SERVING_COSTS = { half: 0.03, quarter: 0.07 } as const;
 /** A side that is not a staple is counted in half servings: one roti, two tortillas. */
 const SIDE_SERVINGS = { min: 0.5, max: 2.5, step: 0.5 } as const;
 
@@ -36,9 +39,20 @@ function listSideServings(side: Recipe): number[] {
     : listSteps(STAPLE_GRAMS).map((grams) => grams / servingGrams);
 }
 
+/** A batch-cooked dish is ladled out, so any amount of it is as easy as another. */
+function calculateFractionCost(
+  { storage, servings: recipeServings }: Recipe,
+  servings: number,
+): number {
+  if (Number.isInteger(servings) || (storage && recipeServings >= MIN_BATCH_SERVINGS)) return 0;
+  return Number.isInteger(servings * 2)
+    ? FRACTIONAL_SERVING_COSTS.half
+    : FRACTIONAL_SERVING_COSTS.quarter;
+}
+
 /** Returns the ways to serve `candidate` that are closest to `slotKcal`, the best first. */
 export function listPortionOptions(candidate: Candidate, slotKcal: number): PortionOption[] {
-  const { side, dishNutrients, sideNutrients } = candidate;
+  const { recipe, side, dishNutrients, sideNutrients } = candidate;
   const sideAmounts = side ? listSideServings(side) : [0];
   const options: PortionOption[] = [];
   for (const servings of listSteps(PLANNED_SERVINGS)) {
@@ -51,7 +65,10 @@ export function listPortionOptions(candidate: Candidate, slotKcal: number): Port
         sideServings,
         kcal,
         proteinG: servings * dishNutrients.protein + sideServings * (sideNutrients?.protein ?? 0),
-        cost: (kcal / slotKcal - 1) ** 2 + SIDE_RATIO_COST * (sideRatio - 1) ** 2,
+        cost:
+          (kcal / slotKcal - 1) ** 2 +
+          SIDE_RATIO_COST * (sideRatio - 1) ** 2 +
+          calculateFractionCost(recipe, servings),
       });
     }
   }

@@ -27,7 +27,7 @@ function createRandomGenerator(seed: number): () => number {
 export function convertMealToSelection(meal: Meal): Selection {
   return {
     group: [meal],
-    candidate: createCandidate(meal.recipe),
+    candidate: { ...createCandidate(meal.recipe), side: meal.side?.recipe },
     fixedProteinG: calculateMealNutrients(meal).protein,
   };
 }

@@ -9,9 +9,11 @@ const COSTS = {
   repeatedDish: 20,
   perNewGroceryLine: 0.08,
   sameProteinSourceInDay: 0.6,
-  sameProteinSourceInWeek: 0.2,
+  sameProteinSourceInMainMeals: 0.3,
+  sameProteinSourceInLightMeals: 0.9,
   sameCuisineInWeek: 0.15,
-  sameSideInWeek: 0.05,
+  sameSidePerMeal: 0.08,
+  sameSideInDay: 0.3,
   perSquaredProteinShortfall: 90,
   perProteinExcess: 1.5,
 } as const;
@@ -74,14 +76,16 @@ export function createWeekCostFunction(
   const recipeCosts = new Map<string, number>();
   const sourceCosts = new Map<string, number>();
   const cuisineCosts = new Map<string, number>();
+  const sameSourceCost = isMainMeal(group) ? COSTS.sameProteinSourceInMainMeals : COSTS.sameProteinSourceInLightMeals;
   for (const other of selections) {
     const { recipe, side, proteinSource } = other.candidate;
     const sharedDayCount = other.group.filter(({ date }) => dates.has(date)).length;
     addCost(recipeCosts, recipe.id, COSTS.repeatedDish * (1 + sharedDayCount));
-    addCost(recipeCosts, side?.id, COSTS.sameSideInWeek);
+    addCost(recipeCosts, side?.id, COSTS.sameSidePerMeal * other.group.length);
+    addCost(recipeCosts, side?.id, COSTS.sameSideInDay * sharedDayCount);
     addCost(sourceCosts, proteinSource, COSTS.sameProteinSourceInDay * sharedDayCount);
     if (isMainMeal(other.group) === isMainMeal(group)) {
-      addCost(sourceCosts, proteinSource, COSTS.sameProteinSourceInWeek);
+      addCost(sourceCosts, proteinSource, sameSourceCost);
       addCost(cuisineCosts, recipe.cuisine, COSTS.sameCuisineInWeek);
     }
   }

@@ -1,0 +1,54 @@
+import { calculateRecipeNutrients, CUISINES, isSuitable, MEAL_SLOTS, type Recipe, RESTRICTIONS } from '@sorrel/domain';
+
+import { loadStarterRecipes } from './loadStarterRecipes';
+
+const recipes = loadStarterRecipes();
+const dishes = recipes.filter(({ slots }) => slots.some((slot) => slot !== 'snack'));
+
+function listTitles(entries: Recipe[], predicate: (recipe: Recipe) => boolean): string[] {
+  return entries.filter(predicate).map(({ title }) => title);
+}
+
+it('has at least 240 dishes besides sides and snacks', () => {
+  expect(dishes.length).toBeGreaterThanOrEqual(240);
+});
+
+it.each(CUISINES)('covers a week of %s breakfasts, lunches and dinners', (cuisine) => {
+  const cuisineDishes = dishes.filter((recipe) => recipe.cuisine === cuisine);
+  const countDishes = (slot: Recipe['slots'][number]) => cuisineDishes.filter(({ slots }) => slots.includes(slot)).length;
+  expect(cuisineDishes.length).toBeGreaterThanOrEqual(16);
+  expect(countDishes('breakfast')).toBeGreaterThanOrEqual(3);
+  expect(Math.min(countDishes('lunch'), countDishes('dinner'))).toBeGreaterThanOrEqual(9);
+});
+
+it.each(MEAL_SLOTS)('has a choice for %s under all restrictions at once', (slot) => {
+  const titles = listTitles(recipes, ({ slots, ingredients }) => slots.includes(slot) && isSuitable(ingredients, RESTRICTIONS));
+  expect(titles.length).toBeGreaterThanOrEqual(slot === 'lunch' || slot === 'dinner' ? 9 : 3);
+});
+
+it('has unique ids', () => {
+  expect(new Set(recipes.map(({ id }) => id)).size).toBe(recipes.length);
+});
+
+it('refers only to sides that exist', () => {
+  const ids = new Set(recipes.map(({ id }) => id));
+  expect(recipes.flatMap(({ sideIds = [] }) => sideIds).filter((id) => !ids.has(id))).toEqual([]);
+});
+
+it('has a cooked weight for every staple', () => {
+  expect(listTitles(recipes, ({ isStaple = false, cookedWeightG }) => isStaple && !cookedWeightG)).toEqual([]);
+});
+
+it('has three to five steps in every recipe, and no step twice', () => {
+  const steps = recipes.flatMap((recipe) => recipe.steps);
+  expect(listTitles(recipes, (recipe) => recipe.steps.length < 3 || recipe.steps.length > 5)).toEqual([]);
+  expect(steps.filter((step, index) => steps.indexOf(step) !== index)).toEqual([]);
+});
+
+it('has between 180 and 700 kcal in a serving of every dish', () => {
+  const titles = listTitles(dishes, (recipe) => {
+    const { kcal } = calculateRecipeNutrients(recipe);
+    return kcal < 180 || kcal > 700;
+  });
+  expect(titles).toEqual([]);
+});

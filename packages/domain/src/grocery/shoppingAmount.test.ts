@@ -1,0 +1,39 @@
+import { createTestIngredient } from '../../../../test/support/recipeFixtures';
+import { calculateHouseholdAmount, calculateShoppingAmount, convertAmountForDisplay, type GroceryUnit } from './shoppingAmount';
+
+const ONION_UNIT = { name: 'piece', grams: 110 } as const;
+
+it.each([
+  [2, 5],
+  [121, 130],
+  [300.0000000001, 300],
+  [410, 450],
+  [1130, 1200],
+])('rounds %d g up to %d g', (grams, quantity) => {
+  expect(calculateShoppingAmount(grams)).toEqual({ quantity, unit: 'g' });
+});
+
+it.each([
+  [5, 1],
+  [115, 1],
+  [150, 2],
+])('buys %d g of onion as %d whole', (grams, quantity) => {
+  expect(calculateShoppingAmount(grams, ONION_UNIT)).toEqual({ quantity, unit: 'piece' });
+});
+
+it.each<[number, GroceryUnit, 'metric' | 'imperial', number, GroceryUnit]>([
+  [1200, 'g', 'metric', 1.2, 'kg'],
+  [950, 'ml', 'metric', 950, 'ml'],
+  [7, 'tsp', 'metric', 3, 'tbsp'],
+  [300, 'g', 'imperial', 11, 'oz'],
+  [1200, 'g', 'imperial', 2.75, 'lb'],
+  [250, 'ml', 'imperial', 8.5, 'fl_oz'],
+  [7, 'piece', 'imperial', 7, 'piece'],
+])('shows %d %s in %s as %d %s', (quantity, unit, unitSystem, expectedQuantity, expectedUnit) => {
+  expect(convertAmountForDisplay({ quantity, unit }, unitSystem)).toEqual({ quantity: expectedQuantity, unit: expectedUnit });
+});
+
+it('measures a recipe ingredient in quarters', () => {
+  const ingredient = createTestIngredient('Onions', 160, { unit: ONION_UNIT });
+  expect(calculateHouseholdAmount(ingredient)).toEqual({ quantity: 1.5, unit: 'piece' });
+});
