@@ -6,7 +6,9 @@ const table = loadIngredients();
 const ingredients = [...table.values()];
 
 it('has a valid snapshot for every ingredient', () => {
-  expect(ingredients.filter(({ food }) => !ingredientFoodSchema.safeParse(food).success)).toEqual([]);
+  expect(ingredients.filter(({ food }) => !ingredientFoodSchema.safeParse(food).success)).toEqual(
+    [],
+  );
 });
 
 it('has a distinct grocery name for every ingredient', () => {
@@ -22,7 +24,10 @@ it.each<[DietTag, RegExp]>([
   ['poultry', /chicken|turkey|duck/i],
   ['fish', /\bfish|salmon|tuna|\bcod\b|tilapia|snapper|mackerel|sardine|anchov|dashi|kimchi/i],
   ['shellfish', /shrimp|squid|mussel|clam|crab|oyster sauce/i],
-  ['dairy', /(?<!soy |almond |coconut )(milk|yogurt)|(?<!peanut )butter\b|ghee|cream|cheese|paneer|feta|cheddar|mozzarella|ricotta|parmesan|pesto/i],
+  [
+    'dairy',
+    /(?<!soy |almond |coconut )(milk|yogurt)|(?<!peanut )butter\b|ghee|cream|cheese|paneer|feta|cheddar|mozzarella|ricotta|parmesan|pesto/i,
+  ],
   ['egg', /\beggs?\b|mayonnaise/i],
   ['gluten', /\bwheat|bread|pasta|spaghetti|barley|bulgur|couscous|semolina|soba|soy sauce|oats/i],
   ['soy', /\bsoy|tofu|tempeh|edamame|miso|\btamari\b|natto|hoisin|gochujang|doenjang/i],
@@ -35,7 +40,9 @@ it.each<[DietTag, RegExp]>([
 ])('tags every ingredient that is named like %s', (tag, namePattern) => {
   const matches = ingredients.filter(({ name }) => namePattern.test(name));
   expect(matches).not.toEqual([]);
-  expect(matches.filter(({ food }) => !food.dietTags?.includes(tag)).map(({ name }) => name)).toEqual([]);
+  expect(
+    matches.filter(({ food }) => !food.dietTags?.includes(tag)).map(({ name }) => name),
+  ).toEqual([]);
 });
 
 it('names an unknown key', () => {

@@ -8,7 +8,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [white-rice, baked-sweet-potato, green-salad]
-    ingredients: { ground_turkey: 520, kidney_beans: 520, canned_tomato: 800, onion: 110, green_pepper: 120, chili_powder: 14, cumin: 4, oil: 8, salt: 3.5 }
+    ingredients:
+      {
+        ground_turkey: 520,
+        kidney_beans: 520,
+        canned_tomato: 800,
+        onion: 110,
+        green_pepper: 120,
+        chili_powder: 14,
+        cumin: 4,
+        oil: 8,
+        salt: 3.5,
+      }
     steps:
       - Brown the turkey in the oil for 6 minutes, breaking it up.
       - Add the diced onion and pepper for 5 minutes, then the spices for 1.
@@ -22,7 +33,16 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [baked-sweet-potato, roast-potatoes, brown-rice]
-    ingredients: { chicken_breast: 700, broccoli: 550, smoked_paprika: 6, garlic_powder: 4, lemon_juice: 24, olive_oil: 24, salt: 4.5 }
+    ingredients:
+      {
+        chicken_breast: 700,
+        broccoli: 550,
+        smoked_paprika: 6,
+        garlic_powder: 4,
+        lemon_juice: 24,
+        olive_oil: 24,
+        salt: 4.5,
+      }
     steps:
       - Heat the oven to 220°C (425°F) and pound the chicken to an even 2 cm.
       - Rub it with half the oil, the spices and most of the salt, and toss the florets with the rest.
@@ -35,7 +55,17 @@ recipes:
     minutes: 20
     servings: 2
     sideIds: [green-salad, lime-cabbage-slaw]
-    ingredients: { ground_beef: 260, burger_bun: 100, cheddar: 36, tomato: 60, lettuce: 30, pickles: 30, mustard: 10, salt: 1.5 }
+    ingredients:
+      {
+        ground_beef: 260,
+        burger_bun: 100,
+        cheddar: 36,
+        tomato: 60,
+        lettuce: 30,
+        pickles: 30,
+        mustard: 10,
+        salt: 1.5,
+      }
     steps:
       - Shape two patties slightly wider than the buns, dimple the centers and salt them.
       - Sear in a very hot pan for 4 minutes a side, to 71°C (160°F), melting the cheese on top for the last minute.
@@ -49,7 +79,8 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [roast-potatoes, baked-sweet-potato, green-salad]
-    ingredients: { beef_sirloin: 680, green_beans: 500, garlic: 9, black_pepper: 3, oil: 20, salt: 4.5 }
+    ingredients:
+      { beef_sirloin: 680, green_beans: 500, garlic: 9, black_pepper: 3, oil: 20, salt: 4.5 }
     steps:
       - Dry the steaks and season with the salt and pepper. Boil the beans for 4 minutes and drain.
       - Sear the steaks in the smoking oil for 3 minutes a side for medium and rest them for 5.
@@ -62,7 +93,18 @@ recipes:
     minutes: 40
     servings: 4
     storage: fridge
-    ingredients: { chicken_breast: 560, egg_noodles: 200, carrot: 180, celery: 120, onion: 110, chicken_broth: 900, water: 600, thyme: 1, oil: 14 }
+    ingredients:
+      {
+        chicken_breast: 560,
+        egg_noodles: 200,
+        carrot: 180,
+        celery: 120,
+        onion: 110,
+        chicken_broth: 900,
+        water: 600,
+        thyme: 1,
+        oil: 14,
+      }
     steps:
       - Soften the diced onion, carrots and celery in the oil for 6 minutes.
       - Add the broth, water, thyme and whole chicken breasts and poach at a bare simmer for 16 minutes.
@@ -76,7 +118,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [white-rice, lime-cabbage-slaw, baked-sweet-potato]
-    ingredients: { tilapia: 700, corn: 350, red_pepper: 120, smoked_paprika: 8, thyme: 2, cayenne: 1, lime_juice: 30, oil: 22, salt: 4 }
+    ingredients:
+      {
+        tilapia: 700,
+        corn: 350,
+        red_pepper: 120,
+        smoked_paprika: 8,
+        thyme: 2,
+        cayenne: 1,
+        lime_juice: 30,
+        oil: 22,
+        salt: 4,
+      }
     steps:
       - Mix the spices with the salt and press onto the dry fillets.
       - Char the corn and diced pepper in half the oil for 6 minutes and tip out.
@@ -90,7 +143,8 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [quinoa, baked-sweet-potato]
-    ingredients: { salmon: 560, brussels_sprouts: 500, mustard: 30, maple_syrup: 24, olive_oil: 8, salt: 3 }
+    ingredients:
+      { salmon: 560, brussels_sprouts: 500, mustard: 30, maple_syrup: 24, olive_oil: 8, salt: 3 }
     steps:
       - Roast the halved sprouts with the oil and salt at 210°C (410°F) for 10 minutes.
       - Add the salmon to the tray and spread with the mustard mixed with the syrup.
@@ -104,7 +158,15 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [baked-sweet-potato, lime-cabbage-slaw]
-    ingredients: { pork_tenderloin: 700, barbecue_sauce: 90, green_beans: 400, smoked_paprika: 5, oil: 16, salt: 3.5 }
+    ingredients:
+      {
+        pork_tenderloin: 700,
+        barbecue_sauce: 90,
+        green_beans: 400,
+        smoked_paprika: 5,
+        oil: 16,
+        salt: 3.5,
+      }
     steps:
       - Rub the pork with the paprika and salt and sear it all over in the oil for 5 minutes.
       - Add the beans to the pan, brush the pork with half the sauce and roast at 200°C (400°F) for 16 minutes, to 63°C (145°F).
@@ -117,7 +179,21 @@ recipes:
     minutes: 40
     servings: 4
     sideIds: [green-salad]
-    ingredients: { shrimp: 600, white_rice: 240, canned_tomato: 400, onion: 110, green_pepper: 120, celery: 80, smoked_paprika: 6, thyme: 2, cayenne: 1, oil: 24, water: 420, salt: 4 }
+    ingredients:
+      {
+        shrimp: 600,
+        white_rice: 240,
+        canned_tomato: 400,
+        onion: 110,
+        green_pepper: 120,
+        celery: 80,
+        smoked_paprika: 6,
+        thyme: 2,
+        cayenne: 1,
+        oil: 24,
+        water: 420,
+        salt: 4,
+      }
     steps:
       - Cook the diced onion, pepper and celery in the oil for 7 minutes.
       - Stir in the spices and rice, add the tomatoes, water and salt, cover and simmer for 18 minutes.
@@ -129,7 +205,15 @@ recipes:
     slots: [lunch]
     minutes: 10
     servings: 2
-    ingredients: { whole_wheat_bread: 128, sliced_turkey: 220, avocado: 70, tomato: 120, lettuce: 40, mustard: 10 }
+    ingredients:
+      {
+        whole_wheat_bread: 128,
+        sliced_turkey: 220,
+        avocado: 70,
+        tomato: 120,
+        lettuce: 40,
+        mustard: 10,
+      }
     steps:
       - Toast the bread for 2 minutes.
       - Mash the avocado onto two slices and spread the mustard on the others.
@@ -143,7 +227,18 @@ recipes:
     servings: 2
     storage: fridge
     sideIds: [sourdough-toast, baked-sweet-potato]
-    ingredients: { chicken_breast: 280, egg: 100, lettuce: 200, cherry_tomato: 150, avocado: 70, mustard: 8, vinegar: 15, olive_oil: 8, salt: 2 }
+    ingredients:
+      {
+        chicken_breast: 280,
+        egg: 100,
+        lettuce: 200,
+        cherry_tomato: 150,
+        avocado: 70,
+        mustard: 8,
+        vinegar: 15,
+        olive_oil: 8,
+        salt: 2,
+      }
     steps:
       - Boil the eggs for 9 minutes, then cool and quarter them.
       - Sear the salted chicken in half the oil for 6 minutes a side, until cooked through, and dice it.
@@ -157,7 +252,20 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [brown-rice, baked-sweet-potato, green-salad]
-    ingredients: { kidney_beans: 260, black_beans: 425, pinto_beans: 275, soy_mince: 110, canned_tomato: 800, green_pepper: 240, cumin: 5, smoked_paprika: 7, oil: 20, water: 350, salt: 3.5 }
+    ingredients:
+      {
+        kidney_beans: 260,
+        black_beans: 425,
+        pinto_beans: 275,
+        soy_mince: 110,
+        canned_tomato: 800,
+        green_pepper: 240,
+        cumin: 5,
+        smoked_paprika: 7,
+        oil: 20,
+        water: 350,
+        salt: 3.5,
+      }
     steps:
       - Fry the diced peppers in the oil for 5 minutes and add the spices for 30 seconds.
       - Add the tomatoes, dry soy mince, water and salt and simmer for 10 minutes, until the mince swells.
@@ -171,7 +279,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [baked-sweet-potato, quinoa, lime-cabbage-slaw]
-    ingredients: { tempeh: 560, collards: 400, tomato_paste: 45, maple_syrup: 20, vinegar: 25, smoked_paprika: 6, oil: 8, water: 200, salt: 4 }
+    ingredients:
+      {
+        tempeh: 560,
+        collards: 400,
+        tomato_paste: 45,
+        maple_syrup: 20,
+        vinegar: 25,
+        smoked_paprika: 6,
+        oil: 8,
+        water: 200,
+        salt: 4,
+      }
     steps:
       - Slice the tempeh and simmer it in the water for 6 minutes to remove any bitterness. Lift it out and wilt the shredded collards in the same pan for 8 minutes.
       - Brown the tempeh in the oil for 3 minutes a side.
@@ -185,7 +304,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [sourdough-toast, green-salad]
-    ingredients: { split_peas: 360, celery: 160, thyme: 2, smoked_paprika: 4, bay_leaf: 0.4, vinegar: 10, olive_oil: 20, water: 1700, salt: 5 }
+    ingredients:
+      {
+        split_peas: 360,
+        celery: 160,
+        thyme: 2,
+        smoked_paprika: 4,
+        bay_leaf: 0.4,
+        vinegar: 10,
+        olive_oil: 20,
+        water: 1700,
+        salt: 5,
+      }
     steps:
       - Soften the diced celery in the oil for 5 minutes with the thyme and paprika.
       - Add the rinsed peas, bay leaves and water and simmer for 55 minutes, stirring now and then, until the peas dissolve.
@@ -198,7 +328,8 @@ recipes:
     minutes: 245
     servings: 2
     storage: fridge
-    ingredients: { oats: 90, greek_yogurt: 300, milk: 200, chia_seeds: 14, blueberries: 150, maple_syrup: 14 }
+    ingredients:
+      { oats: 90, greek_yogurt: 300, milk: 200, chia_seeds: 14, blueberries: 150, maple_syrup: 14 }
     steps:
       - Stir the oats, yogurt, milk, chia and syrup together.
       - Divide between jars and chill for at least 4 hours, until thick.
@@ -210,7 +341,8 @@ recipes:
     slots: [breakfast]
     minutes: 10
     servings: 2
-    ingredients: { egg: 200, egg_white: 130, whole_wheat_bread: 96, avocado: 70, olive_oil: 4, salt: 1.5 }
+    ingredients:
+      { egg: 200, egg_white: 130, whole_wheat_bread: 96, avocado: 70, olive_oil: 4, salt: 1.5 }
     steps:
       - Beat the eggs and whites with the salt.
       - Stir in the oil over low heat for 3 minutes, until soft curds form.
@@ -223,7 +355,8 @@ recipes:
     minutes: 20
     servings: 2
     storage: freezer
-    ingredients: { cottage_cheese: 240, egg: 150, oats: 80, baking_powder: 4, strawberries: 200, oil: 4 }
+    ingredients:
+      { cottage_cheese: 240, egg: 150, oats: 80, baking_powder: 4, strawberries: 200, oil: 4 }
     steps:
       - Blend the cottage cheese, eggs, oats and baking powder and rest for 5 minutes.
       - Cook small ladlefuls in a lightly oiled pan for 2 minutes a side, turning when bubbles stay open.
@@ -260,7 +393,16 @@ recipes:
     minutes: 25
     servings: 2
     storage: fridge
-    ingredients: { ground_turkey: 280, sweet_potato: 300, red_pepper: 120, spinach: 60, smoked_paprika: 3, oil: 6, salt: 2 }
+    ingredients:
+      {
+        ground_turkey: 280,
+        sweet_potato: 300,
+        red_pepper: 120,
+        spinach: 60,
+        smoked_paprika: 3,
+        oil: 6,
+        salt: 2,
+      }
     steps:
       - Fry the finely diced sweet potato in the oil, covered, for 10 minutes.
       - Add the turkey, diced pepper, paprika and salt and cook uncovered for 8 minutes, until browned and cooked through.
@@ -285,7 +427,16 @@ recipes:
     minutes: 25
     servings: 2
     storage: fridge
-    ingredients: { quinoa: 110, apple: 180, hemp_seeds: 30, pumpkin_seeds: 14, cinnamon: 2, maple_syrup: 10, water: 420 }
+    ingredients:
+      {
+        quinoa: 110,
+        apple: 180,
+        hemp_seeds: 30,
+        pumpkin_seeds: 14,
+        cinnamon: 2,
+        maple_syrup: 10,
+        water: 420,
+      }
     steps:
       - Simmer the rinsed quinoa with the water, cinnamon and half the apple, grated, for 18 minutes, until soft and loose.
       - Beat in the hemp seeds and syrup.

@@ -8,7 +8,21 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [jasmine-rice, brown-rice, sesame-bok-choy]
-    ingredients: { chicken_breast: 640, red_pepper: 240, peanuts: 50, scallion: 60, garlic: 9, soy_sauce: 45, rice_vinegar: 24, sugar: 12, cornstarch: 12, sichuan_pepper: 2, chili_flakes: 3, oil: 16 }
+    ingredients:
+      {
+        chicken_breast: 640,
+        red_pepper: 240,
+        peanuts: 50,
+        scallion: 60,
+        garlic: 9,
+        soy_sauce: 45,
+        rice_vinegar: 24,
+        sugar: 12,
+        cornstarch: 12,
+        sichuan_pepper: 2,
+        chili_flakes: 3,
+        oil: 16,
+      }
     steps:
       - Toss the diced chicken with the cornstarch and a third of the soy sauce.
       - Sizzle the chili and Sichuan pepper in the oil for 15 seconds and stir-fry the chicken for 4 minutes.
@@ -23,7 +37,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [jasmine-rice, brown-rice]
-    ingredients: { flank_steak: 600, broccoli: 550, garlic: 12, ginger: 15, soy_sauce: 55, cornstarch: 14, sugar: 8, oil: 16, water: 120 }
+    ingredients:
+      {
+        flank_steak: 600,
+        broccoli: 550,
+        garlic: 12,
+        ginger: 15,
+        soy_sauce: 55,
+        cornstarch: 14,
+        sugar: 8,
+        oil: 16,
+        water: 120,
+      }
     steps:
       - Slice the beef thinly across the grain and toss with the cornstarch and half the soy sauce.
       - Steam the florets in the wok with the water for 3 minutes and tip out with the liquid.
@@ -38,7 +63,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [jasmine-rice, sesame-bok-choy]
-    ingredients: { soft_tofu: 800, ground_pork: 260, doubanjiang: 45, garlic: 12, scallion: 40, sichuan_pepper: 3, cornstarch: 12, oil: 8, water: 280 }
+    ingredients:
+      {
+        soft_tofu: 800,
+        ground_pork: 260,
+        doubanjiang: 45,
+        garlic: 12,
+        scallion: 40,
+        sichuan_pepper: 3,
+        cornstarch: 12,
+        oil: 8,
+        water: 280,
+      }
     steps:
       - Fry the pork in the oil for 5 minutes, until crisp, then the bean paste and garlic for 1, until the oil turns red.
       - Add most of the water and the cubed tofu and simmer for 6 minutes, nudging gently.
@@ -65,7 +101,16 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [jasmine-rice, sesame-bok-choy]
-    ingredients: { chicken_breast: 720, cucumber: 300, ginger: 45, scallion: 80, oil: 28, water: 1500, salt: 6 }
+    ingredients:
+      {
+        chicken_breast: 720,
+        cucumber: 300,
+        ginger: 45,
+        scallion: 80,
+        oil: 28,
+        water: 1500,
+        salt: 6,
+      }
     steps:
       - Bring the water to a boil with a few ginger slices and half the salt, add the chicken and simmer for 5 minutes.
       - Cover, turn off the heat and leave for 20 minutes, until 74°C (165°F) inside. Chill in cold water and slice.
@@ -79,7 +124,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [jasmine-rice, brown-rice]
-    ingredients: { shrimp: 680, snow_peas: 400, garlic: 12, ginger: 12, cornstarch: 10, white_pepper: 1, oil: 24, water: 80, salt: 3.5 }
+    ingredients:
+      {
+        shrimp: 680,
+        snow_peas: 400,
+        garlic: 12,
+        ginger: 12,
+        cornstarch: 10,
+        white_pepper: 1,
+        oil: 24,
+        water: 80,
+        salt: 3.5,
+      }
     steps:
       - Dry the shrimp and toss with the cornstarch, pepper and salt.
       - Stir-fry in the oil for 2 minutes, until just pink, and lift out.
@@ -106,7 +162,16 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [jasmine-rice, sesame-bok-choy]
-    ingredients: { pork_tenderloin: 700, bok_choy: 400, hoisin: 48, soy_sauce: 30, honey: 24, five_spice: 2, oil: 10 }
+    ingredients:
+      {
+        pork_tenderloin: 700,
+        bok_choy: 400,
+        hoisin: 48,
+        soy_sauce: 30,
+        honey: 24,
+        five_spice: 2,
+        oil: 10,
+      }
     steps:
       - Mix the hoisin, soy sauce, honey and five-spice and marinate the pork in two thirds of it for 25 minutes.
       - Roast on a rack at 220°C (425°F) for 20 minutes, brushing twice with the reserved glaze, to 63°C (145°F).
@@ -120,7 +185,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [jasmine-rice, sesame-bok-choy]
-    ingredients: { lamb: 640, onion: 220, green_pepper: 240, cumin: 12, chili_flakes: 4, cornstarch: 10, cilantro: 20, oil: 18, salt: 4.5 }
+    ingredients:
+      {
+        lamb: 640,
+        onion: 220,
+        green_pepper: 240,
+        cumin: 12,
+        chili_flakes: 4,
+        cornstarch: 10,
+        cilantro: 20,
+        oil: 18,
+        salt: 4.5,
+      }
     steps:
       - Slice the lamb thinly and toss with the cornstarch and salt.
       - Sear in the smoking oil in two batches, 2 minutes each.
@@ -133,7 +209,17 @@ recipes:
     minutes: 25
     servings: 4
     storage: fridge
-    ingredients: { chicken_breast: 560, egg_noodles: 240, cabbage: 300, bean_sprouts: 200, scallion: 60, soy_sauce: 65, oil: 20, sesame_oil: 6 }
+    ingredients:
+      {
+        chicken_breast: 560,
+        egg_noodles: 240,
+        cabbage: 300,
+        bean_sprouts: 200,
+        scallion: 60,
+        soy_sauce: 65,
+        oil: 20,
+        sesame_oil: 6,
+      }
     steps:
       - Boil the noodles for 4 minutes, rinse and toss with the sesame oil.
       - Stir-fry the sliced chicken in the oil for 4 minutes and the shredded cabbage for 2.
@@ -147,7 +233,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [jasmine-rice, brown-rice, sesame-bok-choy]
-    ingredients: { tofu: 720, green_pepper: 240, red_pepper: 120, tamari: 45, sugar: 8, cornstarch: 8, chili_flakes: 2, oil: 10, water: 200 }
+    ingredients:
+      {
+        tofu: 720,
+        green_pepper: 240,
+        red_pepper: 120,
+        tamari: 45,
+        sugar: 8,
+        cornstarch: 8,
+        chili_flakes: 2,
+        oil: 10,
+        water: 200,
+      }
     steps:
       - Cut the tofu into triangles and fry in the oil for 4 minutes a side, until golden.
       - Add the peppers, cut in squares, and the chili and toss for 2 minutes.
@@ -161,7 +258,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [jasmine-rice, brown-rice]
-    ingredients: { tofu: 600, napa_cabbage: 500, snow_peas: 200, edamame: 200, glass_noodles: 50, tamari: 50, sesame_oil: 10, water: 250 }
+    ingredients:
+      {
+        tofu: 600,
+        napa_cabbage: 500,
+        snow_peas: 200,
+        edamame: 200,
+        glass_noodles: 50,
+        tamari: 50,
+        sesame_oil: 10,
+        water: 250,
+      }
     steps:
       - Soak the noodles in hot water for 8 minutes and snip them short.
       - Brown the cubed tofu in the sesame oil for 6 minutes and wilt the chopped cabbage with it.
@@ -175,7 +282,19 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [jasmine-rice, brown-rice]
-    ingredients: { wheat_gluten: 200, chickpea_flour: 40, green_beans: 500, five_spice: 3, chili_flakes: 2, rice_vinegar: 15, sugar: 8, oil: 28, water: 230, salt: 4.5 }
+    ingredients:
+      {
+        wheat_gluten: 200,
+        chickpea_flour: 40,
+        green_beans: 500,
+        five_spice: 3,
+        chili_flakes: 2,
+        rice_vinegar: 15,
+        sugar: 8,
+        oil: 28,
+        water: 230,
+        salt: 4.5,
+      }
     steps:
       - Knead the gluten, flour, five-spice, water and most of the salt for 3 minutes, flatten and steam for 25 minutes.
       - Blister the beans in half the oil for 7 minutes and lift out.
@@ -189,7 +308,19 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [jasmine-rice]
-    ingredients: { tofu: 500, egg: 200, shiitake: 200, bamboo_shoots: 140, soy_sauce: 55, rice_vinegar: 60, white_pepper: 3, cornstarch: 28, water: 1400, salt: 2 }
+    ingredients:
+      {
+        tofu: 500,
+        egg: 200,
+        shiitake: 200,
+        bamboo_shoots: 140,
+        soy_sauce: 55,
+        rice_vinegar: 60,
+        white_pepper: 3,
+        cornstarch: 28,
+        water: 1400,
+        salt: 2,
+      }
     steps:
       - Simmer the sliced mushrooms, bamboo and tofu strips in the water with the soy sauce and salt for 8 minutes.
       - Stir in the cornstarch, slaked in a little cold water, and boil for 1 minute.
@@ -202,7 +333,8 @@ recipes:
     minutes: 35
     servings: 2
     sideIds: [sesame-bok-choy]
-    ingredients: { jasmine_rice: 100, egg: 200, edamame: 180, scallion: 40, tamari: 20, oil: 8, water: 160 }
+    ingredients:
+      { jasmine_rice: 100, egg: 200, edamame: 180, scallion: 40, tamari: 20, oil: 8, water: 160 }
     steps:
       - Steam the rice in the water for 12 minutes and spread it out for 15 to dry.
       - Scramble the eggs in the oil, add the rice and edamame and toss over high heat for 4 minutes, until the grains jump.
@@ -215,7 +347,17 @@ recipes:
     minutes: 25
     servings: 2
     storage: fridge
-    ingredients: { chicken_breast: 280, wheat_noodles: 110, cucumber: 200, tahini: 26, soy_sauce: 24, rice_vinegar: 15, chili_flakes: 1, water: 40 }
+    ingredients:
+      {
+        chicken_breast: 280,
+        wheat_noodles: 110,
+        cucumber: 200,
+        tahini: 26,
+        soy_sauce: 24,
+        rice_vinegar: 15,
+        chili_flakes: 1,
+        water: 40,
+      }
     steps:
       - Poach the chicken at a bare simmer for 15 minutes and shred it.
       - Boil the noodles for 3 minutes and rinse until cold.
@@ -228,7 +370,17 @@ recipes:
     minutes: 55
     servings: 4
     storage: fridge
-    ingredients: { chicken_breast: 520, jasmine_rice: 200, ginger: 25, scallion: 40, sesame_oil: 14, white_pepper: 1, water: 2000, salt: 5 }
+    ingredients:
+      {
+        chicken_breast: 520,
+        jasmine_rice: 200,
+        ginger: 25,
+        scallion: 40,
+        sesame_oil: 14,
+        white_pepper: 1,
+        water: 2000,
+        salt: 5,
+      }
     steps:
       - Simmer the rinsed rice, shredded ginger and water for 40 minutes, stirring now and then, until the grains burst.
       - Add the thinly sliced, salted chicken and cook for 5 minutes, until white throughout.
@@ -253,7 +405,17 @@ recipes:
     slots: [breakfast]
     minutes: 12
     servings: 2
-    ingredients: { soft_tofu: 600, edamame: 160, tamari: 20, rice_vinegar: 8, cornstarch: 6, cilantro: 6, chili_flakes: 1, water: 200 }
+    ingredients:
+      {
+        soft_tofu: 600,
+        edamame: 160,
+        tamari: 20,
+        rice_vinegar: 8,
+        cornstarch: 6,
+        cilantro: 6,
+        chili_flakes: 1,
+        water: 200,
+      }
     steps:
       - Steam the tofu in two bowls for 6 minutes, until hot through.
       - Boil the edamame in the water with the tamari for 4 minutes and thicken with the slaked cornstarch.

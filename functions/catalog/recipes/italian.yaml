@@ -8,7 +8,17 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [green-salad]
-    ingredients: { ground_beef: 520, spaghetti: 260, canned_tomato: 800, onion: 110, carrot: 60, celery: 40, olive_oil: 10, salt: 4.5 }
+    ingredients:
+      {
+        ground_beef: 520,
+        spaghetti: 260,
+        canned_tomato: 800,
+        onion: 110,
+        carrot: 60,
+        celery: 40,
+        olive_oil: 10,
+        salt: 4.5,
+      }
     steps:
       - Soften the finely diced onion, carrot and celery in the oil for 8 minutes.
       - Brown the beef with them for 7 minutes, add the crushed tomatoes and salt and simmer for 35 minutes, until thick.
@@ -22,7 +32,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [soft-polenta, sourdough-toast, green-salad]
-    ingredients: { chicken_thigh: 700, canned_tomato: 400, red_pepper: 240, onion: 110, olives: 50, garlic: 9, rosemary: 3, olive_oil: 12, salt: 4 }
+    ingredients:
+      {
+        chicken_thigh: 700,
+        canned_tomato: 400,
+        red_pepper: 240,
+        onion: 110,
+        olives: 50,
+        garlic: 9,
+        rosemary: 3,
+        olive_oil: 12,
+        salt: 4,
+      }
     steps:
       - Brown the salted chicken in the oil for 4 minutes a side and lift it out.
       - Soften the sliced onion, peppers and garlic for 6 minutes.
@@ -36,7 +57,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [roast-potatoes, soft-polenta, steamed-broccoli]
-    ingredients: { chicken_breast: 700, green_beans: 400, cornstarch: 20, capers: 25, lemon_juice: 60, parsley: 10, olive_oil: 26, water: 150, salt: 3.5 }
+    ingredients:
+      {
+        chicken_breast: 700,
+        green_beans: 400,
+        cornstarch: 20,
+        capers: 25,
+        lemon_juice: 60,
+        parsley: 10,
+        olive_oil: 26,
+        water: 150,
+        salt: 3.5,
+      }
     steps:
       - Slice the chicken into thin cutlets, salt them and dust with the cornstarch. Boil the beans for 5 minutes.
       - Fry the cutlets in the oil for 3 minutes a side, until golden, and lift out.
@@ -50,7 +82,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [green-salad]
-    ingredients: { canned_tuna: 460, spaghetti: 280, canned_tomato: 800, olives: 80, capers: 25, garlic: 12, chili_flakes: 1, olive_oil: 24 }
+    ingredients:
+      {
+        canned_tuna: 460,
+        spaghetti: 280,
+        canned_tomato: 800,
+        olives: 80,
+        capers: 25,
+        garlic: 12,
+        chili_flakes: 1,
+        olive_oil: 24,
+      }
     steps:
       - Sizzle the sliced garlic and chili in the oil for 1 minute, add the tomatoes, olives and capers and simmer for 12 minutes.
       - Boil the spaghetti until al dente, about 9 minutes.
@@ -63,7 +105,17 @@ recipes:
     minutes: 20
     servings: 2
     sideIds: [green-salad]
-    ingredients: { shrimp: 320, spaghetti: 130, cherry_tomato: 200, garlic: 12, chili_flakes: 1, parsley: 10, olive_oil: 16, salt: 2 }
+    ingredients:
+      {
+        shrimp: 320,
+        spaghetti: 130,
+        cherry_tomato: 200,
+        garlic: 12,
+        chili_flakes: 1,
+        parsley: 10,
+        olive_oil: 16,
+        salt: 2,
+      }
     steps:
       - Boil the spaghetti in salted water for 8 minutes.
       - Warm the sliced garlic and chili in the oil, add the halved tomatoes for 3 minutes and the shrimp for 2.
@@ -77,7 +129,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [sourdough-toast, soft-polenta, roast-potatoes]
-    ingredients: { cod: 740, cherry_tomato: 450, fennel: 230, garlic: 9, chili_flakes: 1, parsley: 12, olive_oil: 28, water: 220, salt: 4 }
+    ingredients:
+      {
+        cod: 740,
+        cherry_tomato: 450,
+        fennel: 230,
+        garlic: 9,
+        chili_flakes: 1,
+        parsley: 12,
+        olive_oil: 28,
+        water: 220,
+        salt: 4,
+      }
     steps:
       - Soften the shaved fennel, garlic and chili in the oil for 5 minutes.
       - Add the halved tomatoes, water and salt and boil for 7 minutes.
@@ -91,7 +154,19 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [green-salad]
-    ingredients: { white_beans: 850, pasta: 160, canned_tomato: 400, onion: 110, carrot: 120, celery: 80, rosemary: 3, olive_oil: 24, water: 800, salt: 1.5 }
+    ingredients:
+      {
+        white_beans: 850,
+        pasta: 160,
+        canned_tomato: 400,
+        onion: 110,
+        carrot: 120,
+        celery: 80,
+        rosemary: 3,
+        olive_oil: 24,
+        water: 800,
+        salt: 1.5,
+      }
     steps:
       - Cook the diced vegetables and rosemary in the oil for 8 minutes.
       - Add the tomatoes, beans, water and salt, simmer for 12 minutes and mash a third of the beans.
@@ -105,7 +180,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [soft-polenta, sourdough-toast]
-    ingredients: { lentils: 220, soy_mince: 70, canned_tomato: 800, celery: 120, fennel_seeds: 3, oregano: 2, olive_oil: 26, water: 800, salt: 4.5 }
+    ingredients:
+      {
+        lentils: 220,
+        soy_mince: 70,
+        canned_tomato: 800,
+        celery: 120,
+        fennel_seeds: 3,
+        oregano: 2,
+        olive_oil: 26,
+        water: 800,
+        salt: 4.5,
+      }
     steps:
       - Fry the diced celery and crushed fennel seeds in the oil for 5 minutes.
       - Add the lentils, tomatoes, oregano and water and simmer for 25 minutes.
@@ -119,7 +205,16 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [soft-polenta, sourdough-toast, steamed-broccoli]
-    ingredients: { tofu: 720, canned_tomato: 400, spinach: 200, capers: 20, oregano: 3, olive_oil: 12, salt: 3.5 }
+    ingredients:
+      {
+        tofu: 720,
+        canned_tomato: 400,
+        spinach: 200,
+        capers: 20,
+        oregano: 3,
+        olive_oil: 12,
+        salt: 3.5,
+      }
     steps:
       - Cut the tofu into 1 cm slabs, pat dry and salt.
       - Sear in the oil for 4 minutes a side, until golden.
@@ -133,7 +228,16 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [sourdough-toast, green-salad]
-    ingredients: { eggplant: 800, canned_tomato: 800, mozzarella: 220, cottage_cheese: 300, basil: 15, olive_oil: 18, salt: 3 }
+    ingredients:
+      {
+        eggplant: 800,
+        canned_tomato: 800,
+        mozzarella: 220,
+        cottage_cheese: 300,
+        basil: 15,
+        olive_oil: 18,
+        salt: 3,
+      }
     steps:
       - Brush 1 cm eggplant slices with the oil and roast at 220°C (425°F) for 22 minutes, until golden.
       - Meanwhile, reduce the tomatoes with the basil and salt for 15 minutes.
@@ -147,7 +251,16 @@ recipes:
     minutes: 35
     servings: 4
     sideIds: [green-salad]
-    ingredients: { risotto_rice: 280, mushroom: 450, peas: 240, onion: 110, parmesan: 70, vegetable_broth: 1200, butter: 24 }
+    ingredients:
+      {
+        risotto_rice: 280,
+        mushroom: 450,
+        peas: 240,
+        onion: 110,
+        parmesan: 70,
+        vegetable_broth: 1200,
+        butter: 24,
+      }
     steps:
       - Brown the sliced mushrooms in half the butter for 7 minutes, add the chopped onion for 4 and the rice for 1.
       - Add the hot broth a ladle at a time, stirring, for 17 minutes, until the rice is just tender.
@@ -161,7 +274,17 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [green-salad]
-    ingredients: { whole_wheat_pasta: 240, ricotta: 250, cottage_cheese: 300, spinach: 300, canned_tomato: 400, mozzarella: 90, nutmeg: 1, salt: 3 }
+    ingredients:
+      {
+        whole_wheat_pasta: 240,
+        ricotta: 250,
+        cottage_cheese: 300,
+        spinach: 300,
+        canned_tomato: 400,
+        mozzarella: 90,
+        nutmeg: 1,
+        salt: 3,
+      }
     steps:
       - Boil the pasta for 3 minutes less than the packet says, adding the spinach for the last 30 seconds, and drain.
       - Mix with the ricotta, cottage cheese, nutmeg and salt.
@@ -175,7 +298,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [soft-polenta, sourdough-toast, steamed-broccoli]
-    ingredients: { ground_turkey: 620, egg: 50, breadcrumbs: 40, canned_tomato: 800, garlic: 9, basil: 12, fennel_seeds: 2, olive_oil: 8, salt: 4.5 }
+    ingredients:
+      {
+        ground_turkey: 620,
+        egg: 50,
+        breadcrumbs: 40,
+        canned_tomato: 800,
+        garlic: 9,
+        basil: 12,
+        fennel_seeds: 2,
+        olive_oil: 8,
+        salt: 4.5,
+      }
     steps:
       - Mix the turkey, egg, breadcrumbs, fennel seeds and most of the salt with a light hand and roll 20 balls.
       - Simmer the garlic, oil, tomatoes and remaining salt for 8 minutes.
@@ -188,7 +322,16 @@ recipes:
     minutes: 20
     servings: 2
     sideIds: [roast-potatoes, sourdough-toast]
-    ingredients: { beef_sirloin: 340, arugula: 80, cherry_tomato: 150, balsamic: 12, rosemary: 2, olive_oil: 12, salt: 2 }
+    ingredients:
+      {
+        beef_sirloin: 340,
+        arugula: 80,
+        cherry_tomato: 150,
+        balsamic: 12,
+        rosemary: 2,
+        olive_oil: 12,
+        salt: 2,
+      }
     steps:
       - Salt the steak and sear it with the rosemary in half the oil for 3 minutes a side.
       - Rest for 5 minutes and whisk its juices with the vinegar and remaining oil.
@@ -202,7 +345,16 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [soft-polenta, roast-potatoes]
-    ingredients: { pork_chop: 640, fennel: 460, garlic: 9, fennel_seeds: 3, white_wine: 100, olive_oil: 10, salt: 4 }
+    ingredients:
+      {
+        pork_chop: 640,
+        fennel: 460,
+        garlic: 9,
+        fennel_seeds: 3,
+        white_wine: 100,
+        olive_oil: 10,
+        salt: 4,
+      }
     steps:
       - Press the crushed fennel seeds and salt onto the chops and brown in the oil for 3 minutes a side. Lift out.
       - Cook the sliced fennel and garlic for 8 minutes, until caramelized.
@@ -216,7 +368,17 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [sourdough-toast]
-    ingredients: { white_beans: 1275, kale: 250, canned_tomato: 400, celery: 120, rosemary: 3, olive_oil: 28, water: 600, salt: 1.5 }
+    ingredients:
+      {
+        white_beans: 1275,
+        kale: 250,
+        canned_tomato: 400,
+        celery: 120,
+        rosemary: 3,
+        olive_oil: 28,
+        water: 600,
+        salt: 1.5,
+      }
     steps:
       - Soften the diced celery and rosemary in the oil for 5 minutes.
       - Add the tomatoes, water, salt and beans, blending a third of them first.
@@ -229,7 +391,16 @@ recipes:
     minutes: 25
     servings: 2
     storage: fridge
-    ingredients: { chicken_breast: 280, pasta: 110, pesto: 36, cherry_tomato: 160, arugula: 40, olive_oil: 4, salt: 1.5 }
+    ingredients:
+      {
+        chicken_breast: 280,
+        pasta: 110,
+        pesto: 36,
+        cherry_tomato: 160,
+        arugula: 40,
+        olive_oil: 4,
+        salt: 1.5,
+      }
     steps:
       - Boil the pasta for 10 minutes and rinse it cold.
       - Sear the salted chicken in the oil for 6 minutes a side, until cooked through, and slice.
@@ -243,7 +414,8 @@ recipes:
     servings: 2
     storage: fridge
     sideIds: [sourdough-toast, green-salad]
-    ingredients: { egg: 200, egg_white: 200, zucchini: 200, ricotta: 60, basil: 5, olive_oil: 5, salt: 1.5 }
+    ingredients:
+      { egg: 200, egg_white: 200, zucchini: 200, ricotta: 60, basil: 5, olive_oil: 5, salt: 1.5 }
     steps:
       - Fry thin zucchini rounds in the oil for 5 minutes, until spotted.
       - Pour in the beaten, salted eggs and whites, dot with the ricotta and basil and cook on low for 6 minutes.
@@ -269,7 +441,8 @@ recipes:
     servings: 2
     storage: fridge
     sideIds: [chopped-cucumber-and-tomato-salad]
-    ingredients: { chickpea_flour: 150, rosemary: 2, olive_oil: 12, black_pepper: 1, water: 420, salt: 2 }
+    ingredients:
+      { chickpea_flour: 150, rosemary: 2, olive_oil: 12, black_pepper: 1, water: 420, salt: 2 }
     steps:
       - Whisk the flour, water and salt and chill for at least 4 hours, then skim off the foam.
       - Heat the oil in an iron pan in a 240°C (465°F) oven and pour in the batter with the rosemary.

@@ -8,7 +8,8 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice, sesame-bok-choy]
-    ingredients: { chicken_thigh: 700, broccoli: 400, tamari: 50, sugar: 24, ginger: 12, oil: 8, water: 60 }
+    ingredients:
+      { chicken_thigh: 700, broccoli: 400, tamari: 50, sugar: 24, ginger: 12, oil: 8, water: 60 }
     steps:
       - Sear the chicken in the oil for 5 minutes a side and steam the broccoli for 4.
       - Add the tamari, sugar, grated ginger and water to the chicken.
@@ -22,7 +23,8 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice, sesame-bok-choy]
-    ingredients: { cod: 740, spinach: 400, miso: 60, sugar: 16, sesame_seeds: 12, sesame_oil: 14, water: 20 }
+    ingredients:
+      { cod: 740, spinach: 400, miso: 60, sugar: 16, sesame_seeds: 12, sesame_oil: 14, water: 20 }
     steps:
       - Mix the miso, sugar and water, spread over the cod and leave for 20 minutes.
       - Wipe off the excess and broil for 8 minutes, until browned in patches and flaking.
@@ -62,7 +64,16 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, sesame-bok-choy]
-    ingredients: { beef_sirloin: 620, onion: 330, dashi: 300, soy_sauce: 60, rice_wine: 45, sugar: 20, ginger: 12 }
+    ingredients:
+      {
+        beef_sirloin: 620,
+        onion: 330,
+        dashi: 300,
+        soy_sauce: 60,
+        rice_wine: 45,
+        sugar: 20,
+        ginger: 12,
+      }
     steps:
       - Slice the beef paper thin; 15 minutes in the freezer helps.
       - Simmer the sliced onions in the dashi, soy sauce, rice wine and sugar for 7 minutes, until translucent.
@@ -76,7 +87,16 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice]
-    ingredients: { pork_tenderloin: 660, cabbage: 400, ginger: 35, soy_sauce: 50, rice_wine: 40, sugar: 10, oil: 20 }
+    ingredients:
+      {
+        pork_tenderloin: 660,
+        cabbage: 400,
+        ginger: 35,
+        soy_sauce: 50,
+        rice_wine: 40,
+        sugar: 10,
+        oil: 20,
+      }
     steps:
       - Shred the cabbage hair thin and crisp it in cold water.
       - Fry thin slices of pork in the oil for 90 seconds a side.
@@ -90,7 +110,19 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice]
-    ingredients: { chicken_breast: 620, onion: 220, carrot: 180, potato: 260, apple: 90, curry_powder: 14, rice_flour: 24, oil: 24, water: 800, salt: 5 }
+    ingredients:
+      {
+        chicken_breast: 620,
+        onion: 220,
+        carrot: 180,
+        potato: 260,
+        apple: 90,
+        curry_powder: 14,
+        rice_flour: 24,
+        oil: 24,
+        water: 800,
+        salt: 5,
+      }
     steps:
       - Cook the sliced onions in the oil for 10 minutes, then the chicken chunks for 3.
       - Stir in the curry powder and rice flour, then the water, salt, grated apple and chunks of carrot and potato.
@@ -104,7 +136,8 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, sesame-bok-choy]
-    ingredients: { chicken_thigh: 720, leek: 270, green_pepper: 120, lemon_juice: 24, oil: 6, salt: 4.5 }
+    ingredients:
+      { chicken_thigh: 720, leek: 270, green_pepper: 120, lemon_juice: 24, oil: 6, salt: 4.5 }
     steps:
       - Cut the chicken, leeks and pepper into 3 cm pieces and thread them tightly onto skewers.
       - Brush with the oil and salt evenly from a height.
@@ -117,7 +150,16 @@ recipes:
     minutes: 15
     servings: 2
     sideIds: [short-grain-rice, brown-rice]
-    ingredients: { tuna_steak: 300, avocado: 100, cucumber: 150, tamari: 22, rice_vinegar: 12, sesame_seeds: 6, oil: 5 }
+    ingredients:
+      {
+        tuna_steak: 300,
+        avocado: 100,
+        cucumber: 150,
+        tamari: 22,
+        rice_vinegar: 12,
+        sesame_seeds: 6,
+        oil: 5,
+      }
     steps:
       - Sear the tuna in the very hot oil for 1 minute a side, or longer to cook it through.
       - Slice it with the avocado and cucumber.
@@ -145,7 +187,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice, sesame-bok-choy]
-    ingredients: { tofu: 720, spinach: 400, tamari: 48, sugar: 14, cornstarch: 16, sesame_seeds: 12, oil: 8, water: 50 }
+    ingredients:
+      {
+        tofu: 720,
+        spinach: 400,
+        tamari: 48,
+        sugar: 14,
+        cornstarch: 16,
+        sesame_seeds: 12,
+        oil: 8,
+        water: 50,
+      }
     steps:
       - Blanch the spinach for 45 seconds, squeeze it and toss with the crushed sesame seeds and a spoonful of the tamari.
       - Dust slabs of tofu with the cornstarch and fry in the oil for 4 minutes a side.
@@ -159,7 +211,16 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [short-grain-rice, brown-rice, sesame-bok-choy]
-    ingredients: { soy_mince: 210, peas: 240, green_beans: 200, tamari: 55, sugar: 18, sesame_oil: 22, water: 480 }
+    ingredients:
+      {
+        soy_mince: 210,
+        peas: 240,
+        green_beans: 200,
+        tamari: 55,
+        sugar: 18,
+        sesame_oil: 22,
+        water: 480,
+      }
     steps:
       - Soak the mince in the boiling water for 8 minutes, and boil the peas and sliced beans for 3.
       - Fry the undrained mince in the sesame oil with the tamari and sugar.
@@ -172,7 +233,17 @@ recipes:
     minutes: 15
     servings: 2
     storage: fridge
-    ingredients: { soba: 110, tofu: 220, edamame: 140, cucumber: 120, soy_sauce: 30, rice_vinegar: 15, sugar: 5, nori: 2 }
+    ingredients:
+      {
+        soba: 110,
+        tofu: 220,
+        edamame: 140,
+        cucumber: 120,
+        soy_sauce: 30,
+        rice_vinegar: 15,
+        sugar: 5,
+        nori: 2,
+      }
     steps:
       - Boil the soba and edamame together for 4 minutes and rub under cold water to remove the starch.
       - Stir the soy sauce, vinegar and sugar until dissolved.
@@ -186,7 +257,8 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice]
-    ingredients: { tofu: 680, napa_cabbage: 500, shiitake: 200, leek: 180, carrot: 120, miso: 85, water: 1200 }
+    ingredients:
+      { tofu: 680, napa_cabbage: 500, shiitake: 200, leek: 180, carrot: 120, miso: 85, water: 1200 }
     steps:
       - Simmer the sliced mushrooms and carrots in the water for 8 minutes to make a broth.
       - Arrange the cabbage, leeks and tofu in the pot, cover and cook for 7 minutes.
@@ -198,7 +270,18 @@ recipes:
     slots: [lunch, dinner]
     minutes: 25
     servings: 2
-    ingredients: { cabbage: 320, shrimp: 220, egg: 150, flour: 80, dashi: 90, scallion: 30, ketchup: 24, worcestershire: 12, oil: 8 }
+    ingredients:
+      {
+        cabbage: 320,
+        shrimp: 220,
+        egg: 150,
+        flour: 80,
+        dashi: 90,
+        scallion: 30,
+        ketchup: 24,
+        worcestershire: 12,
+        oil: 8,
+      }
     steps:
       - Whisk the flour, dashi and eggs and fold in the finely chopped cabbage, scallions and shrimp.
       - Pat into two thick rounds in the oil, cover and cook on medium for 6 minutes a side, until firm.
@@ -212,7 +295,8 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice]
-    ingredients: { adzuki_beans: 300, pumpkin: 600, sesame_seeds: 24, sugar: 8, water: 1300, salt: 4.5 }
+    ingredients:
+      { adzuki_beans: 300, pumpkin: 600, sesame_seeds: 24, sugar: 8, water: 1300, salt: 4.5 }
     steps:
       - Boil the beans hard for 10 minutes in the water, then simmer for 40, until almost soft.
       - Lay the pumpkin chunks on top with the sugar and salt, cover and cook for 15 minutes.

@@ -8,7 +8,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice, sesame-bok-choy]
-    ingredients: { beef_sirloin: 660, pear: 120, onion: 160, lettuce: 160, garlic: 12, tamari: 48, sugar: 12, sesame_oil: 16 }
+    ingredients:
+      {
+        beef_sirloin: 660,
+        pear: 120,
+        onion: 160,
+        lettuce: 160,
+        garlic: 12,
+        tamari: 48,
+        sugar: 12,
+        sesame_oil: 16,
+      }
     steps:
       - Grate the pear and garlic, mix with the tamari, sugar and sesame oil and marinate the thinly sliced beef for 20 minutes.
       - Sear with the sliced onion in a very hot pan, in batches, for 3 minutes each, until caramelized.
@@ -22,7 +32,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, sesame-bok-choy]
-    ingredients: { chicken_thigh: 680, cabbage: 400, sweet_potato: 200, gochujang: 60, gochugaru: 8, garlic: 12, soy_sauce: 24, oil: 10, water: 100 }
+    ingredients:
+      {
+        chicken_thigh: 680,
+        cabbage: 400,
+        sweet_potato: 200,
+        gochujang: 60,
+        gochugaru: 8,
+        garlic: 12,
+        soy_sauce: 24,
+        oil: 10,
+        water: 100,
+      }
     steps:
       - Coat bite-size chicken with the gochujang, gochugaru, crushed garlic and soy sauce.
       - Spread the chopped cabbage and thin sweet potato sticks in the oiled pan and lay the chicken on top with the water.
@@ -35,7 +56,17 @@ recipes:
     minutes: 30
     servings: 2
     sideIds: [short-grain-rice, brown-rice]
-    ingredients: { ground_beef: 220, egg: 100, spinach: 160, bean_sprouts: 140, carrot: 60, gochujang: 30, soy_sauce: 14, sesame_oil: 6 }
+    ingredients:
+      {
+        ground_beef: 220,
+        egg: 100,
+        spinach: 160,
+        bean_sprouts: 140,
+        carrot: 60,
+        gochujang: 30,
+        soy_sauce: 14,
+        sesame_oil: 6,
+      }
     steps:
       - Blanch the sprouts for 2 minutes and the spinach for 30 seconds, squeeze dry and season with half the sesame oil.
       - Stir-fry the carrot matchsticks for 1 minute, then the beef with the soy sauce for 5.
@@ -49,7 +80,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice]
-    ingredients: { tofu: 680, spinach: 300, bean_sprouts: 280, zucchini: 200, tamari: 45, gochugaru: 7, sugar: 10, rice_vinegar: 15, sesame_oil: 12 }
+    ingredients:
+      {
+        tofu: 680,
+        spinach: 300,
+        bean_sprouts: 280,
+        zucchini: 200,
+        tamari: 45,
+        gochugaru: 7,
+        sugar: 10,
+        rice_vinegar: 15,
+        sesame_oil: 12,
+      }
     steps:
       - Blanch the sprouts for 2 minutes and the spinach for 30 seconds and squeeze dry.
       - Fry the sliced zucchini for 2 minutes and the tofu strips for 8 in the sesame oil, until golden.
@@ -63,7 +105,16 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice]
-    ingredients: { pork_shoulder: 440, kimchi: 500, tofu: 300, onion: 110, gochugaru: 6, sesame_oil: 6, water: 800 }
+    ingredients:
+      {
+        pork_shoulder: 440,
+        kimchi: 500,
+        tofu: 300,
+        onion: 110,
+        gochugaru: 6,
+        sesame_oil: 6,
+        water: 800,
+      }
     steps:
       - Fry the sliced pork and chopped kimchi in the sesame oil for 6 minutes, until the kimchi turns translucent.
       - Add the sliced onion, gochugaru and water and simmer for 20 minutes.
@@ -76,7 +127,18 @@ recipes:
     minutes: 20
     servings: 2
     sideIds: [short-grain-rice]
-    ingredients: { soft_tofu: 400, shrimp: 200, egg: 100, zucchini: 100, garlic: 6, gochugaru: 7, tamari: 22, sesame_oil: 5, water: 350 }
+    ingredients:
+      {
+        soft_tofu: 400,
+        shrimp: 200,
+        egg: 100,
+        zucchini: 100,
+        garlic: 6,
+        gochugaru: 7,
+        tamari: 22,
+        sesame_oil: 5,
+        water: 350,
+      }
     steps:
       - Warm the gochugaru and garlic in the sesame oil for 1 minute, without letting it darken.
       - Add the water, tamari and sliced zucchini, boil for 4 minutes and spoon in the tofu in large pieces.
@@ -90,7 +152,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice]
-    ingredients: { tofu: 660, zucchini: 400, shiitake: 160, onion: 110, green_chili: 10, doenjang: 90, garlic: 9, water: 1000 }
+    ingredients:
+      {
+        tofu: 660,
+        zucchini: 400,
+        shiitake: 160,
+        onion: 110,
+        green_chili: 10,
+        doenjang: 90,
+        garlic: 9,
+        water: 1000,
+      }
     steps:
       - Dissolve the doenjang in the water and simmer with the sliced mushrooms and onion for 8 minutes.
       - Add the zucchini half-moons and garlic for 5 minutes.
@@ -104,7 +176,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice, sesame-bok-choy]
-    ingredients: { tofu: 760, green_pepper: 120, tamari: 48, gochugaru: 8, sugar: 8, sesame_seeds: 6, oil: 8, water: 160 }
+    ingredients:
+      {
+        tofu: 760,
+        green_pepper: 120,
+        tamari: 48,
+        gochugaru: 8,
+        sugar: 8,
+        sesame_seeds: 6,
+        oil: 8,
+        water: 160,
+      }
     steps:
       - Fry 1 cm slices of tofu in the oil for 4 minutes a side.
       - Mix the tamari, gochugaru, sugar, water and minced pepper and spoon over.
@@ -117,7 +199,18 @@ recipes:
     minutes: 35
     servings: 4
     storage: fridge
-    ingredients: { beef_sirloin: 520, glass_noodles: 200, spinach: 240, carrot: 120, shiitake: 160, onion: 110, tamari: 60, sugar: 16, sesame_oil: 24 }
+    ingredients:
+      {
+        beef_sirloin: 520,
+        glass_noodles: 200,
+        spinach: 240,
+        carrot: 120,
+        shiitake: 160,
+        onion: 110,
+        tamari: 60,
+        sugar: 16,
+        sesame_oil: 24,
+      }
     steps:
       - Boil the noodles for 6 minutes, adding the spinach at the end, rinse and snip them.
       - Stir-fry the sliced onion, carrots and mushrooms in half the sesame oil for 4 minutes, then the beef strips for 2.
@@ -131,7 +224,17 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [short-grain-rice]
-    ingredients: { chicken_thigh: 760, daikon: 300, garlic: 30, ginger: 15, scallion: 80, black_pepper: 1, water: 1700, salt: 6 }
+    ingredients:
+      {
+        chicken_thigh: 760,
+        daikon: 300,
+        garlic: 30,
+        ginger: 15,
+        scallion: 80,
+        black_pepper: 1,
+        water: 1700,
+        salt: 6,
+      }
     steps:
       - Simmer the chicken with the water, whole garlic, ginger and sliced daikon for 35 minutes, skimming.
       - Shred the meat and toss it with the pepper and half the salt.
@@ -145,7 +248,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, brown-rice]
-    ingredients: { cod: 760, daikon: 500, onion: 110, garlic: 12, gochugaru: 10, fish_sauce: 36, sugar: 10, sesame_oil: 18, water: 400 }
+    ingredients:
+      {
+        cod: 760,
+        daikon: 500,
+        onion: 110,
+        garlic: 12,
+        gochugaru: 10,
+        fish_sauce: 36,
+        sugar: 10,
+        sesame_oil: 18,
+        water: 400,
+      }
     steps:
       - Simmer thick slices of daikon in the water for 12 minutes.
       - Lay the cod and sliced onion on top and spread with the garlic, gochugaru, fish sauce, sugar and sesame oil mixed to a paste.
@@ -159,7 +273,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, sesame-bok-choy]
-    ingredients: { pork_tenderloin: 680, onion: 160, cabbage: 240, gochujang: 60, gochugaru: 6, garlic: 12, soy_sauce: 20, oil: 20 }
+    ingredients:
+      {
+        pork_tenderloin: 680,
+        onion: 160,
+        cabbage: 240,
+        gochujang: 60,
+        gochugaru: 6,
+        garlic: 12,
+        soy_sauce: 20,
+        oil: 20,
+      }
     steps:
       - Slice the pork thinly and massage with the gochujang, gochugaru, garlic and soy sauce. Leave for 10 minutes.
       - Stir-fry the sliced onion and cabbage in the oil for 3 minutes.
@@ -173,7 +297,19 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [short-grain-rice, sesame-bok-choy]
-    ingredients: { chicken_breast: 680, potato: 300, carrot: 120, onion: 110, garlic: 15, soy_sauce: 75, brown_sugar: 20, red_chili: 10, sesame_oil: 20, water: 500 }
+    ingredients:
+      {
+        chicken_breast: 680,
+        potato: 300,
+        carrot: 120,
+        onion: 110,
+        garlic: 15,
+        soy_sauce: 75,
+        brown_sugar: 20,
+        red_chili: 10,
+        sesame_oil: 20,
+        water: 500,
+      }
     steps:
       - Boil the chunks of potato and carrot in the water with the soy sauce, sugar, garlic and chili for 12 minutes.
       - Add large pieces of chicken and the onion and simmer for 12 minutes.
@@ -186,7 +322,17 @@ recipes:
     minutes: 20
     servings: 2
     sideIds: [short-grain-rice]
-    ingredients: { squid: 420, onion: 110, zucchini: 150, garlic: 9, gochugaru: 9, tamari: 22, sugar: 6, oil: 12 }
+    ingredients:
+      {
+        squid: 420,
+        onion: 110,
+        zucchini: 150,
+        garlic: 9,
+        gochugaru: 9,
+        tamari: 22,
+        sugar: 6,
+        oil: 12,
+      }
     steps:
       - Score the squid in a crosshatch, cut into strips and mix with the garlic, gochugaru, tamari and sugar.
       - Stir-fry the sliced onion and zucchini in the oil for 3 minutes.
@@ -200,7 +346,17 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [sesame-bok-choy]
-    ingredients: { moong_dal: 340, bean_sprouts: 240, napa_cabbage: 200, gochugaru: 4, rice_vinegar: 30, oil: 32, water: 300, salt: 5 }
+    ingredients:
+      {
+        moong_dal: 340,
+        bean_sprouts: 240,
+        napa_cabbage: 200,
+        gochugaru: 4,
+        rice_vinegar: 30,
+        oil: 32,
+        water: 300,
+        salt: 5,
+      }
     steps:
       - Soak the beans for at least 4 hours, drain and blend with the water and salt to a coarse batter.
       - Fold in the chopped sprouts and cabbage.
@@ -212,7 +368,18 @@ recipes:
     slots: [lunch]
     minutes: 45
     servings: 2
-    ingredients: { short_grain_rice: 120, canned_tuna: 230, egg: 100, carrot: 60, cucumber: 100, nori: 10, sesame_oil: 10, water: 170, salt: 2 }
+    ingredients:
+      {
+        short_grain_rice: 120,
+        canned_tuna: 230,
+        egg: 100,
+        carrot: 60,
+        cucumber: 100,
+        nori: 10,
+        sesame_oil: 10,
+        water: 170,
+        salt: 2,
+      }
     steps:
       - Cook the rice in the water, covered, for 12 minutes, rest for 10 and season with the salt and most of the sesame oil.
       - Cook the eggs as a thin omelet in the remaining oil and cut it, the carrot and cucumber into strips.
@@ -225,7 +392,8 @@ recipes:
     minutes: 12
     servings: 2
     sideIds: [short-grain-rice]
-    ingredients: { egg: 200, egg_white: 200, scallion: 20, carrot: 30, sesame_oil: 3, water: 180, salt: 2 }
+    ingredients:
+      { egg: 200, egg_white: 200, scallion: 20, carrot: 30, sesame_oil: 3, water: 180, salt: 2 }
     steps:
       - Whisk the eggs, whites, water and salt with the minced scallions and carrot.
       - Stir in a small pot over medium heat for 4 minutes, until mostly curdled.
@@ -239,7 +407,8 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [short-grain-rice]
-    ingredients: { flank_steak: 500, wakame: 240, garlic: 9, fish_sauce: 30, sesame_oil: 12, water: 1500 }
+    ingredients:
+      { flank_steak: 500, wakame: 240, garlic: 9, fish_sauce: 30, sesame_oil: 12, water: 1500 }
     steps:
       - Fry small slices of beef in the sesame oil for 3 minutes.
       - Add the chopped seaweed and garlic and stir for 2 minutes.
@@ -251,7 +420,8 @@ recipes:
     slots: [breakfast]
     minutes: 12
     servings: 2
-    ingredients: { white_bread: 116, egg: 200, cabbage: 120, carrot: 40, ketchup: 20, oil: 6, salt: 0.6 }
+    ingredients:
+      { white_bread: 116, egg: 200, cabbage: 120, carrot: 40, ketchup: 20, oil: 6, salt: 0.6 }
     steps:
       - Beat the eggs and salt with the finely shredded cabbage and carrot.
       - Fry as two bread-size patties in the oil for 3 minutes a side.
@@ -264,7 +434,16 @@ recipes:
     minutes: 35
     servings: 2
     storage: fridge
-    ingredients: { short_grain_rice: 70, tofu: 300, zucchini: 200, sesame_oil: 4, nori: 2, water: 750, salt: 2 }
+    ingredients:
+      {
+        short_grain_rice: 70,
+        tofu: 300,
+        zucchini: 200,
+        sesame_oil: 4,
+        nori: 2,
+        water: 750,
+        salt: 2,
+      }
     steps:
       - Stir the rinsed rice in the sesame oil for 2 minutes, until translucent.
       - Add the water and simmer for 22 minutes, stirring often.

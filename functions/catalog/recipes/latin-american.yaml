@@ -8,7 +8,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [white-rice, roast-potatoes]
-    ingredients: { beef_sirloin: 660, red_onion: 220, tomato: 360, red_chili: 20, garlic: 9, soy_sauce: 45, vinegar: 30, cilantro: 12, oil: 20 }
+    ingredients:
+      {
+        beef_sirloin: 660,
+        red_onion: 220,
+        tomato: 360,
+        red_chili: 20,
+        garlic: 9,
+        soy_sauce: 45,
+        vinegar: 30,
+        cilantro: 12,
+        oil: 20,
+      }
     steps:
       - Sear strips of beef in the smoking oil in two batches, 90 seconds each, and lift out.
       - Toss the onion wedges, garlic and chilies for 2 minutes, then the tomato wedges for 1; they should keep their shape.
@@ -21,7 +32,20 @@ recipes:
     minutes: 45
     servings: 4
     sideIds: [green-salad]
-    ingredients: { chicken_breast: 620, white_rice: 230, peas: 160, red_pepper: 120, onion: 110, garlic: 12, cilantro: 50, cumin: 4, oil: 26, water: 460, salt: 5 }
+    ingredients:
+      {
+        chicken_breast: 620,
+        white_rice: 230,
+        peas: 160,
+        red_pepper: 120,
+        onion: 110,
+        garlic: 12,
+        cilantro: 50,
+        cumin: 4,
+        oil: 26,
+        water: 460,
+        salt: 5,
+      }
     steps:
       - Brown large, salted pieces of chicken in the oil for 5 minutes and lift out.
       - Soften the chopped onion, garlic and pepper with the cumin for 5 minutes and add the cilantro blended with the water.
@@ -35,7 +59,20 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [white-rice, baked-plantain]
-    ingredients: { flank_steak: 700, canned_tomato: 400, red_pepper: 240, onion: 160, garlic: 12, olives: 40, cumin: 4, oregano: 2, olive_oil: 10, water: 400, salt: 4 }
+    ingredients:
+      {
+        flank_steak: 700,
+        canned_tomato: 400,
+        red_pepper: 240,
+        onion: 160,
+        garlic: 12,
+        olives: 40,
+        cumin: 4,
+        oregano: 2,
+        olive_oil: 10,
+        water: 400,
+        salt: 4,
+      }
     steps:
       - Brown the steak in the oil for 4 minutes a side, then soften the sliced onion, peppers and garlic.
       - Add the tomatoes, spices, water and salt, cover and simmer for 100 minutes, until the meat pulls apart.
@@ -49,7 +86,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [roast-potatoes, baked-sweet-potato, green-salad]
-    ingredients: { flank_steak: 680, red_pepper: 240, parsley: 40, garlic: 9, oregano: 2, chili_flakes: 1, vinegar: 24, olive_oil: 24, salt: 4.5 }
+    ingredients:
+      {
+        flank_steak: 680,
+        red_pepper: 240,
+        parsley: 40,
+        garlic: 9,
+        oregano: 2,
+        chili_flakes: 1,
+        vinegar: 24,
+        olive_oil: 24,
+        salt: 4.5,
+      }
     steps:
       - Chop the parsley and garlic by hand and mix with the oregano, chili, vinegar, oil and a third of the salt.
       - Grill the salted steak and quartered peppers on high for 4 minutes a side.
@@ -63,7 +111,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [white-rice, brown-rice]
-    ingredients: { cod: 740, coconut_milk: 180, tomato: 360, red_pepper: 240, onion: 110, lime_juice: 30, cilantro: 16, palm_oil: 8, salt: 4.5 }
+    ingredients:
+      {
+        cod: 740,
+        coconut_milk: 180,
+        tomato: 360,
+        red_pepper: 240,
+        onion: 110,
+        lime_juice: 30,
+        cilantro: 16,
+        palm_oil: 8,
+        salt: 4.5,
+      }
     steps:
       - Season chunks of fish with the lime juice and salt.
       - Layer rings of onion, pepper and tomato in a pot with the palm oil and cook, covered, for 10 minutes.
@@ -77,7 +136,19 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [roast-potatoes, baked-sweet-potato, green-salad]
-    ingredients: { chicken_thigh: 720, avocado: 100, cilantro: 40, jalapeno: 28, garlic: 15, lime_juice: 50, cumin: 5, paprika: 6, water: 50, salt: 5 }
+    ingredients:
+      {
+        chicken_thigh: 720,
+        avocado: 100,
+        cilantro: 40,
+        jalapeno: 28,
+        garlic: 15,
+        lime_juice: 50,
+        cumin: 5,
+        paprika: 6,
+        water: 50,
+        salt: 5,
+      }
     steps:
       - Rub the chicken with the spices, most of the garlic and salt and half the lime juice.
       - Roast at 220°C (425°F) for 25 minutes, until dark at the edges.
@@ -91,7 +162,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [white-rice, baked-plantain, lime-cabbage-slaw]
-    ingredients: { pork_tenderloin: 720, onion: 220, orange: 260, lime_juice: 45, garlic: 24, cumin: 3, oregano: 2, olive_oil: 22, salt: 4.5 }
+    ingredients:
+      {
+        pork_tenderloin: 720,
+        onion: 220,
+        orange: 260,
+        lime_juice: 45,
+        garlic: 24,
+        cumin: 3,
+        oregano: 2,
+        olive_oil: 22,
+        salt: 4.5,
+      }
     steps:
       - Juice the oranges, mix with the lime juice, crushed garlic, spices and salt and marinate the pork for 20 minutes.
       - Pat dry, sear in the oil and roast at 200°C (400°F) for 15 minutes, to 63°C (145°F).
@@ -105,7 +187,19 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [white-rice, lime-cabbage-slaw]
-    ingredients: { pork_shoulder: 460, black_beans: 850, bacon: 56, collards: 240, onion: 110, garlic: 12, bay_leaf: 0.4, orange: 130, water: 300, salt: 3 }
+    ingredients:
+      {
+        pork_shoulder: 460,
+        black_beans: 850,
+        bacon: 56,
+        collards: 240,
+        onion: 110,
+        garlic: 12,
+        bay_leaf: 0.4,
+        orange: 130,
+        water: 300,
+        salt: 3,
+      }
     steps:
       - Render the chopped bacon and brown the cubed pork, onion and garlic in its fat for 8 minutes.
       - Add the beans with their liquid, the bay, water and salt and simmer for 55 minutes, until the pork is tender.
@@ -119,7 +213,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [white-rice, baked-plantain]
-    ingredients: { black_beans: 1275, green_pepper: 240, onion: 110, garlic: 15, cumin: 4, oregano: 2, vinegar: 20, olive_oil: 24, salt: 3 }
+    ingredients:
+      {
+        black_beans: 1275,
+        green_pepper: 240,
+        onion: 110,
+        garlic: 15,
+        cumin: 4,
+        oregano: 2,
+        vinegar: 20,
+        olive_oil: 24,
+        salt: 3,
+      }
     steps:
       - Cook the finely chopped peppers, onion and garlic in the oil for 10 minutes, until very soft.
       - Add the spices, salt and beans with their liquid and mash a cupful.
@@ -133,7 +238,19 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [lime-cabbage-slaw]
-    ingredients: { chicken_thigh: 700, cassava: 260, plantain: 180, corn: 160, onion: 110, garlic: 12, cilantro: 25, cumin: 3, water: 1700, salt: 6 }
+    ingredients:
+      {
+        chicken_thigh: 700,
+        cassava: 260,
+        plantain: 180,
+        corn: 160,
+        onion: 110,
+        garlic: 12,
+        cilantro: 25,
+        cumin: 3,
+        water: 1700,
+        salt: 6,
+      }
     steps:
       - Simmer the chicken with the chopped onion, garlic, cumin, water and salt for 15 minutes, skimming.
       - Add chunks of green plantain and peeled, cored cassava and cook for 30 minutes, until fully soft and the broth thickens.
@@ -146,7 +263,17 @@ recipes:
     minutes: 25
     servings: 2
     sideIds: [baked-plantain, baked-sweet-potato]
-    ingredients: { shrimp: 340, tomato: 240, red_onion: 55, orange: 130, lime_juice: 60, avocado: 70, cilantro: 10, salt: 2 }
+    ingredients:
+      {
+        shrimp: 340,
+        tomato: 240,
+        red_onion: 55,
+        orange: 130,
+        lime_juice: 60,
+        avocado: 70,
+        cilantro: 10,
+        salt: 2,
+      }
     steps:
       - Poach the shrimp for 2 minutes, until pink, and chill in iced water.
       - Blend half the tomatoes with the juice of the orange, the lime juice and salt.
@@ -160,7 +287,21 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [white-rice, baked-plantain, lime-cabbage-slaw]
-    ingredients: { chicken_breast: 700, green_pepper: 120, onion: 110, tomato_paste: 45, olives: 40, garlic: 12, oregano: 2, lime_juice: 24, sugar: 8, oil: 20, water: 300, salt: 4 }
+    ingredients:
+      {
+        chicken_breast: 700,
+        green_pepper: 120,
+        onion: 110,
+        tomato_paste: 45,
+        olives: 40,
+        garlic: 12,
+        oregano: 2,
+        lime_juice: 24,
+        sugar: 8,
+        oil: 20,
+        water: 300,
+        salt: 4,
+      }
     steps:
       - Season chunks of chicken with the garlic, oregano, lime juice and salt.
       - Melt the sugar in the oil until dark amber and brown the chicken in it for 5 minutes.
@@ -174,7 +315,17 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [chopped-cucumber-and-tomato-salad]
-    ingredients: { pinto_beans: 825, butternut_squash: 450, corn: 260, basil: 20, paprika: 5, olive_oil: 22, water: 700, salt: 3 }
+    ingredients:
+      {
+        pinto_beans: 825,
+        butternut_squash: 450,
+        corn: 260,
+        basil: 20,
+        paprika: 5,
+        olive_oil: 22,
+        water: 700,
+        salt: 3,
+      }
     steps:
       - Warm the paprika in the oil, add the cubed squash, water and salt and simmer for 12 minutes.
       - Blend half the corn with the basil and a ladle of the broth.
@@ -187,7 +338,19 @@ recipes:
     minutes: 25
     servings: 2
     storage: fridge
-    ingredients: { quinoa: 60, edamame: 320, corn: 80, tomato: 160, olives: 24, red_chili: 5, lime_juice: 30, olive_oil: 5, water: 500, salt: 2 }
+    ingredients:
+      {
+        quinoa: 60,
+        edamame: 320,
+        corn: 80,
+        tomato: 160,
+        olives: 24,
+        red_chili: 5,
+        lime_juice: 30,
+        olive_oil: 5,
+        water: 500,
+        salt: 2,
+      }
     steps:
       - Boil the rinsed quinoa in the water for 13 minutes, adding the edamame and corn for the last 4.
       - Drain and spread out to cool.
@@ -201,7 +364,19 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [white-rice, baked-plantain, lime-cabbage-slaw]
-    ingredients: { soy_mince: 220, canned_tomato: 400, green_pepper: 240, olives: 50, raisins: 24, cumin: 4, oregano: 2, olive_oil: 22, water: 450, salt: 3.5 }
+    ingredients:
+      {
+        soy_mince: 220,
+        canned_tomato: 400,
+        green_pepper: 240,
+        olives: 50,
+        raisins: 24,
+        cumin: 4,
+        oregano: 2,
+        olive_oil: 22,
+        water: 450,
+        salt: 3.5,
+      }
     steps:
       - Fry the diced peppers with the spices in the oil for 5 minutes.
       - Add the dry mince, tomatoes, water and salt and simmer for 12 minutes, until the liquid is absorbed.
@@ -215,7 +390,17 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [white-rice, baked-plantain]
-    ingredients: { lentils: 320, tomato: 360, red_pepper: 120, cumin: 4, cilantro: 16, oil: 20, water: 1200, salt: 5 }
+    ingredients:
+      {
+        lentils: 320,
+        tomato: 360,
+        red_pepper: 120,
+        cumin: 4,
+        cilantro: 16,
+        oil: 20,
+        water: 1200,
+        salt: 5,
+      }
     steps:
       - Simmer the lentils in the water for 25 minutes.
       - Cook the chopped tomatoes, pepper and cumin in the oil for 10 minutes, until they form a thick sauce.
@@ -227,7 +412,17 @@ recipes:
     slots: [breakfast, lunch]
     minutes: 35
     servings: 2
-    ingredients: { arepa_flour: 100, chicken_breast: 260, avocado: 100, lime_juice: 15, cilantro: 6, oil: 4, water: 150, salt: 3 }
+    ingredients:
+      {
+        arepa_flour: 100,
+        chicken_breast: 260,
+        avocado: 100,
+        lime_juice: 15,
+        cilantro: 6,
+        oil: 4,
+        water: 150,
+        salt: 3,
+      }
     steps:
       - Poach the chicken for 15 minutes, shred it and mash with the avocado, lime juice, cilantro and half the salt.
       - Knead the flour with the warm water and remaining salt, rest for 5 minutes and pat into two thick discs.
@@ -253,7 +448,17 @@ recipes:
     minutes: 30
     servings: 2
     storage: fridge
-    ingredients: { white_rice: 80, black_beans: 425, red_pepper: 120, cilantro: 12, cumin: 2, oil: 10, water: 160, salt: 1.5 }
+    ingredients:
+      {
+        white_rice: 80,
+        black_beans: 425,
+        red_pepper: 120,
+        cilantro: 12,
+        cumin: 2,
+        oil: 10,
+        water: 160,
+        salt: 1.5,
+      }
     steps:
       - Simmer the rice in the water, covered, for 15 minutes.
       - Fry the diced pepper and cumin in the oil for 4 minutes and add the beans with half their liquid and the salt.

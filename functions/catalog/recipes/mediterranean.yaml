@@ -8,7 +8,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [warm-pita, roast-potatoes, chopped-cucumber-and-tomato-salad]
-    ingredients: { chicken_breast: 680, greek_yogurt: 240, cucumber: 150, lemon_juice: 48, garlic: 9, oregano: 3, olive_oil: 24, salt: 4.5 }
+    ingredients:
+      {
+        chicken_breast: 680,
+        greek_yogurt: 240,
+        cucumber: 150,
+        lemon_juice: 48,
+        garlic: 9,
+        oregano: 3,
+        olive_oil: 24,
+        salt: 4.5,
+      }
     steps:
       - Toss the cubed chicken with the oil, lemon juice, oregano, two crushed garlic cloves and most of the salt and leave for 15 minutes.
       - Grate and squeeze the cucumber and stir it into the yogurt with the remaining garlic and salt.
@@ -22,7 +32,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [green-salad, steamed-broccoli]
-    ingredients: { chicken_thigh: 680, potato: 700, lemon_juice: 48, garlic: 15, oregano: 3, olive_oil: 22, water: 120, salt: 5 }
+    ingredients:
+      {
+        chicken_thigh: 680,
+        potato: 700,
+        lemon_juice: 48,
+        garlic: 15,
+        oregano: 3,
+        olive_oil: 22,
+        water: 120,
+        salt: 5,
+      }
     steps:
       - Heat the oven to 210°C (410°F) and cut the potatoes into slim wedges.
       - Toss them in a roasting pan with the water and half the oil, lemon, garlic, oregano and salt and roast for 20 minutes.
@@ -36,7 +56,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [roast-potatoes, couscous, green-salad]
-    ingredients: { cod: 720, cherry_tomato: 450, olives: 70, red_onion: 110, garlic: 9, oregano: 2, olive_oil: 24, salt: 3 }
+    ingredients:
+      {
+        cod: 720,
+        cherry_tomato: 450,
+        olives: 70,
+        red_onion: 110,
+        garlic: 9,
+        oregano: 2,
+        olive_oil: 24,
+        salt: 3,
+      }
     steps:
       - Roast the tomatoes, sliced onion and garlic with half the oil at 210°C (410°F) for 14 minutes, until they burst.
       - Nestle in the salted cod, scatter with the olives and oregano and add the remaining oil.
@@ -64,7 +94,19 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [sourdough-toast, green-salad]
-    ingredients: { lentils: 320, onion: 110, carrot: 180, garlic: 9, tomato_paste: 45, oregano: 2, vinegar: 20, olive_oil: 26, water: 1500, salt: 5 }
+    ingredients:
+      {
+        lentils: 320,
+        onion: 110,
+        carrot: 180,
+        garlic: 9,
+        tomato_paste: 45,
+        oregano: 2,
+        vinegar: 20,
+        olive_oil: 26,
+        water: 1500,
+        salt: 5,
+      }
     steps:
       - Soften the diced onion, carrots and garlic in the oil for 6 minutes.
       - Add the lentils, tomato paste, oregano and water and simmer for 35 minutes, until creamy.
@@ -78,7 +120,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [sourdough-toast, green-salad]
-    ingredients: { white_beans: 850, canned_tomato: 400, spinach: 250, feta: 120, dill: 12, oregano: 2, olive_oil: 16, salt: 1.5 }
+    ingredients:
+      {
+        white_beans: 850,
+        canned_tomato: 400,
+        spinach: 250,
+        feta: 120,
+        dill: 12,
+        oregano: 2,
+        olive_oil: 16,
+        salt: 1.5,
+      }
     steps:
       - Simmer the tomatoes with the oil, oregano and salt in an ovenproof pan for 8 minutes.
       - Wilt in the spinach, then add the drained beans and dill.
@@ -92,7 +144,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [sourdough-toast, white-rice, green-salad]
-    ingredients: { shrimp: 640, canned_tomato: 400, feta: 110, onion: 110, garlic: 9, chili_flakes: 1, parsley: 12, olive_oil: 16, salt: 1.5 }
+    ingredients:
+      {
+        shrimp: 640,
+        canned_tomato: 400,
+        feta: 110,
+        onion: 110,
+        garlic: 9,
+        chili_flakes: 1,
+        parsley: 12,
+        olive_oil: 16,
+        salt: 1.5,
+      }
     steps:
       - Soften the chopped onion, garlic and chili in the oil for 5 minutes.
       - Add the tomatoes and salt and reduce for 8 minutes.
@@ -105,7 +168,17 @@ recipes:
     minutes: 10
     servings: 2
     storage: fridge
-    ingredients: { canned_tuna: 230, white_beans: 300, cherry_tomato: 160, red_onion: 40, parsley: 15, lemon_juice: 24, olive_oil: 16, salt: 0.6 }
+    ingredients:
+      {
+        canned_tuna: 230,
+        white_beans: 300,
+        cherry_tomato: 160,
+        red_onion: 40,
+        parsley: 15,
+        lemon_juice: 24,
+        olive_oil: 16,
+        salt: 0.6,
+      }
     steps:
       - Slice the onion thinly and steep it in the lemon juice and salt for 5 minutes.
       - Rinse the beans and halve the tomatoes.
@@ -119,7 +192,18 @@ recipes:
     servings: 2
     storage: fridge
     sideIds: [warm-pita, quinoa]
-    ingredients: { chickpeas: 250, tomato: 240, cucumber: 200, green_pepper: 60, feta: 70, olives: 30, oregano: 1, lemon_juice: 15, olive_oil: 8 }
+    ingredients:
+      {
+        chickpeas: 250,
+        tomato: 240,
+        cucumber: 200,
+        green_pepper: 60,
+        feta: 70,
+        olives: 30,
+        oregano: 1,
+        lemon_juice: 15,
+        olive_oil: 8,
+      }
     steps:
       - Cut the tomatoes, cucumber and pepper into big pieces.
       - Toss with the rinsed chickpeas, olives, lemon juice and half the oil and stand for 5 minutes.
@@ -133,7 +217,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [white-rice, couscous, green-salad]
-    ingredients: { ground_turkey: 640, canned_tomato: 800, onion: 110, garlic: 9, mint: 12, cumin: 3, cinnamon: 1, olive_oil: 12, salt: 4.5 }
+    ingredients:
+      {
+        ground_turkey: 640,
+        canned_tomato: 800,
+        onion: 110,
+        garlic: 9,
+        mint: 12,
+        cumin: 3,
+        cinnamon: 1,
+        olive_oil: 12,
+        salt: 4.5,
+      }
     steps:
       - Knead the turkey with the grated onion, garlic, mint, cumin and most of the salt and shape 20 balls.
       - Brown them in the oil for 6 minutes, shaking the pan.
@@ -146,7 +241,19 @@ recipes:
     minutes: 45
     servings: 4
     sideIds: [green-salad]
-    ingredients: { chicken_breast: 600, risotto_rice: 260, green_beans: 200, red_pepper: 120, tomato: 240, smoked_paprika: 5, saffron: 0.3, chicken_broth: 850, olive_oil: 26, salt: 2 }
+    ingredients:
+      {
+        chicken_breast: 600,
+        risotto_rice: 260,
+        green_beans: 200,
+        red_pepper: 120,
+        tomato: 240,
+        smoked_paprika: 5,
+        saffron: 0.3,
+        chicken_broth: 850,
+        olive_oil: 26,
+        salt: 2,
+      }
     steps:
       - Brown the salted chicken pieces in the oil in a wide pan for 5 minutes, then the beans and sliced pepper for 3.
       - Add the grated tomatoes and paprika and fry until dark, about 4 minutes.
@@ -161,7 +268,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [sourdough-toast, white-rice]
-    ingredients: { chickpeas: 750, spinach: 450, canned_tomato: 400, garlic: 15, smoked_paprika: 5, cumin: 3, vinegar: 15, olive_oil: 24, salt: 3 }
+    ingredients:
+      {
+        chickpeas: 750,
+        spinach: 450,
+        canned_tomato: 400,
+        garlic: 15,
+        smoked_paprika: 5,
+        cumin: 3,
+        vinegar: 15,
+        olive_oil: 24,
+        salt: 3,
+      }
     steps:
       - Fry the sliced garlic in the oil for 2 minutes, until pale gold, and stir in the spices.
       - Add the tomatoes, drained chickpeas and salt and simmer for 12 minutes.
@@ -175,7 +293,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [quinoa, sourdough-toast]
-    ingredients: { zucchini: 400, eggplant: 400, red_pepper: 240, canned_tomato: 400, white_beans: 850, oregano: 3, olive_oil: 32, salt: 1.5 }
+    ingredients:
+      {
+        zucchini: 400,
+        eggplant: 400,
+        red_pepper: 240,
+        canned_tomato: 400,
+        white_beans: 850,
+        oregano: 3,
+        olive_oil: 32,
+        salt: 1.5,
+      }
     steps:
       - Slice the zucchini, eggplant and peppers 1 cm thick and toss with the oil, oregano and salt.
       - Roast at 210°C (410°F) for 25 minutes, until browning.
@@ -189,7 +317,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [quinoa, warm-pita, chopped-cucumber-and-tomato-salad]
-    ingredients: { tofu: 720, zucchini: 400, cherry_tomato: 200, lemon_juice: 48, oregano: 4, paprika: 3, olive_oil: 10, salt: 4.5 }
+    ingredients:
+      {
+        tofu: 720,
+        zucchini: 400,
+        cherry_tomato: 200,
+        lemon_juice: 48,
+        oregano: 4,
+        paprika: 3,
+        olive_oil: 10,
+        salt: 4.5,
+      }
     steps:
       - Pat the tofu dry, cube it and toss with the lemon juice, oil, oregano, paprika and salt. Leave for 10 minutes.
       - Thread onto skewers with thick zucchini rounds and the tomatoes.
@@ -203,7 +341,19 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [warm-pita, roast-potatoes, chopped-cucumber-and-tomato-salad]
-    ingredients: { wheat_gluten: 200, chickpea_flour: 50, tomato_paste: 30, oregano: 4, smoked_paprika: 5, red_pepper: 240, lemon_juice: 30, olive_oil: 26, water: 240, salt: 4.5 }
+    ingredients:
+      {
+        wheat_gluten: 200,
+        chickpea_flour: 50,
+        tomato_paste: 30,
+        oregano: 4,
+        smoked_paprika: 5,
+        red_pepper: 240,
+        lemon_juice: 30,
+        olive_oil: 26,
+        water: 240,
+        salt: 4.5,
+      }
     steps:
       - Knead the gluten, flour, tomato paste, spices, salt and water for 3 minutes and shape into a log.
       - Wrap tightly in foil and steam for 35 minutes, until firm.
@@ -217,7 +367,19 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [roast-potatoes, white-rice]
-    ingredients: { stewing_beef: 680, shallot: 360, canned_tomato: 400, red_wine: 150, wine_vinegar: 20, cinnamon: 2, allspice: 1, olive_oil: 16, water: 250, salt: 4.5 }
+    ingredients:
+      {
+        stewing_beef: 680,
+        shallot: 360,
+        canned_tomato: 400,
+        red_wine: 150,
+        wine_vinegar: 20,
+        cinnamon: 2,
+        allspice: 1,
+        olive_oil: 16,
+        water: 250,
+        salt: 4.5,
+      }
     steps:
       - Brown the beef in the oil in batches, then the whole peeled shallots, 5 minutes each. Set the shallots aside.
       - Return the beef with everything else, cover and simmer for 1 hour.
@@ -280,7 +442,16 @@ recipes:
     slots: [breakfast, lunch]
     minutes: 10
     servings: 2
-    ingredients: { white_beans: 425, sourdough: 100, cherry_tomato: 160, oregano: 1, lemon_juice: 10, olive_oil: 10, salt: 0.6 }
+    ingredients:
+      {
+        white_beans: 425,
+        sourdough: 100,
+        cherry_tomato: 160,
+        oregano: 1,
+        lemon_juice: 10,
+        olive_oil: 10,
+        salt: 0.6,
+      }
     steps:
       - Blister the tomatoes in the oil for 3 minutes.
       - Add the beans with a splash of their liquid, the oregano and salt and crush lightly for 3 minutes, until creamy.

@@ -8,7 +8,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [warm-corn-tortillas, white-rice, lime-cabbage-slaw]
-    ingredients: { chicken_breast: 680, onion: 220, canned_tomato: 400, garlic: 9, smoked_paprika: 7, oregano: 1, oil: 20, water: 500, salt: 4.5 }
+    ingredients:
+      {
+        chicken_breast: 680,
+        onion: 220,
+        canned_tomato: 400,
+        garlic: 9,
+        smoked_paprika: 7,
+        oregano: 1,
+        oil: 20,
+        water: 500,
+        salt: 4.5,
+      }
     steps:
       - Poach the chicken in the salted water for 16 minutes and shred it, keeping the broth.
       - Cook the sliced onions in the oil for 8 minutes, until soft and golden.
@@ -22,7 +33,19 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [warm-corn-tortillas, white-rice, lime-cabbage-slaw]
-    ingredients: { chicken_breast: 660, red_pepper: 240, green_pepper: 120, onion: 110, avocado: 140, lime_juice: 30, cumin: 4, chili_powder: 6, oil: 14, salt: 4.5 }
+    ingredients:
+      {
+        chicken_breast: 660,
+        red_pepper: 240,
+        green_pepper: 120,
+        onion: 110,
+        avocado: 140,
+        lime_juice: 30,
+        cumin: 4,
+        chili_powder: 6,
+        oil: 14,
+        salt: 4.5,
+      }
     steps:
       - Slice the chicken into strips and toss with the spices, salt and half the lime juice.
       - Sear it in half the oil over high heat for 6 minutes, until cooked through, and lift out.
@@ -36,7 +59,19 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [warm-corn-tortillas, white-rice, lime-cabbage-slaw]
-    ingredients: { flank_steak: 680, tomato: 360, onion: 80, jalapeno: 14, cilantro: 16, lime_juice: 60, garlic: 9, cumin: 3, oil: 12, salt: 4.5 }
+    ingredients:
+      {
+        flank_steak: 680,
+        tomato: 360,
+        onion: 80,
+        jalapeno: 14,
+        cilantro: 16,
+        lime_juice: 60,
+        garlic: 9,
+        cumin: 3,
+        oil: 12,
+        salt: 4.5,
+      }
     steps:
       - Rub the steak with the oil, crushed garlic, cumin, half the lime juice and most of the salt and leave for 20 minutes.
       - Dice the tomatoes, onion, jalapeño and cilantro and season with the remaining lime and salt.
@@ -48,7 +83,18 @@ recipes:
     slots: [lunch, dinner]
     minutes: 20
     servings: 2
-    ingredients: { tilapia: 340, corn_tortilla: 150, cabbage: 140, avocado: 70, lime_juice: 30, paprika: 3, cumin: 2, oil: 8, salt: 2 }
+    ingredients:
+      {
+        tilapia: 340,
+        corn_tortilla: 150,
+        cabbage: 140,
+        avocado: 70,
+        lime_juice: 30,
+        paprika: 3,
+        cumin: 2,
+        oil: 8,
+        salt: 2,
+      }
     steps:
       - Shred the cabbage and scrunch it with half the lime juice and a pinch of the salt.
       - Season the fish with the spices and remaining salt and fry in the oil for 3 minutes a side, until it flakes.
@@ -62,7 +108,19 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [white-rice, warm-corn-tortillas, green-salad]
-    ingredients: { snapper: 700, tomato: 480, onion: 110, olives: 60, capers: 20, jalapeno: 14, garlic: 9, oregano: 1, olive_oil: 24, salt: 2 }
+    ingredients:
+      {
+        snapper: 700,
+        tomato: 480,
+        onion: 110,
+        olives: 60,
+        capers: 20,
+        jalapeno: 14,
+        garlic: 9,
+        oregano: 1,
+        olive_oil: 24,
+        salt: 2,
+      }
     steps:
       - Soften the sliced onion and garlic in the oil for 5 minutes.
       - Add the chopped tomatoes, olives, capers, jalapeño and oregano and simmer for 10 minutes.
@@ -76,7 +134,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [white-rice, warm-corn-tortillas, lime-cabbage-slaw]
-    ingredients: { shrimp: 680, ancho_chili: 34, tomato: 360, onion: 110, garlic: 9, cayenne: 2, oil: 22, water: 200, salt: 3.5 }
+    ingredients:
+      {
+        shrimp: 680,
+        ancho_chili: 34,
+        tomato: 360,
+        onion: 110,
+        garlic: 9,
+        cayenne: 2,
+        oil: 22,
+        water: 200,
+        salt: 3.5,
+      }
     steps:
       - Seed the anchos and simmer them with the tomatoes, onion and water for 10 minutes, until soft.
       - Blend with the garlic, cayenne and salt, then fry the sauce in the oil for 6 minutes, until it darkens.
@@ -90,7 +159,19 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [lime-cabbage-slaw]
-    ingredients: { pork_shoulder: 600, hominy: 780, ancho_chili: 51, onion: 110, garlic: 12, radish: 100, oregano: 2, lime_juice: 30, water: 1800, salt: 4.5 }
+    ingredients:
+      {
+        pork_shoulder: 600,
+        hominy: 780,
+        ancho_chili: 51,
+        onion: 110,
+        garlic: 12,
+        radish: 100,
+        oregano: 2,
+        lime_juice: 30,
+        water: 1800,
+        salt: 4.5,
+      }
     steps:
       - Simmer the cubed pork with the water, onion and salt for 70 minutes, skimming, until tender.
       - Soak the seeded anchos in a ladle of the broth for 15 minutes and blend with the garlic.
@@ -105,7 +186,17 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [white-rice, warm-corn-tortillas]
-    ingredients: { chicken_thigh: 680, tomatillo: 500, onion: 110, jalapeno: 28, garlic: 9, cilantro: 25, oil: 12, salt: 4.5 }
+    ingredients:
+      {
+        chicken_thigh: 680,
+        tomatillo: 500,
+        onion: 110,
+        jalapeno: 28,
+        garlic: 9,
+        cilantro: 25,
+        oil: 12,
+        salt: 4.5,
+      }
     steps:
       - Broil the husked tomatillos, onion, jalapeños and garlic for 8 minutes, until blackened in spots, and blend with the cilantro and salt.
       - Brown the chicken in the oil for 3 minutes a side.
@@ -119,7 +210,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [warm-corn-tortillas, white-rice, lime-cabbage-slaw]
-    ingredients: { ground_beef: 600, potato: 300, carrot: 120, tomato: 360, onion: 110, garlic: 6, cumin: 3, water: 200, salt: 4.5 }
+    ingredients:
+      {
+        ground_beef: 600,
+        potato: 300,
+        carrot: 120,
+        tomato: 360,
+        onion: 110,
+        garlic: 6,
+        cumin: 3,
+        water: 200,
+        salt: 4.5,
+      }
     steps:
       - Brown the beef with the chopped onion in a dry pan for 7 minutes.
       - Blend the tomatoes, garlic, cumin, salt and water and pour in.
@@ -133,7 +235,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [lime-cabbage-slaw, green-salad]
-    ingredients: { black_beans: 850, corn_tortilla: 300, canned_tomato: 400, ancho_chili: 34, mozzarella: 140, cumin: 3, oil: 8, water: 150, salt: 3 }
+    ingredients:
+      {
+        black_beans: 850,
+        corn_tortilla: 300,
+        canned_tomato: 400,
+        ancho_chili: 34,
+        mozzarella: 140,
+        cumin: 3,
+        oil: 8,
+        water: 150,
+        salt: 3,
+      }
     steps:
       - Simmer the seeded anchos with the tomatoes, water, cumin and salt for 10 minutes and blend smooth.
       - Warm the tortillas in the oil for 10 seconds a side so that they bend, and roll them around the drained, crushed beans.
@@ -147,7 +260,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [warm-corn-tortillas, white-rice, lime-cabbage-slaw]
-    ingredients: { tofu: 600, black_beans: 425, green_pepper: 120, canned_tomato: 400, smoked_paprika: 6, cumin: 4, lime_juice: 20, oil: 10, salt: 4 }
+    ingredients:
+      {
+        tofu: 600,
+        black_beans: 425,
+        green_pepper: 120,
+        canned_tomato: 400,
+        smoked_paprika: 6,
+        cumin: 4,
+        lime_juice: 20,
+        oil: 10,
+        salt: 4,
+      }
     steps:
       - Crumble the tofu and fry it in the oil for 10 minutes, stirring rarely, until chewy and browned.
       - Blend the tomatoes, pepper, spices and salt and pour over.
@@ -161,7 +285,19 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [warm-corn-tortillas, white-rice, lime-cabbage-slaw]
-    ingredients: { soy_mince: 220, zucchini: 400, tomato: 240, ancho_chili: 34, vinegar: 30, cumin: 3, oregano: 2, oil: 28, water: 550, salt: 4.5 }
+    ingredients:
+      {
+        soy_mince: 220,
+        zucchini: 400,
+        tomato: 240,
+        ancho_chili: 34,
+        vinegar: 30,
+        cumin: 3,
+        oregano: 2,
+        oil: 28,
+        water: 550,
+        salt: 4.5,
+      }
     steps:
       - Soak the soy mince and seeded anchos in the boiling water for 10 minutes.
       - Blend the anchos with the tomatoes, vinegar, spices and salt and mix with the drained mince.
@@ -175,7 +311,19 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [warm-corn-tortillas, lime-cabbage-slaw]
-    ingredients: { lentils: 320, tomato: 360, zucchini: 200, jalapeno: 14, cumin: 3, cilantro: 16, lime_juice: 30, oil: 18, water: 1400, salt: 5 }
+    ingredients:
+      {
+        lentils: 320,
+        tomato: 360,
+        zucchini: 200,
+        jalapeno: 14,
+        cumin: 3,
+        cilantro: 16,
+        lime_juice: 30,
+        oil: 18,
+        water: 1400,
+        salt: 5,
+      }
     steps:
       - Simmer the lentils in the water for 22 minutes, until nearly tender.
       - Blend the tomatoes, jalapeño and cumin and fry the purée in the oil for 5 minutes, until brick red.
@@ -189,7 +337,18 @@ recipes:
     servings: 2
     storage: fridge
     sideIds: [white-rice, brown-rice]
-    ingredients: { chicken_breast: 280, black_beans: 210, corn: 80, salsa: 100, lettuce: 80, avocado: 50, chili_powder: 4, oil: 6, salt: 1.5 }
+    ingredients:
+      {
+        chicken_breast: 280,
+        black_beans: 210,
+        corn: 80,
+        salsa: 100,
+        lettuce: 80,
+        avocado: 50,
+        chili_powder: 4,
+        oil: 6,
+        salt: 1.5,
+      }
     steps:
       - Rub the chicken with the chili powder and salt and sear in the oil for 6 minutes a side, until cooked through.
       - Warm the drained beans and corn in the same pan for 3 minutes while it rests.
@@ -201,7 +360,19 @@ recipes:
     slots: [lunch]
     minutes: 15
     servings: 2
-    ingredients: { pinto_beans: 400, tostada: 72, lettuce: 80, tomato: 120, avocado: 70, lime_juice: 15, cumin: 2, oil: 5, water: 80, salt: 0.6 }
+    ingredients:
+      {
+        pinto_beans: 400,
+        tostada: 72,
+        lettuce: 80,
+        tomato: 120,
+        avocado: 70,
+        lime_juice: 15,
+        cumin: 2,
+        oil: 5,
+        water: 80,
+        salt: 0.6,
+      }
     steps:
       - Fry the drained beans and cumin in the oil, mashing in the water, for 5 minutes, until spreadable.
       - Shred the lettuce, dice the tomato and avocado and toss with the lime juice and salt.
@@ -214,7 +385,19 @@ recipes:
     minutes: 35
     servings: 4
     storage: fridge
-    ingredients: { chicken_breast: 560, corn_tortilla: 200, tomato: 360, onion: 110, ancho_chili: 17, chicken_broth: 900, water: 400, avocado: 140, lime_juice: 30, oil: 14 }
+    ingredients:
+      {
+        chicken_breast: 560,
+        corn_tortilla: 200,
+        tomato: 360,
+        onion: 110,
+        ancho_chili: 17,
+        chicken_broth: 900,
+        water: 400,
+        avocado: 140,
+        lime_juice: 30,
+        oil: 14,
+      }
     steps:
       - Cut the tortillas into strips, toss with half the oil and bake at 200°C (400°F) for 10 minutes, until crisp.
       - Blend the tomatoes, onion and seeded ancho and fry in the remaining oil for 6 minutes.
@@ -240,7 +423,8 @@ recipes:
     minutes: 12
     servings: 2
     sideIds: [warm-corn-tortillas]
-    ingredients: { egg: 150, egg_white: 260, tomato: 160, onion: 50, jalapeno: 14, oil: 6, salt: 1.5 }
+    ingredients:
+      { egg: 150, egg_white: 260, tomato: 160, onion: 50, jalapeno: 14, oil: 6, salt: 1.5 }
     steps:
       - Fry the diced onion and jalapeño in the oil for 2 minutes.
       - Add the diced tomato and cook for 2 minutes, until its juice is gone.
@@ -252,7 +436,16 @@ recipes:
     slots: [breakfast]
     minutes: 15
     servings: 2
-    ingredients: { baguette: 130, pinto_beans: 275, mozzarella: 70, tomato: 120, cilantro: 6, lime_juice: 8, salt: 0.6 }
+    ingredients:
+      {
+        baguette: 130,
+        pinto_beans: 275,
+        mozzarella: 70,
+        tomato: 120,
+        cilantro: 6,
+        lime_juice: 8,
+        salt: 0.6,
+      }
     steps:
       - Split the bread and spread it with the beans, mashed with a spoonful of water.
       - Top with the cheese and broil for 4 minutes, until blistered.
@@ -264,7 +457,17 @@ recipes:
     slots: [breakfast, lunch]
     minutes: 15
     servings: 2
-    ingredients: { black_beans: 425, corn_tortilla: 150, avocado: 70, jalapeno: 7, cumin: 1, cilantro: 6, oil: 4, salt: 0.6 }
+    ingredients:
+      {
+        black_beans: 425,
+        corn_tortilla: 150,
+        avocado: 70,
+        jalapeno: 7,
+        cumin: 1,
+        cilantro: 6,
+        oil: 4,
+        salt: 0.6,
+      }
     steps:
       - Blend the beans and their liquid with the jalapeño, cumin and salt.
       - Simmer in the oil for 5 minutes, until as thick as cream.

@@ -8,7 +8,20 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [warm-pita, basmati-rice, chopped-cucumber-and-tomato-salad]
-    ingredients: { chicken_thigh: 700, red_onion: 220, tahini: 30, lemon_juice: 48, garlic: 12, cumin: 5, coriander: 4, allspice: 2, olive_oil: 8, water: 40, salt: 4.5 }
+    ingredients:
+      {
+        chicken_thigh: 700,
+        red_onion: 220,
+        tahini: 30,
+        lemon_juice: 48,
+        garlic: 12,
+        cumin: 5,
+        coriander: 4,
+        allspice: 2,
+        olive_oil: 8,
+        water: 40,
+        salt: 4.5,
+      }
     steps:
       - Toss the chicken and onion wedges with the oil, crushed garlic, spices, salt and half the lemon juice.
       - Roast at 220°C (425°F) for 25 minutes, until the edges are dark, and slice thinly.
@@ -22,7 +35,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [bulgur-pilaf, basmati-rice, chopped-cucumber-and-tomato-salad]
-    ingredients: { chicken_breast: 720, green_pepper: 240, tomato_paste: 30, lemon_juice: 48, garlic: 15, paprika: 5, olive_oil: 24, salt: 4.5 }
+    ingredients:
+      {
+        chicken_breast: 720,
+        green_pepper: 240,
+        tomato_paste: 30,
+        lemon_juice: 48,
+        garlic: 15,
+        paprika: 5,
+        olive_oil: 24,
+        salt: 4.5,
+      }
     steps:
       - Mix the tomato paste, lemon juice, crushed garlic, paprika, oil and salt and marinate the cubed chicken for 20 minutes.
       - Thread onto skewers between squares of pepper.
@@ -36,7 +59,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [bulgur-pilaf, basmati-rice, chopped-cucumber-and-tomato-salad]
-    ingredients: { ground_beef: 660, tomato: 480, onion: 110, parsley: 30, allspice: 3, cinnamon: 1, sumac: 3, salt: 4.5 }
+    ingredients:
+      {
+        ground_beef: 660,
+        tomato: 480,
+        onion: 110,
+        parsley: 30,
+        allspice: 3,
+        cinnamon: 1,
+        sumac: 3,
+        salt: 4.5,
+      }
     steps:
       - Grate the onion, squeeze it dry and knead with the beef, chopped parsley, allspice, cinnamon and salt for 2 minutes, until sticky.
       - Mold into 12 long ovals.
@@ -50,7 +83,8 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [cucumber-raita, chopped-cucumber-and-tomato-salad]
-    ingredients: { lentils: 260, basmati_rice: 120, onion: 440, cumin: 5, olive_oil: 32, water: 1000, salt: 5 }
+    ingredients:
+      { lentils: 260, basmati_rice: 120, onion: 440, cumin: 5, olive_oil: 32, water: 1000, salt: 5 }
     steps:
       - Simmer the lentils in the water for 15 minutes.
       - Meanwhile, fry the sliced onions in the oil for 25 minutes, until mahogany.
@@ -65,7 +99,20 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [warm-pita, chopped-cucumber-and-tomato-salad]
-    ingredients: { dry_chickpeas: 300, onion: 110, parsley: 45, garlic: 12, cumin: 6, baking_powder: 4, tahini: 36, lemon_juice: 36, olive_oil: 16, water: 50, salt: 4.5 }
+    ingredients:
+      {
+        dry_chickpeas: 300,
+        onion: 110,
+        parsley: 45,
+        garlic: 12,
+        cumin: 6,
+        baking_powder: 4,
+        tahini: 36,
+        lemon_juice: 36,
+        olive_oil: 16,
+        water: 50,
+        salt: 4.5,
+      }
     steps:
       - Soak the chickpeas for at least 8 hours and drain; do not cook them.
       - Pulse with the onion, parsley, garlic, cumin, baking powder and salt to the texture of couscous.
@@ -80,7 +127,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [warm-pita, chopped-cucumber-and-tomato-salad]
-    ingredients: { red_lentils: 320, onion: 110, carrot: 120, cumin: 5, turmeric: 2, lemon_juice: 48, olive_oil: 22, water: 1500, salt: 5 }
+    ingredients:
+      {
+        red_lentils: 320,
+        onion: 110,
+        carrot: 120,
+        cumin: 5,
+        turmeric: 2,
+        lemon_juice: 48,
+        olive_oil: 22,
+        water: 1500,
+        salt: 5,
+      }
     steps:
       - Soften the chopped onion and carrots in the oil for 5 minutes and add the spices.
       - Add the rinsed lentils, water and salt and simmer for 20 minutes, until they fall apart.
@@ -94,7 +152,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [basmati-rice, bulgur-pilaf, chopped-cucumber-and-tomato-salad]
-    ingredients: { cod: 740, tahini: 60, onion: 220, lemon_juice: 60, cumin: 3, parsley: 12, olive_oil: 8, water: 120, salt: 4 }
+    ingredients:
+      {
+        cod: 740,
+        tahini: 60,
+        onion: 220,
+        lemon_juice: 60,
+        cumin: 3,
+        parsley: 12,
+        olive_oil: 8,
+        water: 120,
+        salt: 4,
+      }
     steps:
       - Brown the sliced onions in the oil for 10 minutes.
       - Whisk the tahini, lemon juice and water until pourable.
@@ -108,7 +177,16 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [bulgur-pilaf, basmati-rice]
-    ingredients: { salmon: 560, green_beans: 450, pomegranate: 85, sumac: 6, lemon_juice: 24, olive_oil: 8, salt: 3.5 }
+    ingredients:
+      {
+        salmon: 560,
+        green_beans: 450,
+        pomegranate: 85,
+        sumac: 6,
+        lemon_juice: 24,
+        olive_oil: 8,
+        salt: 3.5,
+      }
     steps:
       - Roast the beans with the oil and half the salt at 210°C (410°F) for 8 minutes.
       - Coat the salmon with the sumac and remaining salt and roast beside them for 11 minutes, until it flakes.
@@ -122,7 +200,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [basmati-rice, bulgur-pilaf]
-    ingredients: { lamb: 640, okra: 450, canned_tomato: 400, garlic: 18, coriander: 5, lemon_juice: 24, olive_oil: 14, water: 500, salt: 4.5 }
+    ingredients:
+      {
+        lamb: 640,
+        okra: 450,
+        canned_tomato: 400,
+        garlic: 18,
+        coriander: 5,
+        lemon_juice: 24,
+        olive_oil: 14,
+        water: 500,
+        salt: 4.5,
+      }
     steps:
       - Brown the lamb in the oil for 7 minutes and add the sliced garlic and coriander for 1.
       - Add the tomatoes, water and salt, cover and simmer for 50 minutes.
@@ -135,7 +224,21 @@ recipes:
     minutes: 55
     servings: 4
     sideIds: [chopped-cucumber-and-tomato-salad]
-    ingredients: { chicken_breast: 620, basmati_rice: 240, tomato: 240, onion: 110, carrot: 120, raisins: 24, cardamom: 2, cinnamon: 2, allspice: 2, oil: 24, water: 560, salt: 5 }
+    ingredients:
+      {
+        chicken_breast: 620,
+        basmati_rice: 240,
+        tomato: 240,
+        onion: 110,
+        carrot: 120,
+        raisins: 24,
+        cardamom: 2,
+        cinnamon: 2,
+        allspice: 2,
+        oil: 24,
+        water: 560,
+        salt: 5,
+      }
     steps:
       - Brown the chopped onion and large pieces of chicken in the oil for 8 minutes.
       - Add the spices, grated tomatoes, water and salt and simmer for 10 minutes.
@@ -149,7 +252,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [warm-pita, basmati-rice, cucumber-raita]
-    ingredients: { eggplant: 600, chickpeas: 750, canned_tomato: 400, mint: 10, paprika: 4, cinnamon: 1, olive_oil: 26, water: 150, salt: 4 }
+    ingredients:
+      {
+        eggplant: 600,
+        chickpeas: 750,
+        canned_tomato: 400,
+        mint: 10,
+        paprika: 4,
+        cinnamon: 1,
+        olive_oil: 26,
+        water: 150,
+        salt: 4,
+      }
     steps:
       - Roast the cubed eggplant with most of the oil at 220°C (425°F) for 22 minutes, until browned.
       - Warm the spices in the remaining oil, add the tomatoes, drained chickpeas, water and salt and simmer for 8 minutes.
@@ -161,7 +275,19 @@ recipes:
     slots: [lunch]
     minutes: 25
     servings: 2
-    ingredients: { chicken_breast: 300, whole_wheat_pita: 96, lettuce: 160, tomato: 200, cucumber: 150, mint: 8, sumac: 4, lemon_juice: 24, olive_oil: 16, salt: 2 }
+    ingredients:
+      {
+        chicken_breast: 300,
+        whole_wheat_pita: 96,
+        lettuce: 160,
+        tomato: 200,
+        cucumber: 150,
+        mint: 8,
+        sumac: 4,
+        lemon_juice: 24,
+        olive_oil: 16,
+        salt: 2,
+      }
     steps:
       - Sear the salted chicken in a little of the oil for 6 minutes a side, until cooked through, and slice.
       - Split the pita, toast it for 4 minutes, until brittle, and break it up.
@@ -174,7 +300,18 @@ recipes:
     minutes: 30
     servings: 2
     storage: fridge
-    ingredients: { lentils: 130, bulgur: 40, parsley: 60, mint: 15, tomato: 240, lemon_juice: 40, olive_oil: 16, water: 600, salt: 2 }
+    ingredients:
+      {
+        lentils: 130,
+        bulgur: 40,
+        parsley: 60,
+        mint: 15,
+        tomato: 240,
+        lemon_juice: 40,
+        olive_oil: 16,
+        water: 600,
+        salt: 2,
+      }
     steps:
       - Simmer the lentils in the water for 20 minutes, until tender but firm, adding the bulgur for the last 8. Drain and cool.
       - Slice the herbs finely with a sharp knife and dice the tomatoes.
@@ -188,7 +325,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [warm-pita, basmati-rice, chopped-cucumber-and-tomato-salad]
-    ingredients: { tofu: 720, cauliflower: 440, lemon_juice: 48, cumin: 5, coriander: 4, turmeric: 2, allspice: 2, olive_oil: 12, salt: 4.5 }
+    ingredients:
+      {
+        tofu: 720,
+        cauliflower: 440,
+        lemon_juice: 48,
+        cumin: 5,
+        coriander: 4,
+        turmeric: 2,
+        allspice: 2,
+        olive_oil: 12,
+        salt: 4.5,
+      }
     steps:
       - Shave the tofu into thin, ragged strips and cut the cauliflower small.
       - Toss with the oil, spices, salt and half the lemon juice.
@@ -202,7 +350,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [cucumber-raita, chopped-cucumber-and-tomato-salad]
-    ingredients: { red_pepper: 720, soy_mince: 190, white_rice: 90, canned_tomato: 400, parsley: 20, allspice: 3, olive_oil: 26, water: 600, salt: 5 }
+    ingredients:
+      {
+        red_pepper: 720,
+        soy_mince: 190,
+        white_rice: 90,
+        canned_tomato: 400,
+        parsley: 20,
+        allspice: 3,
+        olive_oil: 26,
+        water: 600,
+        salt: 5,
+      }
     steps:
       - Simmer the mince and rice with the water, allspice, oil and salt for 12 minutes, until the water is absorbed.
       - Stir in the parsley and half the tomatoes and spoon into the hollowed peppers.
@@ -216,7 +375,20 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [basmati-rice]
-    ingredients: { stewing_beef: 600, kidney_beans: 260, parsley: 120, cilantro: 100, spinach: 150, onion: 110, turmeric: 3, lime_juice: 45, oil: 22, water: 800, salt: 4.5 }
+    ingredients:
+      {
+        stewing_beef: 600,
+        kidney_beans: 260,
+        parsley: 120,
+        cilantro: 100,
+        spinach: 150,
+        onion: 110,
+        turmeric: 3,
+        lime_juice: 45,
+        oil: 22,
+        water: 800,
+        salt: 4.5,
+      }
     steps:
       - Brown the beef and chopped onion with the turmeric in half the oil for 8 minutes, add the water and simmer.
       - Fry the finely chopped herbs and spinach in the remaining oil for 12 minutes, until very dark, and add them.
@@ -229,7 +401,17 @@ recipes:
     minutes: 25
     servings: 2
     sideIds: [warm-pita, sourdough-toast]
-    ingredients: { egg: 250, canned_tomato: 400, red_pepper: 120, onion: 55, cumin: 2, paprika: 3, olive_oil: 6, salt: 1.5 }
+    ingredients:
+      {
+        egg: 250,
+        canned_tomato: 400,
+        red_pepper: 120,
+        onion: 55,
+        cumin: 2,
+        paprika: 3,
+        olive_oil: 6,
+        salt: 1.5,
+      }
     steps:
       - Soften the sliced pepper and onion in the oil for 6 minutes.
       - Add the spices, tomatoes and salt and simmer for 8 minutes, until thick.
@@ -243,7 +425,8 @@ recipes:
     servings: 2
     storage: fridge
     sideIds: [warm-pita, chopped-cucumber-and-tomato-salad]
-    ingredients: { fava_beans: 640, tomato: 120, parsley: 10, cumin: 3, lemon_juice: 24, olive_oil: 12 }
+    ingredients:
+      { fava_beans: 640, tomato: 120, parsley: 10, cumin: 3, lemon_juice: 24, olive_oil: 12 }
     steps:
       - Simmer the beans in their liquid with the cumin for 7 minutes.
       - Crush about half of them and stir in the lemon juice.
@@ -256,7 +439,17 @@ recipes:
     minutes: 8
     servings: 2
     sideIds: [warm-pita]
-    ingredients: { greek_yogurt: 500, cucumber: 200, olives: 30, thyme: 1, sumac: 2, sesame_seeds: 6, olive_oil: 10, salt: 0.6 }
+    ingredients:
+      {
+        greek_yogurt: 500,
+        cucumber: 200,
+        olives: 30,
+        thyme: 1,
+        sumac: 2,
+        sesame_seeds: 6,
+        olive_oil: 10,
+        salt: 0.6,
+      }
     steps:
       - Toast the sesame seeds for 2 minutes and mix with the thyme and sumac.
       - Salt the yogurt and swirl it over two plates, pooling the oil in the middle.
@@ -270,7 +463,18 @@ recipes:
     servings: 2
     storage: fridge
     sideIds: [warm-pita, chopped-cucumber-and-tomato-salad]
-    ingredients: { egg: 200, egg_white: 200, parsley: 50, cilantro: 50, dill: 15, scallion: 40, turmeric: 1, oil: 8, salt: 1.5 }
+    ingredients:
+      {
+        egg: 200,
+        egg_white: 200,
+        parsley: 50,
+        cilantro: 50,
+        dill: 15,
+        scallion: 40,
+        turmeric: 1,
+        oil: 8,
+        salt: 1.5,
+      }
     steps:
       - Chop the herbs and scallions finely and beat with the eggs, whites, turmeric and salt.
       - Pour into the hot oil in a small pan, cover and cook on low for 10 minutes, until nearly set.

@@ -1,4 +1,11 @@
-import { calculateRecipeNutrients, CUISINES, isSuitable, MEAL_SLOTS, type Recipe, RESTRICTIONS } from '@sorrel/domain';
+import {
+  calculateRecipeNutrients,
+  CUISINES,
+  isSuitable,
+  MEAL_SLOTS,
+  type Recipe,
+  RESTRICTIONS,
+} from '@sorrel/domain';
 
 import { loadStarterRecipes } from './loadStarterRecipes';
 
@@ -15,14 +22,18 @@ it('has at least 240 dishes besides sides and snacks', () => {
 
 it.each(CUISINES)('covers a week of %s breakfasts, lunches and dinners', (cuisine) => {
   const cuisineDishes = dishes.filter((recipe) => recipe.cuisine === cuisine);
-  const countDishes = (slot: Recipe['slots'][number]) => cuisineDishes.filter(({ slots }) => slots.includes(slot)).length;
+  const countDishes = (slot: Recipe['slots'][number]) =>
+    cuisineDishes.filter(({ slots }) => slots.includes(slot)).length;
   expect(cuisineDishes.length).toBeGreaterThanOrEqual(16);
   expect(countDishes('breakfast')).toBeGreaterThanOrEqual(3);
   expect(Math.min(countDishes('lunch'), countDishes('dinner'))).toBeGreaterThanOrEqual(9);
 });
 
 it.each(MEAL_SLOTS)('has a choice for %s under all restrictions at once', (slot) => {
-  const titles = listTitles(recipes, ({ slots, ingredients }) => slots.includes(slot) && isSuitable(ingredients, RESTRICTIONS));
+  const titles = listTitles(
+    recipes,
+    ({ slots, ingredients }) => slots.includes(slot) && isSuitable(ingredients, RESTRICTIONS),
+  );
   expect(titles.length).toBeGreaterThanOrEqual(slot === 'lunch' || slot === 'dinner' ? 9 : 3);
 });
 
@@ -36,12 +47,16 @@ it('refers only to sides that exist', () => {
 });
 
 it('has a cooked weight for every staple', () => {
-  expect(listTitles(recipes, ({ isStaple = false, cookedWeightG }) => isStaple && !cookedWeightG)).toEqual([]);
+  expect(
+    listTitles(recipes, ({ isStaple = false, cookedWeightG }) => isStaple && !cookedWeightG),
+  ).toEqual([]);
 });
 
 it('has three to five steps in every recipe, and no step twice', () => {
   const steps = recipes.flatMap((recipe) => recipe.steps);
-  expect(listTitles(recipes, (recipe) => recipe.steps.length < 3 || recipe.steps.length > 5)).toEqual([]);
+  expect(
+    listTitles(recipes, (recipe) => recipe.steps.length < 3 || recipe.steps.length > 5),
+  ).toEqual([]);
   expect(steps.filter((step, index) => steps.indexOf(step) !== index)).toEqual([]);
 });
 

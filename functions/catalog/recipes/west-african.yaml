@@ -8,7 +8,21 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [lime-cabbage-slaw]
-    ingredients: { chicken_breast: 620, white_rice: 240, tomato: 360, red_pepper: 240, onion: 110, scotch_bonnet: 10, tomato_paste: 45, curry_powder: 5, thyme: 2, oil: 26, water: 280, salt: 5 }
+    ingredients:
+      {
+        chicken_breast: 620,
+        white_rice: 240,
+        tomato: 360,
+        red_pepper: 240,
+        onion: 110,
+        scotch_bonnet: 10,
+        tomato_paste: 45,
+        curry_powder: 5,
+        thyme: 2,
+        oil: 26,
+        water: 280,
+        salt: 5,
+      }
     steps:
       - Blend the tomatoes, peppers, onion and chili. Brown the salted chicken pieces in the oil for 5 minutes and lift out.
       - Fry the tomato paste and spices for 2 minutes, add the purée and reduce for 12, until it no longer tastes raw.
@@ -22,7 +36,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [white-rice, millet]
-    ingredients: { chicken_thigh: 700, onion: 550, lemon_juice: 80, mustard: 30, garlic: 12, scotch_bonnet: 10, oil: 14, water: 150, salt: 4 }
+    ingredients:
+      {
+        chicken_thigh: 700,
+        onion: 550,
+        lemon_juice: 80,
+        mustard: 30,
+        garlic: 12,
+        scotch_bonnet: 10,
+        oil: 14,
+        water: 150,
+        salt: 4,
+      }
     steps:
       - Marinate the chicken and sliced onions in the lemon juice, mustard, garlic and salt for 15 minutes.
       - Broil the chicken for 4 minutes a side and cook the onions in the oil for 15, until collapsed and golden.
@@ -36,7 +61,19 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [white-rice, millet]
-    ingredients: { stewing_beef: 620, peanut_butter: 64, tomato_paste: 50, onion: 110, carrot: 180, cabbage: 240, scotch_bonnet: 10, oil: 6, water: 900, salt: 4.5 }
+    ingredients:
+      {
+        stewing_beef: 620,
+        peanut_butter: 64,
+        tomato_paste: 50,
+        onion: 110,
+        carrot: 180,
+        cabbage: 240,
+        scotch_bonnet: 10,
+        oil: 6,
+        water: 900,
+        salt: 4.5,
+      }
     steps:
       - Brown the beef and chopped onion in the oil for 8 minutes and fry the tomato paste for 2.
       - Add the water and salt, cover and simmer for 45 minutes.
@@ -50,7 +87,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [baked-plantain, white-rice, lime-cabbage-slaw]
-    ingredients: { beef_sirloin: 680, peanuts: 40, red_onion: 110, tomato: 240, paprika: 7, cayenne: 3, ground_ginger: 4, oil: 8, salt: 4.5 }
+    ingredients:
+      {
+        beef_sirloin: 680,
+        peanuts: 40,
+        red_onion: 110,
+        tomato: 240,
+        paprika: 7,
+        cayenne: 3,
+        ground_ginger: 4,
+        oil: 8,
+        salt: 4.5,
+      }
     steps:
       - Grind the peanuts to a powder with the spices and salt.
       - Thread thin strips of beef onto skewers, brush with the oil and press into the powder.
@@ -64,7 +112,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [boiled-yam, white-rice]
-    ingredients: { tilapia: 560, egusi: 100, spinach: 350, red_pepper: 240, onion: 110, scotch_bonnet: 10, palm_oil: 12, water: 500, salt: 4.5 }
+    ingredients:
+      {
+        tilapia: 560,
+        egusi: 100,
+        spinach: 350,
+        red_pepper: 240,
+        onion: 110,
+        scotch_bonnet: 10,
+        palm_oil: 12,
+        water: 500,
+        salt: 4.5,
+      }
     steps:
       - Blend the peppers, onion and chili and fry in the palm oil for 8 minutes.
       - Moisten the egusi to a paste, drop it in by the spoonful with the water and salt, cover and cook for 15 minutes, until it forms curds.
@@ -78,7 +137,16 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [baked-plantain, white-rice]
-    ingredients: { black_eyed_peas: 1275, tomato: 360, onion: 160, ginger: 15, scotch_bonnet: 10, palm_oil: 24, salt: 1.5 }
+    ingredients:
+      {
+        black_eyed_peas: 1275,
+        tomato: 360,
+        onion: 160,
+        ginger: 15,
+        scotch_bonnet: 10,
+        palm_oil: 24,
+        salt: 1.5,
+      }
     steps:
       - Fry the sliced onion in the palm oil for 7 minutes, until golden.
       - Add the grated ginger, chili and chopped tomatoes and cook for 8 minutes, until thick.
@@ -92,7 +160,17 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [boiled-yam, white-rice]
-    ingredients: { chicken_thigh: 740, tomato: 480, eggplant: 200, onion: 110, ginger: 25, scotch_bonnet: 10, water: 1200, salt: 5 }
+    ingredients:
+      {
+        chicken_thigh: 740,
+        tomato: 480,
+        eggplant: 200,
+        onion: 110,
+        ginger: 25,
+        scotch_bonnet: 10,
+        water: 1200,
+        salt: 5,
+      }
     steps:
       - Steam the chicken with the grated ginger, salt and a ladle of the water for 8 minutes.
       - Add the remaining water with the whole tomatoes, onion, eggplant and chili and boil for 15 minutes.
@@ -106,7 +184,18 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [boiled-yam, baked-plantain]
-    ingredients: { snapper: 780, onion: 110, ginger: 20, scotch_bonnet: 10, allspice: 2, nutmeg: 1, basil: 15, water: 1100, salt: 5 }
+    ingredients:
+      {
+        snapper: 780,
+        onion: 110,
+        ginger: 20,
+        scotch_bonnet: 10,
+        allspice: 2,
+        nutmeg: 1,
+        basil: 15,
+        water: 1100,
+        salt: 5,
+      }
     steps:
       - Blend the onion, ginger and chili and boil with the water, spices and salt for 10 minutes.
       - Slide in thick pieces of fish and simmer for 7 minutes without stirring.
@@ -120,7 +209,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [baked-plantain, boiled-yam, lime-cabbage-slaw]
-    ingredients: { tilapia: 740, tomato: 360, onion: 110, ginger: 20, garlic: 9, scotch_bonnet: 10, oil: 20, salt: 4.5 }
+    ingredients:
+      {
+        tilapia: 740,
+        tomato: 360,
+        onion: 110,
+        ginger: 20,
+        garlic: 9,
+        scotch_bonnet: 10,
+        oil: 20,
+        salt: 4.5,
+      }
     steps:
       - Grind the ginger and garlic with the oil and half the salt and rub over the fish. Leave for 10 minutes.
       - Grill for 4 minutes a side, until charred and flaking.
@@ -134,7 +233,17 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [white-rice, boiled-yam]
-    ingredients: { stewing_beef: 620, spinach: 600, red_pepper: 360, onion: 110, scotch_bonnet: 10, palm_oil: 22, water: 500, salt: 4.5 }
+    ingredients:
+      {
+        stewing_beef: 620,
+        spinach: 600,
+        red_pepper: 360,
+        onion: 110,
+        scotch_bonnet: 10,
+        palm_oil: 22,
+        water: 500,
+        salt: 4.5,
+      }
     steps:
       - Simmer small cubes of beef in the salted water for 50 minutes, until tender and nearly dry.
       - Pulse the peppers, onion and chili coarsely and fry in the palm oil for 12 minutes.
@@ -148,7 +257,17 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [boiled-yam, white-rice]
-    ingredients: { shrimp: 640, okra: 500, spinach: 120, onion: 110, scotch_bonnet: 10, palm_oil: 24, water: 550, salt: 4 }
+    ingredients:
+      {
+        shrimp: 640,
+        okra: 500,
+        spinach: 120,
+        onion: 110,
+        scotch_bonnet: 10,
+        palm_oil: 24,
+        water: 550,
+        salt: 4,
+      }
     steps:
       - Boil the minced onion and chili with the water, palm oil and salt for 6 minutes.
       - Add the finely chopped okra and cook uncovered for 5 minutes, until it draws.
@@ -162,7 +281,18 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [white-rice, millet, boiled-yam]
-    ingredients: { chicken_breast: 700, eggplant: 300, tomato: 360, onion: 220, ginger: 20, thyme: 2, scotch_bonnet: 10, oil: 22, salt: 5 }
+    ingredients:
+      {
+        chicken_breast: 700,
+        eggplant: 300,
+        tomato: 360,
+        onion: 220,
+        ginger: 20,
+        thyme: 2,
+        scotch_bonnet: 10,
+        oil: 22,
+        salt: 5,
+      }
     steps:
       - Layer the chopped vegetables, large pieces of chicken, ginger, thyme, whole chili, oil and salt in a heavy pot. Add no water.
       - Seal with foil and a lid and cook on low for 40 minutes.
@@ -175,7 +305,19 @@ recipes:
     minutes: 65
     servings: 4
     sideIds: [lime-cabbage-slaw]
-    ingredients: { dry_black_eyed_peas: 200, white_rice: 160, egg: 400, canned_tomato: 400, onion: 110, cayenne: 2, baking_soda: 1, oil: 12, water: 1200, salt: 5 }
+    ingredients:
+      {
+        dry_black_eyed_peas: 200,
+        white_rice: 160,
+        egg: 400,
+        canned_tomato: 400,
+        onion: 110,
+        cayenne: 2,
+        baking_soda: 1,
+        oil: 12,
+        water: 1200,
+        salt: 5,
+      }
     steps:
       - Simmer the peas with the water and baking soda for 35 minutes, until almost tender and the water is brown.
       - Add the rice and most of the salt, cover and cook on low for 18 minutes. Boil the eggs for 9.
@@ -189,7 +331,8 @@ recipes:
     servings: 4
     storage: fridge
     sideIds: [white-rice, baked-plantain, lime-cabbage-slaw]
-    ingredients: { tofu: 760, red_pepper: 240, tomato: 360, scotch_bonnet: 10, thyme: 1, oil: 12, salt: 4.5 }
+    ingredients:
+      { tofu: 760, red_pepper: 240, tomato: 360, scotch_bonnet: 10, thyme: 1, oil: 12, salt: 4.5 }
     steps:
       - Salt the cubed tofu and fry it in the oil for 10 minutes, until golden all over. Lift out.
       - Pulse the peppers, tomatoes and chili and reduce in the pan with the thyme for 10 minutes.
@@ -203,7 +346,16 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [baked-plantain, white-rice, lime-cabbage-slaw]
-    ingredients: { dry_black_eyed_peas: 340, red_pepper: 240, tomato: 240, scotch_bonnet: 10, palm_oil: 22, water: 1400, salt: 5 }
+    ingredients:
+      {
+        dry_black_eyed_peas: 340,
+        red_pepper: 240,
+        tomato: 240,
+        scotch_bonnet: 10,
+        palm_oil: 22,
+        water: 1400,
+        salt: 5,
+      }
     steps:
       - Simmer the peas in the water for 45 minutes, until they mash between two fingers.
       - Blend the peppers, tomatoes and chili and fry in the palm oil for 10 minutes.
@@ -217,7 +369,17 @@ recipes:
     servings: 4
     storage: freezer
     sideIds: [white-rice, millet]
-    ingredients: { soy_mince: 190, peanut_butter: 64, canned_tomato: 400, collards: 240, cayenne: 2, thyme: 1, water: 950, salt: 4.5 }
+    ingredients:
+      {
+        soy_mince: 190,
+        peanut_butter: 64,
+        canned_tomato: 400,
+        collards: 240,
+        cayenne: 2,
+        thyme: 1,
+        water: 950,
+        salt: 4.5,
+      }
     steps:
       - Simmer the tomatoes with the cayenne and thyme for 5 minutes.
       - Whisk in the peanut butter and water, add the dry mince and salt and cook for 12 minutes.
@@ -230,7 +392,17 @@ recipes:
     minutes: 300
     servings: 4
     storage: freezer
-    ingredients: { dry_black_eyed_peas: 260, egg: 200, red_pepper: 240, onion: 110, scotch_bonnet: 5, oil: 16, water: 320, salt: 4 }
+    ingredients:
+      {
+        dry_black_eyed_peas: 260,
+        egg: 200,
+        red_pepper: 240,
+        onion: 110,
+        scotch_bonnet: 5,
+        oil: 16,
+        water: 320,
+        salt: 4,
+      }
     steps:
       - Soak the peas for 4 hours and rub off their skins. Boil the eggs for 9 minutes and peel.
       - Blend the peas with the peppers, onion, chili, oil, water and salt until completely smooth.
@@ -243,7 +415,17 @@ recipes:
     minutes: 15
     servings: 2
     sideIds: [boiled-yam, baked-plantain, sourdough-toast]
-    ingredients: { egg: 150, egg_white: 260, tomato: 200, red_pepper: 60, onion: 55, scotch_bonnet: 3, oil: 8, salt: 1.5 }
+    ingredients:
+      {
+        egg: 150,
+        egg_white: 260,
+        tomato: 200,
+        red_pepper: 60,
+        onion: 55,
+        scotch_bonnet: 3,
+        oil: 8,
+        salt: 1.5,
+      }
     steps:
       - Fry the chopped onion, pepper, chili and tomatoes in the oil for 6 minutes, until the liquid has gone.
       - Pour in the beaten, salted eggs and whites and leave for 1 minute.
@@ -269,7 +451,8 @@ recipes:
     minutes: 15
     servings: 2
     storage: fridge
-    ingredients: { black_eyed_peas: 425, baguette: 130, tomato_paste: 30, vinegar: 8, cayenne: 1, oil: 10 }
+    ingredients:
+      { black_eyed_peas: 425, baguette: 130, tomato_paste: 30, vinegar: 8, cayenne: 1, oil: 10 }
     steps:
       - Fry the tomato paste and cayenne in the oil for 2 minutes, until dark.
       - Add the peas with half their liquid and simmer for 8 minutes, until thick. Add the vinegar.

@@ -1,11 +1,22 @@
 import fc from 'fast-check';
 
-import { createTestIngredient, createTestMeal, createTestPlan, createTestRecipe, TEST_WEEK_START } from '../../../../test/support/recipeFixtures';
+import {
+  createTestIngredient,
+  createTestMeal,
+  createTestPlan,
+  createTestRecipe,
+  TEST_WEEK_START,
+} from '../../../../test/support/recipeFixtures';
 import { listLocalDates } from '../dates';
 import type { MealPlan } from '../planner';
 import type { Ingredient } from '../recipes';
 import { generateGroceryList, type GroceryEntry } from './generateGroceryList';
-import { calculateAdditionalAmount, type GroceryItem, groupGroceryItems, setGroceryItemChecked } from './groceryItem';
+import {
+  calculateAdditionalAmount,
+  type GroceryItem,
+  groupGroceryItems,
+  setGroceryItemChecked,
+} from './groceryItem';
 
 const WEEK_DATES = listLocalDates(TEST_WEEK_START, 7);
 const onion = createTestIngredient('Onions', 110, { unit: { name: 'piece', grams: 110 } });
@@ -13,7 +24,9 @@ const rice = createTestIngredient('Rice', 100, { aisle: 'grains_pulses' });
 
 function createPlan(ingredients: Ingredient[], dayCount = 1): MealPlan {
   const recipe = createTestRecipe({ ingredients });
-  return createTestPlan(WEEK_DATES.slice(0, dayCount).map((date) => createTestMeal({ date, recipe })));
+  return createTestPlan(
+    WEEK_DATES.slice(0, dayCount).map((date) => createTestMeal({ date, recipe })),
+  );
 }
 
 function regenerateList(plan: MealPlan, entries: GroceryEntry[] = []): GroceryEntry[] {
@@ -42,12 +55,18 @@ describe('generation', () => {
   });
 
   it('keeps names in other scripts apart', () => {
-    const plan = createPlan([{ name: '豆腐', grams: 100 }, { name: 'पनीर', grams: 100 }]);
+    const plan = createPlan([
+      { name: '豆腐', grams: 100 },
+      { name: 'पनीर', grams: 100 },
+    ]);
     expect(new Set(regenerateList(plan).map(({ id }) => id)).size).toBe(2);
   });
 
   it('omits tap water', () => {
-    const plan = createPlan([createTestIngredient('Ice', 50, { aisle: undefined }), { name: 'Tap Water', grams: 200 }]);
+    const plan = createPlan([
+      createTestIngredient('Ice', 50, { aisle: undefined }),
+      { name: 'Tap Water', grams: 200 },
+    ]);
     expect(regenerateList(plan)).toEqual([]);
   });
 
@@ -64,7 +83,9 @@ describe('generation', () => {
   it('covers the sum of every ingredient with less than one rounding step to spare', () => {
     const names = ['Rice', 'Beans', 'Spinach'];
     const mealArbitrary = fc.record({
-      amounts: fc.array(fc.tuple(fc.constantFrom(...names), fc.integer({ min: 1, max: 900 })), { minLength: 1 }),
+      amounts: fc.array(fc.tuple(fc.constantFrom(...names), fc.integer({ min: 1, max: 900 })), {
+        minLength: 1,
+      }),
       recipeServings: fc.integer({ min: 1, max: 8 }),
       servings: fc.integer({ min: 2, max: 10 }).map((quarterCount) => quarterCount / 4),
     });
@@ -102,13 +123,18 @@ describe('regeneration', () => {
 
   it('writes nothing when the plan is unchanged', () => {
     const entries = updateItems(initialEntries, checkItem);
-    expect(generateGroceryList(createPlan([rice], 2), entries)).toEqual({ entriesToSave: [], entriesToRemove: [] });
+    expect(generateGroceryList(createPlan([rice], 2), entries)).toEqual({
+      entriesToSave: [],
+      entriesToRemove: [],
+    });
   });
 
   it('keeps a tick and reports how much the amount grew', () => {
     const entries = regenerateList(createPlan([rice], 5), updateItems(initialEntries, checkItem));
     expect(entries).toMatchObject([{ data: { isChecked: true, amount: { quantity: 500 } } }]);
-    expect(entries.map(({ data }) => calculateAdditionalAmount(data))).toEqual([{ quantity: 300, unit: 'g' }]);
+    expect(entries.map(({ data }) => calculateAdditionalAmount(data))).toEqual([
+      { quantity: 300, unit: 'g' },
+    ]);
   });
 
   it('reports no growth after the item is unchecked', () => {
@@ -118,15 +144,26 @@ describe('regeneration', () => {
   });
 
   it('keeps a manual item beside a generated item of the same name', () => {
-    const data: GroceryItem = { date: TEST_WEEK_START, name: 'Rice', aisle: 'other', isChecked: false };
+    const data: GroceryItem = {
+      date: TEST_WEEK_START,
+      name: 'Rice',
+      aisle: 'other',
+      isChecked: false,
+    };
     const entries = regenerateList(createPlan([rice]), [{ id: 'manual', data }]);
     expect(entries).toMatchObject([{ id: 'manual', data }, { data: { aisle: 'grains_pulses' } }]);
   });
 
   it('keeps an edited amount until the planned amount changes', () => {
-    const entries = updateItems(initialEntries, (item) => ({ ...item, amount: { quantity: 1, unit: 'pack' } }));
+    const entries = updateItems(initialEntries, (item) => ({
+      ...item,
+      amount: { quantity: 1, unit: 'pack' },
+    }));
     expect(regenerateList(createPlan([rice], 2), entries)).toEqual(entries);
-    expect(regenerateList(createPlan([rice], 3), entries)[0]?.data.amount).toEqual({ quantity: 300, unit: 'g' });
+    expect(regenerateList(createPlan([rice], 3), entries)[0]?.data.amount).toEqual({
+      quantity: 300,
+      unit: 'g',
+    });
   });
 
   it('removes an item that the plan no longer needs unless it is checked', () => {

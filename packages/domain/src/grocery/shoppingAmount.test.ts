@@ -1,5 +1,10 @@
 import { createTestIngredient } from '../../../../test/support/recipeFixtures';
-import { calculateHouseholdAmount, calculateShoppingAmount, convertAmountForDisplay, type GroceryUnit } from './shoppingAmount';
+import {
+  calculateHouseholdAmount,
+  calculateShoppingAmount,
+  convertAmountForDisplay,
+  type GroceryUnit,
+} from './shoppingAmount';
 
 const ONION_UNIT = { name: 'piece', grams: 110 } as const;
 
@@ -30,7 +35,10 @@ it.each<[number, GroceryUnit, 'metric' | 'imperial', number, GroceryUnit]>([
   [250, 'ml', 'imperial', 8.5, 'fl_oz'],
   [7, 'piece', 'imperial', 7, 'piece'],
 ])('shows %d %s in %s as %d %s', (quantity, unit, unitSystem, expectedQuantity, expectedUnit) => {
-  expect(convertAmountForDisplay({ quantity, unit }, unitSystem)).toEqual({ quantity: expectedQuantity, unit: expectedUnit });
+  expect(convertAmountForDisplay({ quantity, unit }, unitSystem)).toEqual({
+    quantity: expectedQuantity,
+    unit: expectedUnit,
+  });
 });
 
 it('measures a recipe ingredient in quarters', () => {

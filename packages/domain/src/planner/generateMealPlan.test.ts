@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 
 import { loadStarterRecipes } from '../../../../functions/catalog/recipes/loadStarterRecipes';
-import { createTestIngredient, createTestMeal, createTestPlan, createTestRecipe, TEST_WEEK_START } from '../../../../test/support/recipeFixtures';
+import {
+  createTestIngredient,
+  createTestMeal,
+  createTestPlan,
+  createTestRecipe,
+  TEST_WEEK_START,
+} from '../../../../test/support/recipeFixtures';
 import { CUISINES, RESTRICTIONS } from '../diet';
 import { listLeftoverPositions } from '../prep';
 import type { PlannerContext } from './candidates';
@@ -29,7 +35,9 @@ function listMainMeals(plan: MealPlan): Meal[] {
 }
 
 function calculateMaxKcalError(plan: MealPlan, kcalTarget = context.targets.kcalTarget): number {
-  return Math.max(...listPlanDays(plan).map(({ nutrients }) => Math.abs(nutrients.kcal / kcalTarget - 1)));
+  return Math.max(
+    ...listPlanDays(plan).map(({ nutrients }) => Math.abs(nutrients.kcal / kcalTarget - 1)),
+  );
 }
 
 const week = generateWeek();
@@ -43,7 +51,10 @@ describe('for any member', () => {
           proteinG: fc.integer({ min: 60, max: 200 }),
         }),
         cuisines: fc.subarray([...CUISINES], { maxLength: 3 }),
-        restrictions: fc.oneof(fc.subarray([...RESTRICTIONS], { maxLength: 2 }), fc.subarray([...RESTRICTIONS])),
+        restrictions: fc.oneof(
+          fc.subarray([...RESTRICTIONS], { maxLength: 2 }),
+          fc.subarray([...RESTRICTIONS]),
+        ),
       }),
       { numRuns: 60, seed: 1 },
     )
@@ -57,18 +68,26 @@ describe('for any member', () => {
   });
 
   it('keeps every day within 3% of the calorie target', () => {
-    const errors = samples.map(({ plan, targets }) => calculateMaxKcalError(plan, targets.kcalTarget));
+    const errors = samples.map(({ plan, targets }) =>
+      calculateMaxKcalError(plan, targets.kcalTarget),
+    );
     expect(Math.max(...errors)).toBeLessThanOrEqual(0.03);
   });
 
   it('plans at least seven different main dishes', () => {
-    const counts = samples.map(({ plan }) => new Set(listMainMeals(plan).map(({ recipe }) => recipe.id)).size);
+    const counts = samples.map(
+      ({ plan }) => new Set(listMainMeals(plan).map(({ recipe }) => recipe.id)).size,
+    );
     expect(Math.min(...counts)).toBeGreaterThanOrEqual(7);
   });
 
   it('serves dishes in quarters from 0.5 to 2.5', () => {
-    const servings = new Set(samples.flatMap(({ plan }) => listMeals(plan).map((meal) => meal.servings)));
-    expect([0.5, 0.75, 1, 1.25, 1.5, 1.75, 2, 2.25, 2.5]).toEqual(expect.arrayContaining([...servings]));
+    const servings = new Set(
+      samples.flatMap(({ plan }) => listMeals(plan).map((meal) => meal.servings)),
+    );
+    expect([0.5, 0.75, 1, 1.25, 1.5, 1.75, 2, 2.25, 2.5]).toEqual(
+      expect.arrayContaining([...servings]),
+    );
   });
 
   it('serves only sides that belong with the dish, and staples in 10 g steps', () => {
@@ -92,7 +111,9 @@ describe('a generated week', () => {
   });
 
   it('takes most main meals from the chosen cuisines', () => {
-    const meals = listMainMeals(week).filter(({ recipe }) => context.cuisines.some((id) => id === recipe.cuisine));
+    const meals = listMainMeals(week).filter(({ recipe }) =>
+      context.cuisines.some((id) => id === recipe.cuisine),
+    );
     expect(meals.length).toBeGreaterThanOrEqual(9);
   });
 
@@ -105,12 +126,19 @@ describe('a generated week', () => {
   });
 
   it('reports a protein target that is out of reach', () => {
-    const plan = generateWeek({ targets: { kcalTarget: 1200, proteinG: 150 }, restrictions: ['vegan'] });
+    const plan = generateWeek({
+      targets: { kcalTarget: 1200, proteinG: 150 },
+      restrictions: ['vegan'],
+    });
     expect(findProteinShortfall(plan, 150)?.plannedProteinG).toBeLessThan(135);
   });
 
   it('leaves slots empty when no recipe is suitable', () => {
-    const recipes = [createTestRecipe({ ingredients: [createTestIngredient('Paste', 500, { dietTags: undefined })] })];
+    const recipes = [
+      createTestRecipe({
+        ingredients: [createTestIngredient('Paste', 500, { dietTags: undefined })],
+      }),
+    ];
     expect(generateWeek({ recipes, restrictions: ['nut_free'] }).meals).toEqual([]);
   });
 
@@ -119,10 +147,19 @@ describe('a generated week', () => {
   });
 
   it("includes the member's own recipe in most weeks", () => {
-    const ingredients = [createTestIngredient('Lentils', 500, { per100G: { kcal: 110, protein: 7, fat: 3, carbs: 14 } })];
-    const overrides = { recipes: [...context.recipes, createTestRecipe({ ingredients })], favoriteRecipeIds: ['stew'] };
+    const ingredients = [
+      createTestIngredient('Lentils', 500, {
+        per100G: { kcal: 110, protein: 7, fat: 3, carbs: 14 },
+      }),
+    ];
+    const overrides = {
+      recipes: [...context.recipes, createTestRecipe({ ingredients })],
+      favoriteRecipeIds: ['stew'],
+    };
     const weeks = Array.from({ length: 10 }, (_, seed) => generateWeek(overrides, seed));
-    expect(weeks.filter(({ recipes }) => recipes.some(({ id }) => id === 'stew')).length).toBeGreaterThan(6);
+    expect(
+      weeks.filter(({ recipes }) => recipes.some(({ id }) => id === 'stew')).length,
+    ).toBeGreaterThan(6);
   });
 });
 
@@ -142,13 +179,17 @@ describe('regeneration', () => {
 
   it('still fills a day whose locked meal exceeds the target', () => {
     const lockedMeal = createTestMeal({ servings: 5, isLocked: true });
-    expect(generateMealPlan(createTestPlan([lockedMeal]), context, { seed: 2 }).meals).toHaveLength(28);
+    expect(generateMealPlan(createTestPlan([lockedMeal]), context, { seed: 2 }).meals).toHaveLength(
+      28,
+    );
   });
 
   it('changes only the requested day', () => {
     const plan = generateMealPlan(week, context, { seed: 2, dates: [WEDNESDAY] });
     const previousDays = listPlanDays(week).map((day) => JSON.stringify(day));
-    const changedDays = listPlanDays(plan).filter((day) => !previousDays.includes(JSON.stringify(day)));
+    const changedDays = listPlanDays(plan).filter(
+      (day) => !previousDays.includes(JSON.stringify(day)),
+    );
     expect(changedDays).toMatchObject([{ date: WEDNESDAY, meals: { length: 4 } }]);
     expect(calculateMaxKcalError(plan)).toBeLessThan(0.03);
   });
@@ -164,7 +205,9 @@ describe('replacing one meal', () => {
   });
 
   it('sizes each suggestion for the day', () => {
-    const errors = suggestMeals(week, position, context, 8).map((meal) => calculateMaxKcalError(setMeal(week, meal)));
+    const errors = suggestMeals(week, position, context, 8).map((meal) =>
+      calculateMaxKcalError(setMeal(week, meal)),
+    );
     expect(Math.max(...errors)).toBeLessThan(0.05);
   });
 
@@ -177,7 +220,14 @@ describe('replacing one meal', () => {
 
   it('serves a chosen recipe with its first suitable side', () => {
     const recipe = createTestRecipe({ sideIds: ['starter:roti', 'starter:basmati-rice'] });
-    const meal = createMealFromRecipe(week, position, recipe, { ...context, restrictions: ['gluten_free'] });
-    expect(meal).toMatchObject({ ...position, recipe, side: { recipe: { title: 'Basmati rice' } } });
+    const meal = createMealFromRecipe(week, position, recipe, {
+      ...context,
+      restrictions: ['gluten_free'],
+    });
+    expect(meal).toMatchObject({
+      ...position,
+      recipe,
+      side: { recipe: { title: 'Basmati rice' } },
+    });
   });
 });

@@ -1,4 +1,9 @@
-import { createTestIngredient, createTestMeal, createTestPlan, createTestRecipe } from '../../../../test/support/recipeFixtures';
+import {
+  createTestIngredient,
+  createTestMeal,
+  createTestPlan,
+  createTestRecipe,
+} from '../../../../test/support/recipeFixtures';
 import { MEAL_SLOTS } from '../diet';
 import { findMeal, removeMeal, setMeal, swapMeals } from './editMealPlan';
 import { listMealFoods } from './meal';
@@ -37,7 +42,9 @@ describe('editing', () => {
   });
 
   it('stores a repeated recipe once', () => {
-    expect(setMeal(createTestPlan([stew]), createTestMeal({ slot: 'lunch' })).recipes).toHaveLength(1);
+    expect(setMeal(createTestPlan([stew]), createTestMeal({ slot: 'lunch' })).recipes).toHaveLength(
+      1,
+    );
   });
 
   it('keeps the earlier snapshot when an edited recipe is planned again', () => {
@@ -83,7 +90,10 @@ describe('summary', () => {
   });
 
   it('reports protein below 90% of the target', () => {
-    expect(findProteinShortfall(fullDay, 230)).toEqual({ plannedProteinG: 200, targetProteinG: 230 });
+    expect(findProteinShortfall(fullDay, 230)).toEqual({
+      plannedProteinG: 200,
+      targetProteinG: 230,
+    });
     expect(findProteinShortfall(fullDay, 220)).toBeUndefined();
   });
 
@@ -93,9 +103,13 @@ describe('summary', () => {
 
   it('warns a kosher member about a meat dish with a dairy side', () => {
     const meal = createTestMeal({
-      recipe: createTestRecipe({ ingredients: [createTestIngredient('Lamb', 150, { dietTags: ['lamb_or_goat'] })] }),
+      recipe: createTestRecipe({
+        ingredients: [createTestIngredient('Lamb', 150, { dietTags: ['lamb_or_goat'] })],
+      }),
       side: {
-        recipe: createTestRecipe({ ingredients: [createTestIngredient('Yogurt', 100, { dietTags: ['dairy'] })] }),
+        recipe: createTestRecipe({
+          ingredients: [createTestIngredient('Yogurt', 100, { dietTags: ['dairy'] })],
+        }),
         servings: 1,
       },
     });

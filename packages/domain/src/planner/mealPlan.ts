@@ -43,10 +43,13 @@ export const mealPlanSchema = z
     ({ meals }) => new Set(meals.map(({ date, slot }) => `${date} ${slot}`)).size === meals.length,
     'meals must have distinct date and slot pairs',
   )
-  .refine(({ date, meals }) => [{ date }, ...meals].every((entry) => getWeekStart(entry.date) === date), {
-    error: 'date must be a Monday and meals[].date must be in its week',
-    when: ({ issues }) => issues.length === 0,
-  });
+  .refine(
+    ({ date, meals }) => [{ date }, ...meals].every((entry) => getWeekStart(entry.date) === date),
+    {
+      error: 'date must be a Monday and meals[].date must be in its week',
+      when: ({ issues }) => issues.length === 0,
+    },
+  );
 export type MealPlan = z.infer<typeof mealPlanSchema>;
 
 /** Returns an empty plan for the week that contains `date`. */

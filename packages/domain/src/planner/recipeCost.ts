@@ -12,7 +12,8 @@ const COSTS = {
   perExcessMinute: 0.02,
   perExcessFatFraction: 12,
   perExcessSodiumMgPerKcal: 1.2,
-  perExcessServing: 3,
+  perExcessServing: 2,
+  perSquaredExcessServing: 5,
 } as const;
 
 const MAX_FAT_ENERGY_FRACTION = 0.32;
@@ -67,6 +68,7 @@ export function calculateRecipeCost(
   const costPerMeal =
     calculatePreferenceCost(candidate, isMain, context) +
     COSTS.perExcessServing * excessServings +
+    COSTS.perSquaredExcessServing * excessServings ** 2 +
     calculateNutritionCost(candidate) * SLOT_ENERGY_FRACTIONS[slot];
 
   const activeMinutes = Math.min(recipe.minutes ?? 0, MAX_ACTIVE_MINUTES);

@@ -76,7 +76,9 @@ export function createWeekCostFunction(
   const recipeCosts = new Map<string, number>();
   const sourceCosts = new Map<string, number>();
   const cuisineCosts = new Map<string, number>();
-  const sameSourceCost = isMainMeal(group) ? COSTS.sameProteinSourceInMainMeals : COSTS.sameProteinSourceInLightMeals;
+  const sameSourceCost = isMainMeal(group)
+    ? COSTS.sameProteinSourceInMainMeals
+    : COSTS.sameProteinSourceInLightMeals;
   for (const other of selections) {
     const { recipe, side, proteinSource } = other.candidate;
     const sharedDayCount = other.group.filter(({ date }) => dates.has(date)).length;

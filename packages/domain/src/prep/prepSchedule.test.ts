@@ -1,4 +1,9 @@
-import { createTestMeal, createTestPlan, createTestRecipe, TEST_WEEK_START } from '../../../../test/support/recipeFixtures';
+import {
+  createTestMeal,
+  createTestPlan,
+  createTestRecipe,
+  TEST_WEEK_START,
+} from '../../../../test/support/recipeFixtures';
 import { addLocalDays } from '../dates';
 import type { Recipe } from '../recipes';
 import { createPrepSchedule, listLeftoverPositions } from './prepSchedule';
@@ -6,12 +11,18 @@ import { createPrepSchedule, listLeftoverPositions } from './prepSchedule';
 function createDinnerPlan(fields: Partial<Recipe>, dayIndexes: number[], householdSize = 1) {
   const recipe = createTestRecipe(fields);
   const dates = dayIndexes.map((dayIndex) => addLocalDays(TEST_WEEK_START, dayIndex));
-  return createTestPlan(dates.map((date) => createTestMeal({ date, recipe })), householdSize);
+  return createTestPlan(
+    dates.map((date) => createTestMeal({ date, recipe })),
+    householdSize,
+  );
 }
 
 it('cooks one batch for the household on the day of the first meal', () => {
   expect(createPrepSchedule(createDinnerPlan({ storage: 'fridge' }, [0, 3], 2))).toMatchObject([
-    { date: '2027-01-04', batches: [{ servings: 4, portions: [{ servings: 2 }, { servings: 2 }] }] },
+    {
+      date: '2027-01-04',
+      batches: [{ servings: 4, portions: [{ servings: 2 }, { servings: 2 }] }],
+    },
   ]);
 });
 

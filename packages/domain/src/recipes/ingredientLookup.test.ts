@@ -7,7 +7,15 @@ const knownIngredients: KnownIngredient[] = [
 ];
 
 function createFood(fields: Partial<Food>): Food {
-  return { id: 'food', name: 'Tomato', source: 'generic', nutrients, servingG: 100, portions: [], ...fields };
+  return {
+    id: 'food',
+    name: 'Tomato',
+    source: 'generic',
+    nutrients,
+    servingG: 100,
+    portions: [],
+    ...fields,
+  };
 }
 
 it.each(['tomato', 'Tomatoes, raw', ' FRESH  Tomatoes'])('gives "%s" the known tags', (name) => {

@@ -3,7 +3,8 @@ import { type Restriction, RESTRICTIONS } from '../diet';
 import type { DietTag } from './ingredient';
 import { isSuitable, listRestrictionWarnings, listSuitableRestrictions } from './suitability';
 
-const createTaggedIngredient = (tag: DietTag) => createTestIngredient(tag, 100, { dietTags: [tag] });
+const createTaggedIngredient = (tag: DietTag) =>
+  createTestIngredient(tag, 100, { dietTags: [tag] });
 
 it.each<[DietTag, Restriction[]]>([
   ['beef', ['vegetarian', 'vegan', 'pescatarian', 'jain', 'no_beef']],
@@ -13,7 +14,10 @@ it.each<[DietTag, Restriction[]]>([
   ['fish', ['vegetarian', 'vegan', 'jain']],
   ['scaleless_fish', ['vegetarian', 'vegan', 'kosher', 'jain']],
   ['shellfish', ['vegetarian', 'vegan', 'kosher', 'jain', 'shellfish_free']],
-  ['gelatin', ['vegetarian', 'vegan', 'pescatarian', 'halal', 'kosher', 'jain', 'no_beef', 'no_pork']],
+  [
+    'gelatin',
+    ['vegetarian', 'vegan', 'pescatarian', 'halal', 'kosher', 'jain', 'no_beef', 'no_pork'],
+  ],
   ['animal_rennet', ['vegetarian', 'vegan', 'kosher', 'jain']],
   ['dairy', ['vegan', 'dairy_free']],
   ['egg', ['vegan', 'jain', 'egg_free']],
