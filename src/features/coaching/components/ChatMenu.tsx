@@ -1,0 +1,28 @@
+import type { ChatThread } from '@sorrel/domain';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, MenuSheet } from '@/components';
+import { formatTerm } from '@/components/coaching';
+
+import { useChatMenuActions } from '../hooks/useChatMenuActions';
+import { getThreadPeer } from '../threadPeer';
+
+export function ChatMenu({ thread }: { thread: ChatThread }): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const actions = useChatMenuActions(thread);
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={t('actions.more')} onPress={() => setIsOpen(true)} />
+      <MenuSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={getThreadPeer(thread).name}
+        subtitle={`${thread.subscription.planTitle} · ${formatTerm(thread.subscription)}`}
+        actions={actions}
+      />
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import { type CoachPlan, getThreadId, isFreePlan } from '@sorrel/domain';
+import Check from 'lucide-react-native/icons/check';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, Card, Column, Icon, ListGroup, Row, Sheet, SwitchRow, Text } from '@/components';
+import { CoachingFailureBanner } from '@/components/coaching';
+import { useAccountId } from '@/store';
+
+import { useRestorePurchases } from '../hooks/useEntitlements';
+import { usePurchase } from '../hooks/usePurchase';
+import { useStorePrices } from '../hooks/useStorePrices';
+
+interface PurchaseSheetProps {
+  coach: { id: string; name: string };
+  /** The sheet is open while a plan is given. */
+  plan: CoachPlan | undefined;
+  /** The member's earlier choice for this coach. */
+  wasSharingDiary: boolean;
+  onClose: () => void;
+}
+
+function PlanSummary({ plan, price }: { plan: CoachPlan; price: string }): ReactElement {
+  const { t } = useTranslation('coaching');
+  const benefits = [t('purchase.includesChat'), t('purchase.includesPlans')];
+  if (!isFreePlan(plan)) benefits.push(t('purchase.includesClasses'));
+  return (
+    <Card tone="primary">
+      <Row align="baseline" wrap>
+        <Text variant="display">{price}</Text>
+        <Text color="textSecondary">{t('purchase.forWeeks', { weeks: plan.weeks })}</Text>
+      </Row>
+      <Column gap="sm">
+        {benefits.map((benefit) => (
+          <Row key={benefit}>
+            <Icon icon={Check} size={18} color="primary" strokeWidth={2.25} />
+            <Text style={{ flex: 1 }}>{benefit}</Text>
+          </Row>
+        ))}
+      </Column>
+    </Card>
+  );
+}
+
+function PurchaseForm({
+  coach,
+  plan,
+  wasSharingDiary,
+  onClose,
+}: PurchaseSheetProps & { plan: CoachPlan }): ReactElement {
+  const { t } = useTranslation('coaching');
+  const navigation = useNavigation();
+  const threadId = getThreadId(useAccountId(), coach.id);
+  const [sharesDiary, setSharesDiary] = useState(wasSharingDiary);
+  const { startPlan, failure, isInterrupted } = usePurchase(coach.id, plan);
+  const restorePurchases = useRestorePurchases();
+  const { formatPrice, isUnavailable } = useStorePrices();
+  const terms = { price: formatPrice(plan), weeks: plan.weeks };
+  const isFree = isFreePlan(plan);
+  const startLabel = isFree ? t('purchase.startFree') : t('purchase.subscribe', terms);
+
+  async function submitPurchase(): Promise<void> {
+    if (!(await startPlan(sharesDiary))) return;
+    onClose();
+    navigation.navigate('Chat', { threadId });
+  }
+
+  return (
+    <>
+      <PlanSummary plan={plan} price={terms.price} />
+      <ListGroup footnote={t('purchase.alwaysShared')}>
+        <SwitchRow
+          title={t('purchase.shareDiary')}
+          subtitle={t('purchase.shareDiaryHint')}
+          isOn={sharesDiary}
+          onChange={setSharesDiary}
+        />
+      </ListGroup>
+      {isUnavailable(plan) && <Banner message={t('failures.purchase_unavailable')} />}
+      <CoachingFailureBanner error={failure} />
+      <Button
+        label={isInterrupted ? t('purchase.finish') : startLabel}
+        isDisabled={isUnavailable(plan)}
+        onPress={submitPurchase}
+      />
+      <Text variant="supporting" align="center">
+        {isFree ? t('purchase.freeTerms', terms) : t('purchase.renewalTerms', terms)}
+      </Text>
+      <Row justify="center" gap="none" wrap>
+        <Button
+          variant="plain"
+          size="small"
+          label={t('purchase.restore')}
+          onPress={async () => (await restorePurchases()) && onClose()}
+        />
+        <Button
+          variant="plain"
+          size="small"
+          label={t('purchase.terms')}
+          onPress={() => navigation.navigate('LegalDocument', { documentId: 'terms' })}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function PurchaseSheet({ plan, ...formProps }: PurchaseSheetProps): ReactElement {
+  const { t } = useTranslation('coaching');
+  return (
+    <Sheet
+      isOpen={plan !== undefined}
+      onClose={formProps.onClose}
+      title={plan?.title}
+      subtitle={t('purchase.withCoach', { name: formProps.coach.name })}
+    >
+      {plan && <PurchaseForm {...formProps} plan={plan} />}
+    </Sheet>
+  );
+}

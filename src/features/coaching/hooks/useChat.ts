@@ -1,0 +1,58 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ChatThread } from '@sorrel/domain';
+import { useEffect, useMemo } from 'react';
+
+import { useDeviceState } from '@/store';
+
+import { chatApi } from '../chatApi';
+import { chatOutbox } from '../chatOutbox';
+import { type ChatRow, listChatRows } from '../chatRows';
+
+/** With a round trip, a new message appears within three seconds. */
+const POLL_INTERVAL_MS = 1500;
+
+export interface Chat {
+  thread: ChatThread | undefined;
+  rows: ChatRow[];
+  query: { isError: boolean; isFetching: boolean; error?: unknown; refetch: () => unknown };
+  /** Absent once the first message is loaded. */
+  loadEarlier: (() => unknown) | undefined;
+  isLoadingEarlier: boolean;
+}
+
+export function useChat(threadId: string): Chat {
+  const isFocused = useIsFocused();
+  const { data, isError, isFetching, error } = chatApi.endpoints.pollChat.useQueryState({ threadId });
+  const { refetch } = chatApi.endpoints.pollChat.useQuerySubscription(
+    { threadId, afterSequence: data?.polledSequence },
+    {
+      pollingInterval: isFocused && data ? POLL_INTERVAL_MS : 0,
+      skipPollingIfUnfocused: true,
+      refetchOnMountOrArgChange: true,
+    },
+  );
+  const [loadEarlierMessages, earlierRequest] = chatApi.useLoadEarlierMessagesMutation();
+  const [markThreadRead] = chatApi.useMarkThreadReadMutation();
+  const [outbox] = useDeviceState(chatOutbox);
+
+  // Each poll replaces `data`, so a receipt that failed to send is sent again.
+  useEffect(() => {
+    if (!isFocused || !data || data.thread.unreadCount === 0) return;
+    void markThreadRead({ threadId, sequence: data.polledSequence });
+  }, [isFocused, data, threadId, markThreadRead]);
+
+  const messages = data?.messages;
+  const rows = useMemo(
+    () => listChatRows(messages ?? [], outbox.filter((message) => message.threadId === threadId)),
+    [messages, outbox, threadId],
+  );
+
+  const beforeSequence = messages?.[0]?.sequence ?? 1;
+  return {
+    thread: data?.thread,
+    rows,
+    query: { isError, isFetching, error, refetch },
+    loadEarlier: beforeSequence > 1 ? () => loadEarlierMessages({ threadId, beforeSequence }) : undefined,
+    isLoadingEarlier: earlierRequest.isLoading,
+  };
+}
