@@ -1,0 +1,68 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Lock from 'lucide-react-native/icons/lock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Banner, Button, QueryPlaceholder, Row, Screen } from '@/components';
+import { CoachingFailureBanner, formatTerm } from '@/components/coaching';
+import { getApiFailure, useCurrentDate, useRefetchOnScreenFocus } from '@/store';
+
+import { useGetClientQuery } from '../api';
+import { AttentionBadges } from '../components/AttentionBadges';
+import { ClientDiary } from '../components/ClientDiary';
+import { ClientNotes } from '../components/ClientNotes';
+import { ClientOverview } from '../components/ClientOverview';
+
+export function ClientScreen({ route }: StaticScreenProps<{ memberId: string }>): ReactElement {
+  const { t } = useTranslation('coachConsole');
+  const navigation = useNavigation();
+  const { memberId } = route.params;
+  const query = useGetClientQuery({ memberId, today: useCurrentDate() });
+  useRefetchOnScreenFocus(query.refetch);
+  const client = query.data;
+  const isRefused = getApiFailure(query.error).kind === 'final';
+
+  if (!client || isRefused) {
+    return (
+      <Screen title={t('client.title')}>
+        {isRefused ? <CoachingFailureBanner error={query.error} /> : <QueryPlaceholder query={query} />}
+      </Screen>
+    );
+  }
+  const { name, subscription, threadId, diary } = client;
+  return (
+    <Screen
+      title={name}
+      subtitle={`${subscription.planTitle} · ${formatTerm(subscription)}`}
+      headerLeading={<Avatar name={name} size={40} />}
+      footer={
+        <Row>
+          <Button
+            variant="tinted"
+            icon={MessageCircle}
+            label={t('client.message')}
+            style={{ flex: 1 }}
+            onPress={() => navigation.navigate('Chat', { threadId }, { pop: true })}
+          />
+          <Button
+            icon={CalendarDays}
+            label={t('client.mealPlan')}
+            style={{ flex: 1 }}
+            onPress={() => navigation.navigate('ClientMealPlan', { memberId })}
+          />
+        </Row>
+      }
+    >
+      <AttentionBadges reasons={client.reasons} />
+      <ClientOverview client={client} />
+      {diary ? (
+        <ClientDiary memberId={memberId} lastLoggedDate={diary.recentDays.at(-1)?.date} />
+      ) : (
+        <Banner icon={Lock} title={t('client.privateTitle')} message={t('client.privateMessage', { name })} />
+      )}
+      <ClientNotes client={client} />
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { COACH_LIMITS, type CoachAccount, type CoachDecision, decisionReasonSchema } from '@sorrel/domain';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, Sheet, Text, TextField, useToast } from '@/components';
+import { CoachBackground, CoachingFailureBanner } from '@/components/coaching';
+
+import { useDecideCoachMutation } from '../coachReviewApi';
+
+interface ReasonFormProps {
+  status: 'declined' | 'suspended';
+  onSubmit: (decision: CoachDecision) => Promise<void>;
+  onCancel: () => void;
+}
+
+function ReasonForm({ status, onSubmit, onCancel }: ReasonFormProps): ReactElement {
+  const { t } = useTranslation(['moderation', 'common']);
+  const [text, setText] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const reason = decisionReasonSchema.safeParse(text).data;
+
+  async function submitReason(): Promise<void> {
+    setIsSubmitted(true);
+    if (reason) await onSubmit({ status, reason });
+  }
+
+  return (
+    <>
+      <TextField
+        autoFocus
+        multiline
+        label={t('coaches.reason')}
+        hint={t(`coaches.reasonHint.${status}`)}
+        error={isSubmitted && !reason ? t('coaches.reasonError', COACH_LIMITS.decisionReason) : undefined}
+        maxLength={COACH_LIMITS.decisionReason.max}
+        value={text}
+        onChangeText={setText}
+      />
+      <Button variant="danger" label={t(`coaches.confirm.${status}`)} onPress={submitReason} />
+      <Button variant="plain" label={t('common:actions.back')} onPress={onCancel} />
+    </>
+  );
+}
+
+function CoachReview({ coach, onClose }: { coach: CoachAccount; onClose: () => void }): ReactElement {
+  const { t } = useTranslation('moderation');
+  const showToast = useToast();
+  const [decideCoach, { error }] = useDecideCoachMutation();
+  const [isRefusing, setIsRefusing] = useState(false);
+  const { status, name, decisionReason } = coach;
+  const isPending = status === 'pending';
+
+  async function submitDecision(decision: CoachDecision): Promise<void> {
+    const result = await decideCoach({ coachId: coach.id, decision });
+    if (result.error) return;
+    onClose();
+    showToast({ message: t(`coaches.done.${decision.status}`, { name }) });
+  }
+
+  if (isRefusing) {
+    return (
+      <>
+        <CoachingFailureBanner error={error} />
+        <ReasonForm status={isPending ? 'declined' : 'suspended'} onSubmit={submitDecision} onCancel={() => setIsRefusing(false)} />
+      </>
+    );
+  }
+  return (
+    <>
+      {decisionReason !== undefined && <Banner title={t('coaches.reason')} message={decisionReason} />}
+      <Text weight="medium">{coach.headline}</Text>
+      <CoachBackground coach={coach} />
+      <CoachingFailureBanner error={error} />
+      {(isPending || status === 'suspended') && (
+        <Button label={t(isPending ? 'coaches.approve' : 'coaches.reinstate')} onPress={() => submitDecision({ status: 'approved' })} />
+      )}
+      {(isPending || status === 'approved') && (
+        <Button variant="danger" label={t(isPending ? 'coaches.decline' : 'coaches.suspend')} onPress={() => setIsRefusing(true)} />
+      )}
+    </>
+  );
+}
+
+interface CoachReviewSheetProps {
+  /** The sheet is open while a coach is given. */
+  coach: CoachAccount | undefined;
+  onClose: () => void;
+}
+
+export function CoachReviewSheet({ coach, onClose }: CoachReviewSheetProps): ReactElement {
+  const { t } = useTranslation('coaching');
+  return (
+    <Sheet isOpen={coach !== undefined} onClose={onClose} title={coach?.name} subtitle={coach && t(`kinds.${coach.kind}`)}>
+      {coach && <CoachReview coach={coach} onClose={onClose} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+import { ModerationScreen } from './screens/ModerationScreen';
+
+export const moderationScreens = { Moderation: ModerationScreen };
