@@ -67,7 +67,7 @@ async function readClientDetail(
     targets: findTargetPeriod(targetHistory, latestDate),
     note: (note.get('text') as string | undefined) ?? '',
     diary: activity && {
-      recentDays: activity.recentDays,
+      lastLoggedDate: activity.lastLoggedDate ?? undefined,
       weights: weightRecords.map(({ data }) => data),
       targetWeightKg: profile?.targetWeightKg,
     },

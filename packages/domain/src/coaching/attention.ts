@@ -1,4 +1,6 @@
 import { countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../dates';
+import { calculateMean } from '../statistics';
+import { calculateWeightTrend } from '../weightTrend';
 import { countRemainingDays, isTermEnding, type SubscriptionTerm } from './subscription';
 
 const DAYS_WITHOUT_LOGS_THRESHOLD = 3;
@@ -40,10 +42,6 @@ export interface AttentionInput {
   activity?: ClientActivity;
 }
 
-function calculateMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
 function findLowIntake(activity: ClientActivity, today: LocalDate): AttentionReason | undefined {
   // Today is left out because it is incomplete.
   const dailyKcal = activity.recentDays
@@ -55,18 +53,8 @@ function findLowIntake(activity: ClientActivity, today: LocalDate): AttentionRea
 }
 
 function findRapidLoss(activity: ClientActivity, today: LocalDate): AttentionReason | undefined {
-  const points = activity.recentWeights
-    .map(({ date, kg }) => ({ day: countDaysBetween(today, date), kg }))
-    .filter(({ day }) => day >= -WEIGHT_WINDOW_DAYS);
-  const days = points.map(({ day }) => day);
-  if (Math.max(...days) - Math.min(...days) < DAYS_PER_WEEK) return undefined;
-
-  // A least-squares slope, so that one unusual weigh-in does not decide the result.
-  const meanDay = calculateMean(days);
-  const kgPerDay =
-    calculateMean(points.map(({ day, kg }) => (day - meanDay) * kg)) /
-    calculateMean(days.map((day) => (day - meanDay) ** 2));
-  const kgPerWeek = -kgPerDay * DAYS_PER_WEEK;
+  const weights = activity.recentWeights.filter(({ date }) => countDaysBetween(date, today) <= WEIGHT_WINDOW_DAYS);
+  const kgPerWeek = -(calculateWeightTrend(weights).weeklyChangeKg ?? 0);
   return kgPerWeek > RAPID_LOSS_KG_PER_WEEK ? { type: 'rapidLoss', kgPerWeek } : undefined;
 }
 

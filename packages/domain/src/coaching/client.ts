@@ -18,7 +18,7 @@ export interface ClientSummary {
 }
 
 export interface SharedDiary {
-  recentDays: { date: LocalDate; kcal: number }[];
+  lastLoggedDate?: LocalDate;
   weights: { date: LocalDate; kg: number }[];
   targetWeightKg?: number;
 }

@@ -14,6 +14,7 @@ import { AttentionBadges } from '../components/AttentionBadges';
 import { ClientDiary } from '../components/ClientDiary';
 import { ClientNotes } from '../components/ClientNotes';
 import { ClientOverview } from '../components/ClientOverview';
+import { ClientWeight } from '../components/ClientWeight';
 
 export function ClientScreen({ route }: StaticScreenProps<{ memberId: string }>): ReactElement {
   const { t } = useTranslation('coachConsole');
@@ -58,7 +59,7 @@ export function ClientScreen({ route }: StaticScreenProps<{ memberId: string }>)
       <AttentionBadges reasons={client.reasons} />
       <ClientOverview client={client} />
       {diary ? (
-        <ClientDiary memberId={memberId} lastLoggedDate={diary.recentDays.at(-1)?.date} />
+<><ClientWeight diary={diary} /><ClientDiary memberId={memberId} lastLoggedDate={diary.lastLoggedDate} /></>
       ) : (
         <Banner icon={Lock} title={t('client.privateTitle')} message={t('client.privateMessage', { name })} />
       )}

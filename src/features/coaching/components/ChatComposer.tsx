@@ -18,7 +18,6 @@ export function ChatComposer({ threadId }: { threadId: string }): ReactElement {
         isLabelHidden
         multiline
         minLineCount={1}
-        maxLineCount={5}
         label={t('chat.input')}
         placeholder={t('chat.input')}
         hint={isOutboxFull ? t('chat.outboxFull') : undefined}
