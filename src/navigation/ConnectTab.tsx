@@ -3,6 +3,8 @@ import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, SegmentedControl } from '@/components';
+import { ChatsButton } from '@/features/coaching/components/ChatsButton';
+import { CoachDirectory } from '@/features/coaching/components/CoachDirectory';
 
 type ConnectPaneId = 'coaches' | 'classes' | 'community';
 
@@ -13,7 +15,9 @@ interface ConnectPane {
 }
 
 /** In display order: coaches, classes, community. */
-const PANES: ConnectPane[] = [];
+const PANES: ConnectPane[] = [
+  { id: 'coaches', Content: CoachDirectory, HeaderActions: ChatsButton },
+];
 
 export function ConnectTab({
   route,

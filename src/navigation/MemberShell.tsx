@@ -1,5 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { useEntitlementSync } from '@/features/coaching/hooks/useEntitlements';
+import { useOutboxDelivery } from '@/features/coaching/hooks/useOutboxDelivery';
 import { BadgeCelebration } from '@/features/progress/components/BadgeCelebration';
 import { useReminderScheduling } from '@/features/reminders/hooks/useReminderScheduling';
 import { useStepPull } from '@/features/steps/hooks/useStepPull';
@@ -9,6 +11,8 @@ import { NotificationTapHandler } from './NotificationTapHandler';
 
 /** A component of its own, so that what these hooks subscribe to does not render the tabs. */
 function MemberTasks(): null {
+  useEntitlementSync();
+  useOutboxDelivery();
   useReminderScheduling();
   useStepPull();
   return null;

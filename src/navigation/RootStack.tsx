@@ -2,13 +2,18 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
 import { signedOutScreens, verificationScreens } from '@/features/auth/screens';
+import { coachConsoleScreens } from '@/features/coach-console/screens';
+import { coachingScreens } from '@/features/coaching/screens';
 import { legalScreens } from '@/features/legal/screens';
+import { moderationScreens } from '@/features/moderation/screens';
 import { ProfileLoadingScreen } from '@/features/onboarding/screens/ProfileLoadingScreen';
 import { progressScreens } from '@/features/progress/screens';
 import { reminderScreens } from '@/features/reminders/screens';
 import { settingsScreens } from '@/features/settings/screens';
 import { stepScreens } from '@/features/steps/screens';
 
+import { CoachConsoleRoute } from './CoachConsoleRoute';
+import { CoachProfileRoute } from './CoachProfileRoute';
 import { MainTabs } from './MainTabs';
 import { MemberShell } from './MemberShell';
 import { OnboardingRoute } from './OnboardingRoute';
@@ -36,7 +41,12 @@ export const RootStack = createNativeStackNavigator({
       if: createStageCondition('present'),
       screens: {
         Tabs: { screen: MainTabs, layout: ({ children }) => <MemberShell>{children}</MemberShell> },
+        CoachConsole: CoachConsoleRoute,
+        CoachProfile: CoachProfileRoute,
         Settings: SettingsRoute,
+        ...coachConsoleScreens,
+        ...coachingScreens,
+        ...moderationScreens,
         ...progressScreens,
         ...reminderScreens,
         ...settingsScreens,

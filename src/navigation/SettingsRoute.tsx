@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { VerifyEmailRow } from '@/features/auth/components/VerifyEmailRow';
+import { CoachSettingsRow } from '@/features/coach-console/components/CoachSettingsRow';
+import { SubscriptionsSettingsRow } from '@/features/coaching/components/SubscriptionsSettingsRow';
 import { RemindersRow } from '@/features/reminders/components/RemindersRow';
 import { type SettingsRows, SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 import { StepGoalRow } from '@/features/steps/components/StepGoalRow';
@@ -9,7 +11,7 @@ import { StepSourcesRow } from '@/features/steps/components/StepSourcesRow';
 const ROWS: SettingsRows = {
   identity: [VerifyEmailRow],
   preferences: [RemindersRow, StepSourcesRow, StepGoalRow],
-  community: [],
+  community: [SubscriptionsSettingsRow, CoachSettingsRow],
   account: [],
 };
 

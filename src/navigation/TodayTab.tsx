@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { TodayCoachCard } from '@/features/coaching/components/TodayCoachCard';
 import { HabitCard } from '@/features/habits/components/HabitCard';
 import { StreakBadge } from '@/features/progress/components/StreakBadge';
 import { DueReminderBanner } from '@/features/reminders/components/DueReminderBanner';
@@ -8,6 +9,7 @@ import { StepsCard } from '@/features/steps/components/StepsCard';
 import { TodayScreen } from '@/features/today/screens/TodayScreen';
 
 import { useOpenAddFood } from './addFoodRequest';
+import { RoleCard } from './RoleCard';
 import { useOpenTarget } from './useOpenTarget';
 
 /** Composes Today with what other features add to it; see `TodaySlots`. */
@@ -20,9 +22,15 @@ export function TodayTab(): ReactElement {
       onAddFood={(slot) => openAddFood({ slot })}
       onOpenSettings={() => navigation.dispatch(CommonActions.navigate('Settings'))}
       headerAccessory={<StreakBadge />}
-      topCards={<DueReminderBanner onOpen={openTarget} />}
+      topCards={
+        <>
+          <RoleCard />
+          <DueReminderBanner onOpen={openTarget} />
+        </>
+      }
       stepsCard={<StepsCard />}
       habitCard={<HabitCard />}
+      bottomCards={<TodayCoachCard />}
     />
   );
 }

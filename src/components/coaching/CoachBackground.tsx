@@ -20,7 +20,12 @@ export function CoachBackground({ coach }: { coach: CoachApplication }): ReactEl
         <Text>{coach.bio}</Text>
         <FoodTags cuisines={coach.cuisines} diets={coach.specialties} />
       </Column>
-      <ListRow icon={Award} tone="fat" title={t('profile.credentials')} subtitle={coach.credentials} />
+      <ListRow
+        icon={Award}
+        tone="fat"
+        title={t('profile.credentials')}
+        subtitle={coach.credentials}
+      />
       <ListRow
         icon={Languages}
         tone="protein"

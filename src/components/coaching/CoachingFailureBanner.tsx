@@ -12,7 +12,10 @@ export function CoachingFailureBanner({ error }: { error: unknown }): ReactEleme
   const { t } = useTranslation('coaching');
   const navigation = useNavigation();
   if (error === undefined) return null;
-  const verifyAction = { label: t('verifyEmail'), onPress: () => navigation.navigate('VerifyEmail') };
+  const verifyAction = {
+    label: t('verifyEmail'),
+    onPress: () => navigation.navigate('VerifyEmail'),
+  };
   return (
     <Banner
       tone="warning"

@@ -5,8 +5,7 @@ import { CoachPlanEditorScreen } from './screens/CoachPlanEditorScreen';
 import { CoachProfileEditorScreen } from './screens/CoachProfileEditorScreen';
 
 export const coachConsoleScreens = {
-  // Each client gets their own screen, so that one client's notes never appear under another.
-  Client: { screen: ClientScreen, getId: ({ params }: { params: { memberId: string } }) => params.memberId },
+  Client: ClientScreen,
   ClientMealPlan: ClientMealPlanScreen,
   CoachApplication: CoachApplicationScreen,
   CoachPlanEditor: CoachPlanEditorScreen,

@@ -22,7 +22,9 @@ export function setFailureReason(
   messageId: string,
   failureReason: string | undefined,
 ): OutboxMessage[] {
-  return outbox.map((message) => (message.id === messageId ? { ...message, failureReason } : message));
+  return outbox.map((message) =>
+    message.id === messageId ? { ...message, failureReason } : message,
+  );
 }
 
 export function removeOutboxMessage(

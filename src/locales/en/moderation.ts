@@ -7,7 +7,12 @@ export const moderation = {
   },
   panes: { coaches: 'Coaches' },
   coaches: {
-    statuses: { pending: 'Applications', approved: 'Active', suspended: 'Suspended', declined: 'Declined' },
+    statuses: {
+      pending: 'Applications',
+      approved: 'Active',
+      suspended: 'Suspended',
+      declined: 'Declined',
+    },
     since: {
       pending: 'Applied {{date}}',
       approved: 'Approved {{date}}',

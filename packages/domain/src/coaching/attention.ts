@@ -48,12 +48,14 @@ function findLowIntake(activity: ClientActivity, today: LocalDate): AttentionRea
     .filter(({ date }) => date < today && countDaysBetween(date, today) <= DAYS_PER_WEEK)
     .map(({ kcal }) => kcal);
   if (dailyKcal.length < LOW_INTAKE_MIN_DAY_COUNT) return undefined;
-  const averageKcal = Math.round(calculateMean(dailyKcal));
+  const averageKcal = Math.round(calculateMean(dailyKcal) ?? 0);
   return averageKcal < LOW_INTAKE_KCAL ? { type: 'lowIntake', averageKcal } : undefined;
 }
 
 function findRapidLoss(activity: ClientActivity, today: LocalDate): AttentionReason | undefined {
-  const weights = activity.recentWeights.filter(({ date }) => countDaysBetween(date, today) <= WEIGHT_WINDOW_DAYS);
+  const weights = activity.recentWeights.filter(
+    ({ date }) => countDaysBetween(date, today) <= WEIGHT_WINDOW_DAYS,
+  );
   const kgPerWeek = -(calculateWeightTrend(weights).weeklyChangeKg ?? 0);
   return kgPerWeek > RAPID_LOSS_KG_PER_WEEK ? { type: 'rapidLoss', kgPerWeek } : undefined;
 }

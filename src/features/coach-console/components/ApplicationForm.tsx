@@ -1,5 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { COACH_KINDS, COACH_LIMITS, type CoachAccount, type CoachApplication, coachApplicationSchema } from '@sorrel/domain';
+import {
+  COACH_KINDS,
+  COACH_LIMITS,
+  type CoachAccount,
+  type CoachApplication,
+  coachApplicationSchema,
+} from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -36,14 +42,20 @@ export function ApplicationForm({ declined }: { declined: CoachAccount | null })
       footer={
         <SubmitFooter
           label={t('application.submit')}
-          onSubmit={handleSubmit(async (application) => void (await submitApplication(application)))}
+          onSubmit={handleSubmit(
+            async (application) => void (await submitApplication(application)),
+          )}
           hasFieldErrors={Object.keys(formState.errors).length > 0}
           error={error}
         />
       }
     >
       {declined ? (
-        <Banner tone="warning" title={t('application.declinedTitle')} message={declined.decisionReason ?? ''} />
+        <Banner
+          tone="warning"
+          title={t('application.declinedTitle')}
+          message={declined.decisionReason ?? ''}
+        />
       ) : (
         <Text color="textSecondary">{t('application.introduction')}</Text>
       )}

@@ -19,7 +19,11 @@ const APPEARANCES = {
   planEnding: { tone: 'neutral', icon: Clock },
 } as const;
 
-export function AttentionBadges({ reasons }: { reasons: readonly AttentionReason[] }): ReactElement | null {
+export function AttentionBadges({
+  reasons,
+}: {
+  reasons: readonly AttentionReason[];
+}): ReactElement | null {
   const { t } = useTranslation('coachConsole');
   const { units } = useProfile();
 

@@ -1,10 +1,28 @@
-import { addLocalDays, calculateEntryNutrients, type FoodEntry, type LocalDate, MEAL_SLOTS, sumNutrients } from '@sorrel/domain';
+import {
+  addLocalDays,
+  calculateEntryNutrients,
+  type FoodEntry,
+  type LocalDate,
+  MEAL_SLOTS,
+  sumNutrients,
+} from '@sorrel/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, FoodTile, IconButton, ListRow, MacroChips, QueryPlaceholder, Row, SectionLabel, Text } from '@/components';
+import {
+  Card,
+  Column,
+  FoodTile,
+  IconButton,
+  ListRow,
+  MacroChips,
+  QueryPlaceholder,
+  Row,
+  SectionLabel,
+  Text,
+} from '@/components';
 import { formatFoodAmount, formatKcal, formatRelativeDate } from '@/locales/format';
 import { useCurrentDate } from '@/store';
 
@@ -62,13 +80,26 @@ export function ClientDiary({ memberId, lastLoggedDate }: ClientDiaryProps): Rea
       <SectionLabel title={t('client.diary')} />
       <Card>
         <Row justify="space-between">
-          <IconButton icon={ChevronLeft} label={t('client.previousDay')} onPress={() => setDate(addLocalDays(date, -1))} />
+          <IconButton
+            icon={ChevronLeft}
+            label={t('client.previousDay')}
+            onPress={() => setDate(addLocalDays(date, -1))}
+          />
           <Text variant="rowTitle" aria-live="polite">
             {formatRelativeDate(date, currentDate)}
           </Text>
-          <IconButton icon={ChevronRight} label={t('client.nextDay')} isDisabled={isLastDate} onPress={() => setDate(addLocalDays(date, 1))} />
+          <IconButton
+            icon={ChevronRight}
+            label={t('client.nextDay')}
+            isDisabled={isLastDate}
+            onPress={() => setDate(addLocalDays(date, 1))}
+          />
         </Row>
-        {query.currentData ? <DiaryEntries entries={query.currentData} /> : <QueryPlaceholder query={query} rowCount={2} />}
+        {query.currentData ? (
+          <DiaryEntries entries={query.currentData} />
+        ) : (
+          <QueryPlaceholder query={query} rowCount={2} />
+        )}
       </Card>
     </Column>
   );

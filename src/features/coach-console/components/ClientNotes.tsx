@@ -7,7 +7,11 @@ import { useFailureToast } from '@/components/coaching';
 
 import { useSaveClientNoteMutation } from '../api';
 
-export function ClientNotes({ client: { memberId, note } }: { client: ClientDetail }): ReactElement {
+export function ClientNotes({
+  client: { memberId, note },
+}: {
+  client: ClientDetail;
+}): ReactElement {
   const { t } = useTranslation('coachConsole');
   const showToast = useToast();
   const reportFailure = useFailureToast();

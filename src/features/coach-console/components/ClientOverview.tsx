@@ -17,15 +17,36 @@ export function ClientOverview({ client }: { client: ClientDetail }): ReactEleme
     <ListGroup>
       <ListRow
         icon={Target}
-        title={targets ? t('client.kcalTarget', { kcal: formatKcal(targets.kcalTarget) }) : t('client.targets')}
+        title={
+          targets
+            ? t('client.kcalTarget', { kcal: formatKcal(targets.kcalTarget) })
+            : t('client.targets')
+        }
         subtitle={goal ? t(`client.goals.${goal}`) : t('client.noTargets')}
       >
         {targets && (
-          <MacroChips nutrients={{ kcal: targets.kcalTarget, protein: targets.proteinG, carbs: targets.carbG, fat: targets.fatG }} />
+          <MacroChips
+            nutrients={{
+              kcal: targets.kcalTarget,
+              protein: targets.proteinG,
+              carbs: targets.carbG,
+              fat: targets.fatG,
+            }}
+          />
         )}
       </ListRow>
-      <ListRow icon={ShieldAlert} tone="accent" title={t('client.restrictions')} subtitle={restrictions || t('client.noRestrictions')} />
-      <ListRow icon={Globe} tone="protein" title={t('client.cuisines')} subtitle={cuisines || t('client.anyCuisine')} />
+      <ListRow
+        icon={ShieldAlert}
+        tone="accent"
+        title={t('client.restrictions')}
+        subtitle={restrictions || t('client.noRestrictions')}
+      />
+      <ListRow
+        icon={Globe}
+        tone="protein"
+        title={t('client.cuisines')}
+        subtitle={cuisines || t('client.anyCuisine')}
+      />
     </ListGroup>
   );
 }

@@ -1,4 +1,9 @@
-import { addLocalDays, calculateWeightTrend, listLocalDates, type SharedDiary } from '@sorrel/domain';
+import {
+  addLocalDays,
+  calculateWeightTrend,
+  listLocalDates,
+  type SharedDiary,
+} from '@sorrel/domain';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,11 +15,18 @@ import { useCurrentDate, useProfile } from '@/store';
 const CHART_DAY_COUNT = 30;
 
 /** Weights are shown in the coach's unit. */
-export function ClientWeight({ diary: { weights, targetWeightKg } }: { diary: SharedDiary }): ReactElement {
+export function ClientWeight({
+  diary: { weights, targetWeightKg },
+}: {
+  diary: SharedDiary;
+}): ReactElement {
   const { t } = useTranslation('coachConsole');
   const currentDate = useCurrentDate();
   const unit = useProfile().units.weight;
-  const dates = useMemo(() => listLocalDates(addLocalDays(currentDate, 1 - CHART_DAY_COUNT), CHART_DAY_COUNT), [currentDate]);
+  const dates = useMemo(
+    () => listLocalDates(addLocalDays(currentDate, 1 - CHART_DAY_COUNT), CHART_DAY_COUNT),
+    [currentDate],
+  );
   const { weeklyChangeKg } = calculateWeightTrend(weights);
   const latestKg = weights.at(-1)?.kg;
   return (

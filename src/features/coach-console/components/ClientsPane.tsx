@@ -4,14 +4,29 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Banner, EmptyState, ListGroup, ListRow, QueryPlaceholder, ScreenBody, SearchField } from '@/components';
+import {
+  Avatar,
+  Banner,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  QueryPlaceholder,
+  ScreenBody,
+  SearchField,
+} from '@/components';
 
 import { useClients } from '../hooks/useClients';
 import { AttentionBadges } from './AttentionBadges';
 
 const MIN_SEARCHABLE_COUNT = 8;
 
-function ClientGroup({ title, clients }: { title: string; clients: ClientSummary[] }): ReactElement | null {
+function ClientGroup({
+  title,
+  clients,
+}: {
+  title: string;
+  clients: ClientSummary[];
+}): ReactElement | null {
   const navigation = useNavigation();
   if (clients.length === 0) return null;
   return (
@@ -36,20 +51,32 @@ export function ClientsPane(): ReactElement {
   const query = useClients();
   const [searchText, setSearchText] = useState('');
   const clients = query.data ?? [];
-  const matches = searchText.trim() ? filterByName(clients, searchText, ({ name }) => name) : clients;
+  const matches = searchText.trim()
+    ? filterByName(clients, searchText, ({ name }) => name)
+    : clients;
 
   return (
     <ScreenBody>
       {!query.data && <QueryPlaceholder query={query} />}
       {query.data?.length === 0 && (
-        <EmptyState icon={UsersRound} title={t('clients.emptyTitle')} message={t('clients.emptyMessage')} />
+        <EmptyState
+          icon={UsersRound}
+          title={t('clients.emptyTitle')}
+          message={t('clients.emptyMessage')}
+        />
       )}
       {(clients.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
         <SearchField label={t('clients.search')} value={searchText} onChangeText={setSearchText} />
       )}
       {clients.length > 0 && matches.length === 0 && <Banner message={t('clients.noMatch')} />}
-      <ClientGroup title={t('clients.needsAttention')} clients={matches.filter(({ reasons }) => reasons.length > 0)} />
-      <ClientGroup title={t('clients.onTrack')} clients={matches.filter(({ reasons }) => reasons.length === 0)} />
+      <ClientGroup
+        title={t('clients.needsAttention')}
+        clients={matches.filter(({ reasons }) => reasons.length > 0)}
+      />
+      <ClientGroup
+        title={t('clients.onTrack')}
+        clients={matches.filter(({ reasons }) => reasons.length === 0)}
+      />
     </ScreenBody>
   );
 }

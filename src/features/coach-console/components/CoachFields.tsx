@@ -63,9 +63,24 @@ export function CoachFields({ control }: CoachFieldsProps): ReactElement {
       <CoachTextField control={control} name="name" />
       <CoachTextField control={control} name="headline" minLineCount={2} />
       <CoachTextField control={control} name="bio" minLineCount={5} />
-      <ChoiceField control={control} name="cuisines" options={CUISINES.map((value) => ({ value, label: t(`cuisines.${value}`) }))} />
-      <ChoiceField control={control} name="languages" options={COACH_LANGUAGES.map((value) => ({ value, label: t(`coaching:languages.${value}`) }))} />
-      <ChoiceField control={control} name="specialties" options={RESTRICTIONS.map((value) => ({ value, label: t(`restrictions.${value}`) }))} />
+      <ChoiceField
+        control={control}
+        name="cuisines"
+        options={CUISINES.map((value) => ({ value, label: t(`cuisines.${value}`) }))}
+      />
+      <ChoiceField
+        control={control}
+        name="languages"
+        options={COACH_LANGUAGES.map((value) => ({
+          value,
+          label: t(`coaching:languages.${value}`),
+        }))}
+      />
+      <ChoiceField
+        control={control}
+        name="specialties"
+        options={RESTRICTIONS.map((value) => ({ value, label: t(`restrictions.${value}`) }))}
+      />
     </>
   );
 }

@@ -16,7 +16,9 @@ export function ConsoleCard(): ReactElement {
 
   function getSummary(): string {
     if (attentionCount > 0) return t('today.attention', { count: attentionCount });
-    return clients.length > 0 ? t('today.allWell', { count: clients.length }) : t('today.noClients');
+    return clients.length > 0
+      ? t('today.allWell', { count: clients.length })
+      : t('today.noClients');
   }
 
   return (

@@ -27,13 +27,27 @@ export function PlansPane({ plans }: { plans: CoachPlan[] }): ReactElement {
 
   return (
     <ScreenBody
-      footer={<Button icon={Plus} label={t('plans.create')} onPress={() => navigation.navigate('CoachPlanEditor', {})} />}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('plans.create')}
+          onPress={() => navigation.navigate('CoachPlanEditor', {})}
+        />
+      }
     >
       {plans.length === 0 && (
-        <EmptyState icon={ClipboardList} title={t('plans.emptyTitle')} message={t('plans.emptyMessage')} />
+        <EmptyState
+          icon={ClipboardList}
+          title={t('plans.emptyTitle')}
+          message={t('plans.emptyMessage')}
+        />
       )}
-      {plans.length > 0 && offeredPlans.length === 0 && <Banner tone="warning" message={t('plans.unlisted')} />}
-      {offeredPlans.length > 0 && <ListGroup title={t('plans.offered')}>{offeredPlans.map(renderPlan)}</ListGroup>}
+      {plans.length > 0 && offeredPlans.length === 0 && (
+        <Banner tone="warning" message={t('plans.unlisted')} />
+      )}
+      {offeredPlans.length > 0 && (
+        <ListGroup title={t('plans.offered')}>{offeredPlans.map(renderPlan)}</ListGroup>
+      )}
       {retiredPlans.length > 0 && (
         <ListGroup title={t('plans.retired')} footnote={t('plans.retiredFootnote')}>
           {retiredPlans.map(renderPlan)}

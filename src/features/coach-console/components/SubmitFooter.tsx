@@ -12,7 +12,12 @@ interface SubmitFooterProps {
   error: unknown;
 }
 
-export function SubmitFooter({ label, onSubmit, hasFieldErrors, error }: SubmitFooterProps): ReactElement {
+export function SubmitFooter({
+  label,
+  onSubmit,
+  hasFieldErrors,
+  error,
+}: SubmitFooterProps): ReactElement {
   const { t } = useTranslation('coachConsole');
   return (
     <>

@@ -35,7 +35,9 @@ export function useClientMealPlan(memberId: string, weekStart: LocalDate): Clien
   async function assignDraft(): Promise<boolean> {
     if (!draft || (await assignMealPlan({ memberId, ...draft })).error) return false;
     await query.refetch();
-    setDrafts((current) => (current[weekStart] === draft ? { ...current, [weekStart]: undefined } : current));
+    setDrafts((current) =>
+      current[weekStart] === draft ? { ...current, [weekStart]: undefined } : current,
+    );
     return true;
   }
 
@@ -45,7 +47,8 @@ export function useClientMealPlan(memberId: string, weekStart: LocalDate): Clien
     assignedAt: assigned?.assignedAt,
     hasDraft: draft !== undefined,
     hasAnyDraft: Object.values(drafts).some(Boolean),
-    editPlan: (plan) => setDrafts((current) => ({ ...current, [plan.date]: { plan, messageId: createUuid() } })),
+    editPlan: (plan) =>
+      setDrafts((current) => ({ ...current, [plan.date]: { plan, messageId: createUuid() } })),
     assignDraft,
     assignError,
   };

@@ -12,7 +12,10 @@ interface ClientsQuery {
 }
 
 export function useClients(): ClientsQuery {
-  const query = useListClientsQuery({ today: useCurrentDate() }, { refetchOnMountOrArgChange: true });
+  const query = useListClientsQuery(
+    { today: useCurrentDate() },
+    { refetchOnMountOrArgChange: true },
+  );
   useRefetchOnScreenFocus(query.refetch);
   return query;
 }

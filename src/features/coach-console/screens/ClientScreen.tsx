@@ -22,19 +22,25 @@ export function ClientScreen({ route }: StaticScreenProps<{ memberId: string }>)
   const { memberId } = route.params;
   const query = useGetClientQuery({ memberId, today: useCurrentDate() });
   useRefetchOnScreenFocus(query.refetch);
-  const client = query.data;
+  // `data` is still the previous client's while another one loads.
+  const client = query.data?.memberId === memberId ? query.data : undefined;
   const isRefused = getApiFailure(query.error).kind === 'final';
 
   if (!client || isRefused) {
     return (
       <Screen title={t('client.title')}>
-        {isRefused ? <CoachingFailureBanner error={query.error} /> : <QueryPlaceholder query={query} />}
+        {isRefused ? (
+          <CoachingFailureBanner error={query.error} />
+        ) : (
+          <QueryPlaceholder query={query} />
+        )}
       </Screen>
     );
   }
   const { name, subscription, threadId, diary } = client;
   return (
     <Screen
+      key={memberId}
       title={name}
       subtitle={`${subscription.planTitle} · ${formatTerm(subscription)}`}
       headerLeading={<Avatar name={name} size={40} />}
@@ -59,9 +65,16 @@ export function ClientScreen({ route }: StaticScreenProps<{ memberId: string }>)
       <AttentionBadges reasons={client.reasons} />
       <ClientOverview client={client} />
       {diary ? (
-<><ClientWeight diary={diary} /><ClientDiary memberId={memberId} lastLoggedDate={diary.lastLoggedDate} /></>
+        <>
+          <ClientWeight diary={diary} />
+          <ClientDiary memberId={memberId} lastLoggedDate={diary.lastLoggedDate} />
+        </>
       ) : (
-        <Banner icon={Lock} title={t('client.privateTitle')} message={t('client.privateMessage', { name })} />
+        <Banner
+          icon={Lock}
+          title={t('client.privateTitle')}
+          message={t('client.privateMessage', { name })}
+        />
       )}
       <ClientNotes client={client} />
     </Screen>

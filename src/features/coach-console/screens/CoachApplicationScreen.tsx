@@ -31,18 +31,25 @@ function ApplicationStatus({ account }: { account: CoachAccount }): ReactElement
         icon={CirclePause}
         tone="warning"
         title={t('application.suspendedTitle')}
-        message={t('application.suspendedMessage', { reason: account.decisionReason })}
+        message={t('application.suspendedMessage', { reason: account.decisionReason ?? '' })}
       />
     );
   }
-  return <EmptyState icon={Hourglass} title={t('application.pendingTitle')} message={t('application.pendingMessage')} />;
+  return (
+    <EmptyState
+      icon={Hourglass}
+      title={t('application.pendingTitle')}
+      message={t('application.pendingMessage')}
+    />
+  );
 }
 
 export function CoachApplicationScreen(): ReactElement {
   const { t } = useTranslation('coachConsole');
   const query = useGetCoachAccountQuery(undefined, { refetchOnMountOrArgChange: true });
   const account = query.data;
-  if (account === null || account?.status === 'declined') return <ApplicationForm declined={account} />;
+  if (account === null || account?.status === 'declined')
+    return <ApplicationForm declined={account} />;
   return (
     <Screen title={t('application.settingsTitle')}>
       {account ? <ApplicationStatus account={account} /> : <QueryPlaceholder query={query} />}

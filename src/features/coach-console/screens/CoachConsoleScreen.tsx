@@ -37,7 +37,11 @@ export function CoachConsoleScreen({ classesPane }: CoachConsoleScreenProps): Re
 
   // A new coach has no clients until they offer a plan.
   if (!selectedPaneId) setSelectedPaneId(account.plans.length === 0 ? 'plans' : 'clients');
-  const panes = { clients: <ClientsPane />, plans: <PlansPane plans={account.plans} />, classes: classesPane };
+  const panes = {
+    clients: <ClientsPane />,
+    plans: <PlansPane plans={account.plans} />,
+    classes: classesPane,
+  };
   return (
     <Screen
       title={t('title')}
@@ -45,13 +49,24 @@ export function CoachConsoleScreen({ classesPane }: CoachConsoleScreenProps): Re
       isScrollable={false}
       headerActions={
         <>
-          <IconButton icon={MessageCircle} label={t('coaching:chats.open')} onPress={() => navigation.navigate('Chats')} />
-          <IconButton icon={UserRoundPen} label={t('editProfile')} onPress={() => navigation.navigate('CoachProfileEditor')} />
+          <IconButton
+            icon={MessageCircle}
+            label={t('coaching:chats.open')}
+            onPress={() => navigation.navigate('Chats')}
+          />
+          <IconButton
+            icon={UserRoundPen}
+            label={t('editProfile')}
+            onPress={() => navigation.navigate('CoachProfileEditor')}
+          />
         </>
       }
       toolbar={
         <SegmentedControl
-          options={PANE_IDS.filter((id) => panes[id]).map((id) => ({ value: id, label: t(`panes.${id}`) }))}
+          options={PANE_IDS.filter((id) => panes[id]).map((id) => ({
+            value: id,
+            label: t(`panes.${id}`),
+          }))}
           value={selectedPaneId}
           onChange={setSelectedPaneId}
         />

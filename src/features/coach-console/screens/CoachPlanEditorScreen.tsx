@@ -13,7 +13,16 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
-import { Button, Chip, Field, FormTextField, Row, Screen, SegmentedControl, useDiscardGuard } from '@/components';
+import {
+  Button,
+  Chip,
+  Field,
+  FormTextField,
+  Row,
+  Screen,
+  SegmentedControl,
+  useDiscardGuard,
+} from '@/components';
 import { formatListPrice, useFailureToast } from '@/components/coaching';
 
 import { useSaveCoachPlanMutation, useSetCoachPlanActiveMutation } from '../api';
@@ -21,7 +30,9 @@ import { SubmitFooter } from '../components/SubmitFooter';
 
 const NEW_PLAN: CoachPlanInput = { title: '', description: '', weeks: 4, priceUsd: 19 };
 
-export function CoachPlanEditorScreen({ route }: StaticScreenProps<{ plan?: CoachPlan }>): ReactElement {
+export function CoachPlanEditorScreen({
+  route,
+}: StaticScreenProps<{ plan?: CoachPlan }>): ReactElement {
   const { t } = useTranslation(['coachConsole', 'coaching']);
   const navigation = useNavigation();
   const reportFailure = useFailureToast();
@@ -74,7 +85,10 @@ export function CoachPlanEditorScreen({ route }: StaticScreenProps<{ plan?: Coac
         <SegmentedControl
           role="radio"
           accessibilityLabel={t('plans.weeks')}
-          options={PLAN_WEEK_OPTIONS.map((value) => ({ value, label: t('coaching:price.weeks', { weeks: value }) }))}
+          options={PLAN_WEEK_OPTIONS.map((value) => ({
+            value,
+            label: t('coaching:price.weeks', { weeks: value }),
+          }))}
           value={weeks.value}
           onChange={weeks.onChange}
         />
@@ -93,7 +107,11 @@ export function CoachPlanEditorScreen({ route }: StaticScreenProps<{ plan?: Coac
         </Row>
       </Field>
       {plan && (
-        <Button variant="neutral" label={t(plan.active ? 'plans.retire' : 'plans.offerAgain')} onPress={toggleActive} />
+        <Button
+          variant="neutral"
+          label={t(plan.active ? 'plans.retire' : 'plans.offerAgain')}
+          onPress={toggleActive}
+        />
       )}
     </Screen>
   );

@@ -7,7 +7,15 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, ListGroup, ListRow, QueryPlaceholder, Screen, useDiscardGuard, useToast } from '@/components';
+import {
+  IconButton,
+  ListGroup,
+  ListRow,
+  QueryPlaceholder,
+  Screen,
+  useDiscardGuard,
+  useToast,
+} from '@/components';
 
 import { useGetCoachAccountQuery, useUpdateCoachProfileMutation } from '../api';
 import { CoachFields } from '../components/CoachFields';
@@ -35,7 +43,11 @@ function CoachProfileForm({ account }: { account: CoachAccount }): ReactElement 
     <Screen
       title={t('profile.title')}
       headerActions={
-        <IconButton icon={Eye} label={t('profile.preview')} onPress={() => navigation.navigate('CoachProfile', { coachId: account.id })} />
+        <IconButton
+          icon={Eye}
+          label={t('profile.preview')}
+          onPress={() => navigation.navigate('CoachProfile', { coachId: account.id })}
+        />
       }
       footer={
         <SubmitFooter
@@ -48,7 +60,11 @@ function CoachProfileForm({ account }: { account: CoachAccount }): ReactElement 
     >
       <CoachFields control={control} />
       <ListGroup footnote={t('profile.reviewed')}>
-        <ListRow icon={BadgeCheck} title={t(`coaching:kinds.${account.kind}`)} subtitle={account.credentials} />
+        <ListRow
+          icon={BadgeCheck}
+          title={t(`coaching:kinds.${account.kind}`)}
+          subtitle={account.credentials}
+        />
       </ListGroup>
     </Screen>
   );

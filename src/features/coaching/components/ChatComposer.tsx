@@ -27,7 +27,13 @@ export function ChatComposer({ threadId }: { threadId: string }): ReactElement {
         style={styles.field}
       />
       <View style={styles.send}>
-        <IconButton variant="filled" icon={ArrowUp} label={t('chat.send')} isDisabled={!canSend} onPress={sendDraft} />
+        <IconButton
+          variant="filled"
+          icon={ArrowUp}
+          label={t('chat.send')}
+          isDisabled={!canSend}
+          onPress={sendDraft}
+        />
       </View>
     </Row>
   );

@@ -40,7 +40,10 @@ export function CoachCard({ coach, formatPrice }: CoachCardProps): ReactElement 
         ) : (
           <Row gap="xs">
             <Icon icon={Star} size={15} color="fat" />
-            <Text variant="rowTitle" aria-label={t('directory.rating', { rating: formatRating(rating) })}>
+            <Text
+              variant="rowTitle"
+              aria-label={t('directory.rating', { rating: formatRating(rating) })}
+            >
               {formatRating(rating)}
             </Text>
           </Row>
@@ -60,4 +63,7 @@ export function CoachCard({ coach, formatPrice }: CoachCardProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ name: { flexShrink: 1, fontSize: 16 }, price: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+  name: { flexShrink: 1, fontSize: 16 },
+  price: { flexShrink: 0 },
+});

@@ -30,7 +30,10 @@ export function CoachDirectory(): ReactElement {
     <EmptyState
       title={t('directory.emptyTitle')}
       message={t('directory.emptyMessage')}
-      action={{ label: t('directory.apply'), onPress: () => navigation.navigate('CoachApplication') }}
+      action={{
+        label: t('directory.apply'),
+        onPress: () => navigation.navigate('CoachApplication'),
+      }}
     />
   );
   return (

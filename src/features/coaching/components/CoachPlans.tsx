@@ -43,7 +43,9 @@ export function CoachPlans({ coach, subscription }: CoachPlansProps): ReactEleme
             <Button
               variant="tinted"
               size="small"
-              label={t(subscription?.planId === plan.id ? 'profile.renewPlan' : 'profile.choosePlan')}
+              label={t(
+                subscription?.planId === plan.id ? 'profile.renewPlan' : 'profile.choosePlan',
+              )}
               accessibilityLabel={t('profile.choosePlanLabel', { title: plan.title })}
               onPress={() => setSelectedPlanId(plan.id)}
             />

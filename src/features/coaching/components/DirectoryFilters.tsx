@@ -54,7 +54,10 @@ export function DirectoryFilters({ filter, onChange }: DirectoryFiltersProps): R
   const formatMaxPrice = (amount: number): string =>
     amount === 0 ? t('price.free') : t('directory.upTo', { price: formatUsd(amount) });
 
-  function getChipProps<Key extends keyof DirectoryFilter, Value extends NonNullable<DirectoryFilter[Key]>>(
+  function getChipProps<
+    Key extends keyof DirectoryFilter,
+    Value extends NonNullable<DirectoryFilter[Key]>,
+  >(
     key: Key,
     values: readonly Value[],
     getLabel: (value: Value) => string,

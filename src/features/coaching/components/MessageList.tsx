@@ -37,7 +37,13 @@ function EmptyChat({ thread }: { thread: ChatThread }): ReactElement {
   );
 }
 
-export function MessageList({ chat, thread }: { chat: Chat; thread: ChatThread }): ReactElement | null {
+export function MessageList({
+  chat,
+  thread,
+}: {
+  chat: Chat;
+  thread: ChatThread;
+}): ReactElement | null {
   const { t } = useTranslation('coaching');
   const currentDate = useCurrentDate();
   const listRef = useRef<FlatList<ChatRow>>(null);
@@ -64,7 +70,12 @@ export function MessageList({ chat, thread }: { chat: Chat; thread: ChatThread }
       onEndReached={() => isLoadingEarlier || loadEarlier?.()}
       ListFooterComponent={
         loadEarlier && (
-          <Button variant="plain" label={t('chat.showEarlier')} isLoading={isLoadingEarlier} onPress={loadEarlier} />
+          <Button
+            variant="plain"
+            label={t('chat.showEarlier')}
+            isLoading={isLoadingEarlier}
+            onPress={loadEarlier}
+          />
         )
       }
       renderItem={({ item, index }) => (
@@ -87,7 +98,12 @@ export function MessageList({ chat, thread }: { chat: Chat; thread: ChatThread }
 
 const styles = StyleSheet.create({
   // The list is inverted, so `flex-end` puts a short chat at the top.
-  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
   row: { paddingVertical: spacing.xs },
   day: { marginTop: spacing.md },
 });

@@ -4,7 +4,18 @@ import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Card, Column, Icon, ListGroup, Row, Sheet, SwitchRow, Text } from '@/components';
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  Icon,
+  ListGroup,
+  Row,
+  Sheet,
+  SwitchRow,
+  Text,
+} from '@/components';
 import { CoachingFailureBanner } from '@/components/coaching';
 import { useAccountId } from '@/store';
 
@@ -23,7 +34,7 @@ interface PurchaseSheetProps {
 
 function PlanSummary({ plan, price }: { plan: CoachPlan; price: string }): ReactElement {
   const { t } = useTranslation('coaching');
-  const benefits = [t('purchase.includesChat'), t('purchase.includesPlans')];
+  const benefits: string[] = [t('purchase.includesChat'), t('purchase.includesPlans')];
   if (!isFreePlan(plan)) benefits.push(t('purchase.includesClasses'));
   return (
     <Card tone="primary">

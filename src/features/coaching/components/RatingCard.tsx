@@ -20,7 +20,13 @@ export function RatingCard({ thread: { coach, ownRating } }: { thread: ChatThrea
   const title = t('rating.title', { name: coach.name });
 
   if (ownRating !== undefined) {
-    return <Banner tone="fat" icon={Star} message={t('rating.thanks', { name: coach.name, rating: ownRating })} />;
+    return (
+      <Banner
+        tone="fat"
+        icon={Star}
+        message={t('rating.thanks', { name: coach.name, rating: ownRating })}
+      />
+    );
   }
   return (
     <Card>
@@ -59,5 +65,10 @@ export function RatingCard({ thread: { coach, ownRating } }: { thread: ChatThrea
 }
 
 const styles = StyleSheet.create({
-  star: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  star: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

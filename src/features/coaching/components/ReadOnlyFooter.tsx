@@ -38,7 +38,10 @@ export function ReadOnlyFooter({ thread, onRenew }: ReadOnlyFooterProps): ReactE
       {canRenew && renewalPlan && (
         <Button
           label={t('chat.renew', {
-            price: t('price.forWeeks', { price: formatPrice(renewalPlan), weeks: renewalPlan.weeks }),
+            price: t('price.forWeeks', {
+              price: formatPrice(renewalPlan),
+              weeks: renewalPlan.weeks,
+            }),
           })}
           onPress={onRenew}
         />

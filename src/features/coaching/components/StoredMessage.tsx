@@ -34,8 +34,12 @@ function MealPlanBubble({ thread, weekStart, averageKcal }: MealPlanBubbleProps)
         <IconTile icon={CalendarDays} />
         <Column gap="none" style={{ flexShrink: 1 }}>
           <Text variant="rowTitle">{t(isOwn ? 'chat.mealPlanCoach' : 'chat.mealPlanMember')}</Text>
-          <Text variant="supporting">{t('chat.mealPlanWeek', { date: formatDate(weekStart, 'short') })}</Text>
-          <Text variant="supporting">{t('chat.mealPlanDetail', { kcal: formatKcal(averageKcal) })}</Text>
+          <Text variant="supporting">
+            {t('chat.mealPlanWeek', { date: formatDate(weekStart, 'short') })}
+          </Text>
+          <Text variant="supporting">
+            {t('chat.mealPlanDetail', { kcal: formatKcal(averageKcal) })}
+          </Text>
         </Column>
         {canOpen && <Icon icon={ChevronRight} size={18} />}
       </Row>
@@ -68,7 +72,11 @@ export function StoredMessage({ message, thread, isNewest }: StoredMessageProps)
   return (
     <Column gap="xs">
       {content.type === 'mealPlan' ? (
-        <MealPlanBubble thread={thread} weekStart={content.weekStart} averageKcal={content.averageKcal} />
+        <MealPlanBubble
+          thread={thread}
+          weekStart={content.weekStart}
+          averageKcal={content.averageKcal}
+        />
       ) : (
         <MessageBubble
           isOwn={isOwn}
@@ -84,7 +92,12 @@ export function StoredMessage({ message, thread, isNewest }: StoredMessageProps)
         </MessageBubble>
       )}
       {(isNewest || isTimeShown) && (
-        <Text variant="caption" weight="regular" color="textSecondary" align={isOwn ? 'right' : undefined}>
+        <Text
+          variant="caption"
+          weight="regular"
+          color="textSecondary"
+          align={isOwn ? 'right' : undefined}
+        >
           {getCaption()}
         </Text>
       )}

@@ -44,7 +44,9 @@ export function SubscriptionCard({ thread }: { thread: ChatThread }): ReactEleme
           subtitle={t(sharesDiary ? 'subscriptions.sharingOn' : 'subscriptions.sharingOff')}
           isOn={sharesDiary}
           isDisabled={sharingRequest.isLoading}
-          onChange={(isOn) => void reportFailure(setDiarySharing({ coachId: coach.id, sharesDiary: isOn }))}
+          onChange={(isOn) =>
+            void reportFailure(setDiarySharing({ coachId: coach.id, sharesDiary: isOn }))
+          }
         />
       )}
       {canManage && (

@@ -16,7 +16,12 @@ export function UnreadBadge({ count, style }: UnreadBadgeProps): ReactElement | 
   if (count === 0) return null;
   return (
     <View style={[styles.badge, style]}>
-      <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1.3} aria-label={t('chats.unread', { count })}>
+      <Text
+        variant="caption"
+        color="onPrimary"
+        maxFontSizeMultiplier={1.3}
+        aria-label={t('chats.unread', { count })}
+      >
         {count}
       </Text>
     </View>

@@ -8,7 +8,12 @@ import { formatCoachingFailure } from '@/components/coaching';
 import { useIsOnline } from '@/services/network/useIsOnline';
 import { useDeviceState } from '@/store';
 
-import { chatOutbox, type OutboxMessage, removeOutboxMessage, setFailureReason } from '../chatOutbox';
+import {
+  chatOutbox,
+  type OutboxMessage,
+  removeOutboxMessage,
+  setFailureReason,
+} from '../chatOutbox';
 import { MessageBubble } from './MessageBubble';
 
 export function UnsentMessage({ message }: { message: OutboxMessage }): ReactElement {
@@ -25,7 +30,12 @@ export function UnsentMessage({ message }: { message: OutboxMessage }): ReactEle
       <MessageBubble isOwn isFilled={!isFailed} onPress={() => setIsMenuOpen(isFailed)}>
         <Text color={isFailed ? 'text' : 'onPrimary'}>{text}</Text>
       </MessageBubble>
-      <Text variant="caption" weight="regular" color={isFailed ? 'danger' : 'textSecondary'} align="right">
+      <Text
+        variant="caption"
+        weight="regular"
+        color={isFailed ? 'danger' : 'textSecondary'}
+        align="right"
+      >
         {isFailed ? t('chat.notSent') : pendingCaption}
       </Text>
       <MenuSheet

@@ -22,7 +22,14 @@ export interface Chat {
 
 export function useChat(threadId: string): Chat {
   const isFocused = useIsFocused();
-  const { data, isError, isFetching, error } = chatApi.endpoints.pollChat.useQueryState({ threadId });
+  const {
+    currentData: data,
+    isError,
+    isFetching,
+    error,
+  } = chatApi.endpoints.pollChat.useQueryState({
+    threadId,
+  });
   const { refetch } = chatApi.endpoints.pollChat.useQuerySubscription(
     { threadId, afterSequence: data?.polledSequence },
     {
@@ -43,7 +50,11 @@ export function useChat(threadId: string): Chat {
 
   const messages = data?.messages;
   const rows = useMemo(
-    () => listChatRows(messages ?? [], outbox.filter((message) => message.threadId === threadId)),
+    () =>
+      listChatRows(
+        messages ?? [],
+        outbox.filter((message) => message.threadId === threadId),
+      ),
     [messages, outbox, threadId],
   );
 
@@ -52,7 +63,8 @@ export function useChat(threadId: string): Chat {
     thread: data?.thread,
     rows,
     query: { isError, isFetching, error, refetch },
-    loadEarlier: beforeSequence > 1 ? () => loadEarlierMessages({ threadId, beforeSequence }) : undefined,
+    loadEarlier:
+      beforeSequence > 1 ? () => loadEarlierMessages({ threadId, beforeSequence }) : undefined,
     isLoadingEarlier: earlierRequest.isLoading,
   };
 }

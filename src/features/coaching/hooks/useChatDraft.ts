@@ -19,7 +19,10 @@ interface ChatDraft {
 
 export function useChatDraft(threadId: string): ChatDraft {
   const { clock } = useServices();
-  const draftState = useMemo(() => defineDeviceState(`chatDraft:${threadId}`, z.string(), ''), [threadId]);
+  const draftState = useMemo(
+    () => defineDeviceState(`chatDraft:${threadId}`, z.string(), ''),
+    [threadId],
+  );
   const [text, setText] = useDeviceState(draftState);
   const [outbox, setOutbox] = useDeviceState(chatOutbox);
   const isOutboxFull = outbox.length >= MAX_OUTBOX_LENGTH;

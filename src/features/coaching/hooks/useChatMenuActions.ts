@@ -6,7 +6,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { MenuAction } from '@/components';
 
-export function useChatMenuActions({ side, member, coach, subscription }: ChatThread): MenuAction[] {
+export function useChatMenuActions({
+  side,
+  member,
+  coach,
+  subscription,
+}: ChatThread): MenuAction[] {
   const { t } = useTranslation('coaching');
   const navigation = useNavigation();
 
@@ -16,7 +21,11 @@ export function useChatMenuActions({ side, member, coach, subscription }: ChatTh
       icon: UserRound,
       onPress: () => navigation.navigate('CoachProfile', { coachId: coach.id }, { pop: true }),
     },
-    { label: t('chat.manage'), icon: Settings2, onPress: () => navigation.navigate('Subscriptions') },
+    {
+      label: t('chat.manage'),
+      icon: Settings2,
+      onPress: () => navigation.navigate('Subscriptions'),
+    },
   ];
   const clientAction: MenuAction = {
     label: t('chat.viewClient'),

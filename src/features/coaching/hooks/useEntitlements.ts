@@ -42,7 +42,9 @@ export function useEntitlementSync(): void {
     if (!isOnline) return;
     async function syncEntitlements(): Promise<void> {
       try {
-        const unsent = (await billing.entitlement(memberId)).filter((item) => !sentEntitlements.has(item));
+        const unsent = (await billing.entitlement(memberId)).filter(
+          (item) => !sentEntitlements.has(item),
+        );
         await mirrorEntitlements(unsent);
         unsent.forEach((item) => sentEntitlements.add(item));
       } catch (error) {

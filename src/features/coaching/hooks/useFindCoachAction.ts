@@ -6,6 +6,11 @@ export function useFindCoachAction(): { label: string; onPress: () => void } {
   const navigation = useNavigation();
   return {
     label: t('chats.findCoach'),
-    onPress: () => navigation.navigate('Tabs', { screen: 'Connect', params: { pane: 'coaches' } }, { pop: true }),
+    onPress: () =>
+      navigation.navigate(
+        'Tabs',
+        { screen: 'Connect', params: { pane: 'coaches' } },
+        { pop: true },
+      ),
   };
 }

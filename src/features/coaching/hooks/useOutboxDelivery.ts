@@ -4,7 +4,12 @@ import { useIsOnline } from '@/services/network/useIsOnline';
 import { getApiFailure, useDeviceState } from '@/store';
 
 import { chatApi } from '../chatApi';
-import { chatOutbox, type OutboxMessage, removeOutboxMessage, setFailureReason } from '../chatOutbox';
+import {
+  chatOutbox,
+  type OutboxMessage,
+  removeOutboxMessage,
+  setFailureReason,
+} from '../chatOutbox';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;

@@ -44,7 +44,8 @@ export function usePurchase(coachId: string, plan: CoachPlan): Purchase {
 
     const result = await billing.purchase(productId, { ...selection, memberId });
     if (result.status === 'cancelled') return 'cancelled';
-    if (result.status !== 'purchased') return { kind: 'final', reason: `purchase_${result.status}` };
+    if (result.status !== 'purchased')
+      return { kind: 'final', reason: `purchase_${result.status}` };
 
     const { signedEntitlement } = result;
     const { error } = await mirrorEntitlement({ signedEntitlement, sharesDiary });

@@ -17,7 +17,9 @@ export function useStorePrices(): StorePrices {
   const { billing, crashReporter } = useServices();
   const [products, setProducts] = useState<BillingProduct[]>();
   useEffect(() => {
-    billing.listProducts(PRODUCT_IDS).then(setProducts, (error) => crashReporter.recordError(error));
+    billing
+      .listProducts(PRODUCT_IDS)
+      .then(setProducts, (error) => crashReporter.recordError(error));
   }, [billing, crashReporter]);
 
   const findProduct = (price: PlanPrice): BillingProduct | undefined =>

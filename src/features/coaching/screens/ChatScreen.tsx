@@ -25,7 +25,11 @@ export function ChatScreen({ route }: StaticScreenProps<{ threadId: string }>): 
   if (!thread || isRefused) {
     return (
       <Screen title={t('chats.title')}>
-        {isRefused ? <CoachingFailureBanner error={query.error} /> : <QueryPlaceholder query={query} />}
+        {isRefused ? (
+          <CoachingFailureBanner error={query.error} />
+        ) : (
+          <QueryPlaceholder query={query} />
+        )}
       </Screen>
     );
   }

@@ -7,7 +7,16 @@ import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, Column, EmptyState, QueryPlaceholder, Row, Screen, Text } from '@/components';
+import {
+  Badge,
+  Button,
+  Column,
+  EmptyState,
+  QueryPlaceholder,
+  Row,
+  Screen,
+  Text,
+} from '@/components';
 import { CoachAvatar, CoachBackground } from '@/components/coaching';
 import { getApiFailure } from '@/store';
 
@@ -36,7 +45,11 @@ function CoachIntroduction({ coach }: { coach: CoachDetail }): ReactElement {
         {rating === undefined ? (
           <Badge tone="accent" label={t('directory.isNew')} />
         ) : (
-          <Badge tone="fat" icon={Star} label={t('profile.ratingCount', { rating: formatRating(rating), count })} />
+          <Badge
+            tone="fat"
+            icon={Star}
+            label={t('profile.ratingCount', { rating: formatRating(rating), count })}
+          />
         )}
         <Badge icon={BadgeCheck} label={t('directory.verified')} />
       </Row>
@@ -51,7 +64,10 @@ interface CoachProfileScreenProps {
   classesSection?: ReactNode;
 }
 
-export function CoachProfileScreen({ coachId, classesSection }: CoachProfileScreenProps): ReactElement {
+export function CoachProfileScreen({
+  coachId,
+  classesSection,
+}: CoachProfileScreenProps): ReactElement {
   const { t } = useTranslation('coaching');
   const navigation = useNavigation();
   const findCoachAction = useFindCoachAction();

@@ -26,7 +26,9 @@ export function SubscriptionsScreen(): ReactElement {
           action={findCoachAction}
         />
       )}
-      {threads?.map((thread) => <SubscriptionCard key={thread.id} thread={thread} />)}
+      {threads?.map((thread) => (
+        <SubscriptionCard key={thread.id} thread={thread} />
+      ))}
       <Button variant="plain" label={t('purchase.restore')} onPress={restorePurchases} />
     </Screen>
   );

@@ -1,10 +1,25 @@
-import { COACH_LIMITS, COACH_STATUSES, type CoachAccount, type CoachStatus, toLocalDate } from '@sorrel/domain';
+import {
+  COACH_LIMITS,
+  COACH_STATUSES,
+  type CoachAccount,
+  type CoachStatus,
+  toLocalDate,
+} from '@sorrel/domain';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Card, Chip, Column, EmptyState, ListRow, PagedList, SearchField, Text } from '@/components';
+import {
+  Card,
+  Chip,
+  Column,
+  EmptyState,
+  ListRow,
+  PagedList,
+  SearchField,
+  Text,
+} from '@/components';
 import { CoachAvatar, formatCoachSubtitle } from '@/components/coaching';
 import { formatDate } from '@/locales/format';
 import { spacing } from '@/theme';
@@ -12,12 +27,23 @@ import { spacing } from '@/theme';
 import { useListCoachAccountsInfiniteQuery } from '../coachReviewApi';
 import { CoachReviewSheet } from './CoachReviewSheet';
 
-function CoachAccountCard({ coach, onPress }: { coach: CoachAccount; onPress: () => void }): ReactElement {
+function CoachAccountCard({
+  coach,
+  onPress,
+}: {
+  coach: CoachAccount;
+  onPress: () => void;
+}): ReactElement {
   const { t } = useTranslation('moderation');
   const date = formatDate(toLocalDate(coach.statusChangedAt), 'short');
   return (
     <Card style={styles.card}>
-      <ListRow leading={<CoachAvatar coach={coach} />} title={coach.name} subtitle={formatCoachSubtitle(coach)} onPress={onPress}>
+      <ListRow
+        leading={<CoachAvatar coach={coach} />}
+        title={coach.name}
+        subtitle={formatCoachSubtitle(coach)}
+        onPress={onPress}
+      >
         <Text variant="supporting">{t(`coaches.since.${coach.status}`, { date })}</Text>
       </ListRow>
     </Card>
@@ -30,12 +56,20 @@ export function CoachReviewPane(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [selectedCoach, setSelectedCoach] = useState<CoachAccount>();
   const namePrefix = searchText.trim();
-  const query = useListCoachAccountsInfiniteQuery({ status, namePrefix }, { refetchOnMountOrArgChange: true });
+  const query = useListCoachAccountsInfiniteQuery(
+    { status, namePrefix },
+    { refetchOnMountOrArgChange: true },
+  );
   const emptyKey = status === 'pending' ? 'coaches.noApplications' : 'coaches.noCoaches';
 
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller} contentContainerStyle={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.chips}
+      >
         {COACH_STATUSES.map((option) => (
           <Chip
             key={option}
@@ -47,12 +81,21 @@ export function CoachReviewPane(): ReactElement {
         ))}
       </ScrollView>
       <Column style={styles.search}>
-        <SearchField label={t('coaches.search')} maxLength={COACH_LIMITS.name.max} value={searchText} onChangeText={setSearchText} />
+        <SearchField
+          label={t('coaches.search')}
+          maxLength={COACH_LIMITS.name.max}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       </Column>
       <PagedList
         query={query}
-        emptyState={<EmptyState icon={Inbox} title={t(namePrefix ? 'coaches.noMatch' : emptyKey)} />}
-        renderItem={({ item }) => <CoachAccountCard coach={item} onPress={() => setSelectedCoach(item)} />}
+        emptyState={
+          <EmptyState icon={Inbox} title={t(namePrefix ? 'coaches.noMatch' : emptyKey)} />
+        }
+        renderItem={({ item }) => (
+          <CoachAccountCard coach={item} onPress={() => setSelectedCoach(item)} />
+        )}
       />
       <CoachReviewSheet coach={selectedCoach} onClose={() => setSelectedCoach(undefined)} />
     </>

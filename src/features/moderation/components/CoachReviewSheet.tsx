@@ -1,4 +1,9 @@
-import { COACH_LIMITS, type CoachAccount, type CoachDecision, decisionReasonSchema } from '@sorrel/domain';
+import {
+  COACH_LIMITS,
+  type CoachAccount,
+  type CoachDecision,
+  decisionReasonSchema,
+} from '@sorrel/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,7 +36,9 @@ function ReasonForm({ status, onSubmit, onCancel }: ReasonFormProps): ReactEleme
         multiline
         label={t('coaches.reason')}
         hint={t(`coaches.reasonHint.${status}`)}
-        error={isSubmitted && !reason ? t('coaches.reasonError', COACH_LIMITS.decisionReason) : undefined}
+        error={
+          isSubmitted && !reason ? t('coaches.reasonError', COACH_LIMITS.decisionReason) : undefined
+        }
         maxLength={COACH_LIMITS.decisionReason.max}
         value={text}
         onChangeText={setText}
@@ -42,7 +49,13 @@ function ReasonForm({ status, onSubmit, onCancel }: ReasonFormProps): ReactEleme
   );
 }
 
-function CoachReview({ coach, onClose }: { coach: CoachAccount; onClose: () => void }): ReactElement {
+function CoachReview({
+  coach,
+  onClose,
+}: {
+  coach: CoachAccount;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation('moderation');
   const showToast = useToast();
   const [decideCoach, { error }] = useDecideCoachMutation();
@@ -61,21 +74,34 @@ function CoachReview({ coach, onClose }: { coach: CoachAccount; onClose: () => v
     return (
       <>
         <CoachingFailureBanner error={error} />
-        <ReasonForm status={isPending ? 'declined' : 'suspended'} onSubmit={submitDecision} onCancel={() => setIsRefusing(false)} />
+        <ReasonForm
+          status={isPending ? 'declined' : 'suspended'}
+          onSubmit={submitDecision}
+          onCancel={() => setIsRefusing(false)}
+        />
       </>
     );
   }
   return (
     <>
-      {decisionReason !== undefined && <Banner title={t('coaches.reason')} message={decisionReason} />}
+      {decisionReason !== undefined && (
+        <Banner title={t('coaches.reason')} message={decisionReason} />
+      )}
       <Text weight="medium">{coach.headline}</Text>
       <CoachBackground coach={coach} />
       <CoachingFailureBanner error={error} />
       {(isPending || status === 'suspended') && (
-        <Button label={t(isPending ? 'coaches.approve' : 'coaches.reinstate')} onPress={() => submitDecision({ status: 'approved' })} />
+        <Button
+          label={t(isPending ? 'coaches.approve' : 'coaches.reinstate')}
+          onPress={() => submitDecision({ status: 'approved' })}
+        />
       )}
       {(isPending || status === 'approved') && (
-        <Button variant="danger" label={t(isPending ? 'coaches.decline' : 'coaches.suspend')} onPress={() => setIsRefusing(true)} />
+        <Button
+          variant="danger"
+          label={t(isPending ? 'coaches.decline' : 'coaches.suspend')}
+          onPress={() => setIsRefusing(true)}
+        />
       )}
     </>
   );
@@ -90,7 +116,12 @@ interface CoachReviewSheetProps {
 export function CoachReviewSheet({ coach, onClose }: CoachReviewSheetProps): ReactElement {
   const { t } = useTranslation('coaching');
   return (
-    <Sheet isOpen={coach !== undefined} onClose={onClose} title={coach?.name} subtitle={coach && t(`kinds.${coach.kind}`)}>
+    <Sheet
+      isOpen={coach !== undefined}
+      onClose={onClose}
+      title={coach?.name}
+      subtitle={coach && t(`kinds.${coach.kind}`)}
+    >
       {coach && <CoachReview coach={coach} onClose={onClose} />}
     </Sheet>
   );

@@ -23,7 +23,13 @@ export function ModerationCard(): ReactElement {
 
   return (
     <ListGroup>
-      <ListRow icon={ShieldCheck} tone="protein" title={t('title')} subtitle={getSummary()} onPress={() => navigation.navigate('Moderation')} />
+      <ListRow
+        icon={ShieldCheck}
+        tone="protein"
+        title={t('title')}
+        subtitle={getSummary()}
+        onPress={() => navigation.navigate('Moderation')}
+      />
     </ListGroup>
   );
 }

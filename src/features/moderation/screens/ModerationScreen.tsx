@@ -16,7 +16,11 @@ export function ModerationScreen(): ReactElement {
       title={t('title')}
       isScrollable={false}
       toolbar={
-        <SegmentedControl options={PANES.map(({ id }) => ({ value: id, label: t(`panes.${id}`) }))} value={paneId} onChange={setPaneId} />
+        <SegmentedControl
+          options={PANES.map(({ id }) => ({ value: id, label: t(`panes.${id}`) }))}
+          value={paneId}
+          onChange={setPaneId}
+        />
       }
     >
       <pane.Content />
