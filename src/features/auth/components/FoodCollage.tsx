@@ -1,35 +1,44 @@
 import type { IllustrationId } from '@sorrel/domain';
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, FoodTile, Row } from '@/components';
 import { spacing } from '@/theme';
 
+const MAX_TILE_SIZE = 150;
+/** The gap between the rows, and the height that the rotation adds. */
+const EXTRA_HEIGHT = 62;
 const ILLUSTRATION_ROWS: IllustrationId[][] = [
-  ['steaming_bowl', 'taco', 'green_salad'],
-  ['cooking', 'curry_rice', 'sushi'],
+  ['croissant', 'dumpling', 'steaming_bowl', 'taco', 'green_salad', 'falafel', 'mango'],
+  ['avocado', 'spaghetti', 'cooking', 'curry_rice', 'sushi', 'pizza', 'pot_of_food'],
 ];
 
-/** Fills the height that the form leaves, and runs off both sides of the screen. */
+/** Fits the height that the form leaves, and runs off both sides of the screen. */
 export function FoodCollage(): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const tileSize = Math.min(width * 0.385, height * 0.18);
+  const [height, setHeight] = useState(0);
+  const tileSize = Math.min((height - EXTRA_HEIGHT) / ILLUSTRATION_ROWS.length, MAX_TILE_SIZE);
   return (
-    <View aria-hidden style={[styles.frame, { minHeight: tileSize }]}>
-      <Column align="center" justify="center" style={[StyleSheet.absoluteFill, styles.grid]}>
-        {ILLUSTRATION_ROWS.map((illustrations) => (
-          <Row key={illustrations.join()} gap="md">
-            {illustrations.map((illustration) => (
-              <FoodTile key={illustration} illustration={illustration} size={tileSize} />
-            ))}
-          </Row>
-        ))}
-      </Column>
+    <View
+      aria-hidden
+      style={styles.frame}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
+      {tileSize > 0 && (
+        <Column align="center" justify="center" style={[StyleSheet.absoluteFill, styles.grid]}>
+          {ILLUSTRATION_ROWS.map((illustrations) => (
+            <Row key={illustrations.join()} gap="md">
+              {illustrations.map((illustration) => (
+                <FoodTile key={illustration} illustration={illustration} size={tileSize} />
+              ))}
+            </Row>
+          ))}
+        </Column>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, marginHorizontal: -spacing.gutter, overflow: 'hidden' },
+  frame: { flex: 1, minHeight: 170, marginHorizontal: -spacing.gutter, overflow: 'hidden' },
   grid: { transform: [{ rotate: '-7deg' }] },
 });
