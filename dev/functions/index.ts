@@ -19,3 +19,4 @@ function createServices(): ServerServices {
 }
 
 export const { api, signIn, photos } = createFunctions(createServices);
+export { classStream } from './classStream';

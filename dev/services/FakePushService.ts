@@ -10,7 +10,7 @@ export class FakePushService implements PushService {
   permission: NotificationPermission = 'undetermined';
   /** What the member answers in the system prompt. */
   promptResult: NotificationPermission = 'granted';
-  registerCount = 0;
+  isRegistered = false;
   pendingNotifications: LocalNotification[] = [];
   private readonly tapListeners = new Set<(data: unknown) => void>();
 
@@ -24,8 +24,12 @@ export class FakePushService implements PushService {
   }
 
   async register(): Promise<DevicePushToken> {
-    this.registerCount += 1;
+    this.isRegistered = true;
     return { platform: 'android', token: 'fake-device-push-token' };
+  }
+
+  async unregister(): Promise<void> {
+    this.isRegistered = false;
   }
 
   async send(notification: LocalNotification): Promise<void> {

@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, SegmentedControl } from '@/components';
+import { ClassesPane } from '@/features/classes/components/ClassesPane';
 import { ChatsButton } from '@/features/coaching/components/ChatsButton';
 import { CoachDirectory } from '@/features/coaching/components/CoachDirectory';
 
@@ -17,6 +18,7 @@ interface ConnectPane {
 /** In display order: coaches, classes, community. */
 const PANES: ConnectPane[] = [
   { id: 'coaches', Content: CoachDirectory, HeaderActions: ChatsButton },
+  { id: 'classes', Content: ClassesPane },
 ];
 
 export function ConnectTab({

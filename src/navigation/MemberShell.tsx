@@ -1,7 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { useClassReminders } from '@/features/classes/hooks/useClassReminders';
 import { useEntitlementSync } from '@/features/coaching/hooks/useEntitlements';
 import { useOutboxDelivery } from '@/features/coaching/hooks/useOutboxDelivery';
+import { usePushRegistration } from '@/features/notices/hooks/usePushRegistration';
 import { BadgeCelebration } from '@/features/progress/components/BadgeCelebration';
 import { useReminderScheduling } from '@/features/reminders/hooks/useReminderScheduling';
 import { useStepPull } from '@/features/steps/hooks/useStepPull';
@@ -13,6 +15,8 @@ import { NotificationTapHandler } from './NotificationTapHandler';
 function MemberTasks(): null {
   useEntitlementSync();
   useOutboxDelivery();
+  useClassReminders();
+  usePushRegistration();
   useReminderScheduling();
   useStepPull();
   return null;

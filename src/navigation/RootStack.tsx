@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
 import { signedOutScreens, verificationScreens } from '@/features/auth/screens';
+import { classScreens } from '@/features/classes/screens';
 import { coachConsoleScreens } from '@/features/coach-console/screens';
 import { coachingScreens } from '@/features/coaching/screens';
 import { legalScreens } from '@/features/legal/screens';
@@ -16,6 +17,7 @@ import { CoachConsoleRoute } from './CoachConsoleRoute';
 import { CoachProfileRoute } from './CoachProfileRoute';
 import { MainTabs } from './MainTabs';
 import { MemberShell } from './MemberShell';
+import { NoticesRoute } from './NoticesRoute';
 import { OnboardingRoute } from './OnboardingRoute';
 import { createStageCondition } from './sessionStage';
 import { SettingsRoute } from './SettingsRoute';
@@ -43,12 +45,14 @@ export const RootStack = createNativeStackNavigator({
         Tabs: { screen: MainTabs, layout: ({ children }) => <MemberShell>{children}</MemberShell> },
         CoachConsole: CoachConsoleRoute,
         CoachProfile: CoachProfileRoute,
+        Notices: NoticesRoute,
         Settings: SettingsRoute,
         ...coachConsoleScreens,
         ...coachingScreens,
         ...moderationScreens,
         ...progressScreens,
         ...reminderScreens,
+        ...classScreens,
         ...settingsScreens,
         ...stepScreens,
         ...verificationScreens,

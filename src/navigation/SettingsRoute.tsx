@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { VerifyEmailRow } from '@/features/auth/components/VerifyEmailRow';
 import { CoachSettingsRow } from '@/features/coach-console/components/CoachSettingsRow';
 import { SubscriptionsSettingsRow } from '@/features/coaching/components/SubscriptionsSettingsRow';
+import { NoticesRow } from '@/features/notices/components/NoticesRow';
 import { RemindersRow } from '@/features/reminders/components/RemindersRow';
 import { type SettingsRows, SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 import { StepGoalRow } from '@/features/steps/components/StepGoalRow';
@@ -11,7 +12,7 @@ import { StepSourcesRow } from '@/features/steps/components/StepSourcesRow';
 const ROWS: SettingsRows = {
   identity: [VerifyEmailRow],
   preferences: [RemindersRow, StepSourcesRow, StepGoalRow],
-  community: [SubscriptionsSettingsRow, CoachSettingsRow],
+  community: [NoticesRow, SubscriptionsSettingsRow, CoachSettingsRow],
   account: [],
 };
 

@@ -1,8 +1,10 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { NextClassCard } from '@/features/classes/components/NextClassCard';
 import { TodayCoachCard } from '@/features/coaching/components/TodayCoachCard';
 import { HabitCard } from '@/features/habits/components/HabitCard';
+import { UnreadNoticesCard } from '@/features/notices/components/UnreadNoticesCard';
 import { StreakBadge } from '@/features/progress/components/StreakBadge';
 import { DueReminderBanner } from '@/features/reminders/components/DueReminderBanner';
 import { StepsCard } from '@/features/steps/components/StepsCard';
@@ -26,11 +28,17 @@ export function TodayTab(): ReactElement {
         <>
           <RoleCard />
           <DueReminderBanner onOpen={openTarget} />
+          <UnreadNoticesCard />
         </>
       }
       stepsCard={<StepsCard />}
       habitCard={<HabitCard />}
-      bottomCards={<TodayCoachCard />}
+      bottomCards={
+        <>
+          <NextClassCard />
+          <TodayCoachCard />
+        </>
+      }
     />
   );
 }

@@ -1,11 +1,13 @@
 export { auth } from './auth';
 export { charts } from './charts';
+export { classes } from './classes';
 export { coachConsole } from './coachConsole';
 export { coaching } from './coaching';
 export { common } from './common';
 export { habits } from './habits';
 export { legal } from './legal';
 export { moderation } from './moderation';
+export { notices } from './notices';
 export { onboarding } from './onboarding';
 export { portion } from './portion';
 export { profile } from './profile';

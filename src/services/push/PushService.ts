@@ -24,6 +24,8 @@ export interface PushService {
   requestPermission(): Promise<NotificationPermission>;
   /** Registers this device for remote notifications. Rejects when it cannot be reached. */
   register(): Promise<DevicePushToken>;
+  /** Invalidates this device's token, so that no further remote notification arrives. */
+  unregister(): Promise<void>;
   /** Schedules a local notification. */
   send(notification: LocalNotification): Promise<void>;
   /** Cancels the pending notifications whose id starts with `idPrefix`, and no others. */

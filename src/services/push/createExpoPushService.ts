@@ -62,6 +62,8 @@ export function createExpoPushService(): PushService {
       return { platform: Platform.OS === 'ios' ? 'ios' : 'android', token: String(data) };
     },
 
+    unregister: () => Notifications.unregisterForNotificationsAsync(),
+
     async send({ id, title, body, data, trigger }) {
       await createChannel();
       await Notifications.scheduleNotificationAsync({

@@ -28,3 +28,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 // The test renderer has no native view tags, and the sheet warns about each missing one.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+jest.mock('expo-video', () => {
+  const player = {
+    status: 'readyToPlay',
+    play: () => undefined,
+    addListener: () => ({ remove: () => undefined }),
+  };
+  return { useVideoPlayer: () => player, VideoView: 'VideoView' };
+});

@@ -1,0 +1,59 @@
+import {
+  CLASS_LIMITS,
+  countFreeSpots,
+  getJoinOpensAt,
+  JOIN_LEAD_MINUTES,
+  type LiveClass,
+} from '@sorrel/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import { classes as classStrings } from '@/locales/en/classes';
+import { i18n } from '@/locales/i18n';
+import { getApiFailure } from '@/store';
+
+/** From this long before its doors open, a class shows a countdown and its Join button. */
+const COUNTDOWN_MINUTES = 20;
+const FEW_SPOTS_COUNT = 5;
+
+/** Returns the whole minutes until the doors open, 0 once they are, or `undefined` long before. */
+export function getCountdownMinutes(liveClass: LiveClass, now: number): number | undefined {
+  const minutes = Math.ceil((getJoinOpensAt(liveClass) - now) / millisecondsInMinute);
+  return minutes > COUNTDOWN_MINUTES ? undefined : Math.max(0, minutes);
+}
+
+export function formatHostLine({ workoutType, coachName }: LiveClass): string {
+  const activity =
+    workoutType === undefined || workoutType === 'other'
+      ? i18n.t('classes:otherActivity')
+      : i18n.t(`progress:workouts.types.${workoutType}`);
+  return i18n.t('classes:hostLine', { activity, coachName });
+}
+
+/** Returns the one fact that matters most when choosing a class. */
+function formatAvailability(liveClass: LiveClass): string {
+  const freeSpotCount = countFreeSpots(liveClass);
+  if (!liveClass.isGoing && freeSpotCount && freeSpotCount <= FEW_SPOTS_COUNT) {
+    return i18n.t('classes:spotsLeft', { count: freeSpotCount });
+  }
+  return i18n.t(liveClass.isFree ? 'classes:free' : 'classes:withPlan');
+}
+
+export function formatClassSummary(liveClass: LiveClass, now: number): string {
+  if (liveClass.status === 'live') return i18n.t('classes:liveNow');
+  const minutes = getCountdownMinutes(liveClass, now);
+  if (minutes === undefined) return `${liveClass.coachName} · ${formatAvailability(liveClass)}`;
+  return minutes > 0 ? i18n.t('classes:doorsOpenIn', { minutes }) : i18n.t('classes:doorsOpen');
+}
+
+export function formatClassFailure(error: unknown): string {
+  const { kind, reason } = getApiFailure(error);
+  const defaultKey = kind === 'offline' ? 'offline' : 'unknown';
+  const key =
+    reason && reason in classStrings.failures
+      ? (reason as keyof typeof classStrings.failures)
+      : defaultKey;
+  return i18n.t(`classes:failures.${key}`, {
+    leadMinutes: JOIN_LEAD_MINUTES,
+    maxDays: CLASS_LIMITS.daysAhead.max,
+  });
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { type LiveClass, toLocalDate } from '@sorrel/domain';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Column, ListRow, Text } from '@/components';
+import { formatDate, formatTime } from '@/locales/format';
+import { spacing } from '@/theme';
+
+import { formatClassSummary, getCountdownMinutes } from '../classText';
+import { useClassActions } from '../hooks/useClassActions';
+
+interface ClassRowProps {
+  liveClass: LiveClass;
+  now: number;
+  /** For a list that has no heading for each day. */
+  showsDate?: boolean;
+}
+
+function ClassRowButton({ liveClass, now }: ClassRowProps): ReactElement | null {
+  const { t } = useTranslation('classes');
+  const { isHost, isFull, canJoin, joinClass, toggleSpot } = useClassActions(liveClass, now);
+  const getButtonProps = (action: 'join' | 'host' | 'saveSpot' | 'going' | 'full') => ({
+    size: 'small' as const,
+    variant: 'tinted' as const,
+    style: styles.button,
+    label: t(`actions.${action}`),
+    accessibilityLabel: t('actions.labelled', {
+      action: t(`actions.${action}`),
+      title: liveClass.title,
+    }),
+  });
+
+  if (isFull) return <Button {...getButtonProps('full')} isDisabled onPress={toggleSpot} />;
+  if (getCountdownMinutes(liveClass, now) !== undefined) {
+    return (
+      <Button
+        {...getButtonProps(isHost ? 'host' : 'join')}
+        variant="filled"
+        isDisabled={!canJoin}
+        onPress={joinClass}
+      />
+    );
+  }
+  if (isHost) return null;
+  if (liveClass.isGoing)
+    return <Button {...getButtonProps('going')} icon={Check} onPress={toggleSpot} />;
+  return <Button {...getButtonProps('saveSpot')} onPress={toggleSpot} />;
+}
+
+export function ClassRow({ liveClass, now, showsDate }: ClassRowProps): ReactElement {
+  const navigation = useNavigation();
+  const time = formatTime(liveClass.startsAt);
+  // A 12-hour time has its day period after a space.
+  const timeLines = showsDate
+    ? [formatDate(toLocalDate(liveClass.startsAt), 'short'), time]
+    : time.split(/\s/);
+  return (
+    <ListRow
+      leading={
+        <Column gap="none" style={showsDate ? styles.date : styles.time}>
+          <Text variant="rowTitle" isTabular>
+            {timeLines[0]}
+          </Text>
+          {timeLines.length > 1 && <Text variant="supporting">{timeLines.slice(1).join(' ')}</Text>}
+        </Column>
+      }
+      title={liveClass.title}
+      subtitle={formatClassSummary(liveClass, now)}
+      onPress={() => navigation.navigate('ClassDetail', { classId: liveClass.id })}
+      trailing={<ClassRowButton liveClass={liveClass} now={now} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { minWidth: 44 },
+  date: { minWidth: 60 },
+  button: { maxWidth: '40%', paddingHorizontal: spacing.md },
+});

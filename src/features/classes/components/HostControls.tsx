@@ -1,0 +1,73 @@
+import { CLASS_LIMITS, cueTextSchema, type LiveClass } from '@sorrel/domain';
+import Radio from 'lucide-react-native/icons/radio';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+
+import { Button, Row, TextField, useConfirm } from '@/components';
+
+import { useEndClassMutation, useSendClassCueMutation, useStartClassMutation } from '../classesApi';
+import { useClassRequest } from '../hooks/useClassRequest';
+
+const createCueDraft = (): { cueId: string; text: string } => ({ cueId: createUuid(), text: '' });
+
+export function HostFooter({ liveClass }: { liveClass: LiveClass }): ReactElement {
+  const { t } = useTranslation('classes');
+  const runRequest = useClassRequest();
+  const [startClass] = useStartClassMutation();
+  const [sendClassCue] = useSendClassCueMutation();
+  const [draft, setDraft] = useState(createCueDraft);
+  const classId = liveClass.id;
+  const canSend = cueTextSchema.safeParse(draft.text).success;
+
+  async function sendCue(): Promise<void> {
+    if (canSend && (await runRequest(sendClassCue({ classId, ...draft }))))
+      setDraft(createCueDraft());
+  }
+
+  if (liveClass.status !== 'live') {
+    return (
+      <Button
+        icon={Radio}
+        label={t('hosting.start')}
+        onPress={() => runRequest(startClass({ classId }))}
+      />
+    );
+  }
+  return (
+    <Row>
+      <TextField
+        label={t('hosting.cueLabel')}
+        isLabelHidden
+        placeholder={t('hosting.cueLabel')}
+        maxLength={CLASS_LIMITS.cue.max}
+        enterKeyHint="send"
+        submitBehavior="submit"
+        value={draft.text}
+        onChangeText={(text) => setDraft({ ...draft, text })}
+        onSubmitEditing={() => void sendCue()}
+        style={{ flex: 1 }}
+      />
+      <Button label={t('hosting.sendCue')} isDisabled={!canSend} onPress={sendCue} />
+    </Row>
+  );
+}
+
+export function EndClassButton({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation('classes');
+  const confirm = useConfirm();
+  const runRequest = useClassRequest();
+  const [endClass] = useEndClassMutation();
+
+  async function confirmEnd(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('hosting.endTitle'),
+      message: t('hosting.endMessage'),
+      confirmLabel: t('hosting.end'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await runRequest(endClass({ classId }));
+  }
+
+  return <Button variant="danger" size="small" label={t('hosting.end')} onPress={confirmEnd} />;
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { canJoinClass, countFreeSpots, type LiveClass } from '@sorrel/domain';
+import { useTranslation } from 'react-i18next';
+
+import { playImpactHaptic, useToast } from '@/components';
+import { useServices } from '@/services/ServicesContext';
+import { useAccountId } from '@/store';
+
+import { useSetClassRsvpMutation } from '../classesApi';
+import { useClassRequest } from './useClassRequest';
+
+interface ClassActions {
+  isHost: boolean;
+  /** True when the caller has no spot and none is free. */
+  isFull: boolean;
+  canJoin: boolean;
+  joinClass: () => void;
+  toggleSpot: () => Promise<void>;
+}
+
+export function useClassActions(liveClass: LiveClass, now: number): ClassActions {
+  const { t } = useTranslation('classes');
+  const navigation = useNavigation();
+  const { push } = useServices();
+  const showToast = useToast();
+  const runRequest = useClassRequest();
+  const [setRsvp] = useSetClassRsvpMutation();
+  const classId = liveClass.id;
+  const isHost = useAccountId() === liveClass.coachId;
+  const isFull = !isHost && !liveClass.isGoing && countFreeSpots(liveClass) === 0;
+
+  async function updateSpot(isGoing: boolean): Promise<void> {
+    // Asked first, so that the reminder can be scheduled as soon as the spot is saved.
+    if (isGoing && (await push.getPermission()) === 'undetermined') await push.requestPermission();
+    if (!(await runRequest(setRsvp({ classId, isGoing })))) return;
+    playImpactHaptic();
+    showToast(
+      isGoing
+        ? { message: t('spotSaved') }
+        : { message: t('spotGivenUp'), onUndo: () => void updateSpot(true) },
+    );
+  }
+
+  return {
+    isHost,
+    isFull,
+    canJoin: canJoinClass(liveClass, now) && !isFull,
+    joinClass: () => navigation.navigate('ClassRoom', { classId }),
+    toggleSpot: () => updateSpot(!liveClass.isGoing),
+  };
+}

@@ -1,0 +1,119 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { LiveClass } from '@sorrel/domain';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+
+import {
+  Button,
+  QueryPlaceholder,
+  Screen,
+  useConfirm,
+  useDiscardGuard,
+  useToast,
+} from '@/components';
+import { useServices } from '@/services/ServicesContext';
+
+import {
+  useCancelClassMutation,
+  useListHostedClassesQuery,
+  useSaveClassMutation,
+} from '../classesApi';
+import {
+  classFormSchema,
+  type ClassFormValues,
+  createNewClassValues,
+  toClassFormValues,
+  toClassInput,
+} from '../classForm';
+import { ClassFormFields } from '../components/ClassFormFields';
+import { useClassRequest } from '../hooks/useClassRequest';
+
+interface ClassEditorProps {
+  title: string;
+  classId: string;
+  /** Absent for a new class. */
+  liveClass?: LiveClass;
+  defaultValues: ClassFormValues;
+}
+
+function ClassEditor({ title, classId, liveClass, defaultValues }: ClassEditorProps): ReactElement {
+  const { t } = useTranslation('classes');
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const runRequest = useClassRequest();
+  const [saveClass] = useSaveClassMutation();
+  const [cancelClass] = useCancelClassMutation();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(classFormSchema),
+    defaultValues,
+  });
+  const { allowRemoval } = useDiscardGuard(formState.isDirty);
+
+  function closeEditor(message: string): void {
+    allowRemoval();
+    showToast({ message });
+    navigation.goBack();
+  }
+
+  async function submitClass(values: ClassFormValues): Promise<void> {
+    if (await runRequest(saveClass({ classId, details: toClassInput(values) })))
+      closeEditor(t('hosting.saved'));
+  }
+
+  async function confirmCancellation(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('hosting.cancelTitle'),
+      message: t('hosting.cancelMessage'),
+      confirmLabel: t('hosting.cancel'),
+      cancelLabel: t('hosting.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed && (await runRequest(cancelClass({ classId }))))
+      closeEditor(t('hosting.cancelled'));
+  }
+
+  return (
+    <Screen
+      title={title}
+      footer={<Button label={t('editor.save')} onPress={handleSubmit(submitClass)} />}
+    >
+      <ClassFormFields control={control} hasRsvps={Boolean(liveClass?.rsvpCount)} />
+      {liveClass && (
+        <Button variant="danger" label={t('hosting.cancel')} onPress={confirmCancellation} />
+      )}
+    </Screen>
+  );
+}
+
+export function ClassEditorScreen({
+  route,
+}: StaticScreenProps<{ classId?: string }>): ReactElement {
+  const { t } = useTranslation('classes');
+  const { clock } = useServices();
+  const [classId] = useState(() => route.params.classId ?? createUuid());
+  const query = useListHostedClassesQuery();
+  const title = t(route.params.classId ? 'editor.editTitle' : 'editor.newTitle');
+  if (!query.data) {
+    return (
+      <Screen title={title}>
+        <QueryPlaceholder query={query} />
+      </Screen>
+    );
+  }
+  const liveClass = query.data.find(({ id }) => id === route.params.classId);
+  const defaultValues = liveClass
+    ? toClassFormValues(liveClass)
+    : createNewClassValues(clock.now(), query.data.at(-1)?.streamUrl);
+  return (
+    <ClassEditor
+      title={title}
+      classId={classId}
+      liveClass={liveClass}
+      defaultValues={defaultValues}
+    />
+  );
+}
