@@ -24,6 +24,7 @@ export function SegmentedControl<Value extends string | number>({
   accessibilityLabel,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const selectedStyle = role === 'tab' ? styles.selectedTab : styles.selectedRadio;
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
@@ -40,7 +41,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            <View style={[styles.thumb, isSelected && selectedStyle]}>
               <Text
                 variant="rowTitle"
                 weight={isSelected ? 'semibold' : 'medium'}
@@ -69,6 +70,11 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.xs,
     borderRadius: radius.button - spacing.xs,
   },
-  selectedThumb: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` },
+  // A form value needs a clearer mark than a tab, whose content already shows the selection.
+  selectedRadio: {
+    backgroundColor: colors.surface,
+    boxShadow: `inset 0 0 0 1.5px ${colors.primary}`,
+  },
+  selectedTab: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` },
   label: { fontSize: 14 },
 }));

@@ -16,32 +16,39 @@ const TILES = [
   { nutrient: 'fat', color: 'fat', tint: 'fatTint' },
 ] as const;
 
+interface NutrientTilesProps {
+  nutrients: Nutrients | null;
+  showsKcal?: boolean;
+}
+
 /** Calories and macros side by side. Without `nutrients` each tile shows a dash. */
-export function NutrientTiles({ nutrients }: { nutrients: Nutrients | null }): ReactElement {
+export function NutrientTiles({ nutrients, showsKcal = true }: NutrientTilesProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <Row align="stretch">
-      {TILES.map(({ nutrient, color, tint }) => {
-        const formatValue = nutrient === 'kcal' ? formatNumber : formatGrams;
-        return (
-          <Column
-            key={nutrient}
-            accessible
-            flex={1}
-            gap="none"
-            align="center"
-            style={[styles.tile, { backgroundColor: colors[tint] }]}
-          >
-            <Text variant="heading" isTabular numberOfLines={1} adjustsFontSizeToFit>
-              {nutrients ? formatValue(nutrients[nutrient]) : '–'}
-            </Text>
-            <Text variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit>
-              {t(`nutrients.${nutrient}`)}
-            </Text>
-          </Column>
-        );
-      })}
+      {TILES.filter(({ nutrient }) => showsKcal || nutrient !== 'kcal').map(
+        ({ nutrient, color, tint }) => {
+          const formatValue = nutrient === 'kcal' ? formatNumber : formatGrams;
+          return (
+            <Column
+              key={nutrient}
+              accessible
+              flex={1}
+              gap="none"
+              align="center"
+              style={[styles.tile, { backgroundColor: colors[tint] }]}
+            >
+              <Text variant="heading" isTabular numberOfLines={1} adjustsFontSizeToFit>
+                {nutrients ? formatValue(nutrients[nutrient]) : '–'}
+              </Text>
+              <Text variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit>
+                {t(`nutrients.${nutrient}`)}
+              </Text>
+            </Column>
+          );
+        },
+      )}
     </Row>
   );
 }
