@@ -70,7 +70,8 @@ export const classes = {
   hosting: {
     section: 'Your classes',
     schedule: 'Schedule a class',
-    scheduleSubtitle: 'Go live with your own stream',
+    emptyTitle: 'No classes scheduled',
+    emptyMessage: 'Go live with your own stream. Members save a spot and get a reminder.',
     start: 'Start class',
     end: 'End class',
     endTitle: 'End the class for everyone?',

@@ -72,3 +72,34 @@ export async function captureCancellation({ openApp, capture, backend }: Scenari
   await page.getByText('This class was cancelled.').waitFor();
   await capture(page, 'detail-cancelled');
 }
+
+export async function captureHosting({ openApp, capture, backend }: ScenarioContext) {
+  const coach = await createTestCoach(backend);
+  const page = await openApp({ user: coach });
+  await page.getByText('Coach console').click();
+  await page.getByRole('tab', { name: 'Classes' }).click();
+  await page.getByText('No classes scheduled').waitFor();
+  await capture(page, 'hosting-empty');
+
+  await page.getByRole('button', { name: 'Schedule a class' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Cook-along: rajma');
+  await capture(page, 'editor');
+  await page
+    .getByRole('textbox', { name: 'Stream address' })
+    .fill('https://localhost/class/index.m3u8');
+  await scheduleTestClass(coach, createClassInput(Date.now() + 5 * millisecondsInMinute));
+  await page.getByRole('button', { name: 'Save class' }).click();
+  await page.getByRole('button', { name: 'Host: Desk stretch' }).waitFor();
+  await capture(page, 'hosting');
+
+  await page.getByRole('button', { name: 'Host: Desk stretch' }).click();
+  await page.getByText('Ready when you are').waitFor();
+  await capture(page, 'host-waiting');
+  await page.getByRole('button', { name: 'Start class' }).click();
+  await page.getByRole('textbox', { name: 'Send a cue' }).fill('Roll your shoulders back.');
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await page.getByText('Roll your shoulders back.').waitFor();
+  await capture(page, 'host-live');
+  await page.getByRole('button', { name: 'End class' }).click();
+  await capture(page, 'host-end');
+}

@@ -1,5 +1,5 @@
 import type { LiveClass } from '@sorrel/domain';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components';
 
@@ -9,19 +9,16 @@ import { ClassRow } from './ClassRow';
 interface ClassListProps {
   title: string;
   classes: readonly LiveClass[];
-  /** Rows below the classes. */
-  children?: ReactNode;
 }
 
 /** A titled card of classes on several dates. */
-export function ClassList({ title, classes, children }: ClassListProps): ReactElement {
+export function ClassList({ title, classes }: ClassListProps): ReactElement {
   const now = useClassTime();
   return (
     <ListGroup title={title}>
       {classes.map((liveClass) => (
         <ClassRow key={liveClass.id} liveClass={liveClass} now={now} showsDate />
       ))}
-      {children}
     </ListGroup>
   );
 }

@@ -3,6 +3,7 @@ import { canJoinClass, countFreeSpots, type LiveClass } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 
 import { playImpactHaptic, useToast } from '@/components';
+import { requestPermissionOnce } from '@/services/push/requestPermissionOnce';
 import { useServices } from '@/services/ServicesContext';
 import { useAccountId } from '@/store';
 
@@ -31,7 +32,7 @@ export function useClassActions(liveClass: LiveClass, now: number): ClassActions
 
   async function updateSpot(isGoing: boolean): Promise<void> {
     // Asked first, so that the reminder can be scheduled as soon as the spot is saved.
-    if (isGoing && (await push.getPermission()) === 'undetermined') await push.requestPermission();
+    if (isGoing) await requestPermissionOnce(push);
     if (!(await runRequest(setRsvp({ classId, isGoing })))) return;
     playImpactHaptic();
     showToast(

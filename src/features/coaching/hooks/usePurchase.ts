@@ -1,6 +1,7 @@
 import { type CoachPlan, getProductId, isFreePlan } from '@sorrel/domain';
 import { useState } from 'react';
 
+import { requestPermissionOnce } from '@/services/push/requestPermissionOnce';
 import { useServices } from '@/services/ServicesContext';
 import { type ApiFailure, getApiFailure, useAccountId } from '@/store';
 
@@ -25,7 +26,7 @@ interface Purchase {
 const INTERRUPTION: ApiFailure = { kind: 'retryable', reason: 'purchase_interrupted' };
 
 export function usePurchase(coachId: string, plan: CoachPlan): Purchase {
-  const { billing } = useServices();
+  const { billing, push } = useServices();
   const memberId = useAccountId();
   const mirrorEntitlements = useMirrorEntitlements();
   const [checkPurchase] = useCheckPurchaseMutation();
@@ -70,6 +71,8 @@ export function usePurchase(coachId: string, plan: CoachPlan): Purchase {
       isInterrupted ? INTERRUPTION : getApiFailure(error),
     );
     setFailure(typeof outcome === 'string' ? undefined : outcome);
+    // The coach's replies arrive by push.
+    if (outcome === 'subscribed') void requestPermissionOnce(push);
     return outcome === 'subscribed';
   }
 
