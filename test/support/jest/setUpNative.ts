@@ -36,3 +36,13 @@ jest.mock('expo-video', () => {
   };
   return { useVideoPlayer: () => player, VideoView: 'VideoView' };
 });
+jest.mock('react-native-health-connect', () => ({
+  initialize: jest.fn(),
+  getGrantedPermissions: jest.fn(),
+  aggregateGroupByPeriod: jest.fn(),
+}));
+jest.mock('@kingstinct/react-native-healthkit', () => ({
+  AuthorizationRequestStatus: { unknown: 0, shouldRequest: 1, unnecessary: 2 },
+  getRequestStatusForAuthorization: jest.fn(),
+  queryStatisticsCollectionForQuantity: jest.fn(),
+}));
