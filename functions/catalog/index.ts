@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 
+import { assertDeployable } from './build/assertDeployable';
 import { buildCatalog, removeStaleParts } from './build/buildCatalog';
 import {
   DEPLOYED_CATALOG_DIRECTORY,
@@ -20,13 +21,7 @@ async function runBuild(): Promise<void> {
   // Other checkouts may still read the older parts of a shared output directory.
   if (outputDirectory === DEPLOYED_CATALOG_DIRECTORY) removeStaleParts(outputDirectory, manifest);
 
-  // An environment variable, because `firebase deploy` passes no arguments to its predeploy hook.
-  if (flags.release && manifest.tier === 'core' && process.env.CATALOG_ALLOW_CORE !== '1') {
-    throw new Error(
-      'Only the core catalog was built: it has no barcodes and few restaurants. Set ' +
-        'CATALOG_SOURCE_DIRECTORY (docs/food-data.md), or CATALOG_ALLOW_CORE=1 to deploy it anyway.',
-    );
-  }
+  if (flags.release) assertDeployable(manifest.tier, process.env);
   const foodCount = manifest.sources.reduce((sum, source) => sum + source.foodCount, 0);
   console.log(`Catalog (${manifest.tier}, ${foodCount} foods) is up to date in ${outputDirectory}`);
 }

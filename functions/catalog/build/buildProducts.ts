@@ -1,4 +1,10 @@
-import { type CatalogSource, type Food, MAX_BRAND_LENGTH, scaleNutrients } from '@sorrel/domain';
+import {
+  type CatalogSource,
+  type Food,
+  MAX_BRAND_LENGTH,
+  scaleNutrients,
+  type SearchDocument,
+} from '@sorrel/domain';
 
 import { BRANDED_ROWS_PER_SHARD, SHARD_BARCODES_FILE_NAME } from '../../src/catalog/layout';
 import type { Source, TableFood } from '../sources/sourceTypes';
@@ -8,8 +14,14 @@ import { selectIllustration } from './illustrations';
 import { createPortions } from './portions';
 
 const TABLE_BASIS_AMOUNT = 100;
-/** Multiplies the logarithm of a brand's product count, the only available sign of popularity. */
-const BRAND_SIZE_BOOST = 0.05;
+/**
+ * The tables have no sales figures. These multiply the logarithms of two signs of popularity: a
+ * brand's number of products and a product's number of package sizes.
+ */
+const BRAND_SIZE_BOOST = 0.04;
+const PACKAGE_COUNT_BOOST = 0.1;
+/** The products that a search for only the brand's name returns first. */
+const FLAGSHIP_PRODUCT_COUNT = 3;
 
 function convertToFood(barcode: string, row: TableFood): Food {
   const name = formatBrandedName(row.name);
@@ -29,21 +41,35 @@ function convertToFood(barcode: string, row: TableFood): Food {
   };
 }
 
+function groupFoods(foods: readonly Food[], getKey: (food: Food) => string): Food[][] {
+  const groups = new Map<string, Food[]>();
+  for (const food of foods) {
+    const key = getKey(food).toLowerCase();
+    const group = groups.get(key) ?? [];
+    group.push(food);
+    groups.set(key, group);
+  }
+  return [...groups.values()];
+}
+
 /** Package sizes of one product share a name. Only the first is indexed; all can be scanned. */
 function indexProducts(foods: readonly Food[]): IndexedFood[] {
-  const productCounts = new Map<string, number>();
-  for (const { brand } of foods) {
-    if (brand) productCounts.set(brand, (productCounts.get(brand) ?? 0) + 1);
+  const documents = new Map<Food | undefined, SearchDocument>();
+  for (const brandFoods of groupFoods(foods, ({ brand = '' }) => brand)) {
+    const brand = brandFoods[0]?.brand;
+    const brandBoost = brand ? BRAND_SIZE_BOOST * Math.log10(brandFoods.length) : 0;
+    groupFoods(brandFoods, ({ name }) => name)
+      .sort((first, second) => second.length - first.length)
+      .forEach(([food, ...otherPackages], rank) => {
+        const isFlagship = rank < FLAGSHIP_PRODUCT_COUNT && otherPackages.length > 0;
+        documents.set(food, {
+          name: `${food?.name}, ${brand ?? ''}`,
+          synonyms: brand && isFlagship ? [brand] : [],
+          boost: brandBoost + PACKAGE_COUNT_BOOST * Math.log10(otherPackages.length + 1),
+        });
+      });
   }
-  const indexedNames = new Set<string>();
-  return foods.map((food) => {
-    const { brand = '' } = food;
-    const name = `${food.name}, ${brand}`.toLowerCase();
-    const isIndexed = indexedNames.has(name);
-    indexedNames.add(name);
-    const boost = BRAND_SIZE_BOOST * Math.log10(productCounts.get(brand) ?? 1);
-    return { food, document: { name: isIndexed ? '' : name, boost } };
-  });
+  return foods.map((food) => ({ food, document: documents.get(food) ?? { name: '', boost: 0 } }));
 }
 
 /** Builds the packaged foods, sorted by barcode. A later source replaces an earlier one's product. */

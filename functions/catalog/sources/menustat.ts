@@ -30,8 +30,8 @@ const CHAIN_NAME_CORRECTIONS: Record<string, string> = {
   "TGI Friday's": 'TGI Fridays',
 };
 /** Labels round and count fibre at less than 4 kcal, so only a large excess is an error. */
-const MAX_MACRO_ENERGY_RATIO = 1.3;
-const MAX_MACRO_ENERGY_EXCESS_KCAL = 50;
+const MAX_MACRO_ENERGY_RATIO = 1.25;
+const MAX_MACRO_ENERGY_EXCESS_KCAL = 20;
 
 function parseNutrients(row: CsvRow): Nutrients | undefined {
   const kcal = row.getNumber('calories');

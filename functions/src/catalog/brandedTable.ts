@@ -4,6 +4,7 @@ import {
   getShardFileName,
   queryIndex,
   SEARCH_INDEX_FILE_NAME,
+  type SearchHit,
   type SearchIndex,
 } from '@sorrel/domain';
 
@@ -12,7 +13,8 @@ import { memoizeAsync } from './memoizeAsync';
 
 interface BrandedTable {
   readShard(shardIndex: number): Promise<string[]>;
-  search(query: string, limit: number): Promise<Food[]>;
+  search(query: string, limit: number): Promise<SearchHit[]>;
+  readFoods(hits: readonly SearchHit[]): Promise<Food[]>;
 }
 
 /** Restaurant or packaged foods. Only the search index stays in memory, once it has been used. */
@@ -32,9 +34,7 @@ export function openBrandedTable(readFile: (fileName: string) => Promise<string>
 
   return {
     readShard,
-    async search(query, limit) {
-      const hits = queryIndex(await getIndex(), query, limit).filter((hit) => !hit.isPartial);
-      return Promise.all(hits.map((hit) => readFood(hit.documentIndex)));
-    },
+    search: async (query, limit) => queryIndex(await getIndex(), query, limit),
+    readFoods: (hits) => Promise.all(hits.map((hit) => readFood(hit.documentIndex))),
   };
 }

@@ -12,6 +12,7 @@ import {
   loadGenericFoodSearcher,
   type RestaurantChain,
   type RestaurantMenu,
+  type SearchHit,
   STARTER_RECIPES_FILE_NAME,
   type StarterRecipes,
 } from '@sorrel/domain';
@@ -46,6 +47,8 @@ export interface Catalog {
 }
 
 const BRANDED_RESULT_COUNT = 12;
+/** Hides one table's loose matches, such as misspellings, when the other has the exact food. */
+const MAX_BRANDED_SCORE_GAP = 0.6;
 /** Reached when the query covers nearly all of a name, or most of an everyday food's name. */
 const MIN_GENERIC_MATCH_SCORE = 2.15;
 
@@ -121,9 +124,16 @@ export function openCatalog(directory: string): Catalog {
     },
 
     async searchBrandedFoods(query) {
-      const [restaurantFoods, packagedFoods] = await Promise.all([
+      const [restaurantHits, productHits] = await Promise.all([
         restaurants.search(query, BRANDED_RESULT_COUNT),
         products.search(query, BRANDED_RESULT_COUNT),
+      ]);
+      const bestScore = Math.max(restaurantHits[0]?.score ?? 0, productHits[0]?.score ?? 0);
+      const isRelevant = ({ score, isPartial }: SearchHit): boolean =>
+        !isPartial && score >= bestScore - MAX_BRANDED_SCORE_GAP;
+      const [restaurantFoods, packagedFoods] = await Promise.all([
+        restaurants.readFoods(restaurantHits.filter(isRelevant)),
+        products.readFoods(productHits.filter(isRelevant)),
       ]);
       return { restaurantFoods, packagedFoods };
     },

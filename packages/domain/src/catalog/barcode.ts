@@ -1,3 +1,5 @@
+import { normalizeDigits } from '../units';
+
 const GTIN_LENGTH = 14;
 const SHORT_CODE_LENGTH = 8;
 
@@ -31,7 +33,7 @@ function expandUpcE(digits: string): string | null {
  * they start with 0, a prefix that GS1 does not assign to public EAN-8 codes.
  */
 export function normalizeBarcode(barcodeText: string, barcodeType?: string): string | null {
-  const digits = barcodeText.normalize('NFKC').replace(/[\s-]/g, '');
+  const digits = normalizeDigits(barcodeText).replace(/[\s-]/g, '');
   if (!/^(\d{8}|\d{12,14})$/.test(digits)) return null;
   if (digits.length !== SHORT_CODE_LENGTH) return toGtin(digits);
   if (barcodeType === 'upc_e') return expandUpcE(digits);

@@ -1,6 +1,12 @@
 import type { Food, FoodAmount } from '../foods';
 import type { FoodSearcher } from '../search';
-import { isCommonFoodName, isCompoundFoodName, isFoodName, matchFood } from './matchFood';
+import {
+  findFoodBoundary,
+  isCommonFoodName,
+  isCompoundFoodName,
+  isFoodName,
+  matchFood,
+} from './matchFood';
 import { readMeasure, type TypedMeasure } from './readMeasure';
 import { isNumberWord, isNumeral } from './readQuantity';
 import { type AmountProblem, resolveAmount } from './resolveAmount';
@@ -119,8 +125,22 @@ function trimName(item: MeasuredName, searcher: FoodSearcher): MeasuredName {
   };
 }
 
+function splitUnseparatedFoods(item: MeasuredName, searcher: FoodSearcher): MeasuredName[] {
+  const boundary = findFoodBoundary(searcher, item.nameWords);
+  if (boundary === undefined) return [item];
+  const secondWords = item.nameWords.slice(boundary);
+  return [
+    {
+      ...item,
+      words: item.words.filter((word) => !secondWords.includes(word)),
+      nameWords: item.nameWords.slice(0, boundary),
+    },
+    { words: secondWords, nameWords: secondWords, measure: { endIndex: 0 } },
+  ];
+}
+
 function resolveItem(item: MeasuredName, searcher: FoodSearcher): MealTextItem {
-  const { words, nameWords, measure } = trimName(item, searcher);
+  const { words, nameWords, measure } = item;
   const typedItem = { text: words.join(' '), query: nameWords.join(' ') };
   const food = matchFood(searcher, nameWords)?.food;
   if (!food) return { ...typedItem, food: null, problem: 'no_match' };
@@ -146,5 +166,7 @@ export function parseMealText(
     const words = joinPhrases(phrases.splice(0, countJoinedPhrases(phrases, context)));
     if (!NEGATIONS.includes(words[0] ?? '')) items.push(...splitMeasuredNames(words, context));
   }
-  return items.map((item) => resolveItem(item, searcher));
+  return items
+    .flatMap((item) => splitUnseparatedFoods(trimName(item, searcher), searcher))
+    .map((item) => resolveItem(item, searcher));
 }

@@ -14,7 +14,7 @@ const NUMBER = String.raw`\d+(?:[.,]\d+)*`;
 const ENERGY_UNIT = '(?:k?cals?|(?:kilo)?calories?|kj)';
 const MACRO_LABEL = '(?:p|prot|proteins?|f|fats?|c|carbs?|carbohydrates?)';
 const ENERGY_PATTERNS = [
-  new RegExp(String.raw`-?${NUMBER}\s*${ENERGY_UNIT}\b`, 'i'),
+  new RegExp(String.raw`(?:^-)?${NUMBER}\s*${ENERGY_UNIT}\b`, 'i'),
   new RegExp(String.raw`\b${ENERGY_UNIT}\s*[:=]?\s*${NUMBER}`, 'i'),
 ];
 /** "30 g protein" and "protein 30 g". One text uses one order. */

@@ -36,7 +36,7 @@ export function findDensity(food: Food): number | undefined {
 
 /** True for a portion that holds many items, such as a cup, bowl or handful. */
 export function isBulkPortion(portion: Portion): boolean {
-  const unit = findUnit(getBaseLabel(portion).split(' ')[0]);
+  const unit = getBaseLabel(portion).split(' ').map(findUnit).find(Boolean);
   return unit !== undefined && (unit.kind !== 'piece' || unit.name === 'handful');
 }
 

@@ -59,6 +59,9 @@ export function splitPhrases(text: string): Phrase[] {
     const previous = mergedPhrases[mergedPhrases.length - 1];
     if (previous && !current.conjunction && isQualifier(current)) {
       previous.words.push(...current.words);
+    } else if (previous && current.conjunction === 'and' && current.words.join(' ') === 'a half') {
+      // "a banana and a half" is "a and a half banana".
+      previous.words.splice(1, 0, 'and', ...current.words);
     } else {
       mergedPhrases.push(current);
     }

@@ -57,7 +57,7 @@ const UNITS: [Unit, spellings?: string][] = [
   [{ name: 'square', kind: 'piece', size: 10, alternatives: ['piece'] }],
   [{ name: 'pat', kind: 'piece', size: 5 }, 'knob'],
   [{ name: 'pinch', kind: 'piece', size: 0.4 }],
-  ...'bar clove cube ear fillet head link skewer spear stalk stick'
+  ...'bar clove cube ear fillet floret head link skewer spear stalk stick'
     .split(' ')
     .map((name): [Unit] => [{ name, kind: 'piece' }]),
 ];

@@ -1,12 +1,12 @@
 import type { Food } from '../foods';
-import { queryIndex } from './queryIndex';
+import { queryIndex, type SearchHit } from './queryIndex';
 import { buildSearchIndex, type SearchIndex } from './searchIndex';
 
-export interface FoodMatch {
+export interface FoodMatch extends Omit<SearchHit, 'documentIndex'> {
+  /** Its name ends with the matched synonym, which explains the result: "Arugula (rocket)". */
   food: Food;
-  score: number;
-  /** True when one word of the query had to be ignored. */
-  isPartial: boolean;
+  /** The name without the synonym. */
+  catalogName: string;
 }
 
 export interface FoodSearcher {
@@ -25,11 +25,11 @@ export function createFoodSearcher(
 ): FoodSearcher {
   return {
     search: (query, limit) =>
-      queryIndex(index, query, limit).map(({ documentIndex, score, isPartial }) => ({
-        food: getFood(documentIndex),
-        score,
-        isPartial,
-      })),
+      queryIndex(index, query, limit).map(({ documentIndex, ...hit }) => {
+        const food = getFood(documentIndex);
+        const name = hit.synonym ? `${food.name} (${hit.synonym})` : food.name;
+        return { ...hit, food: hit.synonym ? { ...food, name } : food, catalogName: food.name };
+      }),
   };
 }
 

@@ -7,7 +7,7 @@ import { getEquivalentTerms } from './vocabulary';
 export type TermMatches = Map<number, number>;
 
 const EQUIVALENT_QUALITY = 0.93;
-const PREFIX_BASE_QUALITY = 0.62;
+const PREFIX_BASE_QUALITY = 0.65;
 const PREFIX_LENGTH_QUALITY = 0.2;
 const TYPO_BASE_QUALITY = 0.9;
 const TYPO_EDIT_PENALTY = 0.12;

@@ -1,11 +1,6 @@
 import { findTermIndex, matchTerms, type TermMatches } from './matchTerms';
-import {
-  BOOST_SCALE,
-  HEAD_NOUN_FLAG,
-  MAX_WEIGHT,
-  POSTING_SHIFT,
-  type SearchIndex,
-} from './searchIndex';
+import { scoreEntries } from './scoreEntries';
+import { BOOST_SCALE, type SearchIndex } from './searchIndex';
 import { isStopWord, stemToken, tokenize } from './tokenize';
 
 export const MAX_SEARCH_QUERY_LENGTH = 200;
@@ -16,17 +11,15 @@ export interface SearchHit {
   score: number;
   /** True when one word of the query had to be ignored. */
   isPartial: boolean;
+  /** The synonym that matched, when the document's name does not contain it. */
+  synonym: string | undefined;
 }
 
 const MAX_TOKEN_COUNT = 10;
 const MAX_PARTIAL_TOKEN_COUNT = 5;
 const MIN_COMPOUND_PART_LENGTH = 3;
-/** Separates "chocolate milk" from "milk chocolate": English ends on the head noun. */
-const HEAD_NOUN_BONUS = 0.08;
 const RESPACED_FACTOR = 0.97;
 const PARTIAL_FACTOR = 0.7;
-/** A document can occupy several of the best entries through its synonyms. */
-const ENTRIES_PER_HIT = 2;
 
 function parseQuery(query: string): string[] {
   const tokens = tokenize(query.slice(0, MAX_SEARCH_QUERY_LENGTH));
@@ -57,66 +50,42 @@ function listRespacedQueries(index: SearchIndex, tokens: readonly string[]): str
   return queries;
 }
 
-/** Scores the entries that match every token. `scores` is indexed by entry. */
-function scoreEntries(
-  index: SearchIndex,
-  tokenMatches: readonly TermMatches[],
-): { entryIndexes: number[]; scores: Float32Array } {
-  const entryCount = index.boosts.length;
-  const tokenShare = 1 / tokenMatches.length;
-  let previousScores: Float32Array | undefined;
-  let scores = new Float32Array(0);
-  let entryIndexes: number[] = [];
-
-  for (const [position, matches] of tokenMatches.entries()) {
-    const headNounBonus = position === tokenMatches.length - 1 ? HEAD_NOUN_BONUS : 0;
-    scores = new Float32Array(entryCount);
-    entryIndexes = [];
-    for (const [termIndex, quality] of matches) {
-      const postings = index.postings[termIndex]!;
-      let entryIndex = 0;
-      // An indexed loop: iterators cost several times more in an interpreter such as Hermes.
-      for (let offset = 0; offset < postings.length; offset++) {
-        const posting = postings[offset]!;
-        entryIndex += posting >> POSTING_SHIFT;
-        const previousScore = previousScores ? previousScores[entryIndex]! : 0;
-        if (previousScores && previousScore === 0) continue;
-        const bonus = posting & HEAD_NOUN_FLAG ? headNounBonus : 0;
-        const score =
-          previousScore + quality * (tokenShare + (posting & MAX_WEIGHT) / MAX_WEIGHT + bonus);
-        if (scores[entryIndex] === 0) entryIndexes.push(entryIndex);
-        if (score > scores[entryIndex]!) scores[entryIndex] = score;
-      }
-    }
-    if (entryIndexes.length === 0) break;
-    previousScores = scores;
+/** Returns the `limit` best hits, one a document: its synonyms are separate entries. */
+function selectBestHits(hits: SearchHit[], limit: number): SearchHit[] {
+  hits.sort(
+    (first, second) => second.score - first.score || first.documentIndex - second.documentIndex,
+  );
+  const bestHits = new Map<number, SearchHit>();
+  for (const hit of hits) {
+    if (bestHits.size === limit) break;
+    if (!bestHits.has(hit.documentIndex)) bestHits.set(hit.documentIndex, hit);
   }
-  return { entryIndexes, scores };
+  return [...bestHits.values()];
 }
 
-function compareHits(first: SearchHit, second: SearchHit): number {
-  return second.score - first.score || first.documentIndex - second.documentIndex;
-}
-
-/** Returns at least the `limit` best entries without sorting every match. */
-function findBestEntries(
+/** Returns at least the `limit` best documents without sorting every match. */
+function findCandidateHits(
   index: SearchIndex,
   tokenMatches: readonly TermMatches[],
   factor: number,
   limit: number,
 ): SearchHit[] {
   const { entryIndexes, scores } = scoreEntries(index, tokenMatches);
-  const hits: SearchHit[] = [];
+  let hits: SearchHit[] = [];
   let minScore = -Infinity;
   for (let offset = 0; offset < entryIndexes.length; offset++) {
     const entryIndex = entryIndexes[offset]!;
     const score = scores[entryIndex]! * factor + index.boosts[entryIndex]! / BOOST_SCALE;
     if (score <= minScore) continue;
-    const documentIndex = index.documentIndexes[entryIndex]!;
-    hits.push({ documentIndex, score, isPartial: factor === PARTIAL_FACTOR });
+    hits.push({
+      documentIndex: index.documentIndexes[entryIndex]!,
+      score,
+      isPartial: factor === PARTIAL_FACTOR,
+      synonym: index.synonyms[entryIndex],
+    });
     if (hits.length === 2 * limit) {
-      hits.sort(compareHits).splice(limit);
-      minScore = hits[limit - 1]!.score;
+      hits = selectBestHits(hits, limit);
+      minScore = hits[limit - 1]?.score ?? minScore;
     }
   }
   return hits;
@@ -126,28 +95,21 @@ function findBestEntries(
 export function queryIndex(index: SearchIndex, query: string, limit: number): SearchHit[] {
   const tokens = parseQuery(query);
   if (tokens.length === 0) return [];
-  const entryLimit = limit * ENTRIES_PER_HIT;
   const tokenMatches = tokens.map((token) => matchTerms(index, token));
-  const hits = findBestEntries(index, tokenMatches, 1, entryLimit);
+  const hits = findCandidateHits(index, tokenMatches, 1, limit);
 
   for (const respacedTokens of listRespacedQueries(index, tokens)) {
     const matches = respacedTokens.map(
       (token) => tokenMatches[tokens.indexOf(token)] ?? matchTerms(index, token),
     );
-    hits.push(...findBestEntries(index, matches, RESPACED_FACTOR, entryLimit));
+    hits.push(...findCandidateHits(index, matches, RESPACED_FACTOR, limit));
   }
 
   if (hits.length === 0 && tokens.length > 1 && tokens.length <= MAX_PARTIAL_TOKEN_COUNT) {
     for (const ignoredMatches of tokenMatches) {
       const matches = tokenMatches.filter((other) => other !== ignoredMatches);
-      hits.push(...findBestEntries(index, matches, PARTIAL_FACTOR, entryLimit));
+      hits.push(...findCandidateHits(index, matches, PARTIAL_FACTOR, limit));
     }
   }
-
-  const bestHits = new Map<number, SearchHit>();
-  for (const hit of hits.sort(compareHits)) {
-    if (bestHits.size === limit) break;
-    if (!bestHits.has(hit.documentIndex)) bestHits.set(hit.documentIndex, hit);
-  }
-  return [...bestHits.values()];
+  return selectBestHits(hits, limit);
 }

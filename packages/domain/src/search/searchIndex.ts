@@ -12,8 +12,8 @@ export interface SearchDocument {
 }
 
 /**
- * An inverted index that is plain JSON, so loading it is one native `JSON.parse`. MiniSearch
- * rebuilds its trie on load, which `bench search` measures at many times the cost.
+ * An inverted index that is plain JSON: loading it is one native `JSON.parse`, and a query scans
+ * arrays of integers. docs/food-data.md compares it with MiniSearch.
  *
  * An entry is one name or synonym of a document.
  */
@@ -26,6 +26,8 @@ export interface SearchIndex {
   documentIndexes: number[];
   /** Per entry: the boost multiplied by `BOOST_SCALE`. */
   boosts: number[];
+  /** By entry index: the synonyms that have a word which their document's name lacks. */
+  synonyms: Record<number, string>;
 }
 
 export const POSTING_SHIFT = 6;
@@ -66,6 +68,7 @@ export function buildSearchIndex(documents: readonly SearchDocument[]): SearchIn
   const postingLists = new Map<string, { postings: number[]; lastEntryIndex: number }>();
   const documentIndexes: number[] = [];
   const boosts: number[] = [];
+  const entrySynonyms: SearchIndex['synonyms'] = {};
 
   function addEntry(documentIndex: number, name: string, keywords: string, boost: number): void {
     const entryIndex = documentIndexes.length;
@@ -84,11 +87,15 @@ export function buildSearchIndex(documents: readonly SearchDocument[]): SearchIn
   documents.forEach(({ name, synonyms = [], keywords = '', boost }, documentIndex) => {
     addEntry(documentIndex, name, keywords, boost);
     for (const synonym of synonyms) {
+      const nameTerms = extractTerms(name);
+      if (extractTerms(synonym).some((term) => !nameTerms.includes(term))) {
+        entrySynonyms[documentIndexes.length] = synonym;
+      }
       addEntry(documentIndex, synonym, `${name} ${keywords}`, boost - SYNONYM_PENALTY);
     }
   });
 
   const terms = [...postingLists.keys()].sort();
   const postings = terms.map((term) => postingLists.get(term)?.postings ?? []);
-  return { terms, postings, documentIndexes, boosts };
+  return { terms, postings, documentIndexes, boosts, synonyms: entrySynonyms };
 }

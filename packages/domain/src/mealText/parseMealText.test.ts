@@ -1,0 +1,137 @@
+import { calculateGrams, type Food } from '../foods';
+import { buildSearchIndex, createFoodSearcher } from '../search';
+import { parseMealText } from './parseMealText';
+
+function createFood(name: string, portions: Record<string, number>): Food {
+  return {
+    id: name,
+    name,
+    source: 'generic',
+    nutrients: { kcal: 100, protein: 1, fat: 1, carbs: 1 },
+    servingG: 100,
+    portions: Object.entries(portions).map(([label, grams]) => ({ label, grams })),
+  };
+}
+
+const foods: Food[] = [
+  createFood('Egg', { large: 50, medium: 44 }),
+  createFood('Roti', { roti: 40 }),
+  createFood('Paneer', { serving: 80 }),
+  createFood('Rice, cooked', { cup: 160, katori: 120 }),
+  createFood('Milk', { cup: 244 }),
+  createFood('Almonds', { handful: 28, almond: 1.2 }),
+  createFood('Banana', { medium: 118, large: 136 }),
+  createFood('Pizza', { slice: 100, whole: 800 }),
+  createFood('Beer', { can: 356, 'UK pint': 570 }),
+  createFood('Cheese', { slice: 28 }),
+  createFood('Macaroni and cheese', { cup: 200 }),
+  createFood('Three bean salad', { cup: 150 }),
+  createFood('Pot roast', { serving: 170 }),
+  createFood('Two egg omelet', { omelet: 120 }),
+  { ...createFood('Big Mac', {}), servingG: undefined },
+];
+const searcher = createFoodSearcher(
+  buildSearchIndex(foods.map(({ name }) => ({ name, boost: 0.5 }))),
+  (index) => foods[index]!,
+);
+
+function describeMeal(text: string, locale?: string): string {
+  return parseMealText(text, searcher, locale)
+    .map((item) =>
+      item.food
+        ? `${item.food.name} ${Math.round(calculateGrams(item.food, item.amount) ?? NaN)}`
+        : item.problem,
+    )
+    .join(' | ');
+}
+
+describe('quantities', () => {
+  it.each([
+    ['two eggs', 'Egg 100'],
+    ['half a dozen eggs', 'Egg 300'],
+    ['1/2 cup rice', 'Rice, cooked 80'],
+    ['1½ cups rice', 'Rice, cooked 240'],
+    ['1,5 cups rice', 'Rice, cooked 240'],
+    ['one and a half cups of rice', 'Rice, cooked 240'],
+    ['a cup and a half of rice', 'Rice, cooked 240'],
+    ['three quarters of a cup of rice', 'Rice, cooked 120'],
+    ['a banana and a half', 'Banana 177'],
+    ['two hundred and fifty grams of rice', 'Rice, cooked 250'],
+    ['2 x 125g paneer', 'Paneer 250'],
+    ['eggs x2', 'Egg 100'],
+    ['2-4 eggs', 'Egg 150'],
+    ['२ roti', 'Roti 80'],
+  ])('reads "%s"', (text, expectedMeal) => {
+    expect(describeMeal(text)).toBe(expectedMeal);
+  });
+
+  it('reads an ambiguous separator by locale', () => {
+    expect(describeMeal('1,200 g rice', 'en-US')).toBe('Rice, cooked 1200');
+    expect(describeMeal('1,200 kg rice', 'de-DE')).toBe('Rice, cooked 1200');
+  });
+});
+
+describe('units', () => {
+  it.each([
+    ['0.2 KG paneer', 'Paneer 200'],
+    ['6 oz paneer', 'Paneer 170'],
+    ['milk 250ml', 'Milk 258'],
+    ['8 fl oz milk', 'Milk 244'],
+    ['2 tbsp milk', 'Milk 31'],
+    ['1 katori rice', 'Rice, cooked 120'],
+    ['a large banana', 'Banana 136'],
+    ['10 almonds', 'Almonds 12'],
+    ['50 almonds', 'Almonds 60'],
+    ['2 beers', 'Beer 712'],
+    ['2 pizza slices', 'Pizza 200'],
+    ['half a pizza', 'Pizza 400'],
+    ['rice 150', 'Rice, cooked 150'],
+    ['2 bananas (100 g each)', 'Banana 200'],
+  ])('reads "%s"', (text, expectedMeal) => {
+    expect(describeMeal(text)).toBe(expectedMeal);
+  });
+});
+
+describe('items', () => {
+  it.each([
+    ['2 rotis, 150 g paneer', 'Roti 80 | Paneer 150'],
+    ['I had an egg and cheese for lunch', 'Egg 50 | Cheese 28'],
+    ['2 eggs 1 roti', 'Egg 100 | Roti 40'],
+    ['rice 150g paneer 50g', 'Rice, cooked 150 | Paneer 50'],
+    ['paneer roti', 'Paneer 80 | Roti 40'],
+    ['rice, cooked, 200 g', 'Rice, cooked 200'],
+    ['pizza with no cheese', 'Pizza 100'],
+    ['macaroni and cheese', 'Macaroni and cheese 200'],
+    ['2 cups mac & cheese with a beer', 'Macaroni and cheese 400 | Beer 356'],
+    ['three bean salad', 'Three bean salad 150'],
+    ['1 pot roast', 'Pot roast 170'],
+  ])('reads "%s"', (text, expectedMeal) => {
+    expect(describeMeal(text)).toBe(expectedMeal);
+  });
+
+  it('reports whether an amount was typed', () => {
+    expect(parseMealText('banana, 2 eggs', searcher)).toMatchObject([
+      { hasAmount: false },
+      { hasAmount: true },
+    ]);
+  });
+
+  it('counts servings of a food without a weight', () => {
+    expect(parseMealText('2 big macs', searcher)).toMatchObject([
+      { food: { name: 'Big Mac' }, amount: { unit: 'serving', quantity: 2 } },
+    ]);
+  });
+});
+
+describe('problems', () => {
+  it.each([
+    ['2 xqzvw, 1 egg', 'no_match | Egg 50'],
+    ['9 kg rice', 'amount_out_of_range'],
+    ['0 eggs', 'amount_out_of_range'],
+    ['1/0 cup rice', 'amount_out_of_range'],
+    ['200 g big mac', 'unknown_weight'],
+    [' , + ', ''],
+  ])('names the problem of "%s"', (text, expectedMeal) => {
+    expect(describeMeal(text)).toBe(expectedMeal);
+  });
+});

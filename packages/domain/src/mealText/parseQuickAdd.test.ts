@@ -1,0 +1,45 @@
+import { parseQuickAdd } from './parseQuickAdd';
+
+describe('parseQuickAdd', () => {
+  it.each([
+    ['450 kcal', 450],
+    ['450CAL', 450],
+    ['calories: 450', 450],
+    ['1,200 calories', 1200],
+    ['99,5 kcal', 99.5],
+    ['1883 kJ', 450],
+  ])('reads the energy of "%s"', (text, kcal) => {
+    expect(parseQuickAdd(text)).toEqual({
+      name: undefined,
+      nutrients: { kcal, protein: 0, fat: 0, carbs: 0 },
+    });
+  });
+
+  it.each([
+    '450 kcal 30p 12f 40c',
+    '450 kcal, 30 g protein, 12 g of fat and 40 carbs',
+    '450 kcal protein 30 fat 12 carbs 40',
+    'P: 30g C: 40g F: 12g 450 kcal',
+  ])('reads the macros of "%s"', (text) => {
+    expect(parseQuickAdd(text)).toEqual({
+      name: undefined,
+      nutrients: { kcal: 450, protein: 30, fat: 12, carbs: 40 },
+    });
+  });
+
+  it.each([
+    ['Protein bar 200 kcal', 'Protein bar'],
+    ['Protein bar 200 kcal 20g protein', 'Protein bar'],
+    ['Lunch out - 450 kcal', 'Lunch out'],
+    ['Lunch out -450 kcal', 'Lunch out'],
+  ])('keeps the other words of "%s" as the name', (text, expectedName) => {
+    expect(parseQuickAdd(text)?.name).toBe(expectedName);
+  });
+
+  it.each(['450', '2 calzones', '0 kcal', '-450 kcal', 'low calorie bread'])(
+    'returns null for "%s"',
+    (text) => {
+      expect(parseQuickAdd(text)).toBeNull();
+    },
+  );
+});

@@ -1,0 +1,125 @@
+import type { Food } from '../foods';
+import { filterByName } from './filterByName';
+import { createFoodSearcher, createMemberFoodSearcher, type FoodSearcher } from './foodSearcher';
+import { buildSearchIndex, type SearchDocument } from './searchIndex';
+
+function createFood(name: string, source: Food['source'] = 'generic'): Food {
+  const nutrients = { kcal: 100, protein: 1, fat: 1, carbs: 1 };
+  return { id: `${source}:${name}`, name, source, nutrients, portions: [] };
+}
+
+const documents: SearchDocument[] = [
+  { name: 'Egg salad sandwich', boost: 0.5 },
+  { name: 'Egg', synonyms: ['eggs', 'whole egg', 'hen egg', 'boiled egg'], boost: 0.5 },
+  { name: 'Arugula', synonyms: ['rocket'], boost: 0.5 },
+  { name: 'Chicken breast, cooked', synonyms: ['chicken'], boost: 0.5 },
+  ...[
+    'Blueberries',
+    'Broccoli',
+    'Chickpeas',
+    'Chocolate milk',
+    'Crème fraîche',
+    'Ham',
+    'Hamburger',
+    'Ice cream',
+    'Kebab',
+    'Milk chocolate',
+    'Red onion',
+    'Zucchini, grilled',
+  ].map((name) => ({ name, boost: 0.1 })),
+];
+const catalogSearcher = createFoodSearcher(buildSearchIndex(documents), (index) =>
+  createFood(documents[index]!.name),
+);
+
+function searchNames(query: string, searcher: FoodSearcher = catalogSearcher, limit = 5): string[] {
+  return searcher.search(query, limit).map(({ food }) => food.name);
+}
+
+describe('catalog search', () => {
+  it.each([
+    ['a prefix', 'blueb', 'Blueberries'],
+    ['a prefix that is a stop word', 'red on', 'Red onion'],
+    ['the singular', 'blueberry', 'Blueberries'],
+    ['a missing letter', 'brocoli', 'Broccoli'],
+    ['swapped letters', 'borccoli', 'Broccoli'],
+    ['a wrong first letter', 'cebab', 'Kebab'],
+    ['a typo in an unfinished word', 'bluber', 'Blueberries'],
+    ['a word without its accent', 'creme', 'Crème fraîche'],
+    ['upper case and spaces', '  HAM ', 'Ham'],
+    ['another word order', 'breast chicken', 'Chicken breast, cooked'],
+    ['a British name', 'grilled courgette', 'Zucchini, grilled'],
+    ['an Indian name', 'chana', 'Chickpeas'],
+    ['a missing space', 'icecream', 'Ice cream'],
+    ['an extra space', 'chick peas', 'Chickpeas'],
+    ['the head noun of a reversible name', 'milk chocolate', 'Milk chocolate'],
+  ])('matches %s', (_description, query, expectedName) => {
+    expect(searchNames(query)[0]).toBe(expectedName);
+  });
+
+  it('lists a food once, however many of its synonyms match', () => {
+    expect(searchNames('egg', catalogSearcher, 2)).toEqual(['Egg', 'Egg salad sandwich']);
+  });
+
+  it('shows the synonym that explains a match', () => {
+    expect(searchNames('rocket')).toEqual(['Arugula (rocket)']);
+  });
+
+  it('marks a match that ignores a word as partial', () => {
+    expect(catalogSearcher.search('grandmother broccoli', 1)).toMatchObject([
+      { food: { name: 'Broccoli' }, isPartial: true },
+    ]);
+  });
+
+  it.each(['', '  ', '?!', 'xqzvw', 'constructor'])('finds nothing for "%s"', (query) => {
+    expect(searchNames(query)).toEqual([]);
+  });
+});
+
+describe("search of the member's foods", () => {
+  function createSearcher(...names: string[]): FoodSearcher {
+    const memberFoods = names.map((name) => createFood(name, 'custom'));
+    return createMemberFoodSearcher(memberFoods, catalogSearcher);
+  }
+
+  it('ranks them before the catalog', () => {
+    expect(searchNames('egg', createSearcher("Nan's egg curry"))[0]).toBe("Nan's egg curry");
+  });
+
+  it('does not rank a resemblance before an exact catalog match', () => {
+    expect(searchNames('kebab', createSearcher('Kebob spice mix'))[0]).toBe('Kebab');
+  });
+
+  it('lists a recent catalog food once', () => {
+    const searcher = createMemberFoodSearcher([createFood('Kebab')], catalogSearcher);
+    expect(searchNames('kebab', searcher)).toEqual(['Kebab']);
+  });
+
+  it('works before the catalog has loaded', () => {
+    const searcher = createMemberFoodSearcher([createFood('Granola', 'custom')], undefined);
+    expect(searchNames('gran', searcher)).toEqual(['Granola']);
+  });
+
+  it.each([
+    ['борщ', 'Борщ украинский'],
+    ['पनी', 'मटर पनीर'],
+    ['寿司', 'サーモン寿司'],
+    ['찌개', '김치찌개'],
+    ['حمص', 'حُمُّص'],
+    ['pho bo', 'Phở bò'],
+  ])('finds "%s" in "%s"', (query, name) => {
+    expect(searchNames(query, createSearcher('Granola', name))[0]).toBe(name);
+  });
+});
+
+describe('filterByName', () => {
+  const chains = ['Burger King', "McDonald's", 'Taco Bell'];
+
+  it('returns every item for a blank query', () => {
+    expect(filterByName(chains, ' ', String)).toEqual(chains);
+  });
+
+  it('ignores apostrophes', () => {
+    expect(filterByName(chains, 'mcdonalds', String)).toEqual(["McDonald's"]);
+  });
+});

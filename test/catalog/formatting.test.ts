@@ -1,0 +1,46 @@
+import { formatBrandedName, formatGenericName } from '../../functions/catalog/build/displayNames';
+import { selectIllustration } from '../../functions/catalog/build/illustrations';
+import { createPortions } from '../../functions/catalog/build/portions';
+
+it.each([
+  ['Fish, salmon, NFS', 'Salmon'],
+  ['Fish, NFS', 'Fish'],
+  ['Chicken, NS as to part, baked', 'Chicken, baked'],
+  ['Nuts, almonds', 'Almonds'],
+  ['Broccoli, boiled (average)', 'Broccoli, boiled'],
+  ["Cereals ready-to-eat, KELLOGG'S corn flakes", "Kellogg's corn flakes"],
+])('formats the generic name "%s"', (name, expectedName) => {
+  expect(formatGenericName(name)).toBe(expectedName);
+});
+
+it.each([
+  ['Original Beef Jerky, Original', 'Original Beef Jerky'],
+  ['Greek Yogurt, Vanilla', 'Greek Yogurt, Vanilla'],
+  ['BBQ CHICKEN PIZZA', 'BBQ Chicken Pizza'],
+])('formats the branded name "%s"', (name, expectedName) => {
+  expect(formatBrandedName(name)).toBe(expectedName);
+});
+
+it('illustrates a food by its head noun, and else by its category', () => {
+  expect(selectIllustration('Chicken soup with rice')).toBe('steaming_bowl');
+  expect(selectIllustration('Gjetost', 'Whey cheese')).toBe('cheese_wedge');
+});
+
+it('offers a serving of several units and the single unit', () => {
+  expect(createPortions({ description: '3 cookies', grams: 34 }, [])).toEqual([
+    { label: 'serving (3 cookies)', grams: 34 },
+    { label: 'cookie', grams: 11.3 },
+  ]);
+});
+
+it('makes the measure that equals the serving the default, and omits survey aids', () => {
+  const measures = [
+    { description: '1 cubic inch', grams: 17 },
+    { description: '1 cup, NFS', grams: 140 },
+    { description: '1 slice', grams: 28 },
+  ];
+  expect(createPortions({ description: '', grams: 28 }, measures)).toEqual([
+    { label: 'slice', grams: 28 },
+    { label: 'cup', grams: 140 },
+  ]);
+});

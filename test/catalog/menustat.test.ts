@@ -1,0 +1,48 @@
+import { readMenuStat } from '../../functions/catalog/sources/menustat';
+import { createTemporaryDirectory } from '../support/temporaryFiles';
+
+const HEADER =
+  'Menu_Item_ID,Year,restaurant,Item_Name,Food_Category,Serving_Size,Serving_Size_Unit,Calories,Total_Fat,Carbohydrates,Protein,Regional';
+
+function readRows(...rows: string[]) {
+  return readMenuStat(createTemporaryDirectory({ 'menu_items.csv': [HEADER, ...rows].join('\n') }));
+}
+
+it('reads numbers with a group separator', async () => {
+  const [item] = await readRows('1,2018,Diner,Feast,Entrees,,,"1,040",50,100,45,0');
+  expect(item?.nutrientsPerServing.kcal).toBe(1040);
+});
+
+it('keeps only the newest year, wherever its rows are', async () => {
+  const items = await readRows(
+    '1,2016,Diner,Old soup,Soup,,,100,2,15,5,0',
+    '2,2018,Diner,New soup,Soup,,,100,2,15,5,0',
+    '3,2017,Diner,Older soup,Soup,,,100,2,15,5,0',
+  );
+  expect(items.map(({ name }) => name)).toEqual(['New soup']);
+});
+
+it('skips incomplete rows and macros far above the energy, but keeps alcohol', async () => {
+  const items = await readRows(
+    '1,2018,Diner,Unknown,Entrees,,,300,,20,10,0',
+    '2,2018,Diner,Mistyped,Entrees,,,300,"1,078",20,10,0',
+    '3,2018,Diner,Vodka,Beverages,,,100,0,0,0,0',
+  );
+  expect(items.map(({ name }) => name)).toEqual(['Vodka']);
+});
+
+it('converts serving sizes and leaves an absent one unknown', async () => {
+  const [steak, tea, toast] = await readRows(
+    '1,2018,Diner,Steak,Entrees,8,oz,400,20,0,50,0',
+    '2,2018,Diner,Tea,Beverages,16,fl oz,0,0,0,0,0',
+    '3,2018,Diner,Toast,Baked Goods,,,80,1,15,3,0',
+  );
+  expect(steak?.servingG).toBeCloseTo(226.8);
+  expect(tea).toMatchObject({ servingG: expect.closeTo(473.18), isLiquid: true });
+  expect(toast?.servingG).toBeUndefined();
+});
+
+it('repairs the spelling of chains and damaged characters', async () => {
+  const [item] = await readRows('1,2018,Dominos,Cake 31\ufffd Below,Desserts,,,100,2,15,5,0');
+  expect(item).toMatchObject({ chainName: "Domino's", name: 'Cake 31° Below' });
+});
