@@ -49,8 +49,8 @@ export interface Catalog {
 const BRANDED_RESULT_COUNT = 12;
 /** Hides one table's loose matches, such as misspellings, when the other has the exact food. */
 const MAX_BRANDED_SCORE_GAP = 0.6;
-/** Reached when the query covers nearly all of a name, or most of an everyday food's name. */
-const MIN_GENERIC_MATCH_SCORE = 2.15;
+/** Reached when every word of the query matches and they are most of the food's name. */
+const MIN_GENERIC_MATCH_SIMILARITY = 1.7;
 
 /** Opens the output of `npm run catalog`. Each file is read when a request first needs it. */
 export function openCatalog(directory: string): Catalog {
@@ -140,8 +140,7 @@ export function openCatalog(directory: string): Catalog {
 
     async matchGenericFood(name) {
       const [match] = (await getGenericSearcher()).search(name, 1);
-      const isClose = match && !match.isPartial && match.score >= MIN_GENERIC_MATCH_SCORE;
-      return isClose ? match.food : null;
+      return match && match.similarity >= MIN_GENERIC_MATCH_SIMILARITY ? match.food : null;
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { Food } from '../foods';
 import { queryIndex, type SearchHit } from './queryIndex';
 import { buildSearchIndex, type SearchIndex } from './searchIndex';
+import { extractTerms, tokenize } from './tokenize';
 
 export interface FoodMatch extends Omit<SearchHit, 'documentIndex'> {
   /** Its name ends with the matched synonym, which explains the result: "Arugula (rocket)". */
@@ -16,8 +17,6 @@ export interface FoodSearcher {
 
 /** Above every catalog boost, so that the member's food wins between equal matches. */
 const MEMBER_FOOD_BOOST = 0.9;
-/** A small index has no better word to offer, so its matches of misspellings are often wrong. */
-const MIN_PREFERRED_SCORE = MEMBER_FOOD_BOOST + 0.7;
 
 export function createFoodSearcher(
   index: SearchIndex,
@@ -33,35 +32,42 @@ export function createFoodSearcher(
   };
 }
 
+function getSearchName({ name, brand }: Food): string {
+  return brand ? `${name}, ${brand}` : name;
+}
+
+function containsQuery(name: string, query: string): boolean {
+  const nameTokens = [...tokenize(name), ...extractTerms(name)];
+  return extractTerms(query).every((term) => nameTokens.some((token) => token.startsWith(term)));
+}
+
 /** Searches the member's custom and recent foods first, then `catalogSearcher` if it is loaded. */
 export function createMemberFoodSearcher(
   memberFoods: readonly Food[],
   catalogSearcher: FoodSearcher | undefined,
 ): FoodSearcher {
   let memberSearcher: FoodSearcher | undefined;
-  const isPreferred = (match: FoodMatch): boolean =>
-    !match.isPartial && match.score >= MIN_PREFERRED_SCORE;
 
   return {
     search(query, limit) {
       if (query.trim() === '') return [];
       memberSearcher ??= createFoodSearcher(
         buildSearchIndex(
-          memberFoods.map(({ name, brand }) => ({
-            name: brand ? `${name}, ${brand}` : name,
-            boost: MEMBER_FOOD_BOOST,
-          })),
+          memberFoods.map((food) => ({ name: getSearchName(food), boost: MEMBER_FOOD_BOOST })),
         ),
         (documentIndex) => memberFoods[documentIndex]!,
       );
       const memberMatches = memberSearcher.search(query, limit);
       const catalogMatches = catalogSearcher?.search(query, limit) ?? [];
+      const rankedMatches = [...memberMatches, ...catalogMatches].sort(
+        (first, second) => second.score - first.score,
+      );
+      const completeMatches = rankedMatches.filter((match) => !match.isPartial);
       const matches = [
-        ...memberMatches.filter(isPreferred),
-        ...catalogMatches.filter((match) => !match.isPartial),
-        ...memberMatches.filter((match) => !match.isPartial),
+        // A correction of the query ("beer" to "beef") competes by score instead.
+        ...memberMatches.filter(({ food }) => containsQuery(getSearchName(food), query)),
+        ...(completeMatches.length > 0 ? completeMatches : rankedMatches),
       ];
-      if (matches.length === 0) matches.push(...catalogMatches, ...memberMatches);
 
       const matchesById = new Map<string, FoodMatch>();
       for (const match of matches) {

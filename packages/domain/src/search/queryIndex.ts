@@ -7,7 +7,9 @@ export const MAX_SEARCH_QUERY_LENGTH = 200;
 
 export interface SearchHit {
   documentIndex: number;
-  /** About 2 when the query is the whole name, plus the document's boost. */
+  /** About 2 when the query is the whole name, 1.5 for half of it, and less for a correction. */
+  similarity: number;
+  /** The similarity plus the document's boost. */
   score: number;
   /** True when one word of the query had to be ignored. */
   isPartial: boolean;
@@ -75,10 +77,12 @@ function findCandidateHits(
   let minScore = -Infinity;
   for (let offset = 0; offset < entryIndexes.length; offset++) {
     const entryIndex = entryIndexes[offset]!;
-    const score = scores[entryIndex]! * factor + index.boosts[entryIndex]! / BOOST_SCALE;
+    const similarity = scores[entryIndex]! * factor;
+    const score = similarity + index.boosts[entryIndex]! / BOOST_SCALE;
     if (score <= minScore) continue;
     hits.push({
       documentIndex: index.documentIndexes[entryIndex]!,
+      similarity,
       score,
       isPartial: factor === PARTIAL_FACTOR,
       synonym: index.synonyms[entryIndex],

@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
-import { readFoodTable } from '../../functions/catalog/sources/foodTable';
-import { createTemporaryDirectory } from '../support/temporaryFiles';
+import { readFoodTable } from './foodTable';
+import { createTemporaryDirectory } from '../../../test/support/temporaryFiles';
 
 const HEADER = 'source_id,name,gtin14,basis,energy_kcal,protein_g,fat_g,carbohydrate_g,fiber_g';
 const PEAR_ROW = '007,"Poire, pochée",00042563008123,g,57,0.4,0.1,15.2,';

@@ -1,6 +1,6 @@
-import { formatBrandedName, formatGenericName } from '../../functions/catalog/build/displayNames';
-import { selectIllustration } from '../../functions/catalog/build/illustrations';
-import { createPortions } from '../../functions/catalog/build/portions';
+import { formatBrandedName, formatGenericName } from './displayNames';
+import { selectIllustration } from './illustrations';
+import { createPortions } from './portions';
 
 it.each([
   ['Fish, salmon, NFS', 'Salmon'],

@@ -1,5 +1,5 @@
-import { readMenuStat } from '../../functions/catalog/sources/menustat';
-import { createTemporaryDirectory } from '../support/temporaryFiles';
+import { readMenuStat } from './menustat';
+import { createTemporaryDirectory } from '../../../test/support/temporaryFiles';
 
 const HEADER =
   'Menu_Item_ID,Year,restaurant,Item_Name,Food_Category,Serving_Size,Serving_Size_Unit,Calories,Total_Fat,Carbohydrates,Protein,Regional';

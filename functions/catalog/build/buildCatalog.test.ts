@@ -10,12 +10,12 @@ import {
   loadGenericFoodSearcher,
 } from '@sorrel/domain';
 
-import { assertDeployable } from '../../functions/catalog/build/assertDeployable';
-import { buildCatalog } from '../../functions/catalog/build/buildCatalog';
-import { getSr28Food } from '../../functions/catalog/sources/sr28';
-import { type Catalog, openCatalog } from '../../functions/src/catalog/catalog';
-import type { StoredManifest } from '../../functions/src/catalog/layout';
-import { createTemporaryDirectory } from '../support/temporaryFiles';
+import { assertDeployable } from './assertDeployable';
+import { buildCatalog } from './buildCatalog';
+import { getSr28Food } from '../sources/sr28';
+import { type Catalog, openCatalog } from '../../src/catalog/catalog';
+import type { StoredManifest } from '../../src/catalog/layout';
+import { createTemporaryDirectory } from '../../../test/support/temporaryFiles';
 
 const BUILD_TIMEOUT_MS = 120_000;
 const FOODS_HEADER =

@@ -1,10 +1,10 @@
 import path from 'node:path';
 
-import { readBrandedFoods, readSurveyFoods } from '../../functions/catalog/sources/foodDataCentral';
-import { createTemporaryDirectory } from '../support/temporaryFiles';
+import { readBrandedFoods, readSurveyFoods } from './foodDataCentral';
+import { createTemporaryDirectory } from '../../../test/support/temporaryFiles';
 
 /** Invented rows under the headers of the full CSV download. */
-const DOWNLOAD_DIRECTORY = path.join(__dirname, 'fooddata-central');
+const DOWNLOAD_DIRECTORY = path.join(__dirname, '../../../test/fixtures/fooddata-central');
 
 describe('Branded foods', () => {
   it('joins the newest row of a barcode with its name and nutrients', async () => {
