@@ -89,7 +89,7 @@ export const coachAccountRouter = createRouter({
 
   /** The app chooses `planId`, so a repeated request creates one plan. */
   savePlan: editProcedure
-    .input(z.object({ planId: z.uuid(), plan: coachPlanInputSchema }))
+    .input(z.object({ planId: documentIdSchema.max(64), plan: coachPlanInputSchema }))
     .mutation(async ({ ctx, input }) => {
       await updateCoach(ctx.firestore, ctx.caller.uid, (coach) => ({
         plans: upsertPlan(coach, input.planId, input.plan, ctx.services.clock.now()),

@@ -1,0 +1,65 @@
+import { TEST_LOGINS } from '../../../dev/seed/testLogins';
+import { TEST_APPLICATION } from '../../support/coaching';
+import { createOnboardedMember } from '../../support/onboardedMember';
+import { pressButton, selectTab, waitForText } from '../support/pageActions';
+import type { ScenarioContext } from '../support/Scenario';
+
+export async function captureApplication({ openApp, capture, backend }: ScenarioContext) {
+  const user = await createOnboardedMember(backend);
+  const page = await openApp({ user });
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Coach on Sorrel');
+  await waitForText(page, 'Tell us about your work');
+  await capture(page, 'application');
+  await pressButton(page, 'Send application');
+  await capture(page, 'application-invalid');
+
+  await pressButton(page, 'Back');
+  await user.api.coachAccount.submitApplication(TEST_APPLICATION);
+  await pressButton(page, 'Coach on Sorrel');
+  await waitForText(page, 'We have your application');
+  await capture(page, 'application-pending');
+}
+
+export async function captureConsole({ openApp, capture }: ScenarioContext) {
+  const page = await openApp({ user: TEST_LOGINS.coach });
+  await waitForText(page, 'need you');
+  await capture(page, 'today');
+  await pressButton(page, 'Coach console');
+  await waitForText(page, 'Needs attention');
+  await capture(page, 'clients');
+
+  await pressButton(page, 'Sofia Marin');
+  await waitForText(page, 'Weight trend');
+  await capture(page, 'client');
+  await page.getByRole('textbox', { name: 'Private notes' }).fill('Skipping lunch at work. Ask gently.');
+  await page.getByRole('button', { name: 'Save notes' }).scrollIntoViewIfNeeded();
+  await capture(page, 'client-diary');
+  await pressButton(page, 'Save notes');
+  await waitForText(page, 'Notes saved');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Nadia Haddad');
+  await waitForText(page, 'Their diary is private');
+  await capture(page, 'client-private');
+  await pressButton(page, 'Back');
+
+  await selectTab(page, 'Plans');
+  await capture(page, 'plans');
+  await pressButton(page, 'Everyday balance');
+  await capture(page, 'plan-editor');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Edit profile');
+  await capture(page, 'profile-editor');
+}
+
+export async function captureCoachReview({ openApp, capture }: ScenarioContext) {
+  const page = await openApp({ user: TEST_LOGINS.moderator });
+  await pressButton(page, 'Moderation');
+  await selectTab(page, 'Coaches');
+  await waitForText(page, 'Amara C.');
+  await capture(page, 'review-list');
+  await pressButton(page, 'Amara C.');
+  await capture(page, 'review');
+  await pressButton(page, /^Decline$/);
+  await capture(page, 'review-decline');
+}

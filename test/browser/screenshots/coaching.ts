@@ -1,0 +1,90 @@
+import type { Page } from 'playwright-core';
+
+import { TEST_LOGINS } from '../../../dev/seed/testLogins';
+import { createOnboardedMember } from '../../support/onboardedMember';
+import { pressButton, selectTab, waitForText } from '../support/pageActions';
+import type { ScenarioContext } from '../support/Scenario';
+
+async function openDirectory({ openApp }: ScenarioContext, user: { email: string }): Promise<Page> {
+  const page = await openApp({ user });
+  await selectTab(page, 'Connect');
+  await waitForText(page, 'Keep the jollof');
+  return page;
+}
+
+async function chooseFilter(page: Page, title: string, option: string): Promise<void> {
+  await pressButton(page, new RegExp(`^${title}$`));
+  await page.getByRole('radio', { name: option }).click();
+}
+
+export async function captureDirectory(context: ScenarioContext) {
+  const { capture } = context;
+  const page = await openDirectory(context, TEST_LOGINS.member);
+  await chooseFilter(page, 'Role', 'Dietitian');
+  await waitForText(page, 'Keep the jollof');
+  await capture(page, 'directory');
+  await chooseFilter(page, 'Cuisine', 'Korean');
+  await waitForText(page, 'No coach matches');
+  await capture(page, 'directory-no-match');
+  await page.context().setOffline(true);
+  await pressButton(page, 'Remove filter: Dietitian');
+  await waitForText(page, 'This needs a connection');
+  await capture(page, 'directory-offline');
+}
+
+export async function capturePurchase(context: ScenarioContext) {
+  const { capture, backend } = context;
+  const page = await openDirectory(context, await createOnboardedMember(backend));
+  await pressButton(page, 'Layla H.');
+  await waitForText(page, 'Hospitality matters');
+  await capture(page, 'profile');
+  await pressButton(page, 'Choose The shared table');
+  await waitForText(page, 'Share my diary');
+  await capture(page, 'purchase');
+
+  await page.evaluate(() => (devServices.billing.outcome = 'refused'));
+  await pressButton(page, 'Subscribe for');
+  await waitForText(page, 'The store declined');
+  await capture(page, 'purchase-refused');
+
+  await page.evaluate(() => (devServices.billing.outcome = 'active'));
+  await pressButton(page, 'Subscribe for');
+  await waitForText(page, 'Say hello to');
+  await capture(page, 'chat-empty');
+
+  await page.context().setOffline(true);
+  await page.getByRole('textbox', { name: 'Message' }).fill('Hello! I’d love help with family dinners.');
+  await pressButton(page, 'Send');
+  await page.getByRole('textbox', { name: 'Message' }).fill('We eat late, and everyone likes something different, so I end up cooking twice.');
+  await capture(page, 'chat-offline');
+  await page.context().setOffline(false);
+  await waitForText(page, /^Sent /);
+
+  await pressButton(page, 'Back');
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await page.getByRole('button', { name: 'Send rating' }).scrollIntoViewIfNeeded();
+  await capture(page, 'profile-subscribed');
+}
+
+export async function captureChats(context: ScenarioContext) {
+  const { capture } = context;
+  const page = await context.openApp({ user: TEST_LOGINS.member });
+  await page.getByRole('button', { name: 'Your protein' }).scrollIntoViewIfNeeded();
+  await capture(page, 'today');
+  await selectTab(page, 'Connect');
+  await pressButton(page, 'Chats');
+  await waitForText(page, 'Thank you, Tunde');
+  await capture(page, 'chats');
+  await pressButton(page, 'Tunde O.');
+  await waitForText(page, 'Your coaching plan has ended');
+  await capture(page, 'chat-expired');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Priya N.');
+  await waitForText(page, 'Wedding on Saturday');
+  await capture(page, 'chat');
+  await pressButton(page, 'More options');
+  await capture(page, 'chat-menu');
+  await pressButton(page, 'Plan and diary sharing');
+  await waitForText(page, 'Cancel plan');
+  await capture(page, 'subscriptions');
+}
