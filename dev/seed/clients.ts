@@ -22,7 +22,12 @@ import { signEntitlement } from '../billing/signEntitlement';
 import { ensureAccount } from './accounts';
 import { FIRST_PLAN_ID, getSampleCoachUid } from './coaches';
 import { createMealRecords } from './sampleDiary';
-import { createProfileRecords, createSampleProfile, saveMemberRecords, type SeedRecord } from './sampleMember';
+import {
+  createProfileRecords,
+  createSampleProfile,
+  saveMemberRecords,
+  type SeedRecord,
+} from './sampleMember';
 import { TEST_LOGINS } from './testLogins';
 
 type SampleMessage = [hoursAgo: number, sender: 'member' | 'coach', text: string];
@@ -45,8 +50,23 @@ const DIARY_DAY_COUNT = 21;
 
 /** One client for each reason that the console gives, and some who need nothing. */
 const CLIENTS: SampleClient[] = [
-  { profile: { displayName: 'Sofia Marin', restrictions: ['vegetarian', 'nut_free'] }, startedDaysAgo: 12, slots: ['breakfast', 'snack'], weeklyLossKg: 0.9 },
-  { profile: { displayName: 'Daniel Kim', sex: 'male', heightCm: 180, weightKg: 96, targetWeightKg: 85 }, startedDaysAgo: 18, weeklyLossKg: 1.7 },
+  {
+    profile: { displayName: 'Sofia Marin', restrictions: ['vegetarian', 'nut_free'] },
+    startedDaysAgo: 12,
+    slots: ['breakfast', 'snack'],
+    weeklyLossKg: 0.9,
+  },
+  {
+    profile: {
+      displayName: 'Daniel Kim',
+      sex: 'male',
+      heightCm: 180,
+      weightKg: 96,
+      targetWeightKg: 85,
+    },
+    startedDaysAgo: 18,
+    weeklyLossKg: 1.7,
+  },
   {
     profile: { displayName: 'Aisha Bello', restrictions: ['halal'] },
     startedDaysAgo: 6,
@@ -58,7 +78,10 @@ const CLIENTS: SampleClient[] = [
   },
   { profile: { displayName: 'Tom Becker', sex: 'male' }, startedDaysAgo: 15, daysWithoutLogs: 5 },
   { profile: { displayName: 'Grace Liu' }, startedDaysAgo: 24, isCancelled: true },
-  { profile: { displayName: 'Rohan Shah', sex: 'male', restrictions: ['jain'] }, startedDaysAgo: 9 },
+  {
+    profile: { displayName: 'Rohan Shah', sex: 'male', restrictions: ['jain'] },
+    startedDaysAgo: 9,
+  },
   { profile: { displayName: 'Nadia Haddad' }, startedDaysAgo: 3, isDiaryPrivate: true },
 ];
 
@@ -67,9 +90,17 @@ const ACTIVE_SUBSCRIPTION: SampleSubscription = {
   messages: [
     [190, 'coach', 'Welcome, Meera! What does a usual day of eating look like for you?'],
     [189, 'member', 'Dal and roti most days. Evenings are where I graze.'],
-    [188, 'coach', 'That’s a good base. Let’s make lunch a little bigger and see what evenings do.'],
+    [
+      188,
+      'coach',
+      'That’s a good base. Let’s make lunch a little bigger and see what evenings do.',
+    ],
     [26, 'member', 'Wedding on Saturday. Should I skip lunch that day?'],
-    [25, 'coach', 'Please don’t! Have your usual dal and enjoy the evening. One meal never undoes a week.'],
+    [
+      25,
+      'coach',
+      'Please don’t! Have your usual dal and enjoy the evening. One meal never undoes a week.',
+    ],
     [24.5, 'member', 'That’s a relief. Thank you!'],
     [1, 'coach', 'Your protein has been spot on this week. How are the evenings feeling?'],
   ],
@@ -80,7 +111,11 @@ const EXPIRED_SUBSCRIPTION: SampleSubscription = {
   isCancelled: true,
   messages: [
     [340, 'member', 'I made the bean stew twice this week. The whole house loved it.'],
-    [339, 'coach', 'That’s what I like to hear. Freeze two portions next time, and Thursday is done.'],
+    [
+      339,
+      'coach',
+      'That’s what I like to hear. Freeze two portions next time, and Thursday is done.',
+    ],
     [300, 'coach', 'You’ve built a real routine this month. Come back whenever you want a hand.'],
     [299, 'member', 'I will. Thank you, Tunde!'],
   ],
@@ -91,7 +126,12 @@ function setClock(context: ServerContext, time: number): ServerContext {
 }
 
 /** Goes through the real purchase and chat code, with the clock set back. */
-async function createSubscription(context: ServerContext, memberId: string, coachId: string, sample: SampleSubscription): Promise<void> {
+async function createSubscription(
+  context: ServerContext,
+  memberId: string,
+  coachId: string,
+  sample: SampleSubscription,
+): Promise<void> {
   const now = context.services.clock.now();
   const threadId = getThreadId(memberId, coachId);
   const plan = getCoachPlan(await readCoach(context.firestore, coachId), FIRST_PLAN_ID);
@@ -107,15 +147,29 @@ async function createSubscription(context: ServerContext, memberId: string, coac
     autoRenews: !sample.isCancelled,
     signedAt: startedAt,
   });
-  await mirrorEntitlement(setClock(context, startedAt), memberId, signedEntitlement, !sample.isDiaryPrivate);
+  await mirrorEntitlement(
+    setClock(context, startedAt),
+    memberId,
+    signedEntitlement,
+    !sample.isDiaryPrivate,
+  );
   for (const [hoursAgo, sender, text] of sample.messages ?? []) {
     const senderId = sender === 'member' ? memberId : coachId;
-    const draft = { threadId, messageId: randomUUID(), senderId, content: { type: 'text', text } } as const;
+    const draft = {
+      threadId,
+      messageId: randomUUID(),
+      senderId,
+      content: { type: 'text', text },
+    } as const;
     await sendChatMessage(setClock(context, now - hoursAgo * millisecondsInHour), draft);
   }
 }
 
-async function hasSubscription({ firestore }: ServerContext, memberId: string, coachId: string): Promise<boolean> {
+async function hasSubscription(
+  { firestore }: ServerContext,
+  memberId: string,
+  coachId: string,
+): Promise<boolean> {
   return (await getSubscriptions(firestore).doc(getThreadId(memberId, coachId)).get()).exists;
 }
 
@@ -123,10 +177,18 @@ function createClientRecords(client: SampleClient, currentDate: LocalDate): Seed
   const { daysWithoutLogs = 1, slots = MEAL_SLOTS, weeklyLossKg = 0.4 } = client;
   const profile = createSampleProfile(currentDate, client.profile);
   const startDate = addLocalDays(currentDate, -DIARY_DAY_COUNT);
-  const diary = listLocalDates(startDate, DIARY_DAY_COUNT + 1 - daysWithoutLogs).flatMap((date, dayIndex): SeedRecord[] => {
-    const kg = roundToDigits(profile.weightKg - (weeklyLossKg * dayIndex) / 7 + 0.2 * Math.sin(dayIndex * 1.7), 1);
-    return [...slots.flatMap((slot) => createMealRecords(date, slot)), { type: 'weightEntry', id: date, data: { date, kg } }];
-  });
+  const diary = listLocalDates(startDate, DIARY_DAY_COUNT + 1 - daysWithoutLogs).flatMap(
+    (date, dayIndex): SeedRecord[] => {
+      const kg = roundToDigits(
+        profile.weightKg - (weeklyLossKg * dayIndex) / 7 + 0.2 * Math.sin(dayIndex * 1.7),
+        1,
+      );
+      return [
+        ...slots.flatMap((slot) => createMealRecords(date, slot)),
+        { type: 'weightEntry', id: date, data: { date, kg } },
+      ];
+    },
+  );
   return [...createProfileRecords(profile, currentDate, startDate), ...diary];
 }
 
@@ -137,7 +199,11 @@ export async function seedClients(context: ServerContext): Promise<void> {
     CLIENTS.map(async (client, index) => {
       const uid = `demo-client-${index}`;
       if (await hasSubscription(context, uid, coach.uid)) return;
-      await ensureAccount(context.auth, { uid, email: `client${index}@example.com`, role: 'member' });
+      await ensureAccount(context.auth, {
+        uid,
+        email: `client${index}@example.com`,
+        role: 'member',
+      });
       await saveMemberRecords(context, uid, createClientRecords(client, currentDate));
       await createSubscription(context, uid, coach.uid, client);
     }),

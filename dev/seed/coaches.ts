@@ -1,4 +1,9 @@
-import { coachApplicationSchema, coachPlanInputSchema, coachStatusSchema, restrictionSchema } from '@sorrel/domain';
+import {
+  coachApplicationSchema,
+  coachPlanInputSchema,
+  coachStatusSchema,
+  restrictionSchema,
+} from '@sorrel/domain';
 import { millisecondsInDay } from 'date-fns/constants';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -35,7 +40,11 @@ export async function seedCoaches({ firestore, auth, services }: ServerContext):
       const reference = getCoaches(firestore).doc(uid);
       if ((await reference.get()).exists) return;
       const isApproved = fields.status === 'approved';
-      await ensureAccount(auth, { uid, email: `${id}@example.com`, role: isApproved ? 'coach' : 'member' });
+      await ensureAccount(auth, {
+        uid,
+        email: `${id}@example.com`,
+        role: isApproved ? 'coach' : 'member',
+      });
       await reference.set(
         addQueryFields({
           ...fields,

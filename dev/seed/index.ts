@@ -1,6 +1,8 @@
 import type { ServerContext } from '../../functions/src/context';
 import { seedAccounts } from './accounts';
 import { seedActivity } from './activity';
+import { seedClients } from './clients';
+import { seedCoaches } from './coaches';
 import { seedDiaries } from './diary';
 
 /** Runs at every start, so it must neither duplicate its data nor undo a developer's changes. */
@@ -12,6 +14,8 @@ const SEEDERS: Seeder[] = [
   seedAccounts,
   seedDiaries,
   seedActivity,
+  seedCoaches,
+  seedClients,
 ];
 
 export async function seedDemoData(context: ServerContext): Promise<void> {

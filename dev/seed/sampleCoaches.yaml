@@ -10,8 +10,18 @@
   bio: I spent nine years in a hospital diabetes clinic, watching people get handed plans without a single dish they grew up with. We start from what your family already cooks, and change as little as we can.
   credentials: "Registered Dietitian, 2014\nMSc Clinical Nutrition"
   plans:
-    - [Everyday balance, 4, 19, 'A meal plan each week, a diary review on Fridays and replies within a day.']
-    - [A season of change, 12, 49, 'Three months of weekly plans, with help for travel, weddings and fasting days.']
+    - [
+        Everyday balance,
+        4,
+        19,
+        'A meal plan each week, a diary review on Fridays and replies within a day.',
+      ]
+    - [
+        A season of change,
+        12,
+        49,
+        'Three months of weekly plans, with help for travel, weddings and fasting days.',
+      ]
 - id: tunde
   name: Tunde O.
   kind: dietitian
@@ -23,7 +33,12 @@
   bio: Swallows, soups and party rice can all stay. I help you find the portion that leaves you satisfied, and a rhythm that survives a busy week.
   credentials: "Registered Dietitian, 2016\nBSc Human Nutrition"
   plans:
-    - [Steady routine, 4, 15, 'Weekly meal plans built on soups, beans and rice, with a check-in twice a week.']
+    - [
+        Steady routine,
+        4,
+        15,
+        'Weekly meal plans built on soups, beans and rice, with a check-in twice a week.',
+      ]
 - id: lucia
   name: Lucía M.
   kind: dietitian
@@ -46,7 +61,12 @@
   bio: You don’t need to be flexible or own a mat. We build a short daily practice around your body, and bring the same attention to the table.
   credentials: "500-hour yoga teacher training, 2015\nCertificate in mindful eating"
   plans:
-    - [Gentle mornings, 4, 9, 'A ten-minute sequence that changes each week, with feedback on how it feels.']
+    - [
+        Gentle mornings,
+        4,
+        9,
+        'A ten-minute sequence that changes each week, with feedback on how it feels.',
+      ]
 - id: marco
   name: Marco D.
   kind: trainer
@@ -57,7 +77,12 @@
   bio: Three sessions a week, thirty minutes each. I coach beginners and people coming back after years away, and I make sure you eat enough to recover.
   credentials: "Certified strength and conditioning coach, 2012\nBSc Sport Science"
   plans:
-    - [Strength at home, 8, 29, 'A progressive programme, weekly adjustments and high-protein meal plans.']
+    - [
+        Strength at home,
+        8,
+        29,
+        'A progressive programme, weekly adjustments and high-protein meal plans.',
+      ]
     - [One-to-one intensive, 12, 119, 'Daily check-ins and a programme rewritten every week.']
 - id: layla
   name: Layla H.
@@ -70,7 +95,12 @@
   bio: Hospitality matters and nobody should have to refuse their mother’s cooking. I help you enjoy shared meals and plan suhoor and iftar that carry you through the day.
   credentials: MSc Public Health Nutrition, 2017
   plans:
-    - [The shared table, 4, 19, 'Weekly plans for the whole household and a strategy for each gathering.']
+    - [
+        The shared table,
+        4,
+        19,
+        'Weekly plans for the whole household and a strategy for each gathering.',
+      ]
 - id: minjun
   name: Min-jun K.
   kind: trainer
@@ -94,7 +124,12 @@
   credentials: "Accredited Practising Dietitian, 2013\nGraduate certificate in food allergy"
   plans:
     - [Safe and delicious, 4, 29, 'A pantry review, weekly plans and help with reading labels.']
-    - [Full reset, 12, 79, 'Twelve weeks of plans and symptom tracking, alongside your doctor’s advice.']
+    - [
+        Full reset,
+        12,
+        79,
+        'Twelve weeks of plans and symptom tracking, alongside your doctor’s advice.',
+      ]
 - id: noa
   name: Noa B.
   kind: nutritionist
@@ -142,7 +177,12 @@
   bio: Late-night snacking is often tiredness or stress. We work on winding down, so that evenings feel easier and mornings start better.
   credentials: Diploma in Yoga Therapy, 2010
   plans:
-    - [Calmer evenings, 8, 15, 'A short bedtime practice and weekly reflections on sleep and appetite.']
+    - [
+        Calmer evenings,
+        8,
+        15,
+        'A short bedtime practice and weekly reflections on sleep and appetite.',
+      ]
 - id: denise
   name: Denise W.
   kind: dietitian
@@ -166,7 +206,12 @@
   bio: Bodies change in midlife and old habits stop working. I help you protect muscle and bone with the food my grandmother cooked.
   credentials: MSc Nutrition and Metabolism, 2009
   plans:
-    - [Midlife Mediterranean, 4, 19, 'Weekly plans with protein and calcium in mind, and a weekly check-in.']
+    - [
+        Midlife Mediterranean,
+        4,
+        19,
+        'Weekly plans with protein and calcium in mind, and a weekly check-in.',
+      ]
 - id: amara
   status: pending
   name: Amara C.

@@ -1,4 +1,11 @@
-import { addLocalDays, createMealPlan, getWeekStart, type MealPlan, setMeal, toLocalDate } from '@sorrel/domain';
+import {
+  addLocalDays,
+  createMealPlan,
+  getWeekStart,
+  type MealPlan,
+  setMeal,
+  toLocalDate,
+} from '@sorrel/domain';
 import { randomUUID } from 'node:crypto';
 
 import { createMealRecords } from '../../../dev/seed/sampleDiary';
@@ -6,7 +13,12 @@ import { loadStarterRecipes } from '../../../functions/catalog/recipes/loadStart
 import { getUserReference } from '../../../functions/src/shared/userDocument';
 import { readMemberRecords } from '../../../functions/src/sync';
 import { createTestBackend, type TestUser } from '../../support/backend';
-import { buyPaidPlan, createTestCoach, PLAN_LENGTH_MS, type TestCoach } from '../../support/coaching';
+import {
+  buyPaidPlan,
+  createTestCoach,
+  PLAN_LENGTH_MS,
+  type TestCoach,
+} from '../../support/coaching';
 import { createOnboardedMember } from '../../support/onboardedMember';
 
 const backend = createTestBackend();
@@ -17,7 +29,10 @@ const weekStart = getWeekStart(today);
 const lastLoggedDate = addLocalDays(today, -4);
 const plan: MealPlan = loadStarterRecipes()
   .slice(0, 1)
-  .reduce((week, recipe) => setMeal(week, { date: today, slot: 'lunch', recipe, servings: 1 }), createMealPlan(today));
+  .reduce(
+    (week, recipe) => setMeal(week, { date: today, slot: 'lunch', recipe, servings: 1 }),
+    createMealPlan(today),
+  );
 
 let coach: TestCoach;
 let member: TestUser;
@@ -36,7 +51,8 @@ beforeEach(async () => {
   memberId = member.uid;
 });
 
-const assignPlan = (messageId = randomUUID()) => coach.api.assignedPlans.assign({ memberId, messageId, plan });
+const assignPlan = (messageId = randomUUID()) =>
+  coach.api.assignedPlans.assign({ memberId, messageId, plan });
 
 async function expectNoAccess(reason: string) {
   const requests = [
@@ -85,14 +101,21 @@ test('revoking the diary hides the entries, the weights and the reasons drawn fr
   await buyPaidPlan(backend, member, coach);
   await member.api.subscriptions.setDiarySharing({ coachId: coach.uid, sharesDiary: false });
 
-  await expect(coach.api.clients.getDiaryDay({ memberId, date: lastLoggedDate })).rejects.toMatchObject({ reason: 'diary_not_shared' });
-  expect(await coach.api.clients.get({ memberId, today })).toMatchObject({ diary: undefined, reasons: [] });
+  await expect(
+    coach.api.clients.getDiaryDay({ memberId, date: lastLoggedDate }),
+  ).rejects.toMatchObject({ reason: 'diary_not_shared' });
+  expect(await coach.api.clients.get({ memberId, today })).toMatchObject({
+    diary: undefined,
+    reasons: [],
+  });
   expect(await coach.api.clients.list({ today })).toMatchObject([{ reasons: [] }]);
 });
 
 test("a coach cannot turn on a client's diary sharing", async () => {
   await buyPaidPlan(backend, member, coach, false);
-  await expect(coach.api.subscriptions.setDiarySharing({ coachId: memberId, sharesDiary: true })).rejects.toMatchObject({ reason: 'not_subscribed' });
+  await expect(
+    coach.api.subscriptions.setDiarySharing({ coachId: memberId, sharesDiary: true }),
+  ).rejects.toMatchObject({ reason: 'not_subscribed' });
 });
 
 test('the client list is ordered by need, with the reasons', async () => {
@@ -115,14 +138,19 @@ test('a note is returned to the coach and never to the member', async () => {
   await coach.api.clients.saveNote({ memberId, text: 'Anxious about weighing' });
 
   expect((await coach.api.clients.get({ memberId, today })).note).toBe('Anxious about weighing');
-  const responses = [await member.api.subscriptions.list(), await member.api.chat.poll({ threadId })];
+  const responses = [
+    await member.api.subscriptions.list(),
+    await member.api.chat.poll({ threadId }),
+  ];
   expect(JSON.stringify(responses)).not.toContain('Anxious');
 });
 
 test("an assigned plan reaches the member with the coach's name, apart from their own records", async () => {
   await buyPaidPlan(backend, member, coach);
   await assignPlan();
-  expect(await member.api.assignedPlans.list({ weekStart })).toMatchObject([{ coachName: 'Anjali R.', plan }]);
+  expect(await member.api.assignedPlans.list({ weekStart })).toMatchObject([
+    { coachName: 'Anjali R.', plan },
+  ]);
   expect(await readMemberRecords(backend.firestore, memberId, 'mealPlan')).toEqual([]);
 });
 
@@ -131,7 +159,9 @@ test('a retried assignment is announced once', async () => {
   const messageId = randomUUID();
   await assignPlan(messageId);
   await assignPlan(messageId);
-  expect((await member.api.chat.poll({ threadId })).messages).toMatchObject([{ content: { type: 'mealPlan', weekStart } }]);
+  expect((await member.api.chat.poll({ threadId })).messages).toMatchObject([
+    { content: { type: 'mealPlan', weekStart } },
+  ]);
 });
 
 test('an assigned plan is withheld after the subscription expires', async () => {

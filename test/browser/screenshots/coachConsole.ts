@@ -32,7 +32,9 @@ export async function captureConsole({ openApp, capture }: ScenarioContext) {
   await pressButton(page, 'Sofia Marin');
   await waitForText(page, 'Weight trend');
   await capture(page, 'client');
-  await page.getByRole('textbox', { name: 'Private notes' }).fill('Skipping lunch at work. Ask gently.');
+  await page
+    .getByRole('textbox', { name: 'Private notes' })
+    .fill('Skipping lunch at work. Ask gently.');
   await page.getByRole('button', { name: 'Save notes' }).scrollIntoViewIfNeeded();
   await capture(page, 'client-diary');
   await pressButton(page, 'Save notes');

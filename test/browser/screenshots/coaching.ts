@@ -53,9 +53,13 @@ export async function capturePurchase(context: ScenarioContext) {
   await capture(page, 'chat-empty');
 
   await page.context().setOffline(true);
-  await page.getByRole('textbox', { name: 'Message' }).fill('Hello! I’d love help with family dinners.');
+  await page
+    .getByRole('textbox', { name: 'Message' })
+    .fill('Hello! I’d love help with family dinners.');
   await pressButton(page, 'Send');
-  await page.getByRole('textbox', { name: 'Message' }).fill('We eat late, and everyone likes something different, so I end up cooking twice.');
+  await page
+    .getByRole('textbox', { name: 'Message' })
+    .fill('We eat late, and everyone likes something different, so I end up cooking twice.');
   await capture(page, 'chat-offline');
   await page.context().setOffline(false);
   await waitForText(page, /^Sent /);
