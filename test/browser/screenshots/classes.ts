@@ -1,6 +1,12 @@
+import { toLocalDate } from '@sorrel/domain';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { Page } from 'playwright-core';
 
+import {
+  createProfileRecords,
+  createSampleProfile,
+  saveMemberRecords,
+} from '../../../dev/seed/sampleMember';
 import { TEST_LOGINS } from '../../../dev/seed/testLogins';
 import { createClassInput, scheduleTestClass } from '../../support/classes';
 import { createTestCoach } from '../../support/coaching';
@@ -75,6 +81,12 @@ export async function captureCancellation({ openApp, capture, backend }: Scenari
 
 export async function captureHosting({ openApp, capture, backend }: ScenarioContext) {
   const coach = await createTestCoach(backend);
+  const currentDate = toLocalDate(Date.now());
+  await saveMemberRecords(
+    backend,
+    coach.uid,
+    createProfileRecords(createSampleProfile(currentDate), currentDate),
+  );
   const page = await openApp({ user: coach });
   await page.getByText('Coach console').click();
   await page.getByRole('tab', { name: 'Classes' }).click();
