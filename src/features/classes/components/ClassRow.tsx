@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type LiveClass, toLocalDate } from '@sorrel/domain';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -22,9 +22,11 @@ interface ClassRowProps {
 function ClassRowButton({ liveClass, now }: ClassRowProps): ReactElement | null {
   const { t } = useTranslation('classes');
   const { isHost, isFull, canJoin, joinClass, toggleSpot } = useClassActions(liveClass, now);
-  const getButtonProps = (action: 'join' | 'host' | 'saveSpot' | 'going' | 'full') => ({
-    size: 'small' as const,
-    variant: 'tinted' as const,
+  const getButtonProps = (
+    action: 'join' | 'host' | 'saveSpot' | 'going' | 'full',
+  ): Omit<ComponentProps<typeof Button>, 'onPress'> => ({
+    size: 'small',
+    variant: 'tinted',
     style: styles.button,
     label: t(`actions.${action}`),
     accessibilityLabel: t('actions.labelled', {
