@@ -9,7 +9,7 @@ import { initializeApp } from 'firebase-admin/app';
 import type { ServerContext } from '../../functions/src/context';
 import { createServerContext } from '../../functions/src/createServerContext';
 import { runScheduledJobs } from '../../functions/src/jobs';
-import { DEMO_PROJECT_ID } from '../emulatorEnvironment';
+import { DEMO_PROJECT_ID, getEmulatorEnvironment } from '../emulatorEnvironment';
 import { createFakeServerServices } from '../functions/services/createFakeServerServices';
 import { DEV_PORT_OFFSET, getPorts, LOOPBACK_HOST } from '../ports';
 import { seedDemoData } from '../seed';
@@ -96,7 +96,8 @@ runCommand(async () => {
   setAdminEnvironment(DEV_PORT_OFFSET);
   const app = initializeApp({ projectId: DEMO_PROJECT_ID });
   const context = createServerContext(app, createFakeServerServices());
-  await seedDemoData(context);
+  const { functionsUrl } = getEmulatorEnvironment(lanAddress ?? LOOPBACK_HOST, DEV_PORT_OFFSET);
+  await seedDemoData(context, functionsUrl);
   scheduleJobs(context);
 
   printInstructions(lanAddress);

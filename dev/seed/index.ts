@@ -1,12 +1,13 @@
 import type { ServerContext } from '../../functions/src/context';
 import { seedAccounts } from './accounts';
 import { seedActivity } from './activity';
+import { seedClasses } from './classes';
 import { seedClients } from './clients';
 import { seedCoaches } from './coaches';
 import { seedDiaries } from './diary';
 
 /** Runs at every start, so it must neither duplicate its data nor undo a developer's changes. */
-type Seeder = (context: ServerContext) => Promise<void>;
+type Seeder = (context: ServerContext, functionsUrl: string) => Promise<void>;
 
 /** In dependency order. */
 const SEEDERS: Seeder[] = [
@@ -16,8 +17,9 @@ const SEEDERS: Seeder[] = [
   seedActivity,
   seedCoaches,
   seedClients,
+  seedClasses,
 ];
 
-export async function seedDemoData(context: ServerContext): Promise<void> {
-  for (const runSeeder of SEEDERS) await runSeeder(context);
+export async function seedDemoData(context: ServerContext, functionsUrl: string): Promise<void> {
+  for (const runSeeder of SEEDERS) await runSeeder(context, functionsUrl);
 }

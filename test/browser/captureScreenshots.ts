@@ -3,8 +3,8 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 
-import { DEMO_PROJECT_ID } from '../../dev/emulatorEnvironment';
-import { TEST_PORT_OFFSET } from '../../dev/ports';
+import { DEMO_PROJECT_ID, getEmulatorEnvironment } from '../../dev/emulatorEnvironment';
+import { LOOPBACK_HOST, TEST_PORT_OFFSET } from '../../dev/ports';
 import { setAdminEnvironment } from '../../dev/runner/adminEnvironment';
 import { ROOT_DIRECTORY } from '../../dev/runner/paths';
 import { runCommand } from '../../dev/runner/runCommand';
@@ -43,7 +43,7 @@ runCommand(async () => {
   const scenarios = await loadScenarios(filters);
   const server = await startPreviewServer({ shouldExport: !flags['skip-export'] });
   const backend = createTestBackend(DEMO_PROJECT_ID);
-  await seedDemoData(backend);
+  await seedDemoData(backend, getEmulatorEnvironment(LOOPBACK_HOST, TEST_PORT_OFFSET).functionsUrl);
   const browser = await launchBrowser();
 
   const outputRoot = path.join(ROOT_DIRECTORY, 'screenshots', flags.narrow ? 'narrow' : '');
