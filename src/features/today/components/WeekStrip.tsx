@@ -7,7 +7,7 @@ import {
 } from '@sorrel/domain';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Button, playSelectionHaptic, Text, Touchable } from '@/components';
@@ -70,6 +70,8 @@ export function WeekStrip(): ReactElement {
   const selectedDate = useSelectedDate();
   const selectDate = useSelectDate();
   const weekDates = listLocalDates(getWeekStart(selectedDate), DAYS_PER_WEEK);
+  // On a narrow screen the strip extends into the gutters, to keep seven full touch targets.
+  const spareWidth = useWindowDimensions().width - 2 * spacing.gutter - DAYS_PER_WEEK * sizes.touchTarget;
 
   const swipeGesture = useMemo(
     () =>
@@ -86,7 +88,7 @@ export function WeekStrip(): ReactElement {
   return (
     <>
       <GestureDetector gesture={swipeGesture}>
-        <View style={styles.week}>
+        <View style={[styles.week, { marginHorizontal: Math.min(0, spareWidth / 2) }]}>
           {weekDates.map((date) => (
             <DayButton
               key={date}
@@ -111,8 +113,7 @@ export function WeekStrip(): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // The negative margin fits seven touch targets on a screen that is 320 points wide.
-  week: { flexDirection: 'row', justifyContent: 'space-evenly', marginHorizontal: -spacing.lg },
+  week: { flexDirection: 'row', justifyContent: 'space-between' },
   day: {
     width: sizes.touchTarget,
     alignItems: 'center',

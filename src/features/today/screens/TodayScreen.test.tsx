@@ -1,0 +1,150 @@
+import '@/locales/i18n';
+
+import { NavigationContainer } from '@react-navigation/native';
+import { calculateDailyTargets, type ProfileFields } from '@sorrel/domain';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
+
+import { OverlayProvider } from '@/components/overlays/OverlayProvider';
+import type { AppServices } from '@/services/AppServices';
+import { ServicesContext } from '@/services/ServicesContext';
+import { AccountContext } from '@/store/account/AccountContext';
+import { trackCurrentDate } from '@/store/calendar/trackCurrentDate';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+
+import { createSampleProfile } from '../../../../dev/seed/sampleMember';
+import { createFakeServices } from '../../../../dev/services/createFakeServices';
+import {
+  createFoodEntry,
+  createSyncFixture,
+  TEST_DATE,
+} from '../../../../test/support/sync/syncFixtures';
+import { TodayScreen } from './TodayScreen';
+
+const DAY_MS = 86_400_000;
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function renderToday(lunchGrams?: number, profileFields?: Partial<ProfileFields>) {
+  const { phone, clock } = await createSyncFixture();
+  const profile = createSampleProfile(TEST_DATE, profileFields);
+  await phone.actions.saveProfile(profile, calculateDailyTargets(profile, TEST_DATE));
+  if (lunchGrams) {
+    const amount = { unit: 'g', quantity: lunchGrams } as const;
+    await phone.actions.saveRecord('foodEntry', createFoodEntry({ amount }));
+  }
+  const onAddFood = jest.fn();
+  const MealAccessory = jest.fn(() => null);
+  render(
+    <ServicesContext value={{ ...createFakeServices(), clock } as unknown as AppServices}>
+      <ThemeProvider>
+        <AccountContext value={phone.account}>
+          <Provider store={phone.account.store}>
+            <NavigationContainer>
+              <OverlayProvider>
+                <TodayScreen onAddFood={onAddFood} onOpenSettings={jest.fn()} MealAccessory={MealAccessory} />
+              </OverlayProvider>
+            </NavigationContainer>
+          </Provider>
+        </AccountContext>
+      </ThemeProvider>
+    </ServicesContext>,
+  );
+  await screen.findByText('Hello, Meera');
+  return { phone, clock, onAddFood, MealAccessory };
+}
+
+async function press(name: string | RegExp) {
+  fireEvent.press(await screen.findByLabelText(name));
+}
+
+test('an empty day invites the first meal', async () => {
+  const { onAddFood } = await renderToday();
+  fireEvent.press(screen.getByText('Add your first meal'));
+  expect(onAddFood).toHaveBeenCalled();
+});
+
+test('a day over target is described neutrally', async () => {
+  await renderToday(1400);
+  expect(screen.getByText('169')).toBeOnTheScreen();
+  expect(screen.getByText('kcal over')).toBeOnTheScreen();
+});
+
+test('an amount with a decimal comma updates the ring', async () => {
+  await renderToday(100);
+  await press(/^Rice, cooked/);
+  await press('cup (158 g)');
+  fireEvent.changeText(screen.getByLabelText('Amount'), '1,51');
+  await press('Save changes');
+  expect(await screen.findByLabelText('Calories: 310 of 1,651 kcal')).toBeOnTheScreen();
+});
+
+test('an amount out of range is explained and cannot be saved', async () => {
+  await renderToday(100);
+  await press(/^Rice, cooked/);
+  fireEvent.changeText(await screen.findByLabelText('Amount'), '5001');
+  expect(screen.getByText('Enter between 1 and 5,000')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Save changes')).toBeDisabled();
+});
+
+test('an entry moves to another meal', async () => {
+  await renderToday(100);
+  await press(/^Rice, cooked/);
+  fireEvent.press(await screen.findByRole('radio', { name: 'Dinner' }));
+  await press('Save changes');
+  expect(await screen.findByText('Dinner · 130 kcal')).toBeOnTheScreen();
+});
+
+test('Undo restores a deleted entry', async () => {
+  await renderToday(100);
+  await press(/^Rice, cooked/);
+  await press('Delete');
+  await screen.findByText('Add your first meal');
+  fireEvent.press(await screen.findByText('Undo'));
+  expect(await screen.findByText('Lunch · 130 kcal')).toBeOnTheScreen();
+});
+
+test('water outside 50 to 1,000 ml is refused with the limits', async () => {
+  await renderToday();
+  await press(/Add another amount/);
+  fireEvent.changeText(await screen.findByLabelText('Another amount'), '1001');
+  await press('Add water');
+  expect(screen.getByText('Enter between 50 and 1,000 ml')).toBeOnTheScreen();
+});
+
+test('a custom amount of water is entered in the member’s unit', async () => {
+  await renderToday(undefined, { units: { weight: 'lb', height: 'ft_in', volume: 'fl_oz' } });
+  await press(/Add another amount/);
+  fireEvent.changeText(await screen.findByLabelText('Another amount'), '12');
+  await press('Add water');
+  expect(await screen.findByLabelText(/^Water: 12 fl oz of/)).toBeOnTheScreen();
+});
+
+test('adding water does not render the meals again', async () => {
+  const { MealAccessory } = await renderToday(100);
+  MealAccessory.mockClear();
+  await press('Add 250 ml of water');
+  await screen.findByLabelText('Water: 250 ml of 2,450 ml');
+  expect(MealAccessory).not.toHaveBeenCalled();
+});
+
+test('a full storage is shown', async () => {
+  const { phone } = await renderToday();
+  phone.storage.remainingWriteCount = 0;
+  await press('Add 250 ml of water');
+  expect(await screen.findByText('This phone can’t save right now')).toBeOnTheScreen();
+});
+
+test('a new day begins empty and the previous day stays reachable', async () => {
+  const { phone, clock } = await renderToday(100);
+  const stopTracking = trackCurrentDate(phone.account.store, clock);
+  clock.advanceBy(DAY_MS);
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  stopTracking();
+  expect(screen.getByText('Add your first meal')).toBeOnTheScreen();
+
+  await press(/meals logged$/);
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+  expect(screen.getByText('Lunch · 130 kcal')).toBeOnTheScreen();
+});
