@@ -57,12 +57,12 @@ export async function openAccount(
   const accountStorage = new AccountStorage(storage, accountId);
   const storedManifest = await accountStorage.read(MANIFEST_KEY, manifestSchema);
   const manifest = storedManifest ?? createManifest();
-  const { deviceId, cursor, hasPulledAll, lastSyncedAt } = manifest;
+  const { deviceId, cursor, hasPulledAll, lastSyncedAt, loggedDayMasks, latestTargetPeriod } = manifest;
 
   const date = toLocalDate(clock.now());
   const store = createStore({ api, fileStorage }, date);
   store.dispatch(syncSlice.actions.setProgress({ cursor, hasPulledAll, lastSyncedAt }));
-  store.dispatch(recordsSlice.actions.setLoggedDayMasks(manifest.loggedDayMasks));
+  store.dispatch(recordsSlice.actions.setStartUpIndex({ loggedDayMasks, latestTargetPeriod }));
 
   const syncSoon = (): void => scheduler.syncSoon();
   const repository = new PartitionRepository(accountStorage);
@@ -75,7 +75,6 @@ export async function openAccount(
 
   await loader.loadPartitions([
     'profile',
-    'targetPeriod',
     getPartitionKey({ type: 'foodEntry', date }),
     getPartitionKey({ type: 'waterEntry', date }),
     ...manifest.openPartitionKeys,

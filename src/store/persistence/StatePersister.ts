@@ -102,7 +102,7 @@ export class StatePersister {
   }
 
   private createManifestChanges(
-    { records: { partitions, loggedDayMasks }, sync }: RootState,
+    { records: { partitions, loggedDayMasks, latestTargetPeriod }, sync }: RootState,
     openKeys: PartitionKey[],
   ): Partial<Manifest> {
     const unloadedKeys = openKeys.filter((key) => !(key in partitions));
@@ -111,7 +111,7 @@ export class StatePersister {
       .map(([key]) => key);
     const { cursor, hasPulledAll, lastSyncedAt } = sync;
     const openPartitionKeys = [...unloadedKeys, ...unsyncedKeys];
-    return { cursor, hasPulledAll, lastSyncedAt, openPartitionKeys, loggedDayMasks };
+    return { cursor, hasPulledAll, lastSyncedAt, openPartitionKeys, loggedDayMasks, latestTargetPeriod };
   }
 
   private async writeManifest(changes: Partial<Manifest>): Promise<void> {

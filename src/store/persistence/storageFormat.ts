@@ -1,4 +1,4 @@
-import { dailyTotalSchema } from '@sorrel/domain';
+import { dailyTotalSchema, targetPeriodSchema } from '@sorrel/domain';
 import { z } from 'zod';
 
 import type { Month, PartitionKey } from '../records/partitionKeys';
@@ -18,6 +18,7 @@ export const manifestSchema = z.object({
   /** The partitions that have unsynced records, or whose totals may be out of date. */
   openPartitionKeys: z.array(z.string()),
   loggedDayMasks: z.record(z.string(), z.int()),
+  latestTargetPeriod: targetPeriodSchema.optional(),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 

@@ -90,15 +90,33 @@ export function useProfile(): ProfileFields {
   return profile;
 }
 
+function useLatestTargetPeriod(): TargetPeriod | undefined {
+  return useAppSelector((state) => state.records.latestTargetPeriod, shallowEqual);
+}
+
+/** Returns the periods in ascending order. Until the history is loaded, that is the latest only. */
+function useTargetPeriods(isHistoryNeeded: boolean): TargetPeriod[] {
+  const { loader } = useAccount();
+  useEffect(() => {
+    if (isHistoryNeeded) void loader.loadRecords('targetPeriod');
+  }, [loader, isHistoryNeeded]);
+  const latestPeriod = useLatestTargetPeriod();
+  const records = useAppSelector((state) => selectRecords(state, 'targetPeriod'), shallowEqual);
+  return useMemo(
+    () => (records.length === 0 && latestPeriod ? [latestPeriod] : records.map(({ data }) => data)),
+    [records, latestPeriod],
+  );
+}
+
 /** Returns the target periods in ascending order of `effectiveDate`. */
 export function useTargetHistory(): TargetPeriod[] {
-  const { records } = useRecords('targetPeriod');
-  return useMemo(() => records.map((record) => record.data), [records]);
+  return useTargetPeriods(true);
 }
 
 /** Returns the targets in force on `date`, or the formula's while no period has been pulled. */
 export function useTargets(date: LocalDate): TargetPeriod {
-  const history = useTargetHistory();
+  const latestPeriod = useLatestTargetPeriod();
+  const history = useTargetPeriods(!latestPeriod || date < latestPeriod.effectiveDate);
   const profile = useProfile();
   return useMemo(
     () =>

@@ -1,5 +1,5 @@
 import { createSlice, type Draft, type PayloadAction } from '@reduxjs/toolkit';
-import { calculateDailyTotals, type DailyTotal, type RecordType } from '@sorrel/domain';
+import { calculateDailyTotals, type DailyTotal, type RecordType, type TargetPeriod } from '@sorrel/domain';
 
 import { createDayMask, type LoggedDayMasks } from './loggedDays';
 import { getPartitionKey, type Month, parsePartitionKey, type PartitionKey } from './partitionKeys';
@@ -13,7 +13,11 @@ export interface RecordsState {
   /** The loaded months of the index that is derived from food entries. */
   monthTotals: Record<Month, DailyTotal[]>;
   loggedDayMasks: LoggedDayMasks;
+  /** Derived from the target history, so that Today opens without reading that history. */
+  latestTargetPeriod?: TargetPeriod;
 }
+
+type StartUpIndex = Pick<RecordsState, 'loggedDayMasks' | 'latestTargetPeriod'>;
 
 const initialState: RecordsState = {
   partitions: {},
@@ -43,13 +47,16 @@ export const recordsSlice = createSlice({
       for (const [key, partition] of Object.entries(payload)) {
         state.partitions[key] = partition;
         updateTotals(state, key, partition);
+        if (key === 'targetPeriod') {
+          state.latestTargetPeriod = listMemberRecords<'targetPeriod'>(partition).at(-1)?.data;
+        }
       }
     },
     setMonthTotals(state, { payload }: PayloadAction<Record<Month, DailyTotal[]>>) {
       Object.assign(state.monthTotals, payload);
     },
-    setLoggedDayMasks(state, { payload }: PayloadAction<LoggedDayMasks>) {
-      state.loggedDayMasks = payload;
+    setStartUpIndex(state, { payload }: PayloadAction<StartUpIndex>) {
+      Object.assign(state, payload);
     },
     markTypeComplete(state, { payload }: PayloadAction<RecordType>) {
       state.completeTypes[payload] = true;
