@@ -33,7 +33,9 @@ test('an offline edit survives a restart and reaches a second device', async () 
 
   phone.setOnline(true);
   await waitFor(async () => {
-    expect(await readMemberRecords(sharedBackend.firestore, user.uid, 'waterEntry')).toHaveLength(1);
+    expect(await readMemberRecords(sharedBackend.firestore, user.uid, 'waterEntry')).toHaveLength(
+      1,
+    );
   });
   await renderApp({ user, services: { clock } });
   expect(await screen.findByText('Lunch · 260 kcal')).toBeOnTheScreen();

@@ -57,7 +57,8 @@ export async function openAccount(
   const accountStorage = new AccountStorage(storage, accountId);
   const storedManifest = await accountStorage.read(MANIFEST_KEY, manifestSchema);
   const manifest = storedManifest ?? createManifest();
-  const { deviceId, cursor, hasPulledAll, lastSyncedAt, loggedDayMasks, latestTargetPeriod } = manifest;
+  const { deviceId, cursor, hasPulledAll, lastSyncedAt, loggedDayMasks, latestTargetPeriod } =
+    manifest;
 
   const date = toLocalDate(clock.now());
   const store = createStore({ api, fileStorage }, date);

@@ -111,7 +111,14 @@ export class StatePersister {
       .map(([key]) => key);
     const { cursor, hasPulledAll, lastSyncedAt } = sync;
     const openPartitionKeys = [...unloadedKeys, ...unsyncedKeys];
-    return { cursor, hasPulledAll, lastSyncedAt, openPartitionKeys, loggedDayMasks, latestTargetPeriod };
+    return {
+      cursor,
+      hasPulledAll,
+      lastSyncedAt,
+      openPartitionKeys,
+      loggedDayMasks,
+      latestTargetPeriod,
+    };
   }
 
   private async writeManifest(changes: Partial<Manifest>): Promise<void> {

@@ -1,5 +1,10 @@
 import { createSlice, type Draft, type PayloadAction } from '@reduxjs/toolkit';
-import { calculateDailyTotals, type DailyTotal, type RecordType, type TargetPeriod } from '@sorrel/domain';
+import {
+  calculateDailyTotals,
+  type DailyTotal,
+  type RecordType,
+  type TargetPeriod,
+} from '@sorrel/domain';
 
 import { createDayMask, type LoggedDayMasks } from './loggedDays';
 import { getPartitionKey, type Month, parsePartitionKey, type PartitionKey } from './partitionKeys';

@@ -71,7 +71,8 @@ export function WeekStrip(): ReactElement {
   const selectDate = useSelectDate();
   const weekDates = listLocalDates(getWeekStart(selectedDate), DAYS_PER_WEEK);
   // On a narrow screen the strip extends into the gutters, to keep seven full touch targets.
-  const spareWidth = useWindowDimensions().width - 2 * spacing.gutter - DAYS_PER_WEEK * sizes.touchTarget;
+  const spareWidth =
+    useWindowDimensions().width - 2 * spacing.gutter - DAYS_PER_WEEK * sizes.touchTarget;
 
   const swipeGesture = useMemo(
     () =>

@@ -23,9 +23,6 @@ import { TodayScreen } from './TodayScreen';
 
 const DAY_MS = 86_400_000;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function renderToday(lunchGrams?: number, profileFields?: Partial<ProfileFields>) {
   const { phone, clock } = await createSyncFixture();
   const profile = createSampleProfile(TEST_DATE, profileFields);
@@ -43,7 +40,11 @@ async function renderToday(lunchGrams?: number, profileFields?: Partial<ProfileF
           <Provider store={phone.account.store}>
             <NavigationContainer>
               <OverlayProvider>
-                <TodayScreen onAddFood={onAddFood} onOpenSettings={jest.fn()} MealAccessory={MealAccessory} />
+                <TodayScreen
+                  onAddFood={onAddFood}
+                  onOpenSettings={jest.fn()}
+                  MealAccessory={MealAccessory}
+                />
               </OverlayProvider>
             </NavigationContainer>
           </Provider>
@@ -134,14 +135,17 @@ test('a full storage is shown', async () => {
   phone.storage.remainingWriteCount = 0;
   await press('Add 250 ml of water');
   expect(await screen.findByText('This phone can’t save right now')).toBeOnTheScreen();
+  await act(() => phone.account.close());
 });
 
 test('a new day begins empty and the previous day stays reachable', async () => {
   const { phone, clock } = await renderToday(100);
+  jest.useFakeTimers();
   const stopTracking = trackCurrentDate(phone.account.store, clock);
   clock.advanceBy(DAY_MS);
   await act(() => jest.advanceTimersByTimeAsync(60_000));
   stopTracking();
+  jest.useRealTimers();
   expect(screen.getByText('Add your first meal')).toBeOnTheScreen();
 
   await press(/meals logged$/);
