@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { NextClassCard } from '@/features/classes/components/NextClassCard';
@@ -22,7 +22,7 @@ export function TodayTab(): ReactElement {
   return (
     <TodayScreen
       onAddFood={(slot) => openAddFood({ slot })}
-      onOpenSettings={() => navigation.dispatch(CommonActions.navigate('Settings'))}
+      onOpenSettings={() => navigation.navigate('Settings')}
       headerAccessory={<StreakBadge />}
       topCards={
         <>
