@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +7,22 @@ import { Column, Row, Screen, Text, useBackHandler } from '@/components';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { ONBOARDING_STEPS, type OnboardingStep } from '../steps';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+/** Every step has its button in the same position, so a double tap would also submit the next. */
+function DoubleTapGuard({ children }: { children: ReactNode }): ReactElement {
+  const [isBlocked, setIsBlocked] = useState(true);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsBlocked(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+  return (
+    <View aria-hidden={isBlocked} style={{ pointerEvents: isBlocked ? 'none' : 'auto' }}>
+      {children}
+    </View>
+  );
+}
 
 interface StepLayoutProps {
   step: OnboardingStep;
@@ -37,7 +53,11 @@ export function StepLayout({ step, onBack, footer, children }: StepLayoutProps):
     </Row>
   );
   return (
-    <Screen headerLeading={progress} onBack={onBack} footer={footer}>
+    <Screen
+      headerLeading={progress}
+      onBack={onBack}
+      footer={<DoubleTapGuard>{footer}</DoubleTapGuard>}
+    >
       <Column gap="xs" style={styles.introduction}>
         <Text variant="display" role="heading">
           {t(`${step}.title`)}
