@@ -134,7 +134,10 @@ export function ChartFrame({
             </Column>
           )}
           {readout && (
-            <Row gap="none" style={[styles.readoutRow, { width: plotWidth, bottom: height }]}>
+            <Row
+              gap="none"
+              style={[styles.readoutRow, { width: plotWidth, bottom: height - spacing.xs }]}
+            >
               <View style={{ flexGrow: selectedX }} />
               <View style={styles.readout}>
                 <Text variant="caption" color="background" isTabular>
@@ -152,7 +155,8 @@ export function ChartFrame({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  frame: { gap: spacing.sm },
+  // The padding and the card's gap leave room for the readout.
+  frame: { gap: spacing.sm, paddingTop: spacing.sm },
   gridLabel: { position: 'absolute', right: 0 },
   emptyMessage: { backgroundColor: colors.surface, paddingHorizontal: spacing.sm },
   readoutRow: { position: 'absolute', pointerEvents: 'none' },

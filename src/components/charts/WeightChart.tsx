@@ -24,7 +24,7 @@ import { calculateWeightDomain } from './weightDomain';
 const HEIGHT = 128;
 /** Keeps the end marker and the outermost axis labels inside the drawing. */
 const PADDING = 6;
-const GRID_LINE_COUNT = 3;
+const GRID_LINE_COUNT = 4;
 const READING_RADIUS = 2.2;
 const END_MARKER_RADIUS = 5;
 const GOAL_LABEL_HEIGHT = 18;

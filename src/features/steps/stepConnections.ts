@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { AppServices } from '@/services/AppServices';
 import type { StepSource } from '@/services/steps/StepSource';
-import { defineDeviceState } from '@/store';
+import { defineDeviceState } from '@/store/deviceState/deviceState';
 
 export type StepServices = Pick<
   AppServices,

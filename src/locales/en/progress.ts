@@ -5,7 +5,7 @@ export const progress = {
   weight: {
     log: 'Log weight',
     trendLabel: 'Trend weight',
-    startLabel: 'Last known weight',
+    startLabel: 'Weight in your profile',
     weeklyChange: '{{weight}} a week',
     directions: {
       losing: 'Down {{weight}} a week',
@@ -17,6 +17,7 @@ export const progress = {
     field: 'Weight',
     date: 'Date',
     hint: 'Day-to-day changes are mostly water. The trend is what counts.',
+    latest: 'Latest: {{weight}} · {{date}}',
     replaceHint: 'This replaces the {{weight}} you logged for that day.',
     save: 'Save weight',
     saved: 'Weight saved',
@@ -123,7 +124,7 @@ export const progress = {
     openLabel: '{{action}} your weekly check-in',
     estimate: 'You use about {{kcal}} a day',
     learning: 'Still getting to know you',
-    goalReached: 'You reached your goal weight',
+    goalReached: 'You reached your goal',
     nextOn: 'Your next check-in is on {{date}}.',
     week: {
       title: 'The last 7 days',

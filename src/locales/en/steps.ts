@@ -14,14 +14,14 @@ export const steps = {
     goalValue: '{{steps}} a day',
   },
   sources: {
-    title: 'Sources',
+    title: 'Fill them in automatically',
     footnote: 'Each day shows its highest count. Sources are never added together.',
-    none: 'This phone has no step app that Sorrel can read, so type your steps below.',
+    none: 'This phone has no step app that Sorrel can read, so type your steps above.',
     names: { health: 'Apple Health', googlefit: 'Health Connect', fitbit: 'Fitbit' },
     descriptions: {
       health: 'iPhone and Apple Watch',
       googlefit: 'Google Fit, Samsung Health and more',
-      fitbit: 'Through your Google account',
+      fitbit: 'Trackers and watches',
     },
     statuses: { connected: 'Connected', denied: 'No access', empty: 'No steps found' },
   },
@@ -38,8 +38,7 @@ export const steps = {
     unreachable: 'We couldn’t reach {{source}}. Try again in a moment.',
   },
   manual: {
-    title: 'Type your steps',
-    field: 'Step count',
+    field: 'Type your steps',
     date: 'Date',
     save: 'Save steps',
     saved: 'Steps saved',

@@ -24,7 +24,7 @@ export async function captureSources({
   await page.getByRole('button', { name: 'Save goal' }).waitFor();
   await capture(page, 'goal');
   await page.getByRole('button', { name: 'Close' }).last().click();
-  await page.getByLabel('Step count').fill('5,000');
+  await page.getByLabel('Type your steps').fill('5,000');
   await page.getByRole('button', { name: 'Save steps' }).click();
   await capture(page, 'today-reconnect');
 }

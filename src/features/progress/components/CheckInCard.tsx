@@ -31,7 +31,7 @@ export function CheckInCard(): ReactElement | null {
   };
   return (
     <Card tone="primary" style={styles.card}>
-      <Row gap="md">
+      <Row>
         <Icon icon={Sparkles} color="primary" />
         <Column flex={1} gap="none">
           <Text variant="rowTitle">{t('checkIn.title')}</Text>

@@ -6,10 +6,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, DateField, FormNumberField, IconButton, Screen, Text } from '@/components';
-import { formatWeight } from '@/locales/format';
+import { formatRelativeDate, formatWeight } from '@/locales/format';
 import { useCurrentDate, useProfile, useRecordsOnDate } from '@/store';
 
 import { useWeightForm } from '../hooks/useWeightForm';
+import { useWeightReadings } from '../hooks/useWeightReadings';
 
 export function WeightEntryScreen({
   route,
@@ -23,6 +24,7 @@ export function WeightEntryScreen({
     control: form.control,
     name: 'date',
   }).field;
+  const latestReading = useWeightReadings().readings.at(-1);
   const [existingRecord] = useRecordsOnDate('weightEntry', date).records;
   const replacedKg =
     date === entry?.date || form.formState.isSubmitting ? undefined : existingRecord?.data.kg;
@@ -41,6 +43,13 @@ export function WeightEntryScreen({
           name="weight"
           autoFocus={!entry}
           label={t('weight.field')}
+          hint={
+            latestReading &&
+            t('weight.latest', {
+              weight: formatWeight(latestReading.kg, unit),
+              date: formatRelativeDate(latestReading.date, currentDate),
+            })
+          }
           suffix={t(`common:units.${unit}`)}
           limits={{
             min: convertFromKg(WEIGHT_KG_LIMITS.min, unit),

@@ -1,17 +1,15 @@
 import { MAX_REMINDER_TIMES, type ReminderTopic, type TimeOfDay } from '@sorrel/domain';
-import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, IconButton, Row, SwitchRow, TimeDialog } from '@/components';
-import { formatTimeOfDay } from '@/locales/format';
+import { Chip, Row, SwitchRow, TimeDialog } from '@/components';
 import { spacing } from '@/theme';
 
 import { useReminder } from '../hooks/useReminder';
 import { REMINDER_APPEARANCE } from '../reminderAppearance';
+import { TimeChip } from './TimeChip';
 
 export function ReminderEditor({ topic }: { topic: ReminderTopic }): ReactElement {
   const { t } = useTranslation('reminders');
@@ -32,27 +30,15 @@ export function ReminderEditor({ topic }: { topic: ReminderTopic }): ReactElemen
       />
       {enabled && (
         <Row wrap style={styles.times}>
-          {times.map((time) => {
-            const labels = { topic: name, time: formatTimeOfDay(time) };
-            return (
-              <Row key={time} gap="none">
-                <Chip
-                  icon={Clock}
-                  label={labels.time}
-                  accessibilityLabel={t('changeTime', labels)}
-                  onPress={() => setDialog({ editedTime: time })}
-                />
-                {times.length > 1 && (
-                  <IconButton
-                    variant="plain"
-                    icon={X}
-                    label={t('removeTime', labels)}
-                    onPress={() => setTimes(omitTime(time))}
-                  />
-                )}
-              </Row>
-            );
-          })}
+          {times.map((time) => (
+            <TimeChip
+              key={time}
+              topicName={name}
+              time={time}
+              onPress={() => setDialog({ editedTime: time })}
+              onRemove={times.length > 1 ? () => void setTimes(omitTime(time)) : undefined}
+            />
+          ))}
           {times.length < MAX_REMINDER_TIMES[topic] && (
             <Chip
               icon={Plus}

@@ -3,9 +3,9 @@ import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Card, ListGroup, ListRow, Row, SkeletonList, Text } from '@/components';
+import { Banner, Button, ListGroup, ListRow, SkeletonList } from '@/components';
 
-import { type StepSourceItem, useStepSources } from '../hooks/useStepSources';
+import type { StepSourceItem } from '../hooks/useStepSources';
 
 function StepSourceRow({ source, status, connect, disconnect }: StepSourceItem): ReactElement {
   const { t } = useTranslation('steps');
@@ -33,46 +33,21 @@ function StepSourceRow({ source, status, connect, disconnect }: StepSourceItem):
   );
 }
 
-function StepSourceIssue({ source, status, connect }: StepSourceItem): ReactElement | null {
-  const { t } = useTranslation(['steps', 'common']);
-  if (status !== 'denied' && status !== 'empty') return null;
-  return (
-    <Card tone="warning">
-      <Text variant="rowTitle" role="alert">
-        {t(`issues.${status}.title`, { source: t(`sources.names.${source.id}`) })}
-      </Text>
-      <Text color="textSecondary">{t(`issues.${status}.message`)}</Text>
-      <Row wrap>
-        <Button size="small" variant="inverse" label={t('reconnect')} onPress={connect} />
-        {source.openSettings && (
-          <Button
-            size="small"
-            variant="plain"
-            label={t('common:actions.openSettings')}
-            onPress={source.openSettings}
-          />
-        )}
-      </Row>
-    </Card>
-  );
+interface StepSourceListProps {
+  items: readonly StepSourceItem[];
+  isLoading: boolean;
 }
 
-export function StepSourceList(): ReactElement {
+export function StepSourceList({ items, isLoading }: StepSourceListProps): ReactElement {
   const { t } = useTranslation('steps');
-  const { items, isLoading } = useStepSources();
   if (items.length === 0) {
     return isLoading ? <SkeletonList rowCount={1} /> : <Banner message={t('sources.none')} />;
   }
   return (
-    <>
-      <ListGroup title={t('sources.title')}>
-        {items.map((item) => (
-          <StepSourceRow key={item.source.id} {...item} />
-        ))}
-      </ListGroup>
+    <ListGroup title={t('sources.title')} footnote={t('sources.footnote')}>
       {items.map((item) => (
-        <StepSourceIssue key={item.source.id} {...item} />
+        <StepSourceRow key={item.source.id} {...item} />
       ))}
-    </>
+    </ListGroup>
   );
 }

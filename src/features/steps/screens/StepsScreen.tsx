@@ -12,16 +12,17 @@ import {
   ProgressBar,
   Row,
   Screen,
-  SectionLabel,
   Text,
 } from '@/components';
 import { formatNumber, formatRelativeDate } from '@/locales/format';
 import { useCurrentDate, useStepGoal } from '@/store';
 
 import { StepGoalRow } from '../components/StepGoalRow';
+import { StepSourceIssue } from '../components/StepSourceIssue';
 import { StepSourceList } from '../components/StepSourceList';
 import { useManualStepsForm } from '../hooks/useManualStepsForm';
 import { useStepCount } from '../hooks/useStepCount';
+import { useStepSources } from '../hooks/useStepSources';
 
 export function StepsScreen({
   route,
@@ -33,10 +34,14 @@ export function StepsScreen({
   const steps = useStepCount(date);
   const goal = useStepGoal();
   const { control, submit } = useManualStepsForm(date);
+  const sources = useStepSources();
   const figures = { steps: formatNumber(steps), goal: formatNumber(goal) };
 
   return (
     <Screen title={t('title')} footer={<Button label={t('manual.save')} onPress={submit} />}>
+      {sources.items.map((item) => (
+        <StepSourceIssue key={item.source.id} {...item} />
+      ))}
       <Card>
         <Text variant="label">{formatRelativeDate(date, currentDate)}</Text>
         <Row align="baseline" wrap>
@@ -46,20 +51,16 @@ export function StepsScreen({
           <Text color="textSecondary">{t('ofGoal', figures)}</Text>
         </Row>
         <ProgressBar progress={steps / goal} color="accent" label={t('progress', figures)} />
-      </Card>
-      <StepSourceList />
-      <SectionLabel title={t('manual.title')} />
-      <Card>
         <FormNumberField
           control={control}
           name="steps"
           isInteger
           label={t('manual.field')}
-          hint={t('sources.footnote')}
           limits={STEP_COUNT_LIMITS}
         />
         <DateField label={t('manual.date')} value={date} maxDate={currentDate} onChange={setDate} />
       </Card>
+      <StepSourceList {...sources} />
       <ListGroup>
         <StepGoalRow />
       </ListGroup>

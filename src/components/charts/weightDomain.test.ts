@@ -1,0 +1,15 @@
+import { calculateWeightDomain } from './weightDomain';
+
+it('gives a single reading room on both sides', () => {
+  const [minKg, maxKg] = calculateWeightDomain([70], undefined);
+  expect(minKg).toBeLessThan(69);
+  expect(maxKg).toBeGreaterThan(71);
+});
+
+it('includes a near goal', () => {
+  expect(calculateWeightDomain([70, 68], 65)[0]).toBeLessThan(65);
+});
+
+it('leaves out a goal that would flatten the trend', () => {
+  expect(calculateWeightDomain([100, 98], 70)[0]).toBeGreaterThan(97);
+});

@@ -1,0 +1,106 @@
+import { mapHighestSteps } from '@sorrel/domain';
+
+import { readDeviceState } from '@/store/deviceState/deviceState';
+
+import { createFakeServices, type FakeServices } from '../../../dev/services/createFakeServices';
+import { InMemorySyncServer } from '../../../test/support/sync/InMemorySyncServer';
+import { SimulatedDevice } from '../../../test/support/sync/SimulatedDevice';
+import { connectStepSource, disconnectStepSource, pullSteps } from './pullSteps';
+import { stepConnectionsState } from './stepConnections';
+
+const TODAY = '2027-01-14';
+const MS_PER_DAY = 86_400_000;
+
+let services: FakeServices;
+let device: SimulatedDevice;
+
+beforeEach(async () => {
+  services = createFakeServices();
+  services.clock.setTime(new Date(`${TODAY}T12:00`));
+  services.deviceSteps.days = [{ date: TODAY, steps: 6000 }];
+  device = await new SimulatedDevice(
+    new InMemorySyncServer(services.clock),
+    services.clock,
+  ).launch();
+});
+afterEach(() => device.account.close());
+
+function connect(source = services.deviceSteps) {
+  return connectStepSource(device.account, source, services.clock.now());
+}
+
+async function pullAndReadSteps(date = TODAY) {
+  await pullSteps(device.account, services);
+  const records = await device.actions.readRecords('stepDay');
+  return mapHighestSteps(records.map(({ data }) => data)).get(date);
+}
+
+async function readStatus() {
+  return (await readDeviceState(device.account, stepConnectionsState)).health?.status;
+}
+
+it('reads no source that the member has not connected', async () => {
+  await pullSteps(device.account, services);
+  expect(services.deviceSteps.requestedRanges).toEqual([]);
+});
+
+it('takes the higher of two sources that recorded one walk', async () => {
+  services.fitbitSteps.days = [{ date: TODAY, steps: 6400 }];
+  await connect();
+  await connect(services.fitbitSteps);
+  expect(await pullAndReadSteps()).toBe(6400);
+});
+
+it('never lowers a stored count', async () => {
+  await connect();
+  services.deviceSteps.days = [{ date: TODAY, steps: 100 }];
+  expect(await pullAndReadSteps()).toBe(6000);
+});
+
+it('fills in the days since the last pull after a restart', async () => {
+  await connect();
+  services.clock.advanceBy(40 * MS_PER_DAY);
+  services.deviceSteps.days = [{ date: '2027-01-15', steps: 9000 }];
+  await device.launch();
+  expect(await pullAndReadSteps('2027-01-15')).toBe(9000);
+});
+
+it('reports a source that returns nothing as empty', async () => {
+  services.deviceSteps.days = [];
+  await connect();
+  expect(await readStatus()).toBe('empty');
+});
+
+it('notices a permission that is withdrawn and then restored in Settings', async () => {
+  await connect();
+  services.deviceSteps.isGranted = false;
+  await pullSteps(device.account, services);
+  expect(await readStatus()).toBe('denied');
+  services.deviceSteps.isGranted = true;
+  await pullSteps(device.account, services);
+  expect(await readStatus()).toBe('connected');
+});
+
+it('reads one source when the other fails', async () => {
+  await connect();
+  await connect(services.fitbitSteps);
+  services.fitbitSteps.readSteps = () => Promise.reject(new Error('unreachable'));
+  services.deviceSteps.days = [{ date: TODAY, steps: 7000 }];
+  expect(await pullAndReadSteps()).toBe(7000);
+});
+
+it('keeps the history but stops reading after a disconnect', async () => {
+  await connect();
+  await disconnectStepSource(device.account, services.deviceSteps);
+  Object.assign(services.deviceSteps, { isGranted: true, days: [{ date: TODAY, steps: 9000 }] });
+  expect(await pullAndReadSteps()).toBe(6000);
+});
+
+it('resumes a source that another phone connected to the account', async () => {
+  Object.assign(services.fitbitSteps, {
+    isConnectedToAccount: async () => true,
+    isGranted: true,
+    days: [{ date: TODAY, steps: 4200 }],
+  });
+  expect(await pullAndReadSteps()).toBe(4200);
+});

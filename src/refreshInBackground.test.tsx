@@ -1,0 +1,46 @@
+import { toLocalDate } from '@sorrel/domain';
+
+import { connectStepSource } from '@/features/steps/pullSteps';
+import type { AppServices } from '@/services/AppServices';
+import type { AuthSession } from '@/services/auth/AuthService';
+import { acquireAccount } from '@/store/account/acquireAccount';
+
+import { createFakeServices } from '../dev/services/createFakeServices';
+import { refreshInBackground } from './refreshInBackground';
+
+const SESSION = { uid: 'member', email: 'member@example.com' };
+
+/** Returns an offline phone with its app open and 6,000 steps that have not been pulled. */
+async function createPhone() {
+  const fakes = createFakeServices();
+  fakes.network.setOnline(false);
+  const subscribe = (listener: (session: AuthSession) => void) => {
+    listener(SESSION);
+    return () => undefined;
+  };
+  const api = { sync: { push: {}, pull: {} } };
+  const services = { ...fakes, api, auth: { subscribe } } as unknown as AppServices;
+  const appLease = acquireAccount(SESSION.uid, services);
+  await connectStepSource(await appLease.account, fakes.deviceSteps, fakes.clock.now());
+  fakes.deviceSteps.days = [{ date: toLocalDate(fakes.clock.now()), steps: 6000 }];
+  return { services, appLease };
+}
+
+async function readStepsAndRelease({ account, release }: ReturnType<typeof acquireAccount>) {
+  const records = await (await account).actions.readRecords('stepDay');
+  await release();
+  return records.map(({ data }) => data.steps);
+}
+
+it('stores steps while the app is closed', async () => {
+  const { services, appLease } = await createPhone();
+  await appLease.release();
+  await refreshInBackground(services);
+  expect(await readStepsAndRelease(acquireAccount(SESSION.uid, services))).toEqual([6000]);
+});
+
+it('writes to the store of a running app, and leaves it open', async () => {
+  const { services, appLease } = await createPhone();
+  await refreshInBackground(services);
+  expect(await readStepsAndRelease(appLease)).toEqual([6000]);
+});
