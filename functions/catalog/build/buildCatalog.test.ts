@@ -164,6 +164,20 @@ it('stops at an invalid source.json and names it', async () => {
   ).rejects.toThrow(/table.source\.json/);
 });
 
+it(
+  'stops at a source without rows',
+  async () => {
+    const emptyDirectory = createTemporaryDirectory({
+      'products/source.json': createSourceFile('food-table', 'barcode'),
+      'products/foods.csv': FOODS_HEADER,
+    });
+    await expect(
+      buildCatalog({ sourceDirectory: emptyDirectory, outputDirectory }),
+    ).rejects.toThrow('products has no row');
+  },
+  BUILD_TIMEOUT_MS,
+);
+
 it('deploys the core tier only with the explicit flag', () => {
   expect(() => assertDeployable('core', {})).toThrow('CATALOG_ALLOW_CORE=1');
   expect(() => assertDeployable('core', { CATALOG_ALLOW_CORE: '1' })).not.toThrow();

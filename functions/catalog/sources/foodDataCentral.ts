@@ -6,12 +6,12 @@ import type { TableFood } from './sourceTypes';
 
 /** Foods by `fdc_id`, while the download's files are joined. */
 type FoodDrafts = Map<
-  string,
+  number,
   Omit<TableFood, 'nutrientsPer100G'> & { nutrientsPer100G: Partial<Nutrients> }
 >;
 
 /** `nutrient_id` holds the nutrient's id, but its legacy number in the Survey download. */
-const NUTRIENT_KEYS: Record<string, keyof Nutrients> = {
+const NUTRIENT_KEYS: Record<number, keyof Nutrients> = {
   1008: 'kcal',
   208: 'kcal',
   1003: 'protein',
@@ -55,12 +55,12 @@ function parseBrandedFood(row: CsvRow, barcode: string): Omit<TableFood, 'nutrie
 /** Adds names and nutrients, and returns the foods that have a name, energy and all three macros. */
 async function completeFoods(directory: string, drafts: FoodDrafts): Promise<TableFood[]> {
   await readCsv(directory, 'food.csv', ['fdc_id', 'description'], (row) => {
-    const draft = drafts.get(row.getText('fdc_id'));
+    const draft = drafts.get(row.getRequiredNumber('fdc_id'));
     if (draft) draft.name = row.getText('description');
   });
   await readCsv(directory, 'food_nutrient.csv', ['fdc_id', 'nutrient_id', 'amount'], (row) => {
-    const key = NUTRIENT_KEYS[row.getText('nutrient_id')];
-    const draft = key && drafts.get(row.getText('fdc_id'));
+    const key = NUTRIENT_KEYS[row.getRequiredNumber('nutrient_id')];
+    const draft = key && drafts.get(row.getRequiredNumber('fdc_id'));
     if (key && draft) draft.nutrientsPer100G[key] = row.getSignedNumber('amount');
   });
   return [...drafts.values()].flatMap((draft) => {
@@ -80,8 +80,8 @@ export async function readBrandedFoods(directory: string): Promise<TableFood[]> 
     if (!barcode) return;
     const previousFdcId = fdcIdsByBarcode.get(barcode) ?? 0;
     if (fdcId < previousFdcId) return;
-    drafts.delete(String(previousFdcId));
-    drafts.set(String(fdcId), { ...parseBrandedFood(row, barcode), nutrientsPer100G: {} });
+    drafts.delete(previousFdcId);
+    drafts.set(fdcId, { ...parseBrandedFood(row, barcode), nutrientsPer100G: {} });
     fdcIdsByBarcode.set(barcode, fdcId);
   });
   return completeFoods(directory, drafts);
@@ -103,7 +103,7 @@ export async function readSurveyFoods(directory: string): Promise<TableFood[]> {
   await readCsv(directory, 'survey_fndds_food.csv', ['fdc_id', 'food_code'], (row) => {
     // The column's name differs between releases.
     const categoryId = row.getText('wweia_category_number') || row.getText('wweia_category_code');
-    drafts.set(row.getRequiredText('fdc_id'), {
+    drafts.set(row.getRequiredNumber('fdc_id'), {
       sourceId: row.getRequiredText('food_code'),
       name: '',
       category: categories.get(categoryId),
@@ -114,7 +114,7 @@ export async function readSurveyFoods(directory: string): Promise<TableFood[]> {
 
   const portionColumns = ['fdc_id', 'portion_description', 'gram_weight'];
   await readCsv(directory, 'food_portion.csv', portionColumns, (row) => {
-    const draft = drafts.get(row.getText('fdc_id'));
+    const draft = drafts.get(row.getRequiredNumber('fdc_id'));
     const grams = draft && row.getNumber('gram_weight');
     if (!draft || !grams) return;
     const description = row.getText('portion_description');

@@ -23,7 +23,8 @@ it('reads a gzip file', async () => {
 
 it.each([
   ['a byte order mark and CRLF', `\ufeff${HEADER}\r\n${PEAR_ROW}\r\n`],
-  ['empty rows', `${HEADER}\n\n${PEAR_ROW}\n,,,,,,,,\n`],
+  ['mixed line ends', `${HEADER}\r\n${PEAR_ROW}\n`],
+  ['empty rows', `${HEADER}\n\n  \n${PEAR_ROW}\n,,,,,,,,\n`],
   ['an upper-case header', `${HEADER.toUpperCase()}\n${PEAR_ROW}`],
   ['a barcode without its leading zeros', CLEAN_FILE.replace('00042563', '42563')],
 ])('reads a file with %s like the clean file', async (_description, content) => {
@@ -36,7 +37,7 @@ it.each([
   ['8,Milk,00049000006346,g,61,-3,3,5,', 'protein_g must not be negative'],
   ['8,Milk,00049000006346,cup,61,3,3,5,', 'basis must be g or ml'],
   ['8,Milk,4.9E+10,g,61,3,3,5,', 'gtin14 must be digits with a valid check digit'],
-  ['8,Milk,00049000006346,g', 'Invalid Record Length'],
+  ['8,Milk,00049000006346,g', 'the row must have 9 cells, received 4'],
   [PEAR_ROW, 'source_id must be unique'],
 ])('names the file and row of %s', async (row, expectedReason) => {
   await expect(readFile(`${CLEAN_FILE}${row}\n`)).rejects.toThrow(

@@ -34,11 +34,21 @@ function readSourceFile(directory: string): z.infer<typeof sourceFileSchema> {
   }
 }
 
+/** A source without usable rows is a wrong or damaged download, and must not pass unnoticed. */
+async function requireRows<Row>(directory: string, reading: Promise<Row[]>): Promise<Row[]> {
+  const rows = await reading;
+  if (rows.length === 0) throw new Error(`${directory} has no row with energy and all macros`);
+  return rows;
+}
+
 function addSource(sources: CatalogSources, id: string, directory: string): void {
   const { format, ...credit } = readSourceFile(directory);
   const source = { description: { id, ...credit }, directory };
   if (credit.kind === 'restaurant') {
-    sources.restaurant.push({ ...source, readRows: () => readMenuStat(directory) });
+    sources.restaurant.push({
+      ...source,
+      readRows: () => requireRows(directory, readMenuStat(directory)),
+    });
     return;
   }
   const hasBarcodes = credit.kind === 'barcode';
@@ -46,7 +56,10 @@ function addSource(sources: CatalogSources, id: string, directory: string): void
   sources[credit.kind].push({
     ...source,
     readRows: () =>
-      format === 'food-table' ? readFoodTable(directory, hasBarcodes) : readDownload(directory),
+      requireRows(
+        directory,
+        format === 'food-table' ? readFoodTable(directory, hasBarcodes) : readDownload(directory),
+      ),
   });
 }
 

@@ -82,7 +82,7 @@ export async function readMenuStat(directory: string): Promise<MenuItem[]> {
 
     const nutrients = parseNutrients(row);
     if (!nutrients) return;
-    const sourceId = row.getRequiredText('menu_item_id');
+    const sourceId = String(row.getRequiredNumber('menu_item_id'));
     const chainName = row.getRequiredText('restaurant');
     items.set(sourceId, {
       sourceId,

@@ -88,12 +88,21 @@ export async function readCsv(
   if (!path) throw new Error(`${directory} must contain ${fileName} or ${fileName}.gz`);
 
   let columnIndexes: Map<string, number> | undefined;
+  let columnCount = 0;
   const parser = parse({
-    skip_empty_lines: true,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    // The parser would count the cells of a row of spaces before it skips that row.
+    relax_column_count: true,
     skip_records_with_empty_values: true,
     on_record: (cells: string[]) => {
-      if (columnIndexes) handleRow(new CsvRow(cells, columnIndexes));
-      else columnIndexes = indexColumns(cells, requiredColumns);
+      if (!columnIndexes) {
+        columnIndexes = indexColumns(cells, requiredColumns);
+        columnCount = cells.length;
+      } else if (cells.length === columnCount) {
+        handleRow(new CsvRow(cells, columnIndexes));
+      } else {
+        throw new Error(`the row must have ${columnCount} cells, received ${cells.length}`);
+      }
       return null;
     },
   }).resume();
