@@ -1,0 +1,33 @@
+import { MAX_COMMENT_LENGTH } from '@sorrel/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Composer } from '@/components';
+import { SafetyFailureBanner } from '@/components/safety';
+
+import { useCommentDraft } from '../hooks/useCommentDraft';
+
+interface CommentComposerProps {
+  recipeId: string;
+  onSent: () => void;
+}
+
+export function CommentComposer({ recipeId, onSent }: CommentComposerProps): ReactElement {
+  const { t } = useTranslation('community');
+  const draft = useCommentDraft(recipeId, onSent);
+  return (
+    <>
+      <SafetyFailureBanner error={draft.error} />
+      <Composer
+        label={t('comments.input')}
+        sendLabel={t('comments.send')}
+        error={draft.blockedWordMessage}
+        maxLength={MAX_COMMENT_LENGTH}
+        value={draft.text}
+        onChangeText={draft.setText}
+        canSend={draft.canSend}
+        onSend={draft.sendDraft}
+      />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { PublishedRecipe } from '@sorrel/domain';
+import type { ReactElement } from 'react';
+
+import { SafetyMenu } from '@/components/safety';
+
+import { useAuthorActions } from '../hooks/useAuthorActions';
+import { useSaveAction } from '../hooks/useSaveAction';
+
+interface RecipeMenuProps {
+  /** The menu is open while this is defined. */
+  published: PublishedRecipe | undefined;
+  onClose: () => void;
+  /** Called when an action makes the recipe unavailable to the member. */
+  onUnavailable?: () => void;
+}
+
+export function RecipeMenu({ published, onClose, onUnavailable }: RecipeMenuProps): ReactElement {
+  const authorActions = useAuthorActions(published, onUnavailable);
+  const saveAction = useSaveAction(published?.recipe);
+  return (
+    <SafetyMenu
+      isOpen={published !== undefined}
+      onClose={onClose}
+      title={published?.recipe.title ?? ''}
+      person={published?.author}
+      post={published && { type: 'recipe', id: published.id }}
+      actions={authorActions.length > 0 ? authorActions : [saveAction]}
+      onBlocked={onUnavailable}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import {
+  FEED_PAGE_SIZE,
+  type FeedFilter,
+  feedFilterSchema,
+  type PublishedRecipe,
+  publishedRecipeSchema,
+} from '@sorrel/domain';
+import { useEffect, useMemo } from 'react';
+import { z } from 'zod';
+
+import type { PagedQuery } from '@/components/layout/PagedList';
+import { defineDeviceState, useDeviceState, useProfile } from '@/store';
+
+import { useListFeedInfiniteQuery } from '../api';
+
+/** A page of longer recipes would exceed the limit of a device state. */
+const MAX_SAVED_RECIPE_LENGTH = 280_000 / FEED_PAGE_SIZE;
+const FEED_MAX_AGE_SECONDS = 60;
+
+const selectionSchema = feedFilterSchema
+  .pick({ sort: true, cuisine: true })
+  .extend({ fitsDiet: z.boolean().optional() });
+export type FeedSelection = z.infer<typeof selectionSchema>;
+
+const selectionState = defineDeviceState('feedSelection', selectionSchema, { sort: 'newest' });
+const savedPageState = defineDeviceState(
+  'feedPage',
+  z.object({ filterKey: z.string(), items: z.array(publishedRecipeSchema) }).nullable(),
+  null,
+);
+
+interface Feed {
+  /** Until the server's pages arrive, its data is the first page as this phone last saw it. */
+  query: PagedQuery<PublishedRecipe>;
+  selection: FeedSelection;
+  setSelection: (selection: FeedSelection) => void;
+}
+
+export function useFeed(): Feed {
+  const { restrictions } = useProfile();
+  const [selection, setSelection, isSelectionLoaded] = useDeviceState(selectionState);
+  const [savedPage, setSavedPage] = useDeviceState(savedPageState);
+  const { sort, cuisine, fitsDiet } = selection;
+  const filter: FeedFilter = { sort, cuisine, restrictions: fitsDiet ? restrictions : [] };
+  const filterKey = JSON.stringify(filter);
+  const query = useListFeedInfiniteQuery(filter, {
+    skip: !isSelectionLoaded,
+    refetchOnMountOrArgChange: FEED_MAX_AGE_SECONDS,
+  });
+  const { currentData, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const firstItems = currentData?.pages[0]?.items;
+
+  useEffect(() => {
+    if (!firstItems) return;
+    const items = firstItems.filter((item) => JSON.stringify(item).length <= MAX_SAVED_RECIPE_LENGTH);
+    setSavedPage({ filterKey, items });
+  }, [filterKey, firstItems, setSavedPage]);
+
+  // A page that held only blocked authors is empty, and the list would never reach its end.
+  const needsNextPage = hasNextPage && currentData?.pages.at(-1)?.items.length === 0;
+  useEffect(() => {
+    if (needsNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [needsNextPage, isFetching, isError, fetchNextPage]);
+
+  const savedData = useMemo(
+    () =>
+      savedPage?.filterKey === filterKey && savedPage.items.length > 0
+        ? { pages: [savedPage] }
+        : undefined,
+    [savedPage, filterKey],
+  );
+  return { query: { ...query, currentData: currentData ?? savedData }, selection, setSelection };
+}
