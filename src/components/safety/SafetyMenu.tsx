@@ -19,6 +19,7 @@ interface SafetyMenuProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;
+  subtitle?: string;
   /** The author of `post`, or the subject of the menu. No safety action applies to the member. */
   person: Person | undefined;
   post?: ReportTarget;

@@ -57,7 +57,8 @@ export const communityApi = safetyApi
       }),
       addComment: build.mutation({
         ...callProcedure((api) => api.community.addComment.mutate),
-        invalidatesTags: (result) => (result && 'post' in result ? ['Comments', 'PublishedRecipe'] : []),
+        invalidatesTags: (result) =>
+          result && 'post' in result ? ['Comments', 'PublishedRecipe'] : [],
       }),
       deleteComment: build.mutation({
         ...callProcedure((api) => api.community.deleteComment.mutate),
@@ -73,7 +74,13 @@ export function applyLike(recipe: PublishedRecipe, isLiked: boolean): PublishedR
 
 /** Replaces a recipe with the result of `getReplacements` in the cached feed of every filter. */
 function updateFeeds(
-  { dispatch, getState }: Pick<MutationLifecycleApi<unknown, BaseQueryFn, unknown, 'serverApi'>, 'dispatch' | 'getState'>,
+  {
+    dispatch,
+    getState,
+  }: Pick<
+    MutationLifecycleApi<unknown, BaseQueryFn, unknown, 'serverApi'>,
+    'dispatch' | 'getState'
+  >,
   recipeId: string,
   getReplacements: (recipe: PublishedRecipe) => PublishedRecipe[],
 ): void {
@@ -81,7 +88,9 @@ function updateFeeds(
     dispatch(
       communityApi.util.updateQueryData('listFeed', filter, ({ pages }) => {
         for (const page of pages) {
-          page.items = page.items.flatMap((item) => (item.id === recipeId ? getReplacements(item) : item));
+          page.items = page.items.flatMap((item) =>
+            item.id === recipeId ? getReplacements(item) : item,
+          );
         }
       }),
     );

@@ -71,12 +71,16 @@ export const community = {
     shared: 'Shared',
     private: 'Only you can see these',
     write: 'Write a new recipe',
+    share: 'Share',
+    kcalPerServing: '{{kcal}} a serving',
     emptyTitle: 'What do you love to cook?',
-    emptyMessage: 'Write a recipe and we’ll work out its nutrition. It stays private until you share it.',
+    emptyMessage:
+      'Write a recipe and we’ll work out its nutrition. It stays private until you share it.',
     update: 'Edit or update',
     unpublish: 'Stop sharing',
     unpublishTitle: 'Stop sharing this recipe?',
-    unpublishMessage: 'It leaves the community, and your own copy stays. Anyone who saved it keeps theirs.',
+    unpublishMessage:
+      'It leaves the community, and your own copy stays. Anyone who saved it keeps theirs.',
     unpublished: 'It’s no longer shared',
   },
   publish: {
@@ -102,7 +106,8 @@ export const community = {
   blocked: {
     title: 'Blocked people',
     rowSubtitle: 'Who you don’t see or hear from',
-    explanation: 'You and these people can’t see each other’s recipes and comments, or send messages.',
+    explanation:
+      'You and these people can’t see each other’s recipes and comments, or send messages.',
     unblock: 'Unblock',
     emptyTitle: 'You haven’t blocked anyone',
     emptyMessage: 'To block someone, open the menu on their recipe, comment or chat.',

@@ -9,6 +9,12 @@ export function BlockedPeopleRow(): ReactElement {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
   return (
-    <ListRow icon={Ban} tone="neutral" title={t('blocked.title')} subtitle={t('blocked.rowSubtitle')} onPress={() => navigation.navigate('BlockedPeople')} />
+    <ListRow
+      icon={Ban}
+      tone="neutral"
+      title={t('blocked.title')}
+      subtitle={t('blocked.rowSubtitle')}
+      onPress={() => navigation.navigate('BlockedPeople')}
+    />
   );
 }

@@ -2,7 +2,7 @@ import { MAX_COMMENT_LENGTH } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Composer } from '@/components';
+import { Banner, Composer } from '@/components';
 import { SafetyFailureBanner } from '@/components/safety';
 
 import { useCommentDraft } from '../hooks/useCommentDraft';
@@ -18,10 +18,12 @@ export function CommentComposer({ recipeId, onSent }: CommentComposerProps): Rea
   return (
     <>
       <SafetyFailureBanner error={draft.error} />
+      {draft.blockedWordMessage !== undefined && (
+        <Banner tone="warning" message={draft.blockedWordMessage} />
+      )}
       <Composer
         label={t('comments.input')}
         sendLabel={t('comments.send')}
-        error={draft.blockedWordMessage}
         maxLength={MAX_COMMENT_LENGTH}
         value={draft.text}
         onChangeText={draft.setText}

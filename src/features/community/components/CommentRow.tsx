@@ -15,7 +15,11 @@ interface CommentRowProps {
   onMenuPress: (comment: RecipeComment) => void;
 }
 
-export function CommentRow({ comment, recipeAuthorId, onMenuPress }: CommentRowProps): ReactElement {
+export function CommentRow({
+  comment,
+  recipeAuthorId,
+  onMenuPress,
+}: CommentRowProps): ReactElement {
   const { t } = useTranslation('community');
   const currentDate = useCurrentDate();
   const { author, text, createdAt } = comment;
@@ -26,7 +30,9 @@ export function CommentRow({ comment, recipeAuthorId, onMenuPress }: CommentRowP
         <Row wrap style={styles.heading}>
           <Text variant="rowTitle">{author.name}</Text>
           {author.id === recipeAuthorId && <Badge label={t('comments.author')} />}
-          <Text variant="supporting">{formatRelativeDate(toLocalDate(createdAt), currentDate, 'short')}</Text>
+          <Text variant="supporting">
+            {formatRelativeDate(toLocalDate(createdAt), currentDate, 'short')}
+          </Text>
         </Row>
         <Text>{text}</Text>
       </Column>

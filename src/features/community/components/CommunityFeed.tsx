@@ -19,7 +19,13 @@ export function ShareRecipeButton(): ReactElement {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
   return (
-    <Button variant="tinted" size="small" icon={Plus} label={t('share')} onPress={() => navigation.navigate('SharedRecipes')} />
+    <Button
+      variant="tinted"
+      size="small"
+      icon={Plus}
+      label={t('share')}
+      onPress={() => navigation.navigate('SharedRecipes')}
+    />
   );
 }
 
@@ -55,9 +61,13 @@ export function CommunityFeed(): ReactElement {
         // Another filter starts at the top.
         key={JSON.stringify(selection)}
         query={query}
-        renderItem={({ item }) => <FeedCard published={item} onOpen={openRecipe} onMenuPress={setMenuRecipe} />}
+        renderItem={({ item }) => (
+          <FeedCard published={item} onOpen={openRecipe} onMenuPress={setMenuRecipe} />
+        )}
         skeleton={<FeedSkeleton />}
-        emptyState={<EmptyFeed onClearFilters={isFiltered ? () => setSelection({ sort }) : undefined} />}
+        emptyState={
+          <EmptyFeed onClearFilters={isFiltered ? () => setSelection({ sort }) : undefined} />
+        }
         ListHeaderComponent={
           isStale ? (
             <View style={styles.banner}>

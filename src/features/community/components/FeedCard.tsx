@@ -4,7 +4,17 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Card, Column, IconButton, MacroChips, Row, Skeleton, Text, Touchable } from '@/components';
+import {
+  Avatar,
+  Card,
+  Column,
+  IconButton,
+  MacroChips,
+  Row,
+  Skeleton,
+  Text,
+  Touchable,
+} from '@/components';
 import { formatQuantity } from '@/locales/format';
 import { useServices } from '@/services/ServicesContext';
 import { sizes, spacing } from '@/theme';
@@ -21,7 +31,11 @@ interface FeedCardProps {
   onMenuPress: (published: PublishedRecipe) => void;
 }
 
-export const FeedCard = memo(function FeedCard({ published, onOpen, onMenuPress }: FeedCardProps): ReactElement {
+export const FeedCard = memo(function FeedCard({
+  published,
+  onOpen,
+  onMenuPress,
+}: FeedCardProps): ReactElement {
   const { t } = useTranslation('community');
   const { photoHost } = useServices();
   const { id, author, recipe, photoId, nutrients } = published;
@@ -59,7 +73,11 @@ export const FeedCard = memo(function FeedCard({ published, onOpen, onMenuPress 
             {[author.name, ...duration].join(' · ')}
           </Text>
           {/* The list recycles cards, and a pending like belongs to one recipe. */}
-          <RecipeReactions key={id} published={published} onCommentsPress={() => onOpen(published, 'RecipeComments')} />
+          <RecipeReactions
+            key={id}
+            published={published}
+            onCommentsPress={() => onOpen(published, 'RecipeComments')}
+          />
         </Row>
       </Column>
     </Card>

@@ -34,7 +34,11 @@ export function FeedFilters({ selection, onChange }: FeedFiltersProps): ReactEle
 
   return (
     <FilterBar>
-      <Chip label={t(`feed.sorts.${selection.sort}`)} trailingIcon={ChevronDown} onPress={() => setIsSortOpen(true)} />
+      <Chip
+        label={t(`feed.sorts.${selection.sort}`)}
+        trailingIcon={ChevronDown}
+        onPress={() => setIsSortOpen(true)}
+      />
       <OptionSheet
         isOpen={isSortOpen}
         onClose={() => setIsSortOpen(false)}
@@ -45,7 +49,10 @@ export function FeedFilters({ selection, onChange }: FeedFiltersProps): ReactEle
       />
       <FilterChip
         title={t('feed.cuisine')}
-        options={CUISINES.map((cuisine) => ({ value: cuisine, label: t(`common:cuisines.${cuisine}`) }))}
+        options={CUISINES.map((cuisine) => ({
+          value: cuisine,
+          label: t(`common:cuisines.${cuisine}`),
+        }))}
         value={selection.cuisine}
         onChange={(cuisine) => onChange({ ...selection, cuisine })}
       />
@@ -56,7 +63,11 @@ export function FeedFilters({ selection, onChange }: FeedFiltersProps): ReactEle
         isSelected={hasRestrictions && selection.fitsDiet}
         onPress={toggleDietFilter}
       />
-      <Chip icon={BookUser} label={t('yourRecipes')} onPress={() => navigation.navigate('SharedRecipes')} />
+      <Chip
+        icon={BookUser}
+        label={t('yourRecipes')}
+        onPress={() => navigation.navigate('SharedRecipes')}
+      />
     </FilterBar>
   );
 }

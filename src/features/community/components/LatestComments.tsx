@@ -19,19 +19,31 @@ interface LatestCommentsProps {
 export function LatestComments({ published, onOpenAll }: LatestCommentsProps): ReactElement {
   const { t } = useTranslation('community');
   const { id: recipeId, author, commentCount } = published;
-  const { currentData } = useListCommentsInfiniteQuery({ recipeId }, { refetchOnMountOrArgChange: true });
+  const { currentData } = useListCommentsInfiniteQuery(
+    { recipeId },
+    { refetchOnMountOrArgChange: true },
+  );
   const [menuComment, setMenuComment] = useState<RecipeComment>();
   const comments = currentData?.pages[0]?.items.slice(0, PREVIEW_COUNT) ?? [];
   return (
     <>
       <ListGroup title={t('comments.title')}>
         {comments.map((comment) => (
-          <CommentRow key={comment.id} comment={comment} recipeAuthorId={author.id} onMenuPress={setMenuComment} />
+          <CommentRow
+            key={comment.id}
+            comment={comment}
+            recipeAuthorId={author.id}
+            onMenuPress={setMenuComment}
+          />
         ))}
         <ListRow
           icon={MessageCircle}
           title={t(commentCount > 0 ? 'comments.seeAll' : 'comments.write')}
-          subtitle={commentCount > 0 ? t('card.comments', { count: commentCount }) : t('comments.emptyTitle')}
+          subtitle={
+            commentCount > 0
+              ? t('card.comments', { count: commentCount })
+              : t('comments.emptyTitle')
+          }
           onPress={onOpenAll}
         />
       </ListGroup>

@@ -14,7 +14,10 @@ interface PublishedRecipeLoaderProps {
 }
 
 /** Renders the screen `Content`, or a screen for a recipe that is loading, failed or gone. */
-export function PublishedRecipeLoader({ recipeId, Content }: PublishedRecipeLoaderProps): ReactElement {
+export function PublishedRecipeLoader({
+  recipeId,
+  Content,
+}: PublishedRecipeLoaderProps): ReactElement {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
   const query = useGetPublishedRecipeQuery({ recipeId }, { refetchOnMountOrArgChange: true });
@@ -22,7 +25,11 @@ export function PublishedRecipeLoader({ recipeId, Content }: PublishedRecipeLoad
   if (query.currentData && !isUnavailable) return <Content published={query.currentData} />;
 
   const openFeed = (): void =>
-    navigation.navigate('Tabs', { screen: 'Connect', params: { pane: 'community' } }, { pop: true });
+    navigation.navigate(
+      'Tabs',
+      { screen: 'Connect', params: { pane: 'community' } },
+      { pop: true },
+    );
   return (
     <Screen title={t('recipe.title')}>
       {isUnavailable ? (

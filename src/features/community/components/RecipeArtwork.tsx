@@ -22,10 +22,18 @@ export function RecipeArtwork({ illustration, photoUri }: RecipeArtworkProps): R
   const styles = useStyles();
   return (
     <View style={styles.artwork}>
-      <FoodTile illustration={illustration} photoUri={photoUri} size={TILE_SIZE} style={styles.tile} />
+      <FoodTile
+        illustration={illustration}
+        photoUri={photoUri}
+        size={TILE_SIZE}
+        style={styles.tile}
+      />
       {photoUri === undefined &&
         RINGS.map(({ diameter, opacity }) => (
-          <View key={diameter} style={[styles.ring, { width: diameter, height: diameter, opacity }]} />
+          <View
+            key={diameter}
+            style={[styles.ring, { width: diameter, height: diameter, opacity }]}
+          />
         ))}
     </View>
   );

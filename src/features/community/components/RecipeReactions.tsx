@@ -16,7 +16,10 @@ interface RecipeReactionsProps {
   onCommentsPress: () => void;
 }
 
-export function RecipeReactions({ published, onCommentsPress }: RecipeReactionsProps): ReactElement {
+export function RecipeReactions({
+  published,
+  onCommentsPress,
+}: RecipeReactionsProps): ReactElement {
   const { t } = useTranslation('community');
   const { isLiked, likeCount, toggleLike } = useLike(published);
   const { commentCount, moderationStatus } = published;

@@ -52,7 +52,9 @@ export function useFeed(): Feed {
 
   useEffect(() => {
     if (!firstItems) return;
-    const items = firstItems.filter((item) => JSON.stringify(item).length <= MAX_SAVED_RECIPE_LENGTH);
+    const items = firstItems.filter(
+      (item) => JSON.stringify(item).length <= MAX_SAVED_RECIPE_LENGTH,
+    );
     setSavedPage({ filterKey, items });
   }, [filterKey, firstItems, setSavedPage]);
 

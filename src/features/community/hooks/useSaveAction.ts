@@ -18,7 +18,10 @@ export function useSaveAction(recipe: Recipe | undefined): MenuAction & { isSave
     icon: savedRecord ? BookmarkCheck : Bookmark,
     async onPress() {
       if (savedRecord) {
-        showToast({ message: t('recipe.unsaved'), onUndo: await actions.deleteRecord(savedRecord) });
+        showToast({
+          message: t('recipe.unsaved'),
+          onUndo: await actions.deleteRecord(savedRecord),
+        });
       } else if (recipe) {
         await actions.saveRecord('savedRecipe', { recipe }, recipe.id);
         showToast({ message: t('recipe.saved') });

@@ -3,7 +3,15 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, EmptyState, ListGroup, ListRow, QueryPlaceholder, Screen } from '@/components';
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  QueryPlaceholder,
+  Screen,
+} from '@/components';
 import { useBlockActions } from '@/components/safety';
 import { useListBlockedPeopleQuery } from '@/store/server/safetyApi';
 
@@ -11,7 +19,13 @@ function BlockedPeople({ people }: { people: Person[] }): ReactElement {
   const { t } = useTranslation(['community', 'safety']);
   const { unblockPerson } = useBlockActions();
   if (people.length === 0) {
-    return <EmptyState icon={HeartHandshake} title={t('blocked.emptyTitle')} message={t('blocked.emptyMessage')} />;
+    return (
+      <EmptyState
+        icon={HeartHandshake}
+        title={t('blocked.emptyTitle')}
+        message={t('blocked.emptyMessage')}
+      />
+    );
   }
   return (
     <ListGroup footnote={t('blocked.explanation')}>

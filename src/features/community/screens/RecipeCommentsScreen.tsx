@@ -37,14 +37,24 @@ function RecipeComments({ published }: { published: PublishedRecipe }): ReactEle
         query={query}
         keyboardDismissMode="on-drag"
         ItemSeparatorComponent={null}
-        renderItem={({ item }) => <CommentRow comment={item} recipeAuthorId={author.id} onMenuPress={setMenuComment} />}
-        emptyState={<EmptyState icon={MessageCircle} title={t('comments.emptyTitle')} message={t('comments.emptyMessage')} />}
+        renderItem={({ item }) => (
+          <CommentRow comment={item} recipeAuthorId={author.id} onMenuPress={setMenuComment} />
+        )}
+        emptyState={
+          <EmptyState
+            icon={MessageCircle}
+            title={t('comments.emptyTitle')}
+            message={t('comments.emptyMessage')}
+          />
+        }
       />
       <CommentMenu comment={menuComment} onClose={() => setMenuComment(undefined)} />
     </Screen>
   );
 }
 
-export function RecipeCommentsScreen({ route }: StaticScreenProps<{ recipeId: string }>): ReactElement {
+export function RecipeCommentsScreen({
+  route,
+}: StaticScreenProps<{ recipeId: string }>): ReactElement {
   return <PublishedRecipeLoader recipeId={route.params.recipeId} Content={RecipeComments} />;
 }

@@ -1,0 +1,84 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type PublishedRecipe, toLocalDate } from '@sorrel/domain';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Card, Column, IconButton, NutrientTiles, Row, Screen, Text } from '@/components';
+import { formatDate } from '@/locales/format';
+import { useServices } from '@/services/ServicesContext';
+
+import { LatestComments } from '../components/LatestComments';
+import { ModerationBanner } from '../components/ModerationBanner';
+import { PublishedRecipeLoader } from '../components/PublishedRecipeLoader';
+import { RecipeArtwork } from '../components/RecipeArtwork';
+import { RecipeMenu } from '../components/RecipeMenu';
+import { RecipeReactions } from '../components/RecipeReactions';
+import { useSaveAction } from '../hooks/useSaveAction';
+
+function CommunityRecipe({ published }: { published: PublishedRecipe }): ReactElement {
+  const { t } = useTranslation(['community', 'common']);
+  const navigation = useNavigation();
+  const { photoHost } = useServices();
+  const { id: recipeId, author, recipe, photoId, nutrients, publishedAt } = published;
+  const saveAction = useSaveAction(recipe);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isOwn = published.sourceRecipeId !== undefined;
+  const openComments = (): void => navigation.navigate('RecipeComments', { recipeId });
+
+  return (
+    <Screen
+      headerActions={
+        <>
+          {!isOwn && (
+            <IconButton {...saveAction} variant={saveAction.isSaved ? 'tinted' : 'neutral'} />
+          )}
+          <IconButton
+            icon={Ellipsis}
+            label={t('common:actions.more')}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        </>
+      }
+    >
+      <ModerationBanner status={published.moderationStatus} />
+      <Card isFlush>
+        <RecipeArtwork
+          illustration={recipe.illustration}
+          photoUri={photoId && photoHost.getPhotoUri(photoId, 'full')}
+        />
+      </Card>
+      <Text variant="title" role="heading">
+        {recipe.title}
+      </Text>
+      <Row gap="md">
+        <Avatar name={author.name} size={36} />
+        <Column flex={1} gap="none">
+          <Text variant="rowTitle" numberOfLines={1}>
+            {author.name}
+          </Text>
+          <Text variant="supporting">
+            {t('recipe.sharedOn', { date: formatDate(toLocalDate(publishedAt), 'short') })}
+          </Text>
+        </Column>
+        <RecipeReactions published={published} onCommentsPress={openComments} />
+      </Row>
+      <NutrientTiles nutrients={nutrients} />
+      {published.hasAuthorNutrients && (
+        <Text variant="supporting">{t('recipe.authorNutrients')}</Text>
+      )}
+      <LatestComments published={published} onOpenAll={openComments} />
+      <RecipeMenu
+        published={isMenuOpen ? published : undefined}
+        onClose={() => setIsMenuOpen(false)}
+        onUnavailable={() => navigation.isFocused() && navigation.goBack()}
+      />
+    </Screen>
+  );
+}
+
+export function CommunityRecipeScreen({
+  route,
+}: StaticScreenProps<{ recipeId: string }>): ReactElement {
+  return <PublishedRecipeLoader recipeId={route.params.recipeId} Content={CommunityRecipe} />;
+}

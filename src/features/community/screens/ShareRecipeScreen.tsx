@@ -1,0 +1,123 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { calculateRecipeNutrients, type OwnRecipe, publishableRecipeSchema } from '@sorrel/domain';
+import Calculator from 'lucide-react-native/icons/calculator';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  MacroChips,
+  Screen,
+  Text,
+} from '@/components';
+import { SafetyFailureBanner } from '@/components/safety';
+import { useRecords } from '@/store';
+import { spacing } from '@/theme';
+
+import { useListOwnRecipesQuery } from '../api';
+import { ModerationBanner } from '../components/ModerationBanner';
+import { RecipeArtwork } from '../components/RecipeArtwork';
+import { usePublishRecipe } from '../hooks/usePublishRecipe';
+
+function SharingFacts({ hasPhoto }: { hasPhoto: boolean }): ReactElement {
+  const { t } = useTranslation('community');
+  const navigation = useNavigation();
+  return (
+    <ListGroup>
+      <ListRow
+        icon={UserRound}
+        title={t('publish.nameTitle')}
+        subtitle={t('publish.nameMessage')}
+      />
+      <ListRow
+        icon={Calculator}
+        title={t('publish.nutritionTitle')}
+        subtitle={t('publish.nutritionMessage')}
+      />
+      {hasPhoto && (
+        <ListRow
+          icon={MapPinOff}
+          title={t('publish.photoTitle')}
+          subtitle={t('publish.photoMessage')}
+        />
+      )}
+      <ListRow
+        icon={HeartHandshake}
+        title={t('publish.rules')}
+        subtitle={t('publish.rulesMessage')}
+        onPress={() => navigation.navigate('LegalDocument', { documentId: 'terms' })}
+      />
+    </ListGroup>
+  );
+}
+
+function ShareRecipe({ recipe }: { recipe: OwnRecipe }): ReactElement {
+  const { t } = useTranslation(['community', 'safety']);
+  const { data: summaries } = useListOwnRecipesQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const { publishRecipe, blockedWord, error } = usePublishRecipe();
+  const summary = summaries?.find(({ sourceRecipeId }) => sourceRecipeId === recipe.id);
+  const isPublishable = publishableRecipeSchema.safeParse(recipe).success;
+  return (
+    <Screen
+      title={t(summary ? 'publish.updateTitle' : 'publish.title')}
+      footer={
+        <>
+          {!isPublishable && <Banner tone="warning" message={t('publish.needsStep')} />}
+          {blockedWord !== undefined && (
+            <Banner tone="warning" message={t('safety:blockedWord', { word: blockedWord })} />
+          )}
+          <SafetyFailureBanner error={error} />
+          <Button
+            label={t(summary ? 'publish.updateAction' : 'publish.action')}
+            isDisabled={!isPublishable || summary?.moderationStatus === 'removed'}
+            onPress={() => publishRecipe(recipe, summary !== undefined)}
+          />
+        </>
+      }
+    >
+      {summary && <ModerationBanner status={summary.moderationStatus} />}
+      <Card isFlush>
+        <RecipeArtwork illustration={recipe.illustration} />
+        <Column gap="sm" style={styles.preview}>
+          <Text variant="heading">{recipe.title}</Text>
+          <MacroChips nutrients={calculateRecipeNutrients(recipe)} showsKcal />
+        </Column>
+      </Card>
+      <SharingFacts hasPhoto={recipe.photoFileName !== undefined} />
+    </Screen>
+  );
+}
+
+export function ShareRecipeScreen({
+  route,
+}: StaticScreenProps<{ recipeId: string }>): ReactElement {
+  const { t } = useTranslation('community');
+  const { records, isLoading } = useRecords('ownRecipe');
+  const record = records.find(({ id }) => id === route.params.recipeId);
+  if (record) return <ShareRecipe recipe={record.data} />;
+  return (
+    <Screen title={t('publish.title')}>
+      {!isLoading && (
+        <EmptyState
+          illustration="cooking"
+          title={t('publish.missingTitle')}
+          message={t('publish.missingMessage')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ preview: { padding: spacing.lg } });

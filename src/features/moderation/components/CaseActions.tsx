@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { CaseDecision, ReportCase } from '@sorrel/domain';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Row, Sheet, useToast } from '@/components';
+import { SafetyFailureBanner } from '@/components/safety';
+
+import { useDecideCaseMutation } from '../reportsApi';
+import { UpholdForm } from './UpholdForm';
+
+export function CaseActions({ reportCase }: { reportCase: ReportCase }): ReactElement {
+  const { t } = useTranslation('reports');
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [decideCase, { error, isLoading }] = useDecideCaseMutation();
+  const [isUpholding, setIsUpholding] = useState(false);
+  const { id: caseId, targetType, subject, versions, isHidden } = reportCase;
+  const { name } = subject;
+  const isPerson = targetType === 'person';
+
+  async function submitDecision(decision: CaseDecision): Promise<void> {
+    const result = await decideCase({ caseId, versionCount: versions.length, decision });
+    setIsUpholding(false);
+    if (result.error) return;
+    showToast({ message: t(`decision.done.${decision.action}`, { name }) });
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <>
+      <SafetyFailureBanner error={error} />
+      <Row align="stretch">
+        <Button
+          variant="danger"
+          label={t(isPerson ? 'case.suspend' : 'case.remove')}
+          isDisabled={isLoading}
+          onPress={() => setIsUpholding(true)}
+          style={styles.button}
+        />
+        <Button
+          label={t(isHidden ? 'case.dismissAndRestore' : 'case.dismiss')}
+          onPress={() => submitDecision({ action: 'dismiss' })}
+          style={styles.button}
+        />
+      </Row>
+      <Sheet
+        isOpen={isUpholding}
+        onClose={() => setIsUpholding(false)}
+        title={t(isPerson ? 'decision.suspendTitle' : 'decision.removeTitle', { name })}
+        subtitle={t('decision.subtitle', { name })}
+      >
+        <UpholdForm reportCase={reportCase} onSubmit={submitDecision} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });
