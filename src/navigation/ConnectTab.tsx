@@ -6,6 +6,7 @@ import { Screen, SegmentedControl } from '@/components';
 import { ClassesPane } from '@/features/classes/components/ClassesPane';
 import { ChatsButton } from '@/features/coaching/components/ChatsButton';
 import { CoachDirectory } from '@/features/coaching/components/CoachDirectory';
+import { CommunityFeed, ShareRecipeButton } from '@/features/community/components/CommunityFeed';
 
 type ConnectPaneId = 'coaches' | 'classes' | 'community';
 
@@ -19,6 +20,7 @@ interface ConnectPane {
 const PANES: ConnectPane[] = [
   { id: 'coaches', Content: CoachDirectory, HeaderActions: ChatsButton },
   { id: 'classes', Content: ClassesPane },
+  { id: 'community', Content: CommunityFeed, HeaderActions: ShareRecipeButton },
 ];
 
 export function ConnectTab({

@@ -5,6 +5,7 @@ import { signedOutScreens, verificationScreens } from '@/features/auth/screens';
 import { classScreens } from '@/features/classes/screens';
 import { coachConsoleScreens } from '@/features/coach-console/screens';
 import { coachingScreens } from '@/features/coaching/screens';
+import { communityScreens } from '@/features/community/screens';
 import { legalScreens } from '@/features/legal/screens';
 import { moderationScreens } from '@/features/moderation/screens';
 import { ProfileLoadingScreen } from '@/features/onboarding/screens/ProfileLoadingScreen';
@@ -53,6 +54,7 @@ export const RootStack = createNativeStackNavigator({
         ...progressScreens,
         ...reminderScreens,
         ...classScreens,
+        ...communityScreens,
         ...settingsScreens,
         ...stepScreens,
         ...verificationScreens,

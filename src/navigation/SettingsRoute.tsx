@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { VerifyEmailRow } from '@/features/auth/components/VerifyEmailRow';
 import { CoachSettingsRow } from '@/features/coach-console/components/CoachSettingsRow';
 import { SubscriptionsSettingsRow } from '@/features/coaching/components/SubscriptionsSettingsRow';
+import { BlockedPeopleRow } from '@/features/community/components/BlockedPeopleRow';
 import { NoticesRow } from '@/features/notices/components/NoticesRow';
 import { RemindersRow } from '@/features/reminders/components/RemindersRow';
 import { type SettingsRows, SettingsScreen } from '@/features/settings/screens/SettingsScreen';
@@ -12,7 +13,7 @@ import { StepSourcesRow } from '@/features/steps/components/StepSourcesRow';
 const ROWS: SettingsRows = {
   identity: [VerifyEmailRow],
   preferences: [RemindersRow, StepSourcesRow, StepGoalRow],
-  community: [NoticesRow, SubscriptionsSettingsRow, CoachSettingsRow],
+  community: [NoticesRow, SubscriptionsSettingsRow, CoachSettingsRow, BlockedPeopleRow],
   account: [],
 };
 

@@ -1,5 +1,5 @@
-import type { FlashListProps } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useState } from 'react';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type Ref, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column } from '../base/Stack';
@@ -8,7 +8,7 @@ import { QueryPlaceholder } from '../feedback/QueryPlaceholder';
 import { ScreenList } from './ScreenList';
 
 /** The result of an RTK Query infinite query hook. */
-interface PagedQuery<Item> {
+export interface PagedQuery<Item> {
   currentData?: { pages: { items: Item[] }[] };
   isFetching: boolean;
   isError: boolean;
@@ -20,12 +20,16 @@ interface PagedQuery<Item> {
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: PagedQuery<Item>;
   emptyState: ReactElement;
+  /** Replaces the default skeleton of rows. */
+  skeleton?: ReactElement;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A server list with its loading, error and empty states, pull to refresh and paging. */
 export function PagedList<Item extends { id: string }>({
   query,
   emptyState,
+  skeleton,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
@@ -52,7 +56,9 @@ export function PagedList<Item extends { id: string }>({
       onRefresh={() => void refreshList()}
       onEndReachedThreshold={1}
       onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
-      ListEmptyComponent={currentData ? emptyState : <QueryPlaceholder query={query} />}
+      ListEmptyComponent={
+        currentData ? emptyState : <QueryPlaceholder query={query} skeleton={skeleton} />
+      }
       ListFooterComponent={
         hasNextPage && currentData ? (
           <Column align="center">

@@ -1,8 +1,16 @@
-import type { BaseQueryFn, MutationLifecycleApi } from '@reduxjs/toolkit/query/react';
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { EndpointDefinitions, RootState } from '@reduxjs/toolkit/query/react';
 import type { PublishedRecipe } from '@sorrel/domain';
 
 import { callPagedProcedure, callProcedure, getApiFailure } from '@/store';
 import { safetyApi } from '@/store/server/safetyApi';
+
+type CacheState = RootState<EndpointDefinitions, string, 'serverApi'>;
+
+interface CacheStore {
+  dispatch: ThunkDispatch<CacheState, unknown, UnknownAction>;
+  getState: () => CacheState;
+}
 
 export const communityApi = safetyApi
   .enhanceEndpoints({ addTagTypes: ['Feed', 'PublishedRecipe', 'OwnRecipes', 'Comments'] })
@@ -74,13 +82,7 @@ export function applyLike(recipe: PublishedRecipe, isLiked: boolean): PublishedR
 
 /** Replaces a recipe with the result of `getReplacements` in the cached feed of every filter. */
 function updateFeeds(
-  {
-    dispatch,
-    getState,
-  }: Pick<
-    MutationLifecycleApi<unknown, BaseQueryFn, unknown, 'serverApi'>,
-    'dispatch' | 'getState'
-  >,
+  { dispatch, getState }: CacheStore,
   recipeId: string,
   getReplacements: (recipe: PublishedRecipe) => PublishedRecipe[],
 ): void {

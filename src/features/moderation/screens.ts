@@ -1,3 +1,4 @@
 import { ModerationScreen } from './screens/ModerationScreen';
+import { ReportCaseScreen } from './screens/ReportCaseScreen';
 
-export const moderationScreens = { Moderation: ModerationScreen };
+export const moderationScreens = { Moderation: ModerationScreen, ReportCase: ReportCaseScreen };

@@ -44,7 +44,6 @@ export const coaching = {
   },
   directory: {
     filters: { kind: 'Role', cuisine: 'Cuisine', maxPriceUsd: 'Price', language: 'Language' },
-    removeFilter: 'Remove filter: {{label}}',
     upTo: 'Up to {{price}}',
     verified: 'Credentials reviewed',
     isNew: 'New',
@@ -120,6 +119,7 @@ export const coaching = {
     emptyMember: 'Share what you’d like help with and what a usual day of eating looks like.',
     emptyCoach: 'A welcome and one question is a good start.',
     notForEmergencies: 'Coaching isn’t medical care. In an emergency, call your local services.',
+    reportOrBlock: 'Report or block',
     showEarlier: 'Show earlier messages',
     sending: 'Sending…',
     waiting: 'Will send when you’re online',

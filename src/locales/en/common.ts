@@ -14,6 +14,7 @@ export const common = {
     more: 'More options',
     openSettings: 'Open Settings',
     remove: 'Remove',
+    removeFilter: 'Remove filter: {{label}}',
     retry: 'Try again',
     save: 'Save',
     showMore: 'Show more',

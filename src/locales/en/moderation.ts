@@ -1,11 +1,13 @@
 export const moderation = {
   title: 'Moderation',
   today: {
+    cases_one: '{{count}} reported item',
+    cases_other: '{{count}} reported items',
     applications_one: '{{count}} coach application',
     applications_other: '{{count}} coach applications',
     nothingWaiting: 'Nothing is waiting',
   },
-  panes: { coaches: 'Coaches' },
+  panes: { reports: 'Reports', coaches: 'Coaches', suspensions: 'Accounts', log: 'Log' },
   coaches: {
     statuses: {
       pending: 'Applications',

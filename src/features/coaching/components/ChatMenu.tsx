@@ -3,8 +3,9 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, MenuSheet } from '@/components';
+import { IconButton } from '@/components';
 import { formatTerm } from '@/components/coaching';
+import { SafetyMenu } from '@/components/safety';
 
 import { useChatMenuActions } from '../hooks/useChatMenuActions';
 import { getThreadPeer } from '../threadPeer';
@@ -16,12 +17,14 @@ export function ChatMenu({ thread }: { thread: ChatThread }): ReactElement {
   return (
     <>
       <IconButton icon={Ellipsis} label={t('actions.more')} onPress={() => setIsOpen(true)} />
-      <MenuSheet
+      <SafetyMenu
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={getThreadPeer(thread).name}
         subtitle={`${thread.subscription.planTitle} · ${formatTerm(thread.subscription)}`}
         actions={actions}
+        person={getThreadPeer(thread)}
+        hasCoachingPlan={thread.subscription.status !== 'expired'}
       />
     </>
   );

@@ -1,10 +1,11 @@
 import type { ChatThread } from '@sorrel/domain';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Button, Column, EmptyState, ScreenBody, Text } from '@/components';
+import { SafetyMenu } from '@/components/safety';
 import { formatRelativeDate } from '@/locales/format';
 import { useCurrentDate } from '@/store';
 import { spacing } from '@/theme';
@@ -47,6 +48,8 @@ export function MessageList({
   const { t } = useTranslation('coaching');
   const currentDate = useCurrentDate();
   const listRef = useRef<FlatList<ChatRow>>(null);
+  const [menuMessageId, setMenuMessageId] = useState<string>();
+  const peer = getThreadPeer(thread);
   const { rows, loadEarlier, isLoadingEarlier } = chat;
 
   const newestUnsentId = rows[0]?.type === 'outbox' ? rows[0].id : undefined;
@@ -58,41 +61,60 @@ export function MessageList({
     return thread.subscription.status === 'expired' ? null : <EmptyChat thread={thread} />;
   }
   return (
-    <FlatList
-      ref={listRef}
-      inverted
-      data={rows}
-      initialNumToRender={16}
-      contentContainerStyle={styles.content}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onEndReached={() => isLoadingEarlier || loadEarlier?.()}
-      ListFooterComponent={
-        loadEarlier && (
-          <Button
-            variant="plain"
-            label={t('chat.showEarlier')}
-            isLoading={isLoadingEarlier}
-            onPress={loadEarlier}
-          />
-        )
-      }
-      renderItem={({ item, index }) => (
-        <Column style={styles.row}>
-          {item.startsDay && (
-            <Text variant="label" role="heading" align="center" style={styles.day}>
-              {formatRelativeDate(item.date, currentDate, 'full')}
-            </Text>
-          )}
-          {item.type === 'stored' ? (
-            <StoredMessage message={item.message} thread={thread} isNewest={index === 0} />
-          ) : (
-            <UnsentMessage message={item.message} />
-          )}
-        </Column>
-      )}
-    />
+    <>
+      <FlatList
+        ref={listRef}
+        inverted
+        data={rows}
+        initialNumToRender={16}
+        contentContainerStyle={styles.content}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onEndReached={() => isLoadingEarlier || loadEarlier?.()}
+        ListFooterComponent={
+          loadEarlier && (
+            <Button
+              variant="plain"
+              label={t('chat.showEarlier')}
+              isLoading={isLoadingEarlier}
+              onPress={loadEarlier}
+            />
+          )
+        }
+        renderItem={({ item, index }) => (
+          <Column style={styles.row}>
+            {item.startsDay && (
+              <Text variant="label" role="heading" align="center" style={styles.day}>
+                {formatRelativeDate(item.date, currentDate, 'full')}
+              </Text>
+            )}
+            {item.type === 'stored' ? (
+              <StoredMessage
+                message={item.message}
+                thread={thread}
+                isNewest={index === 0}
+                onMenuRequest={setMenuMessageId}
+              />
+            ) : (
+              <UnsentMessage message={item.message} />
+            )}
+          </Column>
+        )}
+      />
+      <SafetyMenu
+        isOpen={menuMessageId !== undefined}
+        onClose={() => setMenuMessageId(undefined)}
+        title={peer.name}
+        person={peer}
+        post={
+          menuMessageId === undefined
+            ? undefined
+            : { type: 'message', id: menuMessageId, threadId: thread.id }
+        }
+        hasCoachingPlan={thread.subscription.status !== 'expired'}
+      />
+    </>
   );
 }
 

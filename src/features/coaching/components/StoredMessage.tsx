@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Icon, IconTile, Row, Text } from '@/components';
+import { Button, Column, Icon, IconTile, Row, Text } from '@/components';
 import { formatDate, formatKcal, formatTime } from '@/locales/format';
 
 import { getThreadPeer } from '../threadPeer';
@@ -52,9 +52,16 @@ interface StoredMessageProps {
   thread: ChatThread;
   /** The newest message always shows its time or receipt; the others show the time on a tap. */
   isNewest: boolean;
+  /** Opens the report menu for a text of the other participant. */
+  onMenuRequest: (messageId: string) => void;
 }
 
-export function StoredMessage({ message, thread, isNewest }: StoredMessageProps): ReactElement {
+export function StoredMessage({
+  message,
+  thread,
+  isNewest,
+  onMenuRequest,
+}: StoredMessageProps): ReactElement {
   const { t } = useTranslation('coaching');
   const [isTimeShown, setIsTimeShown] = useState(false);
   const { content } = message;
@@ -87,6 +94,7 @@ export function StoredMessage({ message, thread, isNewest }: StoredMessageProps)
             text: content.text,
           })}
           onPress={() => setIsTimeShown(!isTimeShown)}
+          onLongPress={isOwn ? undefined : () => onMenuRequest(message.id)}
         >
           <Text color={isOwn ? 'onPrimary' : 'text'}>{content.text}</Text>
         </MessageBubble>
@@ -100,6 +108,16 @@ export function StoredMessage({ message, thread, isNewest }: StoredMessageProps)
         >
           {getCaption()}
         </Text>
+      )}
+      {isTimeShown && !isOwn && (
+        <Row>
+          <Button
+            variant="neutral"
+            size="small"
+            label={t('chat.reportOrBlock')}
+            onPress={() => onMenuRequest(message.id)}
+          />
+        </Row>
       )}
     </Column>
   );

@@ -21,6 +21,7 @@ import { CoachAvatar, CoachBackground } from '@/components/coaching';
 import { getApiFailure } from '@/store';
 
 import { useGetCoachQuery } from '../api';
+import { CoachMenu } from '../components/CoachMenu';
 import { CoachPlans } from '../components/CoachPlans';
 import { RatingCard } from '../components/RatingCard';
 import { formatRating } from '../formatRating';
@@ -96,6 +97,12 @@ export function CoachProfileScreen({
   }
   return (
     <Screen
+      headerActions={
+        <CoachMenu
+          coach={coach}
+          hasCoachingPlan={thread && thread.subscription.status !== 'expired'}
+        />
+      }
       footer={
         thread && (
           <Button

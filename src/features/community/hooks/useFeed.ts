@@ -8,7 +8,7 @@ import {
 import { useEffect, useMemo } from 'react';
 import { z } from 'zod';
 
-import type { PagedQuery } from '@/components/layout/PagedList';
+import type { PagedQuery } from '@/components';
 import { defineDeviceState, useDeviceState, useProfile } from '@/store';
 
 import { useListFeedInfiniteQuery } from '../api';

@@ -7,18 +7,25 @@ import { ListGroup, ListRow } from '@/components';
 import { useRefetchOnScreenFocus } from '@/store';
 
 import { useCountPendingCoachesQuery } from '../coachReviewApi';
+import { useCountOpenCasesQuery } from '../reportsApi';
 
 /** The moderator's entry on Today. */
 export function ModerationCard(): ReactElement {
   const { t } = useTranslation('moderation');
   const navigation = useNavigation();
-  const { data: applicationCount, refetch } = useCountPendingCoachesQuery(undefined);
-  useRefetchOnScreenFocus(refetch);
+  const { data: caseCount, refetch: refetchCases } = useCountOpenCasesQuery(undefined);
+  const { data: applicationCount, refetch: refetchApplications } =
+    useCountPendingCoachesQuery(undefined);
+  useRefetchOnScreenFocus(refetchCases);
+  useRefetchOnScreenFocus(refetchApplications);
 
   function getSummary(): string | undefined {
-    if (applicationCount === undefined) return undefined;
-    if (applicationCount === 0) return t('today.nothingWaiting');
-    return t('today.applications', { count: applicationCount });
+    if (caseCount === undefined || applicationCount === undefined) return undefined;
+    const parts = [
+      caseCount > 0 && t('today.cases', { count: caseCount }),
+      applicationCount > 0 && t('today.applications', { count: applicationCount }),
+    ];
+    return parts.filter(Boolean).join(' · ') || t('today.nothingWaiting');
   }
 
   return (

@@ -4,8 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Screen, SegmentedControl } from '@/components';
 
 import { CoachReviewPane } from '../components/CoachReviewPane';
+import { DecisionLogPane } from '../components/DecisionLogPane';
+import { ReportQueuePane } from '../components/ReportQueuePane';
+import { SuspensionsPane } from '../components/SuspensionsPane';
 
-const PANES = [{ id: 'coaches', Content: CoachReviewPane }] as const;
+const PANES = [
+  { id: 'reports', Content: ReportQueuePane },
+  { id: 'coaches', Content: CoachReviewPane },
+  { id: 'suspensions', Content: SuspensionsPane },
+  { id: 'log', Content: DecisionLogPane },
+] as const;
 
 export function ModerationScreen(): ReactElement {
   const { t } = useTranslation('moderation');
