@@ -1,8 +1,9 @@
+import { toTimeOfDay } from '@sorrel/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatTimeOfDay, toTimeOfDay } from '@/locales/format';
+import { formatTimeOfDay } from '@/locales/format';
 
 import { DateTimeDialog } from './DateTimeDialog';
 import type { FieldProps } from './Field';

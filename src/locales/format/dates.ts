@@ -1,4 +1,4 @@
-import { countDaysBetween, type LocalDate } from '@sorrel/domain';
+import { countDaysBetween, type LocalDate, toTimeOfDay } from '@sorrel/domain';
 
 import { dateLocale, uses24HourClock } from '../deviceLocale';
 import { i18n } from '../i18n';
@@ -54,13 +54,6 @@ export function formatRelativeDate(
 
 export function formatDateRange(startDate: LocalDate, endDate: LocalDate): string {
   return `${formatDate(startDate, 'short')} – ${formatDate(endDate, 'short')}`;
-}
-
-/** Returns the wall-clock time of `instant` as `HH:mm`. */
-export function toTimeOfDay(instant: Date | number): string {
-  return [new Date(instant).getHours(), new Date(instant).getMinutes()]
-    .map((value) => String(value).padStart(2, '0'))
-    .join(':');
 }
 
 /** Formats `timeOfDay` (`HH:mm`) for the device's 12- or 24-hour clock. */

@@ -157,5 +157,6 @@ export function useLoggedDates(): LocalDate[] {
 /** Returns the number of consecutive logged days that end today or yesterday. */
 export function useStreakLength(): number {
   const currentDate = useCurrentDate();
-  return useAppSelector((state) => countStreakDays(state.records.loggedDayMasks, currentDate));
+  const masks = useAppSelector((state) => state.records.loggedDayMasks);
+  return useMemo(() => countStreakDays(masks, currentDate), [masks, currentDate]);
 }

@@ -1,5 +1,6 @@
 import { addLocalDays, type LocalDate } from '../dates';
 import type { DailyTotal } from '../diary';
+import type { EnergyBalanceDay } from '../expenditure';
 import { calculateMean } from '../statistics';
 import { type DailySteps, mapHighestSteps } from '../steps';
 import { TREND_LOOKBACK_DAYS, type WeightReading } from '../weightTrend';
@@ -42,6 +43,10 @@ export function listProgressDays(
     weightKg: weightByDate.get(date),
     steps: stepsByDate.get(date),
   }));
+}
+
+export function toEnergyBalanceDay({ date, total, weightKg }: ProgressDay): EnergyBalanceDay {
+  return { date, weightKg, loggedKcal: total?.kcal ?? 0, loggedSlotCount: total?.slotCount ?? 0 };
 }
 
 /** Averages the logged days. The unfinished `currentDate` counts only when it is the only one. */

@@ -9,6 +9,7 @@ import {
   type LocalDate,
   type ProgressDay,
   roundToDigits,
+  toEnergyBalanceDay,
   WEIGHT_KG_LIMITS,
 } from '@sorrel/domain';
 import { useMemo } from 'react';
@@ -47,15 +48,10 @@ export function useCheckIn(): CheckInState | undefined {
     currentDate,
   );
 
-  const checkIn = useMemo(() => {
-    const balanceDays = days.map(({ date, total, weightKg }) => ({
-      date,
-      weightKg,
-      loggedKcal: total?.kcal ?? 0,
-      loggedSlotCount: total?.slotCount ?? 0,
-    }));
-    return createCheckIn(balanceDays, profile, kcalTarget, currentDate);
-  }, [days, profile, kcalTarget, currentDate]);
+  const checkIn = useMemo(
+    () => createCheckIn(days.map(toEnergyBalanceDay), profile, kcalTarget, currentDate),
+    [days, profile, kcalTarget, currentDate],
+  );
 
   async function answer(decision: 'accepted' | 'declined'): Promise<void> {
     if (checkIn.outcome === 'insufficient_data') return;
