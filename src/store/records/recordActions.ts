@@ -83,7 +83,7 @@ function toSaveChange({
 }
 
 function toRemoveChange({ type, id, date }: RecordIdentity): RecordChange {
-  return { type, id, date };
+  return { type, id: recordIdSchema.parse(id), date };
 }
 
 /** Returns the fields that a later release added to `record`, which an edit must not drop. */

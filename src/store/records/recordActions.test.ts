@@ -1,0 +1,59 @@
+import {
+  createFoodEntry,
+  createSyncFixture,
+  TEST_DATE,
+  TEST_FOOD,
+} from '../../../test/support/sync/syncFixtures';
+import { selectDailyTotals } from './recordSelectors';
+
+test('editing a custom food leaves its logged entry unchanged', async () => {
+  const { phone } = await createSyncFixture();
+  await phone.actions.saveRecord('customFood', TEST_FOOD, TEST_FOOD.id);
+  await phone.actions.saveRecord('foodEntry', createFoodEntry());
+  const nutrients = { ...TEST_FOOD.nutrients, kcal: 550 };
+  await phone.actions.saveRecord('customFood', { ...TEST_FOOD, nutrients }, TEST_FOOD.id);
+
+  const totals = selectDailyTotals(phone.state, { startDate: TEST_DATE, endDate: TEST_DATE });
+  expect(totals).toMatchObject([{ kcal: 130 }]);
+});
+
+test('a batch with one invalid record writes nothing', async () => {
+  const { phone } = await createSyncFixture();
+  const write = phone.actions.writeRecords([
+    { type: 'foodEntry', data: createFoodEntry() },
+    { type: 'waterEntry', data: { date: TEST_DATE, ml: 5, loggedAt: 0 } },
+  ]);
+  await expect(write).rejects.toThrow('data of type "waterEntry" is invalid at: ml');
+  expect(await phone.actions.readRecords('foodEntry')).toEqual([]);
+});
+
+test('a weight that moves to another date takes that date as its id', async () => {
+  const { phone } = await createSyncFixture();
+  await phone.actions.saveRecord('weightEntry', { date: TEST_DATE, kg: 70 }, TEST_DATE);
+  const [record] = await phone.actions.readRecords('weightEntry');
+  await phone.actions.updateRecord(record!, { date: '2026-03-01' });
+  expect(await phone.actions.readRecords('weightEntry')).toMatchObject([{ id: '2026-03-01' }]);
+});
+
+test('Undo of a move restores the entry on its first date only', async () => {
+  const { phone } = await createSyncFixture();
+  await phone.actions.saveRecord('foodEntry', createFoodEntry());
+  const [record] = await phone.actions.readRecords('foodEntry');
+  const undo = await phone.actions.updateRecord(record!, { date: '2026-03-01' });
+  await undo();
+  expect(await phone.actions.readRecords('foodEntry')).toMatchObject([{ date: TEST_DATE }]);
+});
+
+test('the latest target is known at start-up without the target history', async () => {
+  const { phone } = await createSyncFixture();
+  const targets = { kcalTarget: 1700, proteinG: 100, fatG: 50, carbG: 200, waterMl: 2000 };
+  await phone.actions.saveRecord(
+    'targetPeriod',
+    { ...targets, effectiveDate: TEST_DATE },
+    TEST_DATE,
+  );
+  await phone.actions.syncNow();
+  await phone.launch();
+  expect(phone.state.records.latestTargetPeriod).toMatchObject(targets);
+  expect(phone.state.records.partitions).not.toHaveProperty('targetPeriod');
+});
