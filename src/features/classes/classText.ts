@@ -38,10 +38,16 @@ function formatAvailability(liveClass: LiveClass): string {
   return i18n.t(liveClass.isFree ? 'classes:free' : 'classes:withPlan');
 }
 
-export function formatClassSummary(liveClass: LiveClass, now: number): string {
+/** The host reads how many are going where a member reads who the coach is. */
+export function formatClassSummary(liveClass: LiveClass, now: number, isHost: boolean): string {
   if (liveClass.status === 'live') return i18n.t('classes:liveNow');
   const minutes = getCountdownMinutes(liveClass, now);
-  if (minutes === undefined) return `${liveClass.coachName} · ${formatAvailability(liveClass)}`;
+  if (minutes === undefined) {
+    const subject = isHost
+      ? i18n.t('classes:rsvpCount', { count: liveClass.rsvpCount })
+      : liveClass.coachName;
+    return `${subject} · ${formatAvailability(liveClass)}`;
+  }
   return minutes > 0 ? i18n.t('classes:doorsOpenIn', { minutes }) : i18n.t('classes:doorsOpen');
 }
 

@@ -114,4 +114,6 @@ export async function captureHosting({ openApp, capture, backend }: ScenarioCont
   await capture(page, 'host-live');
   await page.getByRole('button', { name: 'End class' }).click();
   await capture(page, 'host-end');
+  await page.getByRole('button', { name: 'End class' }).last().click();
+  await page.getByText('That’s a wrap').waitFor();
 }

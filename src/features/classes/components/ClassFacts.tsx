@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import {
   countFreeSpots,
   getClassEndsAt,
+  isClassOpen,
   JOIN_LEAD_MINUTES,
   type LiveClass,
   toLocalDate,
@@ -25,7 +26,13 @@ export function ClassFacts({ liveClass }: { liveClass: LiveClass }): ReactElemen
   if (freeSpotCount !== undefined) attendance.push(t('spotsLeft', { count: freeSpotCount }));
 
   return (
-    <ListGroup footnote={t('detail.joinNote', { minutes: JOIN_LEAD_MINUTES })}>
+    <ListGroup
+      footnote={
+        isClassOpen(liveClass.status)
+          ? t('detail.joinNote', { minutes: JOIN_LEAD_MINUTES })
+          : undefined
+      }
+    >
       <ListRow
         icon={Calendar}
         title={formatRelativeDate(toLocalDate(startsAt), currentDate, 'full')}

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Column, ListRow, Text } from '@/components';
 import { formatDate, formatTime } from '@/locales/format';
+import { useAccountId } from '@/store';
 import { spacing } from '@/theme';
 
 import { formatClassSummary, getCountdownMinutes } from '../classText';
@@ -54,6 +55,7 @@ function ClassRowButton({ liveClass, now }: ClassRowProps): ReactElement | null 
 
 export function ClassRow({ liveClass, now, showsDate }: ClassRowProps): ReactElement {
   const navigation = useNavigation();
+  const isHost = useAccountId() === liveClass.coachId;
   const time = formatTime(liveClass.startsAt);
   // A 12-hour time has its day period after a space.
   const timeLines = showsDate
@@ -70,7 +72,7 @@ export function ClassRow({ liveClass, now, showsDate }: ClassRowProps): ReactEle
         </Column>
       }
       title={liveClass.title}
-      subtitle={formatClassSummary(liveClass, now)}
+      subtitle={formatClassSummary(liveClass, now, isHost)}
       onPress={() => navigation.navigate('ClassDetail', { classId: liveClass.id })}
       trailing={<ClassRowButton liveClass={liveClass} now={now} />}
     />

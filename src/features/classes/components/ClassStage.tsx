@@ -78,6 +78,8 @@ const useStyles = createStyles(({ colors }) => ({
   stage: {
     aspectRatio: 16 / 9,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
     overflow: 'hidden',
     backgroundColor: colors.media,
   },

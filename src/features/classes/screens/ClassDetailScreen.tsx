@@ -62,7 +62,7 @@ function ClassDetail({ liveClass }: { liveClass: LiveClass }): ReactElement {
         <Banner message={t(status === 'cancelled' ? 'detail.cancelled' : 'detail.ended')} />
       )}
       {status === 'scheduled' && isSoon && (
-        <Banner tone="primary" message={formatClassSummary(liveClass, now)} />
+        <Banner tone="primary" message={formatClassSummary(liveClass, now, isHost)} />
       )}
       {isOpen && !isSoon && liveClass.isGoing && (
         <Banner tone="primary" icon={Check} message={t('spotSaved')} />
