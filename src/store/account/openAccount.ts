@@ -46,6 +46,7 @@ function createManifest(): Manifest {
     lastSyncedAt: null,
     openPartitionKeys: [],
     loggedDayMasks: {},
+    recentTargetPeriods: [],
   };
 }
 
@@ -57,13 +58,13 @@ export async function openAccount(
   const accountStorage = new AccountStorage(storage, accountId);
   const storedManifest = await accountStorage.read(MANIFEST_KEY, manifestSchema);
   const manifest = storedManifest ?? createManifest();
-  const { deviceId, cursor, hasPulledAll, lastSyncedAt, loggedDayMasks, latestTargetPeriod } =
+  const { deviceId, cursor, hasPulledAll, lastSyncedAt, loggedDayMasks, recentTargetPeriods } =
     manifest;
 
   const date = toLocalDate(clock.now());
   const store = createStore({ api, fileStorage }, date);
   store.dispatch(syncSlice.actions.setProgress({ cursor, hasPulledAll, lastSyncedAt }));
-  store.dispatch(recordsSlice.actions.setStartUpIndex({ loggedDayMasks, latestTargetPeriod }));
+  store.dispatch(recordsSlice.actions.setStartUpIndex({ loggedDayMasks, recentTargetPeriods }));
 
   const syncSoon = (): void => scheduler.syncSoon();
   const repository = new PartitionRepository(accountStorage);

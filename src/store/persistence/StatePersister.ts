@@ -102,7 +102,7 @@ export class StatePersister {
   }
 
   private createManifestChanges(
-    { records: { partitions, loggedDayMasks, latestTargetPeriod }, sync }: RootState,
+    { records: { partitions, loggedDayMasks, recentTargetPeriods }, sync }: RootState,
     openKeys: PartitionKey[],
   ): Partial<Manifest> {
     const unloadedKeys = openKeys.filter((key) => !(key in partitions));
@@ -117,7 +117,7 @@ export class StatePersister {
       lastSyncedAt,
       openPartitionKeys,
       loggedDayMasks,
-      latestTargetPeriod,
+      recentTargetPeriods,
     };
   }
 

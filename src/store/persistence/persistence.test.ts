@@ -16,7 +16,7 @@ import {
   selectDeviceState,
   updateDeviceState,
 } from '../deviceState/deviceState';
-import { listLoggedDates } from '../records/loggedDays';
+import { isDateLogged } from '../records/loggedDays';
 import { selectDailyTotals, selectProfile } from '../records/recordSelectors';
 import { selectSyncStatus } from '../sync/useSyncStatus';
 
@@ -74,7 +74,9 @@ describe.each(WRITE_COUNTS)('a kill after %i writes', (writeCount) => {
     await phone.relaunchAfterKill();
 
     const totals = await readTotals(phone);
-    const loggedDates = listLoggedDates(phone.state.records.loggedDayMasks);
+    const loggedDates = [OLD_DATE, TEST_DATE].filter((date) =>
+      isDateLogged(phone.state.records.loggedDayMasks, date),
+    );
     await syncInOrder(phone, tablet);
     const entries = (await tablet.actions.readRecords('foodEntry')).map(({ data }) => data);
     expect(entries.length).toBeGreaterThan(0);

@@ -18,7 +18,7 @@ export const manifestSchema = z.object({
   /** The partitions that have unsynced records, or whose totals may be out of date. */
   openPartitionKeys: z.array(z.string()),
   loggedDayMasks: z.record(z.string(), z.int()),
-  latestTargetPeriod: targetPeriodSchema.optional(),
+  recentTargetPeriods: z.array(targetPeriodSchema).default([]),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 

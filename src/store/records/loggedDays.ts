@@ -5,24 +5,12 @@ import { addMonths, getDayOfMonth, getMonth, type Month } from './partitionKeys'
 /** For each month with a meal, a bit mask in which bit `n` stands for day `n + 1`. */
 export type LoggedDayMasks = Readonly<Record<Month, number>>;
 
-const MAX_DAYS_PER_MONTH = 31;
-
 export function createDayMask(dates: readonly LocalDate[]): number {
   return dates.reduce((mask, date) => mask | (1 << (getDayOfMonth(date) - 1)), 0);
 }
 
 export function isDateLogged(masks: LoggedDayMasks, date: LocalDate): boolean {
   return ((masks[getMonth(date)] ?? 0) & createDayMask([date])) !== 0;
-}
-
-export function listLoggedDates(masks: LoggedDayMasks): LocalDate[] {
-  const days = Array.from({ length: MAX_DAYS_PER_MONTH }, (_, dayIndex) =>
-    String(dayIndex + 1).padStart(2, '0'),
-  );
-  return Object.keys(masks)
-    .sort()
-    .flatMap((month) => days.map((day) => `${month}-${day}`))
-    .filter((date) => isDateLogged(masks, date));
 }
 
 function countDaysInMonth(month: Month): number {

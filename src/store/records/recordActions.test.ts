@@ -4,7 +4,7 @@ import {
   TEST_DATE,
   TEST_FOOD,
 } from '../../../test/support/sync/syncFixtures';
-import { selectDailyTotals } from './recordSelectors';
+import { selectDailyTotals, selectIsTargetHistoryNeeded } from './recordSelectors';
 
 test('editing a custom food leaves its logged entry unchanged', async () => {
   const { phone } = await createSyncFixture();
@@ -54,6 +54,16 @@ test('the latest target is known at start-up without the target history', async 
   );
   await phone.actions.syncNow();
   await phone.launch();
-  expect(phone.state.records.latestTargetPeriod).toMatchObject(targets);
+  expect(phone.state.records.recentTargetPeriods).toMatchObject([targets]);
   expect(phone.state.records.partitions).not.toHaveProperty('targetPeriod');
+});
+
+test('a date before the recent target periods needs the target history', async () => {
+  const { phone } = await createSyncFixture();
+  const targets = { kcalTarget: 1700, proteinG: 100, fatG: 50, carbG: 200, waterMl: 2000 };
+  for (const effectiveDate of ['2025-01-01', '2025-06-01', TEST_DATE]) {
+    await phone.actions.saveRecord('targetPeriod', { ...targets, effectiveDate }, effectiveDate);
+  }
+  expect(selectIsTargetHistoryNeeded(phone.state, '2025-06-01')).toBe(false);
+  expect(selectIsTargetHistoryNeeded(phone.state, '2025-05-31')).toBe(true);
 });

@@ -15,7 +15,7 @@ import { shallowEqual } from 'react-redux';
 import { useAccount } from '../account/AccountContext';
 import { useCurrentDate } from '../calendar/calendarHooks';
 import { useAppSelector } from '../useAppSelector';
-import { countStreakDays, isDateLogged, listLoggedDates } from './loggedDays';
+import { countStreakDays, isDateLogged } from './loggedDays';
 import { type DateRange, listMonths } from './partitionKeys';
 import type { RecordActions } from './recordActions';
 import {
@@ -23,6 +23,7 @@ import {
   selectAreRecordsLoaded,
   selectAreTotalsLoaded,
   selectDailyTotals,
+  selectIsTargetHistoryNeeded,
   selectProfile,
   selectProfileStatus,
   selectRecords,
@@ -90,33 +91,25 @@ export function useProfile(): ProfileFields {
   return profile;
 }
 
-function useLatestTargetPeriod(): TargetPeriod | undefined {
-  return useAppSelector((state) => state.records.latestTargetPeriod, shallowEqual);
-}
-
-/** Returns the periods in ascending order. Until the history is loaded, that is the latest only. */
-function useTargetPeriods(isHistoryNeeded: boolean): TargetPeriod[] {
+/** Returns target periods in ascending order, at least those in force from `startDate` on. */
+export function useTargetHistory(startDate: LocalDate): TargetPeriod[] {
   const { loader } = useAccount();
+  const isHistoryNeeded = useAppSelector((state) => selectIsTargetHistoryNeeded(state, startDate));
   useEffect(() => {
     if (isHistoryNeeded) void loader.loadRecords('targetPeriod');
   }, [loader, isHistoryNeeded]);
-  const latestPeriod = useLatestTargetPeriod();
-  const records = useAppSelector((state) => selectRecords(state, 'targetPeriod'), shallowEqual);
-  return useMemo(
-    () => (records.length === 0 && latestPeriod ? [latestPeriod] : records.map(({ data }) => data)),
-    [records, latestPeriod],
+  return useAppSelector(
+    (state) =>
+      selectAreRecordsLoaded(state, 'targetPeriod')
+        ? selectRecords(state, 'targetPeriod').map(({ data }) => data)
+        : state.records.recentTargetPeriods,
+    shallowEqual,
   );
-}
-
-/** Returns the target periods in ascending order of `effectiveDate`. */
-export function useTargetHistory(): TargetPeriod[] {
-  return useTargetPeriods(true);
 }
 
 /** Returns the targets in force on `date`, or the formula's while no period has been pulled. */
 export function useTargets(date: LocalDate): TargetPeriod {
-  const latestPeriod = useLatestTargetPeriod();
-  const history = useTargetPeriods(!latestPeriod || date < latestPeriod.effectiveDate);
+  const history = useTargetHistory(date);
   const profile = useProfile();
   return useMemo(
     () =>
@@ -146,12 +139,6 @@ export function useDailyTotals(
 
 export function useIsDateLogged(date: LocalDate): boolean {
   return useAppSelector((state) => isDateLogged(state.records.loggedDayMasks, date));
-}
-
-/** Returns every date that has a meal, in ascending order. */
-export function useLoggedDates(): LocalDate[] {
-  const masks = useAppSelector((state) => state.records.loggedDayMasks);
-  return useMemo(() => listLoggedDates(masks), [masks]);
 }
 
 /** Returns the number of consecutive logged days that end today or yesterday. */

@@ -2,6 +2,7 @@ import {
   type DailyTotal,
   getRecordKey,
   isDatedRecordType,
+  type LocalDate,
   PROFILE_RECORD_ID,
   type ProfileFields,
   type RecordIdentity,
@@ -79,6 +80,12 @@ export function selectUnsyncedRecords(
   return Object.values(state.records.partitions)
     .flatMap((partition) => listUnsyncedRecords(partition))
     .filter((record) => record.syncState === syncState);
+}
+
+/** Returns whether the recent target periods lack the one that is in force on `date`. */
+export function selectIsTargetHistoryNeeded(state: RootState, date: LocalDate): boolean {
+  const [firstPeriod] = state.records.recentTargetPeriods;
+  return !firstPeriod || date < firstPeriod.effectiveDate;
 }
 
 export function selectProfile(state: RootState): ProfileFields | undefined {

@@ -1,5 +1,6 @@
 import { createSlice, type Draft, type PayloadAction } from '@reduxjs/toolkit';
 import {
+  addLocalDays,
   calculateDailyTotals,
   type DailyTotal,
   type RecordType,
@@ -18,17 +19,21 @@ export interface RecordsState {
   /** The loaded months of the index that is derived from food entries. */
   monthTotals: Record<Month, DailyTotal[]>;
   loggedDayMasks: LoggedDayMasks;
-  /** Derived from the target history, so that Today opens without reading that history. */
-  latestTargetPeriod?: TargetPeriod;
+  /** The end of the target history, so that Today and the charts need not read all of it. */
+  recentTargetPeriods: TargetPeriod[];
 }
 
-type StartUpIndex = Pick<RecordsState, 'loggedDayMasks' | 'latestTargetPeriod'>;
+type StartUpIndex = Pick<RecordsState, 'loggedDayMasks' | 'recentTargetPeriods'>;
+
+/** The range of the longest chart. */
+const RECENT_TARGET_DAY_COUNT = 90;
 
 const initialState: RecordsState = {
   partitions: {},
   completeTypes: {},
   monthTotals: {},
   loggedDayMasks: {},
+  recentTargetPeriods: [],
 };
 
 function updateTotals(state: Draft<RecordsState>, key: PartitionKey, partition: Partition): void {
@@ -43,6 +48,16 @@ function updateTotals(state: Draft<RecordsState>, key: PartitionKey, partition: 
   state.loggedDayMasks[month] = createDayMask(totals.map(({ date }) => date));
 }
 
+/** Returns the periods in force from `RECENT_TARGET_DAY_COUNT` days before the latest one. */
+function listRecentTargetPeriods(partition: Partition): TargetPeriod[] {
+  const history = listMemberRecords<'targetPeriod'>(partition).map((record) => record.data);
+  const latestPeriod = history.at(-1);
+  if (!latestPeriod) return [];
+  const startDate = addLocalDays(latestPeriod.effectiveDate, -RECENT_TARGET_DAY_COUNT);
+  const startIndex = history.findLastIndex(({ effectiveDate }) => effectiveDate <= startDate);
+  return history.slice(Math.max(0, startIndex));
+}
+
 export const recordsSlice = createSlice({
   name: 'records',
   initialState,
@@ -52,9 +67,7 @@ export const recordsSlice = createSlice({
       for (const [key, partition] of Object.entries(payload)) {
         state.partitions[key] = partition;
         updateTotals(state, key, partition);
-        if (key === 'targetPeriod') {
-          state.latestTargetPeriod = listMemberRecords<'targetPeriod'>(partition).at(-1)?.data;
-        }
+        if (key === 'targetPeriod') state.recentTargetPeriods = listRecentTargetPeriods(partition);
       }
     },
     setMonthTotals(state, { payload }: PayloadAction<Record<Month, DailyTotal[]>>) {

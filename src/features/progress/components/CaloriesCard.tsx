@@ -12,7 +12,7 @@ import { CardHeading } from './CardHeading';
 export function CaloriesCard({ days }: { days: readonly ProgressDay[] }): ReactElement {
   const { t } = useTranslation('progress');
   const currentDate = useCurrentDate();
-  const targetHistory = useTargetHistory();
+  const targetHistory = useTargetHistory(days[0]?.date ?? currentDate);
   const currentTargets = useTargets(currentDate);
   const averageKcal = averageLoggedDays(days, ({ total }) => total?.kcal, currentDate);
   const getTarget = ({ date }: ProgressDay): number =>
