@@ -19,6 +19,7 @@ import { unavailableBilling } from '@/services/billing/unavailableBilling';
 import { systemClock } from '@/services/clock/systemClock';
 import { createCrashlyticsReporter } from '@/services/crashReporter/createCrashlyticsReporter';
 import { expoFileStorage } from '@/services/fileStorage/expoFileStorage';
+import { expoImageService } from '@/services/images/expoImageService';
 import { createNetInfoNetworkStatus } from '@/services/network/createNetInfoNetworkStatus';
 import { createPhotoHost } from '@/services/photos/PhotoHost';
 import { createExpoPushService } from '@/services/push/createExpoPushService';
@@ -41,6 +42,7 @@ const services: AppServices = {
   deviceSteps: Platform.OS === 'ios' ? healthKitStepSource : healthConnectStepSource,
   fileStorage: expoFileStorage,
   fitbitSteps: createFitbitStepSource(api),
+  images: expoImageService,
   network: createNetInfoNetworkStatus(),
   photoHost: createPhotoHost(environment.functionsUrl),
   push: createExpoPushService(),

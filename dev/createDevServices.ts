@@ -6,6 +6,7 @@ import { createApiClient } from '@/services/api/createApiClient';
 import type { AppServices } from '@/services/AppServices';
 import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
 import { expoFileStorage } from '@/services/fileStorage/expoFileStorage';
+import { expoImageService } from '@/services/images/expoImageService';
 import { createNetInfoNetworkStatus } from '@/services/network/createNetInfoNetworkStatus';
 import { createPhotoHost } from '@/services/photos/PhotoHost';
 import { createExpoPushService } from '@/services/push/createExpoPushService';
@@ -39,6 +40,7 @@ export function createDevServices(environment: EmulatorEnvironment): AppServices
     api: createApiClient(environment.functionsUrl, auth),
     auth,
     crashReporter: consoleCrashReporter,
+    images: expoImageService,
     network: isBrowser ? createBrowserNetworkStatus() : createNetInfoNetworkStatus(),
     photoHost: createPhotoHost(environment.functionsUrl),
     storage: AsyncStorage,

@@ -3,6 +3,7 @@ import { ObservableNetworkStatus } from '@/services/network/ObservableNetworkSta
 import { FakeBilling } from './FakeBilling';
 import { FakeClock } from './FakeClock';
 import { FakeCrashReporter } from './FakeCrashReporter';
+import { FakeImageService } from './FakeImageService';
 import { FakePushService } from './FakePushService';
 import { FakeStepSource } from './FakeStepSource';
 import { InMemoryFileStorage } from './InMemoryFileStorage';
@@ -20,6 +21,7 @@ export function createFakeServices() {
     deviceSteps: new FakeStepSource('health'),
     fileStorage: new InMemoryFileStorage(),
     fitbitSteps: new FakeStepSource('fitbit', false),
+    images: new FakeImageService(),
     network: new ObservableNetworkStatus(),
     push: new FakePushService(),
     storage: new InMemoryKeyValueStorage(),

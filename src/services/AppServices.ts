@@ -4,6 +4,7 @@ import type { Billing } from './billing/Billing';
 import type { Clock } from './clock/Clock';
 import type { CrashReporter } from './crashReporter/CrashReporter';
 import type { FileStorage } from './fileStorage/FileStorage';
+import type { ImageService } from './images/ImageService';
 import type { NetworkStatus } from './network/NetworkStatus';
 import type { PhotoHost } from './photos/PhotoHost';
 import type { PushService } from './push/PushService';
@@ -20,6 +21,7 @@ export interface AppServices {
   deviceSteps: StepSource;
   fileStorage: FileStorage;
   fitbitSteps: StepSource;
+  images: ImageService;
   network: NetworkStatus;
   photoHost: PhotoHost;
   push: PushService;

@@ -1,0 +1,27 @@
+import type { CropRegion, ImageService, PreparedImage } from '@/services/images/ImageService';
+
+const JPEG_BASE64 =
+  '/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/2wBDAQcHBwoIChMKChMoGhYaKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCj/wAARCAAGAAgDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAb/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFAEBAAAAAAAAAAAAAAAAAAAABv/EABQRAQAAAAAAAAAAAAAAAAAAAAD/2gAMAwEAAhEDEQA/AK0AYIn/2Q==';
+
+/** A valid JPEG of one colour. */
+export const SAMPLE_IMAGE: PreparedImage = {
+  uri: `data:image/jpeg;base64,${JPEG_BASE64}`,
+  base64: JPEG_BASE64,
+  width: 8,
+  height: 6,
+};
+
+export class FakeImageService implements ImageService {
+  /** What the picker returns; `null` is a cancelled picker. */
+  pickedImage: PreparedImage | null = SAMPLE_IMAGE;
+  lastCropRegion: CropRegion | undefined;
+
+  async pickImage(): Promise<PreparedImage | null> {
+    return this.pickedImage;
+  }
+
+  async prepareImage(sourceUri: string, region?: CropRegion): Promise<PreparedImage> {
+    this.lastCropRegion = region;
+    return { ...SAMPLE_IMAGE, uri: sourceUri };
+  }
+}

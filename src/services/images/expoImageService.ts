@@ -1,0 +1,37 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import { limitSize, toPixelRectangle } from './imageGeometry';
+import type { CropRegion, ImageService, PreparedImage } from './ImageService';
+
+const MAX_SIDE_PIXELS = 1440;
+const JPEG_QUALITY = 0.7;
+const WHOLE_IMAGE: CropRegion = { x: 0, y: 0, width: 1, height: 1 };
+
+/** The output is encoded from decoded pixels, so it carries no metadata, location included. */
+async function prepareImage(sourceUri: string, region = WHOLE_IMAGE): Promise<PreparedImage> {
+  const context = ImageManipulator.manipulate(sourceUri);
+  // The first render gives the size after the orientation tag is applied.
+  const source = await context.renderAsync();
+  const rectangle = toPixelRectangle(region, source);
+  const output = await context
+    .crop(rectangle)
+    .resize(limitSize(rectangle, MAX_SIDE_PIXELS))
+    .renderAsync();
+  const { base64 = '', ...file } = await output.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: JPEG_QUALITY,
+    base64: true,
+  });
+  // Garbage collection does not see the size of the native bitmaps.
+  for (const nativeObject of [context, source, output]) nativeObject.release();
+  return { ...file, base64 };
+}
+
+export const expoImageService: ImageService = {
+  async pickImage() {
+    const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
+    return assets?.[0] ? prepareImage(assets[0].uri) : null;
+  },
+  prepareImage,
+};
