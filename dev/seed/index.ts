@@ -4,6 +4,7 @@ import { seedActivity } from './activity';
 import { seedClasses } from './classes';
 import { seedClients } from './clients';
 import { seedCoaches } from './coaches';
+import { seedCommunity } from './community';
 import { seedDiaries } from './diary';
 
 /** Runs at every start, so it must neither duplicate its data nor undo a developer's changes. */
@@ -18,6 +19,7 @@ const SEEDERS: Seeder[] = [
   seedCoaches,
   seedClients,
   seedClasses,
+  seedCommunity,
 ];
 
 export async function seedDemoData(context: ServerContext, functionsUrl: string): Promise<void> {

@@ -13,7 +13,7 @@ interface CacheStore {
 }
 
 export const communityApi = safetyApi
-  .enhanceEndpoints({ addTagTypes: ['Feed', 'PublishedRecipe', 'OwnRecipes', 'Comments'] })
+  .enhanceEndpoints({ addTagTypes: ['PublishedRecipe', 'OwnRecipes', 'Comments'] })
   .injectEndpoints({
     endpoints: (build) => ({
       listFeed: build.infiniteQuery({
