@@ -7,12 +7,14 @@ import { usePushRegistration } from '@/features/notices/hooks/usePushRegistratio
 import { BadgeCelebration } from '@/features/progress/components/BadgeCelebration';
 import { useReminderScheduling } from '@/features/reminders/hooks/useReminderScheduling';
 import { useStepPull } from '@/features/steps/hooks/useStepPull';
+import { useCatalogDownload } from '@/store/catalog';
 
 import { type AddFoodRequest, OpenAddFoodContext } from './addFoodRequest';
 import { NotificationTapHandler } from './NotificationTapHandler';
 
 /** A component of its own, so that what these hooks subscribe to does not render the tabs. */
 function MemberTasks(): null {
+  useCatalogDownload();
   useEntitlementSync();
   useOutboxDelivery();
   useClassReminders();

@@ -1,5 +1,6 @@
 import type { AnyTRPCRouter } from '@trpc/server';
 import { createHTTPHandler } from '@trpc/server/adapters/standalone';
+import compression from 'compression';
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
@@ -8,6 +9,8 @@ import type { IncomingMessage } from 'node:http';
 import type { RequestContext, ServerContext } from '../context';
 
 const MAX_BATCH_SIZE = 20;
+/** Cloud Functions compresses nothing, and the catalog download is four times smaller with it. */
+const compressResponse = compression();
 
 interface RouterHandlerOptions {
   router: AnyTRPCRouter;
@@ -51,6 +54,6 @@ export function createRouterHandler({
         .send(`body must be at most ${maxBodyBytes} bytes, received ${bodyBytes}`);
       return;
     }
-    handleRequest(request, response);
+    compressResponse(request, response, () => handleRequest(request, response));
   };
 }
