@@ -12,6 +12,7 @@ export class FakePushService implements PushService {
   promptResult: NotificationPermission = 'granted';
   isRegistered = false;
   pendingNotifications: LocalNotification[] = [];
+  private readonly foregroundFilters = new Set<(data: unknown) => boolean>();
   private readonly tapListeners = new Set<(data: unknown) => void>();
 
   async getPermission(): Promise<NotificationPermission> {
@@ -41,6 +42,15 @@ export class FakePushService implements PushService {
     this.pendingNotifications = this.pendingNotifications.filter(
       ({ id }) => !id.startsWith(idPrefix),
     );
+  }
+
+  hideInForeground(isHidden: (data: unknown) => boolean): () => void {
+    this.foregroundFilters.add(isHidden);
+    return () => this.foregroundFilters.delete(isHidden);
+  }
+
+  isHiddenInForeground(data: unknown): boolean {
+    return [...this.foregroundFilters].some((isHidden) => isHidden(data));
   }
 
   subscribeToTaps(listener: (data: unknown) => void): () => void {

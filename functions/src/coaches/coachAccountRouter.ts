@@ -14,6 +14,7 @@ import { ApiError } from '../shared/ApiError';
 import { documentIdSchema } from '../shared/documentId';
 import { enforceMemberRateLimit } from '../shared/rateLimit';
 import { coachProcedure, createRouter, memberProcedure, verifiedProcedure } from '../trpc';
+import { assertAcceptableText } from './assertAcceptableText';
 import { addQueryFields, getCoaches, updateCoach } from './coachDocument';
 import { setPlanActive, upsertPlan } from './coachPlans';
 import { toCoachAccount } from './coachViews';
@@ -71,6 +72,7 @@ export const coachAccountRouter = createRouter({
     }),
 
   updateProfile: editProcedure.input(coachProfileSchema).mutation(async ({ ctx, input }) => {
+    assertAcceptableText([input.headline, input.bio]);
     await updateCoach(ctx.firestore, ctx.caller.uid, () => input);
   }),
 
@@ -91,6 +93,7 @@ export const coachAccountRouter = createRouter({
   savePlan: editProcedure
     .input(z.object({ planId: documentIdSchema.max(64), plan: coachPlanInputSchema }))
     .mutation(async ({ ctx, input }) => {
+      assertAcceptableText([input.plan.title, input.plan.description]);
       await updateCoach(ctx.firestore, ctx.caller.uid, (coach) => ({
         plans: upsertPlan(coach, input.planId, input.plan, ctx.services.clock.now()),
       }));

@@ -77,7 +77,8 @@ export const coachConsole = {
   clients: {
     search: 'Search clients',
     needsAttention: 'Needs attention',
-    onTrack: 'On track',
+    onTrack: 'Nothing waiting',
+    diaryPrivate: 'Diary not shared',
     emptyTitle: 'No clients yet',
     emptyMessage: 'Members who start one of your plans appear here.',
     noMatch: 'No client has that name',

@@ -31,6 +31,11 @@ export interface PushService {
   /** Cancels the pending notifications whose id starts with `idPrefix`, and no others. */
   cancel(idPrefix: string): Promise<void>;
   /**
+   * While the app is open, shows no notification whose data satisfies `isHidden`. Returns the
+   * function that removes this filter.
+   */
+  hideInForeground(isHidden: (data: unknown) => boolean): () => void;
+  /**
    * Reports the data of each tapped notification, local or remote, including the one that
    * launched the app. Returns the unsubscribe function.
    */

@@ -38,14 +38,18 @@ function toTriggerInput(trigger: NotificationTrigger): Notifications.Notificatio
 }
 
 export function createExpoPushService(): PushService {
+  const foregroundFilters = new Set<(data: unknown) => boolean>();
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      // Android shows no banner for a notification without sound.
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    async handleNotification({ request }) {
+      const isShown = ![...foregroundFilters].some((isHidden) => isHidden(request.content.data));
+      return {
+        shouldShowBanner: isShown,
+        shouldShowList: isShown,
+        // Android shows no banner for a notification without sound.
+        shouldPlaySound: isShown,
+        shouldSetBadge: false,
+      };
+    },
   });
 
   return {
@@ -80,6 +84,11 @@ export function createExpoPushService(): PushService {
           .filter(({ identifier }) => identifier.startsWith(idPrefix))
           .map(({ identifier }) => Notifications.cancelScheduledNotificationAsync(identifier)),
       );
+    },
+
+    hideInForeground(isHidden) {
+      foregroundFilters.add(isHidden);
+      return () => foregroundFilters.delete(isHidden);
     },
 
     subscribeToTaps(listener) {

@@ -114,6 +114,14 @@ test('a profile edit cannot change reviewed or server-owned fields', async () =>
   });
 });
 
+test('a profile edit passes the word filter', async () => {
+  const coach = await createTestCoach(backend);
+  const edit = { ...TEST_APPLICATION, headline: 'No more shit diets, ever.' };
+  await expect(coach.api.coachAccount.updateProfile(edit)).rejects.toMatchObject({
+    reason: 'blocked_word',
+  });
+});
+
 test("a coach cannot retire another coach's plan", async () => {
   const [owner, otherCoach] = [await createTestCoach(backend), await createTestCoach(backend)];
   await expect(

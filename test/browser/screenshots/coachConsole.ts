@@ -14,7 +14,7 @@ export async function captureApplication({ openApp, capture, backend }: Scenario
   await pressButton(page, 'Send application');
   await capture(page, 'application-invalid');
 
-  await pressButton(page, 'Back');
+  await pressButton(page, /^Back$/);
   await user.api.coachAccount.submitApplication(TEST_APPLICATION);
   await pressButton(page, 'Coach on Sorrel');
   await waitForText(page, 'We have your application');
@@ -39,17 +39,17 @@ export async function captureConsole({ openApp, capture }: ScenarioContext) {
   await capture(page, 'client-diary');
   await pressButton(page, 'Save notes');
   await waitForText(page, 'Notes saved');
-  await pressButton(page, 'Back');
+  await pressButton(page, /^Back$/);
   await pressButton(page, 'Nadia Haddad');
   await waitForText(page, 'Their diary is private');
   await capture(page, 'client-private');
-  await pressButton(page, 'Back');
+  await pressButton(page, /^Back$/);
 
   await selectTab(page, 'Plans');
   await capture(page, 'plans');
   await pressButton(page, 'Everyday balance');
   await capture(page, 'plan-editor');
-  await pressButton(page, 'Back');
+  await pressButton(page, /^Back$/);
   await pressButton(page, 'Edit profile');
   await capture(page, 'profile-editor');
 }

@@ -64,7 +64,7 @@ export async function capturePurchase(context: ScenarioContext) {
   await page.context().setOffline(false);
   await waitForText(page, /^Sent /);
 
-  await pressButton(page, 'Back');
+  await pressButton(page, /^Back$/);
   await page.getByRole('radio', { name: '4 stars' }).click();
   await page.getByRole('button', { name: 'Send rating' }).scrollIntoViewIfNeeded();
   await capture(page, 'profile-subscribed');
@@ -82,7 +82,7 @@ export async function captureChats(context: ScenarioContext) {
   await pressButton(page, 'Tunde O.');
   await waitForText(page, 'Your coaching plan has ended');
   await capture(page, 'chat-expired');
-  await pressButton(page, 'Back');
+  await pressButton(page, /^Back$/);
   await pressButton(page, 'Priya N.');
   await waitForText(page, 'Wedding on Saturday');
   await capture(page, 'chat');

@@ -49,3 +49,8 @@ export interface ChatThread {
 export function getThreadId(memberId: string, coachId: string): string {
   return `${memberId}_${coachId}`;
 }
+
+/** Returns whether the thread accepts messages and its assigned plans can be opened. */
+export function isThreadOpen({ subscription, coach }: ChatThread): boolean {
+  return subscription.status !== 'expired' && coach.isAvailable;
+}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ClientSummary, filterByName } from '@sorrel/domain';
+import { type ClientSummary, filterByName, type Subscription } from '@sorrel/domain';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +28,16 @@ function ClientGroup({
   clients: ClientSummary[];
 }): ReactElement | null {
   const navigation = useNavigation();
+  const { t } = useTranslation('coachConsole');
+
+  function getSubtitle(
+    { sharesDiary, planTitle }: Subscription,
+    hasReasons: boolean,
+  ): string | undefined {
+    if (!sharesDiary) return t('clients.diaryPrivate');
+    return hasReasons ? undefined : planTitle;
+  }
+
   if (clients.length === 0) return null;
   return (
     <ListGroup title={`${title} · ${clients.length}`}>
@@ -36,7 +46,7 @@ function ClientGroup({
           key={memberId}
           leading={<Avatar name={name} />}
           title={name}
-          subtitle={reasons.length === 0 ? subscription.planTitle : undefined}
+          subtitle={getSubtitle(subscription, reasons.length > 0)}
           onPress={() => navigation.navigate('Client', { memberId })}
         >
           <AttentionBadges reasons={reasons} />

@@ -1,3 +1,4 @@
+import { isThreadOpen } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +9,7 @@ import { ThreadCard } from './ThreadCard';
 
 export function TodayCoachCard(): ReactElement | null {
   const { t } = useTranslation('coaching');
-  const threads = (useSubscriptions().data ?? []).filter(
-    ({ subscription, coach }) => subscription.status !== 'expired' && coach.isAvailable,
-  );
+  const threads = (useSubscriptions().data ?? []).filter(isThreadOpen);
   if (threads.length === 0) return null;
   return (
     <Column>

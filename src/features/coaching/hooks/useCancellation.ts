@@ -30,7 +30,7 @@ export function useCancellation({ member, coach, subscription }: ChatThread): ()
     confirm({
       title: t('subscriptions.cancelTitle', { title: planTitle }),
       message: t('subscriptions.cancelMessage', { date: formatDate(toLocalDate(expiresAt)) }),
-      confirmLabel: t('subscriptions.cancel'),
+      confirmLabel: t('subscriptions.confirmCancel'),
       cancelLabel: t('subscriptions.keep'),
     });
 

@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { isThreadOpen } from '@sorrel/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,7 @@ import { MessageList } from '../components/MessageList';
 import { PurchaseSheet } from '../components/PurchaseSheet';
 import { ReadOnlyFooter } from '../components/ReadOnlyFooter';
 import { useChat } from '../hooks/useChat';
+import { useChatNotifications } from '../hooks/useChatNotifications';
 import { getThreadPeer } from '../threadPeer';
 
 export function ChatScreen({ route }: StaticScreenProps<{ threadId: string }>): ReactElement {
@@ -21,6 +23,8 @@ export function ChatScreen({ route }: StaticScreenProps<{ threadId: string }>): 
   const { thread, query } = chat;
   const { kind, code } = getApiFailure(query.error);
   const isRefused = kind === 'final' && code !== 'UNAUTHORIZED';
+  const canWrite = thread !== undefined && isThreadOpen(thread);
+  useChatNotifications(route.params.threadId, canWrite);
 
   if (!thread || isRefused) {
     return (
@@ -35,7 +39,6 @@ export function ChatScreen({ route }: StaticScreenProps<{ threadId: string }>): 
   }
   const { side, coach, subscription } = thread;
   const peer = getThreadPeer(thread);
-  const canWrite = subscription.status !== 'expired' && coach.isAvailable;
   return (
     <Screen
       isScrollable={false}

@@ -1,0 +1,105 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { getProductId, getThreadId } from '@sorrel/domain';
+import { randomUUID } from 'node:crypto';
+
+import { getUserReference } from '../../functions/src/shared/userDocument';
+import { createTestCoach, PAID_PLAN, PLAN_LENGTH_MS } from '../support/coaching';
+import { createOnboardedMember } from '../support/onboardedMember';
+import { sharedBackend } from '../support/sharedBackend';
+import { TestDevice } from '../support/TestDevice';
+
+const pressButton = async (name: string | RegExp) =>
+  userEvent.press(await screen.findByRole('button', { name }));
+
+/** The store has the purchase before the app starts, so the launch has to mirror it. */
+async function launchAsSubscriber() {
+  const [coach, user] = await Promise.all([
+    createTestCoach(sharedBackend),
+    createOnboardedMember(sharedBackend),
+  ]);
+  const device = new TestDevice();
+  const subject = { memberId: user.uid, coachId: coach.uid, planId: coach.paidPlanId };
+  await device.services.billing.purchase(getProductId(PAID_PLAN), subject);
+  await device.launch(user.email);
+  await pressButton(/Anjali R\./);
+  await screen.findByText('Say hello to Anjali R.');
+  const threadId = getThreadId(user.uid, coach.uid);
+  return { coach, user, device, threadId, readChat: () => coach.api.chat.poll({ threadId }) };
+}
+
+async function sendMessage(text: string) {
+  await userEvent.paste(screen.getByLabelText('Message'), text);
+  await pressButton('Send');
+}
+
+test('a reply appears in the open chat, without a push banner, and is marked read', async () => {
+  const { coach, device, threadId, readChat } = await launchAsSubscriber();
+  await coach.api.chat.send({ threadId, messageId: randomUUID(), text: 'Welcome!' });
+
+  expect(await screen.findByLabelText(/Welcome!$/)).toBeOnTheScreen();
+  expect(device.services.push.isHiddenInForeground({ screen: 'Chat', params: { threadId } })).toBe(
+    true,
+  );
+  await waitFor(async () => expect((await readChat()).thread.peerReadReceipt.sequence).toBe(1));
+});
+
+test('a draft and a message written offline survive a restart, and the message is sent once', async () => {
+  const { device, readChat } = await launchAsSubscriber();
+  device.setOnline(false);
+  await sendMessage('Hello from the train');
+  await screen.findByText('Will send when you’re online');
+  await userEvent.paste(screen.getByLabelText('Message'), 'Half a thought');
+
+  await device.launch();
+  device.setOnline(true);
+  await pressButton(/Anjali R\./);
+
+  expect(await screen.findByText(/^Sent /)).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+  expect((await readChat()).messages).toMatchObject([
+    { content: { text: 'Hello from the train' } },
+  ]);
+});
+
+test('a refused message is kept, with its reason, until it is sent again', async () => {
+  const { coach, user } = await launchAsSubscriber();
+  const coachReference = getUserReference(sharedBackend.firestore, coach.uid);
+  await coachReference.set({ blockedUids: [user.uid] });
+  await sendMessage('Are you there?');
+  await screen.findByText('Not sent. Tap for options.');
+  await pressButton('Are you there?');
+  await screen.findByText(/one of you has blocked the other/);
+
+  await coachReference.set({ blockedUids: [] });
+  await pressButton('Try again');
+  expect(await screen.findByText(/^Sent /)).toBeOnTheScreen();
+});
+
+test('a member shares their diary and cancels, and the plan runs to its end', async () => {
+  const { readChat } = await launchAsSubscriber();
+  const { expiresAt } = (await readChat()).thread.subscription;
+  await pressButton('More options');
+  await pressButton('Plan and diary sharing');
+  fireEvent(await screen.findByLabelText('Share my diary with Anjali R.'), 'valueChange', true);
+  await screen.findByText('They can see your food log and weight');
+  await pressButton('Cancel plan');
+  await pressButton('Yes, cancel');
+
+  await screen.findByText(/^Cancelled · runs until/);
+  expect((await readChat()).thread.subscription).toMatchObject({
+    status: 'cancelled',
+    expiresAt,
+    sharesDiary: true,
+  });
+});
+
+test('a renewal in the store extends the plan at the next launch', async () => {
+  const { device, readChat } = await launchAsSubscriber();
+  const { expiresAt } = (await readChat()).thread.subscription;
+  device.services.billing.renewSubscriptions();
+  await device.launch();
+
+  await waitFor(async () =>
+    expect((await readChat()).thread.subscription.expiresAt).toBe(expiresAt + PLAN_LENGTH_MS),
+  );
+});
