@@ -53,6 +53,7 @@ export class FakeBilling implements Billing {
     if (outcome === 'refused' || outcome === 'cancelled') return { status: outcome };
 
     this.purchaseCount += 1;
+    this.entitlements.delete(getKey(subject));
     const expiresAt = this.clock.now() + (outcome === 'expired' ? -1 : 1) * getPeriodMs(productId);
     const entitlement = this.saveState({ ...subject, productId, expiresAt, autoRenews: true });
     if (outcome === 'pending') return { status: 'pending' };

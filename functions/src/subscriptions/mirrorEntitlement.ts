@@ -10,7 +10,7 @@ import { getCoachPlan, readCoach, type StoredCoachPlan } from '../coaches/coachD
 import type { ServerContext } from '../context';
 import { ApiError } from '../shared/ApiError';
 import { announceNewClient, readMemberName } from './newClient';
-import { getSubscriptions } from './subscriptionDocument';
+import { getSubscriptions, type SubscriptionDocument } from './subscriptionDocument';
 import { applySubscriptionPeriod } from './subscriptionPeriod';
 
 /** Covers a price change while the store's payment sheet is open or awaits approval. */
@@ -54,6 +54,18 @@ function getPaidPrice(plan: StoredCoachPlan, entitlement: Entitlement): PlanPric
   return price;
 }
 
+/** False for a renewal, a cancellation and a restore of what is already mirrored. */
+function isNewPurchase(
+  entitlement: Entitlement,
+  current: SubscriptionDocument | undefined,
+): boolean {
+  if (!current) return true;
+  return (
+    entitlement.originalPurchaseAt > current.entitlementSignedAt &&
+    entitlement.expiresAt > current.paidUntil
+  );
+}
+
 /**
  * Mirrors a purchase, renewal, cancellation or restore into the member's subscription.
  * Sending the current entitlement again changes no date, so the app can retry safely.
@@ -91,7 +103,9 @@ export async function mirrorEntitlement(
 
     const expiresAt = Math.max(entitlement.expiresAt, current?.expiresAt ?? 0);
     const term = { expiresAt, autoRenews, isCancelled: !autoRenews };
-    const period = { memberId, coachId, memberName, plan, term, sharesDiary };
+    // An interrupted purchase loses the member's answer, which may have been to stop sharing.
+    const diaryChoice = sharesDiary ?? (isNewPurchase(entitlement, current) ? false : undefined);
+    const period = { memberId, coachId, memberName, plan, term, sharesDiary: diaryChoice };
     const updated = {
       ...applySubscriptionPeriod(current, period, now),
       paidUntil: Math.max(entitlement.expiresAt, current?.paidUntil ?? 0),

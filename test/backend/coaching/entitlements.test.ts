@@ -7,6 +7,7 @@ import { createJwsEntitlementVerifier } from '../../../functions/src/subscriptio
 import { hasActivePaidSubscription } from '../../../functions/src/subscriptions/subscriptionDocument';
 import { createTestBackend, type TestUser } from '../../support/backend';
 import {
+  buyPaidPlan,
   createEntitlement,
   createTestCoach,
   PAID_PLAN,
@@ -116,6 +117,13 @@ test('a renewal extends the subscription and keeps the diary choice', async () =
     expiresAt,
     sharesDiary: true,
   });
+});
+
+test('an interrupted second purchase does not inherit diary sharing from the first', async () => {
+  await buyPaidPlan(backend, member, coach, true);
+  clock.advanceBy(PLAN_LENGTH_MS);
+  await sendEntitlement(createEntitlement(backend, member, coach));
+  expect(await readSubscription()).toMatchObject({ status: 'active', sharesDiary: false });
 });
 
 test('a cancelled subscription runs until expiresAt', async () => {

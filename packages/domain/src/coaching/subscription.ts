@@ -66,7 +66,7 @@ export const entitlementSchema = z.object({
   coachId: identifierSchema,
   planId: identifierSchema,
   productId: identifierSchema,
-  /** The first purchase, which renewals keep. */
+  /** When the member last subscribed; an automatic renewal keeps it. */
   originalPurchaseAt: z.int(),
   expiresAt: z.int(),
   autoRenews: z.boolean(),

@@ -12,7 +12,7 @@ export function useChatNotifications(threadId: string, canReceive: boolean): voi
     if (!canReceive) return;
     push
       .getPermission()
-      .then((permission) => permission === 'undetermined' && push.requestPermission())
+      .then((permission) => (permission === 'undetermined' ? push.requestPermission() : permission))
       .catch((error: unknown) => crashReporter.recordError(error));
   }, [canReceive, push, crashReporter]);
 
