@@ -1,0 +1,5 @@
+export * from './customFood';
+export * from './defaultSlot';
+export * from './foodServing';
+export * from './quickAdd';
+export * from './usualFoods';

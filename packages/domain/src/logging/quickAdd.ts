@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { MAX_FOOD_NAME_LENGTH } from '../foods';
+import type { FoodServing } from './foodServing';
+
+export const QUICK_ADD_KCAL_LIMITS = { min: 1, max: 10_000 } as const;
+export const TYPED_MACRO_LIMITS = { min: 0, max: 1000 } as const;
+
+export const typedMacroSchema = z
+  .number()
+  .min(TYPED_MACRO_LIMITS.min)
+  .max(TYPED_MACRO_LIMITS.max)
+  .nullish();
+
+export const quickAddFieldsSchema = z.object({
+  name: z.string().trim().max(MAX_FOOD_NAME_LENGTH).optional(),
+  kcal: z.number().min(QUICK_ADD_KCAL_LIMITS.min).max(QUICK_ADD_KCAL_LIMITS.max),
+  protein: typedMacroSchema,
+  carbs: typedMacroSchema,
+  fat: typedMacroSchema,
+});
+export type QuickAddFields = z.infer<typeof quickAddFieldsSchema>;
+
+export function createQuickAddServing(fields: QuickAddFields, defaultName: string): FoodServing {
+  const { kcal, protein, carbs, fat } = fields;
+  return {
+    food: {
+      id: `quick:${kcal}`,
+      name: fields.name || defaultName,
+      source: 'quick',
+      nutrients: { kcal, protein: protein ?? 0, carbs: carbs ?? 0, fat: fat ?? 0 },
+      portions: [],
+    },
+    amount: { unit: 'serving', quantity: 1 },
+  };
+}

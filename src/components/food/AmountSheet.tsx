@@ -1,0 +1,77 @@
+import type { FoodAmount, FoodServing } from '@sorrel/domain';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row } from '../base/Stack';
+import { Button } from '../buttons/Button';
+import { Sheet } from '../overlays/Sheet';
+import { describeFoodOrigin } from './describeFood';
+import { PortionEditor } from './PortionEditor';
+
+interface AmountFormProps {
+  item: FoodServing;
+  confirmLabel: string;
+  onConfirm: (amount: FoodAmount) => void;
+  /** Renders buttons before the confirm button. `amount` is `null` while the input is invalid. */
+  renderActions?: (amount: FoodAmount | null) => ReactNode;
+}
+
+interface AmountSheetProps extends Omit<AmountFormProps, 'item'> {
+  /** `null` closes the sheet. */
+  item: FoodServing | null;
+  /** Also called before `onConfirm`. */
+  onClose: () => void;
+  /** Replaces the brand or source below the title. */
+  subtitle?: string;
+}
+
+function AmountForm({ item, confirmLabel, onConfirm, renderActions }: AmountFormProps): ReactElement {
+  const [amount, setAmount] = useState<FoodAmount | null>(item.amount);
+  const isConfirmedRef = useRef(false);
+
+  function confirmOnce(): void {
+    if (!amount || isConfirmedRef.current) return;
+    isConfirmedRef.current = true;
+    onConfirm(amount);
+  }
+
+  return (
+    <Column gap="lg">
+      <PortionEditor food={item.food} initialAmount={item.amount} onChange={setAmount} />
+      <Row>
+        {renderActions?.(amount)}
+        <Button label={confirmLabel} isDisabled={!amount} onPress={confirmOnce} style={styles.fill} />
+      </Row>
+    </Column>
+  );
+}
+
+export function AmountSheet({
+  item,
+  onClose,
+  onConfirm,
+  subtitle,
+  ...formProps
+}: AmountSheetProps): ReactElement {
+  return (
+    <Sheet
+      isOpen={item !== null}
+      onClose={onClose}
+      title={item?.food.name}
+      subtitle={subtitle ?? (item ? describeFoodOrigin(item.food) : undefined)}
+    >
+      {item && (
+        <AmountForm
+          item={item}
+          onConfirm={(amount) => {
+            onClose();
+            onConfirm(amount);
+          }}
+          {...formProps}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,6 @@
+export type * from './addFoodTab';
+export { AmountSheet } from './AmountSheet';
+export { CatalogNotice } from './CatalogNotice';
+export { FoodPickerSheet } from './FoodPickerSheet';
+export { FoodRow } from './FoodRow';
+export { SheetScrollView, useSheetContentStyle } from './SheetScrollView';

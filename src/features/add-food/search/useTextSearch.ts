@@ -1,0 +1,49 @@
+import { adaptAmount, type FoodServing } from '@sorrel/domain';
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { numberLocale } from '@/locales/deviceLocale';
+import { type CatalogAvailability, useFoodSearcher } from '@/store/catalog';
+import type { MemberFoods } from '@/store/foods';
+
+import type { TypedMealDraft } from '../draft/useMealDraft';
+import { type Interpretation, interpretText } from './interpretText';
+
+const MAX_RESULT_COUNT = 30;
+
+export interface TextSearch extends Interpretation {
+  results: FoodServing[];
+  catalog: CatalogAvailability;
+}
+
+/** Searches the phone's foods for `text`, and keeps the draft's typed items in step with it. */
+export function useTextSearch(
+  text: string,
+  { searchableFoods, findLastAmount, getUsualAmount }: MemberFoods,
+  { setTypedItems, keepTypedItems }: TypedMealDraft,
+): TextSearch {
+  const { t } = useTranslation('addFood');
+  const { searcher, ...catalog } = useFoodSearcher(searchableFoods);
+  const quickAddName = t('quickAdd.title');
+
+  const search = useMemo(() => {
+    const context = { searcher, locale: numberLocale, quickAddName, findLastAmount };
+    const interpretation = interpretText(text, context);
+    const { items, query, amount } = interpretation;
+    const results = searcher
+      .search(query, MAX_RESULT_COUNT)
+      .filter(({ isPartial }) => items.length === 0 || !isPartial)
+      .filter(({ food }) => items.every((item) => item.food.id !== food.id))
+      .map(({ food }) => ({
+        food,
+        amount: amount ? adaptAmount(food, amount) : getUsualAmount(food),
+      }));
+    return { ...interpretation, results };
+  }, [text, searcher, quickAddName, findLastAmount, getUsualAmount]);
+
+  useEffect(() => setTypedItems(search.items), [search.items, setTypedItems]);
+  // The text is lost with the tab, so its items become ordinary ones.
+  useEffect(() => keepTypedItems, [keepTypedItems]);
+
+  return { ...search, catalog };
+}
