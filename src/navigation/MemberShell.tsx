@@ -1,6 +1,7 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 
 import { useClassReminders } from '@/features/classes/hooks/useClassReminders';
+import { AddFoodSheet } from '@/features/add-food/AddFoodSheet';
 import { useEntitlementSync } from '@/features/coaching/hooks/useEntitlements';
 import { useOutboxDelivery } from '@/features/coaching/hooks/useOutboxDelivery';
 import { usePushRegistration } from '@/features/notices/hooks/usePushRegistration';
@@ -26,10 +27,22 @@ function MemberTasks(): null {
 
 /** Wraps the tabs, and stays mounted for as long as a member with a profile is signed in. */
 export function MemberShell({ children }: { children: ReactNode }): ReactElement {
-  const [, setAddFoodRequest] = useState<AddFoodRequest | null>(null);
+  const [addFood, setAddFood] = useState<AddFoodRequest & { key: number; isOpen: boolean }>();
+  const openAddFood = useCallback((request: AddFoodRequest) => {
+    setAddFood((previous) => ({ ...request, key: (previous?.key ?? 0) + 1, isOpen: true }));
+  }, []);
   return (
-    <OpenAddFoodContext value={setAddFoodRequest}>
+    <OpenAddFoodContext value={openAddFood}>
       {children}
+      {addFood && (
+        <AddFoodSheet
+          key={addFood.key}
+          isOpen={addFood.isOpen}
+          onClose={() => setAddFood({ ...addFood, isOpen: false })}
+          initialSlot={addFood.slot}
+          initialTab={addFood.tab}
+        />
+      )}
       <MemberTasks />
       <BadgeCelebration />
       <NotificationTapHandler />

@@ -1,9 +1,13 @@
 import type { MealSlot } from '@sorrel/domain';
 import { createContext, use } from 'react';
 
+import type { AddFoodTabId } from '@/components/food';
+
 export interface AddFoodRequest {
   /** When absent, the sheet chooses a slot from the time of day. */
   slot?: MealSlot;
+  /** Defaults to Search. */
+  tab?: AddFoodTabId;
 }
 
 type OpenAddFood = (request: AddFoodRequest) => void;

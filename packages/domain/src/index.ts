@@ -10,6 +10,7 @@ export * from './expenditure';
 export * from './foods';
 export * from './grocery';
 export * from './habits';
+export * from './logging';
 export * from './mealText';
 export * from './moderation';
 export * from './notices';

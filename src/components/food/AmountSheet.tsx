@@ -25,7 +25,12 @@ interface AmountSheetProps extends Omit<AmountFormProps, 'item'> {
   subtitle?: string;
 }
 
-function AmountForm({ item, confirmLabel, onConfirm, renderActions }: AmountFormProps): ReactElement {
+function AmountForm({
+  item,
+  confirmLabel,
+  onConfirm,
+  renderActions,
+}: AmountFormProps): ReactElement {
   const [amount, setAmount] = useState<FoodAmount | null>(item.amount);
   const isConfirmedRef = useRef(false);
 
@@ -40,7 +45,12 @@ function AmountForm({ item, confirmLabel, onConfirm, renderActions }: AmountForm
       <PortionEditor food={item.food} initialAmount={item.amount} onChange={setAmount} />
       <Row>
         {renderActions?.(amount)}
-        <Button label={confirmLabel} isDisabled={!amount} onPress={confirmOnce} style={styles.fill} />
+        <Button
+          label={confirmLabel}
+          isDisabled={!amount}
+          onPress={confirmOnce}
+          style={styles.fill}
+        />
       </Row>
     </Column>
   );

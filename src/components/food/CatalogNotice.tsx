@@ -11,7 +11,11 @@ import { Banner } from '../feedback/Banner';
 import { ProgressBar } from '../indicators/ProgressBar';
 
 /** Explains why search covers only the member's own foods. */
-export function CatalogNotice({ status, progress, retry }: CatalogAvailability): ReactElement | null {
+export function CatalogNotice({
+  status,
+  progress,
+  retry,
+}: CatalogAvailability): ReactElement | null {
   const { t } = useTranslation(['foodPicker', 'common']);
   if (status === 'loading' || status === 'ready') return null;
   if (status === 'downloading') {
@@ -28,7 +32,9 @@ export function CatalogNotice({ status, progress, retry }: CatalogAvailability):
       icon={status === 'offline' ? CloudOff : CloudAlert}
       title={t(`catalog.${status}Title`)}
       message={t(`catalog.${status}Message`)}
-      action={status === 'failed' ? { label: t('common:actions.retry'), onPress: retry } : undefined}
+      action={
+        status === 'failed' ? { label: t('common:actions.retry'), onPress: retry } : undefined
+      }
     />
   );
 }

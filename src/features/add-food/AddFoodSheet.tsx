@@ -1,5 +1,5 @@
 import { getDefaultSlot, type MealSlot } from '@sorrel/domain';
-import { type ComponentType, type ReactElement, useState } from 'react';
+import { type FunctionComponent, type ReactElement, useState } from 'react';
 
 import { Badge, Row, Sheet } from '@/components';
 import type { AddFoodTabId, AddFoodTabProps } from '@/components/food';
@@ -19,7 +19,7 @@ interface AddFoodSheetProps {
   /** Defaults to the slot of the time of day. */
   initialSlot?: MealSlot;
   initialTab?: AddFoodTabId;
-  RecipesTab?: ComponentType<AddFoodTabProps>;
+  RecipesTab?: FunctionComponent<AddFoodTabProps>;
 }
 
 /**

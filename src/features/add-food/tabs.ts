@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { FunctionComponent } from 'react';
 
 import type { AddFoodTabId, AddFoodTabProps } from '@/components/food';
 
@@ -6,7 +6,7 @@ import type { TypedMealDraft } from './draft/useMealDraft';
 import { SearchTab } from './search/SearchTab';
 
 export type TabComponents = Partial<
-  Record<AddFoodTabId, ComponentType<AddFoodTabProps & { draft: TypedMealDraft }>>
+  Record<AddFoodTabId, FunctionComponent<AddFoodTabProps & { draft: TypedMealDraft }>>
 >;
 
 /** The tabs of this feature. Navigation passes in Recipes; `TabRow` decides the order. */

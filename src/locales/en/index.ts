@@ -1,3 +1,4 @@
+export { addFood } from './addFood';
 export { auth } from './auth';
 export { charts } from './charts';
 export { classes } from './classes';
@@ -5,6 +6,7 @@ export { coachConsole } from './coachConsole';
 export { coaching } from './coaching';
 export { common } from './common';
 export { community } from './community';
+export { foodPicker } from './foodPicker';
 export { habits } from './habits';
 export { legal } from './legal';
 export { moderation } from './moderation';

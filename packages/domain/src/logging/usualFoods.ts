@@ -41,7 +41,9 @@ function groupSlotByDate(
   slot: MealSlot,
 ): [LocalDate, FoodServing[]][] {
   const servingsByDate = new Map<LocalDate, FoodServing[]>();
-  for (const { date, food, amount } of sortOldestFirst(entries.filter((entry) => entry.slot === slot))) {
+  for (const { date, food, amount } of sortOldestFirst(
+    entries.filter((entry) => entry.slot === slot),
+  )) {
     servingsByDate.set(date, [...(servingsByDate.get(date) ?? []), { food, amount }]);
   }
   return [...servingsByDate];
@@ -54,7 +56,10 @@ function rankOccurrences(
 ): UsualChoice[] {
   const choices = new Map<string, { choice: UsualChoice; score: number }>();
   for (const [lastDate, servings] of occurrences) {
-    const key = servings.map(({ food }) => getFoodKey(food)).sort().join('+');
+    const key = servings
+      .map(({ food }) => getFoodKey(food))
+      .sort()
+      .join('+');
     const weight = 0.5 ** (countDaysBetween(lastDate, currentDate) / HALF_LIFE_DAYS);
     const score = (choices.get(key)?.score ?? 0) + weight;
     choices.set(key, { choice: { key, servings, lastDate }, score });
@@ -90,7 +95,8 @@ export function listRecentServings(entries: readonly FoodEntry[]): FoodServing[]
   const servingsByKey = new Map<string, FoodServing>();
   for (const { food, amount } of sortOldestFirst(entries).reverse()) {
     const key = getFoodKey(food);
-    if (food.source !== 'quick' && !servingsByKey.has(key)) servingsByKey.set(key, { food, amount });
+    if (food.source !== 'quick' && !servingsByKey.has(key))
+      servingsByKey.set(key, { food, amount });
   }
   return [...servingsByKey.values()];
 }

@@ -6,6 +6,7 @@ import { checkInFieldsSchema } from '../expenditure';
 import { foodSchema } from '../foods';
 import { groceryItemSchema } from '../grocery';
 import { habitFieldsSchema } from '../habits';
+import { foodServingSchema } from '../logging';
 import { mealPlanSchema } from '../planner';
 import { profileFieldsSchema } from '../profile';
 import { ownRecipeSchema, savedRecipeSchema } from '../recipes';
@@ -22,6 +23,7 @@ const recordSchemas = {
   badge: badgeFieldsSchema,
   checkIn: checkInFieldsSchema,
   customFood: foodSchema,
+  favoriteFood: foodServingSchema,
   foodEntry: foodEntrySchema,
   groceryItem: groceryItemSchema,
   habit: habitFieldsSchema,

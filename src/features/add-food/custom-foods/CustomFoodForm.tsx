@@ -17,7 +17,14 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ActionBar, Button, FormNumberField, FormTextField, Row, SegmentedControl } from '@/components';
+import {
+  ActionBar,
+  Button,
+  FormNumberField,
+  FormTextField,
+  Row,
+  SegmentedControl,
+} from '@/components';
 import { SheetScrollView } from '@/components/food';
 
 import { MacroFields } from '../components/MacroFields';
@@ -104,7 +111,12 @@ export function CustomFoodForm({
       <ActionBar>
         <Row align="stretch">
           {onDelete && (
-            <Button variant="neutral" icon={Trash} label={t('common:actions.delete')} onPress={onDelete} />
+            <Button
+              variant="neutral"
+              icon={Trash}
+              label={t('common:actions.delete')}
+              onPress={onDelete}
+            />
           )}
           <Button
             label={t('custom.save')}

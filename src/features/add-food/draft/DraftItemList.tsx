@@ -107,7 +107,9 @@ export function DraftItemList({ title, items, draft, children }: DraftItemListPr
         title={t('draft.replace')}
         initialQuery={item?.food.name.split(',')[0]}
         confirmLabel={t('draft.useFood')}
-        onPick={(serving) => item && draft.updateItem(item.id, { ...serving, aiConfidence: undefined })}
+        onPick={(serving) =>
+          item && draft.updateItem(item.id, { ...serving, aiConfidence: undefined })
+        }
       />
     </>
   );

@@ -23,6 +23,7 @@ export function useLogMeal(): (meal: Meal) => Promise<boolean> {
 
   return async ({ date, slot, items, onUndo }) => {
     const now = clock.now();
+    const [firstItem] = items;
     const slotName = t(`common:slots.${slot}`);
     try {
       const undo = await actions.writeRecords(
@@ -34,8 +35,8 @@ export function useLogMeal(): (meal: Meal) => Promise<boolean> {
       playImpactHaptic();
       showToast({
         message:
-          items.length === 1
-            ? t('logged.food', { name: items[0]?.food.name, slot: slotName })
+          firstItem && items.length === 1
+            ? t('logged.food', { name: firstItem.food.name, slot: slotName })
             : t('logged.foods', { count: items.length, slot: slotName }),
         onUndo: () => undo().then(onUndo),
       });

@@ -48,10 +48,19 @@ export function SearchTab({ draft }: { draft: TypedMealDraft }): ReactElement {
         <CatalogNotice {...search.catalog} />
         {draft.items.length > 0 && <DraftItemList items={draft.items} draft={draft} />}
         {search.results.map((serving) => (
-          <AddableFoodRow key={serving.food.id} serving={serving} onOpen={openDetails} onAdd={addServing} />
+          <AddableFoodRow
+            key={serving.food.id}
+            serving={serving}
+            onOpen={openDetails}
+            onAdd={addServing}
+          />
         ))}
       </SheetScrollView>
-      <FoodDetailsSheet serving={openServing} onClose={() => setOpenServing(null)} onAdd={addServing} />
+      <FoodDetailsSheet
+        serving={openServing}
+        onClose={() => setOpenServing(null)}
+        onAdd={addServing}
+      />
     </>
   );
 }
