@@ -9,11 +9,6 @@ export function useAccountId(): string {
   return useAccount().accountId;
 }
 
-/** Returns an id that is stable on this device until the member signs out. */
-export function useDeviceId(): string {
-  return useAccount().deviceId;
-}
-
 /** Returns a function that erases the account's local data, synced or not, and signs out. */
 export function useSignOut(): () => Promise<void> {
   const account = useAccount();

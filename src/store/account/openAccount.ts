@@ -8,13 +8,20 @@ import { AccountStorage } from '../persistence/AccountStorage';
 import { PartitionRepository } from '../persistence/PartitionRepository';
 import { StateLoader } from '../persistence/StateLoader';
 import { StatePersister } from '../persistence/StatePersister';
-import { type Manifest, MANIFEST_KEY, manifestSchema } from '../persistence/storageFormat';
+import {
+  type Manifest,
+  MANIFEST_KEY,
+  manifestSchema,
+  RECORDS_KEY_PREFIX,
+  TOTALS_KEY_PREFIX,
+} from '../persistence/storageFormat';
 import { getPartitionKey } from '../records/partitionKeys';
 import { createRecordActions, type RecordActions } from '../records/recordActions';
 import { recordsSlice } from '../records/recordsSlice';
 import { SyncEngine } from '../sync/SyncEngine';
 import { SyncScheduler } from '../sync/SyncScheduler';
 import { syncSlice } from '../sync/syncSlice';
+import { selectSyncStatus } from '../sync/useSyncStatus';
 
 export type AccountServices = Pick<
   AppServices,
@@ -36,6 +43,8 @@ export interface Account {
   close: () => Promise<void>;
   /** Closes the account and removes its data from the device. */
   erase: () => Promise<void>;
+  /** Closes the account, and removes its records if the server holds them all. */
+  eraseSyncedRecords: () => Promise<void>;
 }
 
 function createManifest(): Manifest {
@@ -110,6 +119,12 @@ export async function openAccount(
     async erase() {
       await close();
       await accountStorage.erase();
+    },
+    async eraseSyncedRecords() {
+      await close();
+      const { pendingCount, failedCount } = selectSyncStatus(store.getState());
+      if (pendingCount + failedCount > 0) return;
+      await accountStorage.erase([RECORDS_KEY_PREFIX, TOTALS_KEY_PREFIX]);
     },
   };
 }

@@ -31,11 +31,20 @@ export function startAccount(account: Account, services: AppServices): () => voi
 
   scheduler.start(({ reason }) => {
     if (reason === 'account_deleted') void signOutAccount(account, services);
-    // The data stays, so that signing in again after a password reset loses no unsynced record.
     if (reason === 'token_revoked') void services.auth.signOut();
   });
 
+  // Firebase ends the session alike for a deleted account and for a password reset. The diary is
+  // removed for the first case, unless that would lose an unsynced record in the second.
+  const unsubscribeSession = services.auth.subscribe((session) => {
+    if (session) return;
+    account
+      .eraseSyncedRecords()
+      .catch((error: unknown) => services.crashReporter.recordError(error));
+  });
+
   return () => {
+    unsubscribeSession();
     stopTrackingDate();
     stopListening();
     store.dispatch(serverApi.util.resetApiState());

@@ -71,10 +71,15 @@ export class AccountStorage {
     this.isClosed = true;
   }
 
-  /** Removes the manifest first, so that an interrupted erase is followed by a full pull. */
-  async erase(): Promise<void> {
+  /**
+   * Removes the manifest and every key that begins with one of `prefixes`. The manifest is first,
+   * so that an interrupted erase is followed by a full pull.
+   */
+  async erase(prefixes: readonly string[] = ['']): Promise<void> {
     await this.storage.multiRemove([this.keyPrefix + MANIFEST_KEY]);
-    const keys = await this.listKeys('');
+    const keys = (await this.listKeys('')).filter((key) =>
+      prefixes.some((prefix) => key.startsWith(prefix)),
+    );
     if (keys.length > 0) await this.storage.multiRemove(keys.map((key) => this.keyPrefix + key));
   }
 

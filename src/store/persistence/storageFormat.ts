@@ -9,6 +9,7 @@ export const STORAGE_RETRY_DELAY_MS = 2000;
 
 export const MANIFEST_KEY = 'manifest';
 export const RECORDS_KEY_PREFIX = 'records/';
+export const TOTALS_KEY_PREFIX = 'totals/';
 
 export const manifestSchema = z.object({
   deviceId: z.string(),
@@ -34,7 +35,7 @@ export function getPartitionKeyOfChunk(chunkKey: string): PartitionKey {
 }
 
 export function getMonthTotalsKey(month: Month): string {
-  return `totals/${month}`;
+  return `${TOTALS_KEY_PREFIX}${month}`;
 }
 
 export function getDeviceStateKey(key: string): string {

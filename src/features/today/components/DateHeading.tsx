@@ -8,6 +8,8 @@ import { DateTimeDialog, Icon, Row, Text, Touchable } from '@/components';
 import { formatDate, formatRelativeDate } from '@/locales/format';
 import { useCurrentDate, useSelectDate, useSelectedDate } from '@/store';
 
+import { useIsCompact } from '../hooks/useIsCompact';
+
 const MAX_FONT_SCALE = 1.5;
 
 /** The selected date above a greeting. Pressing it opens a calendar. */
@@ -18,8 +20,9 @@ export function DateHeading({ displayName }: { displayName: string }): ReactElem
   const selectDate = useSelectDate();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
 
+  const isCompact = useIsCompact();
   const isToday = date === currentDate;
-  const dateText = formatDate(date, isToday ? 'full' : 'withYear');
+  const dateText = formatDate(date, isCompact ? 'medium' : isToday ? 'full' : 'withYear');
   const title = isToday
     ? t('greeting', { name: displayName.replace(/\s.*/, '') })
     : formatRelativeDate(date, currentDate, 'weekday');
@@ -43,7 +46,8 @@ export function DateHeading({ displayName }: { displayName: string }): ReactElem
           <Icon icon={ChevronDown} size={14} color="textSecondary" />
         </Row>
         <Text
-          variant="title"
+          variant={isCompact ? 'heading' : 'title'}
+          weight="bold"
           numberOfLines={1}
           adjustsFontSizeToFit
           minimumFontScale={0.75}

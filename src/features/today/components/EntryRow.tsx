@@ -10,6 +10,8 @@ import { formatFoodAmount, formatKcal } from '@/locales/format';
 import { type MemberRecord, useIsSyncDelayed } from '@/store';
 import { sizes, spacing } from '@/theme';
 
+import { useIsCompact } from '../hooks/useIsCompact';
+
 interface EntryRowProps {
   entry: MemberRecord<'foodEntry'>;
   onPress: () => void;
@@ -19,6 +21,7 @@ export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
   const { t } = useTranslation('today');
   // While sync works, an entry is pending for a moment only, and a badge would flicker.
   const isWaiting = useIsSyncDelayed() && entry.syncState === 'pending';
+  const isCompact = useIsCompact();
   const isFailed = entry.syncState === 'failed';
   const { food } = entry.data;
   const amount = formatFoodAmount(entry.data.amount, food.basis);
@@ -31,7 +34,7 @@ export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
       aria-label={syncText ? `${label}, ${syncText}` : label}
       accessibilityHint={t('entry.hint')}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, !isCompact && styles.indented]}
     >
       <Column flex={1} gap="none">
         <Text weight="medium" numberOfLines={2}>
@@ -64,8 +67,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
-    // Aligns with the title of the meal's row.
-    paddingLeft: sizes.tile + spacing.md,
   },
+  // Aligns with the title of the meal's row.
+  indented: { paddingLeft: sizes.tile + spacing.md },
   badge: { marginTop: spacing.xs },
 });

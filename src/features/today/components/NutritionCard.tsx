@@ -7,11 +7,12 @@ import { Card, Column, ProgressBar, ProgressRing, Row, Skeleton, Text } from '@/
 import { formatKcal, formatNumber, formatQuantity } from '@/locales/format';
 import { useDailyTotals, useTargets } from '@/store';
 
+import { useIsCompact } from '../hooks/useIsCompact';
+
 const MACRO_TARGET_KEYS = { protein: 'proteinG', carbs: 'carbG', fat: 'fatG' } as const;
 const MACROS = ['protein', 'carbs', 'fat'] as const;
 const MAX_RING_FONT_SCALE = 1.2;
 const MIN_MACRO_COLUMN_WIDTH = 100;
-const NARROW_SCREEN_WIDTH = 360;
 
 interface MacroBarProps {
   macro: (typeof MACROS)[number];
@@ -50,7 +51,8 @@ export function NutritionCard({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation('today');
   const targets = useTargets(date);
   const { totals, isLoading } = useDailyTotals(date, date);
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const [total] = totals;
   const eatenKcal = Math.round(total?.kcal ?? 0);
   const remainingKcal = targets.kcalTarget - eatenKcal;
@@ -58,9 +60,10 @@ export function NutritionCard({ date }: { date: LocalDate }): ReactElement {
 
   return (
     <Card>
-      <Row gap="xl" justify="center" wrap>
+      <Row gap={isCompact ? 'md' : 'xl'} justify="center" wrap>
         <ProgressRing
-          size={width < NARROW_SCREEN_WIDTH ? 112 : 132}
+          size={isCompact ? 108 : 132}
+          strokeWidth={isCompact ? 10 : 12}
           progress={eatenKcal / targets.kcalTarget}
           label={t('calories.summary', summary)}
         >
