@@ -3,7 +3,7 @@ import {
   type CoachApplication,
   type CoachPlan,
   type CoachStatus,
-  findLowestPrice,
+  findLowestPricedPlan,
   listDirectoryKeys,
 } from '@sorrel/domain';
 import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
@@ -38,10 +38,10 @@ export function toSearchName(name: string): string {
 
 /** Adds the fields that queries filter and sort by. Every write of a coach passes through here. */
 export function addQueryFields(coach: CoachDocument): CoachDocument {
-  const lowestPrice = findLowestPrice(coach.plans);
-  const isListed = coach.status === 'approved' && lowestPrice !== undefined;
+  const lowestPricedPlan = findLowestPricedPlan(coach.plans);
+  const isListed = coach.status === 'approved' && lowestPricedPlan !== undefined;
   const queryFields = {
-    directoryKeys: isListed ? listDirectoryKeys(coach, lowestPrice.priceUsd) : [],
+    directoryKeys: isListed ? listDirectoryKeys(coach, lowestPricedPlan.priceUsd) : [],
     rankScore: calculateRankScore(coach.ratingSum, coach.ratingCount),
     searchName: toSearchName(coach.name),
   };

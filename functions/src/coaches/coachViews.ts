@@ -3,7 +3,7 @@ import {
   type CoachDetail,
   type CoachPlan,
   type CoachSummary,
-  findLowestPrice,
+  findLowestPricedPlan,
 } from '@sorrel/domain';
 
 import type { CoachDocument } from './coachDocument';
@@ -20,6 +20,7 @@ export function toCoachPlan({
 }
 
 export function toCoachSummary(coach: CoachDocument): CoachSummary {
+  const plan = findLowestPricedPlan(coach.plans);
   return {
     id: coach.userId,
     name: coach.name,
@@ -31,7 +32,7 @@ export function toCoachSummary(coach: CoachDocument): CoachSummary {
     specialties: coach.specialties,
     rating: coach.ratingCount > 0 ? coach.ratingSum / coach.ratingCount : undefined,
     ratingCount: coach.ratingCount,
-    lowestPrice: findLowestPrice(coach.plans),
+    lowestPrice: plan && { priceUsd: plan.priceUsd, weeks: plan.weeks },
   };
 }
 

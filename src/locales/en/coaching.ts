@@ -64,6 +64,7 @@ export const coaching = {
     languages: 'Languages',
     plans: 'Plans',
     noPlans: 'This coach isn’t taking new members right now.',
+    start: 'Start · {{price}}',
     choosePlan: 'Choose plan',
     choosePlanLabel: 'Choose {{title}}',
     renewPlan: 'Renew plan',

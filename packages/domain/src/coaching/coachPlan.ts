@@ -45,9 +45,8 @@ export function listPaidPrices(): PlanPrice[] {
   ).filter((price) => !isFreePlan(price));
 }
 
-export function findLowestPrice(plans: readonly CoachPlan[]): PlanPrice | undefined {
-  const [plan] = plans
+export function findLowestPricedPlan(plans: readonly CoachPlan[]): CoachPlan | undefined {
+  return plans
     .filter(({ active }) => active)
-    .sort((left, right) => left.priceUsd - right.priceUsd);
-  return plan && { priceUsd: plan.priceUsd, weeks: plan.weeks };
+    .sort((left, right) => left.priceUsd - right.priceUsd)[0];
 }

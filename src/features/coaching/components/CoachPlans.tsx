@@ -1,5 +1,5 @@
 import { canStartPlan, type CoachDetail, type Subscription } from '@sorrel/domain';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Banner, Button, Card, Column, Row, SectionLabel, Text } from '@/components';
@@ -7,18 +7,17 @@ import { formatTerm } from '@/components/coaching';
 import { useServices } from '@/services/ServicesContext';
 
 import { useStorePrices } from '../hooks/useStorePrices';
-import { PurchaseSheet } from './PurchaseSheet';
 
 interface CoachPlansProps {
   coach: CoachDetail;
   subscription: Subscription | undefined;
+  onChoose: (planId: string) => void;
 }
 
-export function CoachPlans({ coach, subscription }: CoachPlansProps): ReactElement {
+export function CoachPlans({ coach, subscription, onChoose }: CoachPlansProps): ReactElement {
   const { t } = useTranslation('coaching');
   const { clock } = useServices();
   const { formatPrice } = useStorePrices();
-  const [selectedPlanId, setSelectedPlanId] = useState<string>();
   const canChoose = canStartPlan(subscription, clock.now());
   const current = subscription?.status === 'expired' ? undefined : subscription;
 
@@ -47,17 +46,11 @@ export function CoachPlans({ coach, subscription }: CoachPlansProps): ReactEleme
                 subscription?.planId === plan.id ? 'profile.renewPlan' : 'profile.choosePlan',
               )}
               accessibilityLabel={t('profile.choosePlanLabel', { title: plan.title })}
-              onPress={() => setSelectedPlanId(plan.id)}
+              onPress={() => onChoose(plan.id)}
             />
           )}
         </Card>
       ))}
-      <PurchaseSheet
-        coach={coach}
-        plan={coach.plans.find(({ id }) => id === selectedPlanId)}
-        wasSharingDiary={subscription?.sharesDiary ?? false}
-        onClose={() => setSelectedPlanId(undefined)}
-      />
     </Column>
   );
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { CoachDetail } from '@sorrel/domain';
+import { type CoachDetail, findLowestPricedPlan } from '@sorrel/domain';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Star from 'lucide-react-native/icons/star';
 import UserSearch from 'lucide-react-native/icons/user-search';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -23,9 +23,11 @@ import { getApiFailure } from '@/store';
 import { useGetCoachQuery } from '../api';
 import { CoachMenu } from '../components/CoachMenu';
 import { CoachPlans } from '../components/CoachPlans';
+import { PurchaseSheet } from '../components/PurchaseSheet';
 import { RatingCard } from '../components/RatingCard';
 import { formatRating } from '../formatRating';
 import { useFindCoachAction } from '../hooks/useFindCoachAction';
+import { useStorePrices } from '../hooks/useStorePrices';
 import { useSubscriptions } from '../hooks/useSubscriptions';
 
 function CoachIntroduction({ coach }: { coach: CoachDetail }): ReactElement {
@@ -74,6 +76,8 @@ export function CoachProfileScreen({
   const findCoachAction = useFindCoachAction();
   const query = useGetCoachQuery({ coachId }, { refetchOnMountOrArgChange: true });
   const thread = useSubscriptions().data?.find(({ coach }) => coach.id === coachId);
+  const { formatPrice } = useStorePrices();
+  const [selectedPlanId, setSelectedPlanId] = useState<string>();
   const coach = query.currentData;
 
   if (getApiFailure(query.error).reason === 'coach_unavailable') {
@@ -95,6 +99,21 @@ export function CoachProfileScreen({
       </Screen>
     );
   }
+
+  function renderMainAction(): ReactElement | undefined {
+    if (thread) {
+      const openChat = (): void =>
+        navigation.navigate('Chat', { threadId: thread.id }, { pop: true });
+      return <Button icon={MessageCircle} label={t('profile.message')} onPress={openChat} />;
+    }
+    const plan = findLowestPricedPlan(coach?.plans ?? []);
+    if (!plan) return undefined;
+    const price = t('price.forWeeks', { price: formatPrice(plan), weeks: plan.weeks });
+    return (
+      <Button label={t('profile.start', { price })} onPress={() => setSelectedPlanId(plan.id)} />
+    );
+  }
+
   return (
     <Screen
       headerActions={
@@ -103,21 +122,19 @@ export function CoachProfileScreen({
           hasCoachingPlan={thread && thread.subscription.status !== 'expired'}
         />
       }
-      footer={
-        thread && (
-          <Button
-            icon={MessageCircle}
-            label={t('profile.message')}
-            onPress={() => navigation.navigate('Chat', { threadId: thread.id }, { pop: true })}
-          />
-        )
-      }
+      footer={renderMainAction()}
     >
       <CoachIntroduction coach={coach} />
       <CoachBackground coach={coach} />
-      <CoachPlans coach={coach} subscription={thread?.subscription} />
+      <CoachPlans coach={coach} subscription={thread?.subscription} onChoose={setSelectedPlanId} />
       {classesSection}
       {thread && <RatingCard thread={thread} />}
+      <PurchaseSheet
+        coach={coach}
+        plan={coach.plans.find(({ id }) => id === selectedPlanId)}
+        wasSharingDiary={thread?.subscription.sharesDiary ?? false}
+        onClose={() => setSelectedPlanId(undefined)}
+      />
     </Screen>
   );
 }
