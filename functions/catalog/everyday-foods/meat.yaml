@@ -325,3 +325,9 @@
   synonyms: [albóndigas]
   portions: { serving: 85, meatball: 28 }
   illustration: cut_of_meat
+- id: pot-roast
+  name: Pot roast
+  sr28: '13373'
+  synonyms: [chuck roast, braised beef]
+  portions: { serving: 113, slice: 42 }
+  illustration: cut_of_meat

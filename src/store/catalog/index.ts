@@ -1,3 +1,2 @@
 export * from './catalogApi';
 export * from './catalogHooks';
-export type { CatalogStatus } from './CatalogResource';

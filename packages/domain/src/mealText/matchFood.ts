@@ -27,7 +27,7 @@ export function isFoodName(searcher: FoodSearcher, words: readonly string[]): bo
   const nameParts = (match.synonym ?? match.catalogName).replace(/%/g, 'percent').split(',');
   // A later part can be the name ("Beef, pot roast") but also an amount ("Omelet, 2 eggs").
   const candidates = findUnit(words[0]) ? nameParts : nameParts.slice(0, 1);
-  return candidates.some((part) => extractTerms(part).join(' ') === terms.join(' '));
+  return candidates.some((part) => extractTerms(part).join('') === terms.join(''));
 }
 
 /** True when `words` with their conjunction name one food, as "macaroni and cheese" does. */

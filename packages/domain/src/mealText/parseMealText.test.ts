@@ -26,6 +26,7 @@ const foods: Food[] = [
   createFood('Cheese', { slice: 28 }),
   createFood('Macaroni and cheese', { cup: 200 }),
   createFood('Three bean salad', { cup: 150 }),
+  createFood('7up', { can: 369 }),
   createFood('Pot roast', { serving: 170 }),
   createFood('Two egg omelet', { omelet: 120 }),
   { ...createFood('Big Mac', {}), servingG: undefined },
@@ -104,6 +105,7 @@ describe('items', () => {
     ['macaroni and cheese', 'Macaroni and cheese 200'],
     ['2 cups mac & cheese with a beer', 'Macaroni and cheese 400 | Beer 356'],
     ['three bean salad', 'Three bean salad 150'],
+    ['7up', '7up 369'],
     ['1 pot roast', 'Pot roast 170'],
   ])('reads "%s"', (text, expectedMeal) => {
     expect(describeMeal(text)).toBe(expectedMeal);
