@@ -13,6 +13,8 @@ export class FakePushService implements PushService {
   isRegistered = false;
   pendingNotifications: LocalNotification[] = [];
   private readonly foregroundFilters = new Set<(data: unknown) => boolean>();
+  /** The data of a tap that is waiting for a subscriber, as when it launched the app. */
+  launchTapData: unknown;
   private readonly tapListeners = new Set<(data: unknown) => void>();
 
   async getPermission(): Promise<NotificationPermission> {
@@ -55,6 +57,8 @@ export class FakePushService implements PushService {
 
   subscribeToTaps(listener: (data: unknown) => void): () => void {
     this.tapListeners.add(listener);
+    if (this.launchTapData) listener(this.launchTapData);
+    this.launchTapData = undefined;
     return () => this.tapListeners.delete(listener);
   }
 

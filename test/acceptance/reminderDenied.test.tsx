@@ -18,15 +18,15 @@ async function enableReminder(name: string, promptResult: 'granted' | 'denied') 
   clock.setTime(combineDateAndTime(toLocalDate(clock.now() - 86_400_000), '10:30'));
   const push = Object.assign(new FakePushService(), { promptResult });
   const user = await createOnboardedMember(sharedBackend);
-  await renderApp({ user, services: { clock, push } });
+  const device = await renderApp({ user, services: { clock, push } });
   await pressButton('Settings');
   await pressButton(/^Reminders/);
   fireEvent(await screen.findByRole('switch', { name }), 'valueChange', true);
-  return push;
+  return { device, push };
 }
 
 it('acceptance check 11: with permission denied, a banner explains the water reminder', async () => {
-  const push = await enableReminder('Water', 'denied');
+  const { push } = await enableReminder('Water', 'denied');
 
   expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
   expect(await screen.findByRole('switch', { name: 'Water', checked: true })).toBeOnTheScreen();
@@ -43,15 +43,24 @@ it('shows a due reminder on Today when permission is denied', async () => {
 });
 
 it('opens the workout form from its notification', async () => {
-  const push = await enableReminder('Workout', 'granted');
+  const { push } = await enableReminder('Workout', 'granted');
   await waitFor(() => expect(push.pendingNotifications).toHaveLength(1));
   act(() => push.emitTap(push.pendingNotifications[0]?.data));
 
   expect(await screen.findByRole('button', { name: 'Save workout' })).toBeOnTheScreen();
 });
 
+it('opens the steps screen when its notification launches the app', async () => {
+  const { device, push } = await enableReminder('Steps', 'granted');
+  await waitFor(() => expect(push.pendingNotifications).toHaveLength(1));
+  push.launchTapData = push.pendingNotifications[0]?.data;
+  await device.launch();
+
+  expect(await screen.findByRole('button', { name: 'Save steps' })).toBeOnTheScreen();
+});
+
 it('cancels reminders at sign-out', async () => {
-  const push = await enableReminder('Water', 'granted');
+  const { push } = await enableReminder('Water', 'granted');
   await waitFor(() => expect(push.pendingNotifications).toHaveLength(3));
   await pressButton('Back');
   await pressButton('Sign out');

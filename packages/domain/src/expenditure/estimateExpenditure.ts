@@ -40,7 +40,7 @@ const WATER_FRACTION = 0.005;
 const SCALE_ERROR_KG = 0.15;
 const UNKNOWN_WEIGHT_KG = 50;
 /** The fraction of a day's water weight that remains on the next day. */
-const WATER_RETENTION = 0.65;
+const WATER_RETENTION = 0.5;
 
 const MIN_FRACTION_OF_FORMULA = 0.55;
 const MAX_FRACTION_OF_FORMULA = 1.7;

@@ -3,13 +3,13 @@ import type { DailyTotal } from '../diary';
 import type { EnergyBalanceDay } from '../expenditure';
 import { calculateMean } from '../statistics';
 import { type DailySteps, mapHighestSteps } from '../steps';
-import { TREND_LOOKBACK_DAYS, type WeightReading } from '../weightTrend';
+import type { WeightReading } from '../weightTrend';
 
 export const PROGRESS_RANGE_DAYS = [7, 30, 90] as const;
 export type ProgressRangeDays = (typeof PROGRESS_RANGE_DAYS)[number];
 
-/** The longest chart, plus the earlier readings that shape the start of its trend. */
-export const WEIGHT_WINDOW_DAYS = Math.max(...PROGRESS_RANGE_DAYS) + TREND_LOOKBACK_DAYS;
+/** The readings that the trend is fitted to, whichever range is shown. */
+export const WEIGHT_WINDOW_DAYS = Math.max(...PROGRESS_RANGE_DAYS);
 
 /** An absent value was not logged, which is not the same as zero. */
 export interface ProgressDay {

@@ -20,9 +20,6 @@ const MIN_READINGS_FOR_RATE = 3;
 /** Ridge penalty in days², so that two adjacent readings do not imply a steep slope. */
 const SLOPE_PENALTY = 12;
 
-/** Readings older than this many days before a date do not affect the trend on that date. */
-export const TREND_LOOKBACK_DAYS = TREND_BANDWIDTH_DAYS * KERNEL_CUTOFF_BANDWIDTHS;
-
 function selectNeighbours(samples: Sample[], centre: Sample, bandwidthDays: number): Sample[] {
   const maxDistance = bandwidthDays * KERNEL_CUTOFF_BANDWIDTHS;
   return samples.filter(({ dayOffset }) => Math.abs(dayOffset - centre.dayOffset) <= maxDistance);

@@ -1,0 +1,33 @@
+import * as Notifications from 'expo-notifications';
+
+import { createExpoPushService } from './createExpoPushService';
+
+const native = jest.mocked(Notifications);
+const push = createExpoPushService();
+
+beforeEach(() => jest.clearAllMocks());
+
+it.each([
+  [{ granted: true, canAskAgain: true }, 'granted'],
+  [{ granted: false, canAskAgain: true }, 'undetermined'],
+  [{ granted: false, canAskAgain: false }, 'denied'],
+])('reports the permission %j as %s', async (status, expectedPermission) => {
+  native.getPermissionsAsync.mockResolvedValue(status as never);
+  expect(await push.getPermission()).toBe(expectedPermission);
+});
+
+it('schedules 20:00 as a daily trigger on the Android channel', async () => {
+  const trigger = { type: 'daily', hour: 20, minute: 0 } as const;
+  await push.send({ id: 'reminder:water:0', title: 'Water', body: '', data: {}, trigger });
+  expect(native.scheduleNotificationAsync.mock.lastCall?.[0]).toMatchObject({
+    identifier: 'reminder:water:0',
+    trigger: { ...trigger, channelId: native.setNotificationChannelAsync.mock.lastCall?.[0] },
+  });
+});
+
+it('cancels only the notifications with the prefix', async () => {
+  const requests = [{ identifier: 'reminder:water:0' }, { identifier: 'class:1' }];
+  native.getAllScheduledNotificationsAsync.mockResolvedValue(requests as never);
+  await push.cancel('reminder:');
+  expect(native.cancelScheduledNotificationAsync.mock.calls).toEqual([['reminder:water:0']]);
+});

@@ -1,0 +1,30 @@
+import { openAuthSessionAsync } from 'expo-web-browser';
+
+import type { ApiClient } from '../api/createApiClient';
+import { createFitbitStepSource } from './createFitbitStepSource';
+
+const completeAuthorization = jest.fn(async () => 'granted');
+const source = createFitbitStepSource({
+  fitbit: {
+    startAuthorization: { mutate: async () => 'https://consent.example' },
+    completeAuthorization: { mutate: completeAuthorization },
+  },
+} as unknown as ApiClient);
+
+beforeEach(() => jest.clearAllMocks());
+
+it('submits the code and state that the consent screen returns', async () => {
+  const url = 'sorrel://fitbit?code=4%2Fa&state=s';
+  jest.mocked(openAuthSessionAsync).mockResolvedValue({ type: 'success', url });
+  expect(await source.requestAccess()).toBe('granted');
+  expect(completeAuthorization).toHaveBeenCalledWith({ code: '4/a', state: 's' });
+});
+
+it.each([{ type: 'cancel' }, { type: 'success', url: 'sorrel://fitbit' }])(
+  'reports %j as denied',
+  async (result) => {
+    jest.mocked(openAuthSessionAsync).mockResolvedValue(result as never);
+    expect(await source.requestAccess()).toBe('denied');
+    expect(completeAuthorization).not.toHaveBeenCalled();
+  },
+);
