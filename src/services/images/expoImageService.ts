@@ -23,7 +23,6 @@ async function prepareImage(sourceUri: string, region = WHOLE_IMAGE): Promise<Pr
     compress: JPEG_QUALITY,
     base64: true,
   });
-  // Garbage collection does not see the size of the native bitmaps.
   for (const nativeObject of [context, source, output]) nativeObject.release();
   return { ...file, base64 };
 }
