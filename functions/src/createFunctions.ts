@@ -8,7 +8,7 @@ import { createFitbitReturnUrl } from './fitbit/fitbitReturnUrl';
 import { createRouterHandler } from './http/createRouterHandler';
 import { runScheduledJobs } from './jobs';
 import { servePhoto } from './photos/servePhoto';
-import { apiFunctionRouter, signInFunctionRouter } from './router';
+import { apiFunctionRouter, photoAnalysisFunctionRouter, signInFunctionRouter } from './router';
 import type { ServerServices } from './services';
 
 const KIBIBYTE = 1024;
@@ -33,6 +33,14 @@ export function createFunctions(
     signIn: onRequest(
       { cors: true, memory: '512MiB', timeoutSeconds: 30, maxInstances: 10 },
       createRouterHandler({ router: signInFunctionRouter, getContext, maxBodyBytes: 4 * KIBIBYTE }),
+    ),
+    photoAnalysis: onRequest(
+      { cors: true, memory: '1GiB', timeoutSeconds: 120, concurrency: 20, maxInstances: 20 },
+      createRouterHandler({
+        router: photoAnalysisFunctionRouter,
+        getContext,
+        maxBodyBytes: 3 * MEBIBYTE,
+      }),
     ),
     photos: onRequest({ cors: true, memory: '512MiB', timeoutSeconds: 20 }, (request, response) =>
       servePhoto(getContext(), request, response),

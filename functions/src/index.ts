@@ -9,6 +9,7 @@ import { createFunctions } from './createFunctions';
 import { parseServerEnvironment } from './environment';
 import { createGoogleHealthClient } from './fitbit/createGoogleHealthClient';
 import { createSmtpMailer } from './mail/createSmtpMailer';
+import { createConfiguredAnalyzer } from './photoAnalysis/createConfiguredAnalyzer';
 import { createApnsSender } from './push/createApnsSender';
 import { createFcmSender } from './push/createFcmSender';
 import type { ServerServices } from './services';
@@ -19,7 +20,8 @@ const secrets = defineJsonSecret<Record<string, unknown>>('SORREL_SECRETS');
 setGlobalOptions({ secrets: [secrets] });
 
 function createServices(): ServerServices {
-  const environment = parseServerEnvironment({ ...process.env, ...secrets.value() });
+  const variables = { ...process.env, ...secrets.value() };
+  const environment = parseServerEnvironment(variables);
   const {
     FITBIT_CLIENT_ID: clientId,
     FITBIT_CLIENT_SECRET: clientSecret,
@@ -34,6 +36,7 @@ function createServices(): ServerServices {
         ? createGoogleHealthClient({ clientId, clientSecret, redirectUri })
         : undefined,
     mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
+    photoAnalyzer: createConfiguredAnalyzer(variables),
     pushSenders: {
       android: createFcmSender(getMessaging()),
       ios: environment.APNS && createApnsSender(environment.APNS, Date),
@@ -42,5 +45,5 @@ function createServices(): ServerServices {
   };
 }
 
-export const { api, fitbitRedirect, signIn, photos, scheduledJobs } =
+export const { api, fitbitRedirect, signIn, photoAnalysis, photos, scheduledJobs } =
   createFunctions(createServices);

@@ -15,6 +15,7 @@ import { moderationRouter } from './moderation/moderationRouter';
 import { reportsRouter } from './moderation/reportsRouter';
 import { noticesRouter } from './notices/noticesRouter';
 import { fitbitRouter } from './fitbit/fitbitRouter';
+import { photoAnalysisRouter, photoConsentRouter } from './photoAnalysis/photoAnalysisRouter';
 import { subscriptionsRouter } from './subscriptions/subscriptionsRouter';
 import { syncRouter } from './sync/syncRouter';
 import { createRouter, mergeRouters } from './trpc';
@@ -36,6 +37,7 @@ export const apiFunctionRouter = createRouter({
   fitbit: fitbitRouter,
   moderation: moderationRouter,
   notices: noticesRouter,
+  photoConsent: photoConsentRouter,
   reports: reportsRouter,
   subscriptions: subscriptionsRouter,
   sync: syncRouter,
@@ -44,6 +46,13 @@ export const apiFunctionRouter = createRouter({
 /** The `signIn` function is separate because it accepts anonymous callers and sends mail. */
 export const signInFunctionRouter = createRouter({ signIn: signInRouter });
 
+/** The `photoAnalysis` function is separate because its requests wait for a model. */
+export const photoAnalysisFunctionRouter = createRouter({ photoAnalysis: photoAnalysisRouter });
+
 /** Every procedure. A path whose first segment names a function is served by it; others by `api`. */
-export const appRouter = mergeRouters(apiFunctionRouter, signInFunctionRouter);
+export const appRouter = mergeRouters(
+  apiFunctionRouter,
+  photoAnalysisFunctionRouter,
+  signInFunctionRouter,
+);
 export type AppRouter = typeof appRouter;

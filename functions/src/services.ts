@@ -1,6 +1,7 @@
 import type { Catalog } from './catalog/catalog';
 import type { FitbitClient } from './fitbit/FitbitClient';
 import type { Mailer } from './mail/Mailer';
+import type { MealPhotoAnalyzer } from './photoAnalysis/MealPhotoAnalyzer';
 import type { PushSenders } from './push/PushSender';
 import type { EntitlementVerifier } from './subscriptions/EntitlementVerifier';
 
@@ -12,6 +13,8 @@ export interface ServerServices {
   /** Absent when the deployment has no Google Health OAuth client. */
   fitbit?: FitbitClient;
   mailer: Mailer;
+  /** Absent when the deployment has no vision endpoint. */
+  photoAnalyzer?: MealPhotoAnalyzer;
   pushSenders: PushSenders;
   /** HMAC key for sign-in codes and for the addresses in rate-limit document ids. */
   signInCodeKey: string;

@@ -4,6 +4,7 @@ import { DEV_ENTITLEMENT_PUBLIC_KEY_PEM } from '../../billing/entitlementKeys';
 import { TEST_CATALOG_DIRECTORY } from '../../catalogEnvironment';
 import { FakeClock } from '../../services/FakeClock';
 import { FakeMailer } from './FakeMailer';
+import { FakeMealPhotoAnalyzer } from './FakeMealPhotoAnalyzer';
 import { FakePushSender } from './FakePushSender';
 
 export type FakeServerServices = ReturnType<typeof createFakeServerServices>;
@@ -15,6 +16,7 @@ export function createFakeServerServices() {
     clock: new FakeClock(),
     entitlementVerifier: createJwsEntitlementVerifier(DEV_ENTITLEMENT_PUBLIC_KEY_PEM),
     mailer: new FakeMailer(),
+    photoAnalyzer: new FakeMealPhotoAnalyzer(),
     pushSenders: { android: new FakePushSender(), ios: new FakePushSender() },
     signInCodeKey: 'development-sign-in-code-key',
   };

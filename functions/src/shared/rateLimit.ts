@@ -8,6 +8,8 @@ export interface RateLimit {
   name: string;
   maxCount: number;
   windowMs: number;
+  /** The reason of the refusal; `rate_limited` by default. */
+  reason?: string;
 }
 
 interface RateLimitDocument {
@@ -18,7 +20,7 @@ interface RateLimitDocument {
 async function incrementCounter(
   { firestore, services }: ServerContext,
   reference: DocumentReference,
-  { name, maxCount, windowMs }: RateLimit,
+  { name, maxCount, windowMs, reason = 'rate_limited' }: RateLimit,
 ): Promise<void> {
   const now = services.clock.now();
   await firestore.runTransaction(async (transaction) => {
@@ -30,12 +32,20 @@ async function incrementCounter(
     if (counter.count >= maxCount) {
       throw new ApiError(
         'TOO_MANY_REQUESTS',
-        'rate_limited',
+        reason,
         `rate limit "${name}" allows ${maxCount} requests in ${windowMs} ms`,
       );
     }
     transaction.update(reference, { count: counter.count + 1 });
   });
+}
+
+function getMemberCounter(
+  { firestore }: ServerContext,
+  uid: string,
+  limit: RateLimit,
+): DocumentReference {
+  return getUserReference(firestore, uid).collection('rateLimits').doc(limit.name);
 }
 
 /** Counts one request in a fixed window, and throws `rate_limited` beyond `limit.maxCount`. */
@@ -44,8 +54,20 @@ export function enforceMemberRateLimit(
   uid: string,
   limit: RateLimit,
 ): Promise<void> {
-  const counters = getUserReference(context.firestore, uid).collection('rateLimits');
-  return incrementCounter(context, counters.doc(limit.name), limit);
+  return incrementCounter(context, getMemberCounter(context, uid, limit), limit);
+}
+
+/** Takes back one request that `enforceMemberRateLimit` counted. */
+export async function refundMemberRateLimit(
+  context: ServerContext,
+  uid: string,
+  limit: RateLimit,
+): Promise<void> {
+  const reference = getMemberCounter(context, uid, limit);
+  await context.firestore.runTransaction(async (transaction) => {
+    const counter = (await transaction.get(reference)).data() as RateLimitDocument | undefined;
+    if (counter?.count) transaction.update(reference, { count: counter.count - 1 });
+  });
 }
 
 /** As `enforceMemberRateLimit`, for a caller without an account. `subjectHash` identifies nobody. */

@@ -1,1 +1,2 @@
+export * from './photoEstimate';
 export * from './photoUpload';

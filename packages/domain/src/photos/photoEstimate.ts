@@ -35,10 +35,13 @@ export const estimatedItemSchema = z
     path: ['kcal'],
     error: 'kcal exceeds that of the same grams of pure fat',
   })
-  .refine(({ grams, protein, fat, carbs }) => protein + fat + carbs <= (grams + 1) * ROUNDING_FACTOR, {
-    path: ['grams'],
-    error: 'protein + fat + carbs exceeds grams',
-  });
+  .refine(
+    ({ grams, protein, fat, carbs }) => protein + fat + carbs <= (grams + 1) * ROUNDING_FACTOR,
+    {
+      path: ['grams'],
+      error: 'protein + fat + carbs exceeds grams',
+    },
+  );
 export type EstimatedItem = z.infer<typeof estimatedItemSchema>;
 
 export interface AnalyzedItem extends EstimatedItem {

@@ -7,6 +7,7 @@ import { foodSchema } from '../foods';
 import { groceryItemSchema } from '../grocery';
 import { habitFieldsSchema } from '../habits';
 import { foodServingSchema } from '../logging';
+import { photoConsentSchema } from '../photos';
 import { mealPlanSchema } from '../planner';
 import { profileFieldsSchema } from '../profile';
 import { ownRecipeSchema, savedRecipeSchema } from '../recipes';
@@ -29,6 +30,7 @@ const recordSchemas = {
   habit: habitFieldsSchema,
   mealPlan: mealPlanSchema,
   ownRecipe: ownRecipeSchema,
+  photoConsent: photoConsentSchema,
   profile: profileFieldsSchema,
   reminder: reminderFieldsSchema,
   savedRecipe: savedRecipeSchema,
