@@ -11,6 +11,7 @@ export { FoodTile } from './content/FoodTile';
 export { IconTile } from './content/IconTile';
 export { ListGroup } from './content/ListGroup';
 export { ListRow } from './content/ListRow';
+export { RecipeArtwork } from './content/RecipeArtwork';
 export { SectionLabel } from './content/SectionLabel';
 export { Checkbox } from './controls/Checkbox';
 export { CheckMark } from './controls/CheckMark';

@@ -1,4 +1,4 @@
-import { type CatalogSource, GENERIC_ROWS_PER_SHARD } from '@sorrel/domain';
+import { type CatalogSource, GENERIC_ROWS_PER_SHARD, selectIllustration } from '@sorrel/domain';
 
 import { type ContentFood, REFERENCE_GRAMS } from '../contentFood';
 import { loadDishes } from '../dishes/loadDishes';
@@ -7,7 +7,6 @@ import type { Source, TableFood } from '../sources/sourceTypes';
 import { type CatalogPart, createTableFiles, type IndexedFood } from './catalogPart';
 import { collapseDuplicates } from './collapseDuplicates';
 import { formatGenericName } from './displayNames';
-import { selectIllustration } from './illustrations';
 import { createPortions } from './portions';
 
 /** The boost falls from `first` to `last` along a list that starts with the most common food. */

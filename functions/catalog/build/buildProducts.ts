@@ -4,13 +4,13 @@ import {
   MAX_BRAND_LENGTH,
   scaleNutrients,
   type SearchDocument,
+  selectIllustration,
 } from '@sorrel/domain';
 
 import { BRANDED_ROWS_PER_SHARD, SHARD_BARCODES_FILE_NAME } from '../../src/catalog/layout';
 import type { Source, TableFood } from '../sources/sourceTypes';
 import { type CatalogPart, createTableFiles, type IndexedFood } from './catalogPart';
 import { convertUpperCaseWords, formatBrandedName } from './displayNames';
-import { selectIllustration } from './illustrations';
 import { createPortions } from './portions';
 
 const TABLE_BASIS_AMOUNT = 100;

@@ -1,4 +1,10 @@
-import { type CatalogSource, type Food, type RestaurantMenu, tokenize } from '@sorrel/domain';
+import {
+  type CatalogSource,
+  type Food,
+  type RestaurantMenu,
+  selectIllustration,
+  tokenize,
+} from '@sorrel/domain';
 
 import {
   BRANDED_ROWS_PER_SHARD,
@@ -8,7 +14,6 @@ import {
 import type { MenuItem, Source } from '../sources/sourceTypes';
 import { type CatalogPart, createTableFiles, type IndexedFood } from './catalogPart';
 import { formatBrandedName } from './displayNames';
-import { selectIllustration } from './illustrations';
 import { createPortions } from './portions';
 
 /** Main dishes first. A category that is not listed comes after these. */

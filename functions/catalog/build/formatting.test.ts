@@ -1,5 +1,6 @@
+import { selectIllustration } from '@sorrel/domain';
+
 import { formatBrandedName, formatGenericName } from './displayNames';
-import { selectIllustration } from './illustrations';
 import { createPortions } from './portions';
 
 it.each([

@@ -3,7 +3,6 @@ import {
   FieldValue,
   type Firestore,
   type Query,
-  type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 
 import { queryBlockers } from '../blocks/blockList';
@@ -17,24 +16,11 @@ import {
 } from '../moderation/caseDocument';
 import { getDecisions } from '../moderation/decisionLog';
 import { getSuspensions } from '../moderation/suspensions';
+import { drainQuery } from '../shared/drainQuery';
 import { deleteComment } from './comments';
 import { getComments, getLikes, getRecipes } from './documents';
 import { setLike } from './likes';
 import { unpublishRecipes } from './publishRecipe';
-
-const PAGE_SIZE = 25;
-
-/** `processMatch` has to make its document stop matching `query`. */
-async function drainQuery<Data>(
-  query: Query<Data>,
-  processMatch: (snapshot: QueryDocumentSnapshot<Data>) => Promise<unknown>,
-): Promise<void> {
-  for (;;) {
-    const { docs } = await query.limit(PAGE_SIZE).get();
-    await Promise.all(docs.map(processMatch));
-    if (docs.length < PAGE_SIZE) return;
-  }
-}
 
 function deleteCommentById(firestore: Firestore, commentId: string): Promise<void> {
   return firestore.runTransaction((transaction) =>

@@ -1,14 +1,18 @@
 import { pullRequestSchema, pushRequestSchema } from '@sorrel/domain';
 
+import { updateAuthorName } from '../community/updateAuthorName';
 import { createRouter, memberProcedure } from '../trpc';
 import { pushRecords } from './pushRecords';
 import { pullRecords } from './readRecords';
 
 /** The owner of every record is the verified caller: no input names an account. */
 export const syncRouter = createRouter({
-  push: memberProcedure
-    .input(pushRequestSchema)
-    .mutation(({ ctx, input }) => pushRecords(ctx, ctx.caller.uid, input.records)),
+  push: memberProcedure.input(pushRequestSchema).mutation(async ({ ctx, input }) => {
+    const response = await pushRecords(ctx, ctx.caller.uid, input.records);
+    if (input.records.some(({ type }) => type === 'profile'))
+      await updateAuthorName(ctx.firestore, ctx.caller.uid);
+    return response;
+  }),
 
   pull: memberProcedure
     .input(pullRequestSchema)

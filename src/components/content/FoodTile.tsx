@@ -1,13 +1,10 @@
-import { illustrationIdSchema } from '@sorrel/domain';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radius, sizes, TONES, useTheme } from '@/theme';
 
-import { ILLUSTRATIONS } from './illustrations';
-
-const illustrationSchema = illustrationIdSchema.catch('fork_and_knife_with_plate');
+import { getIllustration } from './illustrations';
 
 interface FoodTileProps {
   /** An `IllustrationId`; an absent or unknown id shows a plate. */
@@ -26,7 +23,7 @@ export function FoodTile({
   style,
 }: FoodTileProps): ReactElement {
   const { colors } = useTheme();
-  const [source, tone] = ILLUSTRATIONS[illustrationSchema.parse(illustration)];
+  const [source, tone] = getIllustration(illustration);
   const imageSize = Math.round(size * 0.68);
   return (
     <View

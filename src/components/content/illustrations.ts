@@ -1,9 +1,9 @@
-import type { IllustrationId } from '@sorrel/domain';
+import { type IllustrationId, illustrationIdSchema } from '@sorrel/domain';
 
 import type { Tone } from '@/theme';
 
 /** Bundled asset and tile tone of each illustration. Fluent Emoji, © Microsoft, MIT licence. */
-export const ILLUSTRATIONS: Record<IllustrationId, [source: number, tone: Tone]> = {
+const ILLUSTRATIONS: Record<IllustrationId, [source: number, tone: Tone]> = {
   red_apple: [require('@lobehub/fluent-emoji-3d/assets/1f34e.webp'), 'accent'],
   green_apple: [require('@lobehub/fluent-emoji-3d/assets/1f34f.webp'), 'carbs'],
   pear: [require('@lobehub/fluent-emoji-3d/assets/1f350.webp'), 'carbs'],
@@ -139,3 +139,10 @@ export const ILLUSTRATIONS: Record<IllustrationId, [source: number, tone: Tone]>
     'primary',
   ],
 };
+
+const illustrationSchema = illustrationIdSchema.catch('fork_and_knife_with_plate');
+
+/** Returns the image and tone of an `IllustrationId`, or of a plate for an absent or unknown id. */
+export function getIllustration(id: string | undefined): (typeof ILLUSTRATIONS)[IllustrationId] {
+  return ILLUSTRATIONS[illustrationSchema.parse(id)];
+}

@@ -1,10 +1,17 @@
-import { calculateRecipeNutrients, createIngredient, type Ingredient } from '@sorrel/domain';
+import {
+  calculateRecipeNutrients,
+  createIngredient,
+  type Ingredient,
+  PROFILE_RECORD_ID,
+} from '@sorrel/domain';
 import { millisecondsInHour } from 'date-fns/constants';
 
+import { createSampleProfile, toSeedEnvelope } from '../../../dev/seed/sampleMember';
 import { PUBLISH_RATE_LIMIT } from '../../../functions/src/community/communityRouter';
 import { readPhoto } from '../../../functions/src/photos/photoStore';
 import { createTestBackend, type TestBackend, type TestUser } from '../../support/backend';
 import {
+  addTestComment,
   createTestIngredients,
   createTestRecipe,
   listFeedTitles,
@@ -116,6 +123,21 @@ it('shows the display name and no contact detail', async () => {
   const published = await readRecipe(await publishTestRecipe(author));
   expect(published.author).toEqual({ id: author.uid, name: 'Meera' });
   expect(JSON.stringify(published)).not.toMatch(/@|900123/);
+});
+
+it('renames the recipes and comments of a member who changes their display name', async () => {
+  const recipeId = await publishTestRecipe(author);
+  await addTestComment(author, recipeId);
+  const data = createSampleProfile('2027-01-01', { displayName: 'M.' });
+  const record = { type: 'profile', id: PROFILE_RECORD_ID, data } as const;
+  await author.api.sync.push({
+    records: [toSeedEnvelope(record, backend.services.clock.now() + 1)],
+  });
+  const { items: comments } = await reader.api.community.listComments({ recipeId });
+  expect([await readRecipe(recipeId), ...comments].map((post) => post.author.name)).toEqual([
+    'M.',
+    'M.',
+  ]);
 });
 
 it.each(['meera@example.com', 'Call +44 7700 900123'])(

@@ -10,6 +10,7 @@ import {
   Column,
   IconButton,
   MacroChips,
+  RecipeArtwork,
   Row,
   Skeleton,
   Text,
@@ -20,7 +21,6 @@ import { useServices } from '@/services/ServicesContext';
 import { sizes, spacing } from '@/theme';
 
 import type { RecipeScreenName } from '../hooks/useOpenRecipe';
-import { RecipeArtwork } from './RecipeArtwork';
 import { RecipeReactions } from './RecipeReactions';
 
 const AVATAR_SIZE = 28;
@@ -46,7 +46,7 @@ export const FeedCard = memo(function FeedCard({
       {/* The title is the accessible control for the same action. */}
       <Touchable aria-hidden accessible={false} onPress={openRecipe}>
         <RecipeArtwork
-          illustration={recipe.illustration}
+          recipe={recipe}
           photoUri={photoId && photoHost.getPhotoUri(photoId, 'full')}
         />
       </Touchable>

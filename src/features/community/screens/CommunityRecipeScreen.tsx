@@ -4,14 +4,23 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Card, Column, IconButton, NutrientTiles, Row, Screen, Text } from '@/components';
+import {
+  Avatar,
+  Card,
+  Column,
+  IconButton,
+  NutrientTiles,
+  RecipeArtwork,
+  Row,
+  Screen,
+  Text,
+} from '@/components';
 import { formatDate } from '@/locales/format';
 import { useServices } from '@/services/ServicesContext';
 
 import { LatestComments } from '../components/LatestComments';
 import { ModerationBanner } from '../components/ModerationBanner';
 import { PublishedRecipeLoader } from '../components/PublishedRecipeLoader';
-import { RecipeArtwork } from '../components/RecipeArtwork';
 import { RecipeMenu } from '../components/RecipeMenu';
 import { RecipeReactions } from '../components/RecipeReactions';
 import { useSaveAction } from '../hooks/useSaveAction';
@@ -44,7 +53,7 @@ function CommunityRecipe({ published }: { published: PublishedRecipe }): ReactEl
       <ModerationBanner status={published.moderationStatus} />
       <Card isFlush>
         <RecipeArtwork
-          illustration={recipe.illustration}
+          recipe={recipe}
           photoUri={photoId && photoHost.getPhotoUri(photoId, 'full')}
         />
       </Card>

@@ -17,6 +17,7 @@ import {
   ListGroup,
   ListRow,
   MacroChips,
+  RecipeArtwork,
   Screen,
   Text,
 } from '@/components';
@@ -26,7 +27,6 @@ import { spacing } from '@/theme';
 
 import { useListOwnRecipesQuery } from '../api';
 import { ModerationBanner } from '../components/ModerationBanner';
-import { RecipeArtwork } from '../components/RecipeArtwork';
 import { usePublishRecipe } from '../hooks/usePublishRecipe';
 
 function SharingFacts({ hasPhoto }: { hasPhoto: boolean }): ReactElement {
@@ -89,7 +89,7 @@ function ShareRecipe({ recipe }: { recipe: OwnRecipe }): ReactElement {
     >
       {summary && <ModerationBanner status={summary.moderationStatus} />}
       <Card isFlush>
-        <RecipeArtwork illustration={recipe.illustration} />
+        <RecipeArtwork recipe={recipe} />
         <Column gap="sm" style={styles.preview}>
           <Text variant="heading">{recipe.title}</Text>
           <MacroChips nutrients={calculateRecipeNutrients(recipe)} showsKcal />

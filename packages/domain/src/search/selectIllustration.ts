@@ -1,4 +1,5 @@
-import { extractTerms, type IllustrationId } from '@sorrel/domain';
+import type { IllustrationId } from '../foods';
+import { extractTerms } from './tokenize';
 
 const ILLUSTRATION_KEYWORDS: Partial<Record<IllustrationId, string>> = {
   red_apple: 'apple applesauce fruit',
