@@ -1,3 +1,4 @@
+export * from './copyEntries';
 export * from './customFood';
 export * from './defaultSlot';
 export * from './foodServing';

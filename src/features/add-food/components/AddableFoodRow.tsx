@@ -1,43 +1,41 @@
-import type { FoodServing } from '@sorrel/domain';
-import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactElement } from 'react';
+import type { Food, FoodServing } from '@sorrel/domain';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components';
 import { FoodRow } from '@/components/food';
 
-export interface ServingHandlers {
+import { AddButton } from './AddButton';
+
+export interface ServingActions {
   /** Opens the amount editor. */
   onOpen: (serving: FoodServing) => void;
   /** Adds the serving to the draft as it is. */
   onAdd: (serving: FoodServing) => void;
+  isAdded: (food: Food) => boolean;
 }
 
-interface AddableFoodRowProps extends ServingHandlers {
+interface AddableFoodRowProps {
   serving: FoodServing;
+  actions: ServingActions;
   origin?: string | null;
 }
 
-export const AddableFoodRow = memo(function AddableFoodRow({
-  serving,
-  origin,
-  onOpen,
-  onAdd,
-}: AddableFoodRowProps): ReactElement {
+export function AddableFoodRow({ serving, actions, origin }: AddableFoodRowProps): ReactElement {
   const { t } = useTranslation('addFood');
+  const { name } = serving.food;
   return (
     <FoodRow
       {...serving}
       origin={origin}
-      onPress={() => onOpen(serving)}
+      onPress={() => actions.onOpen(serving)}
       trailing={
-        <IconButton
-          variant="tinted"
-          icon={Plus}
-          label={t('draft.addFood', { name: serving.food.name })}
-          onPress={() => onAdd(serving)}
+        <AddButton
+          label={t('draft.addFood', { name })}
+          doneLabel={t('draft.added', { name })}
+          isDone={actions.isAdded(serving.food)}
+          onPress={() => actions.onAdd(serving)}
         />
       }
     />
   );
-});
+}

@@ -1,39 +1,23 @@
-import { type FoodServing, MAX_MEAL_TEXT_LENGTH } from '@sorrel/domain';
+import { MAX_MEAL_TEXT_LENGTH } from '@sorrel/domain';
 import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { playSelectionHaptic, SearchField } from '@/components';
-import { CatalogNotice, SheetScrollView } from '@/components/food';
-import { useMemberFoods } from '@/store/foods';
+import { SearchField } from '@/components';
 import { spacing } from '@/theme';
 
-import { AddableFoodRow } from '../components/AddableFoodRow';
 import { FoodDetailsSheet } from '../components/FoodDetailsSheet';
-import { DraftItemList } from '../draft/DraftItemList';
 import type { TypedMealDraft } from '../draft/useMealDraft';
-import { useTextSearch } from './useTextSearch';
+import { useServingActions } from '../hooks/useServingActions';
+import { SearchContent } from './SearchContent';
 
 export function SearchTab({ draft }: { draft: TypedMealDraft }): ReactElement {
   const { t } = useTranslation('addFood');
   const [text, setText] = useState('');
-  const [openServing, setOpenServing] = useState<FoodServing | null>(null);
-  const memberFoods = useMemberFoods();
-  const search = useTextSearch(useDeferredValue(text.trim()), memberFoods, draft);
-  const { addItem } = draft;
-
-  const addServing = useCallback(
-    (serving: FoodServing) => {
-      playSelectionHaptic();
-      addItem(serving);
-      setText('');
-    },
-    [addItem],
-  );
-  const openDetails = useCallback((serving: FoodServing) => {
-    Keyboard.dismiss();
-    setOpenServing(serving);
-  }, []);
+  // A keystroke renders only the field; searching and the lists follow at a lower priority.
+  const deferredText = useDeferredValue(text.trim());
+  const clearText = useCallback(() => setText(''), []);
+  const { actions, details } = useServingActions(draft, clearText);
 
   return (
     <>
@@ -44,23 +28,8 @@ export function SearchTab({ draft }: { draft: TypedMealDraft }): ReactElement {
         onChangeText={setText}
         style={styles.field}
       />
-      <SheetScrollView>
-        <CatalogNotice {...search.catalog} />
-        {draft.items.length > 0 && <DraftItemList items={draft.items} draft={draft} />}
-        {search.results.map((serving) => (
-          <AddableFoodRow
-            key={serving.food.id}
-            serving={serving}
-            onOpen={openDetails}
-            onAdd={addServing}
-          />
-        ))}
-      </SheetScrollView>
-      <FoodDetailsSheet
-        serving={openServing}
-        onClose={() => setOpenServing(null)}
-        onAdd={addServing}
-      />
+      <SearchContent text={deferredText} draft={draft} actions={actions} onChangeText={setText} />
+      <FoodDetailsSheet {...details} />
     </>
   );
 }

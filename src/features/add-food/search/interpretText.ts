@@ -59,7 +59,10 @@ export function interpretText(text: string, context: InterpretationContext): Int
   const [firstItem] = parsedItems;
 
   if (parsedItems.length > 1 && items.length > 0) {
-    return { ...NO_MEAL, items, unresolvedItems, query: text };
+    // With an unknown word, the text may be one name, such as "ben and jerry's".
+    const hasAmount = parsedItems.some((item) => item.food && item.hasAmount);
+    const query = unresolvedItems.length > 0 && !hasAmount ? text : '';
+    return { ...NO_MEAL, items, unresolvedItems, query };
   }
   if (parsedItems.length === 1 && firstItem?.food && firstItem.hasAmount) {
     return { ...NO_MEAL, items, query: firstItem.query, amount: firstItem.amount };

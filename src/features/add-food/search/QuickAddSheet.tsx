@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  createQuickAddServing,
+  MAX_FOOD_NAME_LENGTH,
+  QUICK_ADD_KCAL_LIMITS,
+  type QuickAddFields,
+  quickAddFieldsSchema,
+  TYPED_MACRO_LIMITS,
+} from '@sorrel/domain';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, FormNumberField, FormTextField, Sheet } from '@/components';
+import type { MealDraft } from '@/components/food';
+
+import { MacroFields } from '../components/MacroFields';
+
+interface QuickAddFormProps {
+  submitLabel: string;
+  onDirtyChange: (isDirty: boolean) => void;
+  onSubmit: (fields: QuickAddFields) => Promise<void>;
+}
+
+interface QuickAddSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  draft: MealDraft;
+}
+
+function QuickAddForm({ submitLabel, onDirtyChange, onSubmit }: QuickAddFormProps): ReactElement {
+  const { t } = useTranslation(['addFood', 'common']);
+  const { control, handleSubmit, formState } = useForm<QuickAddFields>({
+    resolver: zodResolver(quickAddFieldsSchema),
+    defaultValues: { name: '' },
+  });
+  const { isDirty } = formState;
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+
+  return (
+    <>
+      <FormNumberField
+        autoFocus
+        control={control}
+        name="kcal"
+        label={t('common:nutrients.kcal')}
+        suffix={t('common:units.kcal')}
+        limits={QUICK_ADD_KCAL_LIMITS}
+      />
+      <MacroFields control={control} limits={TYPED_MACRO_LIMITS} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('quickAdd.name')}
+        placeholder={t('quickAdd.namePlaceholder')}
+        maxLength={MAX_FOOD_NAME_LENGTH}
+      />
+      <Button label={submitLabel} onPress={handleSubmit(onSubmit)} />
+    </>
+  );
+}
+
+/** Logs calories without a food, together with whatever the draft holds. */
+export function QuickAddSheet({ isOpen, onClose, draft }: QuickAddSheetProps): ReactElement {
+  const { t } = useTranslation('addFood');
+  const [isDirty, setIsDirty] = useState(false);
+  const title = t('quickAdd.title');
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={title} hasUnsavedChanges={isDirty}>
+      <QuickAddForm
+        submitLabel={t('draft.log', { count: draft.items.length + 1 })}
+        onDirtyChange={setIsDirty}
+        onSubmit={async (fields) => {
+          await draft.log([createQuickAddServing(fields, title)]);
+          onClose();
+        }}
+      />
+    </Sheet>
+  );
+}

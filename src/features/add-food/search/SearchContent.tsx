@@ -1,0 +1,77 @@
+import { memo, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CatalogNotice, SheetScrollView } from '@/components/food';
+import { useMemberFoods } from '@/store/foods';
+
+import type { ServingActions } from '../components/AddableFoodRow';
+import { CustomFoodSheet } from '../custom-foods/CustomFoodSheet';
+import { DraftItemList } from '../draft/DraftItemList';
+import type { TypedMealDraft } from '../draft/useMealDraft';
+import { MoreActions } from './MoreActions';
+import { SearchResults } from './SearchResults';
+import { Suggestions } from './Suggestions';
+import { TypedMeal } from './TypedMeal';
+import { useTextSearch } from './useTextSearch';
+
+interface SearchContentProps {
+  text: string;
+  draft: TypedMealDraft;
+  actions: ServingActions;
+  onChangeText: (text: string) => void;
+}
+
+export const SearchContent = memo(function SearchContent({
+  text,
+  draft,
+  actions,
+  onChangeText,
+}: SearchContentProps): ReactElement {
+  const { t } = useTranslation('addFood');
+  const memberFoods = useMemberFoods();
+  const search = useTextSearch(text, memberFoods, draft);
+  const [newFoodName, setNewFoodName] = useState<string | null>(null);
+  const isSearching = search.query !== '';
+
+  return (
+    <>
+      <SheetScrollView>
+        <CatalogNotice {...search.catalog} />
+        <TypedMeal interpretation={search} draft={draft} />
+        {!isSearching && draft.addedItems.length > 0 && (
+          <DraftItemList title={t('draft.title')} items={draft.addedItems} draft={draft} />
+        )}
+        {isSearching ? (
+          <SearchResults
+            search={search}
+            actions={actions}
+            getUsualAmount={memberFoods.getUsualAmount}
+            onCreateFood={setNewFoodName}
+          />
+        ) : (
+          <>
+            <Suggestions
+              key={draft.slot}
+              memberFoods={memberFoods}
+              draft={draft}
+              actions={actions}
+              onTryExample={text === '' ? onChangeText : undefined}
+            />
+            <MoreActions
+              memberFoods={memberFoods}
+              draft={draft}
+              actions={actions}
+              onCreateFood={() => setNewFoodName('')}
+            />
+          </>
+        )}
+      </SheetScrollView>
+      <CustomFoodSheet
+        isOpen={newFoodName !== null}
+        onClose={() => setNewFoodName(null)}
+        initialValues={{ name: newFoodName ?? '' }}
+        onSaved={(food) => actions.onAdd({ food, amount: memberFoods.getUsualAmount(food) })}
+      />
+    </>
+  );
+});

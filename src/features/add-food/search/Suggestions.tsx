@@ -1,0 +1,78 @@
+import type { FoodServing } from '@sorrel/domain';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Chip, Column, FoodTile, ListGroup, Row, SkeletonList, Text } from '@/components';
+import type { MealDraft } from '@/components/food';
+import { useCurrentDate } from '@/store';
+import type { MemberFoods } from '@/store/foods';
+
+import type { ServingActions } from '../components/AddableFoodRow';
+import { OneTapRow } from './OneTapRow';
+import { selectSuggestions } from './selectSuggestions';
+
+const EXAMPLES = ['meal', 'weight', 'calories'] as const;
+
+interface SuggestionsProps {
+  memberFoods: MemberFoods;
+  draft: MealDraft;
+  actions: ServingActions;
+  onTryExample?: (text: string) => void;
+}
+
+function TypingTip({ onTryExample }: { onTryExample: (text: string) => void }): ReactElement {
+  const { t } = useTranslation('addFood');
+  return (
+    <Card tone="primary">
+      <Row gap="md">
+        <FoodTile illustration="cooking" />
+        <Column flex={1} gap="none">
+          <Text variant="rowTitle">{t('search.tipTitle')}</Text>
+          <Text variant="supporting">{t('search.tipMessage')}</Text>
+        </Column>
+      </Row>
+      <Row wrap>
+        {EXAMPLES.map((example) => t(`search.examples.${example}`)).map((text) => (
+          <Chip key={text} label={text} onPress={() => onTryExample(text)} />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+/** What the member can log without typing. */
+export function Suggestions({ memberFoods, draft, actions, onTryExample }: SuggestionsProps): ReactElement {
+  const { t } = useTranslation('addFood');
+  const currentDate = useCurrentDate();
+  const { slot } = draft;
+  const { usualChoices, recentServings } = useMemo(
+    () => selectSuggestions(memberFoods, slot, currentDate),
+    [memberFoods, slot, currentDate],
+  );
+  if (memberFoods.isLoading) return <SkeletonList />;
+
+  const renderServings = (title: string, servings: readonly FoodServing[]): ReactElement | false =>
+    servings.length > 0 && (
+      <ListGroup title={title}>
+        {servings.map((serving) => (
+          <OneTapRow key={serving.food.id} servings={[serving]} draft={draft} actions={actions} />
+        ))}
+      </ListGroup>
+    );
+  const isNewSlot = usualChoices.length === 0;
+
+  return (
+    <>
+      {isNewSlot && draft.items.length === 0 && onTryExample && <TypingTip onTryExample={onTryExample} />}
+      {!isNewSlot && (
+        <ListGroup title={t(`usual.titles.${slot}`)}>
+          {usualChoices.map(({ key, ...choice }) => (
+            <OneTapRow key={key} {...choice} draft={draft} actions={actions} />
+          ))}
+        </ListGroup>
+      )}
+      {renderServings(t('favorites.title'), memberFoods.favorites)}
+      {renderServings(t('usual.recent'), recentServings)}
+    </>
+  );
+}
