@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { CopyMenu } from '@/features/add-food/copy/CopyMenu';
 import { NextClassCard } from '@/features/classes/components/NextClassCard';
 import { TodayCoachCard } from '@/features/coaching/components/TodayCoachCard';
 import { HabitCard } from '@/features/habits/components/HabitCard';
@@ -31,6 +32,7 @@ export function TodayTab(): ReactElement {
           <UnreadNoticesCard />
         </>
       }
+      MealActions={CopyMenu}
       stepsCard={<StepsCard />}
       habitCard={<HabitCard />}
       bottomCards={

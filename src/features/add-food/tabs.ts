@@ -3,6 +3,7 @@ import type { FunctionComponent } from 'react';
 import type { AddFoodTabId, AddFoodTabProps } from '@/components/food';
 
 import type { TypedMealDraft } from './draft/useMealDraft';
+import { RestaurantsTab } from './restaurants/RestaurantsTab';
 import { SearchTab } from './search/SearchTab';
 
 export type TabComponents = Partial<
@@ -12,4 +13,5 @@ export type TabComponents = Partial<
 /** The tabs of this feature. Navigation passes in Recipes; `TabRow` decides the order. */
 export const OWN_TABS: TabComponents = {
   search: SearchTab,
+  restaurants: RestaurantsTab,
 };

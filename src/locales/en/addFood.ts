@@ -132,7 +132,12 @@ export const addFood = {
   },
   copy: {
     open: 'Copy options for {{slot}}',
-    modes: { mealTo: 'Copy this meal to…', mealFrom: 'Copy a meal from…', dayTo: 'Copy the whole day to…', dayFrom: 'Copy a whole day from…' },
+    modes: {
+      mealTo: 'Copy this meal to…',
+      mealFrom: 'Copy a meal from…',
+      dayTo: 'Copy the whole day to…',
+      dayFrom: 'Copy a whole day from…',
+    },
     dateLabels: { to: 'Copy to', from: 'Copy from' },
     confirmEmpty: 'Copy foods',
     confirm_one: 'Copy {{count}} food',

@@ -9,7 +9,11 @@ export interface CopyTarget {
 }
 
 /** Returns new entries in the original order. A photo shows one occasion, so it is not copied. */
-export function copyEntries(entries: readonly FoodEntry[], target: CopyTarget, now: number): FoodEntry[] {
+export function copyEntries(
+  entries: readonly FoodEntry[],
+  target: CopyTarget,
+  now: number,
+): FoodEntry[] {
   return [...entries]
     .sort((left, right) => left.loggedAt - right.loggedAt)
     .map(({ food, amount, slot }, index) => ({

@@ -33,7 +33,12 @@ export function CardList<Item extends { id: string }>({
   const styles = useStyles();
   const contentStyle = useSheetContentStyle();
   const rows = sections.flatMap(({ title, items }) =>
-    items.map((item, index) => ({ item, title, isFirst: index === 0, isLast: index === items.length - 1 })),
+    items.map((item, index) => ({
+      item,
+      title,
+      isFirst: index === 0,
+      isLast: index === items.length - 1,
+    })),
   );
 
   function renderRow({ item: row }: ListRenderItemInfo<CardRow<Item>>): ReactElement {

@@ -1,8 +1,25 @@
-import { addLocalDays, copyEntries, type LocalDate, type MealSlot, sumServingNutrients } from '@sorrel/domain';
+import {
+  addLocalDays,
+  copyEntries,
+  type LocalDate,
+  type MealSlot,
+  sumServingNutrients,
+} from '@sorrel/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, DateField, FoodTile, ListGroup, ListRow, playImpactHaptic, SkeletonList, SlotPicker, useToast } from '@/components';
+import {
+  Banner,
+  Button,
+  DateField,
+  FoodTile,
+  ListGroup,
+  ListRow,
+  playImpactHaptic,
+  SkeletonList,
+  SlotPicker,
+  useToast,
+} from '@/components';
 import { formatKcal, formatRelativeDate } from '@/locales/format';
 import { useServices } from '@/services/ServicesContext';
 import { useCurrentDate, useRecordActions, useRecordsOnDate } from '@/store';
@@ -30,12 +47,17 @@ export function CopyForm({ origin, scope, direction, onDone }: CopyFormProps): R
   const showToast = useToast();
   const currentDate = useCurrentDate();
   const isCopyToToday = direction === 'to' && origin.date !== currentDate;
-  const [choice, setChoice] = useState({ ...origin, date: isCopyToToday ? currentDate : addLocalDays(origin.date, -1) });
+  const [choice, setChoice] = useState({
+    ...origin,
+    date: isCopyToToday ? currentDate : addLocalDays(origin.date, -1),
+  });
   const [isCopying, setIsCopying] = useState(false);
   const [source, target] = direction === 'to' ? [origin, choice] : [choice, origin];
   const isWholeDay = scope === 'day';
   const { records, isLoading } = useRecordsOnDate('foodEntry', source.date);
-  const entries = records.map(({ data }) => data).filter(({ slot }) => isWholeDay || slot === source.slot);
+  const entries = records
+    .map(({ data }) => data)
+    .filter(({ slot }) => isWholeDay || slot === source.slot);
   const [firstEntry] = entries;
   const isSameLocation = source.date === target.date && source.slot === target.slot;
 
@@ -44,14 +66,17 @@ export function CopyForm({ origin, scope, direction, onDone }: CopyFormProps): R
     const copies = copyEntries(entries, isWholeDay ? { date: target.date } : target, clock.now());
     const onUndo = await actions.writeRecords(copies.map((data) => ({ type: 'foodEntry', data })));
     const destination =
-      target.date === source.date ? t(`common:slots.${target.slot}`) : formatRelativeDate(target.date, currentDate);
+      target.date === source.date
+        ? t(`common:slots.${target.slot}`)
+        : formatRelativeDate(target.date, currentDate);
     playImpactHaptic();
     showToast({ message: t('copy.copied', { count: copies.length, destination }), onUndo });
     onDone();
   }
 
   function renderPreview(): ReactElement {
-    if (isSameLocation) return <Banner message={t(isWholeDay ? 'copy.sameDay' : 'copy.sameTarget')} />;
+    if (isSameLocation)
+      return <Banner message={t(isWholeDay ? 'copy.sameDay' : 'copy.sameTarget')} />;
     if (isLoading) return <SkeletonList rowCount={1} />;
     if (!firstEntry) return <Banner message={t('copy.nothing')} />;
     return (
@@ -73,7 +98,9 @@ export function CopyForm({ origin, scope, direction, onDone }: CopyFormProps): R
         maxDate={currentDate}
         onChange={(date) => setChoice({ ...choice, date })}
       />
-      {!isWholeDay && <SlotPicker value={choice.slot} onChange={(slot) => setChoice({ ...choice, slot })} />}
+      {!isWholeDay && (
+        <SlotPicker value={choice.slot} onChange={(slot) => setChoice({ ...choice, slot })} />
+      )}
       {renderPreview()}
       <Button
         label={firstEntry ? t('copy.confirm', { count: entries.length }) : t('copy.confirmEmpty')}

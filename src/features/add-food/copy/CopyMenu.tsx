@@ -34,19 +34,33 @@ export function CopyMenu({ date, slot, hasEntries }: CopyMenuProps): ReactElemen
 
   return (
     <>
-      <IconButton variant="plain" icon={Ellipsis} label={t('copy.open', { slot: slotName })} onPress={() => setIsMenuOpen(true)} />
+      <IconButton
+        variant="plain"
+        icon={Ellipsis}
+        label={t('copy.open', { slot: slotName })}
+        onPress={() => setIsMenuOpen(true)}
+      />
       <MenuSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         title={slotName}
-        actions={COPY_MODES.filter(({ direction }) => hasEntries || direction === 'from').map((copyMode) => ({
-          icon: copyMode.icon,
-          label: t(`copy.modes.${copyMode.id}`),
-          onPress: () => setMode(copyMode),
-        }))}
+        actions={COPY_MODES.filter(({ direction }) => hasEntries || direction === 'from').map(
+          (copyMode) => ({
+            icon: copyMode.icon,
+            label: t(`copy.modes.${copyMode.id}`),
+            onPress: () => setMode(copyMode),
+          }),
+        )}
       />
       <Sheet isOpen={mode !== null} onClose={closeForm} title={mode && t(`copy.modes.${mode.id}`)}>
-        {mode && <CopyForm origin={{ date, slot }} scope={mode.scope} direction={mode.direction} onDone={closeForm} />}
+        {mode && (
+          <CopyForm
+            origin={{ date, slot }}
+            scope={mode.scope}
+            direction={mode.direction}
+            onDone={closeForm}
+          />
+        )}
       </Sheet>
     </>
   );

@@ -26,7 +26,9 @@ export function CustomFoodListSheet({
 }: CustomFoodListSheetProps): ReactElement {
   const { t } = useTranslation('addFood');
   const [editor, setEditor] = useState<{ food?: Food } | null>(null);
-  const foods = [...memberFoods.customFoods].sort((left, right) => left.name.localeCompare(right.name));
+  const foods = [...memberFoods.customFoods].sort((left, right) =>
+    left.name.localeCompare(right.name),
+  );
 
   function renderFood(food: Food): ReactElement {
     const serving = { food, amount: memberFoods.getUsualAmount(food) };
@@ -39,7 +41,11 @@ export function CustomFoodListSheet({
           onSelect(serving);
         }}
         trailing={
-          <IconButton icon={Pencil} label={t('custom.edit', { name: food.name })} onPress={() => setEditor({ food })} />
+          <IconButton
+            icon={Pencil}
+            label={t('custom.edit', { name: food.name })}
+            onPress={() => setEditor({ food })}
+          />
         }
       />
     );
@@ -60,7 +66,11 @@ export function CustomFoodListSheet({
           }
         />
       </Sheet>
-      <CustomFoodSheet isOpen={editor !== null} onClose={() => setEditor(null)} food={editor?.food} />
+      <CustomFoodSheet
+        isOpen={editor !== null}
+        onClose={() => setEditor(null)}
+        food={editor?.food}
+      />
     </>
   );
 }

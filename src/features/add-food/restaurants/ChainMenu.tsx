@@ -11,7 +11,17 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { Chip, Column, EmptyState, IconButton, QueryPlaceholder, Row, SearchField, Text, useBackHandler } from '@/components';
+import {
+  Chip,
+  Column,
+  EmptyState,
+  IconButton,
+  QueryPlaceholder,
+  Row,
+  SearchField,
+  Text,
+  useBackHandler,
+} from '@/components';
 import { formatKcal } from '@/locales/format';
 import { useRestaurantMenuQuery } from '@/store/catalog';
 import { spacing } from '@/theme';
@@ -84,9 +94,15 @@ export function ChainMenu({ chain, draft, onBack }: ChainMenuProps): ReactElemen
         <Chip
           role="checkbox"
           icon={Target}
-          label={maxKcal === undefined ? t('restaurants.fits') : t('restaurants.fitsSummary', { kcal: formatKcal(maxKcal) })}
+          label={
+            maxKcal === undefined
+              ? t('restaurants.fits')
+              : t('restaurants.fitsSummary', { kcal: formatKcal(maxKcal) })
+          }
           isSelected={maxKcal !== undefined}
-          onPress={() => setMaxKcal(maxKcal === undefined ? Math.max(draft.remainingKcal, 0) : undefined)}
+          onPress={() =>
+            setMaxKcal(maxKcal === undefined ? Math.max(draft.remainingKcal, 0) : undefined)
+          }
         />
         {!query &&
           categories.length > 1 &&
@@ -103,7 +119,11 @@ export function ChainMenu({ chain, draft, onBack }: ChainMenuProps): ReactElemen
         key={categoryName}
         sections={sections}
         renderItem={(food) => (
-          <AddableFoodRow serving={{ food, amount: getDefaultAmount(food) }} origin={null} actions={actions} />
+          <AddableFoodRow
+            serving={{ food, amount: getDefaultAmount(food) }}
+            origin={null}
+            actions={actions}
+          />
         )}
         emptyState={
           menuQuery.data ? (
@@ -118,7 +138,10 @@ export function ChainMenu({ chain, draft, onBack }: ChainMenuProps): ReactElemen
           )
         }
       />
-      <FoodDetailsSheet {...details} subtitle={t('restaurants.itemOrigin', { brand: chain.name, year: chain.menuYear })} />
+      <FoodDetailsSheet
+        {...details}
+        subtitle={t('restaurants.itemOrigin', { brand: chain.name, year: chain.menuYear })}
+      />
     </>
   );
 }
@@ -126,5 +149,9 @@ export function ChainMenu({ chain, draft, onBack }: ChainMenuProps): ReactElemen
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.gutter },
   filters: { flexGrow: 0, flexShrink: 0 },
-  filterContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  filterContent: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -1,4 +1,10 @@
-import { calculateNutrients, filterByName, type Food, getDefaultAmount, type RestaurantMenu } from '@sorrel/domain';
+import {
+  calculateNutrients,
+  filterByName,
+  type Food,
+  getDefaultAmount,
+  type RestaurantMenu,
+} from '@sorrel/domain';
 
 import type { CardSection } from '../components/CardList';
 
@@ -16,7 +22,8 @@ export function filterMenu(
 ): CardSection<Food>[] {
   const isWithinLimit = (food: Food): boolean =>
     Math.round(calculateNutrients(food, getDefaultAmount(food)).kcal) <= maxKcal;
-  if (query) return [{ items: filterByName(allFoods, query, ({ name }) => name).filter(isWithinLimit) }];
+  if (query)
+    return [{ items: filterByName(allFoods, query, ({ name }) => name).filter(isWithinLimit) }];
   return categories
     .filter(({ name }) => categoryName === undefined || name === categoryName)
     .map(({ name, foods }) => ({ title: name, items: foods.filter(isWithinLimit) }));

@@ -19,7 +19,12 @@ interface MoreActionsProps {
   onCreateFood: () => void;
 }
 
-export function MoreActions({ memberFoods, draft, actions, onCreateFood }: MoreActionsProps): ReactElement {
+export function MoreActions({
+  memberFoods,
+  draft,
+  actions,
+  onCreateFood,
+}: MoreActionsProps): ReactElement {
   const { t } = useTranslation('addFood');
   const [openSheet, setOpenSheet] = useState<'quickAdd' | 'customFoods' | null>(null);
   const customFoodCount = memberFoods.customFoods.length;

@@ -22,7 +22,12 @@ interface OneTapRowProps {
 }
 
 /** The plus logs at once, with Undo. The row itself leads to the draft, to change amounts. */
-export function OneTapRow({ servings, lastDate, draft, actions }: OneTapRowProps): ReactElement | null {
+export function OneTapRow({
+  servings,
+  lastDate,
+  draft,
+  actions,
+}: OneTapRowProps): ReactElement | null {
   const { t } = useTranslation('addFood');
   const currentDate = useCurrentDate();
   const logMeal = useLogMeal();
@@ -47,7 +52,13 @@ export function OneTapRow({ servings, lastDate, draft, actions }: OneTapRowProps
     />
   );
   if (!isMeal) {
-    return <FoodRow {...firstServing} onPress={() => actions.onOpen(firstServing)} trailing={logButton} />;
+    return (
+      <FoodRow
+        {...firstServing}
+        onPress={() => actions.onOpen(firstServing)}
+        trailing={logButton}
+      />
+    );
   }
   const kcalText = formatKcal(sumServingNutrients(servings).kcal);
   const dateText = lastDate && formatRelativeDate(lastDate, currentDate);

@@ -28,7 +28,8 @@ export function ResultGroup({
   const { t } = useTranslation();
   const [expandedQuery, setExpandedQuery] = useState<string>();
   if (servings.length === 0) return null;
-  const visibleServings = expandedQuery === query ? servings : servings.slice(0, COLLAPSED_ROW_COUNT);
+  const visibleServings =
+    expandedQuery === query ? servings : servings.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <ListGroup title={title}>
       {visibleServings.map((serving) => (
@@ -40,7 +41,11 @@ export function ResultGroup({
         />
       ))}
       {visibleServings.length < servings.length && (
-        <Button variant="plain" label={t('actions.showMore')} onPress={() => setExpandedQuery(query)} />
+        <Button
+          variant="plain"
+          label={t('actions.showMore')}
+          onPress={() => setExpandedQuery(query)}
+        />
       )}
     </ListGroup>
   );

@@ -38,7 +38,7 @@ export const SearchContent = memo(function SearchContent({
       <SheetScrollView>
         <CatalogNotice {...search.catalog} />
         <TypedMeal interpretation={search} draft={draft} />
-        {!isSearching && draft.addedItems.length > 0 && (
+        {(!isSearching || search.items.length > 0) && draft.addedItems.length > 0 && (
           <DraftItemList title={t('draft.title')} items={draft.addedItems} draft={draft} />
         )}
         {isSearching ? (

@@ -31,9 +31,13 @@ export function SearchResults({
   const { query, amount, items, results, catalog } = search;
   const branded = useBrandedSearch(query);
   const { restaurantFoods, packagedFoods } = branded;
-  const { data: chains } = useRestaurantChainsQuery(undefined, { skip: restaurantFoods.length === 0 });
+  const { data: chains } = useRestaurantChainsQuery(undefined, {
+    skip: restaurantFoods.length === 0,
+  });
   const isLoading = branded.status === 'loading' || catalog.status === 'loading';
-  const isEmpty = [items, results, restaurantFoods, packagedFoods].every(({ length }) => length === 0);
+  const isEmpty = [items, results, restaurantFoods, packagedFoods].every(
+    ({ length }) => length === 0,
+  );
   const createFood = (): void =>
     onCreateFood(query.charAt(0).toUpperCase() + query.slice(1, MAX_FOOD_NAME_LENGTH));
 
@@ -62,7 +66,11 @@ export function SearchResults({
         servings={toServings(restaurantFoods)}
         describeOrigin={describeMenu}
       />
-      <ResultGroup {...groupProps} title={t('search.packagedResults')} servings={toServings(packagedFoods)} />
+      <ResultGroup
+        {...groupProps}
+        title={t('search.packagedResults')}
+        servings={toServings(packagedFoods)}
+      />
       {isLoading && <SkeletonList rowCount={isEmpty ? 3 : 1} />}
       {!isLoading && isEmpty && (
         <EmptyState
@@ -72,7 +80,9 @@ export function SearchResults({
           action={{ label: t('custom.create'), onPress: createFood }}
         />
       )}
-      {branded.status === 'offline' && <Banner icon={CloudOff} message={t('search.brandedOffline')} />}
+      {branded.status === 'offline' && (
+        <Banner icon={CloudOff} message={t('search.brandedOffline')} />
+      )}
       {branded.status === 'failed' && (
         <Banner
           icon={CloudAlert}
@@ -82,7 +92,12 @@ export function SearchResults({
       )}
       {!isLoading && !isEmpty && (
         <ListGroup>
-          <ListRow icon={PencilLine} title={t('custom.create')} subtitle={t('search.createHint')} onPress={createFood} />
+          <ListRow
+            icon={PencilLine}
+            title={t('custom.create')}
+            subtitle={t('search.createHint')}
+            onPress={createFood}
+          />
         </ListGroup>
       )}
     </>

@@ -41,7 +41,12 @@ function TypingTip({ onTryExample }: { onTryExample: (text: string) => void }): 
 }
 
 /** What the member can log without typing. */
-export function Suggestions({ memberFoods, draft, actions, onTryExample }: SuggestionsProps): ReactElement {
+export function Suggestions({
+  memberFoods,
+  draft,
+  actions,
+  onTryExample,
+}: SuggestionsProps): ReactElement {
   const { t } = useTranslation('addFood');
   const currentDate = useCurrentDate();
   const { slot } = draft;
@@ -63,7 +68,9 @@ export function Suggestions({ memberFoods, draft, actions, onTryExample }: Sugge
 
   return (
     <>
-      {isNewSlot && draft.items.length === 0 && onTryExample && <TypingTip onTryExample={onTryExample} />}
+      {isNewSlot && draft.items.length === 0 && onTryExample && (
+        <TypingTip onTryExample={onTryExample} />
+      )}
       {!isNewSlot && (
         <ListGroup title={t(`usual.titles.${slot}`)}>
           {usualChoices.map(({ key, ...choice }) => (

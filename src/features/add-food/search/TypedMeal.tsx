@@ -23,11 +23,10 @@ export function TypedMeal({ interpretation, draft }: TypedMealProps): ReactEleme
   const [pickerItem, setPickerItem] = useState<UnresolvedItem | null>(null);
   /** The id of the draft item that the member chose for each unresolved text. */
   const [pickedIds, setPickedIds] = useState<ReadonlyMap<string, string>>(new Map());
-  const findPickedItem = ({ text }: UnresolvedItem): TypedMealDraft['items'][number] | undefined =>
-    draft.addedItems.find(({ id }) => id === pickedIds.get(text));
-  const openItems = interpretation.unresolvedItems.filter((item) => !findPickedItem(item));
-  const pickedItems = interpretation.unresolvedItems.flatMap((item) => findPickedItem(item) ?? []);
-  const items = [...draft.typedItems, ...new Set(pickedItems)];
+  const openItems = interpretation.unresolvedItems.filter(({ text }) =>
+    draft.addedItems.every(({ id }) => id !== pickedIds.get(text)),
+  );
+  const items = draft.typedItems;
 
   if (interpretation.isQuickAddOutOfRange) {
     const message = t('search.quickAddOutOfRange', {

@@ -28,7 +28,9 @@ export function selectSuggestions(
   const meals = findUsualMeals(recentEntries, slot, currentDate).slice(0, MAX_MEAL_COUNT);
   const foods = findUsualFoods(recentEntries, slot, currentDate);
   const usualChoices = [...meals, ...foods].slice(0, MAX_USUAL_COUNT);
-  const usualFoodIds = new Set(foods.flatMap(({ servings }) => servings.map(({ food }) => food.id)));
+  const usualFoodIds = new Set(
+    foods.flatMap(({ servings }) => servings.map(({ food }) => food.id)),
+  );
   return {
     usualChoices,
     recentServings: recentServings
