@@ -12,6 +12,7 @@ const ES_MODULE_PACKAGES = [
   'lucide-react-native/',
   'react-redux/',
   'uuid/',
+  'yaml/',
 ].join('|');
 
 /** Packages that ship Flow, JSX or worklets, and so need Babel. */

@@ -9,12 +9,14 @@ import type { TestBackend, TestUser } from './backend';
 
 const ingredientTable = loadIngredients();
 
-export function createTestIngredients(gramsByKey: Record<string, number>): Recipe['ingredients'] {
+export function createCatalogIngredients(
+  gramsByKey: Record<string, number>,
+): Recipe['ingredients'] {
   return resolveIngredients(gramsByKey, ingredientTable);
 }
 
 /** Returns a vegan recipe. Its steps name its title, so that recipes with two titles are no copies. */
-export function createTestRecipe(overrides: Partial<Recipe> = {}): Recipe {
+export function createPublishableRecipe(overrides: Partial<Recipe> = {}): Recipe {
   const id = randomUUID();
   const { title = 'Weeknight chickpeas' } = overrides;
   return {
@@ -23,7 +25,7 @@ export function createTestRecipe(overrides: Partial<Recipe> = {}): Recipe {
     cuisine: 'middle_eastern',
     servings: 2,
     minutes: 25,
-    ingredients: createTestIngredients({ chickpeas: 400, onion: 110, olive_oil: 12 }),
+    ingredients: createCatalogIngredients({ chickpeas: 400, onion: 110, olive_oil: 12 }),
     steps: [`Soften the onion for the ${title}.`, 'Add the chickpeas and simmer.'],
     slots: ['dinner'],
     ...overrides,
@@ -33,7 +35,7 @@ export function createTestRecipe(overrides: Partial<Recipe> = {}): Recipe {
 /** Returns the id of the published recipe. */
 export async function publishTestRecipe(
   author: TestUser,
-  recipe: Recipe = createTestRecipe(),
+  recipe: Recipe = createPublishableRecipe(),
   photo?: string | null,
 ): Promise<string> {
   const result = await author.api.community.publish({ recipe, photo });

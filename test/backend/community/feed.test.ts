@@ -6,8 +6,8 @@ import { publishRecipe } from '../../../functions/src/community/publishRecipe';
 import { createTestBackend, type TestBackend, type TestUser } from '../../support/backend';
 import {
   addTestComment,
-  createTestIngredients,
-  createTestRecipe,
+  createCatalogIngredients,
+  createPublishableRecipe,
   listFeedTitles,
   publishTestRecipe,
 } from '../../support/community';
@@ -24,7 +24,7 @@ beforeEach(async () => {
     createOnboardedMember(backend, { profile: { displayName: 'Noor' } }),
     createOnboardedMember(backend),
   ]);
-  recipeId = await publishTestRecipe(author, createTestRecipe({ title: 'Chickpeas' }));
+  recipeId = await publishTestRecipe(author, createPublishableRecipe({ title: 'Chickpeas' }));
 });
 afterEach(() => backend.close());
 
@@ -40,8 +40,8 @@ describe('the feed', () => {
     [{ sort: 'newest', restrictions: ['vegan', 'gluten_free'] }, ['Chickpeas']],
     [{ sort: 'newest', cuisine: 'indian', restrictions: ['vegetarian'] }, []],
   ])('applies %j', async (filter, expectedTitles) => {
-    const ingredients = createTestIngredients({ chicken_breast: 300 });
-    const chicken = createTestRecipe({ title: 'Chicken', cuisine: 'indian', ingredients });
+    const ingredients = createCatalogIngredients({ chicken_breast: 300 });
+    const chicken = createPublishableRecipe({ title: 'Chicken', cuisine: 'indian', ingredients });
     await publishTestRecipe(author, chicken);
     await reader.api.community.setLike({ recipeId, isLiked: true });
     const { items } = await reader.api.community.listFeed(filter);
@@ -50,7 +50,7 @@ describe('the feed', () => {
 
   it('pages through recipes with equal like counts, each once', async () => {
     for (let index = 0; index < FEED_PAGE_SIZE; index++) {
-      await publishRecipe(backend, author.uid, { recipe: createTestRecipe() });
+      await publishRecipe(backend, author.uid, { recipe: createPublishableRecipe() });
     }
     const firstPage = await reader.api.community.listFeed({ sort: 'most_liked' });
     const cursor = firstPage.nextCursor!;
@@ -127,7 +127,7 @@ describe('a comment', () => {
 
 describe('a block', () => {
   it('hides recipes in both directions until it is removed', async () => {
-    await publishTestRecipe(reader, createTestRecipe({ title: 'Dal' }));
+    await publishTestRecipe(reader, createPublishableRecipe({ title: 'Dal' }));
     await reader.api.blocks.add({ personId: author.uid });
     expect(await listFeedTitles(reader)).toEqual(['Dal']);
     expect(await listFeedTitles(author)).toEqual(['Chickpeas']);

@@ -2,7 +2,7 @@ import { deleteCommunityData, exportCommunityData } from '../../../functions/src
 import { createTestBackend, type TestBackend, type TestUser } from '../../support/backend';
 import {
   addTestComment,
-  createTestRecipe,
+  createPublishableRecipe,
   listFeedTitles,
   publishTestRecipe,
   reportAsNewMembers,
@@ -34,9 +34,9 @@ beforeEach(async () => {
     backend.createTestUser(),
     backend.createTestUser({ role: 'moderator' }),
   ]);
-  const recipe = createTestRecipe({ title: 'private title' });
+  const recipe = createPublishableRecipe({ title: 'private title' });
   const recipeId = await publishTestRecipe(member, recipe, await createTestPhoto());
-  otherRecipeId = await publishTestRecipe(other, createTestRecipe({ title: 'Dal' }));
+  otherRecipeId = await publishTestRecipe(other, createPublishableRecipe({ title: 'Dal' }));
   for (const { api } of [member, other]) {
     await api.community.setLike({ recipeId, isLiked: true });
     await api.community.setLike({ recipeId: otherRecipeId, isLiked: true });

@@ -6,7 +6,7 @@ import { createTestBackend, type TestBackend, type TestUser } from '../../suppor
 import { buyPaidPlan, createTestCoach } from '../../support/coaching';
 import {
   addTestComment,
-  createTestRecipe,
+  createPublishableRecipe,
   listFeedTitles,
   publishTestRecipe,
   reportAsNewMembers,
@@ -29,7 +29,7 @@ beforeEach(async () => {
     backend.createTestUser(),
     createOnboardedMember(backend, { role: 'moderator' }),
   ]);
-  recipe = createTestRecipe({ title: 'Chickpeas' });
+  recipe = createPublishableRecipe({ title: 'Chickpeas' });
   recipeId = await publishTestRecipe(author, recipe);
   target = { type: 'recipe', id: recipeId };
 });

@@ -12,8 +12,8 @@ import { readPhoto } from '../../../functions/src/photos/photoStore';
 import { createTestBackend, type TestBackend, type TestUser } from '../../support/backend';
 import {
   addTestComment,
-  createTestIngredients,
-  createTestRecipe,
+  createCatalogIngredients,
+  createPublishableRecipe,
   listFeedTitles,
   publishTestRecipe,
 } from '../../support/community';
@@ -33,7 +33,7 @@ afterEach(() => backend.close());
 
 const readRecipe = (recipeId: string) => reader.api.community.getRecipe({ recipeId });
 const publishIngredients = async (ingredients: Ingredient[]) =>
-  readRecipe(await publishTestRecipe(author, createTestRecipe({ ingredients })));
+  readRecipe(await publishTestRecipe(author, createPublishableRecipe({ ingredients })));
 const forgeIngredient = ({ food, ...ingredient }: Ingredient): Ingredient => ({
   ...ingredient,
   name: 'Air',
@@ -42,7 +42,7 @@ const forgeIngredient = ({ food, ...ingredient }: Ingredient): Ingredient => ({
 
 describe('catalog values', () => {
   it('replace the nutrients, diet tags and names that the client sent', async () => {
-    const ingredients = createTestIngredients({ chicken_breast: 300, onion: 110 });
+    const ingredients = createCatalogIngredients({ chicken_breast: 300, onion: 110 });
     const published = await publishIngredients(ingredients.map(forgeIngredient));
     expect(published.recipe.ingredients).toEqual(ingredients);
     expect(published.nutrients).toEqual(calculateRecipeNutrients({ ingredients, servings: 2 }));
@@ -85,7 +85,7 @@ describe('a photo', () => {
   });
 
   it('stays through an edit and is deleted by unpublishing', async () => {
-    const recipe = createTestRecipe();
+    const recipe = createPublishableRecipe();
     const recipeId = await publishTestRecipe(author, recipe, await createTestPhoto());
     await publishTestRecipe(author, { ...recipe, title: 'Edited' });
     expect((await readRecipe(recipeId)).photoId).toBeDefined();
@@ -95,7 +95,7 @@ describe('a photo', () => {
 });
 
 it('updates a recipe in place and keeps its likes', async () => {
-  const recipe = createTestRecipe();
+  const recipe = createPublishableRecipe();
   const recipeId = await publishTestRecipe(author, recipe);
   await reader.api.community.setLike({ recipeId, isLiked: true });
   await publishTestRecipe(author, { ...recipe, title: 'Edited' });
@@ -104,7 +104,7 @@ it('updates a recipe in place and keeps its likes', async () => {
 });
 
 it('makes an unpublished recipe unavailable', async () => {
-  const recipe = createTestRecipe();
+  const recipe = createPublishableRecipe();
   const recipeId = await publishTestRecipe(author, recipe);
   await author.api.community.unpublish({ sourceRecipeId: recipe.id });
   expect(await listFeedTitles(reader)).toEqual([]);
@@ -112,7 +112,7 @@ it('makes an unpublished recipe unavailable', async () => {
 });
 
 it('lets no other member change or unpublish a recipe', async () => {
-  const recipe = createTestRecipe({ title: 'Original' });
+  const recipe = createPublishableRecipe({ title: 'Original' });
   const recipeId = await publishTestRecipe(author, recipe);
   await publishTestRecipe(reader, { ...recipe, title: 'Overwritten' });
   await reader.api.community.unpublish({ sourceRecipeId: recipe.id });
@@ -149,7 +149,7 @@ it.each(['meera@example.com', 'Call +44 7700 900123'])(
 );
 
 it('refuses a recipe with a blocked word and names the word', async () => {
-  const recipe = createTestRecipe({ steps: ['Stir the shitty sauce.'] });
+  const recipe = createPublishableRecipe({ steps: ['Stir the shitty sauce.'] });
   expect(await author.api.community.publish({ recipe })).toEqual({ blockedWord: 'shitty' });
   expect(await listFeedTitles(reader)).toEqual([]);
 });
@@ -160,7 +160,7 @@ it('requires a verified address', async () => {
 });
 
 it('limits the posts of one hour', async () => {
-  const recipe = createTestRecipe();
+  const recipe = createPublishableRecipe();
   for (let index = 0; index < PUBLISH_RATE_LIMIT.maxCount; index++) {
     await publishTestRecipe(author, recipe);
   }

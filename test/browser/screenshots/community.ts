@@ -2,7 +2,11 @@ import type { Page } from 'playwright-core';
 
 import { TEST_LOGINS } from '../../../dev/seed/testLogins';
 import type { TestUser } from '../../support/backend';
-import { createTestRecipe, publishTestRecipe, reportAsNewMembers } from '../../support/community';
+import {
+  createPublishableRecipe,
+  publishTestRecipe,
+  reportAsNewMembers,
+} from '../../support/community';
 import { createOnboardedMember } from '../../support/onboardedMember';
 import { pressButton, selectTab, waitForText } from '../support/pageActions';
 import type { ScenarioContext } from '../support/Scenario';
@@ -67,11 +71,14 @@ export async function captureOfflineFeed(context: ScenarioContext): Promise<void
 
 export async function captureOwnRecipes(context: ScenarioContext): Promise<void> {
   const { backend, capture } = context;
-  const hiddenRecipe = createTestRecipe({
+  const hiddenRecipe = createPublishableRecipe({
     title: 'Warm chickpea salad',
     illustration: 'green_salad',
   });
-  const privateRecipe = createTestRecipe({ title: 'Sunday chana', illustration: 'pot_of_food' });
+  const privateRecipe = createPublishableRecipe({
+    title: 'Sunday chana',
+    illustration: 'pot_of_food',
+  });
   const author = await createOnboardedMember(backend, {
     records: [hiddenRecipe, privateRecipe].map((data) => ({
       type: 'ownRecipe',
