@@ -1,0 +1,3 @@
+export * from './usePlannerContext';
+export * from './useRecipeLibrary';
+export * from './useWeekPlan';
