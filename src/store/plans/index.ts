@@ -1,3 +1,4 @@
+export * from './recipePhotos';
 export * from './usePlannerContext';
 export * from './useRecipeLibrary';
 export * from './useWeekPlan';

@@ -1,0 +1,39 @@
+import type { Recipe } from '@sorrel/domain';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge, FoodTile, Row, Text } from '@/components';
+import { formatQuantity } from '@/locales/format';
+import { radius } from '@/theme';
+
+const ILLUSTRATED_HEIGHT = 168;
+const PHOTO_HEIGHT = 232;
+
+interface RecipeHeroProps {
+  recipe: Recipe;
+  photoUri?: string;
+}
+
+/** The picture, title and facts of a recipe, as children of a `Screen`. */
+export function RecipeHero({ recipe, photoUri }: RecipeHeroProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FoodTile illustration={recipe.illustration} photoUri={photoUri} size={photoUri === undefined ? ILLUSTRATED_HEIGHT : PHOTO_HEIGHT} style={styles.picture} />
+      <Text variant="title" role="heading">
+        {recipe.title}
+      </Text>
+      <Row wrap gap="xs">
+        {recipe.minutes !== undefined && <Badge tone="neutral" icon={Clock} label={formatQuantity(recipe.minutes, 'min')} />}
+        {recipe.cuisine && <Badge tone="accent" label={t(`cuisines.${recipe.cuisine}`)} />}
+        {recipe.slots.map((slot) => (
+          <Badge key={slot} label={t(`slots.${slot}`)} />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ picture: { width: '100%', borderRadius: radius.card } });
