@@ -4,3 +4,4 @@ export { CatalogNotice } from './CatalogNotice';
 export { FoodPickerSheet } from './FoodPickerSheet';
 export { FoodRow } from './FoodRow';
 export { SheetScrollView, useSheetContentStyle } from './SheetScrollView';
+export { useLogMeal } from './useLogMeal';

@@ -1,4 +1,17 @@
-import { findMeal, generateMealPlan, listPlanDays, type LocalDate, type Meal, type MealPlan, type MealPosition, type PlannerContext, type Recipe, removeMeal, setMeal, swapMeals } from '@sorrel/domain';
+import {
+  findMeal,
+  generateMealPlan,
+  listPlanDays,
+  type LocalDate,
+  type Meal,
+  type MealPlan,
+  type MealPosition,
+  type PlannerContext,
+  type Recipe,
+  removeMeal,
+  setMeal,
+  swapMeals,
+} from '@sorrel/domain';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +28,8 @@ import { MealSheet } from './sheets/MealSheet';
 import { MoveSheet } from './sheets/MoveSheet';
 import { ReplaceSheet } from './sheets/ReplaceSheet';
 
-type OpenSheet = { name: 'meal' | 'replace' | 'move'; position: MealPosition } | { name: 'day'; date: LocalDate };
+type OpenSheet =
+  { name: 'meal' | 'replace' | 'move'; position: MealPosition } | { name: 'day'; date: LocalDate };
 
 interface MealPlanEditorProps {
   plan: MealPlan;
@@ -28,15 +42,27 @@ interface MealPlanEditorProps {
 }
 
 /** A controlled editor of one week. It fills its parent and reads no member record. */
-export function MealPlanEditor({ plan, context, currentDate, onChange, onOpenRecipe, isReadOnly = false }: MealPlanEditorProps): ReactElement {
+export function MealPlanEditor({
+  plan,
+  context,
+  currentDate,
+  onChange,
+  onOpenRecipe,
+  isReadOnly = false,
+}: MealPlanEditorProps): ReactElement {
   const { t } = useTranslation('plan');
   const { clock } = useServices();
   const [sheet, setSheet] = useState<OpenSheet>();
   const days = useMemo(() => listPlanDays(plan), [plan]);
-  const cells = useMemo(() => listPlanCells(plan, context.restrictions), [plan, context.restrictions]);
+  const cells = useMemo(
+    () => listPlanCells(plan, context.restrictions),
+    [plan, context.restrictions],
+  );
   const position = sheet && sheet.name !== 'day' ? sheet.position : undefined;
   const meal = position && findMeal(plan, position);
-  const day = days.find(({ date }) => date === (sheet?.name === 'day' ? sheet.date : position?.date));
+  const day = days.find(
+    ({ date }) => date === (sheet?.name === 'day' ? sheet.date : position?.date),
+  );
 
   function closeSheet(): void {
     setSheet(undefined);
@@ -49,15 +75,24 @@ export function MealPlanEditor({ plan, context, currentDate, onChange, onOpenRec
   }
 
   function moveMeal(source: MealPosition, destination: MealPosition): void {
-    commitChange(swapMeals(plan, source, destination), t('changes.moved', { position: formatPosition(destination) }));
+    commitChange(
+      swapMeals(plan, source, destination),
+      t('changes.moved', { position: formatPosition(destination) }),
+    );
   }
 
   function replaceMeal(nextMeal: Meal): void {
-    commitChange(setMeal(plan, nextMeal), t('changes.planned', { position: formatPosition(nextMeal) }));
+    commitChange(
+      setMeal(plan, nextMeal),
+      t('changes.planned', { position: formatPosition(nextMeal) }),
+    );
   }
 
   function deleteMeal(removedMeal: Meal): void {
-    commitChange(removeMeal(plan, removedMeal), t('changes.removed', { title: removedMeal.recipe.title }));
+    commitChange(
+      removeMeal(plan, removedMeal),
+      t('changes.removed', { title: removedMeal.recipe.title }),
+    );
   }
 
   function regenerateDay(date: LocalDate): void {
@@ -74,8 +109,16 @@ export function MealPlanEditor({ plan, context, currentDate, onChange, onOpenRec
         cells={cells}
         currentDate={currentDate}
         isReadOnly={isReadOnly}
-        header={<PlanNotices plan={plan} targetProteinG={context.targets.proteinG} warningCount={cells.filter(({ hasWarning }) => hasWarning).length} />}
-        onPressCell={(cell) => setSheet({ name: cell.meal ? 'meal' : 'replace', position: cell.position })}
+        header={
+          <PlanNotices
+            plan={plan}
+            targetProteinG={context.targets.proteinG}
+            warningCount={cells.filter(({ hasWarning }) => hasWarning).length}
+          />
+        }
+        onPressCell={(cell) =>
+          setSheet({ name: cell.meal ? 'meal' : 'replace', position: cell.position })
+        }
         onPressDay={(date) => setSheet({ name: 'day', date })}
         onSwap={moveMeal}
       />
@@ -90,8 +133,19 @@ export function MealPlanEditor({ plan, context, currentDate, onChange, onOpenRec
         onRemove={deleteMeal}
         onOpenRecipe={onOpenRecipe}
       />
-      <ReplaceSheet position={sheet?.name === 'replace' ? position : undefined} plan={plan} context={context} onClose={closeSheet} onChoose={replaceMeal} />
-      <MoveSheet meal={sheet?.name === 'move' ? meal : undefined} plan={plan} onClose={closeSheet} onMove={moveMeal} />
+      <ReplaceSheet
+        position={sheet?.name === 'replace' ? position : undefined}
+        plan={plan}
+        context={context}
+        onClose={closeSheet}
+        onChoose={replaceMeal}
+      />
+      <MoveSheet
+        meal={sheet?.name === 'move' ? meal : undefined}
+        plan={plan}
+        onClose={closeSheet}
+        onMove={moveMeal}
+      />
       <DaySheet
         day={sheet?.name === 'day' ? day : undefined}
         targets={context.targets}

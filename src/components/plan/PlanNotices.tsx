@@ -15,14 +15,24 @@ interface PlanNoticesProps {
   warningCount: number;
 }
 
-export function PlanNotices({ plan, targetProteinG, warningCount }: PlanNoticesProps): ReactElement | null {
+export function PlanNotices({
+  plan,
+  targetProteinG,
+  warningCount,
+}: PlanNoticesProps): ReactElement | null {
   const { t } = useTranslation('plan');
   const [isShortfallDismissed, setIsShortfallDismissed] = useState(false);
   const shortfall = isShortfallDismissed ? undefined : findProteinShortfall(plan, targetProteinG);
   if (!shortfall && warningCount === 0) return null;
   return (
     <Column gap="sm" style={styles.notices}>
-      {warningCount > 0 && <Banner tone="warning" icon={TriangleAlert} message={t('notices.restrictions', { count: warningCount })} />}
+      {warningCount > 0 && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          message={t('notices.restrictions', { count: warningCount })}
+        />
+      )}
       {shortfall && (
         <Banner
           tone="protein"
@@ -37,4 +47,6 @@ export function PlanNotices({ plan, targetProteinG, warningCount }: PlanNoticesP
   );
 }
 
-const styles = StyleSheet.create({ notices: { paddingTop: spacing.xs, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  notices: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});

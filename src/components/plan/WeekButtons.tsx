@@ -15,8 +15,16 @@ export function WeekButtons({ weekStart, onChange }: WeekButtonsProps): ReactEle
   const { t } = useTranslation('plan');
   return (
     <>
-      <IconButton icon={ChevronLeft} label={t('weeks.previous')} onPress={() => onChange(addLocalDays(weekStart, -DAYS_PER_WEEK))} />
-      <IconButton icon={ChevronRight} label={t('weeks.next')} onPress={() => onChange(addLocalDays(weekStart, DAYS_PER_WEEK))} />
+      <IconButton
+        icon={ChevronLeft}
+        label={t('weeks.previous')}
+        onPress={() => onChange(addLocalDays(weekStart, -DAYS_PER_WEEK))}
+      />
+      <IconButton
+        icon={ChevronRight}
+        label={t('weeks.next')}
+        onPress={() => onChange(addLocalDays(weekStart, DAYS_PER_WEEK))}
+      />
     </>
   );
 }

@@ -1,4 +1,10 @@
-import { addLocalDays, countDaysBetween, DAYS_PER_WEEK, getWeekStart, type LocalDate } from '@sorrel/domain';
+import {
+  addLocalDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getWeekStart,
+  type LocalDate,
+} from '@sorrel/domain';
 
 import { formatDate, formatDateRange } from '@/locales/format';
 import { i18n } from '@/locales/i18n';

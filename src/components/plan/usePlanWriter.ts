@@ -7,7 +7,9 @@ import type { Undo } from '@/store';
 import { useToast } from '../overlays/ToastProvider';
 
 /** Wraps `savePlan`: shows `message` with Undo, or reports a plan above the record size limit. */
-export function usePlanWriter(savePlan: (plan: MealPlan) => Promise<Undo>): (plan: MealPlan, message?: string) => void {
+export function usePlanWriter(
+  savePlan: (plan: MealPlan) => Promise<Undo>,
+): (plan: MealPlan, message?: string) => void {
   const { t } = useTranslation('plan');
   const { crashReporter } = useServices();
   const showToast = useToast();

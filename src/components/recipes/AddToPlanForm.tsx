@@ -1,4 +1,12 @@
-import { addLocalDays, createMealFromRecipe, DAYS_PER_WEEK, getWeekStart, type MealPosition, type Recipe, setMeal } from '@sorrel/domain';
+import {
+  addLocalDays,
+  createMealFromRecipe,
+  DAYS_PER_WEEK,
+  getWeekStart,
+  type MealPosition,
+  type Recipe,
+  setMeal,
+} from '@sorrel/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -41,7 +49,15 @@ export function AddToPlanForm({ recipe, onDone }: AddToPlanFormProps): ReactElem
         value={weekStart}
         onChange={setWeekStart}
       />
-      {isLoading ? <SkeletonList rowCount={DAYS_PER_WEEK} /> : <PositionPicker plan={plan} initialSlot={recipe.slots.at(-1) ?? 'dinner'} onPick={planRecipe} />}
+      {isLoading ? (
+        <SkeletonList rowCount={DAYS_PER_WEEK} />
+      ) : (
+        <PositionPicker
+          plan={plan}
+          initialSlot={recipe.slots.at(-1) ?? 'dinner'}
+          onPick={planRecipe}
+        />
+      )}
     </>
   );
 }

@@ -32,7 +32,11 @@ export function LogRecipeForm({ recipe, onDone }: LogRecipeFormProps): ReactElem
     <>
       <PortionEditor food={food} initialAmount={ONE_SERVING} onChange={setAmount} />
       <SlotPicker value={slot} onChange={setSlot} />
-      <Button label={t('detail.logTo', { slot: t(`plan:slotNames.${slot}`) })} isDisabled={!amount} onPress={logRecipe} />
+      <Button
+        label={t('detail.logTo', { slot: t(`plan:slotNames.${slot}`) })}
+        isDisabled={!amount}
+        onPress={logRecipe}
+      />
     </>
   );
 }

@@ -19,12 +19,27 @@ export function RecipeActions({ recipe }: { recipe: Recipe }): ReactElement {
 
   return (
     <Row>
-      <Button variant="tinted" label={t('plan:add.title')} onPress={() => setOpenSheet('plan')} style={styles.button} />
+      <Button
+        variant="tinted"
+        label={t('plan:add.title')}
+        onPress={() => setOpenSheet('plan')}
+        style={styles.button}
+      />
       <Button label={t('detail.log')} onPress={() => setOpenSheet('log')} style={styles.button} />
-      <Sheet isOpen={openSheet === 'plan'} onClose={closeSheet} title={t('plan:add.title')} subtitle={t('plan:add.hint')}>
+      <Sheet
+        isOpen={openSheet === 'plan'}
+        onClose={closeSheet}
+        title={t('plan:add.title')}
+        subtitle={t('plan:add.hint')}
+      >
         <AddToPlanForm recipe={recipe} onDone={closeSheet} />
       </Sheet>
-      <Sheet isOpen={openSheet === 'log'} onClose={closeSheet} title={recipe.title} subtitle={t('common:days.today')}>
+      <Sheet
+        isOpen={openSheet === 'log'}
+        onClose={closeSheet}
+        title={recipe.title}
+        subtitle={t('common:days.today')}
+      >
         <LogRecipeForm recipe={recipe} onDone={closeSheet} />
       </Sheet>
     </Row>

@@ -1,9 +1,26 @@
-import { calculateHouseholdAmount, calculateRecipeNutrients, type Ingredient, listRestrictionWarnings, type Recipe, RECIPE_LIMITS, scaleIngredients } from '@sorrel/domain';
+import {
+  calculateHouseholdAmount,
+  calculateRecipeNutrients,
+  type Ingredient,
+  listRestrictionWarnings,
+  type Recipe,
+  RECIPE_LIMITS,
+  scaleIngredients,
+} from '@sorrel/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Column, ListGroup, NutrientTiles, Row, SectionLabel, Stepper, Text } from '@/components';
+import {
+  Badge,
+  Column,
+  ListGroup,
+  NutrientTiles,
+  Row,
+  SectionLabel,
+  Stepper,
+  Text,
+} from '@/components';
 import { formatFoodAmount, formatGrams, formatNumber } from '@/locales/format';
 import { useProfile } from '@/store';
 import { createStyles, radius, sizes, spacing } from '@/theme';
@@ -55,10 +72,20 @@ export function RecipeBody({ recipe, initialServings }: RecipeBodyProps): ReactE
       <RestrictionBanner warnings={listRestrictionWarnings(recipe.ingredients, restrictions)} />
       <SectionLabel title={t('detail.perServing')} />
       <NutrientTiles nutrients={calculateRecipeNutrients(recipe)} />
-      {uncountedCount > 0 && <Text variant="supporting">{t('detail.notCountedNote', { count: uncountedCount })}</Text>}
+      {uncountedCount > 0 && (
+        <Text variant="supporting">{t('detail.notCountedNote', { count: uncountedCount })}</Text>
+      )}
       <SectionLabel
         title={t('detail.ingredients')}
-        trailing={<Stepper label={t('detail.servings')} value={servings} valueText={formatServings(servings)} limits={SERVING_LIMITS} onChange={setChosenServings} />}
+        trailing={
+          <Stepper
+            label={t('detail.servings')}
+            value={servings}
+            valueText={formatServings(servings)}
+            limits={SERVING_LIMITS}
+            onChange={setChosenServings}
+          />
+        }
       />
       <ListGroup footnote={t('detail.disclaimer')}>
         {scaleIngredients(recipe, servings).map((ingredient, index) => (
@@ -66,7 +93,14 @@ export function RecipeBody({ recipe, initialServings }: RecipeBodyProps): ReactE
         ))}
       </ListGroup>
       {recipe.steps.length > 0 && (
-        <ListGroup title={t('detail.steps')} footnote={servings === recipe.servings ? undefined : t('detail.scaledNote', { servings: formatServings(recipe.servings) })}>
+        <ListGroup
+          title={t('detail.steps')}
+          footnote={
+            servings === recipe.servings
+              ? undefined
+              : t('detail.scaledNote', { servings: formatServings(recipe.servings) })
+          }
+        >
           {recipe.steps.map((step, index) => (
             <Row key={index} accessible gap="md" align="flex-start" style={styles.step}>
               <View style={styles.stepNumber}>
@@ -91,5 +125,12 @@ const useStyles = createStyles(({ colors }) => ({
   ingredient: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
   amount: { maxWidth: '55%' },
   step: { paddingVertical: spacing.md },
-  stepNumber: { minWidth: 24, minHeight: 24, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill, backgroundColor: colors.primaryTint },
+  stepNumber: {
+    minWidth: 24,
+    minHeight: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.primaryTint,
+  },
 }));

@@ -21,12 +21,19 @@ export function RecipeHero({ recipe, photoUri }: RecipeHeroProps): ReactElement 
   const { t } = useTranslation();
   return (
     <>
-      <FoodTile illustration={recipe.illustration} photoUri={photoUri} size={photoUri === undefined ? ILLUSTRATED_HEIGHT : PHOTO_HEIGHT} style={styles.picture} />
+      <FoodTile
+        illustration={recipe.illustration}
+        photoUri={photoUri}
+        size={photoUri === undefined ? ILLUSTRATED_HEIGHT : PHOTO_HEIGHT}
+        style={styles.picture}
+      />
       <Text variant="title" role="heading">
         {recipe.title}
       </Text>
       <Row wrap gap="xs">
-        {recipe.minutes !== undefined && <Badge tone="neutral" icon={Clock} label={formatQuantity(recipe.minutes, 'min')} />}
+        {recipe.minutes !== undefined && (
+          <Badge tone="neutral" icon={Clock} label={formatQuantity(recipe.minutes, 'min')} />
+        )}
         {recipe.cuisine && <Badge tone="accent" label={t(`cuisines.${recipe.cuisine}`)} />}
         {recipe.slots.map((slot) => (
           <Badge key={slot} label={t(`slots.${slot}`)} />

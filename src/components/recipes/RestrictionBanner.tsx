@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components';
 
-export function RestrictionBanner({ warnings }: { warnings: readonly RestrictionWarning[] }): ReactElement | null {
+export function RestrictionBanner({
+  warnings,
+}: {
+  warnings: readonly RestrictionWarning[];
+}): ReactElement | null {
   const { t } = useTranslation(['recipes', 'common']);
   if (warnings.length === 0) return null;
   const lines = warnings.map(({ reason, restriction, ingredientNames }) =>

@@ -19,7 +19,10 @@ export function useSaveRecipeAction(recipe: Recipe | undefined): MenuAction & { 
     icon: savedRecord ? BookmarkCheck : Bookmark,
     async onPress() {
       if (savedRecord) {
-        showToast({ message: t('detail.unsaved'), onUndo: await actions.deleteRecord(savedRecord) });
+        showToast({
+          message: t('detail.unsaved'),
+          onUndo: await actions.deleteRecord(savedRecord),
+        });
       } else if (recipe) {
         await actions.saveRecord('savedRecipe', { recipe }, recipe.id);
         showToast({ message: t('detail.saved') });
@@ -30,5 +33,12 @@ export function useSaveRecipeAction(recipe: Recipe | undefined): MenuAction & { 
 
 export function SaveRecipeButton({ recipe }: { recipe: Recipe }): ReactElement {
   const { isSaved, icon, label, onPress } = useSaveRecipeAction(recipe);
-  return <IconButton variant={isSaved ? 'filled' : 'neutral'} icon={icon} label={label} onPress={onPress} />;
+  return (
+    <IconButton
+      variant={isSaved ? 'filled' : 'neutral'}
+      icon={icon}
+      label={label}
+      onPress={onPress}
+    />
+  );
 }

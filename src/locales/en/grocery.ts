@@ -27,7 +27,14 @@ export const grocery = {
     withoutPlan: 'Plan some meals and their ingredients are added up here.',
     openMeals: 'Plan meals',
   },
-  form: { editTitle: 'Edit item', name: 'Item', quantity: 'Amount', unit: 'Unit', aisle: 'Aisle', nameError: 'Name the item' },
+  form: {
+    editTitle: 'Edit item',
+    name: 'Item',
+    quantity: 'Amount',
+    unit: 'Unit',
+    aisle: 'Aisle',
+    nameError: 'Name the item',
+  },
   aisles: {
     produce: 'Fruit and vegetables',
     meat_fish: 'Meat and fish',

@@ -9,7 +9,8 @@ export const plan = {
   panes: { meals: 'Meals', prep: 'Prep', grocery: 'Grocery' },
   position: '{{day}} {{slot}}',
   slotNames: { breakfast: 'breakfast', lunch: 'lunch', dinner: 'dinner', snack: 'snack' },
-  saveFailed: 'That change wasn’t saved, because this week’s recipes are too long. Try a shorter one.',
+  saveFailed:
+    'That change wasn’t saved, because this week’s recipes are too long. Try a shorter one.',
   empty: {
     title: 'A week you’ll want to cook',
     message: 'Seven days from your cuisines, sized for {{kcal}} a day, with prep and groceries.',
@@ -52,7 +53,11 @@ export const plan = {
     summary: '{{servings}} · {{kcal}} · {{protein}} protein',
     noMatch: 'Try searching for a dish or an ingredient in its name.',
   },
-  move: { title: 'Move {{title}}', hint: 'It swaps with the meal that’s there', open: 'Nothing planned' },
+  move: {
+    title: 'Move {{title}}',
+    hint: 'It swaps with the meal that’s there',
+    open: 'Nothing planned',
+  },
   day: {
     targets: 'Target {{kcal}} and {{protein}} protein',
     regenerate: 'Regenerate this day',
@@ -88,7 +93,8 @@ export const plan = {
     amount_one: '{{amount}} for one meal',
     amount_other: '{{amount}} for {{count}} meals',
     frozen: '{{position}} · freeze',
-    safety: 'Nothing stays in the fridge for more than {{days}} days. Freeze the marked portions once they’ve cooled.',
+    safety:
+      'Nothing stays in the fridge for more than {{days}} days. Freeze the marked portions once they’ve cooled.',
   },
   today: { planned: 'Planned · {{kcal}}', log: 'Log', logLabel: 'Log {{title}}' },
 } as const;

@@ -90,7 +90,11 @@ export const recipes = {
     cuisine: 'Cuisine',
     noCuisine: 'No particular cuisine',
     storage: 'Leftovers',
-    storageOptions: { none: 'Best eaten fresh', fridge: 'Keep in the fridge', freezer: 'Can be frozen' },
+    storageOptions: {
+      none: 'Best eaten fresh',
+      fridge: 'Keep in the fridge',
+      freezer: 'Can be frozen',
+    },
   },
   dietTags: {
     beef: 'Beef',

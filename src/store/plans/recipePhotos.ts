@@ -12,7 +12,9 @@ export function getRecipePhotoPath(accountId: string, photoFileName: string): st
 }
 
 /** Returns `undefined` without a photo, and on a phone other than the one that has the file. */
-export function useRecipePhotoUri(recipe: Pick<OwnRecipe, 'photoFileName'> | undefined): string | undefined {
+export function useRecipePhotoUri(
+  recipe: Pick<OwnRecipe, 'photoFileName'> | undefined,
+): string | undefined {
   const accountId = useAccountId();
   return useFileUri(recipe?.photoFileName && getRecipePhotoPath(accountId, recipe.photoFileName));
 }

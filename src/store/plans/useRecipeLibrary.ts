@@ -21,7 +21,9 @@ export function useRecipeLibrary(): RecipeLibrary {
     const savedRecipes = savedRecords.map(({ data }) => data.recipe);
     // A repeated key keeps its first position and its last value, so a saved starter recipe is
     // listed early and in its current version.
-    const recipesById = new Map([...ownRecipes, ...savedRecipes, ...starterRecipes].map((recipe) => [recipe.id, recipe]));
+    const recipesById = new Map(
+      [...ownRecipes, ...savedRecipes, ...starterRecipes].map((recipe) => [recipe.id, recipe]),
+    );
     return { ownRecipes, savedRecipes, recipes: [...recipesById.values()] };
   }, [ownRecords, savedRecords, starterRecipes]);
   return { ...lists, status, retry };

@@ -1,4 +1,10 @@
-import { addLocalDays, createMealPlan, DAYS_PER_WEEK, type LocalDate, type MealPlan } from '@sorrel/domain';
+import {
+  addLocalDays,
+  createMealPlan,
+  DAYS_PER_WEEK,
+  type LocalDate,
+  type MealPlan,
+} from '@sorrel/domain';
 import { useMemo } from 'react';
 
 import { type Undo, useRecordActions, useRecordsInRange } from '@/store';
@@ -16,7 +22,10 @@ export function useWeekPlan(weekStart: LocalDate): WeekPlan {
   const { records, isLoading } = useRecordsInRange('mealPlan', previousWeekStart, weekStart);
   const latestPlan = records.at(-1)?.data;
   const plan = useMemo(
-    () => (latestPlan?.date === weekStart ? latestPlan : createMealPlan(weekStart, latestPlan?.householdSize)),
+    () =>
+      latestPlan?.date === weekStart
+        ? latestPlan
+        : createMealPlan(weekStart, latestPlan?.householdSize),
     [latestPlan, weekStart],
   );
   return {

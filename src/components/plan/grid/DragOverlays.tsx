@@ -5,7 +5,15 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { FoodTile, Text } from '@/components';
 import { createStyles, radius, spacing } from '@/theme';
 
-import { CELL_GAP, getCellCenter, type GridMetrics, NO_CELL, type Point, TILE_HEIGHT, TITLE_LINE_COUNT } from './gridGeometry';
+import {
+  CELL_GAP,
+  getCellCenter,
+  type GridMetrics,
+  NO_CELL,
+  type Point,
+  TILE_HEIGHT,
+  TITLE_LINE_COUNT,
+} from './gridGeometry';
 
 const OUTLINE_WIDTH = 2;
 
@@ -21,10 +29,17 @@ export function DropOutline({ targetIndex, metrics }: DropOutlineProps): ReactEl
     const { x, y } = getCellCenter(targetIndex.get(), metrics);
     return {
       opacity: targetIndex.get() === NO_CELL ? 0 : 1,
-      transform: [{ translateX: x - metrics.columnWidth / 2 }, { translateY: y - metrics.rowHeight / 2 }],
+      transform: [
+        { translateX: x - metrics.columnWidth / 2 },
+        { translateY: y - metrics.rowHeight / 2 },
+      ],
     };
   });
-  return <Animated.View style={[styles.outline, { width: metrics.columnWidth - CELL_GAP }, positionStyle]} />;
+  return (
+    <Animated.View
+      style={[styles.outline, { width: metrics.columnWidth - CELL_GAP }, positionStyle]}
+    />
+  );
 }
 
 interface DraggedMealProps {
@@ -38,7 +53,9 @@ export function DraggedMeal({ recipe, center, metrics }: DraggedMealProps): Reac
   const styles = useStyles();
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: center.get().x + metrics.dayColumnWidth - (metrics.columnWidth + CELL_GAP) / 2 },
+      {
+        translateX: center.get().x + metrics.dayColumnWidth - (metrics.columnWidth + CELL_GAP) / 2,
+      },
       { translateY: center.get().y - metrics.rowHeight / 2 },
       { rotate: '4deg' },
     ],

@@ -19,13 +19,23 @@ interface SlotHeaderProps {
 export function SlotHeader({ scrollOffset, metrics }: SlotHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollOffset.get() }] }));
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -scrollOffset.get() }],
+  }));
   return (
     <View aria-hidden style={[styles.header, { paddingLeft: metrics.dayColumnWidth }]}>
       <View style={styles.clip}>
-        <Animated.View style={[styles.slots, { width: metrics.columnWidth * COLUMN_COUNT }, offsetStyle]}>
+        <Animated.View
+          style={[styles.slots, { width: metrics.columnWidth * COLUMN_COUNT }, offsetStyle]}
+        >
           {MEAL_SLOTS.map((slot) => (
-            <Text key={slot} variant="label" numberOfLines={1} maxFontSizeMultiplier={1.6} style={styles.slot}>
+            <Text
+              key={slot}
+              variant="label"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.6}
+              style={styles.slot}
+            >
               {t(`slots.${slot}`)}
             </Text>
           ))}
@@ -50,11 +60,18 @@ export function DayColumn({ days, currentDate, metrics, onPress }: DayColumnProp
       {days.map(({ date, meals, nutrients }) => (
         <View key={date} style={{ height: metrics.rowHeight }}>
           <Touchable
-            aria-label={t('grid.dayLabel', { day: formatDate(date, 'weekday'), kcal: formatKcal(nutrients.kcal) })}
+            aria-label={t('grid.dayLabel', {
+              day: formatDate(date, 'weekday'),
+              kcal: formatKcal(nutrients.kcal),
+            })}
             onPress={() => onPress(date)}
             style={styles.day}
           >
-            <Text variant="rowTitle" color={date === currentDate ? 'primary' : 'text'} numberOfLines={1}>
+            <Text
+              variant="rowTitle"
+              color={date === currentDate ? 'primary' : 'text'}
+              numberOfLines={1}
+            >
               {formatDate(date, 'weekdayShort')}
             </Text>
             <Text variant="supporting" isTabular numberOfLines={1}>
@@ -74,5 +91,13 @@ const useStyles = createStyles(({ colors }) => ({
   slots: { flexDirection: 'row' },
   slot: { flex: 1 },
   day: { minHeight: TILE_HEIGHT, justifyContent: 'center', paddingLeft: spacing.gutter },
-  currentMarker: { position: 'absolute', left: 0, width: 4, height: 36, borderTopRightRadius: 4, borderBottomRightRadius: 4, backgroundColor: colors.primary },
+  currentMarker: {
+    position: 'absolute',
+    left: 0,
+    width: 4,
+    height: 36,
+    borderTopRightRadius: 4,
+    borderBottomRightRadius: 4,
+    backgroundColor: colors.primary,
+  },
 }));

@@ -29,7 +29,11 @@ export function MealCell({ cell, isReadOnly, onPress }: MealCellProps): ReactEle
     return isReadOnly ? (
       <View style={styles.empty} />
     ) : (
-      <Touchable aria-label={t('grid.emptyLabel', { position })} onPress={onPress} style={styles.empty}>
+      <Touchable
+        aria-label={t('grid.emptyLabel', { position })}
+        onPress={onPress}
+        style={styles.empty}
+      >
         <Icon icon={Plus} color="textSecondary" />
       </Touchable>
     );

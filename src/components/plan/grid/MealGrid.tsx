@@ -31,7 +31,16 @@ interface MealGridProps {
   onSwap: (source: MealPosition, destination: MealPosition) => void;
 }
 
-export function MealGrid({ days, cells, currentDate, header, isReadOnly, onPressCell, onPressDay, onSwap }: MealGridProps): ReactElement {
+export function MealGrid({
+  days,
+  cells,
+  currentDate,
+  header,
+  isReadOnly,
+  onPressCell,
+  onPressDay,
+  onSwap,
+}: MealGridProps): ReactElement {
   const { t } = useTranslation('plan');
   const { width, fontScale } = useWindowDimensions();
   const bottomInset = useBottomInset();
@@ -71,11 +80,25 @@ export function MealGrid({ days, cells, currentDate, header, isReadOnly, onPress
             scrollEnabled={isScrollEnabled}
             showsHorizontalScrollIndicator={false}
           >
-            <View style={[styles.cells, { width: metrics.columnWidth * COLUMN_COUNT + spacing.md }]}>
+            <View
+              style={[styles.cells, { width: metrics.columnWidth * COLUMN_COUNT + spacing.md }]}
+            >
               {cells.map((cell, cellIndex) => (
-                <GestureDetector key={cellIndex} gesture={drag.createGesture(cellIndex).enabled(!isReadOnly && cell.meal !== undefined)}>
-                  <View collapsable={false} style={[styles.cell, cellSize, cellIndex === drag.sourceIndex && styles.source]}>
-                    <MealCell cell={cell} isReadOnly={isReadOnly} onPress={() => onPressCell(cell)} />
+                <GestureDetector
+                  key={cellIndex}
+                  gesture={drag
+                    .createGesture(cellIndex)
+                    .enabled(!isReadOnly && cell.meal !== undefined)}
+                >
+                  <View
+                    collapsable={false}
+                    style={[styles.cell, cellSize, cellIndex === drag.sourceIndex && styles.source]}
+                  >
+                    <MealCell
+                      cell={cell}
+                      isReadOnly={isReadOnly}
+                      onPress={() => onPressCell(cell)}
+                    />
                   </View>
                 </GestureDetector>
               ))}
@@ -89,7 +112,9 @@ export function MealGrid({ days, cells, currentDate, header, isReadOnly, onPress
           </Text>
         )}
       </Animated.ScrollView>
-      {draggedMeal && <DraggedMeal recipe={draggedMeal.recipe} center={drag.center} metrics={metrics} />}
+      {draggedMeal && (
+        <DraggedMeal recipe={draggedMeal.recipe} center={drag.center} metrics={metrics} />
+      )}
     </View>
   );
 }

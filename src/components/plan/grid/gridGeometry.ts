@@ -37,7 +37,9 @@ export function calculateGridMetrics(windowWidth: number, fontScale: number): Gr
   return {
     dayColumnWidth,
     columnWidth: Math.round(Math.max(fittedWidth, MIN_COLUMN_WIDTH * Math.sqrt(textScale))),
-    rowHeight: Math.round(TILE_HEIGHT + spacing.md + TITLE_LINE_COUNT * TITLE_LINE_HEIGHT * textScale),
+    rowHeight: Math.round(
+      TILE_HEIGHT + spacing.md + TITLE_LINE_COUNT * TITLE_LINE_HEIGHT * textScale,
+    ),
   };
 }
 
@@ -55,7 +57,8 @@ export function findCellIndex({ x, y }: Point, metrics: GridMetrics): number {
   'worklet';
   const columnIndex = Math.floor(x / metrics.columnWidth);
   const cellIndex = Math.floor(y / metrics.rowHeight) * COLUMN_COUNT + columnIndex;
-  const isInside = columnIndex >= 0 && columnIndex < COLUMN_COUNT && cellIndex >= 0 && cellIndex < CELL_COUNT;
+  const isInside =
+    columnIndex >= 0 && columnIndex < COLUMN_COUNT && cellIndex >= 0 && cellIndex < CELL_COUNT;
   return isInside ? cellIndex : NO_CELL;
 }
 

@@ -1,4 +1,14 @@
-import { isSamePosition, listLeftoverPositions, listMealWarnings, listPlanDays, type Meal, MEAL_SLOTS, type MealPlan, type MealPosition, type Restriction } from '@sorrel/domain';
+import {
+  isSamePosition,
+  listLeftoverPositions,
+  listMealWarnings,
+  listPlanDays,
+  type Meal,
+  MEAL_SLOTS,
+  type MealPlan,
+  type MealPosition,
+  type Restriction,
+} from '@sorrel/domain';
 
 export interface PlanCell {
   position: MealPosition;

@@ -5,7 +5,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { playImpactHaptic, playSelectionHaptic } from '@/components';
 
-import { findCellIndex, getCellCenter, type GridMetrics, NO_CELL, type Point } from './gridGeometry';
+import {
+  findCellIndex,
+  getCellCenter,
+  type GridMetrics,
+  NO_CELL,
+  type Point,
+} from './gridGeometry';
 import type { ScrollAxis } from './useScrollAxis';
 
 export const DRAG_DELAY_MS = 250;
@@ -30,7 +36,13 @@ interface MealDrag {
   createGesture: (cellIndex: number) => PanGesture;
 }
 
-export function useMealDrag({ metrics, gridTop, horizontalAxis, verticalAxis, onDrop }: MealDragOptions): MealDrag {
+export function useMealDrag({
+  metrics,
+  gridTop,
+  horizontalAxis,
+  verticalAxis,
+  onDrop,
+}: MealDragOptions): MealDrag {
   const { offset: offsetX, scrollNearEdge: scrollHorizontally } = horizontalAxis;
   const { offset: offsetY, scrollNearEdge: scrollVertically } = verticalAxis;
   const [sourceIndex, setSourceIndex] = useState(NO_CELL);
@@ -43,7 +55,10 @@ export function useMealDrag({ metrics, gridTop, horizontalAxis, verticalAxis, on
   function updateTarget(): void {
     'worklet';
     const { x, y } = center.get();
-    const cellIndex = findCellIndex({ x: x + offsetX.get(), y: y + offsetY.get() - gridTop }, metrics);
+    const cellIndex = findCellIndex(
+      { x: x + offsetX.get(), y: y + offsetY.get() - gridTop },
+      metrics,
+    );
     if (cellIndex === targetIndex.get()) return;
     targetIndex.set(cellIndex);
     if (cellIndex !== NO_CELL) scheduleOnRN(playSelectionHaptic);

@@ -1,5 +1,12 @@
 import type { ScrollViewProps } from 'react-native';
-import Animated, { type AnimatedRef, scrollTo, type SharedValue, useAnimatedRef, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  type AnimatedRef,
+  scrollTo,
+  type SharedValue,
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
 
 import { calculateScrollVelocity } from './gridGeometry';
 
@@ -38,7 +45,8 @@ export function useScrollAxis(axis: 'x' | 'y'): ScrollAxis {
       ref,
       horizontal: isHorizontal,
       onScroll,
-      onLayout: ({ nativeEvent: { layout } }) => viewportLength.set(isHorizontal ? layout.width : layout.height),
+      onLayout: ({ nativeEvent: { layout } }) =>
+        viewportLength.set(isHorizontal ? layout.width : layout.height),
       onContentSizeChange: (width, height) => contentLength.set(isHorizontal ? width : height),
     },
   };

@@ -1,4 +1,12 @@
-import { getComponentAmount, getStapleServingGrams, type MealComponent, PLANNED_SERVINGS, type Recipe, SERVING_LIMITS, STAPLE_GRAMS } from '@sorrel/domain';
+import {
+  getComponentAmount,
+  getStapleServingGrams,
+  type MealComponent,
+  PLANNED_SERVINGS,
+  type Recipe,
+  SERVING_LIMITS,
+  STAPLE_GRAMS,
+} from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,7 +22,11 @@ interface ComponentRowProps {
 }
 
 /** A dish or side with its amount: grams for a staple, else quarter servings. */
-export function ComponentRow({ component, onChangeServings, onOpenRecipe }: ComponentRowProps): ReactElement {
+export function ComponentRow({
+  component,
+  onChangeServings,
+  onOpenRecipe,
+}: ComponentRowProps): ReactElement {
   const { t } = useTranslation('plan');
   const { recipe } = component;
   const amount = getComponentAmount(component);
@@ -22,7 +34,10 @@ export function ComponentRow({ component, onChangeServings, onOpenRecipe }: Comp
   const limits = servingGrams === undefined ? PLANNED_SERVINGS : STAPLE_GRAMS;
 
   function convertToServings(quantity: number): number {
-    return Math.min(SERVING_LIMITS.max, Math.max(SERVING_LIMITS.min, quantity / (servingGrams ?? 1)));
+    return Math.min(
+      SERVING_LIMITS.max,
+      Math.max(SERVING_LIMITS.min, quantity / (servingGrams ?? 1)),
+    );
   }
 
   return (

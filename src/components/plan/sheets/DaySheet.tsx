@@ -1,4 +1,9 @@
-import { calculateMealNutrients, type LocalDate, type PlanDay, type PlannerContext } from '@sorrel/domain';
+import {
+  calculateMealNutrients,
+  type LocalDate,
+  type PlanDay,
+  type PlannerContext,
+} from '@sorrel/domain';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,12 +28,30 @@ export function DaySheet({ day, targets, onClose, onRegenerate }: DaySheetProps)
       isOpen={day !== undefined}
       onClose={onClose}
       title={day ? formatDate(day.date, 'full') : ''}
-      subtitle={t('day.targets', { kcal: formatKcal(targets.kcalTarget), protein: formatGrams(targets.proteinG) })}
-      footer={day && onRegenerate && <Button icon={RefreshCw} label={t('day.regenerate')} onPress={() => onRegenerate(day.date)} />}
+      subtitle={t('day.targets', {
+        kcal: formatKcal(targets.kcalTarget),
+        protein: formatGrams(targets.proteinG),
+      })}
+      footer={
+        day &&
+        onRegenerate && (
+          <Button
+            icon={RefreshCw}
+            label={t('day.regenerate')}
+            onPress={() => onRegenerate(day.date)}
+          />
+        )
+      }
     >
       <NutrientTiles nutrients={day?.nutrients ?? null} />
       {day && day.meals.length > 0 && (
-        <ListGroup footnote={onRegenerate && day.meals.some(({ isLocked }) => isLocked) ? t('day.keepsLocked') : undefined}>
+        <ListGroup
+          footnote={
+            onRegenerate && day.meals.some(({ isLocked }) => isLocked)
+              ? t('day.keepsLocked')
+              : undefined
+          }
+        >
           {day.meals.map((meal) => (
             <ListRow
               key={meal.slot}

@@ -18,8 +18,20 @@ interface MoveSheetProps {
 export function MoveSheet({ meal, plan, onClose, onMove }: MoveSheetProps): ReactElement {
   const { t } = useTranslation('plan');
   return (
-    <Sheet isOpen={meal !== undefined} onClose={onClose} title={t('move.title', { title: meal?.recipe.title ?? '' })} subtitle={t('move.hint')}>
-      {meal && <PositionPicker plan={plan} initialSlot={meal.slot} excludedPosition={meal} onPick={(destination) => onMove(meal, destination)} />}
+    <Sheet
+      isOpen={meal !== undefined}
+      onClose={onClose}
+      title={t('move.title', { title: meal?.recipe.title ?? '' })}
+      subtitle={t('move.hint')}
+    >
+      {meal && (
+        <PositionPicker
+          plan={plan}
+          initialSlot={meal.slot}
+          excludedPosition={meal}
+          onPick={(destination) => onMove(meal, destination)}
+        />
+      )}
     </Sheet>
   );
 }

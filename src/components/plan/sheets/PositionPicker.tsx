@@ -1,4 +1,10 @@
-import { isSamePosition, listPlanDays, type MealPlan, type MealPosition, type MealSlot } from '@sorrel/domain';
+import {
+  isSamePosition,
+  listPlanDays,
+  type MealPlan,
+  type MealPosition,
+  type MealSlot,
+} from '@sorrel/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +24,12 @@ interface PositionPickerProps {
 }
 
 /** Lists the days of `plan` with the meal that each has in the chosen slot. */
-export function PositionPicker({ plan, initialSlot, excludedPosition, onPick }: PositionPickerProps): ReactElement {
+export function PositionPicker({
+  plan,
+  initialSlot,
+  excludedPosition,
+  onPick,
+}: PositionPickerProps): ReactElement {
   const { t } = useTranslation('plan');
   const [slot, setSlot] = useState(initialSlot);
   return (
@@ -34,7 +45,13 @@ export function PositionPicker({ plan, initialSlot, excludedPosition, onPick }: 
             <ListRow
               key={date}
               aria-label={`${formatPosition(position)}, ${subtitle}`}
-              leading={recipe ? <FoodTile illustration={recipe.illustration} size={TILE_SIZE} /> : <IconTile icon={Plus} tone="neutral" size={TILE_SIZE} />}
+              leading={
+                recipe ? (
+                  <FoodTile illustration={recipe.illustration} size={TILE_SIZE} />
+                ) : (
+                  <IconTile icon={Plus} tone="neutral" size={TILE_SIZE} />
+                )
+              }
               title={formatDate(date, 'full')}
               subtitle={subtitle}
               onPress={() => onPick(position)}

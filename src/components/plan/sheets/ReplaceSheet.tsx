@@ -1,13 +1,22 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { calculateMealNutrients, createMealFromRecipe, filterByName, listMealWarnings, MAX_SEARCH_QUERY_LENGTH, type Meal, type MealPlan, type MealPosition, type PlannerContext, suggestMeals } from '@sorrel/domain';
+import {
+  calculateMealNutrients,
+  createMealFromRecipe,
+  filterByName,
+  listMealWarnings,
+  MAX_SEARCH_QUERY_LENGTH,
+  type Meal,
+  type MealPlan,
+  type MealPosition,
+  type PlannerContext,
+  suggestMeals,
+} from '@sorrel/domain';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Badge, EmptyState, FoodTile, ListGroup, ListRow, SearchField, Sheet } from '@/components';
+import { SheetScrollView } from '@/components/food';
 import { formatFoodAmount, formatGrams, formatKcal } from '@/locales/format';
-import { spacing } from '@/theme';
 
 import { formatMealTitle, formatPosition } from '../formatMeal';
 
@@ -43,14 +52,28 @@ function MealChoices({ position, plan, context, onChoose }: MealChoicesProps): R
   function formatSummary(meal: Meal): string {
     const { kcal, protein } = calculateMealNutrients(meal);
     const servings = formatFoodAmount({ unit: 'serving', quantity: meal.servings });
-    return t('replace.summary', { servings, kcal: formatKcal(kcal), protein: formatGrams(protein) });
+    return t('replace.summary', {
+      servings,
+      kcal: formatKcal(kcal),
+      protein: formatGrams(protein),
+    });
   }
 
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <SearchField label={t('replace.search')} value={query} onChangeText={setQuery} maxLength={MAX_SEARCH_QUERY_LENGTH} />
+    <SheetScrollView>
+      <SearchField
+        label={t('replace.search')}
+        value={query}
+        onChangeText={setQuery}
+        maxLength={MAX_SEARCH_QUERY_LENGTH}
+      />
       {meals.length === 0 ? (
-        <EmptyState title={t('recipes:library.noMatchTitle')} message={t(context.recipes.length === 0 ? 'recipes:library.downloadMessage' : 'replace.noMatch')} />
+        <EmptyState
+          title={t('recipes:library.noMatchTitle')}
+          message={t(
+            context.recipes.length === 0 ? 'recipes:library.downloadMessage' : 'replace.noMatch',
+          )}
+        />
       ) : (
         <ListGroup title={t(isSearching ? 'replace.results' : 'replace.suggestions')}>
           {meals.map((meal) => (
@@ -62,24 +85,31 @@ function MealChoices({ position, plan, context, onChoose }: MealChoicesProps): R
               accessory={null}
               onPress={() => onChoose(meal)}
             >
-              {listMealWarnings(meal, context.restrictions).length > 0 && <Badge tone="warning" icon={TriangleAlert} label={t('grid.hasWarning')} />}
+              {listMealWarnings(meal, context.restrictions).length > 0 && (
+                <Badge tone="warning" icon={TriangleAlert} label={t('grid.hasWarning')} />
+              )}
             </ListRow>
           ))}
         </ListGroup>
       )}
-    </BottomSheetScrollView>
+    </SheetScrollView>
   );
 }
 
-export function ReplaceSheet({ position, onClose, ...choiceProps }: ReplaceSheetProps): ReactElement {
+export function ReplaceSheet({
+  position,
+  onClose,
+  ...choiceProps
+}: ReplaceSheetProps): ReactElement {
   const { t } = useTranslation('plan');
   return (
-    <Sheet isFullHeight isOpen={position !== undefined} onClose={onClose} title={position ? t('replace.title', { position: formatPosition(position) }) : ''}>
+    <Sheet
+      isFullHeight
+      isOpen={position !== undefined}
+      onClose={onClose}
+      title={position ? t('replace.title', { position: formatPosition(position) }) : ''}
+    >
       {position && <MealChoices position={position} {...choiceProps} />}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: 2 * spacing.xxxl },
-});

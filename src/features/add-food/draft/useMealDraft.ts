@@ -5,7 +5,7 @@ import { v7 as createUuid } from 'uuid';
 import type { DraftItem, MealDraft } from '@/components/food';
 import { useRecordsOnDate, useSelectedDate, useTargets } from '@/store';
 
-import { useLogMeal } from '../hooks/useLogMeal';
+import { useLogMeal } from '@/components/food';
 import { EMPTY_DRAFT, reduceDraft, toMealItems, type TypedItem } from './draftReducer';
 
 /** The draft as the Search tab sees it: some of its items follow the text. */

@@ -10,7 +10,7 @@ import { useCurrentDate } from '@/store';
 import type { ServingActions } from '../components/AddableFoodRow';
 import { AddButton } from '../components/AddButton';
 import { formatMealName } from '../formatMealName';
-import { useLogMeal } from '../hooks/useLogMeal';
+import { useLogMeal } from '@/components/food';
 
 interface OneTapRowProps {
   /** One food, or the foods of a meal. */

@@ -2,7 +2,7 @@ import type { LocalDate, MealSlot } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 
 import { playImpactHaptic, useToast } from '@/components';
-import type { MealItem } from '@/components/food';
+import type { MealItem } from './addFoodTab';
 import { useServices } from '@/services/ServicesContext';
 import { useRecordActions } from '@/store';
 
