@@ -134,17 +134,14 @@ export function ChartFrame({
             </Column>
           )}
           {readout && (
-            <Row
-              gap="none"
-              style={[styles.readoutRow, { width: plotWidth, bottom: height - spacing.xs }]}
-            >
+            <Row gap="none" style={[styles.readoutRow, { width, bottom: height - spacing.xs }]}>
               <View style={{ flexGrow: selectedX }} />
               <View style={styles.readout}>
                 <Text variant="caption" color="background" isTabular>
                   {readout}
                 </Text>
               </View>
-              <View style={{ flexGrow: plotWidth - selectedX }} />
+              <View style={{ flexGrow: width - selectedX }} />
             </Row>
           )}
         </View>
@@ -162,7 +159,7 @@ const useStyles = createStyles(({ colors }) => ({
   readoutRow: { position: 'absolute', pointerEvents: 'none' },
   readout: {
     flexShrink: 1,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radius.tile,
     backgroundColor: colors.text,

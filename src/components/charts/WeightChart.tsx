@@ -24,7 +24,7 @@ import { calculateWeightDomain } from './weightDomain';
 const HEIGHT = 128;
 /** Keeps the end marker and the outermost axis labels inside the drawing. */
 const PADDING = 6;
-const GRID_LINE_COUNT = 4;
+const MAX_GRID_LINE_COUNT = 4;
 const READING_RADIUS = 2.2;
 const END_MARKER_RADIUS = 5;
 const GOAL_LABEL_HEIGHT = 18;
@@ -63,7 +63,9 @@ export function WeightChart({ dates, readings, unit, goalKg }: WeightChartProps)
   const [minKg, maxKg] = calculateWeightDomain(isEmpty ? [0] : weightsKg, goalKg);
   const getY = scaleLinear([minKg, maxKg], [HEIGHT - PADDING, PADDING]).clamp(true);
   const gridLines = scaleLinear([convertFromKg(minKg, unit), convertFromKg(maxKg, unit)], [0, 1])
-    .ticks(GRID_LINE_COUNT)
+    .ticks(MAX_GRID_LINE_COUNT)
+    // d3 treats the count as a hint, and can return half as many again.
+    .filter((_, index, ticks) => ticks.length <= MAX_GRID_LINE_COUNT || index % 2 === 0)
     .map((weight) => ({
       y: getY(convertToKg(weight, unit)),
       label: isEmpty ? '' : formatNumber(weight, 1),

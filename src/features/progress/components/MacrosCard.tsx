@@ -1,6 +1,7 @@
 import { averageLoggedDays, type ProgressDay } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card, Column, Row, Text } from '@/components';
 import { BarChart } from '@/components/charts';
@@ -24,13 +25,13 @@ export function MacrosCard({ days }: { days: readonly ProgressDay[] }): ReactEle
     <Card>
       <CardHeading label={t('macros.label')} />
       {days.some(({ total }) => total) && (
-        <Row wrap justify="space-between">
+        <Row align="flex-start">
           {MACROS.map((macro) => (
-            <Column key={macro} gap="none" accessible>
+            <Column key={macro} flex={1} gap="none" accessible>
               <Text variant="supporting" weight="semibold" color={macro}>
                 {t(`common:nutrients.${macro}`)}
               </Text>
-              <Row gap="xs" align="baseline">
+              <Row gap="xs" align="baseline" wrap style={styles.figure}>
                 <Text variant="heading" weight="bold" isTabular>
                   {formatNumber(getAverage(macro))}
                 </Text>
@@ -62,3 +63,5 @@ export function MacrosCard({ days }: { days: readonly ProgressDay[] }): ReactEle
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ figure: { rowGap: 0 } });
