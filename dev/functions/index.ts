@@ -21,5 +21,6 @@ function createServices(): ServerServices {
   };
 }
 
-export const { api, signIn, photoAnalysis, photos } = createFunctions(createServices);
+export const { api, deleteAccount, startAccountDeletion, signIn, photoAnalysis, photos } =
+  createFunctions(createServices);
 export { classStream } from './classStream';

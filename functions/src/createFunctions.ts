@@ -1,15 +1,21 @@
 import { initializeApp } from 'firebase-admin/app';
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import { type HttpsFunction, onRequest } from 'firebase-functions/https';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
 import type { ServerContext } from './context';
 import { createServerContext } from './createServerContext';
+import { DELETION_COLLECTION, runDeletionPass } from './deletion/accountDeletion';
+import { serveDeletionPage } from './deletion/serveDeletionPage';
 import { createFitbitReturnUrl } from './fitbit/fitbitReturnUrl';
 import { createRouterHandler } from './http/createRouterHandler';
 import { runScheduledJobs } from './jobs';
 import { servePhoto } from './photos/servePhoto';
 import { apiFunctionRouter, photoAnalysisFunctionRouter, signInFunctionRouter } from './router';
 import type { ServerServices } from './services';
+
+const DELETION_PATH = `${DELETION_COLLECTION}/{uid}` as const;
+type DeletionTrigger = ReturnType<typeof onDocumentCreated<typeof DELETION_PATH>>;
 
 const KIBIBYTE = 1024;
 const MEBIBYTE = 1024 * KIBIBYTE;
@@ -20,7 +26,7 @@ const MEBIBYTE = 1024 * KIBIBYTE;
  */
 export function createFunctions(
   createServices: () => ServerServices,
-): Record<string, HttpsFunction | ScheduleFunction> {
+): Record<string, HttpsFunction | ScheduleFunction | DeletionTrigger> {
   let context: ServerContext | undefined;
   const getContext = (): ServerContext =>
     (context ??= createServerContext(initializeApp(), createServices()));
@@ -47,6 +53,14 @@ export function createFunctions(
     ),
     fitbitRedirect: onRequest({ maxInstances: 2 }, (request, response) =>
       response.redirect(createFitbitReturnUrl(request.query)),
+    ),
+    deleteAccount: onRequest({ timeoutSeconds: 30, maxInstances: 2 }, (request, response) =>
+      serveDeletionPage(getContext(), request, response),
+    ),
+    // An HTTP function cannot keep working after its response, so a trigger runs the first pass.
+    startAccountDeletion: onDocumentCreated(
+      { document: DELETION_PATH, memory: '512MiB', timeoutSeconds: 540 },
+      ({ params }) => runDeletionPass(getContext(), params.uid),
     ),
     scheduledJobs: onSchedule(
       { schedule: 'every 15 minutes', memory: '512MiB', timeoutSeconds: 540 },

@@ -45,5 +45,13 @@ function createServices(): ServerServices {
   };
 }
 
-export const { api, fitbitRedirect, signIn, photoAnalysis, photos, scheduledJobs } =
-  createFunctions(createServices);
+export const {
+  api,
+  deleteAccount,
+  startAccountDeletion,
+  fitbitRedirect,
+  signIn,
+  photoAnalysis,
+  photos,
+  scheduledJobs,
+} = createFunctions(createServices);

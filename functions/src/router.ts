@@ -7,6 +7,7 @@ import { coachAccountRouter } from './coaches/coachAccountRouter';
 import { coachesRouter } from './coaches/coachesRouter';
 import { coachReviewRouter } from './coaches/coachReviewRouter';
 import { signInRouter } from './signIn/signInRouter';
+import { accountRouter } from './account/accountRouter';
 import { accountStatusRouter } from './account/accountStatusRouter';
 import { blocksRouter } from './blocks/blocksRouter';
 import { catalogRouter } from './catalog/catalogRouter';
@@ -22,6 +23,7 @@ import { createRouter, mergeRouters } from './trpc';
 
 /** The procedures of the `api` function. */
 export const apiFunctionRouter = createRouter({
+  account: accountRouter,
   accountStatus: accountStatusRouter,
   assignedPlans: assignedPlansRouter,
   blocks: blocksRouter,

@@ -24,7 +24,7 @@ export interface ClassRoom {
   streamUrl?: string;
 }
 
-function getAttendees(firestore: Firestore): CollectionReference<AttendeeDocument> {
+export function getAttendees(firestore: Firestore): CollectionReference<AttendeeDocument> {
   return firestore.collection('classAttendees') as CollectionReference<AttendeeDocument>;
 }
 

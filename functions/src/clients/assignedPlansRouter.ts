@@ -15,24 +15,19 @@ import { sendChatMessage } from '../chat/chatMessages';
 import { readCoach } from '../coaches/coachDocument';
 import { documentIdSchema } from '../shared/documentId';
 import { enforceMemberRateLimit } from '../shared/rateLimit';
-import { getSubscriptions, queryActiveSubscriptions } from '../subscriptions/subscriptionDocument';
+import { queryActiveSubscriptions } from '../subscriptions/subscriptionDocument';
 import { coachProcedure, createRouter, memberProcedure } from '../trpc';
 import { readActiveClient } from './activeClient';
+import { type AssignedPlanDocument, getAssignedPlans } from './clientDocuments';
 
 const ASSIGN_RATE_LIMIT = { name: 'assignPlan', maxCount: 120, windowMs: millisecondsInHour };
-
-interface AssignedPlanDocument {
-  /** JSON text, so that Firestore indexes none of the plan's thousands of fields. */
-  planJson: string;
-  assignedAt: number;
-}
 
 function getPlanReference(
   firestore: Firestore,
   threadId: string,
   weekStart: LocalDate,
 ): DocumentReference {
-  return getSubscriptions(firestore).doc(threadId).collection('mealPlans').doc(weekStart);
+  return getAssignedPlans(firestore, threadId).doc(weekStart);
 }
 
 async function readAssignedPlan(

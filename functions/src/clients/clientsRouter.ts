@@ -3,36 +3,24 @@ import {
   type ClientDetail,
   clientNoteSchema,
   findTargetPeriod,
-  getThreadId,
   type LocalDate,
   localDateSchema,
 } from '@sorrel/domain';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import type { ServerContext } from '../context';
 import { ApiError } from '../shared/ApiError';
 import { documentIdSchema } from '../shared/documentId';
-import { getSubscriptions } from '../subscriptions/subscriptionDocument';
 import { readMemberProfile, readMemberRecords } from '../sync';
 import { coachProcedure, createRouter } from '../trpc';
 import { readActiveClient } from './activeClient';
+import { getNoteReference } from './clientDocuments';
 import { listClients, readSharedActivity, toClientSummary } from './clientSummaries';
 
 const WEIGHT_HISTORY_DAYS = 90;
 const MAX_DIARY_ENTRY_COUNT = 300;
 
 const clientInputSchema = z.object({ memberId: documentIdSchema });
-
-/** The note is not a field of the subscription, which the member's requests read. */
-function getNoteReference(
-  firestore: Firestore,
-  coachId: string,
-  memberId: string,
-): DocumentReference {
-  const subscription = getSubscriptions(firestore).doc(getThreadId(memberId, coachId));
-  return subscription.collection('coachNotes').doc('note');
-}
 
 async function readClientDetail(
   context: ServerContext,

@@ -16,7 +16,7 @@ import {
 } from '../moderation/caseDocument';
 import { getDecisions } from '../moderation/decisionLog';
 import { getSuspensions } from '../moderation/suspensions';
-import { drainQuery } from '../shared/drainQuery';
+import { deleteMatches, drainQuery } from '../shared/drainQuery';
 import { deleteComment } from './comments';
 import { getComments, getLikes, getRecipes } from './documents';
 import { setLike } from './likes';
@@ -31,7 +31,7 @@ function deleteCommentById(firestore: Firestore, commentId: string): Promise<voi
 /** The recipe goes last, because it is the only way to find other members' likes and comments. */
 async function deleteRecipe(firestore: Firestore, recipeId: string): Promise<void> {
   for (const collection of [getLikes(firestore), getComments(firestore)] as Query[]) {
-    await drainQuery(collection.where('recipeId', '==', recipeId), ({ ref }) => ref.delete());
+    await deleteMatches(collection.where('recipeId', '==', recipeId));
   }
   await getRecipes(firestore).doc(recipeId).delete();
 }

@@ -1,6 +1,6 @@
 import type { PhotoSize } from '@sorrel/domain';
 import { millisecondsInDay } from 'date-fns/constants';
-import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
 import type { ServerContext } from '../context';
@@ -15,6 +15,10 @@ const LIMITS_BY_SIZE: Record<PhotoSize, JpegLimits> = {
 
 export function getPhotoReference(firestore: Firestore, photoId: string): DocumentReference {
   return firestore.collection('photos').doc(photoId);
+}
+
+export function queryOwnedPhotos(firestore: Firestore, ownerId: string): Query {
+  return firestore.collection('photos').where('ownerId', '==', ownerId);
 }
 
 /** Stores a recipe or coach photo and returns its id, which is unguessable and never reused. */

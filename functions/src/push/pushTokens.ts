@@ -14,12 +14,12 @@ function getTokenReference(firestore: Firestore, token: string): DocumentReferen
   return firestore.collection('pushTokens').doc(createHash('sha256').update(token).digest('hex'));
 }
 
+export function queryPushTokens(firestore: Firestore, uid: string): Query {
+  return firestore.collection('pushTokens').where('uid', '==', uid);
+}
+
 function queryNewestTokens(firestore: Firestore, uid: string): Query {
-  return firestore
-    .collection('pushTokens')
-    .where('uid', '==', uid)
-    .orderBy('registeredAt', 'desc')
-    .limit(MAX_DEVICE_COUNT);
+  return queryPushTokens(firestore, uid).orderBy('registeredAt', 'desc').limit(MAX_DEVICE_COUNT);
 }
 
 export async function registerPushToken(

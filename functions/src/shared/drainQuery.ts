@@ -13,3 +13,7 @@ export async function drainQuery<Data>(
     if (docs.length < PAGE_SIZE) return;
   }
 }
+
+export function deleteMatches<Data>(query: Query<Data>): Promise<void> {
+  return drainQuery(query.select(), ({ ref }) => ref.delete());
+}

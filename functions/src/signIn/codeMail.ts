@@ -6,6 +6,7 @@ const INTRODUCTION_BY_PURPOSE: Record<CodePurpose, string> = {
   sign_in: 'Here is your code to sign in to Sorrel:',
   verify_email: 'Here is your code to confirm this address for your Sorrel account:',
   reset_password: 'Here is your code to choose a new Sorrel password:',
+  delete_account: 'Here is your code to delete your Sorrel account and all of its data:',
 };
 
 export function createCodeMail(email: string, purpose: CodePurpose, code: string): Mail {

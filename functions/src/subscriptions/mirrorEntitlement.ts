@@ -5,6 +5,7 @@ import {
   listPaidPrices,
   type PlanPrice,
 } from '@sorrel/domain';
+import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
 import { getCoachPlan, readCoach, type StoredCoachPlan } from '../coaches/coachDocument';
 import type { ServerContext } from '../context';
@@ -20,6 +21,12 @@ const PRICE_CHANGE_GRACE_MS = 24 * 60 * 60 * 1000;
 interface PurchaseTransactionDocument {
   memberId?: string;
   coachId?: string;
+}
+
+export function getPurchases(
+  firestore: Firestore,
+): CollectionReference<PurchaseTransactionDocument> {
+  return firestore.collection('purchaseTransactions');
 }
 
 function createRefusal(reason: string, message: string): ApiError {
@@ -84,13 +91,13 @@ export async function mirrorEntitlement(
   const memberName = await readMemberName(firestore, memberId);
   const threadId = getThreadId(memberId, coachId);
   const subscriptionReference = getSubscriptions(firestore).doc(threadId);
-  const purchaseReference = firestore.collection('purchaseTransactions').doc(transactionId);
+  const purchaseReference = getPurchases(firestore).doc(transactionId);
   const now = services.clock.now();
 
   const subscription = await firestore.runTransaction(async (transaction) => {
     const current = (await transaction.get(subscriptionReference)).data();
     const purchaseSnapshot = await transaction.get(purchaseReference);
-    const purchase = purchaseSnapshot.data() as PurchaseTransactionDocument | undefined;
+    const purchase = purchaseSnapshot.data();
     if (purchase && (purchase.memberId !== memberId || purchase.coachId !== coachId)) {
       throw createRefusal('entitlement_replayed', `transaction ${transactionId} is already used`);
     }

@@ -33,5 +33,10 @@ export const signInCodeSchema = z
   .pipe(z.string().length(SIGN_IN_CODE_LENGTH));
 
 /** A code is accepted only for the purpose that it was issued for. */
-export const codePurposeSchema = z.enum(['sign_in', 'verify_email', 'reset_password']);
+export const codePurposeSchema = z.enum([
+  'sign_in',
+  'verify_email',
+  'reset_password',
+  'delete_account',
+]);
 export type CodePurpose = z.infer<typeof codePurposeSchema>;
