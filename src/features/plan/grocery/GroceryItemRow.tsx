@@ -1,0 +1,72 @@
+import { isManualGroceryItem, setGroceryItemChecked } from '@sorrel/domain';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, CheckMark, Icon, playSelectionHaptic, Row, Text, Touchable } from '@/components';
+import { useRecordActions } from '@/store';
+import { createStyles, radius, sizes, spacing } from '@/theme';
+
+import { formatAdditionalAmount, formatItemAmount, useUnitSystem } from './formatGroceries';
+import type { GroceryRecord } from './useGroceryList';
+
+interface GroceryItemRowProps {
+  record: GroceryRecord;
+  /** The first and last rows of an aisle draw the corners of its card. */
+  isFirst: boolean;
+  isLast: boolean;
+  onEdit: (record: GroceryRecord) => void;
+}
+
+export const GroceryItemRow = memo(function GroceryItemRow({ record, isFirst, isLast, onEdit }: GroceryItemRowProps): ReactElement {
+  const { t } = useTranslation('grocery');
+  const styles = useStyles();
+  const actions = useRecordActions();
+  const unitSystem = useUnitSystem();
+  const item = record.data;
+  const amountText = formatItemAmount(item, unitSystem);
+  const additionalText = formatAdditionalAmount(item, unitSystem);
+
+  function toggleItem(): void {
+    playSelectionHaptic();
+    // A press on an item that needs more confirms that the rest is in the basket too.
+    const isChecked = !item.isChecked || additionalText !== undefined;
+    void actions.saveRecord('groceryItem', setGroceryItemChecked(item, isChecked), record.id);
+  }
+
+  return (
+    <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
+      <Row gap="none" align="stretch" style={!isFirst && styles.divider}>
+        <Touchable role="checkbox" aria-checked={item.isChecked} aria-label={[item.name, amountText, additionalText].filter(Boolean).join(', ')} onPress={toggleItem} style={styles.toggle}>
+          <CheckMark isChecked={item.isChecked} />
+          <Row wrap gap="xs" justify="space-between" style={styles.name}>
+            <Text weight="medium" color={item.isChecked ? 'textSecondary' : 'text'} style={[styles.shrink, item.isChecked && styles.checked]}>
+              {item.name}
+            </Text>
+            {additionalText !== undefined && <Badge tone="warning" label={additionalText} />}
+            {isManualGroceryItem(item) && additionalText === undefined && <Badge label={t('manual')} />}
+          </Row>
+        </Touchable>
+        <Touchable aria-label={t('editLabel', { name: item.name })} onPress={() => onEdit(record)} style={styles.edit}>
+          <Text color="textSecondary" isTabular>
+            {amountText}
+          </Text>
+          <Icon icon={EllipsisVertical} size={16} color="borderStrong" />
+        </Touchable>
+      </Row>
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { paddingHorizontal: spacing.lg, borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  first: { paddingTop: spacing.xs, borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { paddingBottom: spacing.xs, borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  divider: { borderTopWidth: 1, borderTopColor: colors.border },
+  toggle: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.control, paddingVertical: spacing.sm },
+  name: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  checked: { textDecorationLine: 'line-through' },
+  edit: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs, minWidth: sizes.touchTarget, paddingLeft: spacing.sm },
+}));
