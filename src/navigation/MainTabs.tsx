@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { PlanScreen } from '@/features/plan/screens/PlanScreen';
 import { ProgressScreen } from '@/features/progress/screens/ProgressScreen';
 
 import { ConnectTab } from './ConnectTab';
@@ -12,6 +13,7 @@ export const MainTabs = createBottomTabNavigator({
   // In display order: Today, Plan, Progress, Connect.
   screens: {
     Today: TodayTab,
+    Plan: PlanScreen,
     Progress: ProgressScreen,
     Connect: ConnectTab,
   },

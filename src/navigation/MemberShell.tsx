@@ -6,6 +6,8 @@ import { useEntitlementSync } from '@/features/coaching/hooks/useEntitlements';
 import { useOutboxDelivery } from '@/features/coaching/hooks/useOutboxDelivery';
 import { usePushRegistration } from '@/features/notices/hooks/usePushRegistration';
 import { BadgeCelebration } from '@/features/progress/components/BadgeCelebration';
+import { RecipesTab } from '@/features/recipes/components/RecipesTab';
+import { useRecipePhotoCleanup } from '@/features/recipes/hooks/useOwnRecipeActions';
 import { useReminderScheduling } from '@/features/reminders/hooks/useReminderScheduling';
 import { useStepPull } from '@/features/steps/hooks/useStepPull';
 import { useCatalogDownload } from '@/store/catalog';
@@ -20,6 +22,7 @@ function MemberTasks(): null {
   useOutboxDelivery();
   useClassReminders();
   usePushRegistration();
+  useRecipePhotoCleanup();
   useReminderScheduling();
   useStepPull();
   return null;
@@ -41,6 +44,7 @@ export function MemberShell({ children }: { children: ReactNode }): ReactElement
           onClose={() => setAddFood({ ...addFood, isOpen: false })}
           initialSlot={addFood.slot}
           initialTab={addFood.tab}
+          RecipesTab={RecipesTab}
         />
       )}
       <MemberTasks />

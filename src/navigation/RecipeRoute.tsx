@@ -5,5 +5,10 @@ import { type RecipeParams, RecipeScreen } from '@/features/recipes/screens/Reci
 
 export function RecipeRoute({ route }: StaticScreenProps<RecipeParams>): ReactElement {
   const navigation = useNavigation();
-  return <RecipeScreen {...route.params} onShare={(recipeId) => navigation.navigate('ShareRecipe', { recipeId })} />;
+  return (
+    <RecipeScreen
+      {...route.params}
+      onShare={(recipeId) => navigation.navigate('ShareRecipe', { recipeId })}
+    />
+  );
 }

@@ -10,6 +10,7 @@ import { legalScreens } from '@/features/legal/screens';
 import { moderationScreens } from '@/features/moderation/screens';
 import { ProfileLoadingScreen } from '@/features/onboarding/screens/ProfileLoadingScreen';
 import { progressScreens } from '@/features/progress/screens';
+import { recipeScreens } from '@/features/recipes/screens';
 import { reminderScreens } from '@/features/reminders/screens';
 import { settingsScreens } from '@/features/settings/screens';
 import { stepScreens } from '@/features/steps/screens';
@@ -21,6 +22,7 @@ import { MemberShell } from './MemberShell';
 import { NoticesRoute } from './NoticesRoute';
 import { OnboardingRoute } from './OnboardingRoute';
 import { createStageCondition } from './sessionStage';
+import { RecipeRoute } from './RecipeRoute';
 import { SettingsRoute } from './SettingsRoute';
 
 /** The first screen of the first active group is the initial route. */
@@ -47,11 +49,13 @@ export const RootStack = createNativeStackNavigator({
         CoachConsole: CoachConsoleRoute,
         CoachProfile: CoachProfileRoute,
         Notices: NoticesRoute,
+        Recipe: RecipeRoute,
         Settings: SettingsRoute,
         ...coachConsoleScreens,
         ...coachingScreens,
         ...moderationScreens,
         ...progressScreens,
+        ...recipeScreens,
         ...reminderScreens,
         ...classScreens,
         ...communityScreens,

@@ -6,6 +6,7 @@ import { NextClassCard } from '@/features/classes/components/NextClassCard';
 import { TodayCoachCard } from '@/features/coaching/components/TodayCoachCard';
 import { HabitCard } from '@/features/habits/components/HabitCard';
 import { UnreadNoticesCard } from '@/features/notices/components/UnreadNoticesCard';
+import { PlannedMeal } from '@/features/plan/components/PlannedMeal';
 import { StreakBadge } from '@/features/progress/components/StreakBadge';
 import { DueReminderBanner } from '@/features/reminders/components/DueReminderBanner';
 import { StepsCard } from '@/features/steps/components/StepsCard';
@@ -34,6 +35,7 @@ export function TodayTab(): ReactElement {
       }
       MealActions={CopyMenu}
       stepsCard={<StepsCard />}
+      MealAccessory={PlannedMeal}
       habitCard={<HabitCard />}
       bottomCards={
         <>

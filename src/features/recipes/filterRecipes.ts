@@ -1,4 +1,11 @@
-import { type Cuisine, filterByName, isSuitable, type MealSlot, type Recipe, type Restriction } from '@sorrel/domain';
+import {
+  type Cuisine,
+  filterByName,
+  isSuitable,
+  type MealSlot,
+  type Recipe,
+  type Restriction,
+} from '@sorrel/domain';
 
 export const QUICK_RECIPE_MINUTES = 20;
 
@@ -13,13 +20,22 @@ export interface RecipeFilters {
 
 /** Returns title matches, the best first, followed by recipes with a matching ingredient. */
 function searchRecipes<Item extends Recipe>(recipes: readonly Item[], query: string): Item[] {
-  const ingredientNames = new Set(recipes.flatMap(({ ingredients }) => ingredients.map(({ name }) => name)));
+  const ingredientNames = new Set(
+    recipes.flatMap(({ ingredients }) => ingredients.map(({ name }) => name)),
+  );
   const matchingNames = new Set(filterByName([...ingredientNames], query, (name) => name));
-  const ingredientMatches = recipes.filter(({ ingredients }) => ingredients.some(({ name }) => matchingNames.has(name)));
-  return [...new Set([...filterByName(recipes, query, ({ title }) => title), ...ingredientMatches])];
+  const ingredientMatches = recipes.filter(({ ingredients }) =>
+    ingredients.some(({ name }) => matchingNames.has(name)),
+  );
+  return [
+    ...new Set([...filterByName(recipes, query, ({ title }) => title), ...ingredientMatches]),
+  ];
 }
 
-export function filterRecipes<Item extends Recipe>(recipes: readonly Item[], { query, slot, cuisine, isQuick, restrictions = [] }: RecipeFilters): Item[] {
+export function filterRecipes<Item extends Recipe>(
+  recipes: readonly Item[],
+  { query, slot, cuisine, isQuick, restrictions = [] }: RecipeFilters,
+): Item[] {
   return (query.trim() === '' ? recipes : searchRecipes(recipes, query)).filter(
     (recipe) =>
       (!slot || recipe.slots.includes(slot)) &&
@@ -30,11 +46,17 @@ export function filterRecipes<Item extends Recipe>(recipes: readonly Item[], { q
 }
 
 /** Orders favourites first, then the member's cuisines, then other dishes, then sides. */
-export function sortByRelevance<Item extends Recipe>(recipes: readonly Item[], favoriteIds: readonly string[], cuisines: readonly Cuisine[]): Item[] {
+export function sortByRelevance<Item extends Recipe>(
+  recipes: readonly Item[],
+  favoriteIds: readonly string[],
+  cuisines: readonly Cuisine[],
+): Item[] {
   function getRank({ id, cuisine, slots }: Recipe): number {
     if (favoriteIds.includes(id)) return 0;
     if (slots.length === 0) return 3;
     return cuisine && cuisines.includes(cuisine) ? 1 : 2;
   }
-  return [...recipes].sort((first, second) => getRank(first) - getRank(second) || first.title.localeCompare(second.title));
+  return [...recipes].sort(
+    (first, second) => getRank(first) - getRank(second) || first.title.localeCompare(second.title),
+  );
 }

@@ -28,7 +28,12 @@ interface EmptyWeekProps {
   onChange: (plan: MealPlan) => void;
 }
 
-export function EmptyWeek({ plan, kcalTarget, generation, onChange }: EmptyWeekProps): ReactElement {
+export function EmptyWeek({
+  plan,
+  kcalTarget,
+  generation,
+  onChange,
+}: EmptyWeekProps): ReactElement {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
   const { status, retry } = useStarterRecipes();
@@ -38,9 +43,20 @@ export function EmptyWeek({ plan, kcalTarget, generation, onChange }: EmptyWeekP
       footer={
         <>
           {status === 'ready' && generation.generateRemainingDays && (
-            <Button variant="plain" size="small" label={t('empty.generateRemaining')} onPress={generation.generateRemainingDays} />
+            <Button
+              variant="plain"
+              size="small"
+              label={t('empty.generateRemaining')}
+              onPress={generation.generateRemainingDays}
+            />
           )}
-          <Button icon={Sparkles} label={t('empty.generate')} isLoading={status !== 'ready' && !isBlocked} isDisabled={isBlocked} onPress={generation.generateWeek} />
+          <Button
+            icon={Sparkles}
+            label={t('empty.generate')}
+            isLoading={status !== 'ready' && !isBlocked}
+            isDisabled={isBlocked}
+            onPress={generation.generateWeek}
+          />
         </>
       }
     >
@@ -48,7 +64,11 @@ export function EmptyWeek({ plan, kcalTarget, generation, onChange }: EmptyWeekP
       <Column align="center" justify="center" gap="sm" style={styles.introduction}>
         <Row style={styles.artwork}>
           {ARTWORK.map(({ rotate, ...tileProps }) => (
-            <FoodTile key={tileProps.illustration} {...tileProps} style={{ transform: [{ rotate }] }} />
+            <FoodTile
+              key={tileProps.illustration}
+              {...tileProps}
+              style={{ transform: [{ rotate }] }}
+            />
           ))}
         </Row>
         <Text variant="heading" role="heading" align="center">
@@ -60,7 +80,11 @@ export function EmptyWeek({ plan, kcalTarget, generation, onChange }: EmptyWeekP
       </Column>
       <ListGroup>
         <HouseholdRow plan={plan} onChange={onChange} />
-        <ListRow icon={BookOpen} title={t('empty.browse')} onPress={() => navigation.navigate('Recipes')} />
+        <ListRow
+          icon={BookOpen}
+          title={t('empty.browse')}
+          onPress={() => navigation.navigate('Recipes')}
+        />
       </ListGroup>
     </ScreenBody>
   );

@@ -15,7 +15,14 @@ export function HouseholdRow({ plan, onChange }: HouseholdRowProps): ReactElemen
     <ListRow
       title={t('menu.household')}
       subtitle={t('menu.householdHint')}
-      trailing={<Stepper label={t('menu.householdLabel')} value={plan.householdSize} limits={HOUSEHOLD_SIZE_LIMITS} onChange={(householdSize) => onChange({ ...plan, householdSize })} />}
+      trailing={
+        <Stepper
+          label={t('menu.householdLabel')}
+          value={plan.householdSize}
+          limits={HOUSEHOLD_SIZE_LIMITS}
+          onChange={(householdSize) => onChange({ ...plan, householdSize })}
+        />
+      }
     />
   );
 }

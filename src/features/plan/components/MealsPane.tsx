@@ -25,7 +25,12 @@ interface MealsPaneProps {
   onOpenGrocery: () => void;
 }
 
-export function MealsPane({ plan, onChange, onSelectWeek, onOpenGrocery }: MealsPaneProps): ReactElement {
+export function MealsPane({
+  plan,
+  onChange,
+  onSelectWeek,
+  onOpenGrocery,
+}: MealsPaneProps): ReactElement {
   const { t } = useTranslation(['plan', 'grocery', 'recipes']);
   const navigation = useNavigation();
   const currentDate = useCurrentDate();
@@ -41,20 +46,41 @@ export function MealsPane({ plan, onChange, onSelectWeek, onOpenGrocery }: Meals
   }
 
   if (plan.meals.length === 0) {
-    return <EmptyWeek plan={plan} kcalTarget={context.targets.kcalTarget} generation={generation} onChange={onChange} />;
+    return (
+      <EmptyWeek
+        plan={plan}
+        kcalTarget={context.targets.kcalTarget}
+        generation={generation}
+        onChange={onChange}
+      />
+    );
   }
   return (
     <ScreenBody
       isScrollable={false}
       footer={
         <Row>
-          <IconButton icon={BookOpen} label={t('recipes:title')} onPress={() => navigation.navigate('Recipes')} />
-          <Button label={t('grocery:generate')} onPress={generateGroceries} style={styles.mainAction} />
+          <IconButton
+            icon={BookOpen}
+            label={t('recipes:title')}
+            onPress={() => navigation.navigate('Recipes')}
+          />
+          <Button
+            label={t('grocery:generate')}
+            onPress={generateGroceries}
+            style={styles.mainAction}
+          />
           <IconButton icon={Ellipsis} label={t('menu.title')} onPress={() => setIsMenuOpen(true)} />
         </Row>
       }
     >
-      <MealPlanEditor plan={plan} context={context} currentDate={currentDate} onChange={onChange} onOpenRecipe={(recipe) => navigation.navigate('Recipe', { recipe })} />
+      <MealPlanEditor
+        plan={plan}
+        context={context}
+        currentDate={currentDate}
+        onChange={onChange}
+        onOpenRecipe={(recipe) => navigation.navigate('Recipe', { recipe })}
+      />
       <WeekOptionsSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}

@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { calculateMealNutrients, findMeal, getWeekStart, listMealFoods, type MealPosition } from '@sorrel/domain';
+import {
+  calculateMealNutrients,
+  findMeal,
+  getWeekStart,
+  listMealFoods,
+  type MealPosition,
+} from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,21 +33,43 @@ export function PlannedMeal({ date, slot, hasEntries }: PlannedMealProps): React
   const title = formatMealTitle(meal);
   return (
     <Row style={styles.container}>
-      <Touchable style={styles.meal} onPress={() => navigation.navigate('Recipe', { recipe: meal.recipe })}>
+      <Touchable
+        style={styles.meal}
+        onPress={() => navigation.navigate('Recipe', { recipe: meal.recipe })}
+      >
         <FoodTile illustration={meal.recipe.illustration} size={40} />
         <Column flex={1} gap="none">
           <Text variant="supporting" color="text" weight="semibold" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="supporting">{t('today.planned', { kcal: formatKcal(calculateMealNutrients(meal).kcal) })}</Text>
+          <Text variant="supporting">
+            {t('today.planned', { kcal: formatKcal(calculateMealNutrients(meal).kcal) })}
+          </Text>
         </Column>
       </Touchable>
-      <Button variant="tinted" size="small" label={t('today.log')} accessibilityLabel={t('today.logLabel', { title })} onPress={() => logMeal({ date, slot, items: listMealFoods(meal) })} />
+      <Button
+        variant="tinted"
+        size="small"
+        label={t('today.log')}
+        accessibilityLabel={t('today.logLabel', { title })}
+        onPress={() => logMeal({ date, slot, items: listMealFoods(meal) })}
+      />
     </Row>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  container: { marginBottom: spacing.md, padding: spacing.sm, borderRadius: radius.button, backgroundColor: colors.background },
-  meal: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
+  container: {
+    marginBottom: spacing.md,
+    padding: spacing.sm,
+    borderRadius: radius.button,
+    backgroundColor: colors.background,
+  },
+  meal: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
 }));

@@ -1,11 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { type CookingBatch, createPrepSchedule, getComponentAmount, MAX_REFRIGERATED_DAYS, type MealPlan } from '@sorrel/domain';
+import {
+  type CookingBatch,
+  createPrepSchedule,
+  getComponentAmount,
+  MAX_REFRIGERATED_DAYS,
+  type MealPlan,
+} from '@sorrel/domain';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, EmptyState, FoodTile, ListGroup, ListRow, Row, ScreenBody, Text } from '@/components';
+import {
+  Badge,
+  EmptyState,
+  FoodTile,
+  ListGroup,
+  ListRow,
+  Row,
+  ScreenBody,
+  Text,
+} from '@/components';
 import { formatPosition } from '@/components/plan';
 import { formatFoodAmount, formatQuantity, formatRelativeDate } from '@/locales/format';
 import { useCurrentDate } from '@/store';
@@ -16,7 +31,10 @@ function BatchRow({ batch }: { batch: CookingBatch }): ReactElement {
   const navigation = useNavigation();
   const { recipe, servings, portions } = batch;
   const details = [
-    t('prep.amount', { amount: formatFoodAmount(getComponentAmount(batch)), count: portions.length }),
+    t('prep.amount', {
+      amount: formatFoodAmount(getComponentAmount(batch)),
+      count: portions.length,
+    }),
     recipe.minutes !== undefined && formatQuantity(recipe.minutes, 'min'),
   ];
   return (
@@ -30,7 +48,12 @@ function BatchRow({ batch }: { batch: CookingBatch }): ReactElement {
         {portions.map((portion) => {
           const position = formatPosition(portion, 'weekdayShort');
           return portion.isFrozen ? (
-            <Badge key={position} tone="water" icon={Snowflake} label={t('prep.frozen', { position })} />
+            <Badge
+              key={position}
+              tone="water"
+              icon={Snowflake}
+              label={t('prep.frozen', { position })}
+            />
           ) : (
             <Badge key={position} tone="neutral" label={position} />
           );
@@ -54,14 +77,20 @@ export function PrepPane({ plan, onOpenMeals }: PrepPaneProps): ReactElement {
   if (batchCount === 0) {
     return (
       <ScreenBody>
-        <EmptyState illustration="pot_of_food" title={t('prep.emptyTitle')} message={t('prep.emptyMessage')} action={{ label: t('prep.openMeals'), onPress: onOpenMeals }} />
+        <EmptyState
+          illustration="pot_of_food"
+          title={t('prep.emptyTitle')}
+          message={t('prep.emptyMessage')}
+          action={{ label: t('prep.openMeals'), onPress: onOpenMeals }}
+        />
       </ScreenBody>
     );
   }
   return (
     <ScreenBody>
       <Text variant="supporting">
-        {t('prep.summary', { count: batchCount })} {t('prep.household', { count: plan.householdSize })}
+        {t('prep.summary', { count: batchCount })}{' '}
+        {t('prep.household', { count: plan.householdSize })}
       </Text>
       {prepDays.map(({ date, batches }) => (
         <ListGroup key={date} title={formatRelativeDate(date, currentDate, 'full')}>

@@ -22,15 +22,40 @@ interface WeekOptionsSheetProps {
   onSelectWeek: (weekStart: LocalDate) => void;
 }
 
-export function WeekOptionsSheet({ isOpen, onClose, plan, generation, onChange, onSelectWeek }: WeekOptionsSheetProps): ReactElement {
+export function WeekOptionsSheet({
+  isOpen,
+  onClose,
+  plan,
+  generation,
+  onChange,
+  onSelectWeek,
+}: WeekOptionsSheetProps): ReactElement {
   const { t } = useTranslation('plan');
   const currentWeekStart = getWeekStart(useCurrentDate());
   const description = t('day.keepsLocked');
   const actions: (MenuAction | false | undefined)[] = [
-    generation && { icon: RefreshCw, label: t('menu.regenerate'), description, onPress: generation.generateWeek },
-    generation?.generateRemainingDays && { icon: CalendarArrowDown, label: t('menu.regenerateRemaining'), description, onPress: generation.generateRemainingDays },
-    plan.date !== currentWeekStart && { icon: CalendarDays, label: t('menu.currentWeek'), onPress: () => onSelectWeek(currentWeekStart) },
-    { icon: Eraser, label: t('menu.clear'), onPress: () => onChange(createMealPlan(plan.date, plan.householdSize), t('changes.cleared')) },
+    generation && {
+      icon: RefreshCw,
+      label: t('menu.regenerate'),
+      description,
+      onPress: generation.generateWeek,
+    },
+    generation?.generateRemainingDays && {
+      icon: CalendarArrowDown,
+      label: t('menu.regenerateRemaining'),
+      description,
+      onPress: generation.generateRemainingDays,
+    },
+    plan.date !== currentWeekStart && {
+      icon: CalendarDays,
+      label: t('menu.currentWeek'),
+      onPress: () => onSelectWeek(currentWeekStart),
+    },
+    {
+      icon: Eraser,
+      label: t('menu.clear'),
+      onPress: () => onChange(createMealPlan(plan.date, plan.householdSize), t('changes.cleared')),
+    },
   ];
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('menu.title')}>

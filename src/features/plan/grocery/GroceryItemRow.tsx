@@ -19,7 +19,12 @@ interface GroceryItemRowProps {
   onEdit: (record: GroceryRecord) => void;
 }
 
-export const GroceryItemRow = memo(function GroceryItemRow({ record, isFirst, isLast, onEdit }: GroceryItemRowProps): ReactElement {
+export const GroceryItemRow = memo(function GroceryItemRow({
+  record,
+  isFirst,
+  isLast,
+  onEdit,
+}: GroceryItemRowProps): ReactElement {
   const { t } = useTranslation('grocery');
   const styles = useStyles();
   const actions = useRecordActions();
@@ -38,17 +43,33 @@ export const GroceryItemRow = memo(function GroceryItemRow({ record, isFirst, is
   return (
     <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
       <Row gap="none" align="stretch" style={!isFirst && styles.divider}>
-        <Touchable role="checkbox" aria-checked={item.isChecked} aria-label={[item.name, amountText, additionalText].filter(Boolean).join(', ')} onPress={toggleItem} style={styles.toggle}>
+        <Touchable
+          role="checkbox"
+          aria-checked={item.isChecked}
+          aria-label={[item.name, amountText, additionalText].filter(Boolean).join(', ')}
+          onPress={toggleItem}
+          style={styles.toggle}
+        >
           <CheckMark isChecked={item.isChecked} />
           <Row wrap gap="xs" justify="space-between" style={styles.name}>
-            <Text weight="medium" color={item.isChecked ? 'textSecondary' : 'text'} style={[styles.shrink, item.isChecked && styles.checked]}>
+            <Text
+              weight="medium"
+              color={item.isChecked ? 'textSecondary' : 'text'}
+              style={[styles.shrink, item.isChecked && styles.checked]}
+            >
               {item.name}
             </Text>
             {additionalText !== undefined && <Badge tone="warning" label={additionalText} />}
-            {isManualGroceryItem(item) && additionalText === undefined && <Badge label={t('manual')} />}
+            {isManualGroceryItem(item) && additionalText === undefined && (
+              <Badge label={t('manual')} />
+            )}
           </Row>
         </Touchable>
-        <Touchable aria-label={t('editLabel', { name: item.name })} onPress={() => onEdit(record)} style={styles.edit}>
+        <Touchable
+          aria-label={t('editLabel', { name: item.name })}
+          onPress={() => onEdit(record)}
+          style={styles.edit}
+        >
           <Text color="textSecondary" isTabular>
             {amountText}
           </Text>
@@ -60,13 +81,43 @@ export const GroceryItemRow = memo(function GroceryItemRow({ record, isFirst, is
 });
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { paddingHorizontal: spacing.lg, borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-  first: { paddingTop: spacing.xs, borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { paddingBottom: spacing.xs, borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  card: {
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  first: {
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  last: {
+    paddingBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
-  toggle: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.control, paddingVertical: spacing.sm },
+  toggle: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.control,
+    paddingVertical: spacing.sm,
+  },
   name: { flex: 1 },
   shrink: { flexShrink: 1 },
   checked: { textDecorationLine: 'line-through' },
-  edit: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs, minWidth: sizes.touchTarget, paddingLeft: spacing.sm },
+  edit: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    minWidth: sizes.touchTarget,
+    paddingLeft: spacing.sm,
+  },
 }));

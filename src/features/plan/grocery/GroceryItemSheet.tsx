@@ -1,12 +1,30 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { AISLES, GROCERY_UNITS, type GroceryItem, groceryItemSchema, type LocalDate, MAX_FOOD_NAME_LENGTH, MAX_GROCERY_QUANTITY, setGroceryItemChecked, shoppingAmountSchema } from '@sorrel/domain';
+import {
+  AISLES,
+  GROCERY_UNITS,
+  type GroceryItem,
+  groceryItemSchema,
+  type LocalDate,
+  MAX_FOOD_NAME_LENGTH,
+  MAX_GROCERY_QUANTITY,
+  setGroceryItemChecked,
+  shoppingAmountSchema,
+} from '@sorrel/domain';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { z } from 'zod';
 
-import { Button, FormNumberField, FormTextField, Row, SelectField, Sheet, useToast } from '@/components';
+import {
+  Button,
+  FormNumberField,
+  FormTextField,
+  Row,
+  SelectField,
+  Sheet,
+  useToast,
+} from '@/components';
 import { formatShoppingUnit } from '@/components/recipes';
 import { useRecordActions } from '@/store';
 
@@ -28,24 +46,50 @@ interface GroceryItemFormProps {
   onDirtyChange: (isDirty: boolean) => void;
 }
 
-function GroceryItemForm({ weekStart, record, onClose, onDirtyChange }: GroceryItemFormProps): ReactElement {
+function GroceryItemForm({
+  weekStart,
+  record,
+  onClose,
+  onDirtyChange,
+}: GroceryItemFormProps): ReactElement {
   const { t } = useTranslation(['grocery', 'common']);
   const actions = useRecordActions();
   const showToast = useToast();
-  const item: GroceryItem = record?.data ?? { date: weekStart, name: '', aisle: 'other', isChecked: false };
+  const item: GroceryItem = record?.data ?? {
+    date: weekStart,
+    name: '',
+    aisle: 'other',
+    isChecked: false,
+  };
   const shownAmount = getDisplayAmount(item, useUnitSystem());
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(itemFormSchema),
-    defaultValues: { name: item.name, aisle: item.aisle, quantity: shownAmount?.quantity ?? null, unit: shownAmount?.unit ?? 'piece' },
+    defaultValues: {
+      name: item.name,
+      aisle: item.aisle,
+      quantity: shownAmount?.quantity ?? null,
+      unit: shownAmount?.unit ?? 'piece',
+    },
   });
   useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
-  async function saveItem({ name, aisle, quantity, unit }: z.output<typeof itemFormSchema>): Promise<void> {
+  async function saveItem({
+    name,
+    aisle,
+    quantity,
+    unit,
+  }: z.output<typeof itemFormSchema>): Promise<void> {
     // The shown amount is converted and rounded, so an untouched one keeps the stored value.
     const isAmountUnchanged = quantity === shownAmount?.quantity && unit === shownAmount.unit;
     const amount = quantity === null ? undefined : { quantity, unit };
-    const nextItem = isAmountUnchanged ? item : setGroceryItemChecked({ ...item, amount }, item.isChecked);
-    const onUndo = await actions.saveRecord('groceryItem', { ...nextItem, name, aisle }, record?.id);
+    const nextItem = isAmountUnchanged
+      ? item
+      : setGroceryItemChecked({ ...item, amount }, item.isChecked);
+    const onUndo = await actions.saveRecord(
+      'groceryItem',
+      { ...nextItem, name, aisle },
+      record?.id,
+    );
     if (!record) showToast({ message: t('added', { name }), onUndo });
     onClose();
   }
@@ -58,14 +102,36 @@ function GroceryItemForm({ weekStart, record, onClose, onDirtyChange }: GroceryI
 
   return (
     <>
-      <FormTextField control={control} name="name" label={t('form.name')} errorMessage={t('form.nameError')} maxLength={MAX_FOOD_NAME_LENGTH} autoFocus={!record} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        errorMessage={t('form.nameError')}
+        maxLength={MAX_FOOD_NAME_LENGTH}
+        autoFocus={!record}
+      />
       <Row align="flex-start" gap="md">
-        <FormNumberField control={control} name="quantity" label={t('form.quantity')} limits={QUANTITY_LIMITS} style={styles.fill} />
+        <FormNumberField
+          control={control}
+          name="quantity"
+          label={t('form.quantity')}
+          limits={QUANTITY_LIMITS}
+          style={styles.fill}
+        />
         <Controller
           control={control}
           name="unit"
           render={({ field }) => (
-            <SelectField label={t('form.unit')} options={GROCERY_UNITS.map((unit) => ({ value: unit, label: formatShoppingUnit(unit, 2) }))} value={field.value} onChange={field.onChange} style={styles.fill} />
+            <SelectField
+              label={t('form.unit')}
+              options={GROCERY_UNITS.map((unit) => ({
+                value: unit,
+                label: formatShoppingUnit(unit, 2),
+              }))}
+              value={field.value}
+              onChange={field.onChange}
+              style={styles.fill}
+            />
           )}
         />
       </Row>
@@ -73,22 +139,45 @@ function GroceryItemForm({ weekStart, record, onClose, onDirtyChange }: GroceryI
         control={control}
         name="aisle"
         render={({ field }) => (
-          <SelectField label={t('form.aisle')} options={AISLES.map((aisle) => ({ value: aisle, label: t(`aisles.${aisle}`) }))} value={field.value} onChange={field.onChange} />
+          <SelectField
+            label={t('form.aisle')}
+            options={AISLES.map((aisle) => ({ value: aisle, label: t(`aisles.${aisle}`) }))}
+            value={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
       <Row>
-        {record && <Button variant="danger" label={t('common:actions.delete')} onPress={() => deleteItem(record)} />}
-        <Button label={t(record ? 'common:actions.save' : 'common:actions.add')} onPress={handleSubmit(saveItem)} style={styles.fill} />
+        {record && (
+          <Button
+            variant="danger"
+            label={t('common:actions.delete')}
+            onPress={() => deleteItem(record)}
+          />
+        )}
+        <Button
+          label={t(record ? 'common:actions.save' : 'common:actions.add')}
+          onPress={handleSubmit(saveItem)}
+          style={styles.fill}
+        />
       </Row>
     </>
   );
 }
 
-export function GroceryItemSheet({ isOpen, ...formProps }: Omit<GroceryItemFormProps, 'onDirtyChange'> & { isOpen: boolean }): ReactElement {
+export function GroceryItemSheet({
+  isOpen,
+  ...formProps
+}: Omit<GroceryItemFormProps, 'onDirtyChange'> & { isOpen: boolean }): ReactElement {
   const { t } = useTranslation('grocery');
   const [isDirty, setIsDirty] = useState(false);
   return (
-    <Sheet isOpen={isOpen} onClose={formProps.onClose} hasUnsavedChanges={isDirty} title={t(formProps.record ? 'form.editTitle' : 'add')}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={formProps.onClose}
+      hasUnsavedChanges={isDirty}
+      title={t(formProps.record ? 'form.editTitle' : 'add')}
+    >
       <GroceryItemForm {...formProps} onDirtyChange={setIsDirty} />
     </Sheet>
   );

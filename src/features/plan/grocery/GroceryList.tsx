@@ -22,14 +22,24 @@ interface GroceryListProps {
 export function GroceryList({ records, header, onEdit }: GroceryListProps): ReactElement {
   const { t } = useTranslation('grocery');
   const [isPantryExpanded, setIsPantryExpanded] = useState(false);
-  const rows = useMemo(() => listGroceryRows(records, isPantryExpanded), [records, isPantryExpanded]);
+  const rows = useMemo(
+    () => listGroceryRows(records, isPantryExpanded),
+    [records, isPantryExpanded],
+  );
 
   function renderRow({ item: row }: { item: GroceryListRow<GroceryRecord> }): ReactElement {
     switch (row.kind) {
       case 'aisle':
         return <AisleLabel aisle={row.aisle} />;
       case 'item':
-        return <GroceryItemRow record={row.entry} isFirst={row.isFirst} isLast={row.isLast} onEdit={onEdit} />;
+        return (
+          <GroceryItemRow
+            record={row.entry}
+            isFirst={row.isFirst}
+            isLast={row.isLast}
+            onEdit={onEdit}
+          />
+        );
       case 'pantry':
         return (
           <View style={styles.pantry}>
@@ -41,7 +51,13 @@ export function GroceryList({ records, header, onEdit }: GroceryListProps): Reac
                 title={t('pantry.title')}
                 subtitle={t('pantry.hint', { count: row.itemCount })}
                 value={`${row.checkedCount}/${row.itemCount}`}
-                accessory={<Icon icon={isPantryExpanded ? ChevronUp : ChevronDown} size={18} color="textSecondary" />}
+                accessory={
+                  <Icon
+                    icon={isPantryExpanded ? ChevronUp : ChevronDown}
+                    size={18}
+                    color="textSecondary"
+                  />
+                }
                 onPress={() => setIsPantryExpanded(!isPantryExpanded)}
               />
             </ListGroup>

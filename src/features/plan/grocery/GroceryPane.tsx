@@ -1,4 +1,9 @@
-import { calculateAdditionalAmount, generateGroceryList, isManualGroceryItem, type MealPlan } from '@sorrel/domain';
+import {
+  calculateAdditionalAmount,
+  generateGroceryList,
+  isManualGroceryItem,
+  type MealPlan,
+} from '@sorrel/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
@@ -6,7 +11,16 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, EmptyState, IconButton, ProgressBar, Row, ScreenBody, SkeletonList, Text } from '@/components';
+import {
+  Banner,
+  EmptyState,
+  IconButton,
+  ProgressBar,
+  Row,
+  ScreenBody,
+  SkeletonList,
+  Text,
+} from '@/components';
 import { spacing } from '@/theme';
 
 import { GroceryItemSheet } from './GroceryItemSheet';
@@ -22,15 +36,29 @@ function isListOutdated(plan: MealPlan, records: readonly GroceryRecord[]): bool
   return entriesToRemove.length > 0 || entriesToSave.some(({ id }) => recordIds.has(id));
 }
 
-function BasketProgress({ records, onAdd }: { records: readonly GroceryRecord[]; onAdd: () => void }): ReactElement {
+function BasketProgress({
+  records,
+  onAdd,
+}: {
+  records: readonly GroceryRecord[];
+  onAdd: () => void;
+}): ReactElement {
   const { t } = useTranslation('grocery');
   const items = records.map(({ data }) => data).filter((item) => !isPantryItem(item));
-  const checkedCount = items.filter((item) => item.isChecked && !calculateAdditionalAmount(item)).length;
-  const label = checkedCount === items.length ? t('complete') : t('progress', { checkedCount, itemCount: items.length });
+  const checkedCount = items.filter(
+    (item) => item.isChecked && !calculateAdditionalAmount(item),
+  ).length;
+  const label =
+    checkedCount === items.length
+      ? t('complete')
+      : t('progress', { checkedCount, itemCount: items.length });
   return (
     <Row gap="md" style={styles.progress}>
       <View style={styles.bar}>
-        <ProgressBar progress={items.length === 0 ? 1 : checkedCount / items.length} label={label} />
+        <ProgressBar
+          progress={items.length === 0 ? 1 : checkedCount / items.length}
+          label={label}
+        />
       </View>
       <Text variant="supporting" isTabular aria-hidden style={styles.label}>
         {label}
@@ -64,7 +92,11 @@ export function GroceryPane({ plan, onOpenMeals }: GroceryPaneProps): ReactEleme
               icon={ShoppingBasket}
               title={t('empty.title')}
               message={t(hasMeals ? 'empty.withPlan' : 'empty.withoutPlan')}
-              action={hasMeals ? { label: t('generate'), onPress: regenerate } : { label: t('empty.openMeals'), onPress: onOpenMeals }}
+              action={
+                hasMeals
+                  ? { label: t('generate'), onPress: regenerate }
+                  : { label: t('empty.openMeals'), onPress: onOpenMeals }
+              }
               secondaryAction={{ label: t('add'), onPress: () => setEditor({}) }}
             />
           )}
@@ -72,10 +104,28 @@ export function GroceryPane({ plan, onOpenMeals }: GroceryPaneProps): ReactEleme
       ) : (
         <>
           <BasketProgress records={records} onAdd={() => setEditor({})} />
-          <GroceryList records={records} header={isOutdated ? <Banner tone="primary" icon={RefreshCw} message={t('outdated')} action={{ label: t('update'), onPress: regenerate }} /> : null} onEdit={editItem} />
+          <GroceryList
+            records={records}
+            header={
+              isOutdated ? (
+                <Banner
+                  tone="primary"
+                  icon={RefreshCw}
+                  message={t('outdated')}
+                  action={{ label: t('update'), onPress: regenerate }}
+                />
+              ) : null
+            }
+            onEdit={editItem}
+          />
         </>
       )}
-      <GroceryItemSheet isOpen={editor !== undefined} onClose={() => setEditor(undefined)} weekStart={plan.date} record={records.find(({ id }) => id === editor?.recordId)} />
+      <GroceryItemSheet
+        isOpen={editor !== undefined}
+        onClose={() => setEditor(undefined)}
+        weekStart={plan.date}
+        record={records.find(({ id }) => id === editor?.recordId)}
+      />
     </>
   );
 }

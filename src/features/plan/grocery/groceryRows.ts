@@ -1,4 +1,9 @@
-import { type Aisle, groupGroceryItems, type GroceryItem, isManualGroceryItem } from '@sorrel/domain';
+import {
+  type Aisle,
+  groupGroceryItems,
+  type GroceryItem,
+  isManualGroceryItem,
+} from '@sorrel/domain';
 
 /** Most kitchens stock these, so the plan's items of these aisles are listed last and collapsed. */
 const PANTRY_AISLES: readonly Aisle[] = ['oils_sauces', 'baking', 'spices'];
@@ -12,7 +17,10 @@ export function isPantryItem(item: GroceryItem): boolean {
   return PANTRY_AISLES.includes(item.aisle) && !isManualGroceryItem(item);
 }
 
-function listAisleRows<Entry extends { id: string; data: GroceryItem }>(entries: readonly Entry[], sectionKey: string): GroceryListRow<Entry>[] {
+function listAisleRows<Entry extends { id: string; data: GroceryItem }>(
+  entries: readonly Entry[],
+  sectionKey: string,
+): GroceryListRow<Entry>[] {
   return groupGroceryItems(entries).flatMap(({ aisle, entries: aisleEntries }) => [
     { kind: 'aisle' as const, key: `${sectionKey}-${aisle}`, aisle },
     ...aisleEntries.map((entry, index) => ({
@@ -26,9 +34,15 @@ function listAisleRows<Entry extends { id: string; data: GroceryItem }>(entries:
 }
 
 /** Flattens the list for virtualisation. A ticked item keeps its row, so nothing moves under a thumb. */
-export function listGroceryRows<Entry extends { id: string; data: GroceryItem }>(entries: readonly Entry[], isPantryExpanded: boolean): GroceryListRow<Entry>[] {
+export function listGroceryRows<Entry extends { id: string; data: GroceryItem }>(
+  entries: readonly Entry[],
+  isPantryExpanded: boolean,
+): GroceryListRow<Entry>[] {
   const pantryEntries = entries.filter(({ data }) => isPantryItem(data));
-  const shopRows = listAisleRows(entries.filter(({ data }) => !isPantryItem(data)), 'shop');
+  const shopRows = listAisleRows(
+    entries.filter(({ data }) => !isPantryItem(data)),
+    'shop',
+  );
   if (pantryEntries.length === 0) return shopRows;
   const checkedCount = pantryEntries.filter(({ data }) => data.isChecked).length;
   return [

@@ -21,7 +21,10 @@ export function useGroceryList(plan: MealPlan): GroceryList {
 
   async function regenerate(): Promise<boolean> {
     // `records` is empty while it loads, and generating from it would overwrite the ticks.
-    const currentRecords = await actions.readRecords('groceryItem', { startDate: plan.date, endDate: plan.date });
+    const currentRecords = await actions.readRecords('groceryItem', {
+      startDate: plan.date,
+      endDate: plan.date,
+    });
     const { entriesToSave, entriesToRemove } = generateGroceryList(plan, currentRecords);
     if (entriesToSave.length + entriesToRemove.length === 0) return false;
     const onUndo = await actions.writeRecords([

@@ -11,7 +11,11 @@ export interface PlanGeneration {
   generateRemainingDays: (() => void) | undefined;
 }
 
-export function usePlanGeneration(plan: MealPlan, context: PlannerContext, onChange: (plan: MealPlan, message: string) => void): PlanGeneration {
+export function usePlanGeneration(
+  plan: MealPlan,
+  context: PlannerContext,
+  onChange: (plan: MealPlan, message: string) => void,
+): PlanGeneration {
   const { t } = useTranslation('plan');
   const { clock } = useServices();
   const currentDate = useCurrentDate();

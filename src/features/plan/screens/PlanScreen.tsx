@@ -50,15 +50,34 @@ export function PlanScreen({ route }: StaticScreenProps<PlanParams | undefined>)
     }
     if (pane === 'prep') return <PrepPane plan={plan} onOpenMeals={openMeals} />;
     if (pane === 'grocery') return <GroceryPane plan={plan} onOpenMeals={openMeals} />;
-    return <MealsPane plan={plan} onChange={writePlan} onSelectWeek={selectWeek} onOpenGrocery={() => setParams({ pane: 'grocery' })} />;
+    return (
+      <MealsPane
+        plan={plan}
+        onChange={writePlan}
+        onSelectWeek={selectWeek}
+        onOpenGrocery={() => setParams({ pane: 'grocery' })}
+      />
+    );
   }
 
   return (
     <Screen
       title={formatWeekTitle(weekStart, currentDate)}
       subtitle={formatWeekRange(weekStart)}
-      headerActions={pane === 'grocery' ? <GroceryActions plan={plan} /> : <WeekButtons weekStart={weekStart} onChange={selectWeek} />}
-      toolbar={<SegmentedControl options={PANE_IDS.map((paneId) => ({ value: paneId, label: t(`panes.${paneId}`) }))} value={pane} onChange={(paneId) => setParams({ pane: paneId })} />}
+      headerActions={
+        pane === 'grocery' ? (
+          <GroceryActions plan={plan} />
+        ) : (
+          <WeekButtons weekStart={weekStart} onChange={selectWeek} />
+        )
+      }
+      toolbar={
+        <SegmentedControl
+          options={PANE_IDS.map((paneId) => ({ value: paneId, label: t(`panes.${paneId}`) }))}
+          value={pane}
+          onChange={(paneId) => setParams({ pane: paneId })}
+        />
+      }
       isScrollable={false}
     >
       {renderPane()}

@@ -18,11 +18,36 @@ export function RecipeFilterBar({ filters, onChange }: RecipeFilterBarProps): Re
   return (
     <FilterBar>
       {restrictions.length > 0 && (
-        <Chip role="checkbox" label={t('library.suitable')} isSelected={filters.restrictions !== undefined} onPress={() => onChange({ ...filters, restrictions: filters.restrictions ? undefined : restrictions })} />
+        <Chip
+          role="checkbox"
+          label={t('library.suitable')}
+          isSelected={filters.restrictions !== undefined}
+          onPress={() =>
+            onChange({ ...filters, restrictions: filters.restrictions ? undefined : restrictions })
+          }
+        />
       )}
-      <FilterChip title={t('library.slot')} options={MEAL_SLOTS.map((slot) => ({ value: slot, label: t(`common:slots.${slot}`) }))} value={filters.slot} onChange={(slot) => onChange({ ...filters, slot })} />
-      <FilterChip title={t('library.cuisine')} options={CUISINES.map((cuisine) => ({ value: cuisine, label: t(`common:cuisines.${cuisine}`) }))} value={filters.cuisine} onChange={(cuisine) => onChange({ ...filters, cuisine })} />
-      <Chip role="checkbox" label={t('library.quick', { minutes: QUICK_RECIPE_MINUTES })} isSelected={filters.isQuick} onPress={() => onChange({ ...filters, isQuick: !filters.isQuick })} />
+      <FilterChip
+        title={t('library.slot')}
+        options={MEAL_SLOTS.map((slot) => ({ value: slot, label: t(`common:slots.${slot}`) }))}
+        value={filters.slot}
+        onChange={(slot) => onChange({ ...filters, slot })}
+      />
+      <FilterChip
+        title={t('library.cuisine')}
+        options={CUISINES.map((cuisine) => ({
+          value: cuisine,
+          label: t(`common:cuisines.${cuisine}`),
+        }))}
+        value={filters.cuisine}
+        onChange={(cuisine) => onChange({ ...filters, cuisine })}
+      />
+      <Chip
+        role="checkbox"
+        label={t('library.quick', { minutes: QUICK_RECIPE_MINUTES })}
+        isSelected={filters.isQuick}
+        onPress={() => onChange({ ...filters, isQuick: !filters.isQuick })}
+      />
     </FilterBar>
   );
 }

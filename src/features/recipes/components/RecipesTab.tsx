@@ -1,11 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { convertRecipeToFood, findMeal, type FoodServing, getComponentAmount, getWeekStart, listMealFoods, MAX_SEARCH_QUERY_LENGTH, type Recipe } from '@sorrel/domain';
+import {
+  convertRecipeToFood,
+  findMeal,
+  type FoodServing,
+  getComponentAmount,
+  getWeekStart,
+  listMealFoods,
+  MAX_SEARCH_QUERY_LENGTH,
+  type Recipe,
+} from '@sorrel/domain';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, IconButton, ListGroup, playSelectionHaptic, SearchField, SkeletonList } from '@/components';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  ListGroup,
+  playSelectionHaptic,
+  SearchField,
+  SkeletonList,
+} from '@/components';
 import { type AddFoodTabProps, AmountSheet, FoodRow, SheetScrollView } from '@/components/food';
 import { isDownloadBlocked, RecipeDownloadBanner } from '@/components/recipes';
 import { useStarterRecipes } from '@/store/catalog';
@@ -34,17 +51,26 @@ export function RecipesTab({ draft }: AddFoodTabProps): ReactElement {
   const { date, slot } = draft;
 
   const sections = useMemo(() => {
-    const listServings = (items: Recipe[]): FoodServing[] => items.slice(0, MAX_ROW_COUNT).map(convertToServing);
-    if (query !== '') return [{ title: t('title'), servings: listServings(filterRecipes(recipes, { query })) }];
+    const listServings = (items: Recipe[]): FoodServing[] =>
+      items.slice(0, MAX_ROW_COUNT).map(convertToServing);
+    if (query !== '')
+      return [{ title: t('title'), servings: listServings(filterRecipes(recipes, { query })) }];
     const plannedMeal = findMeal(plan, { date, slot });
     const isFavorite = ({ id }: Recipe): boolean => favoriteRecipeIds?.includes(id) === true;
-    const ideas = filterRecipes(recipes, { query, slot, restrictions }).filter((recipe) => !isFavorite(recipe));
+    const ideas = filterRecipes(recipes, { query, slot, restrictions }).filter(
+      (recipe) => !isFavorite(recipe),
+    );
     return [
-      { title: t('library.plannedSection'), servings: plannedMeal ? listMealFoods(plannedMeal) : [] },
+      {
+        title: t('library.plannedSection'),
+        servings: plannedMeal ? listMealFoods(plannedMeal) : [],
+      },
       { title: t('library.favoriteSection'), servings: listServings(recipes.filter(isFavorite)) },
       { title: t('library.ideaSection'), servings: listServings(ideas) },
     ];
-  }, [query, recipes, plan, date, slot, favoriteRecipeIds, restrictions, t]).filter(({ servings }) => servings.length > 0);
+  }, [query, recipes, plan, date, slot, favoriteRecipeIds, restrictions, t]).filter(
+    ({ servings }) => servings.length > 0,
+  );
 
   function renderToggle(serving: FoodServing): ReactElement {
     const { name, id } = serving.food;
@@ -71,19 +97,46 @@ export function RecipesTab({ draft }: AddFoodTabProps): ReactElement {
 
   return (
     <SheetScrollView>
-      <SearchField label={t('library.search')} value={text} onChangeText={setText} maxLength={MAX_SEARCH_QUERY_LENGTH} />
+      <SearchField
+        label={t('library.search')}
+        value={text}
+        onChangeText={setText}
+        maxLength={MAX_SEARCH_QUERY_LENGTH}
+      />
       <RecipeDownloadBanner status={status} retry={retry} />
       {sections.map(({ title, servings }) => (
         <ListGroup key={title} title={title}>
           {servings.map((serving) => (
-            <FoodRow key={serving.food.id} {...serving} origin={null} onPress={() => setOpenServing(serving)} trailing={renderToggle(serving)} />
+            <FoodRow
+              key={serving.food.id}
+              {...serving}
+              origin={null}
+              onPress={() => setOpenServing(serving)}
+              trailing={renderToggle(serving)}
+            />
           ))}
         </ListGroup>
       ))}
       {status !== 'ready' && !isDownloadBlocked(status) && <SkeletonList />}
-      {status === 'ready' && sections.length === 0 && <EmptyState illustration="carrot" title={t('library.noMatchTitle')} message={t('library.ownMessage')} />}
-      <Button variant="tinted" icon={Plus} label={t('library.create')} onPress={() => navigation.navigate('RecipeEditor')} />
-      <AmountSheet item={openServing} onClose={() => setOpenServing(null)} confirmLabel={t('common:actions.add')} onConfirm={(amount) => openServing && confirmAmount({ food: openServing.food, amount })} />
+      {status === 'ready' && sections.length === 0 && (
+        <EmptyState
+          illustration="carrot"
+          title={t('library.noMatchTitle')}
+          message={t('library.ownMessage')}
+        />
+      )}
+      <Button
+        variant="tinted"
+        icon={Plus}
+        label={t('library.create')}
+        onPress={() => navigation.navigate('RecipeEditor')}
+      />
+      <AmountSheet
+        item={openServing}
+        onClose={() => setOpenServing(null)}
+        confirmLabel={t('common:actions.add')}
+        onConfirm={(amount) => openServing && confirmAmount({ food: openServing.food, amount })}
+      />
     </SheetScrollView>
   );
 }

@@ -5,7 +5,17 @@ import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, IconButton, ListGroup, ListRow, NutrientTiles, SectionLabel, Sheet, Text } from '@/components';
+import {
+  Badge,
+  Button,
+  IconButton,
+  ListGroup,
+  ListRow,
+  NutrientTiles,
+  SectionLabel,
+  Sheet,
+  Text,
+} from '@/components';
 import { formatGrams, formatKcal } from '@/locales/format';
 
 import { IngredientSearch } from './IngredientSearch';
@@ -14,7 +24,9 @@ import type { RecipeFormControl } from './recipeForm';
 
 function formatDetails(ingredient: Ingredient): string {
   const { kcal } = calculateRecipeNutrients({ ingredients: [ingredient], servings: 1 });
-  return [formatGrams(ingredient.grams), ingredient.food && formatKcal(kcal)].filter(Boolean).join(' · ');
+  return [formatGrams(ingredient.grams), ingredient.food && formatKcal(kcal)]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** The ingredient list with the live nutrients of one serving. */
@@ -35,7 +47,11 @@ export function IngredientFields({ control }: { control: RecipeFormControl }): R
   return (
     <>
       <SectionLabel title={t('detail.ingredients')} />
-      <Text variant="supporting" color={fieldState.error ? 'danger' : 'textSecondary'} aria-live="polite">
+      <Text
+        variant="supporting"
+        color={fieldState.error ? 'danger' : 'textSecondary'}
+        aria-live="polite"
+      >
         {t(fieldState.error ? 'editor.ingredientsError' : 'editor.ingredientHint')}
       </Text>
       {ingredients.length > 0 && (
@@ -45,24 +61,58 @@ export function IngredientFields({ control }: { control: RecipeFormControl }): R
               key={index}
               title={ingredient.name}
               subtitle={formatDetails(ingredient)}
-              accessory={!ingredient.food && <Badge tone="neutral" label={t('detail.notCounted')} />}
+              accessory={
+                !ingredient.food && <Badge tone="neutral" label={t('detail.notCounted')} />
+              }
               onPress={() => setEditedIndex(index)}
-              trailing={<IconButton variant="plain" icon={X} label={t('library.remove', { name: ingredient.name })} onPress={() => field.onChange(ingredients.filter((_, otherIndex) => otherIndex !== index))} />}
+              trailing={
+                <IconButton
+                  variant="plain"
+                  icon={X}
+                  label={t('library.remove', { name: ingredient.name })}
+                  onPress={() =>
+                    field.onChange(ingredients.filter((_, otherIndex) => otherIndex !== index))
+                  }
+                />
+              }
             />
           ))}
         </ListGroup>
       )}
-      {ingredients.length < RECIPE_LIMITS.ingredientCount && <Button variant="tinted" size="small" icon={Plus} label={t('editor.addIngredient')} onPress={() => setIsSearchOpen(true)} />}
+      {ingredients.length < RECIPE_LIMITS.ingredientCount && (
+        <Button
+          variant="tinted"
+          size="small"
+          icon={Plus}
+          label={t('editor.addIngredient')}
+          onPress={() => setIsSearchOpen(true)}
+        />
+      )}
       <SectionLabel title={t('detail.perServing')} />
-      <NutrientTiles nutrients={hasNutrients ? calculateRecipeNutrients({ ingredients, servings }) : null} />
-      <Sheet isFullHeight isOpen={isSearchOpen} onClose={() => setIsSearchOpen(false)} title={t('editor.addIngredient')}>
+      <NutrientTiles
+        nutrients={hasNutrients ? calculateRecipeNutrients({ ingredients, servings }) : null}
+      />
+      <Sheet
+        isFullHeight
+        isOpen={isSearchOpen}
+        onClose={() => setIsSearchOpen(false)}
+        title={t('editor.addIngredient')}
+      >
         <IngredientSearch onAdd={addIngredient} />
       </Sheet>
       <IngredientSheet
-        selection={editedIndex !== undefined && ingredients[editedIndex] ? { ingredient: ingredients[editedIndex] } : undefined}
+        selection={
+          editedIndex !== undefined && ingredients[editedIndex]
+            ? { ingredient: ingredients[editedIndex] }
+            : undefined
+        }
         confirmLabel={t('common:actions.done')}
         onClose={() => setEditedIndex(undefined)}
-        onConfirm={(edited) => field.onChange(ingredients.map((ingredient, index) => (index === editedIndex ? edited : ingredient)))}
+        onConfirm={(edited) =>
+          field.onChange(
+            ingredients.map((ingredient, index) => (index === editedIndex ? edited : ingredient)),
+          )
+        }
       />
     </>
   );

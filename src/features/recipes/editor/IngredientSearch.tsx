@@ -1,4 +1,10 @@
-import { createIngredient, filterByName, type Ingredient, MAX_FOOD_NAME_LENGTH, MAX_SEARCH_QUERY_LENGTH } from '@sorrel/domain';
+import {
+  createIngredient,
+  filterByName,
+  type Ingredient,
+  MAX_FOOD_NAME_LENGTH,
+  MAX_SEARCH_QUERY_LENGTH,
+} from '@sorrel/domain';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +23,11 @@ const KNOWN_ROW_COUNT = 5;
 const FOOD_ROW_COUNT = 15;
 
 /** Lists curated ingredients first, because only they have diet tags, aisles and shopping units. */
-export function IngredientSearch({ onAdd }: { onAdd: (ingredient: Ingredient) => void }): ReactElement {
+export function IngredientSearch({
+  onAdd,
+}: {
+  onAdd: (ingredient: Ingredient) => void;
+}): ReactElement {
   const { t } = useTranslation(['recipes', 'common']);
   const [text, setText] = useState('');
   const [selection, setSelection] = useState<IngredientSelection>();
@@ -27,10 +37,22 @@ export function IngredientSearch({ onAdd }: { onAdd: (ingredient: Ingredient) =>
 
   const knownChoices = filterByName(knownIngredients, query, ({ name }) => name)
     .slice(0, KNOWN_ROW_COUNT)
-    .map((known) => ({ ingredient: { ...known, grams: known.food.unit && known.food.unit.name !== 'ml' ? known.food.unit.grams : DEFAULT_GRAMS } }));
+    .map((known) => ({
+      ingredient: {
+        ...known,
+        grams:
+          known.food.unit && known.food.unit.name !== 'ml' ? known.food.unit.grams : DEFAULT_GRAMS,
+      },
+    }));
   const foodChoices = search.foods
-    .map((food) => ({ ingredient: createIngredient(food, DEFAULT_GRAMS, knownIngredients), portions: food.portions }))
-    .filter(({ ingredient }) => ingredient.food && knownChoices.every((known) => known.ingredient.name !== ingredient.name))
+    .map((food) => ({
+      ingredient: createIngredient(food, DEFAULT_GRAMS, knownIngredients),
+      portions: food.portions,
+    }))
+    .filter(
+      ({ ingredient }) =>
+        ingredient.food && knownChoices.every((known) => known.ingredient.name !== ingredient.name),
+    )
     .slice(0, FOOD_ROW_COUNT);
 
   function select(nextSelection: IngredientSelection): void {
@@ -43,7 +65,14 @@ export function IngredientSearch({ onAdd }: { onAdd: (ingredient: Ingredient) =>
     return (
       <ListGroup title={title}>
         {choices.map((choice, index) => (
-          <ListRow key={index} title={choice.ingredient.name} subtitle={t('editor.per100G', { kcal: formatKcal(choice.ingredient.food?.per100G.kcal ?? 0) })} onPress={() => select(choice)} />
+          <ListRow
+            key={index}
+            title={choice.ingredient.name}
+            subtitle={t('editor.per100G', {
+              kcal: formatKcal(choice.ingredient.food?.per100G.kcal ?? 0),
+            })}
+            onPress={() => select(choice)}
+          />
         ))}
       </ListGroup>
     );
@@ -51,20 +80,41 @@ export function IngredientSearch({ onAdd }: { onAdd: (ingredient: Ingredient) =>
 
   return (
     <SheetScrollView>
-      <SearchField autoFocus label={t('editor.ingredientSearch')} value={text} onChangeText={setText} maxLength={Math.min(MAX_SEARCH_QUERY_LENGTH, MAX_FOOD_NAME_LENGTH)} />
+      <SearchField
+        autoFocus
+        label={t('editor.ingredientSearch')}
+        value={text}
+        onChangeText={setText}
+        maxLength={Math.min(MAX_SEARCH_QUERY_LENGTH, MAX_FOOD_NAME_LENGTH)}
+      />
       <CatalogNotice {...search} />
       {query === '' ? (
-        <EmptyState illustration="carrot" title={t('editor.searchPrompt')} message={t('editor.ingredientHint')} />
+        <EmptyState
+          illustration="carrot"
+          title={t('editor.searchPrompt')}
+          message={t('editor.ingredientHint')}
+        />
       ) : (
         <>
           {renderChoices(t('editor.commonIngredients'), knownChoices)}
           {renderChoices(t('editor.otherFoods'), foodChoices)}
           <ListGroup>
-            <ListRow icon={PenLine} tone="neutral" title={t('editor.addAsText', { name: query })} subtitle={t('editor.addAsTextHint')} onPress={() => select({ ingredient: { name: query, grams: DEFAULT_GRAMS } })} />
+            <ListRow
+              icon={PenLine}
+              tone="neutral"
+              title={t('editor.addAsText', { name: query })}
+              subtitle={t('editor.addAsTextHint')}
+              onPress={() => select({ ingredient: { name: query, grams: DEFAULT_GRAMS } })}
+            />
           </ListGroup>
         </>
       )}
-      <IngredientSheet selection={selection} confirmLabel={t('common:actions.add')} onClose={() => setSelection(undefined)} onConfirm={onAdd} />
+      <IngredientSheet
+        selection={selection}
+        confirmLabel={t('common:actions.add')}
+        onClose={() => setSelection(undefined)}
+        onConfirm={onAdd}
+      />
     </SheetScrollView>
   );
 }

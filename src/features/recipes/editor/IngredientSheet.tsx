@@ -1,8 +1,27 @@
-import { calculateRecipeNutrients, DIET_TAGS, type DietTag, type Food, GRAMS_PER_OUNCE, type Ingredient, INGREDIENT_GRAMS_LIMITS, ingredientSchema, roundToDigits } from '@sorrel/domain';
+import {
+  calculateRecipeNutrients,
+  DIET_TAGS,
+  type DietTag,
+  type Food,
+  GRAMS_PER_OUNCE,
+  type Ingredient,
+  INGREDIENT_GRAMS_LIMITS,
+  ingredientSchema,
+  roundToDigits,
+} from '@sorrel/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, ChipGroup, Field, NumberField, NutrientTiles, Row, Sheet } from '@/components';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  Field,
+  NumberField,
+  NutrientTiles,
+  Row,
+  Sheet,
+} from '@/components';
 import { formatShoppingUnit } from '@/components/recipes';
 import { formatGrams, formatNumber } from '@/locales/format';
 
@@ -30,7 +49,10 @@ type Measure = Food['portions'][number];
 
 function listMeasures({ ingredient, portions = [] }: IngredientSelection): [Measure, ...Measure[]] {
   const unit = ingredient.food?.unit;
-  const shoppingMeasures = unit && unit.name !== 'g' ? [{ label: formatShoppingUnit(unit.name, 1), grams: unit.grams }] : [];
+  const shoppingMeasures =
+    unit && unit.name !== 'g'
+      ? [{ label: formatShoppingUnit(unit.name, 1), grams: unit.grams }]
+      : [];
   return [
     { label: formatShoppingUnit('g', 1), grams: 1 },
     { label: formatShoppingUnit('oz', 1), grams: GRAMS_PER_OUNCE },
@@ -40,7 +62,13 @@ function listMeasures({ ingredient, portions = [] }: IngredientSelection): [Meas
 }
 
 /** `undefined` means unknown contents; an empty list means that no tag applies. */
-function DietTagField({ tags, onChange }: { tags: DietTag[] | undefined; onChange: (tags: DietTag[] | undefined) => void }): ReactElement {
+function DietTagField({
+  tags,
+  onChange,
+}: {
+  tags: DietTag[] | undefined;
+  onChange: (tags: DietTag[] | undefined) => void;
+}): ReactElement {
   const { t } = useTranslation('recipes');
   const hasNoTag = tags?.length === 0;
 
@@ -53,7 +81,10 @@ function DietTagField({ tags, onChange }: { tags: DietTag[] | undefined; onChang
   return (
     <Field label={t('editor.contents')} hint={t('editor.contentsHint')}>
       <ChipGroup<DietTag | typeof NO_TAG>
-        options={[{ value: NO_TAG, label: t('editor.noTags') }, ...DIET_TAGS.map((tag) => ({ value: tag, label: t(`dietTags.${tag}`) }))]}
+        options={[
+          { value: NO_TAG, label: t('editor.noTags') },
+          ...DIET_TAGS.map((tag) => ({ value: tag, label: t(`dietTags.${tag}`) })),
+        ]}
         values={hasNoTag ? [NO_TAG] : (tags ?? [])}
         onChange={changeValues}
       />
@@ -70,9 +101,14 @@ function IngredientForm({ selection, confirmLabel, onConfirm }: IngredientFormPr
   const [dietTags, setDietTags] = useState(food?.dietTags);
   const [isTagFieldOpen, setIsTagFieldOpen] = useState(false);
   const grams = roundToDigits((quantity ?? 0) * measure.grams, 1);
-  const ingredient = ingredientSchema.safeParse({ name, grams, food: food && { ...food, dietTags } }).data;
+  const ingredient = ingredientSchema.safeParse({
+    name,
+    grams,
+    food: food && { ...food, dietTags },
+  }).data;
   // A curated ingredient has its own aisle, and its tags are not the member's to change.
-  const hasEditableTags = food !== undefined && (food.dietTags === undefined || food.aisle === 'other');
+  const hasEditableTags =
+    food !== undefined && (food.dietTags === undefined || food.aisle === 'other');
 
   function changeMeasure(nextMeasure: Measure): void {
     setMeasure(nextMeasure);
@@ -81,28 +117,73 @@ function IngredientForm({ selection, confirmLabel, onConfirm }: IngredientFormPr
 
   function formatError(): string {
     if (Number.isNaN(quantity)) return t('common:validation.notANumber');
-    return t('common:validation.range', { min: formatNumber(INGREDIENT_GRAMS_LIMITS.min, 1), max: formatGrams(INGREDIENT_GRAMS_LIMITS.max) });
+    return t('common:validation.range', {
+      min: formatNumber(INGREDIENT_GRAMS_LIMITS.min, 1),
+      max: formatGrams(INGREDIENT_GRAMS_LIMITS.max),
+    });
   }
 
   return (
     <>
-      {food && <NutrientTiles nutrients={ingredient ? calculateRecipeNutrients({ ingredients: [ingredient], servings: 1 }) : null} />}
-      <NumberField label={t('editor.amount')} value={quantity} onChange={setQuantity} suffix={measure.label.split(/[,(]/)[0]} error={ingredient ? undefined : formatError()} />
+      {food && (
+        <NutrientTiles
+          nutrients={
+            ingredient ? calculateRecipeNutrients({ ingredients: [ingredient], servings: 1 }) : null
+          }
+        />
+      )}
+      <NumberField
+        label={t('editor.amount')}
+        value={quantity}
+        onChange={setQuantity}
+        suffix={measure.label.split(/[,(]/)[0]}
+        error={ingredient ? undefined : formatError()}
+      />
       <Row wrap role="radiogroup">
         {measures.map((option, index) => (
-          <Chip key={index} role="radio" label={option.label} isSelected={option === measure} onPress={() => changeMeasure(option)} />
+          <Chip
+            key={index}
+            role="radio"
+            label={option.label}
+            isSelected={option === measure}
+            onPress={() => changeMeasure(option)}
+          />
         ))}
       </Row>
-      {hasEditableTags && (isTagFieldOpen ? <DietTagField tags={dietTags} onChange={setDietTags} /> : <Button variant="plain" size="small" label={t('editor.setContents')} onPress={() => setIsTagFieldOpen(true)} />)}
-      <Button label={confirmLabel} isDisabled={!ingredient} onPress={() => ingredient && onConfirm(ingredient)} />
+      {hasEditableTags &&
+        (isTagFieldOpen ? (
+          <DietTagField tags={dietTags} onChange={setDietTags} />
+        ) : (
+          <Button
+            variant="plain"
+            size="small"
+            label={t('editor.setContents')}
+            onPress={() => setIsTagFieldOpen(true)}
+          />
+        ))}
+      <Button
+        label={confirmLabel}
+        isDisabled={!ingredient}
+        onPress={() => ingredient && onConfirm(ingredient)}
+      />
     </>
   );
 }
 
-export function IngredientSheet({ selection, confirmLabel, onClose, onConfirm }: IngredientSheetProps): ReactElement {
+export function IngredientSheet({
+  selection,
+  confirmLabel,
+  onClose,
+  onConfirm,
+}: IngredientSheetProps): ReactElement {
   const { t } = useTranslation('recipes');
   return (
-    <Sheet isOpen={selection !== undefined} onClose={onClose} title={selection?.ingredient.name ?? ''} subtitle={t(selection?.ingredient.food ? 'editor.wholeRecipe' : 'editor.addAsTextHint')}>
+    <Sheet
+      isOpen={selection !== undefined}
+      onClose={onClose}
+      title={selection?.ingredient.name ?? ''}
+      subtitle={t(selection?.ingredient.food ? 'editor.wholeRecipe' : 'editor.addAsTextHint')}
+    >
       {selection && (
         <IngredientForm
           selection={selection}

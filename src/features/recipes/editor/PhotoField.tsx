@@ -50,15 +50,31 @@ export function PhotoField({ control }: { control: RecipeFormControl }): ReactEl
     <View>
       <FoodTile photoUri={photoUri} size={200} style={styles.photo} />
       <Row style={styles.actions}>
-        <IconButton variant="media" icon={ImagePlus} label={t('editor.changePhoto')} onPress={pickPhoto} />
-        <IconButton variant="media" icon={X} label={t('editor.removePhoto')} onPress={removePhoto} />
+        <IconButton
+          variant="media"
+          icon={ImagePlus}
+          label={t('editor.changePhoto')}
+          onPress={pickPhoto}
+        />
+        <IconButton
+          variant="media"
+          icon={X}
+          label={t('editor.removePhoto')}
+          onPress={removePhoto}
+        />
       </Row>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  placeholder: { alignItems: 'center', gap: spacing.xs, padding: spacing.xxl, borderRadius: radius.card, backgroundColor: colors.primaryTint },
+  placeholder: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.xxl,
+    borderRadius: radius.card,
+    backgroundColor: colors.primaryTint,
+  },
   photo: { width: '100%', borderRadius: radius.card },
   actions: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 }));

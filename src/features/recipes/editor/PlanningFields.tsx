@@ -18,14 +18,29 @@ export function PlanningFields({ control }: { control: RecipeFormControl }): Rea
     <>
       <SectionLabel title={t('editor.planning')} />
       <Text variant="supporting">{t('editor.planningHint')}</Text>
-      <ChipGroup options={MEAL_SLOTS.map((slot) => ({ value: slot, label: t(`common:slots.${slot}`) }))} values={slots.value} onChange={slots.onChange} />
+      <ChipGroup
+        options={MEAL_SLOTS.map((slot) => ({ value: slot, label: t(`common:slots.${slot}`) }))}
+        values={slots.value}
+        onChange={slots.onChange}
+      />
       <SelectField<typeof cuisine.value>
         label={t('editor.cuisine')}
-        options={[{ value: 'none', label: t('editor.noCuisine') }, ...CUISINES.map((value) => ({ value, label: t(`common:cuisines.${value}`) }))]}
+        options={[
+          { value: 'none', label: t('editor.noCuisine') },
+          ...CUISINES.map((value) => ({ value, label: t(`common:cuisines.${value}`) })),
+        ]}
         value={cuisine.value}
         onChange={cuisine.onChange}
       />
-      <SelectField label={t('editor.storage')} options={STORAGE_OPTIONS.map((value) => ({ value, label: t(`editor.storageOptions.${value}`) }))} value={storage.value} onChange={storage.onChange} />
+      <SelectField
+        label={t('editor.storage')}
+        options={STORAGE_OPTIONS.map((value) => ({
+          value,
+          label: t(`editor.storageOptions.${value}`),
+        }))}
+        value={storage.value}
+        onChange={storage.onChange}
+      />
     </>
   );
 }

@@ -23,10 +23,27 @@ export function StepFields({ control }: { control: RecipeFormControl }): ReactEl
           label={t('editor.step', { number: index + 1 })}
           multiline
           maxLength={RECIPE_LIMITS.stepLength}
-          trailing={fields.length > 1 && <IconButton variant="plain" icon={X} label={t('editor.removeStep', { number: index + 1 })} onPress={() => remove(index)} />}
+          trailing={
+            fields.length > 1 && (
+              <IconButton
+                variant="plain"
+                icon={X}
+                label={t('editor.removeStep', { number: index + 1 })}
+                onPress={() => remove(index)}
+              />
+            )
+          }
         />
       ))}
-      {fields.length < RECIPE_LIMITS.stepCount && <Button variant="tinted" size="small" icon={Plus} label={t('editor.addStep')} onPress={() => append({ text: '' })} />}
+      {fields.length < RECIPE_LIMITS.stepCount && (
+        <Button
+          variant="tinted"
+          size="small"
+          icon={Plus}
+          label={t('editor.addStep')}
+          onPress={() => append({ text: '' })}
+        />
+      )}
     </>
   );
 }

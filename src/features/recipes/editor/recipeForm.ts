@@ -5,16 +5,20 @@ import { z } from 'zod';
 const DEFAULT_SERVINGS = 2;
 const { shape } = ownRecipeSchema;
 
-export const recipeFormSchema = ownRecipeSchema.pick({ title: true, servings: true, ingredients: true, slots: true }).extend({
-  minutes: shape.minutes.unwrap().nullable(),
-  cuisine: z.union([shape.cuisine.unwrap(), z.literal('none')]),
-  storage: z.union([shape.storage.unwrap(), z.literal('none')]),
-  /** Objects, because `useFieldArray` needs them. A blank step is dropped on saving. */
-  steps: z.array(z.object({ text: z.string().trim().max(RECIPE_LIMITS.stepLength) })).max(RECIPE_LIMITS.stepCount),
-  photoFileName: shape.photoFileName.unwrap().nullable(),
-  /** A picked photo that has not been stored yet. */
-  newPhotoUri: z.string().nullable(),
-});
+export const recipeFormSchema = ownRecipeSchema
+  .pick({ title: true, servings: true, ingredients: true, slots: true })
+  .extend({
+    minutes: shape.minutes.unwrap().nullable(),
+    cuisine: z.union([shape.cuisine.unwrap(), z.literal('none')]),
+    storage: z.union([shape.storage.unwrap(), z.literal('none')]),
+    /** Objects, because `useFieldArray` needs them. A blank step is dropped on saving. */
+    steps: z
+      .array(z.object({ text: z.string().trim().max(RECIPE_LIMITS.stepLength) }))
+      .max(RECIPE_LIMITS.stepCount),
+    photoFileName: shape.photoFileName.unwrap().nullable(),
+    /** A picked photo that has not been stored yet. */
+    newPhotoUri: z.string().nullable(),
+  });
 
 export type RecipeFormValues = z.infer<typeof recipeFormSchema>;
 export type RecipeFormControl = Control<RecipeFormValues>;
@@ -35,7 +39,11 @@ export function createFormValues(recipe: Partial<OwnRecipe> = {}): RecipeFormVal
 }
 
 /** The cooked weight of `source` is not carried over, because edited ingredients invalidate it. */
-export function convertFormToRecipe(values: RecipeFormValues, id: string, source: Pick<OwnRecipe, 'illustration' | 'sideIds'> | undefined): OwnRecipe {
+export function convertFormToRecipe(
+  values: RecipeFormValues,
+  id: string,
+  source: Pick<OwnRecipe, 'illustration' | 'sideIds'> | undefined,
+): OwnRecipe {
   return {
     id,
     title: values.title,

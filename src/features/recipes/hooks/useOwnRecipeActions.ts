@@ -2,7 +2,13 @@ import type { OwnRecipe } from '@sorrel/domain';
 import { v4 as createUuid } from 'uuid';
 
 import { useServices } from '@/services/ServicesContext';
-import { type MemberRecord, useAccountId, useRecordActions, useRecords, useSignOutCleanup } from '@/store';
+import {
+  type MemberRecord,
+  useAccountId,
+  useRecordActions,
+  useRecords,
+  useSignOutCleanup,
+} from '@/store';
 import { getRecipePhotoDirectory, getRecipePhotoPath } from '@/store/plans';
 
 interface OwnRecipeActions {
@@ -20,7 +26,9 @@ export function useOwnRecipeActions(): OwnRecipeActions {
 
   function removePhoto(photoFileName: string | undefined): void {
     if (photoFileName === undefined) return;
-    fileStorage.remove(getRecipePhotoPath(accountId, photoFileName)).catch((error: unknown) => crashReporter.recordError(error));
+    fileStorage
+      .remove(getRecipePhotoPath(accountId, photoFileName))
+      .catch((error: unknown) => crashReporter.recordError(error));
   }
 
   async function importPhoto(photoUri: string): Promise<string> {
@@ -32,7 +40,8 @@ export function useOwnRecipeActions(): OwnRecipeActions {
   return {
     async saveRecipe(recipe, newPhotoUri) {
       const previousFileName = records.find(({ id }) => id === recipe.id)?.data.photoFileName;
-      const photoFileName = newPhotoUri === undefined ? recipe.photoFileName : await importPhoto(newPhotoUri);
+      const photoFileName =
+        newPhotoUri === undefined ? recipe.photoFileName : await importPhoto(newPhotoUri);
       await actions.saveRecord('ownRecipe', { ...recipe, photoFileName }, recipe.id);
       if (previousFileName !== photoFileName) removePhoto(previousFileName);
     },

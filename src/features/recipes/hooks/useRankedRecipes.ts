@@ -7,5 +7,8 @@ import { sortByRelevance } from '../filterRecipes';
 
 export function useRankedRecipes(): OwnRecipe[] {
   const { recipes, favoriteRecipeIds, cuisines } = usePlannerContext();
-  return useMemo(() => sortByRelevance(recipes, favoriteRecipeIds ?? [], cuisines), [recipes, favoriteRecipeIds, cuisines]);
+  return useMemo(
+    () => sortByRelevance(recipes, favoriteRecipeIds ?? [], cuisines),
+    [recipes, favoriteRecipeIds, cuisines],
+  );
 }

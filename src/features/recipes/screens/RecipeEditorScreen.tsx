@@ -7,24 +7,40 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
-import { Button, FormNumberField, FormTextField, playImpactHaptic, Row, Screen, useDiscardGuard, useToast } from '@/components';
+import {
+  Button,
+  FormNumberField,
+  FormTextField,
+  playImpactHaptic,
+  Row,
+  Screen,
+  useDiscardGuard,
+  useToast,
+} from '@/components';
 import { useServices } from '@/services/ServicesContext';
 
 import { IngredientFields } from '../editor/IngredientFields';
 import { PhotoField } from '../editor/PhotoField';
 import { PlanningFields } from '../editor/PlanningFields';
-import { convertFormToRecipe, createFormValues, recipeFormSchema, type RecipeFormValues } from '../editor/recipeForm';
+import {
+  convertFormToRecipe,
+  createFormValues,
+  recipeFormSchema,
+  type RecipeFormValues,
+} from '../editor/recipeForm';
 import { StepFields } from '../editor/StepFields';
 import { useOwnRecipeActions } from '../hooks/useOwnRecipeActions';
 
-interface RecipeEditorParams {
+type RecipeEditorParams = {
   /** The member's recipe to edit. */
   recipe?: OwnRecipe;
   /** The content that a new recipe starts with. */
   template?: Recipe;
-}
+};
 
-export function RecipeEditorScreen({ route }: StaticScreenProps<RecipeEditorParams | undefined>): ReactElement {
+export function RecipeEditorScreen({
+  route,
+}: StaticScreenProps<RecipeEditorParams | undefined>): ReactElement {
   const { t } = useTranslation(['recipes', 'common']);
   const navigation = useNavigation();
   const showToast = useToast();
@@ -58,13 +74,39 @@ export function RecipeEditorScreen({ route }: StaticScreenProps<RecipeEditorPara
   return (
     <Screen
       title={t(recipe ? 'editor.editTitle' : 'editor.newTitle')}
-      footer={<Button label={t('editor.save')} onPress={handleSubmit(submitRecipe, () => showToast({ message: t('editor.incomplete') }))} />}
+      footer={
+        <Button
+          label={t('editor.save')}
+          onPress={handleSubmit(submitRecipe, () => showToast({ message: t('editor.incomplete') }))}
+        />
+      }
     >
       <PhotoField control={control} />
-      <FormTextField control={control} name="title" label={t('editor.name')} errorMessage={t('editor.nameError')} maxLength={RECIPE_LIMITS.titleLength} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('editor.name')}
+        errorMessage={t('editor.nameError')}
+        maxLength={RECIPE_LIMITS.titleLength}
+      />
       <Row align="flex-start" gap="md">
-        <FormNumberField control={control} name="servings" label={t('editor.servings')} isInteger limits={{ min: 1, max: RECIPE_LIMITS.servings }} style={styles.fill} />
-        <FormNumberField control={control} name="minutes" label={t('editor.minutes')} suffix={t('common:units.min')} isInteger limits={{ min: 1, max: RECIPE_LIMITS.minutes }} style={styles.fill} />
+        <FormNumberField
+          control={control}
+          name="servings"
+          label={t('editor.servings')}
+          isInteger
+          limits={{ min: 1, max: RECIPE_LIMITS.servings }}
+          style={styles.fill}
+        />
+        <FormNumberField
+          control={control}
+          name="minutes"
+          label={t('editor.minutes')}
+          suffix={t('common:units.min')}
+          isInteger
+          limits={{ min: 1, max: RECIPE_LIMITS.minutes }}
+          style={styles.fill}
+        />
       </Row>
       <IngredientFields control={control} />
       <StepFields control={control} />

@@ -15,19 +15,23 @@ import { useRecipePhotoUri } from '@/store/plans';
 
 import { useOwnRecipeActions } from '../hooks/useOwnRecipeActions';
 
-export interface RecipeParams {
+export type RecipeParams = {
   /** A snapshot, which still opens after its source has been deleted. */
   recipe: Recipe;
   /** The servings that the ingredients are scaled to at first. */
   servings?: number;
-}
+};
 
 interface RecipeScreenProps extends RecipeParams {
   /** Publishes one of the member's own recipes. */
   onShare: (recipeId: string) => void;
 }
 
-export function RecipeScreen({ recipe: snapshot, servings, onShare }: RecipeScreenProps): ReactElement {
+export function RecipeScreen({
+  recipe: snapshot,
+  servings,
+  onShare,
+}: RecipeScreenProps): ReactElement {
   const { t } = useTranslation(['recipes', 'common']);
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -51,12 +55,21 @@ export function RecipeScreen({ recipe: snapshot, servings, onShare }: RecipeScre
     navigation.goBack();
   }
 
-  const copyAction: MenuAction = { icon: Copy, label: t('detail.copy'), onPress: () => navigation.navigate('RecipeEditor', { template: recipe }) };
+  const copyAction: MenuAction = {
+    icon: Copy,
+    label: t('detail.copy'),
+    onPress: () => navigation.navigate('RecipeEditor', { template: recipe }),
+  };
   const menuActions: MenuAction[] = ownRecord
     ? [
         { icon: Users, label: t('detail.share'), onPress: () => onShare(recipe.id) },
         copyAction,
-        { icon: Trash, label: t('detail.delete'), isDestructive: true, onPress: () => confirmDeletion(ownRecord) },
+        {
+          icon: Trash,
+          label: t('detail.delete'),
+          isDestructive: true,
+          onPress: () => confirmDeletion(ownRecord),
+        },
       ]
     : [copyAction];
 
@@ -65,18 +78,31 @@ export function RecipeScreen({ recipe: snapshot, servings, onShare }: RecipeScre
       headerActions={
         <>
           {ownRecord ? (
-            <IconButton icon={Pencil} label={t('detail.edit')} onPress={() => navigation.navigate('RecipeEditor', { recipe: ownRecord.data })} />
+            <IconButton
+              icon={Pencil}
+              label={t('detail.edit')}
+              onPress={() => navigation.navigate('RecipeEditor', { recipe: ownRecord.data })}
+            />
           ) : (
             <SaveRecipeButton recipe={recipe} />
           )}
-          <IconButton icon={Ellipsis} label={t('common:actions.more')} onPress={() => setIsMenuOpen(true)} />
+          <IconButton
+            icon={Ellipsis}
+            label={t('common:actions.more')}
+            onPress={() => setIsMenuOpen(true)}
+          />
         </>
       }
       footer={<RecipeActions recipe={recipe} />}
     >
       <RecipeHero recipe={recipe} photoUri={photoUri} />
       <RecipeBody recipe={recipe} initialServings={servings} />
-      <MenuSheet isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} title={recipe.title} actions={menuActions} />
+      <MenuSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={recipe.title}
+        actions={menuActions}
+      />
     </Screen>
   );
 }

@@ -6,7 +6,16 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, EmptyState, IconButton, Screen, ScreenList, SearchField, SegmentedControl, SkeletonList } from '@/components';
+import {
+  Card,
+  EmptyState,
+  IconButton,
+  Screen,
+  ScreenList,
+  SearchField,
+  SegmentedControl,
+  SkeletonList,
+} from '@/components';
 import { isDownloadBlocked, RecipeDownloadBanner } from '@/components/recipes';
 import { useProfile } from '@/store';
 import { useRecipeLibrary } from '@/store/plans';
@@ -30,21 +39,52 @@ export function RecipesScreen(): ReactElement {
   const [filters, setFilters] = useState<RecipeFilters>({ query: '', restrictions });
   const deferredFilters = useDeferredValue(filters);
   const collection = { all: rankedRecipes, saved: savedRecipes, own: ownRecipes }[collectionId];
-  const recipes = useMemo(() => filterRecipes<OwnRecipe>(collection, deferredFilters), [collection, deferredFilters]);
-  const createAction = { label: t('library.create'), onPress: () => navigation.navigate('RecipeEditor') };
+  const recipes = useMemo(
+    () => filterRecipes<OwnRecipe>(collection, deferredFilters),
+    [collection, deferredFilters],
+  );
+  const createAction = {
+    label: t('library.create'),
+    onPress: () => navigation.navigate('RecipeEditor'),
+  };
 
   function selectCollection(nextCollectionId: typeof collectionId): void {
     setCollectionId(nextCollectionId);
     // A filter that is on by default must not hide a recipe that the member saved or wrote.
-    setFilters({ query: filters.query, restrictions: nextCollectionId === 'all' ? restrictions : undefined });
+    setFilters({
+      query: filters.query,
+      restrictions: nextCollectionId === 'all' ? restrictions : undefined,
+    });
   }
 
   function renderEmptyState(): ReactElement | null {
     if (collection.length > 0) {
-      return <EmptyState illustration="carrot" title={t('library.noMatchTitle')} message={t('library.noMatchMessage')} action={{ label: t('library.clearFilters'), onPress: () => setFilters({ query: '' }) }} />;
+      return (
+        <EmptyState
+          illustration="carrot"
+          title={t('library.noMatchTitle')}
+          message={t('library.noMatchMessage')}
+          action={{ label: t('library.clearFilters'), onPress: () => setFilters({ query: '' }) }}
+        />
+      );
     }
-    if (collectionId === 'saved') return <EmptyState icon={Bookmark} title={t('library.savedTitle')} message={t('library.savedMessage')} />;
-    if (collectionId === 'own') return <EmptyState illustration="pot_of_food" title={t('library.ownTitle')} message={t('library.ownMessage')} action={createAction} />;
+    if (collectionId === 'saved')
+      return (
+        <EmptyState
+          icon={Bookmark}
+          title={t('library.savedTitle')}
+          message={t('library.savedMessage')}
+        />
+      );
+    if (collectionId === 'own')
+      return (
+        <EmptyState
+          illustration="pot_of_food"
+          title={t('library.ownTitle')}
+          message={t('library.ownMessage')}
+          action={createAction}
+        />
+      );
     return isDownloadBlocked(status) ? null : <SkeletonList />;
   }
 
@@ -54,8 +94,20 @@ export function RecipesScreen(): ReactElement {
       headerActions={<IconButton variant="tinted" icon={Plus} {...createAction} />}
       toolbar={
         <>
-          <SearchField label={t('library.search')} value={filters.query} maxLength={MAX_SEARCH_QUERY_LENGTH} onChangeText={(query) => setFilters({ ...filters, query })} />
-          <SegmentedControl options={COLLECTION_IDS.map((id) => ({ value: id, label: t(`library.collections.${id}`) }))} value={collectionId} onChange={selectCollection} />
+          <SearchField
+            label={t('library.search')}
+            value={filters.query}
+            maxLength={MAX_SEARCH_QUERY_LENGTH}
+            onChangeText={(query) => setFilters({ ...filters, query })}
+          />
+          <SegmentedControl
+            options={COLLECTION_IDS.map((id) => ({
+              value: id,
+              label: t(`library.collections.${id}`),
+            }))}
+            value={collectionId}
+            onChange={selectCollection}
+          />
         </>
       }
       isScrollable={false}
@@ -67,11 +119,17 @@ export function RecipesScreen(): ReactElement {
         data={recipes}
         keyExtractor={({ id }) => id}
         keyboardDismissMode="on-drag"
-        ListHeaderComponent={collectionId === 'all' ? <RecipeDownloadBanner status={status} retry={retry} /> : null}
+        ListHeaderComponent={
+          collectionId === 'all' ? <RecipeDownloadBanner status={status} retry={retry} /> : null
+        }
         ListEmptyComponent={renderEmptyState()}
         renderItem={({ item: recipe }) => (
           <Card isFlush style={styles.card}>
-            <RecipeRow recipe={recipe} tileSize={TILE_SIZE} onPress={() => navigation.navigate('Recipe', { recipe })} />
+            <RecipeRow
+              recipe={recipe}
+              tileSize={TILE_SIZE}
+              onPress={() => navigation.navigate('Recipe', { recipe })}
+            />
           </Card>
         )}
       />
