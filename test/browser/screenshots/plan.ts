@@ -1,0 +1,95 @@
+import type { Page } from 'playwright-core';
+
+import { TEST_LOGINS } from '../../../dev/seed/testLogins';
+import { createOnboardedMember } from '../../support/onboardedMember';
+import { liftMeal, moveToMeal } from '../support/mealDrag';
+import { pressButton, selectTab, waitForText } from '../support/pageActions';
+import type { ScenarioContext } from '../support/Scenario';
+
+async function generateWeek(page: Page): Promise<void> {
+  await selectTab(page, 'Plan');
+  await pressButton(page, 'Plan my week');
+  await waitForText(page, 'Your week is ready');
+  await page.getByText('Your week is ready').waitFor({ state: 'hidden' });
+}
+
+export async function captureMeals({ openApp, capture }: ScenarioContext): Promise<void> {
+  const page = await openApp({ user: TEST_LOGINS.member });
+  await selectTab(page, 'Plan');
+  await liftMeal(page, 'Tuesday breakfast');
+  await moveToMeal(page, 'Wednesday lunch', { x: -30, y: -25 });
+  await capture(page, 'dragging');
+  await moveToMeal(page, 'Tuesday breakfast');
+  await page.mouse.up();
+  await capture(page, 'week');
+  await pressButton(page, /^Tuesday dinner:/);
+  await capture(page, 'meal');
+  await pressButton(page, 'Move to…');
+  await capture(page, 'move');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Tuesday dinner:/);
+  await pressButton(page, 'Replace');
+  await capture(page, 'replace');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Tuesday, /);
+  await capture(page, 'day');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Week options');
+  await capture(page, 'options');
+  await pressButton(page, 'Close');
+  await selectTab(page, 'Prep');
+  await capture(page, 'prep');
+}
+
+export async function captureEmptyWeek({ backend, openApp, capture }: ScenarioContext): Promise<void> {
+  const page = await openApp({ user: await createOnboardedMember(backend) });
+  await selectTab(page, 'Plan');
+  await page.getByRole('button', { name: 'Plan my week', disabled: false }).waitFor();
+  await capture(page, 'empty');
+  await selectTab(page, 'Prep');
+  await capture(page, 'prep-empty');
+  await selectTab(page, 'Grocery');
+  await capture(page, 'grocery-empty');
+}
+
+export async function captureNotices({ backend, openApp, capture }: ScenarioContext): Promise<void> {
+  const user = await createOnboardedMember(backend, { profile: { restrictions: ['vegan', 'soy_free'] } });
+  const page = await openApp({ user });
+  await generateWeek(page);
+  await pressButton(page, /^Monday breakfast:/);
+  await pressButton(page, 'Replace');
+  await page.getByLabel('Search all recipes').fill('paneer');
+  await pressButton(page, /Check your restrictions/);
+  await capture(page, 'notices');
+  await pressButton(page, /^Monday breakfast:/);
+  await capture(page, 'meal-warning');
+}
+
+export async function captureGroceries({ backend, openApp, capture }: ScenarioContext): Promise<void> {
+  const page = await openApp({ user: await createOnboardedMember(backend) });
+  await generateWeek(page);
+  await selectTab(page, 'Today');
+  await page.getByRole('button', { name: 'Add to Lunch' }).evaluate((node) => node.scrollIntoView({ block: 'center' }));
+  await capture(page, 'today');
+  await selectTab(page, 'Plan');
+  await pressButton(page, 'Generate grocery list');
+  for (const index of [1, 2]) await page.getByRole('checkbox').nth(index).click();
+  await capture(page, 'grocery');
+  await selectTab(page, 'Meals');
+  await pressButton(page, 'Week options');
+  await pressButton(page, 'Increase household size');
+  await pressButton(page, 'Close');
+  await selectTab(page, 'Grocery');
+  await capture(page, 'grocery-outdated');
+  await pressButton(page, 'Update the list');
+  await capture(page, 'grocery-more');
+  await pressButton(page, 'Add an item');
+  await page.getByLabel('Item', { exact: true }).fill('Kitchen roll');
+  await capture(page, 'grocery-add');
+  await pressButton(page, /^Add$/);
+  await waitForText(page, 'Kitchen roll added');
+  await page.getByText('Add an item').waitFor({ state: 'hidden' });
+  await page.mouse.move(160, 350);
+  await page.mouse.wheel(0, 10_000);
+  await capture(page, 'grocery-pantry');
+}
