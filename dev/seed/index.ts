@@ -6,6 +6,7 @@ import { seedClients } from './clients';
 import { seedCoaches } from './coaches';
 import { seedCommunity } from './community';
 import { seedDiaries } from './diary';
+import { seedPlans } from './plans';
 
 /** Runs at every start, so it must neither duplicate its data nor undo a developer's changes. */
 type Seeder = (context: ServerContext, functionsUrl: string) => Promise<void>;
@@ -16,6 +17,7 @@ const SEEDERS: Seeder[] = [
   seedAccounts,
   seedDiaries,
   seedActivity,
+  seedPlans,
   seedCoaches,
   seedClients,
   seedClasses,

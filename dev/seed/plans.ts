@@ -1,6 +1,15 @@
-import { createMealPlan, findTargetPeriod, generateMealPlan, type OwnRecipe, toLocalDate } from '@sorrel/domain';
+import {
+  createMealPlan,
+  findTargetPeriod,
+  generateMealPlan,
+  type OwnRecipe,
+  toLocalDate,
+} from '@sorrel/domain';
 
-import { loadIngredients, resolveIngredients } from '../../functions/catalog/ingredients/loadIngredients';
+import {
+  loadIngredients,
+  resolveIngredients,
+} from '../../functions/catalog/ingredients/loadIngredients';
 import { loadStarterRecipes } from '../../functions/catalog/recipes/loadStarterRecipes';
 import type { ServerContext } from '../../functions/src/context';
 import { readMemberProfile, readMemberRecords } from '../../functions/src/sync';
@@ -20,7 +29,10 @@ function createSampleRecipe(): OwnRecipe {
     minutes: 20,
     slots: ['lunch', 'dinner'],
     storage: 'fridge',
-    ingredients: resolveIngredients({ chickpeas: 480, spinach: 200, onion: 110, garlic: 9, feta: 80, oil: 12, lemon_juice: 30 }, loadIngredients()),
+    ingredients: resolveIngredients(
+      { chickpeas: 480, spinach: 200, onion: 110, garlic: 9, feta: 80, oil: 12, lemon_juice: 30 },
+      loadIngredients(),
+    ),
     steps: [
       'Soften the sliced onion in the oil for 6 minutes, then stir in the chopped garlic.',
       'Add the drained chickpeas and fry for 5 minutes, until they start to colour.',
@@ -35,13 +47,21 @@ export async function seedPlans(context: ServerContext): Promise<void> {
   const currentDate = toLocalDate(context.services.clock.now());
   const profile = await readMemberProfile(context.firestore, uid);
   const periods = await readMemberRecords(context.firestore, uid, 'targetPeriod');
-  const targets = findTargetPeriod(periods.map(({ data }) => data), currentDate);
+  const targets = findTargetPeriod(
+    periods.map(({ data }) => data),
+    currentDate,
+  );
   if (!profile || !targets) throw new Error(`uid "${uid}" must have a profile and targets`);
 
   const recipe = createSampleRecipe();
   const plan = generateMealPlan(
     createMealPlan(currentDate),
-    { ...profile, targets, recipes: [recipe, ...loadStarterRecipes()], favoriteRecipeIds: [recipe.id] },
+    {
+      ...profile,
+      targets,
+      recipes: [recipe, ...loadStarterRecipes()],
+      favoriteRecipeIds: [recipe.id],
+    },
     { seed: PLAN_SEED },
   );
   await saveMemberRecords(

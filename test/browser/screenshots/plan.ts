@@ -41,7 +41,11 @@ export async function captureMeals({ openApp, capture }: ScenarioContext): Promi
   await capture(page, 'prep');
 }
 
-export async function captureEmptyWeek({ backend, openApp, capture }: ScenarioContext): Promise<void> {
+export async function captureEmptyWeek({
+  backend,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
   const page = await openApp({ user: await createOnboardedMember(backend) });
   await selectTab(page, 'Plan');
   await page.getByRole('button', { name: 'Plan my week', disabled: false }).waitFor();
@@ -52,8 +56,14 @@ export async function captureEmptyWeek({ backend, openApp, capture }: ScenarioCo
   await capture(page, 'grocery-empty');
 }
 
-export async function captureNotices({ backend, openApp, capture }: ScenarioContext): Promise<void> {
-  const user = await createOnboardedMember(backend, { profile: { restrictions: ['vegan', 'soy_free'] } });
+export async function captureNotices({
+  backend,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const user = await createOnboardedMember(backend, {
+    profile: { restrictions: ['vegan', 'soy_free'] },
+  });
   const page = await openApp({ user });
   await generateWeek(page);
   await pressButton(page, /^Monday breakfast:/);
@@ -65,11 +75,17 @@ export async function captureNotices({ backend, openApp, capture }: ScenarioCont
   await capture(page, 'meal-warning');
 }
 
-export async function captureGroceries({ backend, openApp, capture }: ScenarioContext): Promise<void> {
+export async function captureGroceries({
+  backend,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
   const page = await openApp({ user: await createOnboardedMember(backend) });
   await generateWeek(page);
   await selectTab(page, 'Today');
-  await page.getByRole('button', { name: 'Add to Lunch' }).evaluate((node) => node.scrollIntoView({ block: 'center' }));
+  await page
+    .getByRole('button', { name: 'Add to Lunch' })
+    .evaluate((node) => node.scrollIntoView({ block: 'center' }));
   await capture(page, 'today');
   await selectTab(page, 'Plan');
   await pressButton(page, 'Generate grocery list');

@@ -5,10 +5,16 @@ export function locateMeal(page: Page, position: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${position}:`) });
 }
 
-export async function moveToMeal(page: Page, position: string, offset = { x: 0, y: 0 }): Promise<void> {
+export async function moveToMeal(
+  page: Page,
+  position: string,
+  offset = { x: 0, y: 0 },
+): Promise<void> {
   const box = await locateMeal(page, position).boundingBox();
   if (!box) throw new Error(`the meal at position "${position}" is not visible`);
-  await page.mouse.move(box.x + box.width / 2 + offset.x, box.y + box.height / 2 + offset.y, { steps: 8 });
+  await page.mouse.move(box.x + box.width / 2 + offset.x, box.y + box.height / 2 + offset.y, {
+    steps: 8,
+  });
 }
 
 /** Holds the mouse button on a meal until its drag has started. */

@@ -61,7 +61,11 @@ export function DraggedMeal({ recipe, center, metrics }: DraggedMealProps): Reac
     ],
   }));
   return (
-    <Animated.View aria-hidden testID="dragged-meal" style={[styles.card, { width: metrics.columnWidth }, positionStyle]}>
+    <Animated.View
+      aria-hidden
+      testID="dragged-meal"
+      style={[styles.card, { width: metrics.columnWidth }, positionStyle]}
+    >
       <FoodTile illustration={recipe.illustration} size={TILE_HEIGHT} style={styles.tile} />
       <Text variant="caption" align="center" numberOfLines={TITLE_LINE_COUNT} style={styles.title}>
         {recipe.title}
