@@ -14,16 +14,19 @@ const SESSION = { uid: 'member', email: 'member@example.com' };
 async function createPhone() {
   const fakes = createFakeServices();
   fakes.network.setOnline(false);
-  const subscribe = (listener: (session: AuthSession) => void) => {
+  const listeners = new Set<(session: AuthSession | null) => void>();
+  const subscribe = (listener: (session: AuthSession | null) => void) => {
     listener(SESSION);
-    return () => undefined;
+    listeners.add(listener);
+    return () => listeners.delete(listener);
   };
+  const endSession = () => listeners.forEach((listener) => listener(null));
   const api = { sync: { push: {}, pull: {} } };
   const services = { ...fakes, api, auth: { subscribe } } as unknown as AppServices;
   const appLease = acquireAccount(SESSION.uid, services);
   await connectStepSource(await appLease.account, fakes.deviceSteps, fakes.clock.now());
   fakes.deviceSteps.days = [{ date: toLocalDate(fakes.clock.now()), steps: 6000 }];
-  return { services, appLease };
+  return { services, appLease, endSession };
 }
 
 async function readStepsAndRelease({ account, release }: ReturnType<typeof acquireAccount>) {
@@ -43,4 +46,12 @@ it('writes to the store of a running app, and leaves it open', async () => {
   const { services, appLease } = await createPhone();
   await refreshInBackground(services);
   expect(await readStepsAndRelease(appLease)).toEqual([6000]);
+});
+
+it('does not share an account whose session has ended with the next session', async () => {
+  const { services, appLease, endSession } = await createPhone();
+  endSession();
+  await refreshInBackground(services);
+  await appLease.release();
+  expect(await readStepsAndRelease(acquireAccount(SESSION.uid, services))).toEqual([6000]);
 });

@@ -1,7 +1,7 @@
 /** Path queries for the file stand-ins, which store a flat list of files and no directories. */
 
 export function listChildNames(paths: Iterable<string>, directory: string): string[] {
-  const prefix = `${directory}/`;
+  const prefix = directory && `${directory}/`;
   const childPaths = [...paths].filter((path) => path.startsWith(prefix));
   return [...new Set(childPaths.map((path) => path.slice(prefix.length).replace(/\/.*/, '')))];
 }

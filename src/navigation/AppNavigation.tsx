@@ -2,13 +2,13 @@ import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactElement, useMemo } from 'react';
 
-import { useReminderCancellation } from '@/features/reminders/hooks/useReminderScheduling';
 import { useSession } from '@/services/auth/useSession';
 import { AccountProvider, useProfileStatus } from '@/store';
 import { useTheme } from '@/theme';
 
 import { RootStack } from './RootStack';
 import { type SessionStage, SessionStageContext } from './sessionStage';
+import { useDeviceCleanup } from './useDeviceCleanup';
 
 // The splash screen covers the loading of fonts, the session and the account's storage.
 void preventAutoHideAsync();
@@ -39,7 +39,7 @@ function AccountNavigation(): ReactElement {
 
 export function AppNavigation(): ReactElement | null {
   const session = useSession();
-  useReminderCancellation(session === null);
+  useDeviceCleanup(session);
   if (session === undefined) return null;
   if (session === null) return <StageNavigation stage="signedOut" />;
   return (

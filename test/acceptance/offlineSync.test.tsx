@@ -1,5 +1,6 @@
 import { toLocalDate } from '@sorrel/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
 
 import { FakeClock } from '../../dev/services/FakeClock';
 import { readMemberRecords } from '../../functions/src/sync';
@@ -42,15 +43,47 @@ test('an offline edit survives a restart and reaches a second device', async () 
   expect(screen.getByLabelText('Water: 250 ml of 2,450 ml')).toBeOnTheScreen();
 });
 
-test('a phone of a deleted account erases its data at the next sync', async () => {
-  const user = await createMemberWithLunch();
-  const phone = await renderApp({ user, services: { clock } });
-  await screen.findByText('Rice, cooked');
-  phone.setOnline(false);
-  await sharedBackend.auth.deleteUser(user.uid);
-  phone.setOnline(true);
+describe('a session that ends elsewhere', () => {
+  /** Returns an offline phone with a photo, a pending notification and 250 ml of unsynced water. */
+  async function preparePhone() {
+    const user = await createMemberWithLunch();
+    const phone = await renderApp({ user, services: { clock } });
+    const { fileStorage, push } = phone.services;
+    await screen.findByText('Rice, cooked');
+    phone.setOnline(false);
+    fireEvent.press(await screen.findByText('+250'));
+    await screen.findByLabelText('Water: 250 ml of 2,450 ml');
+    const trigger = { type: 'once', timestamp: clock.now() } as const;
+    await push.send({ id: 'test:1', title: '', body: '', data: {}, trigger });
+    const filePath = `testFiles/${user.uid}/1.jpg`;
+    await fileStorage.writeText(filePath, 'photo');
+    return { user, phone, filePath };
+  }
 
-  await screen.findByLabelText('E-mail address');
-  const storedKeys = await phone.services.storage.getAllKeys();
-  expect(storedKeys.filter((key) => key.includes(user.uid))).toEqual([]);
+  test('by deletion leaves no value, file or notification at the next start', async () => {
+    const { user, phone, filePath } = await preparePhone();
+    const { fileStorage, network, push, storage } = phone.services;
+    await phone.close();
+    await sharedBackend.auth.deleteUser(user.uid);
+    network.setOnline(true);
+    await phone.launch();
+
+    await screen.findByLabelText('E-mail address');
+    await waitFor(() => expect([...storage.values.keys()].join()).not.toContain(user.uid));
+    expect(await fileStorage.exists(filePath)).toBe(false);
+    expect(push).toMatchObject({ pendingNotifications: [], isRegistered: false });
+  });
+
+  test('by revocation loses no unsynced record or file', async () => {
+    const { user, phone, filePath } = await preparePhone();
+    // Firebase compares revocation times in whole seconds.
+    await setTimeout(1100);
+    await sharedBackend.auth.revokeRefreshTokens(user.uid);
+    phone.setOnline(true);
+    await screen.findByLabelText('E-mail address');
+    await phone.launch(user.email);
+
+    expect(await screen.findByLabelText('Water: 250 ml of 2,450 ml')).toBeOnTheScreen();
+    expect(await phone.services.fileStorage.exists(filePath)).toBe(true);
+  });
 });

@@ -191,6 +191,13 @@ describe('requesting a code', () => {
   });
 });
 
+test('isAccountDeleted is true only after the deletion', async () => {
+  const { uid } = await backend.createTestUser();
+  expect(await signIn.isAccountDeleted({ uid })).toBe(false);
+  await backend.auth.deleteUser(uid);
+  expect(await signIn.isAccountDeleted({ uid })).toBe(true);
+});
+
 test('verifying an address keeps the password', async () => {
   const { email, api } = await backend.createTestUser({ isEmailVerified: false });
   await api.signIn.verifyEmail({ code: await requestCode(email, 'verify_email') });

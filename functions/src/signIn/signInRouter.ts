@@ -1,9 +1,10 @@
 import { codePurposeSchema, emailSchema, passwordSchema, signInCodeSchema } from '@sorrel/domain';
 import { z } from 'zod';
 
+import { documentIdSchema } from '../shared/documentId';
 import { createRouter, memberProcedure, publicProcedure } from '../trpc';
 import { consumeCode, issueCode } from './signInCodes';
-import { createTokenForVerifiedEmail } from './verifiedAccount';
+import { createTokenForVerifiedEmail, isAccountDeleted } from './verifiedAccount';
 
 const emailAndCodeSchema = z.object({ email: emailSchema, code: signInCodeSchema });
 
@@ -23,6 +24,11 @@ export const signInRouter = createRouter({
       await consumeCode(ctx, { email, purpose: 'reset_password' }, code);
       return { customToken: await createTokenForVerifiedEmail(ctx.auth, email, password) };
     }),
+
+  /** Public, because the device that asks has lost its session. */
+  isAccountDeleted: publicProcedure
+    .input(z.object({ uid: documentIdSchema }))
+    .query(({ ctx, input }) => isAccountDeleted(ctx.auth, input.uid)),
 
   /** The caller holds both the session and the mailbox, so the password is kept. */
   verifyEmail: memberProcedure

@@ -3,11 +3,25 @@ import { randomBytes } from 'node:crypto';
 
 import { ApiError } from '../shared/ApiError';
 
+function isUserNotFound(error: unknown): boolean {
+  return error instanceof FirebaseAuthError && error.code === 'auth/user-not-found';
+}
+
+/** Throws during an outage, because a device erases its data when this returns `true`. */
+export async function isAccountDeleted(auth: Auth, uid: string): Promise<boolean> {
+  try {
+    return (await auth.getUser(uid)).disabled;
+  } catch (error) {
+    if (!isUserNotFound(error)) throw error;
+    return true;
+  }
+}
+
 async function findOrCreateUser(auth: Auth, email: string): Promise<UserRecord> {
   try {
     return await auth.getUserByEmail(email);
   } catch (error) {
-    if (!(error instanceof FirebaseAuthError) || error.code !== 'auth/user-not-found') throw error;
+    if (!isUserNotFound(error)) throw error;
     return auth.createUser({ email, emailVerified: true });
   }
 }

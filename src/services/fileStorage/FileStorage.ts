@@ -1,4 +1,7 @@
-/** The app's private files. A path is relative and uses "/": `photos/<uid>/<id>.jpg`. */
+/**
+ * The app's private files. A path is relative to the root, which is "", and uses "/". Files in
+ * `<directory>/<uid>/`, such as `photos/<uid>/<id>.jpg`, are erased with that account.
+ */
 export interface FileStorage {
   exists(path: string): Promise<boolean>;
   /** Returns the names of the files and directories in `directory`; none when it is absent. */

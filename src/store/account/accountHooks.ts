@@ -16,7 +16,7 @@ export function useSignOut(): () => Promise<void> {
   return useCallback(() => signOutAccount(account, services), [account, services]);
 }
 
-/** Runs `cleanup` at sign-out, if the calling component is mounted then. */
+/** Runs `cleanup` before the sign-out action, for work that needs the ID token. */
 export function useSignOutCleanup(cleanup: () => Promise<void> | void): void {
   const { signOutCleanups } = useAccount();
   const runLatestCleanup = useEffectEvent(cleanup);

@@ -8,25 +8,16 @@ import { AccountStorage } from '../persistence/AccountStorage';
 import { PartitionRepository } from '../persistence/PartitionRepository';
 import { StateLoader } from '../persistence/StateLoader';
 import { StatePersister } from '../persistence/StatePersister';
-import {
-  type Manifest,
-  MANIFEST_KEY,
-  manifestSchema,
-  RECORDS_KEY_PREFIX,
-  TOTALS_KEY_PREFIX,
-} from '../persistence/storageFormat';
+import { type Manifest, MANIFEST_KEY, manifestSchema } from '../persistence/storageFormat';
 import { getPartitionKey } from '../records/partitionKeys';
 import { createRecordActions, type RecordActions } from '../records/recordActions';
 import { recordsSlice } from '../records/recordsSlice';
 import { SyncEngine } from '../sync/SyncEngine';
 import { SyncScheduler } from '../sync/SyncScheduler';
 import { syncSlice } from '../sync/syncSlice';
-import { selectSyncStatus } from '../sync/useSyncStatus';
+import { eraseAccount } from './eraseAccount';
 
-export type AccountServices = Pick<
-  AppServices,
-  'api' | 'clock' | 'fileStorage' | 'network' | 'storage'
->;
+type AccountServices = Pick<AppServices, 'api' | 'clock' | 'fileStorage' | 'network' | 'storage'>;
 
 /** The local data of one signed-in account, and the parts that keep it stored and synced. */
 export interface Account {
@@ -43,8 +34,6 @@ export interface Account {
   close: () => Promise<void>;
   /** Closes the account and removes its data from the device. */
   erase: () => Promise<void>;
-  /** Closes the account, and removes its records if the server holds them all. */
-  eraseSyncedRecords: () => Promise<void>;
 }
 
 function createManifest(): Manifest {
@@ -118,13 +107,7 @@ export async function openAccount(
     close,
     async erase() {
       await close();
-      await accountStorage.erase();
-    },
-    async eraseSyncedRecords() {
-      await close();
-      const { pendingCount, failedCount } = selectSyncStatus(store.getState());
-      if (pendingCount + failedCount > 0) return;
-      await accountStorage.erase([RECORDS_KEY_PREFIX, TOTALS_KEY_PREFIX]);
+      await eraseAccount(accountId, { fileStorage, storage });
     },
   };
 }

@@ -34,17 +34,7 @@ export function startAccount(account: Account, services: AppServices): () => voi
     if (reason === 'token_revoked') void services.auth.signOut();
   });
 
-  // Firebase ends the session alike for a deleted account and for a password reset. The diary is
-  // removed for the first case, unless that would lose an unsynced record in the second.
-  const unsubscribeSession = services.auth.subscribe((session) => {
-    if (session) return;
-    account
-      .eraseSyncedRecords()
-      .catch((error: unknown) => services.crashReporter.recordError(error));
-  });
-
   return () => {
-    unsubscribeSession();
     stopTrackingDate();
     stopListening();
     store.dispatch(serverApi.util.resetApiState());

@@ -5,6 +5,8 @@ import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 import { FORMAT_VERSION, MANIFEST_KEY } from './storageFormat';
 
+const ACCOUNTS_KEY_PREFIX = 'accounts/';
+
 const versionedValueSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   value: z.unknown().optional(),
@@ -27,6 +29,11 @@ function parseStoredValue<Value>(text: string, schema: z.ZodType<Value>): { valu
   }
 }
 
+export async function listStoredAccountIds(storage: KeyValueStorage): Promise<string[]> {
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(ACCOUNTS_KEY_PREFIX));
+  return [...new Set(keys.flatMap((key) => key.split('/')[1] ?? []))];
+}
+
 /** Reads and writes the versioned, validated values of one account. */
 export class AccountStorage {
   private readonly keyPrefix: string;
@@ -36,7 +43,7 @@ export class AccountStorage {
     private readonly storage: KeyValueStorage,
     accountId: string,
   ) {
-    this.keyPrefix = `accounts/${accountId}/`;
+    this.keyPrefix = `${ACCOUNTS_KEY_PREFIX}${accountId}/`;
   }
 
   /** Returns `undefined` when `key` has no value. */
@@ -71,15 +78,10 @@ export class AccountStorage {
     this.isClosed = true;
   }
 
-  /**
-   * Removes the manifest and every key that begins with one of `prefixes`. The manifest is first,
-   * so that an interrupted erase is followed by a full pull.
-   */
-  async erase(prefixes: readonly string[] = ['']): Promise<void> {
+  /** The manifest is first, so that an interrupted erase is followed by a full pull. */
+  async erase(): Promise<void> {
     await this.storage.multiRemove([this.keyPrefix + MANIFEST_KEY]);
-    const keys = (await this.listKeys('')).filter((key) =>
-      prefixes.some((prefix) => key.startsWith(prefix)),
-    );
+    const keys = await this.listKeys('');
     if (keys.length > 0) await this.storage.multiRemove(keys.map((key) => this.keyPrefix + key));
   }
 

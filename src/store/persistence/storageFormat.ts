@@ -9,7 +9,7 @@ export const STORAGE_RETRY_DELAY_MS = 2000;
 
 export const MANIFEST_KEY = 'manifest';
 export const RECORDS_KEY_PREFIX = 'records/';
-export const TOTALS_KEY_PREFIX = 'totals/';
+const TOTALS_KEY_PREFIX = 'totals/';
 
 export const manifestSchema = z.object({
   deviceId: z.string(),

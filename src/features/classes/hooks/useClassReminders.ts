@@ -9,7 +9,6 @@ import { useEffect, useRef } from 'react';
 import { i18n } from '@/locales/i18n';
 import type { AppServices } from '@/services/AppServices';
 import { useServices } from '@/services/ServicesContext';
-import { useSignOutCleanup } from '@/store';
 
 import { useListGoingClassesQuery } from '../classesApi';
 
@@ -20,11 +19,13 @@ const MAX_REMINDER_COUNT = 10;
 async function replaceReminders(
   { push, clock }: AppServices,
   classes: readonly LiveClass[],
+  isObsolete: () => boolean,
 ): Promise<void> {
   await push.cancel(ID_PREFIX);
   if ((await push.getPermission()) !== 'granted') return;
   const upcomingClasses = classes.filter((liveClass) => getJoinOpensAt(liveClass) > clock.now());
   for (const liveClass of upcomingClasses.slice(0, MAX_REMINDER_COUNT)) {
+    if (isObsolete()) return;
     const { id, title, coachName } = liveClass;
     await push.send({
       id: `${ID_PREFIX}${id}`,
@@ -45,14 +46,13 @@ export function useClassReminders(): void {
 
   useEffect(() => {
     if (!classes) return;
+    let isObsolete = false;
     pendingReplacement.current = pendingReplacement.current
-      .then(() => replaceReminders(services, classes))
+      .then(() => replaceReminders(services, classes, () => isObsolete))
       .catch((error: unknown) => services.crashReporter.recordError(error));
+    return () => {
+      isObsolete = true;
+    };
     // `fulfilledTimeStamp` repeats it on each return to the app, when the permission may have changed.
   }, [services, classes, fulfilledTimeStamp]);
-
-  useSignOutCleanup(async () => {
-    await pendingReplacement.current;
-    await services.push.cancel(ID_PREFIX);
-  });
 }

@@ -26,10 +26,6 @@ export function usePushRegistration(): void {
 
   useSignOutCleanup(async () => {
     const pushToken = registeredToken.current;
-    // Either one stops the pushes, and the device's own also works when the server is unreachable.
-    await Promise.allSettled([
-      push.unregister(),
-      pushToken && api.notices.unregisterDevice.mutate(pushToken),
-    ]);
+    if (pushToken) await api.notices.unregisterDevice.mutate(pushToken);
   });
 }

@@ -5,7 +5,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useCurrentDate, useRecords, useRecordsOnDate } from '@/store';
 import { useAccount } from '@/store/account/AccountContext';
 
-import { cancelReminders, scheduleReminders } from '../scheduleReminders';
+import { scheduleReminders } from '../scheduleReminders';
 
 /** Reschedules when a reminder or one of today's meals changes, and when the app is opened. */
 export function useReminderScheduling(): void {
@@ -16,12 +16,4 @@ export function useReminderScheduling(): void {
   const reschedule = useCallback(() => scheduleReminders(account, services), [account, services]);
   useHourlyRefresh(reschedule);
   useEffect(() => void reschedule(), [reschedule, reminders, entries]);
-}
-
-/** Follows the session rather than the sign-out action, because a session can also be revoked. */
-export function useReminderCancellation(isSignedOut: boolean): void {
-  const services = useServices();
-  useEffect(() => {
-    if (isSignedOut) void cancelReminders(services);
-  }, [isSignedOut, services]);
 }
