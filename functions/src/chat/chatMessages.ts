@@ -5,6 +5,7 @@ import { assertCoachApproved, type CoachDocument, readCoach } from '../coaches/c
 import type { ServerContext } from '../context';
 import { pushToMember } from '../push/pushTokens';
 import { ApiError } from '../shared/ApiError';
+import { readMemberName } from '../subscriptions/newClient';
 import { assertNotBlocked } from '../subscriptions/purchaseCheck';
 import {
   assertCoachingAccess,
@@ -73,6 +74,8 @@ export async function sendChatMessage(
   const coach = await readCoach(firestore, coachId);
   assertCoachApproved(coach);
   await assertNotBlocked(firestore, memberId, coachId);
+  // The coach's copy of the member's name follows a rename.
+  const memberName = await readMemberName(firestore, memberId);
   const messageReference = getMessages(firestore, threadId).doc(messageId);
 
   const { message, subscription } = await firestore.runTransaction(async (transaction) => {
@@ -86,12 +89,13 @@ export async function sendChatMessage(
     const newMessage = { id: messageId, senderId, sequence, at, content };
     transaction.create(messageReference, newMessage);
     transaction.update(getSubscriptions(firestore).doc(threadId), {
+      memberName,
       lastMessage: newMessage,
       lastActivityAt: at,
       readReceipts: { ...current.readReceipts, [getChatSide(current, senderId)]: { sequence, at } },
     });
     writeAttachment?.(transaction);
-    return { message: newMessage, subscription: current };
+    return { message: newMessage, subscription: { ...current, memberName } };
   });
   if (subscription) await notifyRecipient(context, subscription, coach, message);
   return message;

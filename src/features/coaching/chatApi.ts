@@ -1,3 +1,4 @@
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { ChatMessage, ChatThread } from '@sorrel/domain';
 
 import { callProcedure } from '@/store';
@@ -41,7 +42,7 @@ const pollApi = coachingApi.injectEndpoints({
       forceRefetch: ({ currentArg, previousArg }) =>
         currentArg?.afterSequence !== previousArg?.afterSequence,
       merge(chat, { thread, messages, polledSequence }) {
-        chat.thread = thread;
+        chat.thread = copyWithStructuralSharing(chat.thread, thread);
         chat.polledSequence = polledSequence;
         addMessages(chat, messages);
       },

@@ -22,16 +22,25 @@ export interface Chat {
 
 export function useChat(threadId: string): Chat {
   const isFocused = useIsFocused();
-  const {
-    currentData: data,
-    isError,
-    isFetching,
-    error,
-  } = chatApi.endpoints.pollChat.useQueryState({
-    threadId,
-  });
+  const { data, isError, isFetching, error, unreadSeenAt } =
+    chatApi.endpoints.pollChat.useQueryState(
+      { threadId },
+      {
+        // An idle poll changes none of these values, so it renders nothing.
+        selectFromResult: (result) => ({
+          data: result.currentData,
+          isError: result.isError,
+          error: result.error,
+          isFetching: result.isFetching && !result.currentData,
+          unreadSeenAt: result.currentData?.thread.unreadCount
+            ? result.fulfilledTimeStamp
+            : undefined,
+        }),
+      },
+    );
+  const polledSequence = data?.polledSequence;
   const { refetch } = chatApi.endpoints.pollChat.useQuerySubscription(
-    { threadId, afterSequence: data?.polledSequence },
+    { threadId, afterSequence: polledSequence },
     {
       pollingInterval: isFocused && data ? POLL_INTERVAL_MS : 0,
       skipPollingIfUnfocused: true,
@@ -42,11 +51,11 @@ export function useChat(threadId: string): Chat {
   const [markThreadRead] = chatApi.useMarkThreadReadMutation();
   const [outbox] = useDeviceState(chatOutbox);
 
-  // Each poll replaces `data`, so a receipt that failed to send is sent again.
+  // Repeats at each poll that reports unread messages, so a receipt that was lost is sent again.
   useEffect(() => {
-    if (!isFocused || !data || data.thread.unreadCount === 0) return;
-    void markThreadRead({ threadId, sequence: data.polledSequence });
-  }, [isFocused, data, threadId, markThreadRead]);
+    if (!isFocused || unreadSeenAt === undefined || polledSequence === undefined) return;
+    void markThreadRead({ threadId, sequence: polledSequence });
+  }, [isFocused, unreadSeenAt, polledSequence, threadId, markThreadRead]);
 
   const messages = data?.messages;
   const rows = useMemo(
