@@ -197,6 +197,8 @@ export const coaching = {
     entitlement_other_member: 'That purchase belongs to another Sorrel account.',
     entitlement_replayed: 'That purchase has already been used.',
     blocked_word: 'This includes a word that Sorrel doesn’t publish. Please reword it.',
+    photo_invalid: 'That photo couldn’t be opened. Please try another.',
+    photo_too_large: 'That photo is too large. Please try another.',
     already_applied: 'We already have your application.',
     already_decided: 'Another moderator has already decided this.',
     moderator_cannot_coach: 'A moderator account can’t coach. Apply from a separate account.',

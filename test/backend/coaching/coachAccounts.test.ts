@@ -1,6 +1,7 @@
 import { COACH_PLAN_LIMITS, type CoachDecision } from '@sorrel/domain';
 import { randomUUID } from 'node:crypto';
 
+import { SAMPLE_IMAGE } from '../../../dev/services/FakeImageService';
 import { grantModerator } from '../../../functions/scripts/grantModerator';
 import { createTestBackend, type TestUser } from '../../support/backend';
 import { buyPaidPlan, createTestCoach, PAID_PLAN, TEST_APPLICATION } from '../../support/coaching';
@@ -112,6 +113,16 @@ test('a profile edit cannot change reviewed or server-owned fields', async () =>
     kind: 'trainer',
     ratingCount: 0,
   });
+});
+
+test('replacing a photo deletes the previous one', async () => {
+  const coach = await createTestCoach(backend);
+  await coach.api.coachAccount.setPhoto({ photo: SAMPLE_IMAGE.base64 });
+  await coach.api.coachAccount.setPhoto({ photo: SAMPLE_IMAGE.base64 });
+
+  const { photoId } = await coach.api.coaches.get({ coachId: coach.uid });
+  const { docs } = await backend.firestore.collection('photos').where('ownerId', '==', coach.uid).get();
+  expect(docs.map(({ id }) => id)).toEqual([photoId]);
 });
 
 test('a profile edit passes the word filter', async () => {

@@ -10,7 +10,7 @@ interface Draft {
   messageId: string;
 }
 
-interface ClientMealPlan {
+export interface ClientMealPlan {
   query: { isError: boolean; isFetching: boolean; refetch: () => unknown };
   /** The draft, else the assigned plan, else an empty week; `undefined` until loaded. */
   plan: MealPlan | undefined;

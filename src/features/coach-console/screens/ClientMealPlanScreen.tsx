@@ -1,66 +1,50 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { generateMealPlan, getWeekStart, listPlanDays, type LocalDate } from '@sorrel/domain';
-import type { ReactElement } from 'react';
+import { getWeekStart, type LocalDate } from '@sorrel/domain';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  ListGroup,
-  ListRow,
-  QueryPlaceholder,
-  Screen,
-  useDiscardGuard,
-} from '@/components';
+import { Banner, QueryPlaceholder, Screen, ScreenBody, useDiscardGuard } from '@/components';
 import { CoachingFailureBanner } from '@/components/coaching';
-import { formatDate } from '@/locales/format';
-import { useServices } from '@/services/ServicesContext';
-import { useCurrentDate } from '@/store';
-import { useStarterRecipes } from '@/store/catalog';
+import { formatWeekRange, WeekButtons } from '@/components/plan';
+import { formatKcal } from '@/locales/format';
+import { getApiFailure, useCurrentDate } from '@/store';
 
 import { useGetClientQuery } from '../api';
+import { ClientWeek } from '../components/ClientWeek';
 import { useClientMealPlan } from '../hooks/useClientMealPlan';
 
-export function ClientMealPlanScreen({
-  route,
-}: StaticScreenProps<{ memberId: string; weekStart?: LocalDate }>): ReactElement {
+type ClientMealPlanScreenProps = StaticScreenProps<{ memberId: string; weekStart?: LocalDate }>;
+
+export function ClientMealPlanScreen({ route }: ClientMealPlanScreenProps): ReactElement {
   const { t } = useTranslation('coachConsole');
-  const { clock } = useServices();
   const today = useCurrentDate();
-  const { memberId, weekStart = getWeekStart(today) } = route.params;
-  const client = useGetClientQuery({ memberId, today }).data;
-  const { recipes } = useStarterRecipes();
-  const { plan, query, hasDraft, hasAnyDraft, editPlan, assignDraft, assignError } =
-    useClientMealPlan(memberId, weekStart);
-  useDiscardGuard(hasAnyDraft);
-  const name = client?.name ?? '';
+  const { memberId } = route.params;
+  const [weekStart, setWeekStart] = useState(route.params.weekStart ?? getWeekStart(today));
+  const clientQuery = useGetClientQuery({ memberId, today });
+  const week = useClientMealPlan(memberId, weekStart);
+  useDiscardGuard(week.hasAnyDraft);
+  const client = clientQuery.data;
   const targets = client?.targets;
+
+  function renderPlaceholder(): ReactElement {
+    const { error } = clientQuery;
+    if (getApiFailure(error).kind === 'final') return <CoachingFailureBanner error={error} />;
+    if (client && !targets) return <Banner message={t('client.noTargets')} />;
+    return <QueryPlaceholder query={client ? week.query : clientQuery} />;
+  }
+
   return (
     <Screen
-      title={t('mealPlan.title', { name })}
-      footer={hasDraft && <Button label={t('mealPlan.assign', { name })} onPress={assignDraft} />}
+      isScrollable={false}
+      title={client?.name ?? t('client.mealPlan')}
+      subtitle={[formatWeekRange(weekStart), targets && formatKcal(targets.kcalTarget)].filter(Boolean).join(' · ')}
+      headerActions={<WeekButtons weekStart={weekStart} onChange={setWeekStart} />}
     >
-      <CoachingFailureBanner error={assignError} />
-      {!plan && <QueryPlaceholder query={query} />}
-      {plan && targets && (
-        <Button
-          variant="tinted"
-          label={t('mealPlan.generate')}
-          onPress={() =>
-            editPlan(generateMealPlan(plan, { ...client, targets, recipes }, { seed: clock.now() }))
-          }
-        />
+      {client && targets && week.plan ? (
+        <ClientWeek client={client} targets={targets} plan={week.plan} week={week} />
+      ) : (
+        <ScreenBody>{renderPlaceholder()}</ScreenBody>
       )}
-      {plan &&
-        listPlanDays(plan).map(
-          ({ date, meals }) =>
-            meals.length > 0 && (
-              <ListGroup key={date} title={formatDate(date, 'weekday')}>
-                {meals.map(({ slot, recipe }) => (
-                  <ListRow key={slot} title={recipe.title} />
-                ))}
-              </ListGroup>
-            ),
-        )}
     </Screen>
   );
 }

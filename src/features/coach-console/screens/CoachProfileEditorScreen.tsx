@@ -19,6 +19,7 @@ import {
 
 import { useGetCoachAccountQuery, useUpdateCoachProfileMutation } from '../api';
 import { CoachFields } from '../components/CoachFields';
+import { CoachPhotoEditor } from '../components/CoachPhotoEditor';
 import { SubmitFooter } from '../components/SubmitFooter';
 
 function CoachProfileForm({ account }: { account: CoachAccount }): ReactElement {
@@ -58,6 +59,7 @@ function CoachProfileForm({ account }: { account: CoachAccount }): ReactElement 
         />
       }
     >
+      <CoachPhotoEditor account={account} />
       <CoachFields control={control} />
       <ListGroup footnote={t('profile.reviewed')}>
         <ListRow
