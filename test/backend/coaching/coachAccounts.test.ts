@@ -121,7 +121,10 @@ test('replacing a photo deletes the previous one', async () => {
   await coach.api.coachAccount.setPhoto({ photo: SAMPLE_IMAGE.base64 });
 
   const { photoId } = await coach.api.coaches.get({ coachId: coach.uid });
-  const { docs } = await backend.firestore.collection('photos').where('ownerId', '==', coach.uid).get();
+  const { docs } = await backend.firestore
+    .collection('photos')
+    .where('ownerId', '==', coach.uid)
+    .get();
   expect(docs.map(({ id }) => id)).toEqual([photoId]);
 });
 

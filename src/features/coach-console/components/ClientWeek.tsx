@@ -1,10 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ClientDetail, type DailyTargets, generateMealPlan, type MealPlan, toLocalDate } from '@sorrel/domain';
+import {
+  type ClientDetail,
+  type DailyTargets,
+  generateMealPlan,
+  type MealPlan,
+  toLocalDate,
+} from '@sorrel/domain';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, ErrorState, IconButton, Row, ScreenBody, SkeletonList, useToast } from '@/components';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  Row,
+  ScreenBody,
+  SkeletonList,
+  useToast,
+} from '@/components';
 import { CoachingFailureBanner } from '@/components/coaching';
 import { MealPlanEditor } from '@/components/plan';
 import { formatDate } from '@/locales/format';
@@ -32,7 +47,10 @@ export function ClientWeek({ client, targets, plan, week }: ClientWeekProps): Re
   const confirmAssignment = useAssignConfirmation(client);
   const { recipes, status, retry } = useRecipeLibrary();
   const { name, cuisines, restrictions } = client;
-  const context = useMemo(() => ({ recipes, targets, cuisines, restrictions }), [recipes, targets, cuisines, restrictions]);
+  const context = useMemo(
+    () => ({ recipes, targets, cuisines, restrictions }),
+    [recipes, targets, cuisines, restrictions],
+  );
   const generateWeek = (): MealPlan => generateMealPlan(plan, context, { seed: clock.now() });
 
   function changePlan(nextPlan: MealPlan, message?: string): void {
@@ -47,13 +65,30 @@ export function ClientWeek({ client, targets, plan, week }: ClientWeekProps): Re
   }
 
   if (status === 'offline' || status === 'failed') {
-    return <ScreenBody><ErrorState onRetry={retry} /></ScreenBody>;
+    return (
+      <ScreenBody>
+        <ErrorState onRetry={retry} />
+      </ScreenBody>
+    );
   }
-  if (status !== 'ready') return <ScreenBody><SkeletonList /></ScreenBody>;
+  if (status !== 'ready')
+    return (
+      <ScreenBody>
+        <SkeletonList />
+      </ScreenBody>
+    );
   if (plan.meals.length === 0) {
     return (
-      <ScreenBody footer={<Button label={t('mealPlan.generate')} onPress={() => changePlan(generateWeek())} />}>
-        <EmptyState illustration="bento_box" title={t('mealPlan.emptyTitle', { name })} message={t('mealPlan.emptyMessage')} />
+      <ScreenBody
+        footer={
+          <Button label={t('mealPlan.generate')} onPress={() => changePlan(generateWeek())} />
+        }
+      >
+        <EmptyState
+          illustration="bento_box"
+          title={t('mealPlan.emptyTitle', { name })}
+          message={t('mealPlan.emptyMessage')}
+        />
       </ScreenBody>
     );
   }
@@ -65,9 +100,17 @@ export function ClientWeek({ client, targets, plan, week }: ClientWeekProps): Re
         <>
           <CoachingFailureBanner error={week.assignError} />
           <Row>
-            <IconButton icon={RefreshCw} label={t('mealPlan.regenerate')} onPress={() => changePlan(generateWeek(), t('mealPlan.regenerated'))} />
+            <IconButton
+              icon={RefreshCw}
+              label={t('mealPlan.regenerate')}
+              onPress={() => changePlan(generateWeek(), t('mealPlan.regenerated'))}
+            />
             <Button
-              label={assignedDate ? t('mealPlan.assigned', { date: formatDate(assignedDate, 'short') }) : t('mealPlan.assign', { name })}
+              label={
+                assignedDate
+                  ? t('mealPlan.assigned', { date: formatDate(assignedDate, 'short') })
+                  : t('mealPlan.assign', { name })
+              }
               isDisabled={!week.hasDraft}
               style={{ flex: 1 }}
               onPress={assignPlan}
@@ -76,7 +119,13 @@ export function ClientWeek({ client, targets, plan, week }: ClientWeekProps): Re
         </>
       }
     >
-      <MealPlanEditor plan={plan} context={context} currentDate={currentDate} onChange={changePlan} onOpenRecipe={(recipe) => navigation.navigate('Recipe', { recipe })} />
+      <MealPlanEditor
+        plan={plan}
+        context={context}
+        currentDate={currentDate}
+        onChange={changePlan}
+        onOpenRecipe={(recipe) => navigation.navigate('Recipe', { recipe })}
+      />
     </ScreenBody>
   );
 }

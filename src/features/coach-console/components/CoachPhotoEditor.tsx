@@ -17,14 +17,21 @@ export function CoachPhotoEditor({ account }: { account: CoachAccount }): ReactE
   const [setPhoto] = useSetCoachPhotoMutation();
 
   async function choosePhoto(): Promise<void> {
-    const image = await images.pickImage().catch(() => showToast({ message: t('coaching:failures.photo_invalid') }));
+    const image = await images
+      .pickImage()
+      .catch(() => showToast({ message: t('coaching:failures.photo_invalid') }));
     if (image) await reportFailure(setPhoto({ photo: image.base64 }));
   }
 
   return (
     <Row gap="md" wrap>
       <CoachAvatar coach={account} size={72} />
-      <Button variant="tinted" size="small" label={t(account.photoId ? 'profile.changePhoto' : 'profile.addPhoto')} onPress={choosePhoto} />
+      <Button
+        variant="tinted"
+        size="small"
+        label={t(account.photoId ? 'profile.changePhoto' : 'profile.addPhoto')}
+        onPress={choosePhoto}
+      />
       {account.photoId !== undefined && (
         <Button
           variant="plain"

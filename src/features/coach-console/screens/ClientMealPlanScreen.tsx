@@ -37,7 +37,9 @@ export function ClientMealPlanScreen({ route }: ClientMealPlanScreenProps): Reac
     <Screen
       isScrollable={false}
       title={client?.name ?? t('client.mealPlan')}
-      subtitle={[formatWeekRange(weekStart), targets && formatKcal(targets.kcalTarget)].filter(Boolean).join(' · ')}
+      subtitle={[formatWeekRange(weekStart), targets && formatKcal(targets.kcalTarget)]
+        .filter(Boolean)
+        .join(' · ')}
       headerActions={<WeekButtons weekStart={weekStart} onChange={setWeekStart} />}
     >
       {client && targets && week.plan ? (
