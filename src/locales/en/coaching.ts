@@ -166,6 +166,7 @@ export const coaching = {
     emptyMessage: 'Plans you start appear here, with what each coach can see.',
   },
   today: { title_one: 'Your coach', title_other: 'Your coaches' },
+  assignedPlan: { label: 'Whose plan to follow', fromCoach: 'From {{name}}', own: 'My own plan' },
   verifyEmail: 'Verify e-mail',
   failures: {
     offline: 'You’re offline, so nothing changed. Try again when you’re connected.',

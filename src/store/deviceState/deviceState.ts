@@ -5,7 +5,7 @@ import type { StateLoader } from '../persistence/StateLoader';
 import { deviceStateSlice } from './deviceStateSlice';
 
 /** Limit of a value as JSON, in UTF-16 code units: at most 900 KB of UTF-8. */
-const MAX_DEVICE_STATE_LENGTH = 300_000;
+export const MAX_DEVICE_STATE_LENGTH = 300_000;
 
 /** A value that belongs to one account on this device: persisted, not synced, erased at sign-out. */
 export interface DeviceState<Value> {

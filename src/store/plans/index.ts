@@ -1,4 +1,5 @@
 export * from './recipePhotos';
+export * from './useFollowedPlan';
 export * from './usePlannerContext';
 export * from './useRecipeLibrary';
 export * from './useWeekPlan';

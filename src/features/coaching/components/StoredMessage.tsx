@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ChatMessage, ChatThread, LocalDate } from '@sorrel/domain';
+import { type ChatMessage, type ChatThread, isThreadOpen, type LocalDate } from '@sorrel/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Icon, IconTile, Row, Text } from '@/components';
 import { formatDate, formatKcal, formatTime } from '@/locales/format';
+import { usePlanChoice } from '@/store/plans';
 
 import { getThreadPeer } from '../threadPeer';
 import { MessageBubble } from './MessageBubble';
@@ -15,17 +16,32 @@ interface MealPlanBubbleProps {
   thread: ChatThread;
   weekStart: LocalDate;
   averageKcal: number;
+  sentAt: number;
 }
 
-function MealPlanBubble({ thread, weekStart, averageKcal }: MealPlanBubbleProps): ReactElement {
+function MealPlanBubble({
+  thread,
+  weekStart,
+  averageKcal,
+  sentAt,
+}: MealPlanBubbleProps): ReactElement {
   const { t } = useTranslation('coaching');
   const navigation = useNavigation();
+  const [, setPlanChoice] = usePlanChoice(weekStart);
   const isOwn = thread.side === 'coach';
-  const canOpen = thread.subscription.status !== 'expired' && thread.coach.isAvailable;
+  const canOpen = isThreadOpen(thread);
 
   function openPlan(): void {
-    if (isOwn) navigation.navigate('ClientMealPlan', { memberId: thread.member.id, weekStart });
-    else navigation.navigate('Tabs', { screen: 'Connect' }, { pop: true });
+    if (isOwn) {
+      navigation.navigate('ClientMealPlan', { memberId: thread.member.id, weekStart });
+      return;
+    }
+    setPlanChoice({ coachId: thread.coach.id, seenUntil: sentAt });
+    navigation.navigate(
+      'Tabs',
+      { screen: 'Plan', params: { pane: 'meals', weekStart } },
+      { pop: true },
+    );
   }
 
   return (
@@ -83,6 +99,7 @@ export function StoredMessage({
           thread={thread}
           weekStart={content.weekStart}
           averageKcal={content.averageKcal}
+          sentAt={message.at}
         />
       ) : (
         <MessageBubble

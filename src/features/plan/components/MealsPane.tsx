@@ -20,6 +20,8 @@ import { WeekOptionsSheet } from './WeekOptionsSheet';
 
 interface MealsPaneProps {
   plan: MealPlan;
+  /** True for a coach's plan, of which the member changes only the household size. */
+  isReadOnly: boolean;
   onChange: (plan: MealPlan, message?: string) => void;
   onSelectWeek: (weekStart: LocalDate) => void;
   onOpenGrocery: () => void;
@@ -27,6 +29,7 @@ interface MealsPaneProps {
 
 export function MealsPane({
   plan,
+  isReadOnly,
   onChange,
   onSelectWeek,
   onOpenGrocery,
@@ -78,6 +81,7 @@ export function MealsPane({
         plan={plan}
         context={context}
         currentDate={currentDate}
+        isReadOnly={isReadOnly}
         onChange={onChange}
         onOpenRecipe={(recipe) => navigation.navigate('Recipe', { recipe })}
       />
@@ -85,7 +89,8 @@ export function MealsPane({
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         plan={plan}
-        generation={status === 'ready' ? generation : undefined}
+        isReadOnly={isReadOnly}
+        generation={status === 'ready' && !isReadOnly ? generation : undefined}
         onChange={onChange}
         onSelectWeek={onSelectWeek}
       />

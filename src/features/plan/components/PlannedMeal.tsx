@@ -13,7 +13,7 @@ import { Button, Column, FoodTile, Row, Text, Touchable } from '@/components';
 import { useLogMeal } from '@/components/food';
 import { formatMealTitle } from '@/components/plan';
 import { formatKcal } from '@/locales/format';
-import { useWeekPlan } from '@/store/plans';
+import { useFollowedPlan } from '@/store/plans';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
 interface PlannedMealProps extends MealPosition {
@@ -26,7 +26,7 @@ export function PlannedMeal({ date, slot, hasEntries }: PlannedMealProps): React
   const styles = useStyles();
   const navigation = useNavigation();
   const logMeal = useLogMeal();
-  const { plan } = useWeekPlan(getWeekStart(date));
+  const { plan } = useFollowedPlan(getWeekStart(date));
   const meal = hasEntries ? undefined : findMeal(plan, { date, slot });
   if (!meal) return null;
 

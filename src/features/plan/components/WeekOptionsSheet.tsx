@@ -16,6 +16,7 @@ interface WeekOptionsSheetProps {
   isOpen: boolean;
   onClose: () => void;
   plan: MealPlan;
+  isReadOnly: boolean;
   /** Absent until the starter recipes are available. */
   generation: PlanGeneration | undefined;
   onChange: (plan: MealPlan, message?: string) => void;
@@ -26,6 +27,7 @@ export function WeekOptionsSheet({
   isOpen,
   onClose,
   plan,
+  isReadOnly,
   generation,
   onChange,
   onSelectWeek,
@@ -51,7 +53,7 @@ export function WeekOptionsSheet({
       label: t('menu.currentWeek'),
       onPress: () => onSelectWeek(currentWeekStart),
     },
-    {
+    !isReadOnly && {
       icon: Eraser,
       label: t('menu.clear'),
       onPress: () => onChange(createMealPlan(plan.date, plan.householdSize), t('changes.cleared')),
@@ -62,26 +64,28 @@ export function WeekOptionsSheet({
       <ListGroup>
         <HouseholdRow plan={plan} onChange={onChange} />
       </ListGroup>
-      <ListGroup>
-        {actions.map(
-          (action) =>
-            action && (
-              <ListRow
-                key={action.label}
-                aria-label={action.label}
-                icon={action.icon}
-                tone="neutral"
-                title={action.label}
-                subtitle={action.description}
-                accessory={null}
-                onPress={() => {
-                  onClose();
-                  action.onPress();
-                }}
-              />
-            ),
-        )}
-      </ListGroup>
+      {actions.some(Boolean) && (
+        <ListGroup>
+          {actions.map(
+            (action) =>
+              action && (
+                <ListRow
+                  key={action.label}
+                  aria-label={action.label}
+                  icon={action.icon}
+                  tone="neutral"
+                  title={action.label}
+                  subtitle={action.description}
+                  accessory={null}
+                  onPress={() => {
+                    onClose();
+                    action.onPress();
+                  }}
+                />
+              ),
+          )}
+        </ListGroup>
+      )}
     </Sheet>
   );
 }

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenBody, SegmentedControl, SkeletonList } from '@/components';
 import { formatWeekRange, formatWeekTitle, usePlanWriter, WeekButtons } from '@/components/plan';
-import { useCurrentDate } from '@/store';
-import { useWeekPlan } from '@/store/plans';
+import { useCurrentDate, useRefetchOnScreenFocus } from '@/store';
+import { useFollowedPlan } from '@/store/plans';
 
 import { MealsPane } from '../components/MealsPane';
+import { PlanSourcePicker } from '../components/PlanSourcePicker';
 import { PrepPane } from '../components/PrepPane';
 import { GroceryActions } from '../grocery/GroceryActions';
 import { GroceryPane } from '../grocery/GroceryPane';
@@ -27,7 +28,9 @@ export function PlanScreen({ route }: StaticScreenProps<PlanParams | undefined>)
   const currentDate = useCurrentDate();
   const currentWeekStart = getWeekStart(currentDate);
   const { pane = 'meals', weekStart = currentWeekStart } = route.params ?? {};
-  const { plan, isLoading, savePlan } = useWeekPlan(weekStart);
+  const week = useFollowedPlan(weekStart);
+  const { plan, isLoading, savePlan } = week;
+  useRefetchOnScreenFocus(week.refetchAssignedPlans);
   const writePlan = usePlanWriter(savePlan);
 
   function setParams(params: PlanParams): void {
@@ -53,6 +56,7 @@ export function PlanScreen({ route }: StaticScreenProps<PlanParams | undefined>)
     return (
       <MealsPane
         plan={plan}
+        isReadOnly={week.coachId !== undefined}
         onChange={writePlan}
         onSelectWeek={selectWeek}
         onOpenGrocery={() => setParams({ pane: 'grocery' })}
@@ -72,11 +76,14 @@ export function PlanScreen({ route }: StaticScreenProps<PlanParams | undefined>)
         )
       }
       toolbar={
-        <SegmentedControl
-          options={PANE_IDS.map((paneId) => ({ value: paneId, label: t(`panes.${paneId}`) }))}
-          value={pane}
-          onChange={(paneId) => setParams({ pane: paneId })}
-        />
+        <>
+          <SegmentedControl
+            options={PANE_IDS.map((paneId) => ({ value: paneId, label: t(`panes.${paneId}`) }))}
+            value={pane}
+            onChange={(paneId) => setParams({ pane: paneId })}
+          />
+          <PlanSourcePicker week={week} />
+        </>
       }
       isScrollable={false}
     >
