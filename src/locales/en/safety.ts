@@ -7,7 +7,7 @@ export const safety = {
       message: 'Report message',
       person: 'Report {{name}}',
     },
-    subtitle: '{{name}} won’t know who reported.',
+    subtitle: 'We won’t tell {{name}} who reported.',
     reasonLabel: 'Reason',
     note: 'Anything to add? (optional)',
     messageDisclosure: 'A moderator will see this message, and not the rest of your chat.',

@@ -134,5 +134,5 @@ export async function captureEmailConfirmation(context: ScenarioContext): Promis
   await waitForText(page, 'Confirm your address');
   await context.capture(page, 'confirm-address');
   await pressButton(page, 'Back');
-  await waitForText(page, 'Noor won’t know who reported.');
+  await waitForText(page, 'We won’t tell Noor who reported.');
 }

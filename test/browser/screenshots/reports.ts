@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { TEST_LOGINS } from '../../../dev/seed/testLogins';
+import { buyPaidPlan, createTestCoach, TEST_APPLICATION } from '../../support/coaching';
 import { addTestComment, publishTestRecipe, reportAsNewMembers } from '../../support/community';
 import { createOnboardedMember } from '../../support/onboardedMember';
 import { pressButton, selectTab, waitForText } from '../support/pageActions';
@@ -42,4 +45,30 @@ export async function captureSuspension({
   await selectTab(page, 'Log');
   await waitForText(page, 'Suspended Max Shred');
   await capture(page, 'log');
+}
+
+export async function captureMessageReport({
+  backend,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const [coach, member] = await Promise.all([
+    createTestCoach(backend),
+    createOnboardedMember(backend),
+  ]);
+  const threadId = await buyPaidPlan(backend, member, coach);
+  await coach.api.chat.send({ threadId, messageId: randomUUID(), text: 'Skip dinner this week.' });
+
+  const page = await openApp({ user: member });
+  await selectTab(page, 'Connect');
+  await pressButton(page, 'Chats');
+  await pressButton(page, TEST_APPLICATION.name);
+  await pressButton(page, /Skip dinner this week/);
+  await capture(page, 'message');
+  await pressButton(page, 'Report or block');
+  await pressButton(page, 'Report message');
+  await page.getByRole('radio', { name: 'Unsafe diet or health advice' }).click();
+  await capture(page, 'message-report');
+  await pressButton(page, 'Send report');
+  await waitForText(page, 'Thank you. A moderator will take a look.');
 }
