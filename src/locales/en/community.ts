@@ -27,11 +27,7 @@ export const community = {
   recipe: {
     title: 'Recipe',
     sharedOn: 'Shared {{date}}',
-    save: 'Save recipe',
-    unsave: 'Remove from saved',
-    saved: 'Saved to your recipes',
-    unsaved: 'Removed from your saved recipes',
-    authorNutrients: 'Some of these figures come from the author’s own foods.',
+    authorNutrients: 'Some of the nutrition figures come from the author’s own foods, not our catalog.',
     unavailableTitle: 'This recipe is no longer shared',
     unavailableMessage: 'There are more waiting in the feed.',
     browse: 'Browse recipes',

@@ -1,10 +1,10 @@
 import type { PublishedRecipe } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 
+import { useSaveRecipeAction } from '@/components/recipes';
 import { SafetyMenu } from '@/components/safety';
 
 import { useAuthorActions } from '../hooks/useAuthorActions';
-import { useSaveAction } from '../hooks/useSaveAction';
 
 interface RecipeMenuProps {
   /** The menu is open while this is defined. */
@@ -16,7 +16,7 @@ interface RecipeMenuProps {
 
 export function RecipeMenu({ published, onClose, onUnavailable }: RecipeMenuProps): ReactElement {
   const authorActions = useAuthorActions(published, onUnavailable);
-  const saveAction = useSaveAction(published?.recipe);
+  const saveAction = useSaveRecipeAction(published?.recipe);
   return (
     <SafetyMenu
       isOpen={published !== undefined}

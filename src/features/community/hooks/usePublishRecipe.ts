@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { playImpactHaptic, useToast } from '@/components';
 import { useVerifiedEmailCheck } from '@/components/safety';
+import { useServices } from '@/services/ServicesContext';
+import { useAccountId } from '@/store';
+import { getRecipePhotoPath } from '@/store/plans';
 
 import { usePublishRecipeMutation } from '../api';
 
@@ -16,13 +19,21 @@ interface Publishing {
 export function usePublishRecipe(): Publishing {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
+  const { fileStorage } = useServices();
+  const accountId = useAccountId();
   const showToast = useToast();
   const checkVerifiedEmail = useVerifiedEmailCheck();
   const [sendRecipe, { data, error }] = usePublishRecipeMutation();
 
+  /** A photo file exists only on the phone that added it. Any other keeps the published photo. */
+  async function readPhoto({ photoFileName }: OwnRecipe): Promise<string | null | undefined> {
+    if (photoFileName === undefined) return null;
+    return (await fileStorage.readBase64(getRecipePhotoPath(accountId, photoFileName))) ?? undefined;
+  }
+
   async function publishRecipe(recipe: OwnRecipe, isUpdate: boolean): Promise<void> {
     if (!checkVerifiedEmail()) return;
-    const result = await sendRecipe({ recipe });
+    const result = await sendRecipe({ recipe, photo: await readPhoto(recipe) });
     if (!result.data || 'blockedWord' in result.data) return;
     playImpactHaptic();
     showToast({ message: t(isUpdate ? 'publish.updated' : 'publish.done') });

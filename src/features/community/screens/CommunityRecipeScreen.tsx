@@ -4,17 +4,8 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Avatar,
-  Card,
-  Column,
-  IconButton,
-  NutrientTiles,
-  RecipeArtwork,
-  Row,
-  Screen,
-  Text,
-} from '@/components';
+import { Avatar, Column, IconButton, Row, Screen, Text } from '@/components';
+import { RecipeActions, RecipeBody, RecipeHero, SaveRecipeButton } from '@/components/recipes';
 import { formatDate } from '@/locales/format';
 import { useServices } from '@/services/ServicesContext';
 
@@ -23,14 +14,12 @@ import { ModerationBanner } from '../components/ModerationBanner';
 import { PublishedRecipeLoader } from '../components/PublishedRecipeLoader';
 import { RecipeMenu } from '../components/RecipeMenu';
 import { RecipeReactions } from '../components/RecipeReactions';
-import { useSaveAction } from '../hooks/useSaveAction';
 
 function CommunityRecipe({ published }: { published: PublishedRecipe }): ReactElement {
   const { t } = useTranslation(['community', 'common']);
   const navigation = useNavigation();
   const { photoHost } = useServices();
-  const { id: recipeId, author, recipe, photoId, nutrients, publishedAt } = published;
-  const saveAction = useSaveAction(recipe);
+  const { id: recipeId, author, recipe, photoId, publishedAt } = published;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isOwn = published.sourceRecipeId !== undefined;
   const openComments = (): void => navigation.navigate('RecipeComments', { recipeId });
@@ -39,9 +28,7 @@ function CommunityRecipe({ published }: { published: PublishedRecipe }): ReactEl
     <Screen
       headerActions={
         <>
-          {!isOwn && (
-            <IconButton {...saveAction} variant={saveAction.isSaved ? 'tinted' : 'neutral'} />
-          )}
+          {!isOwn && <SaveRecipeButton recipe={recipe} />}
           <IconButton
             icon={Ellipsis}
             label={t('common:actions.more')}
@@ -49,17 +36,10 @@ function CommunityRecipe({ published }: { published: PublishedRecipe }): ReactEl
           />
         </>
       }
+ footer={<RecipeActions recipe={recipe} />}
     >
       <ModerationBanner status={published.moderationStatus} />
-      <Card isFlush>
-        <RecipeArtwork
-          recipe={recipe}
-          photoUri={photoId && photoHost.getPhotoUri(photoId, 'full')}
-        />
-      </Card>
-      <Text variant="title" role="heading">
-        {recipe.title}
-      </Text>
+      <RecipeHero recipe={recipe} photoUri={photoId && photoHost.getPhotoUri(photoId, 'full')} />
       <Row gap="md">
         <Avatar name={author.name} size={36} />
         <Column flex={1} gap="none">
@@ -72,7 +52,7 @@ function CommunityRecipe({ published }: { published: PublishedRecipe }): ReactEl
         </Column>
         <RecipeReactions published={published} onCommentsPress={openComments} />
       </Row>
-      <NutrientTiles nutrients={nutrients} />
+      <RecipeBody recipe={recipe} />
       {published.hasAuthorNutrients && (
         <Text variant="supporting">{t('recipe.authorNutrients')}</Text>
       )}

@@ -3,6 +3,7 @@ import { calculateRecipeNutrients, type OwnRecipe, publishableRecipeSchema } fro
 import Calculator from 'lucide-react-native/icons/calculator';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Pencil from 'lucide-react-native/icons/pencil';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ import {
   Card,
   Column,
   EmptyState,
+  IconButton,
   ListGroup,
   ListRow,
   MacroChips,
@@ -22,7 +24,9 @@ import {
   Text,
 } from '@/components';
 import { SafetyFailureBanner } from '@/components/safety';
+import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/store';
+import { useRecipePhotoUri } from '@/store/plans';
 import { spacing } from '@/theme';
 
 import { useListOwnRecipesQuery } from '../api';
@@ -66,12 +70,18 @@ function ShareRecipe({ recipe }: { recipe: OwnRecipe }): ReactElement {
   const { data: summaries } = useListOwnRecipesQuery(undefined, {
     refetchOnMountOrArgChange: true,
   });
+  const navigation = useNavigation();
+  const { photoHost } = useServices();
+  const localPhotoUri = useRecipePhotoUri(recipe);
   const { publishRecipe, blockedWord, error } = usePublishRecipe();
   const summary = summaries?.find(({ sourceRecipeId }) => sourceRecipeId === recipe.id);
+  const keptPhotoId = recipe.photoFileName && summary?.photoId;
+  const photoUri = localPhotoUri ?? (keptPhotoId && photoHost.getPhotoUri(keptPhotoId, 'full'));
   const isPublishable = publishableRecipeSchema.safeParse(recipe).success;
   return (
     <Screen
       title={t(summary ? 'publish.updateTitle' : 'publish.title')}
+      headerActions={<IconButton icon={Pencil} label={t('publish.edit')} onPress={() => navigation.navigate('RecipeEditor', { recipe })} />}
       footer={
         <>
           {!isPublishable && <Banner tone="warning" message={t('publish.needsStep')} />}
@@ -89,13 +99,13 @@ function ShareRecipe({ recipe }: { recipe: OwnRecipe }): ReactElement {
     >
       {summary && <ModerationBanner status={summary.moderationStatus} />}
       <Card isFlush>
-        <RecipeArtwork recipe={recipe} />
+        <RecipeArtwork recipe={recipe} photoUri={photoUri} />
         <Column gap="sm" style={styles.preview}>
           <Text variant="heading">{recipe.title}</Text>
           <MacroChips nutrients={calculateRecipeNutrients(recipe)} showsKcal />
         </Column>
       </Card>
-      <SharingFacts hasPhoto={recipe.photoFileName !== undefined} />
+      <SharingFacts hasPhoto={photoUri !== undefined} />
     </Screen>
   );
 }

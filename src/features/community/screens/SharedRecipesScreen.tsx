@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { calculateRecipeNutrients, type OwnRecipeSummary } from '@sorrel/domain';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Badge,
+  Button,
   EmptyState,
   FoodTile,
   ListGroup,
@@ -15,6 +17,7 @@ import {
 import { formatKcal } from '@/locales/format';
 import { useServices } from '@/services/ServicesContext';
 import { type MemberRecord, useRecords } from '@/store';
+import { useRecipePhotoUri } from '@/store/plans';
 
 import { useListOwnRecipesQuery } from '../api';
 
@@ -60,9 +63,10 @@ function PrivateRecipeRow({
 }): ReactElement {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
+  const photoUri = useRecipePhotoUri(data);
   return (
     <ListRow
-      leading={<FoodTile illustration={data.illustration} />}
+      leading={<FoodTile illustration={data.illustration} photoUri={photoUri} />}
       title={data.title}
       subtitle={t('own.kcalPerServing', { kcal: formatKcal(calculateRecipeNutrients(data).kcal) })}
       accessory={<Badge label={t('own.share')} />}
@@ -113,9 +117,10 @@ function OwnRecipes({ summaries }: { summaries: OwnRecipeSummary[] }): ReactElem
 
 export function SharedRecipesScreen(): ReactElement {
   const { t } = useTranslation('community');
+  const navigation = useNavigation();
   const query = useListOwnRecipesQuery(undefined, { refetchOnMountOrArgChange: true });
   return (
-    <Screen title={t('yourRecipes')}>
+    <Screen title={t('yourRecipes')} footer={<Button icon={Plus} label={t('own.write')} onPress={() => navigation.navigate('RecipeEditor', { isForSharing: true })} />}>
       {query.data ? <OwnRecipes summaries={query.data} /> : <QueryPlaceholder query={query} />}
     </Screen>
   );
