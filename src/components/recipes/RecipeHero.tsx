@@ -2,14 +2,9 @@ import type { Recipe } from '@sorrel/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Badge, FoodTile, Row, Text } from '@/components';
+import { Badge, Card, RecipeArtwork, Row, Text } from '@/components';
 import { formatQuantity } from '@/locales/format';
-import { radius } from '@/theme';
-
-const ILLUSTRATED_HEIGHT = 168;
-const PHOTO_HEIGHT = 232;
 
 interface RecipeHeroProps {
   recipe: Recipe;
@@ -21,12 +16,9 @@ export function RecipeHero({ recipe, photoUri }: RecipeHeroProps): ReactElement 
   const { t } = useTranslation();
   return (
     <>
-      <FoodTile
-        illustration={recipe.illustration}
-        photoUri={photoUri}
-        size={photoUri === undefined ? ILLUSTRATED_HEIGHT : PHOTO_HEIGHT}
-        style={styles.picture}
-      />
+      <Card isFlush>
+        <RecipeArtwork recipe={recipe} photoUri={photoUri} />
+      </Card>
       <Text variant="title" role="heading">
         {recipe.title}
       </Text>
@@ -42,5 +34,3 @@ export function RecipeHero({ recipe, photoUri }: RecipeHeroProps): ReactElement 
     </>
   );
 }
-
-const styles = StyleSheet.create({ picture: { width: '100%', borderRadius: radius.card } });

@@ -27,7 +27,8 @@ export const community = {
   recipe: {
     title: 'Recipe',
     sharedOn: 'Shared {{date}}',
-    authorNutrients: 'Some of the nutrition figures come from the author’s own foods, not our catalog.',
+    authorNutrients:
+      'Some of the nutrition figures come from the author’s own foods, not our catalog.',
     unavailableTitle: 'This recipe is no longer shared',
     unavailableMessage: 'There are more waiting in the feed.',
     browse: 'Browse recipes',

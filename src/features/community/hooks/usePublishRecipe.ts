@@ -28,7 +28,9 @@ export function usePublishRecipe(): Publishing {
   /** A photo file exists only on the phone that added it. Any other keeps the published photo. */
   async function readPhoto({ photoFileName }: OwnRecipe): Promise<string | null | undefined> {
     if (photoFileName === undefined) return null;
-    return (await fileStorage.readBase64(getRecipePhotoPath(accountId, photoFileName))) ?? undefined;
+    return (
+      (await fileStorage.readBase64(getRecipePhotoPath(accountId, photoFileName))) ?? undefined
+    );
   }
 
   async function publishRecipe(recipe: OwnRecipe, isUpdate: boolean): Promise<void> {

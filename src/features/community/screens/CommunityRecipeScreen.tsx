@@ -36,7 +36,7 @@ function CommunityRecipe({ published }: { published: PublishedRecipe }): ReactEl
           />
         </>
       }
- footer={<RecipeActions recipe={recipe} />}
+      footer={<RecipeActions recipe={recipe} />}
     >
       <ModerationBanner status={published.moderationStatus} />
       <RecipeHero recipe={recipe} photoUri={photoId && photoHost.getPhotoUri(photoId, 'full')} />

@@ -81,7 +81,13 @@ function ShareRecipe({ recipe }: { recipe: OwnRecipe }): ReactElement {
   return (
     <Screen
       title={t(summary ? 'publish.updateTitle' : 'publish.title')}
-      headerActions={<IconButton icon={Pencil} label={t('publish.edit')} onPress={() => navigation.navigate('RecipeEditor', { recipe })} />}
+      headerActions={
+        <IconButton
+          icon={Pencil}
+          label={t('publish.edit')}
+          onPress={() => navigation.navigate('RecipeEditor', { recipe })}
+        />
+      }
       footer={
         <>
           {!isPublishable && <Banner tone="warning" message={t('publish.needsStep')} />}

@@ -120,7 +120,16 @@ export function SharedRecipesScreen(): ReactElement {
   const navigation = useNavigation();
   const query = useListOwnRecipesQuery(undefined, { refetchOnMountOrArgChange: true });
   return (
-    <Screen title={t('yourRecipes')} footer={<Button icon={Plus} label={t('own.write')} onPress={() => navigation.navigate('RecipeEditor', { isForSharing: true })} />}>
+    <Screen
+      title={t('yourRecipes')}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('own.write')}
+          onPress={() => navigation.navigate('RecipeEditor', { isForSharing: true })}
+        />
+      }
+    >
       {query.data ? <OwnRecipes summaries={query.data} /> : <QueryPlaceholder query={query} />}
     </Screen>
   );

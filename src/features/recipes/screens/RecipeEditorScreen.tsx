@@ -36,6 +36,8 @@ type RecipeEditorParams = {
   recipe?: OwnRecipe;
   /** The content that a new recipe starts with. */
   template?: Recipe;
+  /** Saving a new recipe then leads to the screen that shares it. */
+  isForSharing?: boolean;
 };
 
 export function RecipeEditorScreen({
@@ -46,7 +48,7 @@ export function RecipeEditorScreen({
   const showToast = useToast();
   const { crashReporter } = useServices();
   const { saveRecipe } = useOwnRecipeActions();
-  const { recipe, template } = route.params ?? {};
+  const { recipe, template, isForSharing } = route.params ?? {};
   const [recipeId] = useState(() => recipe?.id ?? createUuid());
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(recipeFormSchema),
@@ -68,6 +70,7 @@ export function RecipeEditorScreen({
     showToast({ message: t('editor.saved') });
     allowRemoval();
     if (recipe) navigation.goBack();
+    else if (isForSharing) navigation.dispatch(StackActions.replace('ShareRecipe', { recipeId }));
     else navigation.dispatch(StackActions.replace('Recipe', { recipe: nextRecipe }));
   }
 
