@@ -1,0 +1,119 @@
+import { addLocalDays } from '@sorrel/domain';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createMealRecords } from '../../dev/seed/sampleDiary';
+import type { SeedRecord } from '../../dev/seed/sampleMember';
+import { FakeClock } from '../../dev/services/FakeClock';
+import { createOnboardedMember } from '../support/onboardedMember';
+import { renderApp } from '../support/renderApp';
+import { sharedBackend } from '../support/sharedBackend';
+import { createFoodEntry, TEST_DATE } from '../support/sync/syncFixtures';
+
+const YESTERDAY = addLocalDays(TEST_DATE, -1);
+
+async function launchAtLunchtime(records: SeedRecord[] = []) {
+  const clock = new FakeClock();
+  clock.setTime(new Date(`${TEST_DATE}T12:30:00`));
+  const user = await createOnboardedMember(sharedBackend, { records });
+  return renderApp({ user, services: { clock } });
+}
+
+async function press(label: string | RegExp) {
+  fireEvent.press(await screen.findByLabelText(label));
+}
+
+async function fill(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+function findText(text: string | RegExp) {
+  return screen.findByText(text, { includeHiddenElements: true });
+}
+
+test('one draft collects a typed meal and a menu item, and asks before it is lost', async () => {
+  await launchAtLunchtime();
+  await press('Add food');
+  await fill('Search or type a meal', '100g rice, 1,5 banana');
+  await screen.findByLabelText('Log 2 foods');
+  fireEvent.press(screen.getByText('Restaurants'));
+  await fill('Search restaurants', 'mcdonalds');
+  fireEvent.press(await screen.findByText(/^McDonald/));
+  await fill('Search this menu', 'big mac');
+  await press('Add Big Mac, 1 item');
+  await screen.findByLabelText('Log 3 foods');
+
+  await press('Close');
+  await press('Keep editing');
+  const logButton = await screen.findByLabelText('Log 3 foods');
+  fireEvent.press(logButton);
+  fireEvent.press(logButton);
+
+  expect(await screen.findByText('3 foods logged to Lunch')).toBeOnTheScreen();
+  expect(await screen.findAllByLabelText(/^Rice, cooked, 100 g, /)).toHaveLength(1);
+  expect(screen.getByLabelText(/^Banana, 1.5 × /)).toBeOnTheScreen();
+});
+
+test('a food created offline is logged, and editing it leaves the diary as it was', async () => {
+  const phone = await launchAtLunchtime();
+  await screen.findByText('Hello, Meera');
+  phone.setOnline(false);
+  await press('Add food');
+  await fill('Search or type a meal', 'qwxzv');
+  await press('Create a food');
+  await fill('Calories', '185,0');
+  await press('Save food');
+  await press('Log 1 food');
+  await screen.findByText('Lunch · 185 kcal');
+
+  await press('Add food');
+  fireEvent.press(await screen.findByText('Your foods'));
+  await press('Edit Qwxzv');
+  await fill('Calories', '200');
+  await press('Save food');
+
+  expect(await screen.findByText('1 serving · 200 kcal')).toBeOnTheScreen();
+  expect(await findText('Lunch · 185 kcal')).toBeOnTheScreen();
+});
+
+test('one tap logs a usual food with its last portion, and Undo removes it', async () => {
+  const data = createFoodEntry({ date: YESTERDAY, amount: { unit: 'g', quantity: 200 } });
+  await launchAtLunchtime([{ type: 'foodEntry', data }]);
+  await press('Add food');
+
+  await press('Log Rice, cooked');
+  expect(await findText('Lunch · 260 kcal')).toBeOnTheScreen();
+
+  fireEvent.press(await screen.findByText('Undo'));
+  expect(await findText('Add your first meal')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Log Rice, cooked')).toBeOnTheScreen();
+});
+
+test('a favourite is offered with the amount at which it was marked', async () => {
+  await launchAtLunchtime();
+  await press('Add food');
+  await fill('Search or type a meal', 'bananna');
+  await press(/^Banana, 1 /);
+  await fill('Amount', '2');
+  await press('Add to favourites');
+  await screen.findByLabelText('Remove from favourites');
+  await press('Close');
+  await press('Clear');
+
+  await press('Log Banana');
+
+  expect(await screen.findByLabelText(/^Banana, 2 × /)).toBeOnTheScreen();
+  expect(await screen.findByText('Banana logged to Lunch')).toBeOnTheScreen();
+});
+
+test('yesterday is copied to today with its slots', async () => {
+  const records = [...createMealRecords(YESTERDAY, 'breakfast'), ...createMealRecords(YESTERDAY, 'dinner')];
+  await launchAtLunchtime(records);
+  await press('Copy options for Lunch');
+  await press('Copy a whole day from…');
+
+  await press(`Copy ${records.length} foods`);
+
+  expect(await screen.findByText(/^Breakfast · /)).toBeOnTheScreen();
+  expect(screen.getByText(/^Dinner · /)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Lunch · /)).toBeNull();
+});
