@@ -39,7 +39,7 @@ test('one draft collects a typed meal and a menu item, and asks before it is los
   await fill('Search restaurants', 'mcdonalds');
   fireEvent.press(await screen.findByText(/^McDonald/));
   await fill('Search this menu', 'big mac');
-  await press('Add Big Mac, 1 item');
+  await press('Add Big Mac');
   await screen.findByLabelText('Log 3 foods');
 
   await press('Close');
@@ -106,7 +106,10 @@ test('a favourite is offered with the amount at which it was marked', async () =
 });
 
 test('yesterday is copied to today with its slots', async () => {
-  const records = [...createMealRecords(YESTERDAY, 'breakfast'), ...createMealRecords(YESTERDAY, 'dinner')];
+  const records = [
+    ...createMealRecords(YESTERDAY, 'breakfast'),
+    ...createMealRecords(YESTERDAY, 'dinner'),
+  ];
   await launchAtLunchtime(records);
   await press('Copy options for Lunch');
   await press('Copy a whole day from…');

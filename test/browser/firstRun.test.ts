@@ -75,7 +75,10 @@ it('takes a new member from sign-up to the same diary on a second device', async
 
   // A phone has its bundle installed, so only the preview server stays reachable for the reload.
   const previewOrigin = new URL(page.url()).origin;
-  await page.route(({ origin }) => origin !== previewOrigin, (route) => route.abort());
+  await page.route(
+    ({ origin }) => origin !== previewOrigin,
+    (route) => route.abort(),
+  );
   await page.reload();
   await expectDiary(page, 'Lunch · 260 kcal');
   await logFood(page, 'bananna', 'Banana');

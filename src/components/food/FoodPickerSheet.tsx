@@ -1,7 +1,7 @@
 import { type FoodServing, MAX_SEARCH_QUERY_LENGTH } from '@sorrel/domain';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 
 import { useFoodSearch } from '@/store/catalog';
 import { useMemberFoods } from '@/store/foods';
@@ -12,6 +12,7 @@ import { EmptyState } from '../feedback/EmptyState';
 import { SkeletonList } from '../feedback/Skeleton';
 import { SearchField } from '../fields/SearchField';
 import { Sheet } from '../overlays/Sheet';
+import { useAfterSheetOpens } from '../overlays/useAfterSheetOpens';
 import { AmountSheet } from './AmountSheet';
 import { CatalogNotice } from './CatalogNotice';
 import { FoodRow } from './FoodRow';
@@ -51,11 +52,13 @@ function FoodPicker({
     .slice(0, MAX_ROW_COUNT)
     .map((food) => ({ food, amount: getUsualAmount(food) }));
   const isEmpty = servings.length === 0;
+  const inputRef = useRef<TextInput>(null);
+  useAfterSheetOpens(() => inputRef.current?.focus());
 
   return (
     <>
       <SearchField
-        autoFocus
+        ref={inputRef}
         label={t('searchLabel')}
         maxLength={MAX_SEARCH_QUERY_LENGTH}
         value={text}

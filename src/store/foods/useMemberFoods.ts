@@ -11,6 +11,8 @@ import {
 } from '@sorrel/domain';
 import { useMemo, useState } from 'react';
 
+import { useServices } from '@/services/ServicesContext';
+
 import { useCurrentDate } from '../calendar/calendarHooks';
 import { useRecords, useRecordsInRange } from '../records/recordHooks';
 
@@ -18,7 +20,7 @@ export interface MemberFoods {
   isLoading: boolean;
   customFoods: Food[];
   favorites: FoodServing[];
-  /** The recent diary as it was at mount, so that logging never moves a row under the thumb. */
+  /** Leaves out what was logged since mount, so that logging never reorders a visible list. */
   recentEntries: FoodEntry[];
   recentServings: FoodServing[];
   /** Recent, favourite and custom foods, for `useFoodSearch`. */
@@ -28,17 +30,21 @@ export interface MemberFoods {
   getUsualAmount: (food: Food) => FoodAmount;
 }
 
-function useRecentEntriesAtMount(): FoodEntry[] | undefined {
+/** Returns `undefined` while loading. */
+function useEntriesBeforeMount(): FoodEntry[] | undefined {
+  const { clock } = useServices();
+  const [mountedAt] = useState(() => clock.now());
   const currentDate = useCurrentDate();
   const startDate = addLocalDays(currentDate, 1 - USUAL_HISTORY_DAY_COUNT);
   const { records, isLoading } = useRecordsInRange('foodEntry', startDate, currentDate);
-  const [entries, setEntries] = useState<FoodEntry[]>();
-  if (!entries && !isLoading) setEntries(records.map(({ data }) => data));
-  return entries;
+  return useMemo(() => {
+    if (isLoading) return undefined;
+    return records.map(({ data }) => data).filter(({ loggedAt }) => loggedAt < mountedAt);
+  }, [records, isLoading, mountedAt]);
 }
 
 export function useMemberFoods(): MemberFoods {
-  const entries = useRecentEntriesAtMount();
+  const entries = useEntriesBeforeMount();
   const customFoodResult = useRecords('customFood');
   const favoriteResult = useRecords('favoriteFood');
 

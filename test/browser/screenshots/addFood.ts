@@ -1,3 +1,4 @@
+import { addLocalDays, toLocalDate } from '@sorrel/domain';
 import type { Page } from 'playwright-core';
 
 import { TEST_LOGINS } from '../../../dev/seed/testLogins';
@@ -14,6 +15,8 @@ export async function captureSearch({ openApp, capture }: ScenarioContext) {
   const page = await openApp({ user: TEST_LOGINS.member });
   await pressButton(page, 'Add to Dinner');
   await waitForText(page, 'Your usual dinners');
+  await typeSearch(page, 'egg', 'Egg, ');
+  await typeSearch(page, '', 'Your usual dinners');
   await typeSearch(page, '2 rotis, 150 g paneer', 'We understood');
   await capture(page, 'meal-text');
   await typeSearch(page, '2 rotis, 150 g paneer, 1 cup zzyzx', 'Not found');
@@ -24,7 +27,7 @@ export async function captureSearch({ openApp, capture }: ScenarioContext) {
   await pressButton(page, 'Close');
   await typeSearch(page, 'lunch out 450 kcal 30p', '450 kcal');
   await capture(page, 'quick-add-text');
-  await typeSearch(page, 'big mac', 'menu');
+  await typeSearch(page, 'big mac', '2015 menu');
   await capture(page, 'server-results');
   await typeSearch(page, 'chick', 'Chicken');
   await capture(page, 'results');
@@ -40,6 +43,8 @@ export async function captureUsualFoods({ openApp, capture }: ScenarioContext) {
   const page = await openApp({ user: TEST_LOGINS.member });
   await pressButton(page, 'Add to Dinner');
   await waitForText(page, 'Your usual dinners');
+  await typeSearch(page, 'egg', 'Egg, ');
+  await typeSearch(page, '', 'Your usual dinners');
   await capture(page, 'usual');
   await page.getByRole('button', { name: /^Log / }).first().click();
   await capture(page, 'usual-logged');
@@ -49,6 +54,16 @@ export async function captureUsualFoods({ openApp, capture }: ScenarioContext) {
   await capture(page, 'copy-menu');
   await pressButton(page, 'Copy a meal from…');
   await capture(page, 'copy-meal');
+}
+
+export async function capturePastDate({ openApp, capture }: ScenarioContext) {
+  const page = await openApp({ user: TEST_LOGINS.member });
+  await pressButton(page, 'Choose a date');
+  await page.locator('input[type=date]').fill(addLocalDays(toLocalDate(Date.now()), -3));
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Add to Breakfast');
+  await waitForText(page, 'Your usual breakfasts');
+  await capture(page, 'past-date');
 }
 
 export async function captureNewMember({ openApp, capture, backend }: ScenarioContext) {

@@ -1,5 +1,10 @@
 import { calculateNutrients, getDefaultAmount } from '../foods';
-import { createCustomFood, type CustomFoodFields, customFoodFieldsSchema, toCustomFoodFields } from './customFood';
+import {
+  createCustomFood,
+  type CustomFoodFields,
+  customFoodFieldsSchema,
+  toCustomFoodFields,
+} from './customFood';
 
 const FIELDS: CustomFoodFields = {
   name: 'Ladoo',
@@ -18,10 +23,13 @@ test.each([
   ['serving', 40, 200],
   ['100g', null, 200],
   ['100g', 40, 80],
-] as const)('200 kcal per %s with a serving weight of %s g defaults to %i kcal', (reference, servingG, expectedKcal) => {
-  const food = createCustomFood('id', { ...FIELDS, reference, servingG });
-  expect(calculateNutrients(food, getDefaultAmount(food)).kcal).toBe(expectedKcal);
-});
+] as const)(
+  '200 kcal per %s with a serving weight of %s g defaults to %i kcal',
+  (reference, servingG, expectedKcal) => {
+    const food = createCustomFood('id', { ...FIELDS, reference, servingG });
+    expect(calculateNutrients(food, getDefaultAmount(food)).kcal).toBe(expectedKcal);
+  },
+);
 
 test.each<Partial<CustomFoodFields>>([
   {},

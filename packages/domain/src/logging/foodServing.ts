@@ -25,8 +25,9 @@ export function sumServingNutrients(servings: readonly FoodServing[]): Nutrients
 /** Applies an amount that was entered for another food, or for an earlier version of `food`. */
 export function adaptAmount(food: Food, amount: FoodAmount): FoodAmount {
   if (amount.unit === 'serving') return amount;
-  if (food.servingG === undefined) return getDefaultAmount(food);
-  if (amount.unit !== 'portion') return amount;
+  if (amount.unit !== 'portion')
+    return food.servingG === undefined ? getDefaultAmount(food) : amount;
+  if (food.servingG === undefined) return { unit: 'serving', quantity: amount.quantity };
   const portion = food.portions.find(({ label }) => label === amount.portion.label);
   return portion ? { ...amount, portion } : getDefaultAmount(food);
 }

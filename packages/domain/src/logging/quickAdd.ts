@@ -22,11 +22,12 @@ export const quickAddFieldsSchema = z.object({
 export type QuickAddFields = z.infer<typeof quickAddFieldsSchema>;
 
 export function createQuickAddServing(fields: QuickAddFields, defaultName: string): FoodServing {
+  const name = fields.name || defaultName;
   const { kcal, protein, carbs, fat } = fields;
   return {
     food: {
       id: `quick:${kcal}`,
-      name: fields.name || defaultName,
+      name: name.charAt(0).toUpperCase() + name.slice(1),
       source: 'quick',
       nutrients: { kcal, protein: protein ?? 0, carbs: carbs ?? 0, fat: fat ?? 0 },
       portions: [],

@@ -3,7 +3,13 @@ import { addLocalDays } from '../dates';
 import type { FoodEntry } from '../diary';
 import { copyEntries } from './copyEntries';
 import { getDefaultSlot } from './defaultSlot';
-import { findUsualFoods, findUsualMeals, listRecentServings, refreshCustomFoods, type UsualChoice } from './usualFoods';
+import {
+  findUsualFoods,
+  findUsualMeals,
+  listRecentServings,
+  refreshCustomFoods,
+  type UsualChoice,
+} from './usualFoods';
 
 const CURRENT_DATE = '2027-01-14';
 
@@ -36,7 +42,10 @@ test('foods of other slots are not usual', () => {
 
 test('a usual food has the amount of its latest date, even if an older one was logged later', () => {
   const amount = { unit: 'g', quantity: 220 } as const;
-  const entries = [createEntry('dal', 1, { amount, loggedAt: 1 }), createEntry('dal', 3, { loggedAt: 2 })];
+  const entries = [
+    createEntry('dal', 1, { amount, loggedAt: 1 }),
+    createEntry('dal', 3, { loggedAt: 2 }),
+  ];
   expect(findUsualFoods(entries, 'dinner', CURRENT_DATE)[0]?.servings[0]?.amount).toEqual(amount);
 });
 

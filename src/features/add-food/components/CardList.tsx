@@ -14,6 +14,7 @@ export interface CardSection<Item> {
 interface CardListProps<Item extends { id: string }> {
   sections: readonly CardSection<Item>[];
   renderItem: (item: Item) => ReactElement;
+  header?: ReactElement;
   emptyState?: ReactElement;
 }
 
@@ -28,6 +29,7 @@ interface CardRow<Item> {
 export function CardList<Item extends { id: string }>({
   sections,
   renderItem,
+  header,
   emptyState,
 }: CardListProps<Item>): ReactElement {
   const styles = useStyles();
@@ -62,6 +64,7 @@ export function CardList<Item extends { id: string }>({
       data={rows}
       keyExtractor={({ title = '', item }: CardRow<Item>) => `${title}:${item.id}`}
       renderItem={renderRow}
+      ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

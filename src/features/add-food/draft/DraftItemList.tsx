@@ -6,7 +6,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Chip, FoodTile, IconButton, ListGroup, ListRow } from '@/components';
+import { Chip, FoodTile, IconButton, ListGroup, ListRow, MacroChips } from '@/components';
 import { AmountSheet, type DraftItem, FoodPickerSheet, type MealDraft } from '@/components/food';
 import { formatFoodAmount, formatKcal, formatQuantity } from '@/locales/format';
 
@@ -29,6 +29,8 @@ function describeItem({ food, amount }: DraftItem): string | undefined {
 function DraftItemRow({ item, onEdit }: { item: DraftItem; onEdit: () => void }): ReactElement {
   const { t } = useTranslation('addFood');
   const { food, amount } = item;
+  const { protein, carbs, fat } = food.nutrients;
+  const hasTypedMacros = food.source === 'quick' && protein + carbs + fat > 0;
   const amountText = amount ? formatFoodAmount(amount, food.basis) : t('draft.amountMissing');
   return (
     <ListRow
@@ -46,7 +48,9 @@ function DraftItemRow({ item, onEdit }: { item: DraftItem; onEdit: () => void })
           />
         </View>
       }
-    />
+    >
+      {amount && hasTypedMacros && <MacroChips nutrients={calculateNutrients(food, amount)} />}
+    </ListRow>
   );
 }
 

@@ -69,5 +69,5 @@ export function ChainList({ recentIds, onSelect, onSearchDish }: ChainListProps)
 }
 
 const styles = StyleSheet.create({
-  field: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  field: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
 });

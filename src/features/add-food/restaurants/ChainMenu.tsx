@@ -57,7 +57,7 @@ export function ChainMenu({ chain, draft, onBack }: ChainMenuProps): ReactElemen
     () => filterMenu(categories, allFoods, { query, categoryName, maxKcal }),
     [categories, allFoods, query, categoryName, maxKcal],
   );
-  useBackHandler(details.serving === null, onBack);
+  useBackHandler(true, onBack);
 
   function clearFilters(): void {
     setText('');
@@ -67,23 +67,16 @@ export function ChainMenu({ chain, draft, onBack }: ChainMenuProps): ReactElemen
 
   return (
     <>
-      <Column gap="sm" style={styles.header}>
-        <Row gap="md">
-          <IconButton icon={ArrowLeft} label={t('restaurants.back')} onPress={onBack} />
-          <Column flex={1} gap="none">
-            <Text variant="rowTitle" role="heading" numberOfLines={1}>
-              {chain.name}
-            </Text>
-            <Text variant="supporting">{formatChainSummary(chain)}</Text>
-          </Column>
-        </Row>
+      <Row style={styles.toolbar}>
+        <IconButton icon={ArrowLeft} label={t('restaurants.back')} onPress={onBack} />
         <SearchField
           label={t('restaurants.searchMenu')}
           maxLength={MAX_SEARCH_QUERY_LENGTH}
           value={text}
           onChangeText={setText}
+          style={styles.field}
         />
-      </Column>
+      </Row>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -118,6 +111,14 @@ export function ChainMenu({ chain, draft, onBack }: ChainMenuProps): ReactElemen
       <CardList
         key={categoryName}
         sections={sections}
+        header={
+          <Column gap="none" style={styles.heading}>
+            <Text variant="heading" role="heading">
+              {chain.name}
+            </Text>
+            <Text variant="supporting">{formatChainSummary(chain)}</Text>
+          </Column>
+        }
         renderItem={(food) => (
           <AddableFoodRow
             serving={{ food, amount: getDefaultAmount(food) }}
@@ -147,7 +148,9 @@ export function ChainMenu({ chain, draft, onBack }: ChainMenuProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.gutter },
+  toolbar: { paddingHorizontal: spacing.gutter },
+  field: { flex: 1 },
+  heading: { paddingVertical: spacing.sm },
   filters: { flexGrow: 0, flexShrink: 0 },
   filterContent: {
     gap: spacing.sm,

@@ -55,6 +55,7 @@ export function OneTapRow({
     return (
       <FoodRow
         {...firstServing}
+        origin={firstServing.food.brand ?? null}
         onPress={() => actions.onOpen(firstServing)}
         trailing={logButton}
       />

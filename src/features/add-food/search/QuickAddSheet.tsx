@@ -13,11 +13,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, FormNumberField, FormTextField, Sheet } from '@/components';
 import type { MealDraft } from '@/components/food';
+import { useAfterSheetOpens } from '@/components/overlays/useAfterSheetOpens';
 
 import { MacroFields } from '../components/MacroFields';
 
 interface QuickAddFormProps {
   submitLabel: string;
+  isDisabled: boolean;
   onDirtyChange: (isDirty: boolean) => void;
   onSubmit: (fields: QuickAddFields) => Promise<void>;
 }
@@ -28,19 +30,24 @@ interface QuickAddSheetProps {
   draft: MealDraft;
 }
 
-function QuickAddForm({ submitLabel, onDirtyChange, onSubmit }: QuickAddFormProps): ReactElement {
+function QuickAddForm({
+  submitLabel,
+  isDisabled,
+  onDirtyChange,
+  onSubmit,
+}: QuickAddFormProps): ReactElement {
   const { t } = useTranslation(['addFood', 'common']);
-  const { control, handleSubmit, formState } = useForm<QuickAddFields>({
+  const { control, handleSubmit, setFocus, formState } = useForm<QuickAddFields>({
     resolver: zodResolver(quickAddFieldsSchema),
     defaultValues: { name: '' },
   });
   const { isDirty } = formState;
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+  useAfterSheetOpens(() => setFocus('kcal'));
 
   return (
     <>
       <FormNumberField
-        autoFocus
         control={control}
         name="kcal"
         label={t('common:nutrients.kcal')}
@@ -55,7 +62,7 @@ function QuickAddForm({ submitLabel, onDirtyChange, onSubmit }: QuickAddFormProp
         placeholder={t('quickAdd.namePlaceholder')}
         maxLength={MAX_FOOD_NAME_LENGTH}
       />
-      <Button label={submitLabel} onPress={handleSubmit(onSubmit)} />
+      <Button label={submitLabel} isDisabled={isDisabled} onPress={handleSubmit(onSubmit)} />
     </>
   );
 }
@@ -69,6 +76,7 @@ export function QuickAddSheet({ isOpen, onClose, draft }: QuickAddSheetProps): R
     <Sheet isOpen={isOpen} onClose={onClose} title={title} hasUnsavedChanges={isDirty}>
       <QuickAddForm
         submitLabel={t('draft.log', { count: draft.items.length + 1 })}
+        isDisabled={draft.items.some(({ amount }) => amount === null)}
         onDirtyChange={setIsDirty}
         onSubmit={async (fields) => {
           await draft.log([createQuickAddServing(fields, title)]);

@@ -29,7 +29,7 @@ export function SearchResults({
 }: SearchResultsProps): ReactElement {
   const { t } = useTranslation(['addFood', 'common']);
   const { query, amount, items, results, catalog } = search;
-  const branded = useBrandedSearch(query);
+  const branded = useBrandedSearch(search.brandedQuery);
   const { restaurantFoods, packagedFoods } = branded;
   const { data: chains } = useRestaurantChainsQuery(undefined, {
     skip: restaurantFoods.length === 0,

@@ -35,5 +35,5 @@ export function SearchTab({ draft }: { draft: TypedMealDraft }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  field: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  field: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
 });

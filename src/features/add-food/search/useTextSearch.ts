@@ -26,8 +26,16 @@ export function useTextSearch(
   const { searcher, ...catalog } = useFoodSearcher(searchableFoods);
   const quickAddName = t('quickAdd.title');
 
+  const isCatalogReady = catalog.status === 'ready';
+
   const search = useMemo(() => {
-    const context = { searcher, locale: numberLocale, quickAddName, findLastAmount };
+    const context = {
+      searcher,
+      locale: numberLocale,
+      quickAddName,
+      findLastAmount,
+      isCatalogReady,
+    };
     const interpretation = interpretText(text, context);
     const { items, query, amount } = interpretation;
     const results = searcher
@@ -39,7 +47,7 @@ export function useTextSearch(
         amount: amount ? adaptAmount(food, amount) : getUsualAmount(food),
       }));
     return { ...interpretation, results };
-  }, [text, searcher, quickAddName, findLastAmount, getUsualAmount]);
+  }, [text, searcher, isCatalogReady, quickAddName, findLastAmount, getUsualAmount]);
 
   useEffect(() => setTypedItems(search.items), [search.items, setTypedItems]);
   // The text is lost with the tab, so its items become ordinary ones.
