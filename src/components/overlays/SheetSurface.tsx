@@ -78,7 +78,8 @@ export function SheetSurface({
     else onClose();
   }
 
-  useBackHandler(isTopSheet, requestClose);
+  // The latest handler runs first, so an inner sheet or view takes precedence.
+  useBackHandler(isOpen, requestClose);
   useEffect(() => {
     if (isOpen) return;
     Keyboard.dismiss();
