@@ -5,9 +5,9 @@ import {
   parseRecordData,
   PROFILE_RECORD_ID,
   type ProfileFields,
-  type PullResponse,
   type RecordData,
   type RecordEnvelope,
+  type RecordPage,
   type RecordType,
 } from '@sorrel/domain';
 import { FieldPath, type Firestore } from 'firebase-admin/firestore';
@@ -37,7 +37,7 @@ export async function listRecordPage(
   firestore: Firestore,
   uid: string,
   cursor: number,
-): Promise<PullResponse> {
+): Promise<RecordPage> {
   const { docs } = await getRecordCollection(firestore, uid)
     .where('sequence', '>', cursor)
     .orderBy('sequence')
@@ -73,7 +73,7 @@ export async function pullRecords(
   firestore: Firestore,
   uid: string,
   cursor: number,
-): Promise<PullResponse> {
+): Promise<RecordPage> {
   const page = await listRecordPage(firestore, uid, cursor);
   if (cursor > 0 || !page.hasMore) return page;
   const startUpRecords = await Promise.all([

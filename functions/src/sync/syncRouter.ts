@@ -1,4 +1,4 @@
-import { pullRequestSchema, pushRequestSchema } from '@sorrel/domain';
+import { pullRequestSchema, type PullResponse, pushRequestSchema } from '@sorrel/domain';
 
 import { updateAuthorName } from '../community/updateAuthorName';
 import { createRouter, memberProcedure } from '../trpc';
@@ -16,5 +16,8 @@ export const syncRouter = createRouter({
 
   pull: memberProcedure
     .input(pullRequestSchema)
-    .query(({ ctx, input }) => pullRecords(ctx.firestore, ctx.caller.uid, input.cursor)),
+    .query(async ({ ctx, input }): Promise<PullResponse> => ({
+      ...(await pullRecords(ctx.firestore, ctx.caller.uid, input.cursor)),
+      serverTime: ctx.services.clock.now(),
+    })),
 });

@@ -7,21 +7,23 @@ import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useServices } from '@/services/ServicesContext';
+import { StorageReadError } from '@/services/storage/StorageReadError';
 import { createStyles } from '@/theme';
 
 import { EmptyState } from './EmptyState';
 
-function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
+function CrashFallback({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const cause = error instanceof StorageReadError ? 'storage' : 'crash';
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState
           icon={CircleAlert}
           tone="neutral"
-          title={t('states.crashTitle')}
-          message={t('states.crashMessage')}
+          title={t(`states.${cause}Title`)}
+          message={t(`states.${cause}Message`)}
           action={{ label: t('actions.retry'), onPress: () => resetErrorBoundary() }}
         />
       </ScrollView>

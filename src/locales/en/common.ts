@@ -29,6 +29,9 @@ export const common = {
     errorMessage: 'Nothing was lost. Check your connection and try again.',
     crashTitle: 'Sorrel hit a snag',
     crashMessage: 'Everything you’ve saved is still here.',
+    storageTitle: 'This phone couldn’t open your diary',
+    storageMessage:
+      'Nothing has been removed. Free some space or restart the phone, then try again.',
     offlineTitle: 'You’re offline',
     offlineMessage: 'This needs a connection. Try again when you’re back online.',
   },

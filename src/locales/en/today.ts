@@ -52,6 +52,12 @@ export const today = {
     failedMessage_one: 'One entry couldn’t be synced. It’s safe on this phone.',
     failedMessage_other: '{{count}} entries couldn’t be synced. They’re safe on this phone.',
     retry: 'Retry',
+    lossTitle: 'Please check your latest entries',
+    lossMessage:
+      'Some data on this phone was damaged. We recovered what we could, but a change that hadn’t synced may be missing.',
+    clockTitle: 'This phone’s date looks wrong',
+    clockMessage:
+      'Set the date and time to automatic in its settings, so that what you log lands on the right day.',
     storageTitle: 'This phone can’t save right now',
     storageMessage:
       'Its storage may be full. Keep Sorrel open and free some space. We keep trying.',

@@ -2,6 +2,7 @@ import { toLocalDate } from '@sorrel/domain';
 import { v4 as createUuid } from 'uuid';
 
 import type { AppServices } from '@/services/AppServices';
+import { StorageReadError } from '@/services/storage/StorageReadError';
 
 import { type AppStore, createStore } from '../createStore';
 import { AccountStorage } from '../persistence/AccountStorage';
@@ -41,8 +42,10 @@ function createManifest(): Manifest {
     deviceId: createUuid(),
     cursor: 0,
     hasPulledAll: false,
+    isLossPossible: false,
     lastSyncedAt: null,
     openPartitionKeys: [],
+    journal: [],
     loggedDayMasks: {},
     recentTargetPeriods: [],
   };
@@ -54,39 +57,47 @@ export async function openAccount(
   { api, clock, fileStorage, network, storage }: AccountServices,
 ): Promise<Account> {
   const accountStorage = new AccountStorage(storage, accountId);
-  const storedManifest = await accountStorage.read(MANIFEST_KEY, manifestSchema);
+  const storedManifest = await accountStorage
+    .read(MANIFEST_KEY, manifestSchema)
+    .catch((error: unknown) => {
+      throw new StorageReadError(error);
+    });
   const manifest = storedManifest ?? createManifest();
-  const { deviceId, cursor, hasPulledAll, lastSyncedAt, loggedDayMasks, recentTargetPeriods } =
-    manifest;
+  const { deviceId, loggedDayMasks, recentTargetPeriods } = manifest;
+  const { cursor, hasPulledAll, isLossPossible, lastSyncedAt } = manifest;
 
   const date = toLocalDate(clock.now());
   const store = createStore({ api, fileStorage }, date);
-  store.dispatch(syncSlice.actions.setProgress({ cursor, hasPulledAll, lastSyncedAt }));
+  store.dispatch(
+    syncSlice.actions.setProgress({ cursor, hasPulledAll, isLossPossible, lastSyncedAt }),
+  );
   store.dispatch(recordsSlice.actions.setStartUpIndex({ loggedDayMasks, recentTargetPeriods }));
 
   const syncSoon = (): void => scheduler.syncSoon();
   const repository = new PartitionRepository(accountStorage);
   const persister = new StatePersister(store, accountStorage, repository, manifest);
   persister.markSaved(MANIFEST_KEY, storedManifest);
-  const loader = new StateLoader(store, accountStorage, repository, persister, syncSoon);
+  const loader = new StateLoader(store, accountStorage, repository, persister, manifest, syncSoon);
   const transport = { push: api.sync.push.mutate, pull: api.sync.pull.query };
   const engine = new SyncEngine(store, loader, persister, transport, clock);
   const scheduler = new SyncScheduler(store, engine, network);
-
-  await loader.loadPartitions([
-    'profile',
-    getPartitionKey({ type: 'foodEntry', date }),
-    getPartitionKey({ type: 'waterEntry', date }),
-    ...manifest.openPartitionKeys,
-  ]);
-  // A cursor of zero can mean a lost manifest, and with it the list of open partitions.
-  if (cursor === 0) await loader.loadStoredPartitions('');
 
   async function close(): Promise<void> {
     scheduler.stop();
     loader.stop();
     await persister.stop();
     accountStorage.close();
+  }
+
+  try {
+    await loader.start([
+      'profile',
+      getPartitionKey({ type: 'foodEntry', date }),
+      getPartitionKey({ type: 'waterEntry', date }),
+    ]);
+  } catch (error) {
+    await close();
+    throw error;
   }
 
   return {

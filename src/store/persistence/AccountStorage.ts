@@ -13,8 +13,8 @@ const versionedValueSchema = z.object({
 });
 
 interface ReadOptions<Value> {
-  /** Stored and returned instead of an unreadable value. */
-  replacement?: Value;
+  /** Returns the value that is stored and returned instead of the unreadable `text`. */
+  salvageValue?: (text: string) => Value;
   /** Awaited after an unreadable value is copied to quarantine and before it is replaced. */
   onUnreadable?: () => Promise<void>;
 }
@@ -50,7 +50,7 @@ export class AccountStorage {
   async read<Value>(
     key: string,
     schema: z.ZodType<Value>,
-    { replacement, onUnreadable }: ReadOptions<Value> = {},
+    { salvageValue, onUnreadable }: ReadOptions<Value> = {},
   ): Promise<Value | undefined> {
     const text = await this.storage.getItem(this.keyPrefix + key);
     if (text === null) return undefined;
@@ -58,6 +58,7 @@ export class AccountStorage {
     if (parsed) return parsed.value;
     await this.writeText(`quarantine/${key}/${createUuid()}`, text);
     await onUnreadable?.();
+    const replacement = salvageValue?.(text);
     await this.write(key, replacement);
     return replacement;
   }

@@ -1,9 +1,10 @@
 import { getRecordKey } from '@sorrel/domain';
 
-import type { PartitionKey } from '../records/partitionKeys';
-import type { Partition } from '../records/storedRecord';
+import { getPartitionKey, type PartitionKey } from '../records/partitionKeys';
+import { listUnsyncedRecords, type Partition, type StoredRecord } from '../records/storedRecord';
 import type { AccountStorage } from './AccountStorage';
 import { assignChunks, type Chunk } from './assignChunks';
+import { salvageRecords } from './salvageRecords';
 import {
   chunkSchema,
   getChunkKey,
@@ -23,7 +24,8 @@ export class PartitionRepository {
     for (;;) {
       const chunkKey = getChunkKey(key, chunks.length);
       const chunk = await this.storage.read(chunkKey, chunkSchema, {
-        replacement: [],
+        salvageValue: (text) =>
+          salvageRecords(text).filter((record) => getPartitionKey(record) === key),
         onUnreadable,
       });
       if (!chunk) break;
@@ -39,6 +41,14 @@ export class PartitionRepository {
 
   isSaved(key: PartitionKey, partition: Partition): boolean {
     return this.savedPartitions.get(key) === partition;
+  }
+
+  /** Returns the unsynced records of `partition` whose current version is not stored yet. */
+  listUnsavedRecords(key: PartitionKey, partition: Partition): StoredRecord[] {
+    const savedPartition = this.savedPartitions.get(key);
+    return listUnsyncedRecords(partition).filter(
+      (record) => savedPartition?.[getRecordKey(record)] !== record,
+    );
   }
 
   async write(key: PartitionKey, partition: Partition): Promise<void> {

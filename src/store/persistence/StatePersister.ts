@@ -1,7 +1,8 @@
 import type { AppStore, RootState } from '../createStore';
-import type { PartitionKey } from '../records/partitionKeys';
-import { listUnsyncedRecords, type Partition } from '../records/storedRecord';
+import { getPartitionKey, type PartitionKey } from '../records/partitionKeys';
+import { listUnsyncedRecords } from '../records/storedRecord';
 import type { AccountStorage } from './AccountStorage';
+import { createJournal } from './journal';
 import type { PartitionRepository } from './PartitionRepository';
 import {
   getDeviceStateKey,
@@ -11,10 +12,6 @@ import {
   STORAGE_RETRY_DELAY_MS,
 } from './storageFormat';
 import { storageStatusSlice } from './storageStatusSlice';
-
-function hasLiveUnsyncedRecord(partition: Partition): boolean {
-  return listUnsyncedRecords(partition).some((record) => record.data !== undefined);
-}
 
 /** Writes every state change to storage, in an order that is safe to interrupt at any point. */
 export class StatePersister {
@@ -80,16 +77,24 @@ export class StatePersister {
 
   /**
    * The manifest lists a partition before the partition changes, so that the next start finds its
-   * unsynced records and repairs its totals. The cursor is stored after the records that it covers.
+   * unsynced records and repairs its totals. Its journal completes an interrupted change of several
+   * partitions. The cursor is stored after the records that it covers.
    */
   private async writeState(state: RootState): Promise<void> {
-    const changedPartitions = Object.entries(state.records.partitions)
-      .filter(([key, partition]) => !this.repository.isSaved(key, partition))
-      // A move between dates stores the new record before the tombstone of the old one.
-      .sort(([, left], [, right]) => +hasLiveUnsyncedRecord(right) - +hasLiveUnsyncedRecord(left));
+    const changedPartitions = Object.entries(state.records.partitions).filter(
+      ([key, partition]) => !this.repository.isSaved(key, partition),
+    );
     const openKeys = new Set(this.savedManifest.openPartitionKeys);
     changedPartitions.forEach(([key]) => openKeys.add(key));
-    await this.writeManifest({ openPartitionKeys: [...openKeys] });
+    const journal =
+      changedPartitions.length > 1
+        ? createJournal(
+            changedPartitions.flatMap(([key, partition]) =>
+              this.repository.listUnsavedRecords(key, partition),
+            ),
+          )
+        : this.savedManifest.journal;
+    await this.writeManifest({ openPartitionKeys: [...openKeys], journal });
 
     for (const [key, partition] of changedPartitions) await this.repository.write(key, partition);
     for (const [month, totals] of Object.entries(state.records.monthTotals)) {
@@ -109,13 +114,17 @@ export class StatePersister {
     const unsyncedKeys = Object.entries(partitions)
       .filter(([, partition]) => listUnsyncedRecords(partition).length > 0)
       .map(([key]) => key);
-    const { cursor, hasPulledAll, lastSyncedAt } = sync;
+    const { cursor, hasPulledAll, isLossPossible, lastSyncedAt } = sync;
     const openPartitionKeys = [...unloadedKeys, ...unsyncedKeys];
     return {
       cursor,
       hasPulledAll,
+      isLossPossible,
       lastSyncedAt,
       openPartitionKeys,
+      journal: this.savedManifest.journal.filter(
+        (record) => !(getPartitionKey(record) in partitions),
+      ),
       loggedDayMasks,
       recentTargetPeriods,
     };

@@ -8,7 +8,7 @@ const MAX_CHUNK_LENGTH = 100_000;
 /** The records in one storage value. */
 export type Chunk = readonly StoredRecord[];
 
-function splitChunk(records: Chunk): Chunk[] {
+export function splitChunk(records: Chunk): Chunk[] {
   const chunks: StoredRecord[][] = [];
   let chunkLength = Infinity;
   for (const record of records) {

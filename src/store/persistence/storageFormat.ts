@@ -11,6 +11,8 @@ export const MANIFEST_KEY = 'manifest';
 export const RECORDS_KEY_PREFIX = 'records/';
 const TOTALS_KEY_PREFIX = 'totals/';
 
+export const chunkSchema = z.array(storedRecordSchema).readonly();
+
 export const manifestSchema = z.object({
   deviceId: z.string(),
   cursor: z.int(),
@@ -18,12 +20,14 @@ export const manifestSchema = z.object({
   lastSyncedAt: z.number().nullable(),
   /** The partitions that have unsynced records, or whose totals may be out of date. */
   openPartitionKeys: z.array(z.string()),
+  /** Unsynced records that are being written to several partitions. */
+  journal: chunkSchema.default([]),
+  isLossPossible: z.boolean().default(false),
   loggedDayMasks: z.record(z.string(), z.int()),
   recentTargetPeriods: z.array(targetPeriodSchema).default([]),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 
-export const chunkSchema = z.array(storedRecordSchema);
 export const monthTotalsSchema = z.array(dailyTotalSchema);
 
 export function getChunkKey(partitionKey: PartitionKey, chunkIndex: number): string {

@@ -1,3 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { createSampleProfile } from '../../../dev/seed/sampleMember';
 import {
   createFoodEntry,
   createSyncFixture,
@@ -66,4 +69,16 @@ test('a date before the recent target periods needs the target history', async (
   }
   expect(selectIsTargetHistoryNeeded(phone.state, '2025-06-01')).toBe(false);
   expect(selectIsTargetHistoryNeeded(phone.state, '2025-05-31')).toBe(true);
+});
+
+test('new targets replace a period that a clock ahead had dated tomorrow', async () => {
+  const { phone } = await createSyncFixture();
+  const profile = createSampleProfile(TEST_DATE);
+  const targets = { kcalTarget: 2000, proteinG: 110, fatG: 55, carbG: 260 };
+  phone.clockSkewMs = millisecondsInDay;
+  await phone.actions.saveProfile(profile, targets);
+  phone.clockSkewMs = 0;
+  await phone.actions.saveProfile(profile, { ...targets, kcalTarget: 1700 });
+  const periods = await phone.actions.readRecords('targetPeriod');
+  expect(periods.map(({ data }) => data.kcalTarget)).toEqual([1700, 1700]);
 });

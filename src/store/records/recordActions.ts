@@ -3,6 +3,7 @@ import {
   type DailyTargets,
   getNextUpdatedAt,
   getRecordKey,
+  type LocalDate,
   MAX_RECORD_DATA_LENGTH,
   parseRecordData,
   PROFILE_RECORD_ID,
@@ -145,6 +146,17 @@ export function createRecordActions({
       ),
     );
 
+  /**
+   * Returns the dates of the periods that new targets replace. After westward travel or a wrong
+   * clock the latest period can begin after today, and would bring the old targets back.
+   */
+  async function listEffectiveDates(): Promise<LocalDate[]> {
+    await loader.loadRecords('targetPeriod');
+    const currentDate = toLocalDate(clock.now());
+    const latestDate = selectRecords(store.getState(), 'targetPeriod').at(-1)?.data.effectiveDate;
+    return latestDate && latestDate > currentDate ? [currentDate, latestDate] : [currentDate];
+  }
+
   return {
     writeRecords,
     saveRecord: async (type, data, id) => applyChanges([toSaveChange({ type, data, id })]),
@@ -159,14 +171,16 @@ export function createRecordActions({
       return applyChanges([{ ...change, id: movedId }, toRemoveChange(record)]);
     },
 
-    saveProfile(profile, targets) {
+    async saveProfile(profile, targets) {
       const operations: WriteOperation[] = [
         { type: 'profile', id: PROFILE_RECORD_ID, data: profile },
       ];
       if (targets) {
-        const effectiveDate = toLocalDate(clock.now());
-        const data = { ...targets, effectiveDate, waterMl: calculateWaterGoalMl(profile.weightKg) };
-        operations.unshift({ type: 'targetPeriod', id: effectiveDate, data });
+        const waterMl = calculateWaterGoalMl(profile.weightKg);
+        for (const effectiveDate of await listEffectiveDates()) {
+          const data = { ...targets, effectiveDate, waterMl };
+          operations.push({ type: 'targetPeriod', id: effectiveDate, data });
+        }
       }
       return writeRecords(operations);
     },

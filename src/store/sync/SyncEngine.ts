@@ -18,7 +18,7 @@ import { getPartitionKey } from '../records/partitionKeys';
 import { putRecords } from '../records/putRecords';
 import { selectStoredRecord, selectUnsyncedRecords } from '../records/recordSelectors';
 import { getJsonLength, type StoredRecord } from '../records/storedRecord';
-import { mergeServerRecord, resolvePushResult } from './resolvePushResult';
+import { type ClockReading, mergeServerRecord, resolvePushResult } from './resolvePushResult';
 import { syncSlice } from './syncSlice';
 
 export interface SyncTransport {
@@ -76,7 +76,7 @@ export class SyncEngine {
     if (this.isStopped) return false;
     const records = batch.map((record) => recordEnvelopeSchema.parse(record));
     const { results, previousCursor, cursor, serverTime } = await this.transport.push({ records });
-    const clockReading = { deviceTime: this.clock.now(), serverTime };
+    const clockReading = this.compareClocks(serverTime);
     const state = this.store.getState();
     const resolvedRecords = batch.flatMap((record, index) => {
       const result = results[index];
@@ -97,7 +97,10 @@ export class SyncEngine {
   /** Resolves to whether the device holds everything that the server does. */
   private async pullPage(): Promise<boolean> {
     const previousCursor = this.store.getState().sync.cursor;
-    const { records, cursor, hasMore } = await this.transport.pull({ cursor: previousCursor });
+    const { records, cursor, hasMore, serverTime } = await this.transport.pull({
+      cursor: previousCursor,
+    });
+    this.compareClocks(serverTime);
     await this.loader.loadPartitions(records.map(getPartitionKey));
     const state = this.store.getState();
     const mergedRecords = records.flatMap(
@@ -105,6 +108,12 @@ export class SyncEngine {
     );
     putRecords(this.store, mergedRecords);
     return this.advanceCursor(previousCursor, cursor) && !hasMore;
+  }
+
+  private compareClocks(serverTime: number): ClockReading {
+    const deviceTime = this.clock.now();
+    this.store.dispatch(syncSlice.actions.setClockError(deviceTime - serverTime));
+    return { deviceTime, serverTime };
   }
 
   /** Returns `false`, and keeps the cursor, when that would skip records. */

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { millisecondsInDay } from 'date-fns/constants';
 
 export type SyncPhase = 'idle' | 'syncing' | 'offline' | 'error';
 
@@ -7,6 +8,8 @@ interface SyncProgress {
   cursor: number;
   /** Whether a pull has reached the end since the cursor was last zero. */
   hasPulledAll: boolean;
+  /** Whether a partition with unsynced records was corrupt, until the member dismisses the notice. */
+  isLossPossible: boolean;
   lastSyncedAt: number | null;
 }
 
@@ -14,14 +17,18 @@ interface SyncState extends SyncProgress {
   phase: SyncPhase;
   /** Whether the last finished attempt failed. Unlike `phase`, it holds during a retry. */
   isDelayed: boolean;
+  /** Whether the device clock was more than a day from the server's at the last response. */
+  isClockWrong: boolean;
 }
 
 const initialState: SyncState = {
   cursor: 0,
   hasPulledAll: false,
+  isLossPossible: false,
   lastSyncedAt: null,
   phase: 'idle',
   isDelayed: false,
+  isClockWrong: false,
 };
 
 export const syncSlice = createSlice({
@@ -33,6 +40,9 @@ export const syncSlice = createSlice({
       ...payload,
     }),
     resetCursor: (state) => ({ ...state, cursor: 0, hasPulledAll: false }),
+    setClockError(state, { payload: errorMs }: PayloadAction<number>) {
+      state.isClockWrong = Math.abs(errorMs) > millisecondsInDay;
+    },
     setPhase(state, { payload }: PayloadAction<SyncPhase>) {
       state.phase = payload;
       if (payload !== 'syncing') state.isDelayed = payload !== 'idle';

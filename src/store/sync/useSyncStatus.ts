@@ -1,9 +1,9 @@
-import { shallowEqual } from 'react-redux';
+import { shallowEqual, useDispatch } from 'react-redux';
 
 import type { RootState } from '../createStore';
 import { selectUnsyncedRecords } from '../records/recordSelectors';
 import { useAppSelector } from '../useAppSelector';
-import type { SyncPhase } from './syncSlice';
+import { type SyncPhase, syncSlice } from './syncSlice';
 
 interface SyncStatus {
   phase: SyncPhase;
@@ -13,6 +13,7 @@ interface SyncStatus {
   lastSyncedAt: number | null;
   /** Whether the device's storage is failing. Reads and writes are retried until it recovers. */
   hasStorageError: boolean;
+  isClockWrong: boolean;
 }
 
 export function selectSyncStatus(state: RootState): SyncStatus {
@@ -22,6 +23,7 @@ export function selectSyncStatus(state: RootState): SyncStatus {
     failedCount: selectUnsyncedRecords(state, 'failed').length,
     lastSyncedAt: state.sync.lastSyncedAt,
     hasStorageError: state.storageStatus.hasReadError || state.storageStatus.hasWriteError,
+    isClockWrong: state.sync.isClockWrong,
   };
 }
 
@@ -32,4 +34,13 @@ export function useSyncStatus(): SyncStatus {
 /** Returns whether the last attempt to sync failed, so that pending records have to wait. */
 export function useIsSyncDelayed(): boolean {
   return useAppSelector(({ sync }) => sync.isDelayed);
+}
+
+/** Returns whether corrupt storage may have lost unsynced records, until `dismiss` is called. */
+export function useLossNotice(): { isVisible: boolean; dismiss: () => void } {
+  const dispatch = useDispatch();
+  return {
+    isVisible: useAppSelector(({ sync }) => sync.isLossPossible),
+    dismiss: () => void dispatch(syncSlice.actions.setProgress({ isLossPossible: false })),
+  };
 }

@@ -49,6 +49,7 @@ export class InMemorySyncServer implements SyncTransport {
       records: page.flatMap(([key]) => this.records.get(key) ?? []),
       cursor: page.at(-1)?.[1] ?? cursor,
       hasMore: newer.length > page.length,
+      serverTime: this.clock.now(),
     };
   }
 }

@@ -33,10 +33,14 @@ export interface PushResponse {
 export const pullRequestSchema = z.strictObject({ cursor: z.int().nonnegative() });
 export type PullRequest = z.infer<typeof pullRequestSchema>;
 
-export interface PullResponse {
+export interface RecordPage {
   records: RecordEnvelope[];
   cursor: number;
   hasMore: boolean;
+}
+
+export interface PullResponse extends RecordPage {
+  serverTime: number;
 }
 
 /** Returns the longest prefix of `items` within the batch length limit, and at least one item. */

@@ -1,14 +1,16 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components';
-import { useRecordActions, useSyncStatus } from '@/store';
+import { useLossNotice, useRecordActions, useSyncStatus } from '@/store';
 
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation('today');
-  const { hasStorageError, failedCount } = useSyncStatus();
+  const { hasStorageError, isClockWrong, failedCount } = useSyncStatus();
+  const lossNotice = useLossNotice();
   const { syncNow } = useRecordActions();
 
   if (hasStorageError) {
@@ -18,6 +20,27 @@ export function SyncBanner(): ReactElement | null {
         icon={HardDrive}
         title={t('sync.storageTitle')}
         message={t('sync.storageMessage')}
+      />
+    );
+  }
+  if (lossNotice.isVisible) {
+    return (
+      <Banner
+        tone="warning"
+        icon={HardDrive}
+        title={t('sync.lossTitle')}
+        message={t('sync.lossMessage')}
+        onDismiss={lossNotice.dismiss}
+      />
+    );
+  }
+  if (isClockWrong) {
+    return (
+      <Banner
+        tone="warning"
+        icon={CalendarClock}
+        title={t('sync.clockTitle')}
+        message={t('sync.clockMessage')}
       />
     );
   }

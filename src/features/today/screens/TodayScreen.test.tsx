@@ -10,6 +10,7 @@ import type { AppServices } from '@/services/AppServices';
 import { ServicesContext } from '@/services/ServicesContext';
 import { AccountContext } from '@/store/account/AccountContext';
 import { trackCurrentDate } from '@/store/calendar/trackCurrentDate';
+import { syncSlice } from '@/store/sync/syncSlice';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 import { createSampleProfile } from '../../../../dev/seed/sampleMember';
@@ -136,6 +137,30 @@ test('a full storage is shown', async () => {
   await press('Add 250 ml of water');
   expect(await screen.findByText('This phone can’t save right now')).toBeOnTheScreen();
   await act(() => phone.account.close());
+});
+
+test.each([365, -365])(
+  'a clock that is off by %i days is shown until it is corrected',
+  async (dayCount) => {
+    const { phone } = await renderToday();
+    phone.clockSkewMs = dayCount * DAY_MS;
+    await act(() => phone.actions.syncNow());
+    expect(screen.getByText('This phone’s date looks wrong')).toBeOnTheScreen();
+    phone.clockSkewMs = 0;
+    await act(() => phone.actions.syncNow());
+    expect(screen.queryByText('This phone’s date looks wrong')).toBeNull();
+  },
+);
+
+test('a possible loss of unsynced records is shown until it is dismissed', async () => {
+  const { phone } = await renderToday();
+  act(
+    () =>
+      void phone.account.store.dispatch(syncSlice.actions.setProgress({ isLossPossible: true })),
+  );
+  expect(screen.getByText('Please check your latest entries')).toBeOnTheScreen();
+  await press('Dismiss');
+  expect(screen.queryByText('Please check your latest entries')).toBeNull();
 });
 
 test('a new day begins empty and the previous day stays reachable', async () => {
