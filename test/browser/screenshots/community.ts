@@ -54,11 +54,26 @@ export async function captureRecipe(context: ScenarioContext): Promise<void> {
   await page.getByText('See all and reply').evaluate((node) => node.scrollIntoView());
   await capture(page, 'recipe-end');
 
+  await pressButton(page, 'Add to plan');
+  await capture(page, 'add-to-plan');
+  await pressButton(page, 'Close');
+
   await pressButton(page, /^See all and reply/);
   await page.getByLabel('Add a comment').fill('Shit, that was good');
   await pressButton(page, 'Post comment');
   await waitForText(page, /^We can’t post/);
   await capture(page, 'comments');
+}
+
+export async function captureEmptyFeed({ openApp, capture }: ScenarioContext): Promise<void> {
+  const page = await openApp({ user: TEST_LOGINS.member });
+  // Scenarios share the seeded backend, whose feed is never empty.
+  const emptyPage = { result: { data: { items: [], nextCursor: null } } };
+  await page.route(/\/community\.listFeed\?/, (route) => route.fulfill({ json: [emptyPage] }));
+  await selectTab(page, 'Connect');
+  await selectTab(page, 'Community');
+  await waitForText(page, 'No recipes here yet');
+  await capture(page, 'empty');
 }
 
 export async function captureOfflineFeed(context: ScenarioContext): Promise<void> {
@@ -92,6 +107,13 @@ export async function captureOwnRecipes(context: ScenarioContext): Promise<void>
   const page = await openFeed(context, author);
   await pressButton(page, 'Share a recipe');
   await pressButton(page, /^Sunday chana/);
+  await pressButton(page, 'Edit recipe');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Add a photo');
+  await (await fileChooser).setFiles('assets/icon.png');
+  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
+  await pressButton(page, 'Save recipe');
+  await waitForText(page, 'Photos are cleaned');
   await capture(page, 'share');
   await pressButton(page, 'Share recipe');
   await waitForText(page, 'Your recipe is in the feed');

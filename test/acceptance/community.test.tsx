@@ -1,0 +1,88 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { createPublishableRecipe } from '../support/community';
+import {
+  createUniqueTitle,
+  openFeed,
+  pressByRole,
+  publishUniqueRecipe,
+} from '../support/communityScreens';
+import { createOnboardedMember } from '../support/onboardedMember';
+import { renderApp } from '../support/renderApp';
+import { sharedBackend } from '../support/sharedBackend';
+
+test('a member shares a recipe with its photo', async () => {
+  const recipe = createPublishableRecipe({ title: createUniqueTitle() });
+  const user = await createOnboardedMember(sharedBackend, {
+    records: [{ type: 'ownRecipe', id: recipe.id, data: recipe }],
+  });
+  await renderApp({ user });
+  await openFeed();
+  await pressByRole('button', 'Share a recipe');
+  await pressByRole('button', new RegExp(`^${recipe.title}`));
+  await pressByRole('button', 'Edit recipe');
+  await pressByRole('button', 'Add a photo');
+  await pressByRole('button', 'Save recipe');
+  await pressByRole('button', 'Share recipe');
+
+  await screen.findByText('Your recipe is in the feed');
+  expect(await user.api.community.listOwnRecipes()).toMatchObject([
+    { title: recipe.title, photoId: expect.any(String) },
+  ]);
+});
+
+test('a like shows at once', async () => {
+  const { author, title, recipeId } = await publishUniqueRecipe();
+  await renderApp({ user: await createOnboardedMember(sharedBackend) });
+  await openFeed();
+  await pressByRole('button', new RegExp(`^${title}`));
+  await pressByRole('button', 'Like, 0 likes');
+  expect(screen.getByRole('button', { name: 'Like, 1 like' })).toBeSelected();
+  await waitFor(async () =>
+    expect((await author.api.community.getRecipe({ recipeId })).likeCount).toBe(1),
+  );
+});
+
+test('the last feed and its recipes are readable after an offline restart', async () => {
+  const { title } = await publishUniqueRecipe();
+  const device = await renderApp({ user: await createOnboardedMember(sharedBackend) });
+  await openFeed();
+  await screen.findByText(title);
+
+  device.setOnline(false);
+  await device.launch();
+  await openFeed();
+  await pressByRole('button', new RegExp(`^${title}`));
+
+  expect(await screen.findByText('Add the chickpeas and simmer.')).toBeOnTheScreen();
+});
+
+test('a refused comment keeps its text and can be corrected', async () => {
+  const { title } = await publishUniqueRecipe();
+  await renderApp({ user: await createOnboardedMember(sharedBackend) });
+  await openFeed();
+  await pressByRole('button', new RegExp(`^${title}`));
+  await pressByRole('button', /^Write a comment/);
+  const input = await screen.findByLabelText('Add a comment');
+  await userEvent.paste(input, 'Tastes like shit');
+  await pressByRole('button', 'Post comment');
+  await screen.findByText(/We can’t post “shit”/);
+  expect(input).toHaveDisplayValue('Tastes like shit');
+
+  await userEvent.paste(input, 'Lovely with shiitake');
+  await pressByRole('button', 'Post comment');
+
+  expect(await screen.findByText('Lovely with shiitake')).toBeOnTheScreen();
+});
+
+test('blocking an author takes their recipe out of the feed', async () => {
+  const { title } = await publishUniqueRecipe();
+  await renderApp({ user: await createOnboardedMember(sharedBackend) });
+  await openFeed();
+  await pressByRole('button', `More options for ${title}`);
+  await pressByRole('button', 'Block Noor');
+  await pressByRole('button', 'Block');
+
+  await screen.findByText('Noor is blocked');
+  await waitFor(() => expect(screen.queryByText(title)).not.toBeOnTheScreen());
+});
