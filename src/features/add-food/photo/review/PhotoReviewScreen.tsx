@@ -1,0 +1,86 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { MAX_DAILY_PHOTO_ANALYSES, MEAL_SLOTS } from '@sorrel/domain';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, Chip, OptionSheet, Screen, SkeletonList } from '@/components';
+import { FoodPickerSheet } from '@/components/food';
+import { formatRelativeDate } from '@/locales/format';
+import { useCurrentDate } from '@/store';
+
+import type { PendingPhoto } from '../pending/pendingPhoto';
+import { usePendingPhotos } from '../pending/usePendingPhotos';
+import { AnalysisProgress } from './AnalysisProgress';
+import { PhotoHero } from './PhotoHero';
+import { PhotoItemList } from './PhotoItemList';
+import { ReviewFooter } from './ReviewFooter';
+import { usePhotoReview } from './usePhotoReview';
+
+function PhotoReviewContent({ photo }: { photo: PendingPhoto }): ReactElement {
+  const { t } = useTranslation(['capture', 'addFood', 'common']);
+  const currentDate = useCurrentDate();
+  const review = usePhotoReview(photo);
+  const [openSheet, setOpenSheet] = useState<'slot' | 'food'>();
+  const { stage } = review;
+  const slotName = t(`common:slots.${photo.slot}`);
+  const openFoodPicker = (): void => setOpenSheet('food');
+  const closeSheet = (): void => setOpenSheet(undefined);
+
+  return (
+    <Screen
+      title={t(stage === 'ready' ? 'review.title' : 'review.waitingTitle')}
+      subtitle={photo.date === currentDate ? undefined : formatRelativeDate(photo.date, currentDate)}
+      headerActions={
+        <Chip
+          label={slotName}
+          accessibilityLabel={t('review.changeSlot', { slot: slotName })}
+          trailingIcon={ChevronDown}
+          onPress={() => setOpenSheet('slot')}
+        />
+      }
+      footer={stage !== 'analyzing' && <ReviewFooter review={review} onLogManually={openFoodPicker} />}
+    >
+      <PhotoHero photo={photo} isAnalyzing={stage === 'analyzing'} />
+      {stage === 'analyzing' && <AnalysisProgress onLogManually={openFoodPicker} />}
+      {stage === 'ready' && <PhotoItemList review={review} onAddFood={openFoodPicker} />}
+      {stage !== 'analyzing' && stage !== 'ready' && (
+        <Banner
+          title={t(`problems.${stage}.title`, { dailyLimit: MAX_DAILY_PHOTO_ANALYSES })}
+          message={t(`problems.${stage}.message`)}
+        />
+      )}
+      <Button variant="plain" size="small" label={t('review.discard')} onPress={review.discardPhoto} />
+      <OptionSheet
+        isOpen={openSheet === 'slot'}
+        onClose={closeSheet}
+        title={t('addFood:header.chooseSlot')}
+        options={MEAL_SLOTS.map((value) => ({ value, label: t(`common:slots.${value}`) }))}
+        value={photo.slot}
+        onChange={review.changeSlot}
+      />
+      <FoodPickerSheet
+        isOpen={openSheet === 'food'}
+        onClose={closeSheet}
+        title={t('review.addFood')}
+        confirmLabel={t('review.add')}
+        onPick={review.addItem}
+      />
+    </Screen>
+  );
+}
+
+export function PhotoReviewScreen({ route }: StaticScreenProps<{ fileName: string }>): ReactElement {
+  const { photos } = usePendingPhotos();
+  const storedPhoto = photos.find(({ fileName }) => fileName === route.params.fileName);
+  // A logged or discarded photo stays on screen during the closing transition.
+  const [photo, setPhoto] = useState(storedPhoto);
+  if (storedPhoto && storedPhoto !== photo) setPhoto(storedPhoto);
+
+  if (photo) return <PhotoReviewContent photo={photo} />;
+  return (
+    <Screen>
+      <SkeletonList />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FoodServing, MealSlot } from '@sorrel/domain';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v7 as createUuid } from 'uuid';
+
+import { useToast } from '@/components';
+
+import { useLogMeal } from '../../hooks/useLogMeal';
+import { getPhotoStage, type PendingPhoto, type PhotoItem, type PhotoStage } from '../pending/pendingPhoto';
+import { type PhotoUpdate, useAnalysisConditions, usePendingPhotos } from '../pending/usePendingPhotos';
+
+export interface PhotoReview {
+  photo: PendingPhoto;
+  stage: PhotoStage;
+  changeSlot: (slot: MealSlot) => void;
+  /** Before an estimate has arrived, this switches the photo to logging by hand. */
+  addItem: (serving: FoodServing) => void;
+  updateItem: (id: string, changes: Partial<PhotoItem>) => void;
+  removeItem: (id: string) => void;
+  retryAnalysis: () => void;
+  confirmMeal: () => Promise<void>;
+  discardPhoto: () => void;
+}
+
+/** Every edit is stored with the pending photo, so leaving the screen loses nothing. */
+export function usePhotoReview(photo: PendingPhoto): PhotoReview {
+  const { t } = useTranslation('capture');
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const logMeal = useLogMeal();
+  const { addPhoto, updatePhoto, removePhoto } = usePendingPhotos();
+  const stage = getPhotoStage(photo, useAnalysisConditions());
+  // The buttons stay on screen during the closing transition, so a second tap can still arrive.
+  const isClosingRef = useRef(false);
+  const { fileName, date, slot } = photo;
+  const changePhoto = (getChanges: PhotoUpdate): void => updatePhoto(fileName, getChanges);
+
+  function closeReview(): void {
+    removePhoto(fileName);
+    navigation.goBack();
+  }
+
+  return {
+    photo,
+    stage,
+    changeSlot: (nextSlot) => changePhoto(() => ({ slot: nextSlot })),
+    addItem: (serving) =>
+      changePhoto(({ items }) => ({ status: 'ready', items: [...items, { ...serving, id: createUuid() }] })),
+    updateItem: (id, changes) =>
+      changePhoto(({ items }) => ({
+        items: items.map((item) => (item.id === id ? { ...item, ...changes, isFlagged: false } : item)),
+      })),
+    removeItem: (id) => changePhoto(({ items }) => ({ items: items.filter((item) => item.id !== id) })),
+    retryAnalysis: () => changePhoto(() => ({ status: 'queued' })),
+
+    async confirmMeal() {
+      if (isClosingRef.current) return;
+      isClosingRef.current = true;
+      const items = photo.items.map(({ food, amount, aiConfidence }) => ({ food, amount, aiConfidence, photoFileName: fileName }));
+      isClosingRef.current = await logMeal({ date, slot, items, onUndo: () => addPhoto(photo) });
+      if (isClosingRef.current) closeReview();
+    },
+
+    discardPhoto() {
+      if (isClosingRef.current) return;
+      isClosingRef.current = true;
+      closeReview();
+      showToast({ message: t('review.discarded'), onUndo: async () => addPhoto(photo) });
+    },
+  };
+}
