@@ -1,4 +1,4 @@
-import type { CropRegion, ImageService, PreparedImage } from '@/services/images/ImageService';
+import type { ImageService, PreparedImage } from '@/services/images/ImageService';
 
 const JPEG_BASE64 =
   '/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/2wBDAQcHBwoIChMKChMoGhYaKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCj/wAARCAAGAAgDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAb/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFAEBAAAAAAAAAAAAAAAAAAAABv/EABQRAQAAAAAAAAAAAAAAAAAAAAD/2gAMAwEAAhEDEQA/AK0AYIn/2Q==';
@@ -14,14 +14,12 @@ export const SAMPLE_IMAGE: PreparedImage = {
 export class FakeImageService implements ImageService {
   /** What the picker returns; `null` is a cancelled picker. */
   pickedImage: PreparedImage | null = SAMPLE_IMAGE;
-  lastCropRegion: CropRegion | undefined;
 
   async pickImage(): Promise<PreparedImage | null> {
     return this.pickedImage;
   }
 
-  async prepareImage(sourceUri: string, region?: CropRegion): Promise<PreparedImage> {
-    this.lastCropRegion = region;
+  async prepareImage(sourceUri: string): Promise<PreparedImage> {
     return { ...SAMPLE_IMAGE, uri: sourceUri };
   }
 }

@@ -2,6 +2,8 @@ import { type ReactElement, type ReactNode, useCallback, useState } from 'react'
 
 import { useClassReminders } from '@/features/classes/hooks/useClassReminders';
 import { AddFoodSheet } from '@/features/add-food/AddFoodSheet';
+import { usePhotoQueue } from '@/features/add-food/photo/pending/usePhotoQueue';
+import { usePhotoFileCleanup } from '@/features/add-food/photo/usePhotoFileCleanup';
 import { useEntitlementSync } from '@/features/coaching/hooks/useEntitlements';
 import { useOutboxDelivery } from '@/features/coaching/hooks/useOutboxDelivery';
 import { usePushRegistration } from '@/features/notices/hooks/usePushRegistration';
@@ -21,6 +23,8 @@ function MemberTasks(): null {
   useEntitlementSync();
   useOutboxDelivery();
   useClassReminders();
+  usePhotoFileCleanup();
+  usePhotoQueue();
   usePushRegistration();
   useRecipePhotoCleanup();
   useReminderScheduling();

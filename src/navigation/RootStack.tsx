@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
+import { PhotoReviewScreen } from '@/features/add-food/photo/review/PhotoReviewScreen';
 import { signedOutScreens, verificationScreens } from '@/features/auth/screens';
 import { classScreens } from '@/features/classes/screens';
 import { coachConsoleScreens } from '@/features/coach-console/screens';
@@ -50,6 +51,7 @@ export const RootStack = createNativeStackNavigator({
         CoachProfile: CoachProfileRoute,
         Notices: NoticesRoute,
         Recipe: RecipeRoute,
+        PhotoReview: PhotoReviewScreen,
         Settings: SettingsRoute,
         ...coachConsoleScreens,
         ...coachingScreens,

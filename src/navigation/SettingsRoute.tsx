@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { PhotoConsentRow } from '@/features/add-food/photo/consent/PhotoConsentRow';
 import { VerifyEmailRow } from '@/features/auth/components/VerifyEmailRow';
 import { CoachSettingsRow } from '@/features/coach-console/components/CoachSettingsRow';
 import { SubscriptionsSettingsRow } from '@/features/coaching/components/SubscriptionsSettingsRow';
@@ -12,7 +13,7 @@ import { StepSourcesRow } from '@/features/steps/components/StepSourcesRow';
 
 const ROWS: SettingsRows = {
   identity: [VerifyEmailRow],
-  preferences: [RemindersRow, StepSourcesRow, StepGoalRow],
+  preferences: [RemindersRow, StepSourcesRow, StepGoalRow, PhotoConsentRow],
   community: [NoticesRow, SubscriptionsSettingsRow, CoachSettingsRow, BlockedPeopleRow],
   account: [],
 };

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { CaptureShortcuts } from '@/features/add-food/camera/CaptureShortcuts';
 import { CopyMenu } from '@/features/add-food/copy/CopyMenu';
+import { useMealPhotoPaths } from '@/features/add-food/photo/mealPhotoPaths';
+import { PendingPhotoCards } from '@/features/add-food/photo/pending/PendingPhotoCards';
 import { NextClassCard } from '@/features/classes/components/NextClassCard';
 import { TodayCoachCard } from '@/features/coaching/components/TodayCoachCard';
 import { HabitCard } from '@/features/habits/components/HabitCard';
@@ -21,6 +24,7 @@ export function TodayTab(): ReactElement {
   const navigation = useNavigation();
   const openAddFood = useOpenAddFood();
   const openTarget = useOpenTarget();
+  const { getPhotoPath } = useMealPhotoPaths();
   return (
     <TodayScreen
       onAddFood={(slot) => openAddFood({ slot })}
@@ -29,11 +33,14 @@ export function TodayTab(): ReactElement {
       topCards={
         <>
           <RoleCard />
+          <PendingPhotoCards />
           <DueReminderBanner onOpen={openTarget} />
           <UnreadNoticesCard />
         </>
       }
       MealActions={CopyMenu}
+      mealShortcuts={<CaptureShortcuts onOpenTab={(tab) => openAddFood({ tab })} />}
+      getPhotoPath={getPhotoPath}
       stepsCard={<StepsCard />}
       MealAccessory={PlannedMeal}
       habitCard={<HabitCard />}

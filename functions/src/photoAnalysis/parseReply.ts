@@ -1,13 +1,15 @@
-import { type EstimatedItem, estimatedItemSchema, FOOD_GRAMS_LIMITS } from '@sorrel/domain';
+import {
+  type EstimatedItem,
+  estimatedItemSchema,
+  FOOD_GRAMS_LIMITS,
+  MAX_PHOTO_ITEM_COUNT,
+} from '@sorrel/domain';
 import { z } from 'zod';
 
 import { AnalyzerError } from './MealPhotoAnalyzer';
-import { MAX_ITEM_COUNT } from './prompt';
 
 /** A server without structured output lets the model wrap its JSON in a Markdown block. */
 const CODE_FENCE = /^```(?:json)?|```$/g;
-/** A model that overshoots the requested count still gives a usable estimate. */
-const MAX_ACCEPTED_ITEM_COUNT = 2 * MAX_ITEM_COUNT;
 
 const contentSchema = z
   .string()
@@ -19,7 +21,7 @@ const contentSchema = z
       return z.NEVER;
     }
   })
-  .pipe(z.object({ items: z.array(estimatedItemSchema).max(MAX_ACCEPTED_ITEM_COUNT) }));
+  .pipe(z.object({ items: z.array(estimatedItemSchema).max(MAX_PHOTO_ITEM_COUNT) }));
 
 const choiceSchema = z.object({
   finish_reason: z

@@ -1,6 +1,7 @@
 import type { Cuisine } from '@sorrel/domain';
 
-export const MAX_ITEM_COUNT = 12;
+/** Lower than `MAX_PHOTO_ITEM_COUNT`, which leaves the member room to add items. */
+const MAX_ITEM_COUNT = 12;
 
 const ITEM_PROPERTIES = {
   name: { type: 'string' },

@@ -15,8 +15,8 @@ export interface MealListSlots {
   MealActions?: ComponentType<MealSlotProps>;
   /** Below a meal's entries, such as the planned meal. */
   MealAccessory?: ComponentType<MealSlotProps>;
-  /** Resolves the `photoFileName` of an entry. */
-  getPhotoUri?: (fileName: string) => string;
+  /** Returns the `FileStorage` path of an entry's `photoFileName`. */
+  getPhotoPath?: (fileName: string) => string;
 }
 
 /** What other features add to Today. Each reads its date with `useSelectedDate`. */

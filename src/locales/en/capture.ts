@@ -21,9 +21,18 @@ export const capture = {
     formSubtitle: 'We don’t know this barcode yet. Add it once and the next scan finds it.',
     manualFormSubtitle: 'Copy the label once and the next scan finds it, offline too.',
     create: 'Enter it from the label',
-    missing: { title: 'That one is new to us', message: 'No product has the barcode {{digits}} yet.' },
-    offline: { title: 'No connection', message: 'We can’t look up {{digits}} until you’re back online.' },
-    failed: { title: 'The lookup didn’t finish', message: 'We couldn’t check {{digits}} just now.' },
+    missing: {
+      title: 'That one is new to us',
+      message: 'No product has the barcode {{digits}} yet.',
+    },
+    offline: {
+      title: 'No connection',
+      message: 'We can’t look up {{digits}} until you’re back online.',
+    },
+    failed: {
+      title: 'The lookup didn’t finish',
+      message: 'We couldn’t check {{digits}} just now.',
+    },
   },
   photo: {
     guidance: 'Fit the whole plate in the frame',
@@ -63,7 +72,8 @@ export const capture = {
   },
   analysis: {
     slowTitle: 'This is taking a little longer',
-    slowMessage: 'Your photo is safe. Keep waiting, come back to it from Today, or log it yourself.',
+    slowMessage:
+      'Your photo is safe. Keep waiting, come back to it from Today, or log it yourself.',
     wait: 'Keep waiting',
     logManually: 'Log by hand',
     allow: 'Allow photo estimates',
@@ -95,7 +105,8 @@ export const capture = {
     },
     daily_limit: {
       title: 'That’s {{dailyLimit}} estimates in a day',
-      message: 'More are available within 24 hours. Your photo can wait, or you can log it yourself.',
+      message:
+        'More are available within 24 hours. Your photo can wait, or you can log it yourself.',
     },
     photo_too_large: {
       title: 'This photo is too large',

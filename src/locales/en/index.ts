@@ -1,5 +1,6 @@
 export { addFood } from './addFood';
 export { auth } from './auth';
+export { capture } from './capture';
 export { charts } from './charts';
 export { classes } from './classes';
 export { coachConsole } from './coachConsole';

@@ -14,6 +14,8 @@ export interface CropRegion {
   height: number;
 }
 
+export const WHOLE_IMAGE: CropRegion = { x: 0, y: 0, width: 1, height: 1 };
+
 export interface ImageService {
   /** Opens the system's photo picker, which needs no permission. Returns `null` on cancel. */
   pickImage(): Promise<PreparedImage | null>;

@@ -2,11 +2,10 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { limitSize, toPixelRectangle } from './imageGeometry';
-import type { CropRegion, ImageService, PreparedImage } from './ImageService';
+import { type ImageService, type PreparedImage, WHOLE_IMAGE } from './ImageService';
 
 const MAX_SIDE_PIXELS = 1440;
 const JPEG_QUALITY = 0.7;
-const WHOLE_IMAGE: CropRegion = { x: 0, y: 0, width: 1, height: 1 };
 
 /** The output is encoded from decoded pixels, so it carries no metadata, location included. */
 async function prepareImage(sourceUri: string, region = WHOLE_IMAGE): Promise<PreparedImage> {

@@ -28,6 +28,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 // The test renderer has no native view tags, and the sheet warns about each missing one.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+jest.mock(
+  'expo-camera',
+  () => jest.requireActual<{ expoCameraMock: object }>('./fakeCamera').expoCameraMock,
+);
 jest.mock('expo-video', () => {
   const player = {
     status: 'readyToPlay',

@@ -41,7 +41,7 @@ export function calculateGrams(food: Food, amount: FoodAmount): number | undefin
   }
 }
 
-function calculateServings(food: Food, amount: FoodAmount): number {
+export function calculateServings(food: Food, amount: FoodAmount): number {
   if (amount.unit === 'serving') return amount.quantity;
   const grams = calculateGrams(food, amount);
   if (grams === undefined || food.servingG === undefined) {

@@ -3,10 +3,11 @@ import { z } from 'zod';
 import { type Food, FOOD_GRAMS_LIMITS, type Nutrients, scaleNutrients } from '../foods';
 
 export const MAX_DAILY_PHOTO_ANALYSES = 30;
-export const MAX_PHOTO_ITEM_NAME_LENGTH = 80;
+export const MAX_PHOTO_ITEM_COUNT = 20;
 /** An item with a lower confidence is flagged for the member to check. */
 export const MIN_UNFLAGGED_CONFIDENCE = 0.5;
 
+const MAX_PHOTO_ITEM_NAME_LENGTH = 80;
 const REFERENCE_GRAMS = 100;
 /** Pure fat has 9 kcal per gram, and no food has more. */
 const MAX_KCAL_PER_GRAM = 9;

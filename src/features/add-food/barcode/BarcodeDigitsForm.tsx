@@ -13,7 +13,10 @@ interface BarcodeDigitsFormProps {
   onTypingChange: (isTyping: boolean) => void;
 }
 
-export function BarcodeDigitsForm({ onSubmit, onTypingChange }: BarcodeDigitsFormProps): ReactElement {
+export function BarcodeDigitsForm({
+  onSubmit,
+  onTypingChange,
+}: BarcodeDigitsFormProps): ReactElement {
   const { t } = useTranslation('capture');
   const [text, setText] = useState('');
   const [hasError, setHasError] = useState(false);
@@ -44,7 +47,9 @@ export function BarcodeDigitsForm({ onSubmit, onTypingChange }: BarcodeDigitsFor
         onBlur={() => onTypingChange(text !== '')}
         onSubmitEditing={() => void submitDigits()}
       />
-      {text !== '' && <Button variant="tinted" label={t('barcode.lookUp')} onPress={submitDigits} />}
+      {text !== '' && (
+        <Button variant="tinted" label={t('barcode.lookUp')} onPress={submitDigits} />
+      )}
     </Column>
   );
 }

@@ -22,7 +22,11 @@ interface BarcodeScannerProps {
   onScan: (barcode: Barcode) => void;
 }
 
-export function BarcodeScanner({ isLookingUp, isPaused, onScan }: BarcodeScannerProps): ReactElement {
+export function BarcodeScanner({
+  isLookingUp,
+  isPaused,
+  onScan,
+}: BarcodeScannerProps): ReactElement {
   const { t } = useTranslation('capture');
   const access = useCameraAccess();
   const [hasFailed, setHasFailed] = useState(false);
@@ -33,7 +37,8 @@ export function BarcodeScanner({ isLookingUp, isPaused, onScan }: BarcodeScanner
     if (isLookingUp || gtin === null || gtin === lastGtinRef.current) return;
     lastGtinRef.current = gtin;
     playImpactHaptic();
-    onScan({ gtin, digits: data });
+    // Eight digits can mean another product once they are in a form, without their type.
+    onScan({ gtin, digits: normalizeBarcode(data) === gtin ? data : gtin });
   }
 
   if (access === 'denied' || hasFailed) {
@@ -55,7 +60,10 @@ export function BarcodeScanner({ isLookingUp, isPaused, onScan }: BarcodeScanner
       }}
       style={styles.viewfinder}
     >
-      <MediaCaption isBusy={isLookingUp} text={t(isLookingUp ? 'barcode.lookingUp' : 'barcode.guidance')} />
+      <MediaCaption
+        isBusy={isLookingUp}
+        text={t(isLookingUp ? 'barcode.lookingUp' : 'barcode.guidance')}
+      />
     </Viewfinder>
   );
 }

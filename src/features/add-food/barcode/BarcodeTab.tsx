@@ -42,7 +42,12 @@ export function BarcodeTab({ draft }: AddFoodTabProps): ReactElement {
       {scannedItem ? (
         <>
           <ScannedFoodCard item={scannedItem} draft={draft} />
-          <Button variant="tinted" icon={ScanBarcode} label={t('barcode.scanAnother')} onPress={() => setScannedItemId(undefined)} />
+          <Button
+            variant="tinted"
+            icon={ScanBarcode}
+            label={t('barcode.scanAnother')}
+            onPress={() => setScannedItemId(undefined)}
+          />
         </>
       ) : (
         <>
@@ -71,7 +76,9 @@ export function BarcodeTab({ draft }: AddFoodTabProps): ReactElement {
       <CustomFoodSheet
         isOpen={isFormOpen}
         onClose={() => setIsFormOpen(false)}
-        subtitle={t(state.status === 'missing' ? 'barcode.formSubtitle' : 'barcode.manualFormSubtitle')}
+        subtitle={t(
+          state.status === 'missing' ? 'barcode.formSubtitle' : 'barcode.manualFormSubtitle',
+        )}
         initialValues={{ barcode: state.status === 'idle' ? '' : state.barcode.digits }}
         onSaved={(food) => {
           resetLookup();

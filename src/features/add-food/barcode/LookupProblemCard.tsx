@@ -14,7 +14,12 @@ interface LookupProblemCardProps {
   onCreateFood: () => void;
 }
 
-export function LookupProblemCard({ problem, digits, onRetry, onCreateFood }: LookupProblemCardProps): ReactElement {
+export function LookupProblemCard({
+  problem,
+  digits,
+  onRetry,
+  onCreateFood,
+}: LookupProblemCardProps): ReactElement {
   const { t } = useTranslation(['capture', 'common']);
   return (
     <Column gap="sm">
@@ -22,7 +27,9 @@ export function LookupProblemCard({ problem, digits, onRetry, onCreateFood }: Lo
         icon={problem === 'offline' ? WifiOff : PackageSearch}
         title={t(`barcode.${problem}.title`)}
         message={t(`barcode.${problem}.message`, { digits })}
-        action={problem === 'missing' ? undefined : { label: t('common:actions.retry'), onPress: onRetry }}
+        action={
+          problem === 'missing' ? undefined : { label: t('common:actions.retry'), onPress: onRetry }
+        }
       />
       <Button variant="tinted" label={t('barcode.create')} onPress={onCreateFood} />
     </Column>

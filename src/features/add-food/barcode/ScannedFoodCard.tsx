@@ -6,7 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Column, FoodTile, IconButton, ListRow, PortionEditor } from '@/components';
 import type { DraftItem, MealDraft } from '@/components/food';
 
-export function ScannedFoodCard({ item, draft }: { item: DraftItem; draft: MealDraft }): ReactElement {
+export function ScannedFoodCard({
+  item,
+  draft,
+}: {
+  item: DraftItem;
+  draft: MealDraft;
+}): ReactElement {
   const { t } = useTranslation('capture');
   const { id, food, amount } = item;
   return (
@@ -16,7 +22,11 @@ export function ScannedFoodCard({ item, draft }: { item: DraftItem; draft: MealD
         title={food.name}
         subtitle={food.brand}
         trailing={
-          <IconButton icon={Trash} label={t('barcode.remove', { name: food.name })} onPress={() => draft.removeItem(id)} />
+          <IconButton
+            icon={Trash}
+            label={t('barcode.remove', { name: food.name })}
+            onPress={() => draft.removeItem(id)}
+          />
         }
       />
       <PortionEditor

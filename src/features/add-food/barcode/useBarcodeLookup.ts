@@ -28,7 +28,11 @@ interface BarcodeLookup {
   resetLookup: () => void;
 }
 
-export function useBarcodeLookup({ recentFoods, onFound, onMissing }: BarcodeLookupOptions): BarcodeLookup {
+export function useBarcodeLookup({
+  recentFoods,
+  onFound,
+  onMissing,
+}: BarcodeLookupOptions): BarcodeLookup {
   const { network } = useServices();
   const actions = useRecordActions();
   const [queryCatalog] = useLazyBarcodeLookupQuery();
@@ -43,7 +47,9 @@ export function useBarcodeLookup({ recentFoods, onFound, onMissing }: BarcodeLoo
       return (await queryCatalog(gtin).unwrap()) ?? 'missing';
     } catch (error) {
       const isOffline = !network.isOnline() || getApiFailure(error).kind === 'offline';
-      return recentFoods.find(({ barcode }) => barcode === gtin) ?? (isOffline ? 'offline' : 'failed');
+      return (
+        recentFoods.find(({ barcode }) => barcode === gtin) ?? (isOffline ? 'offline' : 'failed')
+      );
     }
   }
 

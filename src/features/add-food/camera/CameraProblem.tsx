@@ -12,11 +12,21 @@ interface CameraProblemProps {
   manualAction?: { label: string; onPress: () => Promise<void> };
 }
 
-export function CameraProblem({ isDenied, deniedMessage, onRetry, manualAction }: CameraProblemProps): ReactElement {
+export function CameraProblem({
+  isDenied,
+  deniedMessage,
+  onRetry,
+  manualAction,
+}: CameraProblemProps): ReactElement {
   const { t } = useTranslation(['capture', 'common']);
   if (isDenied) {
     return (
-      <PermissionState icon={CameraOff} title={t('camera.deniedTitle')} message={deniedMessage} manualAction={manualAction} />
+      <PermissionState
+        icon={CameraOff}
+        title={t('camera.deniedTitle')}
+        message={deniedMessage}
+        manualAction={manualAction}
+      />
     );
   }
   return (

@@ -23,7 +23,9 @@ export function CornerBracket({ corner, isRounded }: CornerBracketProps): ReactE
   const styles = useStyles();
   const transform = [{ rotate: `${CORNERS.indexOf(corner) * 90}deg` }];
   return (
-    <View style={[styles.bracket, isRounded && styles.rounded, CORNER_POSITIONS[corner], { transform }]} />
+    <View
+      style={[styles.bracket, isRounded && styles.rounded, CORNER_POSITIONS[corner], { transform }]}
+    />
   );
 }
 

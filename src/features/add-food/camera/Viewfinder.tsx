@@ -21,7 +21,13 @@ interface ViewfinderProps {
   style: StyleProp<ViewStyle>;
 }
 
-export function Viewfinder({ isCameraOn, cameraProps, header, children, style }: ViewfinderProps): ReactElement {
+export function Viewfinder({
+  isCameraOn,
+  cameraProps,
+  header,
+  children,
+  style,
+}: ViewfinderProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('capture');
   const [isTorchOn, setIsTorchOn] = useState(false);

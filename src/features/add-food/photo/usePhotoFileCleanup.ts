@@ -21,7 +21,8 @@ export function usePhotoFileCleanup(): void {
   const { directory, getPhotoPath } = useMealPhotoPaths();
   const entryFileNames = useLoadedEntryPhotoNames();
   const { photos, isLoaded: arePhotosLoaded } = usePendingPhotos();
-  const [releasedFileNames, setReleasedFileNames, isListLoaded] = useDeviceState(releasedFileNamesState);
+  const [releasedFileNames, setReleasedFileNames, isListLoaded] =
+    useDeviceState(releasedFileNamesState);
   const isLoaded = arePhotosLoaded && isListLoaded;
   const usedFileNamesRef = useRef(new Set<string>());
 
@@ -47,7 +48,9 @@ export function usePhotoFileCleanup(): void {
 
   const deleteReleasedFiles = useEffectEvent(() => {
     if (releasedFileNames.length === 0) return;
-    deleteUnusedFiles(releasedFileNames).catch((error: unknown) => crashReporter.recordError(error));
+    deleteUnusedFiles(releasedFileNames).catch((error: unknown) =>
+      crashReporter.recordError(error),
+    );
   });
 
   // No Undo outlives the app, so the files of an earlier launch need no delay.

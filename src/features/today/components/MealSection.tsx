@@ -15,6 +15,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FoodTile, IconButton, IconTile, ListRow } from '@/components';
 import { formatKcal, formatNumber } from '@/locales/format';
+import { useFileUri } from '@/services/fileStorage/useFileUri';
 import type { MemberRecord } from '@/store';
 import { sizes, spacing } from '@/theme';
 
@@ -40,7 +41,7 @@ export function MealSection({
   onEditEntry,
   MealActions,
   MealAccessory,
-  getPhotoUri,
+  getPhotoPath,
 }: MealSectionProps): ReactElement {
   const { t } = useTranslation(['today', 'common']);
   const slotName = t(`common:slots.${slot}`);
@@ -51,17 +52,13 @@ export function MealSection({
     (macro) => `${t(`common:macroInitials.${macro}`)} ${formatNumber(nutrients[macro])}`,
   ).join(' · ');
   const photoFileName = entries.find(({ data }) => data.photoFileName)?.data.photoFileName;
+  const photoUri = useFileUri(photoFileName && getPhotoPath?.(photoFileName));
 
   const headerProps = firstEntry
     ? {
         title: t('meals.slotTitle', { slot: slotName, kcal: formatKcal(nutrients.kcal) }),
         subtitle: macroText,
-        leading: (
-          <FoodTile
-            illustration={firstEntry.data.food.illustration}
-            photoUri={photoFileName && getPhotoUri?.(photoFileName)}
-          />
-        ),
+        leading: <FoodTile illustration={firstEntry.data.food.illustration} photoUri={photoUri} />,
       }
     : {
         title: slotName,

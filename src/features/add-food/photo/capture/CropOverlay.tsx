@@ -30,7 +30,11 @@ function createDragGesture({ region, size }: CropOverlayProps, corner?: Corner):
       .minDistance(0)
       .onChange(({ changeX, changeY }) => {
         const delta = { x: changeX / size.width, y: changeY / size.height };
-        region.set(corner ? resizeRegion(region.get(), corner, delta, minSize) : moveRegion(region.get(), delta));
+        region.set(
+          corner
+            ? resizeRegion(region.get(), corner, delta, minSize)
+            : moveRegion(region.get(), delta),
+        );
       })
   );
 }
@@ -40,7 +44,12 @@ export function CropOverlay(props: CropOverlayProps): ReactElement {
   const styles = useStyles();
   const regionStyle = useAnimatedStyle(() => {
     const { x, y, width, height } = region.get();
-    return { left: x * size.width, top: y * size.height, width: width * size.width, height: height * size.height };
+    return {
+      left: x * size.width,
+      top: y * size.height,
+      width: width * size.width,
+      height: height * size.height,
+    };
   });
 
   return (

@@ -17,19 +17,34 @@ import { Viewfinder } from '../../camera/Viewfinder';
 
 const SHUTTER_SIZE = 72;
 
-function ShutterButton({ isReady, onPress }: { isReady: boolean; onPress: () => Promise<void> }): ReactElement {
+function ShutterButton({
+  isReady,
+  onPress,
+}: {
+  isReady: boolean;
+  onPress: () => Promise<void>;
+}): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('capture');
   const { isPending, handlePress } = usePendingPress(onPress);
   const isDisabled = !isReady || isPending;
   return (
-    <Touchable aria-label={t('photo.take')} disabled={isDisabled} onPress={handlePress} style={styles.shutter}>
+    <Touchable
+      aria-label={t('photo.take')}
+      disabled={isDisabled}
+      onPress={handlePress}
+      style={styles.shutter}
+    >
       <View style={[styles.shutterCenter, isDisabled && styles.disabled]} />
     </Touchable>
   );
 }
 
-export function PhotoCamera({ onImage }: { onImage: (image: PreparedImage) => void }): ReactElement {
+export function PhotoCamera({
+  onImage,
+}: {
+  onImage: (image: PreparedImage) => void;
+}): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('capture');
   const { images, crashReporter } = useServices();
@@ -54,7 +69,10 @@ export function PhotoCamera({ onImage }: { onImage: (image: PreparedImage) => vo
     return picture ? images.prepareImage(picture.uri) : null;
   }
 
-  const galleryAction = { label: t('photo.choose'), onPress: () => acquireImage(() => images.pickImage()) };
+  const galleryAction = {
+    label: t('photo.choose'),
+    onPress: () => acquireImage(() => images.pickImage()),
+  };
 
   if (access === 'denied' || status === 'failed') {
     return (

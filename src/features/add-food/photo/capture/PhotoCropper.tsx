@@ -24,7 +24,8 @@ export function PhotoCropper({ image, onRetake, onConfirm }: PhotoCropperProps):
   const region = useSharedValue(WHOLE_IMAGE);
   const [stageSize, setStageSize] = useState<Size>();
   const size =
-    stageSize && scaleSize(image, Math.min(stageSize.width / image.width, stageSize.height / image.height));
+    stageSize &&
+    scaleSize(image, Math.min(stageSize.width / image.width, stageSize.height / image.height));
   useBackHandler(true, onRetake);
 
   return (
@@ -33,7 +34,11 @@ export function PhotoCropper({ image, onRetake, onConfirm }: PhotoCropperProps):
         <View style={styles.stage} onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}>
           {size && (
             <View style={[styles.image, size]}>
-              <Image source={{ uri: image.uri }} alt={t('photo.cropLabel')} style={StyleSheet.absoluteFill} />
+              <Image
+                source={{ uri: image.uri }}
+                alt={t('photo.cropLabel')}
+                style={StyleSheet.absoluteFill}
+              />
               <CropOverlay region={region} size={size} />
             </View>
           )}
@@ -42,7 +47,11 @@ export function PhotoCropper({ image, onRetake, onConfirm }: PhotoCropperProps):
       </View>
       <Row align="stretch">
         <Button variant="neutral" label={t('photo.retake')} onPress={onRetake} />
-        <Button label={t('photo.use')} onPress={() => onConfirm(region.get())} style={styles.confirm} />
+        <Button
+          label={t('photo.use')}
+          onPress={() => onConfirm(region.get())}
+          style={styles.confirm}
+        />
       </Row>
     </Column>
   );

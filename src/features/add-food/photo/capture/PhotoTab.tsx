@@ -57,7 +57,11 @@ export function PhotoTab({ draft: { date, slot }, onFinish }: AddFoodTabProps): 
   return (
     <BottomSheetScrollView contentContainerStyle={{ ...contentStyle, ...styles.content }}>
       {image ? (
-        <PhotoCropper image={image} onRetake={() => setImage(null)} onConfirm={(region) => queuePhoto(image.uri, region)} />
+        <PhotoCropper
+          image={image}
+          onRetake={() => setImage(null)}
+          onConfirm={(region) => queuePhoto(image.uri, region)}
+        />
       ) : (
         <PhotoCamera onImage={setImage} />
       )}

@@ -15,7 +15,12 @@ function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
-function resizeSpan([start, length]: Span, isStartEdge: boolean, delta: number, minLength: number): Span {
+function resizeSpan(
+  [start, length]: Span,
+  isStartEdge: boolean,
+  delta: number,
+  minLength: number,
+): Span {
   'worklet';
   if (!isStartEdge) return [start, clampValue(length + delta, minLength, 1 - start)];
   const end = start + length;
@@ -34,7 +39,12 @@ export function moveRegion(region: CropRegion, delta: Offset): CropRegion {
 }
 
 /** Moves one corner of `region` by `delta`; the opposite corner stays. */
-export function resizeRegion(region: CropRegion, corner: Corner, delta: Offset, minSize: Offset): CropRegion {
+export function resizeRegion(
+  region: CropRegion,
+  corner: Corner,
+  delta: Offset,
+  minSize: Offset,
+): CropRegion {
   'worklet';
   const isLeft = corner === 'topLeft' || corner === 'bottomLeft';
   const isTop = corner === 'topLeft' || corner === 'topRight';

@@ -14,7 +14,9 @@ export function PhotoConsentRow(): ReactElement {
     <SwitchRow
       icon={Sparkles}
       title={t('consent.settingsTitle')}
-      subtitle={consentedRecipient ? t('consent.settingsOn', { recipient: consentedRecipient }) : offText}
+      subtitle={
+        consentedRecipient ? t('consent.settingsOn', { recipient: consentedRecipient }) : offText
+      }
       isOn={consentedRecipient !== undefined}
       isDisabled={recipient === null}
       onChange={(isOn) => void (isOn ? requestConsent() : revokeConsent())}

@@ -52,7 +52,10 @@ export interface AnalysisConditions {
 }
 
 /** Returns what the member is told about a photo, which for a queued one is what it waits for. */
-export function getPhotoStage({ status }: Pick<PendingPhoto, 'status'>, conditions: AnalysisConditions): PhotoStage {
+export function getPhotoStage(
+  { status }: Pick<PendingPhoto, 'status'>,
+  conditions: AnalysisConditions,
+): PhotoStage {
   if (status !== 'queued') return status;
   if (!conditions.isConfigured) return 'not_configured';
   if (!conditions.isOnline) return 'offline';

@@ -18,15 +18,23 @@ interface PendingPhotoActions {
   removePhoto: (fileName: string) => void;
 }
 
-export function usePendingPhotos(): PendingPhotoActions & { photos: PendingPhoto[]; isLoaded: boolean } {
+export function usePendingPhotos(): PendingPhotoActions & {
+  photos: PendingPhoto[];
+  isLoaded: boolean;
+} {
   const [photos, setPhotos, isLoaded] = useDeviceState(pendingPhotosState);
   const actions = useMemo<PendingPhotoActions>(
     () => ({
       addPhoto: (photo) =>
-        setPhotos((previous) => [...previous.filter(({ fileName }) => fileName !== photo.fileName), photo]),
+        setPhotos((previous) => [
+          ...previous.filter(({ fileName }) => fileName !== photo.fileName),
+          photo,
+        ]),
       updatePhoto: (fileName, getChanges) =>
         setPhotos((previous) =>
-          previous.map((photo) => (photo.fileName === fileName ? { ...photo, ...getChanges(photo) } : photo)),
+          previous.map((photo) =>
+            photo.fileName === fileName ? { ...photo, ...getChanges(photo) } : photo,
+          ),
         ),
       removePhoto: (fileName) =>
         setPhotos((previous) => previous.filter((photo) => photo.fileName !== fileName)),

@@ -23,7 +23,10 @@ export function usePhotoQueue(): void {
   const { photos, isLoaded, updatePhoto } = usePendingPhotos();
   const activeFileNamesRef = useRef(new Set<string>());
 
-  async function requestEstimate(fileName: string, recipient: string): Promise<Partial<PendingPhoto>> {
+  async function requestEstimate(
+    fileName: string,
+    recipient: string,
+  ): Promise<Partial<PendingPhoto>> {
     try {
       const photo = await fileStorage.readBase64(getPhotoPath(fileName));
       if (photo === null) return { status: 'photo_invalid' };
@@ -33,7 +36,11 @@ export function usePhotoQueue(): void {
         consentedRecipient: recipient,
       });
       if (items.length === 0) return { status: 'not_food' };
-      return { status: 'ready', items: items.map(toPhotoItem), estimateKind: isSample ? 'sample' : 'photo' };
+      return {
+        status: 'ready',
+        items: items.map(toPhotoItem),
+        estimateKind: isSample ? 'sample' : 'photo',
+      };
     } catch (error) {
       const status = toPhotoProblem(getApiFailure(error));
       if (status !== 'consent_required') return { status };
@@ -55,7 +62,8 @@ export function usePhotoQueue(): void {
 
   const nextFileName = photos.findLast(({ status }) => status === 'queued')?.fileName;
   useEffect(() => {
-    if (isOnline && consentedRecipient && nextFileName) void analyzePhoto(nextFileName, consentedRecipient);
+    if (isOnline && consentedRecipient && nextFileName)
+      void analyzePhoto(nextFileName, consentedRecipient);
   }, [isOnline, consentedRecipient, nextFileName]);
 
   const requeueUnsentPhotos = useEffectEvent(() => {

@@ -20,10 +20,24 @@ export function AnalysisProgress({ onLogManually }: { onLogManually: () => void 
   if (!isSlow) return <SkeletonList rowCount={4} />;
   return (
     <>
-      <Banner icon={Hourglass} title={t('analysis.slowTitle')} message={t('analysis.slowMessage')} />
+      <Banner
+        icon={Hourglass}
+        title={t('analysis.slowTitle')}
+        message={t('analysis.slowMessage')}
+      />
       <Row wrap>
-        <Button variant="neutral" label={t('analysis.wait')} onPress={() => setIsSlow(false)} style={styles.action} />
-        <Button variant="tinted" label={t('analysis.logManually')} onPress={onLogManually} style={styles.action} />
+        <Button
+          variant="neutral"
+          label={t('analysis.wait')}
+          onPress={() => setIsSlow(false)}
+          style={styles.action}
+        />
+        <Button
+          variant="tinted"
+          label={t('analysis.logManually')}
+          onPress={onLogManually}
+          style={styles.action}
+        />
       </Row>
     </>
   );

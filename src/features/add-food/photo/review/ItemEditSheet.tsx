@@ -1,5 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { CUSTOM_FOOD_KCAL_LIMITS, type Food, MAX_FOOD_NAME_LENGTH, TYPED_MACRO_LIMITS } from '@sorrel/domain';
+import {
+  CUSTOM_FOOD_KCAL_LIMITS,
+  type Food,
+  MAX_FOOD_NAME_LENGTH,
+  TYPED_MACRO_LIMITS,
+} from '@sorrel/domain';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -25,7 +30,13 @@ interface ItemFormProps extends ItemActions {
   onDirtyChange: (isDirty: boolean) => void;
 }
 
-function ItemForm({ item, onDirtyChange, onSave, onReplace, onRemove }: ItemFormProps): ReactElement {
+function ItemForm({
+  item,
+  onDirtyChange,
+  onSave,
+  onReplace,
+  onRemove,
+}: ItemFormProps): ReactElement {
   const { t } = useTranslation(['capture', 'addFood', 'common']);
   const { control, handleSubmit, formState } = useForm<ItemFields>({
     resolver: zodResolver(itemFieldsSchema),
@@ -52,10 +63,27 @@ function ItemForm({ item, onDirtyChange, onSave, onReplace, onRemove }: ItemForm
       />
       <MacroFields control={control} limits={TYPED_MACRO_LIMITS} />
       <Row wrap>
-        <Button variant="neutral" size="small" icon={ArrowLeftRight} label={t('review.replace')} onPress={onReplace} style={styles.action} />
-        <Button variant="neutral" size="small" icon={Trash} label={t('common:actions.remove')} onPress={onRemove} style={styles.action} />
+        <Button
+          variant="neutral"
+          size="small"
+          icon={ArrowLeftRight}
+          label={t('review.replace')}
+          onPress={onReplace}
+          style={styles.action}
+        />
+        <Button
+          variant="neutral"
+          size="small"
+          icon={Trash}
+          label={t('common:actions.remove')}
+          onPress={onRemove}
+          style={styles.action}
+        />
       </Row>
-      <Button label={t('common:actions.save')} onPress={handleSubmit((fields) => onSave(applyItemFields(item, fields)))} />
+      <Button
+        label={t('common:actions.save')}
+        onPress={handleSubmit((fields) => onSave(applyItemFields(item, fields)))}
+      />
     </Column>
   );
 }
@@ -75,7 +103,9 @@ export function ItemEditSheet({ item, onClose, ...actions }: ItemEditSheetProps)
       onClose={onClose}
       hasUnsavedChanges={isDirty}
       title={t('review.editTitle')}
-      subtitle={item && t('review.editSubtitle', { amount: formatFoodAmount(item.amount, item.food.basis) })}
+      subtitle={
+        item && t('review.editSubtitle', { amount: formatFoodAmount(item.amount, item.food.basis) })
+      }
     >
       {item && <ItemForm item={item} onDirtyChange={setIsDirty} {...actions} />}
     </Sheet>

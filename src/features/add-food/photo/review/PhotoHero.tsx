@@ -18,7 +18,10 @@ interface PhotoHeroProps {
   isAnalyzing: boolean;
 }
 
-export function PhotoHero({ photo: { fileName, estimateKind }, isAnalyzing }: PhotoHeroProps): ReactElement {
+export function PhotoHero({
+  photo: { fileName, estimateKind },
+  isAnalyzing,
+}: PhotoHeroProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('capture');
   const uri = useFileUri(useMealPhotoPaths().getPhotoPath(fileName));

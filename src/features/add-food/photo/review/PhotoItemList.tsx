@@ -40,7 +40,9 @@ export function PhotoItemList({ review, onAddFood }: PhotoItemListProps): ReactE
       <Card>
         <Row wrap justify="space-between">
           <Row accessible aria-live="polite" gap="xs" align="baseline">
-            <Text variant="display" isTabular>{formatNumber(nutrients.kcal)}</Text>
+            <Text variant="display" isTabular>
+              {formatNumber(nutrients.kcal)}
+            </Text>
             <Text variant="supporting">{t('common:units.kcal')}</Text>
           </Row>
           <MacroChips nutrients={nutrients} />

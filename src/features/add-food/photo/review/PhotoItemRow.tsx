@@ -33,7 +33,13 @@ function toStepperAmount(food: Food, amount: FoodAmount): FoodAmount & { unit: '
     : { unit: 'g', quantity: Math.round(grams) };
 }
 
-export function PhotoItemRow({ item, usualAmount, onAmountChange, onTypeAmount, onEdit }: PhotoItemRowProps): ReactElement {
+export function PhotoItemRow({
+  item,
+  usualAmount,
+  onAmountChange,
+  onTypeAmount,
+  onEdit,
+}: PhotoItemRowProps): ReactElement {
   const { t } = useTranslation('capture');
   const { fontScale } = useWindowDimensions();
   const { food, amount, isFlagged } = item;
@@ -50,9 +56,13 @@ export function PhotoItemRow({ item, usualAmount, onAmountChange, onTypeAmount, 
           onPress={onEdit}
           style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
         >
-          <Text variant="rowTitle" numberOfLines={3}>{food.name}</Text>
+          <Text variant="rowTitle" numberOfLines={3}>
+            {food.name}
+          </Text>
           <Row wrap gap="xs">
-            <Text variant="supporting" isTabular>{kcalText}</Text>
+            <Text variant="supporting" isTabular>
+              {kcalText}
+            </Text>
             {isFlagged && <Badge tone="warning" icon={CircleHelp} label={t('review.flagged')} />}
           </Row>
         </Touchable>
@@ -80,7 +90,13 @@ export function PhotoItemRow({ item, usualAmount, onAmountChange, onTypeAmount, 
 
 const styles = StyleSheet.create({
   item: { paddingVertical: 10 },
-  name: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: 2, minHeight: sizes.touchTarget },
+  name: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: sizes.touchTarget,
+  },
   usualAmount: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -30,7 +30,9 @@ function PhotoReviewContent({ photo }: { photo: PendingPhoto }): ReactElement {
   return (
     <Screen
       title={t(stage === 'ready' ? 'review.title' : 'review.waitingTitle')}
-      subtitle={photo.date === currentDate ? undefined : formatRelativeDate(photo.date, currentDate)}
+      subtitle={
+        photo.date === currentDate ? undefined : formatRelativeDate(photo.date, currentDate)
+      }
       headerActions={
         <Chip
           label={slotName}
@@ -39,7 +41,9 @@ function PhotoReviewContent({ photo }: { photo: PendingPhoto }): ReactElement {
           onPress={() => setOpenSheet('slot')}
         />
       }
-      footer={stage !== 'analyzing' && <ReviewFooter review={review} onLogManually={openFoodPicker} />}
+      footer={
+        stage !== 'analyzing' && <ReviewFooter review={review} onLogManually={openFoodPicker} />
+      }
     >
       <PhotoHero photo={photo} isAnalyzing={stage === 'analyzing'} />
       {stage === 'analyzing' && <AnalysisProgress onLogManually={openFoodPicker} />}
@@ -50,7 +54,12 @@ function PhotoReviewContent({ photo }: { photo: PendingPhoto }): ReactElement {
           message={t(`problems.${stage}.message`)}
         />
       )}
-      <Button variant="plain" size="small" label={t('review.discard')} onPress={review.discardPhoto} />
+      <Button
+        variant="plain"
+        size="small"
+        label={t('review.discard')}
+        onPress={review.discardPhoto}
+      />
       <OptionSheet
         isOpen={openSheet === 'slot'}
         onClose={closeSheet}
@@ -70,7 +79,9 @@ function PhotoReviewContent({ photo }: { photo: PendingPhoto }): ReactElement {
   );
 }
 
-export function PhotoReviewScreen({ route }: StaticScreenProps<{ fileName: string }>): ReactElement {
+export function PhotoReviewScreen({
+  route,
+}: StaticScreenProps<{ fileName: string }>): ReactElement {
   const { photos } = usePendingPhotos();
   const storedPhoto = photos.find(({ fileName }) => fileName === route.params.fileName);
   // A logged or discarded photo stays on screen during the closing transition.

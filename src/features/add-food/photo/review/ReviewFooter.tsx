@@ -7,7 +7,12 @@ import { usePhotoConsent } from '../consent/usePhotoConsent';
 import type { PhotoStage } from '../pending/pendingPhoto';
 import type { PhotoReview } from './usePhotoReview';
 
-const RETRYABLE_STAGES: readonly PhotoStage[] = ['timeout', 'malformed_reply', 'unavailable', 'daily_limit'];
+const RETRYABLE_STAGES: readonly PhotoStage[] = [
+  'timeout',
+  'malformed_reply',
+  'unavailable',
+  'daily_limit',
+];
 
 interface ReviewFooterProps {
   review: PhotoReview;
@@ -22,7 +27,10 @@ export function ReviewFooter({ review, onLogManually }: ReviewFooterProps): Reac
   if (stage === 'ready') {
     return (
       <Button
-        label={t('review.log', { count: photo.items.length, slot: t(`review.slots.${photo.slot}`) })}
+        label={t('review.log', {
+          count: photo.items.length,
+          slot: t(`review.slots.${photo.slot}`),
+        })}
         isDisabled={photo.items.length === 0}
         onPress={review.confirmMeal}
       />

@@ -7,8 +7,17 @@ import { v7 as createUuid } from 'uuid';
 import { useToast } from '@/components';
 
 import { useLogMeal } from '../../hooks/useLogMeal';
-import { getPhotoStage, type PendingPhoto, type PhotoItem, type PhotoStage } from '../pending/pendingPhoto';
-import { type PhotoUpdate, useAnalysisConditions, usePendingPhotos } from '../pending/usePendingPhotos';
+import {
+  getPhotoStage,
+  type PendingPhoto,
+  type PhotoItem,
+  type PhotoStage,
+} from '../pending/pendingPhoto';
+import {
+  type PhotoUpdate,
+  useAnalysisConditions,
+  usePendingPhotos,
+} from '../pending/usePendingPhotos';
 
 export interface PhotoReview {
   photo: PendingPhoto;
@@ -46,18 +55,29 @@ export function usePhotoReview(photo: PendingPhoto): PhotoReview {
     stage,
     changeSlot: (nextSlot) => changePhoto(() => ({ slot: nextSlot })),
     addItem: (serving) =>
-      changePhoto(({ items }) => ({ status: 'ready', items: [...items, { ...serving, id: createUuid() }] })),
+      changePhoto(({ items }) => ({
+        status: 'ready',
+        items: [...items, { ...serving, id: createUuid() }],
+      })),
     updateItem: (id, changes) =>
       changePhoto(({ items }) => ({
-        items: items.map((item) => (item.id === id ? { ...item, ...changes, isFlagged: false } : item)),
+        items: items.map((item) =>
+          item.id === id ? { ...item, ...changes, isFlagged: false } : item,
+        ),
       })),
-    removeItem: (id) => changePhoto(({ items }) => ({ items: items.filter((item) => item.id !== id) })),
+    removeItem: (id) =>
+      changePhoto(({ items }) => ({ items: items.filter((item) => item.id !== id) })),
     retryAnalysis: () => changePhoto(() => ({ status: 'queued' })),
 
     async confirmMeal() {
       if (isClosingRef.current) return;
       isClosingRef.current = true;
-      const items = photo.items.map(({ food, amount, aiConfidence }) => ({ food, amount, aiConfidence, photoFileName: fileName }));
+      const items = photo.items.map(({ food, amount, aiConfidence }) => ({
+        food,
+        amount,
+        aiConfidence,
+        photoFileName: fileName,
+      }));
       isClosingRef.current = await logMeal({ date, slot, items, onUndo: () => addPhoto(photo) });
       if (isClosingRef.current) closeReview();
     },
