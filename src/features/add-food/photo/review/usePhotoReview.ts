@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { v7 as createUuid } from 'uuid';
 
 import { useToast } from '@/components';
+import { useLogMeal } from '@/components/food';
 
-import { useLogMeal } from '../../hooks/useLogMeal';
 import {
   getPhotoStage,
   type PendingPhoto,
