@@ -1,5 +1,9 @@
 import {
   addLocalDays,
+  calculateDailyTargets,
+  createMealPlan,
+  DAYS_PER_WEEK,
+  generateMealPlan,
   getProductId,
   getThreadId,
   listLocalDates,
@@ -13,7 +17,9 @@ import {
 import { millisecondsInDay, millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 
+import { loadStarterRecipes } from '../../functions/catalog/recipes/loadStarterRecipes';
 import { sendChatMessage } from '../../functions/src/chat/chatMessages';
+import { assignMealPlan } from '../../functions/src/clients/assignedPlansRouter';
 import { getCoachPlan, readCoach } from '../../functions/src/coaches/coachDocument';
 import type { ServerContext } from '../../functions/src/context';
 import { mirrorEntitlement } from '../../functions/src/subscriptions/mirrorEntitlement';
@@ -192,6 +198,22 @@ function createClientRecords(client: SampleClient, currentDate: LocalDate): Seed
   return [...createProfileRecords(profile, currentDate, startDate), ...diary];
 }
 
+/** The current week is left to the member's own plan. */
+function assignNextWeek(context: ServerContext, currentDate: LocalDate): Promise<void> {
+  const profile = createSampleProfile(currentDate);
+  const plan = generateMealPlan(
+    createMealPlan(addLocalDays(currentDate, DAYS_PER_WEEK)),
+    {
+      ...profile,
+      targets: calculateDailyTargets(profile, currentDate),
+      recipes: loadStarterRecipes(),
+    },
+    { seed: 1 },
+  );
+  const assignment = { memberId: TEST_LOGINS.member.uid, messageId: randomUUID(), plan };
+  return assignMealPlan(context, TEST_LOGINS.coach.uid, assignment);
+}
+
 export async function seedClients(context: ServerContext): Promise<void> {
   const { member, coach } = TEST_LOGINS;
   const currentDate = toLocalDate(context.services.clock.now());
@@ -213,4 +235,5 @@ export async function seedClients(context: ServerContext): Promise<void> {
   if (await hasSubscription(context, member.uid, formerCoachId)) return;
   await createSubscription(context, member.uid, formerCoachId, EXPIRED_SUBSCRIPTION);
   await createSubscription(context, member.uid, coach.uid, ACTIVE_SUBSCRIPTION);
+  await assignNextWeek(context, currentDate);
 }

@@ -13,6 +13,7 @@ import { z } from 'zod';
 
 import { sendChatMessage } from '../chat/chatMessages';
 import { readCoach } from '../coaches/coachDocument';
+import type { ServerContext } from '../context';
 import { documentIdSchema } from '../shared/documentId';
 import { enforceMemberRateLimit } from '../shared/rateLimit';
 import { queryActiveSubscriptions } from '../subscriptions/subscriptionDocument';
@@ -48,6 +49,28 @@ async function readAssignedPlan(
   return { coachId, coachName: coach.name, assignedAt, plan: JSON.parse(planJson) as MealPlan };
 }
 
+/** Replaces the coach's plan for that week and announces it in the chat, once per `messageId`. */
+export async function assignMealPlan(
+  context: ServerContext,
+  coachId: string,
+  { memberId, messageId, plan }: { memberId: string; messageId: string; plan: MealPlan },
+): Promise<void> {
+  const threadId = getThreadId(memberId, coachId);
+  const averageKcal = calculateAverageDailyKcal(plan);
+  const content = { type: 'mealPlan', weekStart: plan.date, averageKcal } as const;
+  const document: AssignedPlanDocument = {
+    planJson: JSON.stringify(plan),
+    assignedAt: context.services.clock.now(),
+  };
+  await sendChatMessage(
+    context,
+    { threadId, messageId, senderId: coachId, content },
+    (transaction) => {
+      transaction.set(getPlanReference(context.firestore, threadId, plan.date), document);
+    },
+  );
+}
+
 /** An assigned plan is stored apart from the member's records, so it never replaces their own. */
 export const assignedPlansRouter = createRouter({
   /** The week's plans from the caller's current coaches, newest first, each with its end of access. */
@@ -77,23 +100,12 @@ export const assignedPlansRouter = createRouter({
       return readAssignedPlan(ctx.firestore, memberId, ctx.caller.uid, weekStart);
     }),
 
-  /** Replaces the coach's plan for that week and announces it in the chat, once per `messageId`. */
   assign: coachProcedure
     .input(
       z.object({ memberId: documentIdSchema, messageId: z.uuid(), plan: assignablePlanSchema }),
     )
-    .mutation(async ({ ctx, input: { memberId, messageId, plan } }) => {
-      const senderId = ctx.caller.uid;
-      const threadId = getThreadId(memberId, senderId);
-      await enforceMemberRateLimit(ctx, senderId, ASSIGN_RATE_LIMIT);
-      const averageKcal = calculateAverageDailyKcal(plan);
-      const content = { type: 'mealPlan', weekStart: plan.date, averageKcal } as const;
-      const document: AssignedPlanDocument = {
-        planJson: JSON.stringify(plan),
-        assignedAt: ctx.services.clock.now(),
-      };
-      await sendChatMessage(ctx, { threadId, messageId, senderId, content }, (transaction) => {
-        transaction.set(getPlanReference(ctx.firestore, threadId, plan.date), document);
-      });
+    .mutation(async ({ ctx, input }) => {
+      await enforceMemberRateLimit(ctx, ctx.caller.uid, ASSIGN_RATE_LIMIT);
+      await assignMealPlan(ctx, ctx.caller.uid, input);
     }),
 });

@@ -65,3 +65,23 @@ export async function captureCoachReview({ openApp, capture }: ScenarioContext) 
   await pressButton(page, /^Decline$/);
   await capture(page, 'review-decline');
 }
+
+export async function captureClientMealPlan({ openApp, capture }: ScenarioContext) {
+  const page = await openApp({ user: TEST_LOGINS.coach });
+  await pressButton(page, 'Coach console');
+  await pressButton(page, 'Sofia Marin');
+  await pressButton(page, 'Plan meals');
+  await waitForText(page, 'Plan this week for');
+  await capture(page, 'meal-plan-empty');
+  await pressButton(page, 'Generate a week');
+  await capture(page, 'meal-plan');
+
+  await pressButton(page, /^Monday lunch/);
+  await pressButton(page, /^Replace/);
+  await page.getByRole('textbox', { name: 'Search all recipes' }).fill('butter chicken');
+  await pressButton(page, /chicken/i);
+  await waitForText(page, 'may not suit');
+  await capture(page, 'meal-plan-warning');
+  await pressButton(page, 'Assign to');
+  await capture(page, 'meal-plan-confirmation');
+}

@@ -73,7 +73,7 @@ export async function capturePurchase(context: ScenarioContext) {
 export async function captureChats(context: ScenarioContext) {
   const { capture } = context;
   const page = await context.openApp({ user: TEST_LOGINS.member });
-  await page.getByRole('button', { name: 'Your protein' }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'A new meal plan' }).scrollIntoViewIfNeeded();
   await capture(page, 'today');
   await selectTab(page, 'Connect');
   await pressButton(page, 'Chats');
@@ -91,4 +91,8 @@ export async function captureChats(context: ScenarioContext) {
   await pressButton(page, 'Plan and diary sharing');
   await waitForText(page, 'Cancel plan');
   await capture(page, 'subscriptions');
+  await pressButton(page, /^Back$/);
+  await pressButton(page, 'Your new meal plan');
+  await waitForText(page, 'From Priya N.');
+  await capture(page, 'assigned-plan');
 }
