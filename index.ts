@@ -1,6 +1,4 @@
-import { refreshInBackground } from '@/refreshInBackground';
-import { registerHourlyTask } from '@/services/backgroundTask/registerHourlyTask';
-import { createFitbitStepSource } from '@/services/steps/createFitbitStepSource';
+// Must be first: i18next needs Intl.PluralRules when it is initialised.
 import '@/polyfills';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -12,10 +10,13 @@ import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import { readEnvironment } from '@/environment';
+import { refreshInBackground } from '@/refreshInBackground';
 import { createApiClient } from '@/services/api/createApiClient';
 import type { AppServices } from '@/services/AppServices';
 import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
+import { registerHourlyTask } from '@/services/backgroundTask/registerHourlyTask';
 import { unavailableBilling } from '@/services/billing/unavailableBilling';
+import { createHermesTimeZone } from '@/services/clock/createHermesTimeZone';
 import { systemClock } from '@/services/clock/systemClock';
 import { createCrashlyticsReporter } from '@/services/crashReporter/createCrashlyticsReporter';
 import { expoFileStorage } from '@/services/fileStorage/expoFileStorage';
@@ -23,6 +24,7 @@ import { expoImageService } from '@/services/images/expoImageService';
 import { createNetInfoNetworkStatus } from '@/services/network/createNetInfoNetworkStatus';
 import { createPhotoHost } from '@/services/photos/PhotoHost';
 import { createExpoPushService } from '@/services/push/createExpoPushService';
+import { createFitbitStepSource } from '@/services/steps/createFitbitStepSource';
 import { healthConnectStepSource } from '@/services/steps/healthConnectStepSource';
 import { healthKitStepSource } from '@/services/steps/healthKitStepSource';
 
@@ -47,6 +49,7 @@ const services: AppServices = {
   photoHost: createPhotoHost(environment.functionsUrl),
   push: createExpoPushService(),
   storage: AsyncStorage,
+  timeZone: createHermesTimeZone(),
 };
 
 registerHourlyTask(() => refreshInBackground(services), services.crashReporter);

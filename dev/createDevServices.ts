@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { createApiClient } from '@/services/api/createApiClient';
 import type { AppServices } from '@/services/AppServices';
 import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
+import { createHermesTimeZone } from '@/services/clock/createHermesTimeZone';
 import { expoFileStorage } from '@/services/fileStorage/expoFileStorage';
 import { expoImageService } from '@/services/images/expoImageService';
 import { createNetInfoNetworkStatus } from '@/services/network/createNetInfoNetworkStatus';
@@ -20,7 +21,11 @@ import { createFakeServices } from './services/createFakeServices';
 
 /** Real adapters that need a phone but no custom native module. */
 function createPhoneServices(): Partial<AppServices> {
-  return { fileStorage: expoFileStorage, push: createExpoPushService() };
+  return {
+    fileStorage: expoFileStorage,
+    push: createExpoPushService(),
+    timeZone: createHermesTimeZone(),
+  };
 }
 
 /** Replacements for the stand-ins that only make sense in a browser. */

@@ -6,6 +6,7 @@ import { FakeCrashReporter } from './FakeCrashReporter';
 import { FakeImageService } from './FakeImageService';
 import { FakePushService } from './FakePushService';
 import { FakeStepSource } from './FakeStepSource';
+import { FakeTimeZone } from './FakeTimeZone';
 import { InMemoryFileStorage } from './InMemoryFileStorage';
 import { InMemoryKeyValueStorage } from './InMemoryKeyValueStorage';
 
@@ -25,5 +26,6 @@ export function createFakeServices() {
     network: new ObservableNetworkStatus(),
     push: new FakePushService(),
     storage: new InMemoryKeyValueStorage(),
+    timeZone: new FakeTimeZone(),
   };
 }

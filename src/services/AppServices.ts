@@ -2,6 +2,7 @@ import type { ApiClient } from './api/createApiClient';
 import type { AuthService } from './auth/AuthService';
 import type { Billing } from './billing/Billing';
 import type { Clock } from './clock/Clock';
+import type { TimeZone } from './clock/TimeZone';
 import type { CrashReporter } from './crashReporter/CrashReporter';
 import type { FileStorage } from './fileStorage/FileStorage';
 import type { ImageService } from './images/ImageService';
@@ -26,4 +27,5 @@ export interface AppServices {
   photoHost: PhotoHost;
   push: PushService;
   storage: KeyValueStorage;
+  timeZone: TimeZone;
 }

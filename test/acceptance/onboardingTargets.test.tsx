@@ -13,12 +13,13 @@ async function enterText(label: string, text: string) {
 }
 
 async function fillAboutStep(age: number) {
-  await renderApp({ user: await sharedBackend.createTestUser() });
+  const device = await renderApp({ user: await sharedBackend.createTestUser() });
   await enterText('Name', 'Meera');
   await press('radio', 'Female');
   await pickDateTime('Birth date', new Date(new Date().getFullYear() - age, 0, 1));
   await press('checkbox', /I agree/);
   await press('button', 'Continue');
+  return device;
 }
 
 async function fillBodyStep() {
@@ -50,6 +51,17 @@ it('shows 1,651 kcal on Today for female, 30, 165 cm, 70 kg, moderate, losing 0.
 
   expect(await screen.findByText('Hello, Meera')).toBeOnTheScreen();
   expect(await screen.findByLabelText('Calories: 0 of 1,651 kcal')).toBeOnTheScreen();
+});
+
+it('resumes with every answer after a restart in the middle of a step', async () => {
+  const device = await fillAboutStep(30);
+  await press('radio', 'kg and cm');
+  await enterText('Height', '165');
+  await device.launch();
+
+  expect(await screen.findByLabelText('Height')).toHaveDisplayValue('165');
+  await press('button', 'Back');
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Meera');
 });
 
 it('declines a member under 18', async () => {

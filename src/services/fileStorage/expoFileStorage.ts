@@ -11,16 +11,25 @@ function getDirectory(path: string): Directory {
   return new Directory(Paths.document, path);
 }
 
-/** Fills a temporary file and moves it to `path`. The system clears abandoned cache files. */
+/**
+ * Fills a temporary file and moves it to `path`. The move deletes the previous file first, so a kill
+ * can leave `path` absent but never partial. The system clears abandoned cache files.
+ */
 async function replaceFile(
   path: string,
   fill: (temporaryFile: File) => Promise<void> | void,
 ): Promise<void> {
   const temporaryFile = new File(Paths.cache, createUuid());
-  await fill(temporaryFile);
   const file = getFile(path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  await temporaryFile.move(file, { overwrite: true });
+  try {
+    await fill(temporaryFile);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    await temporaryFile.move(file, { overwrite: true });
+  } catch (error) {
+    // On a full device, a partial file would hold the space that the diary needs.
+    if (temporaryFile.exists) temporaryFile.delete();
+    throw error;
+  }
 }
 
 export const expoFileStorage: FileStorage = {

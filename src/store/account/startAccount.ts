@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import type { AppServices } from '@/services/AppServices';
 
+import { refreshTimeZone } from '../calendar/refreshTimeZone';
 import { trackCurrentDate } from '../calendar/trackCurrentDate';
 import { serverApi } from '../server/serverApi';
 import type { Account } from './openAccount';
@@ -11,6 +12,7 @@ import { signOutAccount } from './signOutAccount';
 /** Connects an open account to the app's life cycle. Returns a function that disconnects it. */
 export function startAccount(account: Account, services: AppServices): () => void {
   const { store, scheduler } = account;
+  void refreshTimeZone(account, services.timeZone);
   const stopTrackingDate = trackCurrentDate(store, services.clock);
 
   const stopListening = setupListeners(store.dispatch, (dispatch, queryEvents) => {
@@ -20,6 +22,7 @@ export function startAccount(account: Account, services: AppServices): () => voi
     });
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'inactive') return;
+      if (appState === 'active') void refreshTimeZone(account, services.timeZone);
       dispatch(appState === 'active' ? queryEvents.onFocus() : queryEvents.onFocusLost());
       void scheduler.sync();
     });

@@ -17,6 +17,10 @@ module.exports = class NativeEnvironment extends ReactNativeEnvironment {
       TextDecoder,
       structuredClone,
     };
+    // A test's `process.env` is a copy, so assigning `TZ` there changes nothing.
+    this.global.setProcessTimeZone = (timeZone) => {
+      process.env.TZ = timeZone;
+    };
     this.global.setTimeout = (...timerArguments) => {
       const timer = setTimeout(...timerArguments);
       this.#timers.add(timer);

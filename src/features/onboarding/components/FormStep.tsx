@@ -5,7 +5,7 @@ import {
   goalSectionSchema,
   type ProfileDraft,
 } from '@sorrel/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -34,16 +34,32 @@ const STEP_FORMS = {
 interface FormStepProps {
   step: Exclude<OnboardingStep, 'targets'>;
   draft: ProfileDraft;
-  /** Receives the unvalidated values, so that going back loses nothing. */
-  onBack: (values: ProfileDraft) => void;
+  /** Receives the unvalidated values, so that going back or a restart loses nothing. */
+  onChange: (values: ProfileDraft) => void;
+  onBack: () => void;
   onContinue: (values: ProfileDraft) => void;
 }
 
-export function FormStep({ step, draft, onBack, onContinue }: FormStepProps): ReactElement {
+export function FormStep({
+  step,
+  draft,
+  onChange,
+  onBack,
+  onContinue,
+}: FormStepProps): ReactElement {
   const { t } = useTranslation(['common', 'onboarding']);
   const showToast = useToast();
   const { createSchema, fieldGroups } = STEP_FORMS[step];
   const form = useProfileForm(createSchema(useCurrentDate()), draft);
+  useEffect(
+    // The form mutates its values, and the store freezes what it receives.
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => onChange(structuredClone(values)),
+      }),
+    [form, onChange],
+  );
 
   /** The checkbox takes no focus, and on a small phone its error is scrolled out of view. */
   function reportMissingConsent(errors: FieldErrors<ProfileDraft>): void {
@@ -55,7 +71,7 @@ export function FormStep({ step, draft, onBack, onContinue }: FormStepProps): Re
   return (
     <StepLayout
       step={step}
-      onBack={() => onBack(form.getValues())}
+      onBack={onBack}
       footer={
         <Button
           label={t('actions.continue')}

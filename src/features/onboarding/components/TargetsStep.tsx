@@ -11,9 +11,10 @@ import { StepLayout } from './StepLayout';
 interface TargetsStepProps {
   profile: ProfileFields;
   onBack: () => void;
+  onSaved: () => void;
 }
 
-export function TargetsStep({ profile, onBack }: TargetsStepProps): ReactElement {
+export function TargetsStep({ profile, onBack, onSaved }: TargetsStepProps): ReactElement {
   const { t } = useTranslation('onboarding');
   const currentDate = useCurrentDate();
   const actions = useRecordActions();
@@ -27,6 +28,7 @@ export function TargetsStep({ profile, onBack }: TargetsStepProps): ReactElement
       currentDate,
     );
     await actions.saveProfile(profile, calculateDailyTargets(profile, currentDate));
+    onSaved();
   }
 
   return (

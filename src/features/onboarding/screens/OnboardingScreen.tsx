@@ -1,28 +1,20 @@
-import { METRIC_UNITS, type ProfileDraft, profileFieldsSchema, US_UNITS } from '@sorrel/domain';
-import { type ReactElement, useState } from 'react';
+import { type ProfileDraft, profileFieldsSchema } from '@sorrel/domain';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components';
-import { usesUsUnits } from '@/locales/deviceLocale';
-import { useSignOut } from '@/store';
+import { useDeviceState, useSignOut } from '@/store';
 
 import { FormStep } from '../components/FormStep';
 import { TargetsStep } from '../components/TargetsStep';
-import { ONBOARDING_STEPS, type OnboardingStep } from '../steps';
+import { onboardingProgress } from '../onboardingProgress';
+import { ONBOARDING_STEPS } from '../steps';
 
-const INITIAL_DRAFT: ProfileDraft = {
-  units: usesUsUnits ? US_UNITS : METRIC_UNITS,
-  weeklyRateKg: 0.5,
-  cuisines: [],
-  restrictions: [],
-};
-
-export function OnboardingScreen(): ReactElement {
+export function OnboardingScreen(): ReactElement | null {
   const { t } = useTranslation('onboarding');
   const confirm = useConfirm();
   const signOut = useSignOut();
-  const [step, setStep] = useState<OnboardingStep>('about');
-  const [draft, setDraft] = useState(INITIAL_DRAFT);
+  const [{ step, draft }, setProgress, isLoaded] = useDeviceState(onboardingProgress);
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirm({
@@ -34,23 +26,37 @@ export function OnboardingScreen(): ReactElement {
     if (isConfirmed) await signOut();
   }
 
-  function changeStep(stepOffset: 1 | -1, values?: ProfileDraft): void {
-    setDraft({ ...draft, ...values });
+  function updateDraft(values: ProfileDraft): void {
+    setProgress((progress) => ({ ...progress, draft: { ...progress.draft, ...values } }));
+  }
+
+  function changeStep(stepOffset: 1 | -1): void {
     const nextStep = ONBOARDING_STEPS[ONBOARDING_STEPS.indexOf(step) + stepOffset];
-    if (nextStep) setStep(nextStep);
+    if (nextStep) setProgress((progress) => ({ ...progress, step: nextStep }));
     else void confirmSignOut();
   }
 
+  if (!isLoaded) return null;
   if (step === 'targets') {
-    return <TargetsStep profile={profileFieldsSchema.parse(draft)} onBack={() => changeStep(-1)} />;
+    return (
+      <TargetsStep
+        profile={profileFieldsSchema.parse(draft)}
+        onBack={() => changeStep(-1)}
+        onSaved={() => setProgress(onboardingProgress.defaultValue)}
+      />
+    );
   }
   return (
     <FormStep
       key={step}
       step={step}
       draft={draft}
-      onBack={(values) => changeStep(-1, values)}
-      onContinue={(values) => changeStep(1, values)}
+      onChange={updateDraft}
+      onBack={() => changeStep(-1)}
+      onContinue={(values) => {
+        updateDraft(values);
+        changeStep(1);
+      }}
     />
   );
 }

@@ -22,6 +22,8 @@ import {
 } from '../../../../test/support/sync/syncFixtures';
 import { TodayScreen } from './TodayScreen';
 
+declare function setProcessTimeZone(timeZone: string): void;
+
 const DAY_MS = 86_400_000;
 
 async function renderToday(lunchGrams?: number, profileFields?: Partial<ProfileFields>) {
@@ -176,4 +178,21 @@ test('a new day begins empty and the previous day stays reachable', async () => 
   await press(/meals logged$/);
   expect(screen.getByText('Yesterday')).toBeOnTheScreen();
   expect(screen.getByText('Lunch · 130 kcal')).toBeOnTheScreen();
+});
+
+describe('a change of time zone', () => {
+  const initialTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  afterEach(() => setProcessTimeZone(initialTimeZone));
+
+  test('moves the current date and leaves a logged meal on its date', async () => {
+    setProcessTimeZone('America/New_York');
+    const { phone, clock } = await renderToday(100);
+    setProcessTimeZone('Pacific/Auckland');
+    act(() => trackCurrentDate(phone.account.store, clock)());
+    expect(screen.getByText('Add your first meal')).toBeOnTheScreen();
+
+    await press(/meals logged$/);
+    expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+    expect(screen.getByText('Lunch · 130 kcal')).toBeOnTheScreen();
+  });
 });
