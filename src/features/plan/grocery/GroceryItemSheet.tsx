@@ -30,6 +30,7 @@ import { useRecordActions } from '@/store';
 
 import { getDisplayAmount, useUnitSystem } from './formatGroceries';
 import type { GroceryRecord } from './useGroceryList';
+import { useMarkItemDeleted } from './useIsListOutdated';
 
 const QUANTITY_LIMITS = { min: 0.01, max: MAX_GROCERY_QUANTITY };
 
@@ -55,6 +56,7 @@ function GroceryItemForm({
   const { t } = useTranslation(['grocery', 'common']);
   const actions = useRecordActions();
   const showToast = useToast();
+  const markItemDeleted = useMarkItemDeleted();
   const item: GroceryItem = record?.data ?? {
     date: weekStart,
     name: '',
@@ -95,6 +97,7 @@ function GroceryItemForm({
   }
 
   async function deleteItem(deletedRecord: GroceryRecord): Promise<void> {
+    markItemDeleted(deletedRecord.id);
     const onUndo = await actions.deleteRecord(deletedRecord);
     showToast({ message: t('deleted', { name: item.name }), onUndo });
     onClose();

@@ -1,13 +1,8 @@
-import {
-  calculateAdditionalAmount,
-  generateGroceryList,
-  isManualGroceryItem,
-  type MealPlan,
-} from '@sorrel/domain';
+import { calculateAdditionalAmount, type MealPlan } from '@sorrel/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,14 +22,7 @@ import { GroceryItemSheet } from './GroceryItemSheet';
 import { GroceryList } from './GroceryList';
 import { isPantryItem } from './groceryRows';
 import { type GroceryRecord, useGroceryList } from './useGroceryList';
-
-/** A planned item that the member deleted is missing too, so only a changed amount counts. */
-function isListOutdated(plan: MealPlan, records: readonly GroceryRecord[]): boolean {
-  const { entriesToSave, entriesToRemove } = generateGroceryList(plan, records);
-  if (records.every(({ data }) => isManualGroceryItem(data))) return entriesToSave.length > 0;
-  const recordIds = new Set(records.map(({ id }) => id));
-  return entriesToRemove.length > 0 || entriesToSave.some(({ id }) => recordIds.has(id));
-}
+import { useIsListOutdated } from './useIsListOutdated';
 
 function BasketProgress({
   records,
@@ -78,7 +66,7 @@ export function GroceryPane({ plan, onOpenMeals }: GroceryPaneProps): ReactEleme
   const { records, isLoading, regenerate } = useGroceryList(plan);
   const [editor, setEditor] = useState<{ recordId?: string }>();
   const editItem = useCallback(({ id }: GroceryRecord) => setEditor({ recordId: id }), []);
-  const isOutdated = useMemo(() => isListOutdated(plan, records), [plan, records]);
+  const isOutdated = useIsListOutdated(plan, records);
   const hasMeals = plan.meals.length > 0;
 
   return (

@@ -1,0 +1,152 @@
+import type { MealPlan, PlannerContext } from '@sorrel/domain';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Dimensions } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import {
+  createTestIngredient,
+  createTestMeal,
+  createTestPlan,
+  createTestRecipe,
+  TEST_WEEK_START,
+} from '../../../test/support/recipeFixtures';
+import { renderComponent } from '../../../test/support/renderComponent';
+import { calculateGridMetrics } from './grid/gridGeometry';
+import { MealPlanEditor } from './MealPlanEditor';
+
+const MONDAY_LUNCH_INDEX = 1;
+const soup = createTestRecipe({ id: 'soup', title: 'Soup' });
+const stew = createTestRecipe();
+const curry = createTestRecipe({ id: 'curry', title: 'Curry' });
+const steak = createTestRecipe({
+  id: 'steak',
+  title: 'Steak',
+  ingredients: [createTestIngredient('Sirloin', 500, { dietTags: ['beef'] })],
+});
+const context: PlannerContext = {
+  recipes: [soup, stew, curry, steak],
+  targets: { kcalTarget: 2000, proteinG: 100 },
+  cuisines: [],
+  restrictions: ['vegetarian'],
+};
+
+function StatefulEditor({
+  initialPlan,
+  isReadOnly,
+}: {
+  initialPlan: MealPlan;
+  isReadOnly?: boolean;
+}) {
+  const [plan, setPlan] = useState(initialPlan);
+  return (
+    <MealPlanEditor
+      plan={plan}
+      onChange={setPlan}
+      context={context}
+      currentDate={TEST_WEEK_START}
+      isReadOnly={isReadOnly}
+    />
+  );
+}
+
+function renderEditor(isReadOnly?: boolean) {
+  const meals = [
+    createTestMeal({ slot: 'lunch', recipe: soup }),
+    createTestMeal({ date: '2027-01-05', recipe: stew }),
+  ];
+  renderComponent(<StatefulEditor initialPlan={createTestPlan(meals)} isReadOnly={isReadOnly} />);
+}
+
+async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function dragMondayLunch(columnCount: number, rowCount: number, endState: State = State.END) {
+  const { width, fontScale } = Dimensions.get('window');
+  const { columnWidth, rowHeight } = calculateGridMetrics(width, fontScale);
+  await act(async () => {
+    fireGestureHandler(getByGestureTestId(`meal-drag-${MONDAY_LUNCH_INDEX}`), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { translationX: columnCount * columnWidth, translationY: rowCount * rowHeight },
+      { state: endState },
+    ]);
+    await Promise.resolve();
+  });
+}
+
+test('dragging a meal onto another swaps them', async () => {
+  renderEditor();
+  await dragMondayLunch(1, 1);
+  expect(await screen.findByLabelText('Tuesday dinner: Soup')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Monday lunch: Stew')).toBeOnTheScreen();
+});
+
+test('dragging a meal to an empty slot moves it and its calories', async () => {
+  renderEditor();
+  await dragMondayLunch(0, 2);
+  expect(await screen.findByLabelText('Wednesday, 500 kcal')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Add Monday lunch')).toBeOnTheScreen();
+});
+
+test.each([
+  ['is cancelled', 1, State.CANCELLED],
+  ['ends outside the grid', -2, State.END],
+])('a drag that %s changes nothing', async (_, rowCount, endState) => {
+  renderEditor();
+  await dragMondayLunch(1, rowCount, endState);
+  expect(screen.getByLabelText('Monday lunch: Soup')).toBeOnTheScreen();
+});
+
+test('"Move to…" swaps meals without a gesture', async () => {
+  renderEditor();
+  await press('Monday lunch: Soup');
+  await press('Move to…');
+  await press('Dinner', 'radio');
+  await press('Tuesday dinner, Stew');
+  expect(await screen.findByLabelText('Monday lunch: Stew')).toBeOnTheScreen();
+});
+
+test('changing the servings updates the day total', async () => {
+  renderEditor();
+  await press('Monday lunch: Soup');
+  await press('Increase amount of Soup');
+  expect(await screen.findByText('Day total 625 of 2,000 kcal')).toBeOnTheScreen();
+});
+
+test('suggestions leave out a recipe that breaks a restriction', async () => {
+  renderEditor();
+  await press('Add Friday dinner');
+  expect(await screen.findByText('Curry')).toBeOnTheScreen();
+  expect(screen.queryByText('Steak')).not.toBeOnTheScreen();
+});
+
+test('a searched recipe that breaks a restriction is planned with a warning', async () => {
+  renderEditor();
+  await press('Add Friday dinner');
+  fireEvent.changeText(await screen.findByLabelText('Search all recipes'), 'steak');
+  await press(/^Steak/);
+  await press('Friday dinner: Steak, Check your restrictions');
+  expect(await screen.findByText('Vegetarian: contains sirloin.')).toBeOnTheScreen();
+});
+
+test('regenerating a day keeps its locked meal', async () => {
+  renderEditor();
+  await press('Monday lunch: Soup');
+  await press(/Lock this meal/, 'switch');
+  await press('Close');
+  await press(/^Monday, /);
+  await press('Regenerate this day');
+  expect(await screen.findByLabelText(/^Monday dinner: /)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Monday lunch: Soup, Locked')).toBeOnTheScreen();
+});
+
+test('a read-only plan offers no edits', async () => {
+  renderEditor(true);
+  expect(screen.queryByLabelText('Add Friday dinner')).not.toBeOnTheScreen();
+  await press('Monday lunch: Soup');
+  expect(await screen.findByText('1 serving')).toBeOnTheScreen();
+  expect(screen.queryByText('Replace')).not.toBeOnTheScreen();
+});

@@ -1,0 +1,44 @@
+import { generateGroceryList } from '@sorrel/domain';
+
+import {
+  createTestIngredient,
+  createTestMeal,
+  createTestPlan,
+  createTestRecipe,
+  TEST_WEEK_START,
+} from '../../../../test/support/recipeFixtures';
+import { listGroceryRows } from './groceryRows';
+
+const ingredients = [
+  createTestIngredient('Cumin', 5, { aisle: 'spices' }),
+  createTestIngredient('Tea', 50, { aisle: 'drinks' }),
+];
+const entries = generateGroceryList(
+  createTestPlan([createTestMeal({ recipe: createTestRecipe({ ingredients }) })]),
+  [],
+).entriesToSave;
+
+function listLabels(...parameters: Parameters<typeof listGroceryRows>) {
+  return listGroceryRows(...parameters).flatMap((row) => {
+    if (row.kind === 'aisle') return [];
+    return row.kind === 'item' ? row.entry.data.name : 'pantry';
+  });
+}
+
+test('pantry staples collapse into the last row', () => {
+  expect(listLabels(entries, false)).toEqual(['Tea', 'pantry']);
+});
+
+test('expanded pantry staples follow every other aisle', () => {
+  expect(listLabels(entries, true)).toEqual(['Tea', 'pantry', 'Cumin']);
+});
+
+test('a spice that was added by hand is never collapsed', () => {
+  const data = {
+    date: TEST_WEEK_START,
+    name: 'Saffron',
+    aisle: 'spices',
+    isChecked: false,
+  } as const;
+  expect(listLabels([{ id: 'saffron', data }], false)).toEqual(['Saffron']);
+});

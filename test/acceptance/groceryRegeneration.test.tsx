@@ -1,0 +1,92 @@
+import {
+  createMealPlan,
+  DAYS_PER_WEEK,
+  listLocalDates,
+  replaceMeals,
+  toLocalDate,
+} from '@sorrel/domain';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import { createOnboardedMember } from '../support/onboardedMember';
+import { createTestIngredient, createTestMeal, createTestRecipe } from '../support/recipeFixtures';
+import { renderApp } from '../support/renderApp';
+import { sharedBackend } from '../support/sharedBackend';
+
+const recipe = createTestRecipe({
+  ingredients: [
+    createTestIngredient('Onions', 110, { unit: { name: 'piece', grams: 110 } }),
+    createTestIngredient('Rice', 100, { aisle: 'grains_pulses' }),
+    createTestIngredient('Tomatoes', 200),
+  ],
+});
+
+async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+function findItem(name: string, checked: boolean) {
+  return screen.findByRole('checkbox', { name, checked });
+}
+
+async function openGroceryList() {
+  const emptyPlan = createMealPlan(toLocalDate(sharedBackend.services.clock.now()));
+  const meals = listLocalDates(emptyPlan.date, DAYS_PER_WEEK).map((date) =>
+    createTestMeal({ date, recipe }),
+  );
+  const records = [
+    { type: 'mealPlan' as const, id: emptyPlan.date, data: replaceMeals(emptyPlan, meals) },
+  ];
+  await renderApp({ user: await createOnboardedMember(sharedBackend, { records }) });
+  await press('Plan', 'tab');
+  await screen.findByRole('button', { name: 'Monday dinner: Stew' });
+  await press('Generate grocery list');
+}
+
+test('regenerating keeps two ticks and sums the quantities of seven days', async () => {
+  await openGroceryList();
+  fireEvent.press(await findItem('Onions, 7', false));
+  fireEvent.press(await findItem('Rice, 700 g', false));
+  await findItem('Rice, 700 g', true);
+
+  await press('Regenerate the list');
+  await screen.findByText('Your list matches your plan');
+  expect(await findItem('Onions, 7', true)).toBeOnTheScreen();
+
+  await press('Meals', 'tab');
+  await press('Week options');
+  await press('Increase household size');
+  await screen.findByLabelText('household size, 2');
+  await press('Close');
+  await press('Generate grocery list');
+
+  expect(await findItem('Onions, 14, 7 more', true)).toBeOnTheScreen();
+  expect(await findItem('Rice, 1.4 kg, 700 g more', true)).toBeOnTheScreen();
+  expect(await findItem('Tomatoes, 2.8 kg', false)).toBeOnTheScreen();
+  expect(screen.getAllByRole('checkbox')).toHaveLength(3);
+});
+
+test('added, edited and deleted items are shared as text', async () => {
+  const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await openGroceryList();
+
+  await press('Add an item');
+  fireEvent.changeText(await screen.findByLabelText('Item'), ' Kitchen roll ');
+  await press('Add');
+  await findItem('Kitchen roll', false);
+  await press('Edit Tomatoes');
+  await screen.findByDisplayValue('Tomatoes');
+  fireEvent.changeText(screen.getByLabelText('Amount'), '1,5');
+  await press('Save');
+  fireEvent.press(await findItem('Tomatoes, 1.5 kg', false));
+  await press('Edit Rice');
+  await press('Delete');
+  await screen.findByText('Rice deleted');
+  await press('Share the list');
+
+  await waitFor(() => expect(shareSpy).toHaveBeenCalledTimes(1));
+  expect(shareSpy.mock.calls[0]?.[0].message).toMatch(
+    /^Groceries, .+\n\nFruit and vegetables\n☐ Onions, 7\n☑ Tomatoes, 1.5 kg\n\nOther\n☐ Kitchen roll$/,
+  );
+  expect(screen.queryByText('Update the list')).not.toBeOnTheScreen();
+});

@@ -1,0 +1,53 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createOnboardedMember } from '../support/onboardedMember';
+import { createTestIngredient, createTestRecipe } from '../support/recipeFixtures';
+import { renderApp } from '../support/renderApp';
+import { sharedBackend } from '../support/sharedBackend';
+
+async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+test('one tap plans the week, and one tap on Today logs the planned meal offline', async () => {
+  const device = await renderApp({ user: await createOnboardedMember(sharedBackend) });
+  await press('Plan', 'tab');
+  await press('Plan my week');
+  await screen.findByText('Your week is ready');
+  expect(screen.getAllByLabelText(/day (breakfast|lunch|dinner|snack): /)).toHaveLength(28);
+
+  device.setOnline(false);
+  await press('Today', 'tab');
+  const [breakfastButton] = await screen.findAllByText('Log');
+  fireEvent.press(breakfastButton!);
+
+  expect(await screen.findByText(/^Breakfast · \d+ kcal$/)).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Planned · /)).toHaveLength(3);
+});
+
+test('a 400 kcal recipe that is logged, then edited to 550 kcal, stays 400 kcal in the diary', async () => {
+  const recipe = createTestRecipe({ ingredients: [createTestIngredient('Lentils', 400)] });
+  const records = [{ type: 'ownRecipe' as const, id: recipe.id, data: recipe }];
+  await renderApp({ user: await createOnboardedMember(sharedBackend, { records }) });
+  await press('Plan', 'tab');
+  await press('Browse recipes');
+  await press(/^Stew/);
+  await press('Log');
+  await press(/^Log to /);
+
+  await press('Edit recipe');
+  await press(/^Lentils/);
+  fireEvent.changeText(await screen.findByDisplayValue('400'), '550');
+  await press('Done');
+  await press('Save recipe');
+  await screen.findByText('Recipe saved');
+  expect(await screen.findByText('550')).toBeOnTheScreen();
+  await press('Back');
+  await screen.findByText(/^550 kcal · /);
+  await press('Back');
+  await press('Today', 'tab');
+
+  expect(
+    await screen.findByRole('button', { name: 'Stew, 1 serving, 400 kcal' }),
+  ).toBeOnTheScreen();
+});
