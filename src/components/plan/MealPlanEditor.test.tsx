@@ -135,7 +135,7 @@ test('a searched recipe that breaks a restriction is planned with a warning', as
 test('regenerating a day keeps its locked meal', async () => {
   renderEditor();
   await press('Monday lunch: Soup');
-  await press(/Lock this meal/, 'switch');
+  fireEvent(await screen.findByLabelText('Lock this meal'), 'valueChange', true);
   await press('Close');
   await press(/^Monday, /);
   await press('Regenerate this day');

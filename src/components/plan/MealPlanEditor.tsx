@@ -1,4 +1,5 @@
 import {
+  calculateBatchServings,
   findMeal,
   generateMealPlan,
   listPlanDays,
@@ -37,7 +38,8 @@ interface MealPlanEditorProps {
   currentDate: LocalDate;
   /** `message` describes a change that deserves an Undo toast. */
   onChange: (plan: MealPlan, message?: string) => void;
-  onOpenRecipe?: (recipe: Recipe) => void;
+  /** `servings` is how much the household cooks of `recipe` at once. */
+  onOpenRecipe?: (recipe: Recipe, servings: number) => void;
   isReadOnly?: boolean;
 }
 
@@ -131,7 +133,11 @@ export function MealPlanEditor({
         onChange={(nextMeal) => onChange(setMeal(plan, nextMeal))}
         onOpenSheet={(name, mealPosition) => setSheet({ name, position: mealPosition })}
         onRemove={deleteMeal}
-        onOpenRecipe={onOpenRecipe}
+        onOpenRecipe={
+          position &&
+          onOpenRecipe &&
+          ((recipe) => onOpenRecipe(recipe, calculateBatchServings(plan, position, recipe)))
+        }
       />
       <ReplaceSheet
         position={sheet?.name === 'replace' ? position : undefined}

@@ -29,7 +29,7 @@ export const plan = {
   },
   notices: {
     proteinShortfall:
-      'This week averages {{planned}} of protein a day, short of your {{target}} target. Replacing a meal or adding a protein-rich recipe can close the gap.',
+      'These days average {{planned}} of protein, short of the {{target}} target. A protein-rich swap can close the gap.',
     restrictions_one: 'One meal may not suit the restrictions in the profile. It’s marked below.',
     restrictions_other:
       '{{count}} meals may not suit the restrictions in the profile. They’re marked below.',

@@ -33,6 +33,8 @@ export const recipes = {
     notCountedNote_one: 'One ingredient has no nutrition data and isn’t counted.',
     notCountedNote_other: '{{count}} ingredients have no nutrition data and aren’t counted.',
     scaledNote: 'Any amounts in the steps are for {{servings}}.',
+    planOutdated:
+      'Your plan and groceries have an earlier version of this recipe. Add it to the plan again to use this one.',
     disclaimer: 'Sorrel checks ingredients, not certification or cross-contact.',
     save: 'Save recipe',
     unsave: 'Remove from saved',

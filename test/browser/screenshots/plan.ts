@@ -99,13 +99,16 @@ export async function captureGroceries({
   await capture(page, 'grocery-outdated');
   await pressButton(page, 'Update the list');
   await capture(page, 'grocery-more');
+  await page.getByText(/^List updated/).waitFor({ state: 'hidden' });
   await pressButton(page, 'Add an item');
   await page.getByLabel('Item', { exact: true }).fill('Kitchen roll');
   await capture(page, 'grocery-add');
   await pressButton(page, /^Add$/);
   await waitForText(page, 'Kitchen roll added');
-  await page.getByText('Add an item').waitFor({ state: 'hidden' });
+  await page.getByText('Kitchen roll added').waitFor({ state: 'hidden' });
   await page.mouse.move(160, 350);
   await page.mouse.wheel(0, 10_000);
+  await pressButton(page, /^Check your pantry/);
+  await page.mouse.wheel(0, 300);
   await capture(page, 'grocery-pantry');
 }

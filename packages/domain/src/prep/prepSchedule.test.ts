@@ -6,7 +6,7 @@ import {
 } from '../../../../test/support/recipeFixtures';
 import { addLocalDays } from '../dates';
 import type { Recipe } from '../recipes';
-import { createPrepSchedule, listLeftoverPositions } from './prepSchedule';
+import { calculateBatchServings, createPrepSchedule, listLeftoverPositions } from './prepSchedule';
 
 function createDinnerPlan(fields: Partial<Recipe>, dayIndexes: number[], householdSize = 1) {
   const recipe = createTestRecipe(fields);
@@ -49,4 +49,14 @@ it('marks every meal of a batch but the first as leftovers', () => {
   expect(listLeftoverPositions(createDinnerPlan({ storage: 'fridge' }, [0, 2, 6]))).toEqual([
     { date: '2027-01-06', slot: 'dinner' },
   ]);
+});
+
+it.each([
+  ['2027-01-05', 4],
+  ['2027-01-10', 2],
+])('sizes the batch of the dinner on %s as %d household servings', (date, expectedServings) => {
+  const plan = createDinnerPlan({ storage: 'fridge' }, [0, 1, 6], 2);
+  expect(calculateBatchServings(plan, { date, slot: 'dinner' }, createTestRecipe())).toBe(
+    expectedServings,
+  );
 });

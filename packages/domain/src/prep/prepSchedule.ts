@@ -87,3 +87,17 @@ export function listLeftoverPositions(plan: MealPlan): MealPosition[] {
     )
     .map(({ date, slot }) => ({ date, slot }));
 }
+
+/** Returns the household servings of the batch that the meal at `position` takes `recipe` from. */
+export function calculateBatchServings(
+  plan: MealPlan,
+  position: MealPosition,
+  recipe: Recipe,
+): number {
+  const batch = listCookingBatches(plan).find(
+    (candidate) =>
+      candidate.recipe.id === recipe.id &&
+      candidate.portions.some((portion) => isSamePosition(portion, position)),
+  );
+  return batch?.servings ?? recipe.servings;
+}

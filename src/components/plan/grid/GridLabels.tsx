@@ -1,7 +1,7 @@
 import { type LocalDate, MEAL_SLOTS, type PlanDay } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { Text, Touchable } from '@/components';
@@ -13,17 +13,22 @@ import { COLUMN_COUNT, type GridMetrics, TILE_HEIGHT } from './gridGeometry';
 interface SlotHeaderProps {
   scrollOffset: SharedValue<number>;
   metrics: GridMetrics;
+  onLayout: ViewProps['onLayout'];
 }
 
 /** Stays above the rows and follows their horizontal offset. Each cell names its own slot. */
-export function SlotHeader({ scrollOffset, metrics }: SlotHeaderProps): ReactElement {
+export function SlotHeader({ scrollOffset, metrics, onLayout }: SlotHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: -scrollOffset.get() }],
   }));
   return (
-    <View aria-hidden style={[styles.header, { paddingLeft: metrics.dayColumnWidth }]}>
+    <View
+      aria-hidden
+      onLayout={onLayout}
+      style={[styles.header, { paddingLeft: metrics.dayColumnWidth }]}
+    >
       <View style={styles.clip}>
         <Animated.View
           style={[styles.slots, { width: metrics.columnWidth * COLUMN_COUNT }, offsetStyle]}

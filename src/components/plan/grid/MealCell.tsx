@@ -53,7 +53,7 @@ export function MealCell({ cell, isReadOnly, onPress }: MealCellProps): ReactEle
       delayLongPress={DRAG_DELAY_MS}
       style={styles.meal}
     >
-      <View>
+      <View style={styles.picture}>
         <FoodTile illustration={meal.recipe.illustration} size={TILE_HEIGHT} style={styles.tile} />
         {isLeftover && (
           <View style={[styles.marker, styles.leftovers]}>
@@ -78,6 +78,8 @@ export function MealCell({ cell, isReadOnly, onPress }: MealCellProps): ReactEle
 
 const useStyles = createStyles(({ colors }) => ({
   meal: { gap: spacing.xs },
+  // The cell takes every touch, so that the image cannot start a drag of its own.
+  picture: { pointerEvents: 'none' },
   tile: { width: '100%', borderRadius: radius.button },
   empty: {
     height: TILE_HEIGHT,

@@ -45,12 +45,13 @@ export function MealGrid({
   const { width, fontScale } = useWindowDimensions();
   const bottomInset = useBottomInset();
   const metrics = calculateGridMetrics(width, fontScale);
-  const [gridTop, setGridTop] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [slotHeaderHeight, setSlotHeaderHeight] = useState(0);
   const horizontalAxis = useScrollAxis('x');
   const verticalAxis = useScrollAxis('y');
   const drag = useMealDrag({
     metrics,
-    gridTop,
+    gridTop: headerHeight + slotHeaderHeight,
     horizontalAxis,
     verticalAxis,
     onDrop(sourceIndex, targetIndex) {
@@ -71,9 +72,18 @@ export function MealGrid({
         stickyHeaderIndices={STICKY_HEADER_INDICES}
         contentContainerStyle={{ paddingBottom: bottomInset + spacing.md }}
       >
-        <View style={styles.gutters}>{header}</View>
-        <SlotHeader scrollOffset={horizontalAxis.offset} metrics={metrics} />
-        <View style={styles.rows} onLayout={(event) => setGridTop(event.nativeEvent.layout.y)}>
+        <View
+          style={styles.gutters}
+          onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+        >
+          {header}
+        </View>
+        <SlotHeader
+          scrollOffset={horizontalAxis.offset}
+          metrics={metrics}
+          onLayout={(event) => setSlotHeaderHeight(event.nativeEvent.layout.height)}
+        />
+        <View style={styles.rows}>
           <DayColumn days={days} currentDate={currentDate} metrics={metrics} onPress={onPressDay} />
           <Animated.ScrollView
             {...horizontalAxis.scrollViewProps}

@@ -83,7 +83,7 @@ export function MealsPane({
         currentDate={currentDate}
         isReadOnly={isReadOnly}
         onChange={onChange}
-        onOpenRecipe={(recipe) => navigation.navigate('Recipe', { recipe })}
+        onOpenRecipe={(recipe, servings) => navigation.navigate('Recipe', { recipe, servings })}
       />
       <WeekOptionsSheet
         isOpen={isMenuOpen}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
+  calculateBatchServings,
   calculateMealNutrients,
   findMeal,
   getWeekStart,
@@ -35,7 +36,12 @@ export function PlannedMeal({ date, slot, hasEntries }: PlannedMealProps): React
     <Row style={styles.container}>
       <Touchable
         style={styles.meal}
-        onPress={() => navigation.navigate('Recipe', { recipe: meal.recipe })}
+        onPress={() =>
+          navigation.navigate('Recipe', {
+            recipe: meal.recipe,
+            servings: calculateBatchServings(plan, meal, meal.recipe),
+          })
+        }
       >
         <FoodTile illustration={meal.recipe.illustration} size={40} />
         <Column flex={1} gap="none">

@@ -25,6 +25,7 @@ import {
   Sheet,
   useToast,
 } from '@/components';
+import { useAfterSheetOpens } from '@/components/overlays/useAfterSheetOpens';
 import { formatShoppingUnit } from '@/components/recipes';
 import { useRecordActions } from '@/store';
 
@@ -64,7 +65,7 @@ function GroceryItemForm({
     isChecked: false,
   };
   const shownAmount = getDisplayAmount(item, useUnitSystem());
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(itemFormSchema),
     defaultValues: {
       name: item.name,
@@ -74,6 +75,8 @@ function GroceryItemForm({
     },
   });
   useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
+
+  useAfterSheetOpens(() => !record && setFocus('name'));
 
   async function saveItem({
     name,
@@ -111,7 +114,6 @@ function GroceryItemForm({
         label={t('form.name')}
         errorMessage={t('form.nameError')}
         maxLength={MAX_FOOD_NAME_LENGTH}
-        autoFocus={!record}
       />
       <Row align="flex-start" gap="md">
         <FormNumberField

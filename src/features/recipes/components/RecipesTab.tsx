@@ -26,7 +26,7 @@ import {
 import { type AddFoodTabProps, AmountSheet, FoodRow, SheetScrollView } from '@/components/food';
 import { isDownloadBlocked, RecipeDownloadBanner } from '@/components/recipes';
 import { useStarterRecipes } from '@/store/catalog';
-import { usePlannerContext, useWeekPlan } from '@/store/plans';
+import { usePlannerContext, useFollowedPlan } from '@/store/plans';
 
 import { filterRecipes } from '../filterRecipes';
 import { useRankedRecipes } from '../hooks/useRankedRecipes';
@@ -44,7 +44,7 @@ export function RecipesTab({ draft }: AddFoodTabProps): ReactElement {
   const { status, retry } = useStarterRecipes();
   const { favoriteRecipeIds, restrictions } = usePlannerContext();
   const recipes = useRankedRecipes();
-  const { plan } = useWeekPlan(getWeekStart(draft.date));
+  const { plan } = useFollowedPlan(getWeekStart(draft.date));
   const [text, setText] = useState('');
   const [openServing, setOpenServing] = useState<FoodServing | null>(null);
   const query = useDeferredValue(text).trim();

@@ -6,12 +6,13 @@ import {
   MAX_SEARCH_QUERY_LENGTH,
 } from '@sorrel/domain';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
 import { EmptyState, ListGroup, ListRow, SearchField } from '@/components';
 import { CatalogNotice, SheetScrollView } from '@/components/food';
+import { useAfterSheetOpens } from '@/components/overlays/useAfterSheetOpens';
 import { formatKcal } from '@/locales/format';
 import { useFoodSearch, useStarterRecipes } from '@/store/catalog';
 import { useMemberFoods } from '@/store/foods';
@@ -34,6 +35,8 @@ export function IngredientSearch({
   const query = useDeferredValue(text).trim();
   const knownIngredients = useStarterRecipes().ingredients;
   const search = useFoodSearch(query, useMemberFoods().customFoods);
+  const inputRef = useRef<TextInput>(null);
+  useAfterSheetOpens(() => inputRef.current?.focus());
 
   const knownChoices = filterByName(knownIngredients, query, ({ name }) => name)
     .slice(0, KNOWN_ROW_COUNT)
@@ -81,7 +84,7 @@ export function IngredientSearch({
   return (
     <SheetScrollView>
       <SearchField
-        autoFocus
+        ref={inputRef}
         label={t('editor.ingredientSearch')}
         value={text}
         onChangeText={setText}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Recipe } from '@sorrel/domain';
+import { type Recipe, recipeSchema } from '@sorrel/domain';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -8,7 +8,15 @@ import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, type MenuAction, MenuSheet, Screen, useConfirm, useToast } from '@/components';
+import {
+  Banner,
+  IconButton,
+  type MenuAction,
+  MenuSheet,
+  Screen,
+  useConfirm,
+  useToast,
+} from '@/components';
 import { RecipeActions, RecipeBody, RecipeHero, SaveRecipeButton } from '@/components/recipes';
 import { type MemberRecord, useRecords } from '@/store';
 import { useRecipePhotoUri } from '@/store/plans';
@@ -18,7 +26,7 @@ import { useOwnRecipeActions } from '../hooks/useOwnRecipeActions';
 export type RecipeParams = {
   /** A snapshot, which still opens after its source has been deleted. */
   recipe: Recipe;
-  /** The servings that the ingredients are scaled to at first. */
+  /** Present when opened from a plan: the servings to cook, which scale the ingredients. */
   servings?: number;
 };
 
@@ -41,6 +49,9 @@ export function RecipeScreen({
   const ownRecord = useRecords('ownRecipe').records.find(({ id }) => id === snapshot.id);
   const photoUri = useRecipePhotoUri(ownRecord?.data);
   const recipe = ownRecord?.data ?? snapshot;
+  const isPlanOutdated =
+    servings !== undefined &&
+    JSON.stringify(recipeSchema.parse(recipe)) !== JSON.stringify(recipeSchema.parse(snapshot));
 
   async function confirmDeletion(record: MemberRecord<'ownRecipe'>): Promise<void> {
     const isConfirmed = await confirm({
@@ -96,6 +107,7 @@ export function RecipeScreen({
       footer={<RecipeActions recipe={recipe} />}
     >
       <RecipeHero recipe={recipe} photoUri={photoUri} />
+      {isPlanOutdated && <Banner message={t('detail.planOutdated')} />}
       <RecipeBody recipe={recipe} initialServings={servings} />
       <MenuSheet
         isOpen={isMenuOpen}
