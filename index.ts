@@ -25,6 +25,7 @@ import { createNetInfoNetworkStatus } from '@/services/network/createNetInfoNetw
 import { createPhotoHost } from '@/services/photos/PhotoHost';
 import { createExpoPushService } from '@/services/push/createExpoPushService';
 import { createFitbitStepSource } from '@/services/steps/createFitbitStepSource';
+import { expoFileSharing } from '@/services/sharing/expoFileSharing';
 import { healthConnectStepSource } from '@/services/steps/healthConnectStepSource';
 import { healthKitStepSource } from '@/services/steps/healthKitStepSource';
 
@@ -42,6 +43,7 @@ const services: AppServices = {
   clock: systemClock,
   crashReporter: createCrashlyticsReporter(),
   deviceSteps: Platform.OS === 'ios' ? healthKitStepSource : healthConnectStepSource,
+  fileSharing: expoFileSharing,
   fileStorage: expoFileStorage,
   fitbitSteps: createFitbitStepSource(api),
   images: expoImageService,
@@ -49,6 +51,7 @@ const services: AppServices = {
   photoHost: createPhotoHost(environment.functionsUrl),
   push: createExpoPushService(),
   storage: AsyncStorage,
+  supportEmail: environment.supportEmail,
   timeZone: createHermesTimeZone(),
 };
 

@@ -5,6 +5,7 @@ const ESBUILD_TRANSFORMER = `${SUPPORT_DIRECTORY}/esbuildTransformer.js`;
 const ES_MODULE_PACKAGES = [
   '@?firebase/',
   '@reduxjs/',
+  'csv-stringify/',
   'd3-',
   'immer/',
   'internmap/',

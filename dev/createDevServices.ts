@@ -11,8 +11,10 @@ import { expoImageService } from '@/services/images/expoImageService';
 import { createNetInfoNetworkStatus } from '@/services/network/createNetInfoNetworkStatus';
 import { createPhotoHost } from '@/services/photos/PhotoHost';
 import { createExpoPushService } from '@/services/push/createExpoPushService';
+import { expoFileSharing } from '@/services/sharing/expoFileSharing';
 
 import type { EmulatorEnvironment } from './emulatorEnvironment';
+import { browserFileSharing } from './preview/browserFileSharing';
 import { browserFileStorage } from './preview/browserFileStorage';
 import { createBrowserNetworkStatus } from './preview/createBrowserNetworkStatus';
 import { consoleCrashReporter } from './services/consoleCrashReporter';
@@ -22,6 +24,7 @@ import { createFakeServices } from './services/createFakeServices';
 /** Real adapters that need a phone but no custom native module. */
 function createPhoneServices(): Partial<AppServices> {
   return {
+    fileSharing: expoFileSharing,
     fileStorage: expoFileStorage,
     push: createExpoPushService(),
     timeZone: createHermesTimeZone(),
@@ -30,7 +33,7 @@ function createPhoneServices(): Partial<AppServices> {
 
 /** Replacements for the stand-ins that only make sense in a browser. */
 function createBrowserServices(): Partial<AppServices> {
-  return { fileStorage: browserFileStorage };
+  return { fileSharing: browserFileSharing, fileStorage: browserFileStorage };
 }
 
 export function createDevServices(environment: EmulatorEnvironment): AppServices {

@@ -5,7 +5,7 @@ import { getPorts } from './ports';
 /** The `demo-` prefix keeps the Firebase CLI and SDKs away from live services. */
 export const DEMO_PROJECT_ID = 'demo-sorrel';
 
-export interface EmulatorEnvironment extends Environment {
+export interface EmulatorEnvironment extends Omit<Environment, 'supportEmail'> {
   authEmulatorUrl: string;
 }
 

@@ -5,6 +5,7 @@ const VALID_VARIABLES = {
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'project',
   EXPO_PUBLIC_FIREBASE_APP_ID: 'app',
   EXPO_PUBLIC_FUNCTIONS_URL: 'https://functions.example.com/',
+  EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.com',
 };
 
 it('removes the trailing slash of the functions URL', () => {

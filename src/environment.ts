@@ -5,6 +5,7 @@ const environmentSchema = z.object({
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: z.string().min(1),
   EXPO_PUBLIC_FIREBASE_APP_ID: z.string().min(1),
   EXPO_PUBLIC_FUNCTIONS_URL: z.url({ protocol: /^https$/ }),
+  EXPO_PUBLIC_SUPPORT_EMAIL: z.email(),
 });
 
 type EnvironmentVariables = Record<keyof z.infer<typeof environmentSchema>, string | undefined>;
@@ -13,6 +14,7 @@ export interface Environment {
   firebaseOptions: { apiKey: string; projectId: string; appId: string };
   /** Base URL of the Cloud Functions, without a trailing slash. */
   functionsUrl: string;
+  supportEmail: string;
 }
 
 /** Throws an error that names every missing or invalid variable. */
@@ -26,6 +28,7 @@ export function parseEnvironment(variables: EnvironmentVariables): Environment {
       appId: data.EXPO_PUBLIC_FIREBASE_APP_ID,
     },
     functionsUrl: data.EXPO_PUBLIC_FUNCTIONS_URL.replace(/\/+$/, ''),
+    supportEmail: data.EXPO_PUBLIC_SUPPORT_EMAIL,
   };
 }
 
@@ -36,5 +39,6 @@ export function readEnvironment(): Environment {
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
     EXPO_PUBLIC_FUNCTIONS_URL: process.env.EXPO_PUBLIC_FUNCTIONS_URL,
+    EXPO_PUBLIC_SUPPORT_EMAIL: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
   });
 }

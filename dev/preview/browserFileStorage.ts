@@ -35,6 +35,9 @@ export const browserFileStorage: FileStorage = {
 
   writeText: writeFile,
 
+  appendText: async (path, text) =>
+    writeFile(path, new Blob([(await (await readFile(path))?.blob()) ?? '', text])),
+
   importFile: async (path, sourceUri) => writeFile(path, await (await fetch(sourceUri)).blob()),
 
   getUri: async (path) => URL.createObjectURL((await (await readFile(path))?.blob()) ?? new Blob()),

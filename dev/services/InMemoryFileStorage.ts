@@ -28,6 +28,10 @@ export class InMemoryFileStorage implements FileStorage {
     this.files.set(path, text);
   }
 
+  async appendText(path: string, text: string): Promise<void> {
+    this.files.set(path, (this.files.get(path) ?? '') + text);
+  }
+
   async importFile(path: string, sourceUri: string): Promise<void> {
     if (!DATA_URI_PREFIX.test(sourceUri)) {
       throw new Error(`sourceUri must be a base64 data URI, received "${sourceUri}"`);

@@ -3,6 +3,7 @@ import { ObservableNetworkStatus } from '@/services/network/ObservableNetworkSta
 import { FakeBilling } from './FakeBilling';
 import { FakeClock } from './FakeClock';
 import { FakeCrashReporter } from './FakeCrashReporter';
+import { FakeFileSharing } from './FakeFileSharing';
 import { FakeImageService } from './FakeImageService';
 import { FakePushService } from './FakePushService';
 import { FakeStepSource } from './FakeStepSource';
@@ -20,12 +21,14 @@ export function createFakeServices() {
     clock,
     crashReporter: new FakeCrashReporter(),
     deviceSteps: new FakeStepSource('health'),
+    fileSharing: new FakeFileSharing(),
     fileStorage: new InMemoryFileStorage(),
     fitbitSteps: new FakeStepSource('fitbit', false),
     images: new FakeImageService(),
     network: new ObservableNetworkStatus(),
     push: new FakePushService(),
     storage: new InMemoryKeyValueStorage(),
+    supportEmail: 'support@sorrel.example',
     timeZone: new FakeTimeZone(),
   };
 }

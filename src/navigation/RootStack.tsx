@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
 import { PhotoReviewScreen } from '@/features/add-food/photo/review/PhotoReviewScreen';
-import { signedOutScreens, verificationScreens } from '@/features/auth/screens';
+import { signedInAuthScreens, signedOutScreens } from '@/features/auth/screens';
 import { classScreens } from '@/features/classes/screens';
 import { coachConsoleScreens } from '@/features/coach-console/screens';
 import { coachingScreens } from '@/features/coaching/screens';
@@ -63,7 +63,7 @@ export const RootStack = createNativeStackNavigator({
         ...communityScreens,
         ...settingsScreens,
         ...stepScreens,
-        ...verificationScreens,
+        ...signedInAuthScreens,
       },
     },
     Shared: { screens: legalScreens },

@@ -13,9 +13,9 @@ import { StepSourcesRow } from '@/features/steps/components/StepSourcesRow';
 
 const ROWS: SettingsRows = {
   identity: [VerifyEmailRow],
-  preferences: [RemindersRow, StepSourcesRow, StepGoalRow, PhotoConsentRow],
-  community: [NoticesRow, SubscriptionsSettingsRow, CoachSettingsRow, BlockedPeopleRow],
-  account: [],
+  preferences: [RemindersRow, StepSourcesRow, StepGoalRow],
+  community: [NoticesRow, SubscriptionsSettingsRow, CoachSettingsRow],
+  privacy: [PhotoConsentRow, BlockedPeopleRow],
 };
 
 export function SettingsRoute(): ReactElement {

@@ -9,6 +9,7 @@ import type { ImageService } from './images/ImageService';
 import type { NetworkStatus } from './network/NetworkStatus';
 import type { PhotoHost } from './photos/PhotoHost';
 import type { PushService } from './push/PushService';
+import type { FileSharing } from './sharing/FileSharing';
 import type { StepSource } from './steps/StepSource';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 
@@ -20,6 +21,7 @@ export interface AppServices {
   clock: Clock;
   crashReporter: CrashReporter;
   deviceSteps: StepSource;
+  fileSharing: FileSharing;
   fileStorage: FileStorage;
   fitbitSteps: StepSource;
   images: ImageService;
@@ -27,5 +29,6 @@ export interface AppServices {
   photoHost: PhotoHost;
   push: PushService;
   storage: KeyValueStorage;
+  supportEmail: string;
   timeZone: TimeZone;
 }

@@ -8,8 +8,7 @@ import { READER_BY_SECTION } from '../export/exportSections';
 import { readExportSummary } from '../export/exportSummary';
 import { ApiError } from '../shared/ApiError';
 import { enforceMemberRateLimit, type RateLimit } from '../shared/rateLimit';
-import { createRouter, memberProcedure, publicProcedure } from '../trpc';
-import { findAccount, uidSchema } from './otherAccount';
+import { createRouter, memberProcedure } from '../trpc';
 
 const MAX_SIGN_IN_AGE_MS = 5 * millisecondsInMinute;
 const EXPORT_LIMIT: RateLimit = { name: 'export', maxCount: 10, windowMs: millisecondsInHour };
@@ -35,9 +34,4 @@ export const accountRouter = createRouter({
     }
     await requestAccountDeletion(ctx, ctx.caller.uid);
   }),
-
-  /** Anonymous, because a phone that has lost its session has to learn whether to erase its data. */
-  isDeleted: publicProcedure
-    .input(z.object({ accountId: uidSchema }))
-    .query(async ({ ctx, input }) => !(await findAccount(ctx.auth, input.accountId))),
 });

@@ -1,3 +1,5 @@
+import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
+import { ConfirmIdentityScreen } from './screens/ConfirmIdentityScreen';
 import { NewPasswordScreen } from './screens/NewPasswordScreen';
 import { PasswordSignInScreen } from './screens/PasswordSignInScreen';
 import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
@@ -15,4 +17,8 @@ export const signedOutScreens = {
   NewPassword: NewPasswordScreen,
 };
 
-export const verificationScreens = { VerifyEmail: VerifyEmailScreen };
+export const signedInAuthScreens = {
+  ChangePassword: ChangePasswordScreen,
+  ConfirmIdentity: ConfirmIdentityScreen,
+  VerifyEmail: VerifyEmailScreen,
+};

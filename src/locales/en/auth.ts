@@ -58,6 +58,8 @@ export const auth = {
     email_in_use:
       'We could not create an account for this address. If it’s yours, sign in with a code.',
     recent_sign_in_required: 'For your security, confirm that it’s you and try again.',
+    account_deleted:
+      'This account is being deleted. You can start a new one with this address in an hour.',
     mail_unavailable: 'We can’t send e-mail right now. Try again soon, or use a password.',
     code_incorrect: 'That code doesn’t match. Check the newest e-mail from us.',
     code_expired: 'That code has expired. Ask for a new one.',

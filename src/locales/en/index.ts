@@ -1,3 +1,4 @@
+export { account } from './account';
 export { addFood } from './addFood';
 export { auth } from './auth';
 export { capture } from './capture';

@@ -5,6 +5,7 @@ export const settings = {
     plan: 'Your plan',
     preferences: 'Preferences',
     community: 'Coaching and community',
+    privacy: 'Privacy',
     about: 'About Sorrel',
     account: 'Account',
   },

@@ -52,6 +52,8 @@ export const expoFileStorage: FileStorage = {
 
   writeText: (path, text) => replaceFile(path, (temporaryFile) => temporaryFile.write(text)),
 
+  appendText: async (path, text) => getFile(path).write(text, { append: true }),
+
   importFile: (path, sourceUri) =>
     replaceFile(path, (temporaryFile) => new File(sourceUri).copy(temporaryFile)),
 

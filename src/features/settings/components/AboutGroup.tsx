@@ -8,6 +8,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '@/components';
 
+import { SupportRow } from './SupportRow';
+
 const DOCUMENTS = [
   { documentId: 'health', icon: HeartPulse },
   { documentId: 'privacy', icon: Lock },
@@ -19,6 +21,7 @@ export function AboutGroup(): ReactElement {
   const navigation = useNavigation();
   return (
     <ListGroup title={t('groups.about')}>
+      <SupportRow />
       <ListRow
         icon={Database}
         tone="neutral"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, Screen } from '@/components';
 
 import { AboutGroup } from '../components/AboutGroup';
+import { AccountGroup } from '../components/AccountGroup';
 import { IdentityRow } from '../components/IdentityRow';
 import { PlanGroup } from '../components/PlanGroup';
 import { SignOutButton } from '../components/SignOutButton';
@@ -12,7 +13,7 @@ import { UnitsRow } from '../components/UnitsRow';
 
 /** Rows that other features contribute, by group. Each component renders one row. */
 export type SettingsRows = Record<
-  'identity' | 'preferences' | 'community' | 'account',
+  'identity' | 'preferences' | 'community' | 'privacy',
   ComponentType[]
 >;
 
@@ -35,7 +36,8 @@ export function SettingsScreen({ rows }: { rows: SettingsRows }): ReactElement {
       <PlanGroup />
       <RowGroup title={t('groups.preferences')} rows={[...rows.preferences, UnitsRow, ThemeRow]} />
       <RowGroup title={t('groups.community')} rows={rows.community} />
-      <RowGroup title={t('groups.account')} rows={rows.account} />
+      <RowGroup title={t('groups.privacy')} rows={rows.privacy} />
+      <AccountGroup />
       <AboutGroup />
       <SignOutButton />
     </Screen>

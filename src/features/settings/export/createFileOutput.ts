@@ -1,0 +1,32 @@
+import type { FileStorage } from '@/services/fileStorage/FileStorage';
+
+import type { ExportOutput } from './ExportOutput';
+
+/** Lets touches and rendering run, which a chain of resolved promises does not. */
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Appends to the file at `path`, which has to exist, until `signal` aborts. */
+export function createFileOutput(
+  fileStorage: FileStorage,
+  path: string,
+  signal: AbortSignal,
+  onProgress: (fraction: number) => void,
+): ExportOutput {
+  function assertNotAborted(): void {
+    if (signal.aborted) throw new Error('export was aborted');
+  }
+
+  return {
+    async appendText(text) {
+      assertNotAborted();
+      await fileStorage.appendText(path, text);
+    },
+    async reportProgress(fraction) {
+      assertNotAborted();
+      onProgress(fraction);
+      await yieldToEventLoop();
+    },
+  };
+}

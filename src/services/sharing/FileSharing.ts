@@ -1,0 +1,10 @@
+export interface SharedFile {
+  uri: string;
+  name: string;
+  type: 'csv' | 'json';
+}
+
+export interface FileSharing {
+  /** Opens the share sheet. Resolves when it closes, whether or not the file was shared. */
+  shareFile(file: SharedFile): Promise<void>;
+}
