@@ -11,18 +11,22 @@ async function typeSearch(page: Page, text: string, expectedText: string): Promi
   await waitForText(page, expectedText);
 }
 
+async function waitForCatalog(page: Page): Promise<void> {
+  await typeSearch(page, '1 egg', 'We understood');
+  await typeSearch(page, '', 'More ways to add');
+}
+
 export async function captureSearch({ openApp, capture }: ScenarioContext) {
   const page = await openApp({ user: TEST_LOGINS.member });
   await pressButton(page, 'Add to Dinner');
   await waitForText(page, 'Your usual dinners');
-  await typeSearch(page, 'egg', 'Egg, ');
-  await typeSearch(page, '', 'Your usual dinners');
+  await waitForCatalog(page);
   await typeSearch(page, '2 rotis, 150 g paneer', 'We understood');
   await capture(page, 'meal-text');
   await typeSearch(page, '2 rotis, 150 g paneer, 1 cup zzyzx', 'Not found');
   await capture(page, 'meal-text-unresolved');
   await pressButton(page, /^zzyzx|1 cup zzyzx/);
-  await page.getByLabel('Search foods').fill('raita');
+  await page.locator('[aria-label="Search foods"]:focus').fill('raita');
   await capture(page, 'food-picker');
   await pressButton(page, 'Close');
   await typeSearch(page, 'lunch out 450 kcal 30p', '450 kcal');
@@ -43,8 +47,7 @@ export async function captureUsualFoods({ openApp, capture }: ScenarioContext) {
   const page = await openApp({ user: TEST_LOGINS.member });
   await pressButton(page, 'Add to Dinner');
   await waitForText(page, 'Your usual dinners');
-  await typeSearch(page, 'egg', 'Egg, ');
-  await typeSearch(page, '', 'Your usual dinners');
+  await waitForCatalog(page);
   await capture(page, 'usual');
   await page.getByRole('button', { name: /^Log / }).first().click();
   await capture(page, 'usual-logged');
@@ -58,7 +61,7 @@ export async function captureUsualFoods({ openApp, capture }: ScenarioContext) {
 
 export async function capturePastDate({ openApp, capture }: ScenarioContext) {
   const page = await openApp({ user: TEST_LOGINS.member });
-  await pressButton(page, 'Choose a date');
+  await pressButton(page, 'Go to another day');
   await page.locator('input[type=date]').fill(addLocalDays(toLocalDate(Date.now()), -3));
   await pressButton(page, 'Done');
   await pressButton(page, 'Add to Breakfast');
@@ -69,8 +72,7 @@ export async function capturePastDate({ openApp, capture }: ScenarioContext) {
 export async function captureNewMember({ openApp, capture, backend }: ScenarioContext) {
   const page = await openApp({ user: await createOnboardedMember(backend) });
   await pressButton(page, 'Add to Breakfast');
-  await typeSearch(page, 'egg', 'Egg');
-  await typeSearch(page, '', 'Type it the way');
+  await waitForCatalog(page);
   await capture(page, 'first-use');
   await pressButton(page, 'Quick add');
   await capture(page, 'quick-add-form');
@@ -122,7 +124,10 @@ export async function captureRestaurants({ openApp, capture }: ScenarioContext) 
   await page.getByLabel('Search restaurants').fill('mcdonalds');
   await pressButton(page, /McDonald/);
   await page.getByRole('checkbox', { name: 'Fits what I have left' }).click();
-  await pressButton(page, /^Add (?!to|food)/);
+  await page
+    .getByRole('button', { name: /^Add (?!to|food)/ })
+    .first()
+    .click();
   await capture(page, 'menu');
   await page.getByLabel('Search this menu').fill('sushi');
   await waitForText(page, 'Nothing matches');

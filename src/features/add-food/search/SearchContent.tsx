@@ -36,7 +36,7 @@ export const SearchContent = memo(function SearchContent({
   return (
     <>
       <SheetScrollView>
-        <CatalogNotice {...search.catalog} />
+        {isSearching && <CatalogNotice {...search.catalog} />}
         <TypedMeal interpretation={search} draft={draft} />
         {(!isSearching || search.items.length > 0) && draft.addedItems.length > 0 && (
           <DraftItemList title={t('draft.title')} items={draft.addedItems} draft={draft} />
@@ -57,6 +57,8 @@ export const SearchContent = memo(function SearchContent({
               actions={actions}
               onTryExample={text === '' ? onChangeText : undefined}
             />
+            {/* Below the suggestions, so that they do not move when the download ends. */}
+            <CatalogNotice {...search.catalog} />
             <MoreActions
               memberFoods={memberFoods}
               draft={draft}
