@@ -1,0 +1,68 @@
+import { addLocalDays } from '@sorrel/domain';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createSampleDiary } from '../../dev/seed/sampleDiary';
+import { FakeClock } from '../../dev/services/FakeClock';
+import { scanBarcode } from '../support/camera';
+import { createOnboardedMember } from '../support/onboardedMember';
+import { renderApp } from '../support/renderApp';
+import { sharedBackend } from '../support/sharedBackend';
+import { TEST_DATE } from '../support/sync/syncFixtures';
+
+const MAX_ACTION_COUNT = 12;
+const GRANOLA_BARCODE = '042563008123';
+
+class ActionCounter {
+  count = 0;
+
+  async tap(label: string) {
+    fireEvent.press(await screen.findByLabelText(label));
+    this.count += 1;
+  }
+
+  async fill(label: string, text: string) {
+    fireEvent.changeText(await screen.findByLabelText(label), text);
+    this.count += 1;
+  }
+}
+
+async function expectEntries(...labels: RegExp[]) {
+  for (const label of labels) expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+}
+
+test(`four standard tasks take at most ${MAX_ACTION_COUNT} actions`, async () => {
+  const clock = new FakeClock();
+  clock.setTime(new Date(`${TEST_DATE}T08:30:00`));
+  const records = createSampleDiary(addLocalDays(TEST_DATE, -1), 7);
+  const user = await createOnboardedMember(sharedBackend, { records });
+  await renderApp({ user, services: { clock } });
+  const member = new ActionCounter();
+
+  await member.tap('Add food');
+  await member.fill('Search or type a meal', '3 idlis, 150 g paneer');
+  await member.tap('Log 2 foods');
+  await expectEntries(/^Idli, 3 × /);
+  await expectEntries(/^Paneer, 150 g, /);
+
+  await member.tap('Add food');
+  await member.tap('Log Banana');
+  await member.tap('Log Egg');
+  await expectEntries(/^Banana logged$/, /^Egg logged$/);
+  // Not counted: the task ended when its entries were saved, and the sheet stays open for more.
+  fireEvent.press(screen.getByLabelText('Close'));
+  await screen.findByText('Hello, Meera');
+  await expectEntries(/^Banana, 1 medium, /, /^Egg, 2 × /);
+
+  await member.tap('Scan a barcode');
+  await scanBarcode(GRANOLA_BARCODE);
+  await member.fill('Amount', '2');
+  await member.tap('Log 1 food');
+  await expectEntries(/^Honey Almond Granola, 2 .*540 kcal/);
+
+  await member.tap('Add food');
+  await member.fill('Search or type a meal', '450 kcal');
+  await member.tap('Log 1 food');
+  await expectEntries(/^Quick add, 1 serving, 450 kcal/);
+
+  expect(member.count).toBeLessThanOrEqual(MAX_ACTION_COUNT);
+});
