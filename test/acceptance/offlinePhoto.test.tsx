@@ -44,7 +44,7 @@ test('signing out deletes the photo files', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
-  await screen.findByRole('button', { name: 'Cancel' });
+  await screen.findByRole('button', { name: 'Stay signed in' });
   fireEvent.press(screen.getAllByRole('button', { name: /^Sign out/ }).at(-1)!);
 
   await waitFor(async () => expect(await device.services.fileStorage.list('photos')).toEqual([]));

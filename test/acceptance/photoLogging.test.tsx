@@ -65,7 +65,7 @@ test('an unconfirmed review keeps its edits and adds nothing to the diary', asyn
 
 test('the file of a photo is kept while an entry uses it and deleted with the last one', async () => {
   const device = await openReview();
-  for (const name of [/^Edit Cooking oil/i, /^Edit Broccoli/, /^Edit .*rice/i]) {
+  for (const name of [/^Edit .*Please check$/, /^Edit Broccoli/, /^Edit .*rice/i]) {
     await pressButton(name);
     await pressButton('Remove');
   }

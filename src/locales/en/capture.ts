@@ -15,6 +15,7 @@ export const capture = {
     digitsPlaceholder: 'The number under the bars',
     digitsError: 'Those digits don’t make a barcode. Check all 8, 12 or 13 of them.',
     lookUp: 'Look up',
+    scanInstead: 'Scan instead',
     scanAnother: 'Scan another',
     remove: 'Remove {{name}}',
     otherItems: 'In this meal',

@@ -117,7 +117,7 @@ export async function capturePhotoProblems({
   await submitPhoto(page);
   await page.getByRole('button', { name: 'Discard photo' }).waitFor();
   await capture(page, 'analyzing');
-  await page.getByText('Keep waiting').waitFor();
+  await page.getByRole('button', { name: 'Keep waiting' }).waitFor();
   await capture(page, 'slow');
 
   let route = await firstRequest;

@@ -9,14 +9,10 @@ import type { Barcode } from './useBarcodeLookup';
 
 interface BarcodeDigitsFormProps {
   onSubmit: (barcode: Barcode) => Promise<void>;
-  /** True while the field has the focus or any text. */
-  onTypingChange: (isTyping: boolean) => void;
+  onFocus: () => void;
 }
 
-export function BarcodeDigitsForm({
-  onSubmit,
-  onTypingChange,
-}: BarcodeDigitsFormProps): ReactElement {
+export function BarcodeDigitsForm({ onSubmit, onFocus }: BarcodeDigitsFormProps): ReactElement {
   const { t } = useTranslation('capture');
   const [text, setText] = useState('');
   const [hasError, setHasError] = useState(false);
@@ -41,10 +37,8 @@ export function BarcodeDigitsForm({
         onChangeText={(nextText) => {
           setText(nextText);
           setHasError(false);
-          onTypingChange(true);
         }}
-        onFocus={() => onTypingChange(true)}
-        onBlur={() => onTypingChange(text !== '')}
+        onFocus={onFocus}
         onSubmitEditing={() => void submitDigits()}
       />
       {text !== '' && (

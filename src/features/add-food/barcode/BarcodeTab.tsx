@@ -2,6 +2,7 @@ import type { Food } from '@sorrel/domain';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components';
 import { type AddFoodTabProps, SheetScrollView } from '@/components/food';
@@ -67,7 +68,19 @@ export function BarcodeTab({ draft }: AddFoodTabProps): ReactElement {
               onCreateFood={() => setIsFormOpen(true)}
             />
           )}
-          <BarcodeDigitsForm onSubmit={lookUpBarcode} onTypingChange={setIsTyping} />
+          <BarcodeDigitsForm onSubmit={lookUpBarcode} onFocus={() => setIsTyping(true)} />
+          {isTyping && (
+            <Button
+              variant="plain"
+              size="small"
+              icon={ScanBarcode}
+              label={t('barcode.scanInstead')}
+              onPress={() => {
+                Keyboard.dismiss();
+                setIsTyping(false);
+              }}
+            />
+          )}
         </>
       )}
       {otherItems.length > 0 && (

@@ -55,9 +55,24 @@ export function CustomFoodForm({
   const { isDirty, isSubmitSuccessful } = formState;
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
+  // After a scan, the barcode comes first to show that it was read.
+  const startsWithBarcode = Boolean(initialValues?.barcode);
+  const barcodeField = (
+    <FormTextField
+      control={control}
+      name="barcode"
+      label={t('custom.barcode')}
+      hint={t('custom.barcodeHint')}
+      errorMessage={t('custom.barcodeError')}
+      inputMode="numeric"
+      maxLength={MAX_BARCODE_TEXT_LENGTH}
+    />
+  );
+
   return (
     <>
       <SheetScrollView>
+        {startsWithBarcode && barcodeField}
         <FormTextField
           control={control}
           name="name"
@@ -98,15 +113,7 @@ export function CustomFoodForm({
           suffix={t('common:units.g')}
           limits={FOOD_GRAMS_LIMITS}
         />
-        <FormTextField
-          control={control}
-          name="barcode"
-          label={t('custom.barcode')}
-          hint={t('custom.barcodeHint')}
-          errorMessage={t('custom.barcodeError')}
-          inputMode="numeric"
-          maxLength={MAX_BARCODE_TEXT_LENGTH}
-        />
+        {!startsWithBarcode && barcodeField}
       </SheetScrollView>
       <ActionBar>
         <Row align="stretch">

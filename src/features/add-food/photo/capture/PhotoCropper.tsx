@@ -36,7 +36,8 @@ export function PhotoCropper({ image, onRetake, onConfirm }: PhotoCropperProps):
             <View style={[styles.image, size]}>
               <Image
                 source={{ uri: image.uri }}
-                alt={t('photo.cropLabel')}
+                accessible
+                accessibilityLabel={t('photo.cropLabel')}
                 style={StyleSheet.absoluteFill}
               />
               <CropOverlay region={region} size={size} />

@@ -36,7 +36,8 @@ export function PhotoTab({ draft: { date, slot }, onFinish }: AddFoodTabProps): 
       showToast({ message: t('photo.queueFull', { max: MAX_PENDING_PHOTO_COUNT }) });
       return;
     }
-    if (recipient && !consentedRecipient) await requestConsent();
+    // Offline, the dialog needs a recipient that is already known; otherwise Today asks later.
+    if (!consentedRecipient && (recipient || network.isOnline())) await requestConsent();
 
     const fileName = `${createUuid()}.jpg`;
     try {

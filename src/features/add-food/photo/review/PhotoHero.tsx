@@ -28,7 +28,14 @@ export function PhotoHero({
   const isSample = estimateKind === 'sample';
   return (
     <View style={styles.hero}>
-      {uri && <Image source={{ uri }} alt={t('photo.label')} style={StyleSheet.absoluteFill} />}
+      {uri && (
+        <Image
+          source={{ uri }}
+          accessible
+          accessibilityLabel={t('photo.label')}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {isAnalyzing && (
         <View style={[StyleSheet.absoluteFill, styles.scrim]}>
           <MediaCaption isBusy text={t('pending.analyzing')} />
