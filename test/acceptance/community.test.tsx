@@ -1,5 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { getUserReference } from '../../functions/src/shared/userDocument';
 import { createPublishableRecipe } from '../support/community';
 import {
   createUniqueTitle,
@@ -41,6 +42,26 @@ test('a like shows at once', async () => {
   await waitFor(async () =>
     expect((await author.api.community.getRecipe({ recipeId })).likeCount).toBe(1),
   );
+});
+
+test('a like that is withdrawn while its request runs ends as no like', async () => {
+  const { title, recipeId } = await publishUniqueRecipe();
+  const user = await createOnboardedMember(sharedBackend);
+  await renderApp({ user });
+  await openFeed();
+  await pressByRole('button', new RegExp(`^${title}`));
+  const likeButton = await screen.findByRole('button', { name: 'Like, 0 likes' });
+  fireEvent.press(likeButton);
+  fireEvent.press(likeButton);
+
+  const likeCounter = getUserReference(sharedBackend.firestore, user.uid)
+    .collection('rateLimits')
+    .doc('like');
+  await waitFor(async () => {
+    expect((await likeCounter.get()).get('count')).toBe(2);
+    expect((await user.api.community.getRecipe({ recipeId })).likeCount).toBe(0);
+  });
+  expect(likeButton).not.toBeSelected();
 });
 
 test('the last feed and its recipes are readable after an offline restart', async () => {

@@ -115,15 +115,25 @@ export async function captureOwnRecipes(context: ScenarioContext): Promise<void>
   await pressButton(page, 'Save recipe');
   await waitForText(page, 'Photos are cleaned');
   await capture(page, 'share');
+  const thumbnailResponse = page.waitForResponse(
+    (response) => response.url().endsWith('/thumbnail') && response.ok(),
+  );
   await pressButton(page, 'Share recipe');
   await waitForText(page, 'Your recipe is in the feed');
+  await thumbnailResponse;
   await capture(page, 'own-recipes');
   await pressButton(page, /^Warm chickpea salad/);
   await waitForText(page, /^Some members reported/);
   await capture(page, 'under-review');
 
-  await author.api.community.unpublish({ sourceRecipeId: privateRecipe.id });
   await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await page.waitForFunction(() =>
+    [...document.images].some(({ src, complete }) => src.endsWith('/full') && complete),
+  );
+  await capture(page, 'feed-photo');
+
+  await author.api.community.unpublish({ sourceRecipeId: privateRecipe.id });
   await pressButton(page, /^Sunday chana/);
   await waitForText(page, 'This recipe is no longer shared');
   await capture(page, 'unavailable');
