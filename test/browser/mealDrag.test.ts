@@ -50,8 +50,10 @@ it('scrolls both ways to the last meal while a meal is held in the corner', asyn
   await liftMeal(page, 'Monday breakfast');
   await page.mouse.move(width - 5, height - 150, { steps: 8 });
   await page.waitForFunction(() => {
-    const box = document.querySelector('[aria-label^="Sunday snack:"]')!.getBoundingClientRect();
-    return box.right < window.innerWidth - 15 && box.bottom < window.innerHeight - 220;
+    const getBox = (selector: string) => document.querySelector(selector)!.getBoundingClientRect();
+    const mealBox = getBox('[aria-label^="Sunday snack:"]');
+    const footerBox = getBox('[aria-label="Week options"]');
+    return mealBox.right <= footerBox.right + 1 && mealBox.bottom < footerBox.top - 40;
   });
   await moveToMeal(page, 'Sunday snack');
   await page.mouse.up();

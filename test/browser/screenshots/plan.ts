@@ -18,7 +18,7 @@ export async function captureMeals({ openApp, capture }: ScenarioContext): Promi
   await selectTab(page, 'Plan');
   await liftMeal(page, 'Tuesday breakfast');
   await moveToMeal(page, 'Wednesday lunch', { x: -30, y: -25 });
-  await capture(page, 'dragging');
+  await capture(page, 'dragging', { isDragging: true });
   await moveToMeal(page, 'Tuesday breakfast');
   await page.mouse.up();
   await capture(page, 'week');

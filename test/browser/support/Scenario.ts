@@ -8,7 +8,7 @@ export interface ScenarioContext {
   backend: TestBackend;
   openApp: (options?: OpenAppOptions) => Promise<Page>;
   /** Writes `screenshots/<feature>/<name>-light.png` and `<name>-dark.png`. */
-  capture: (page: Page, name: string) => Promise<void>;
+  capture: (page: Page, name: string, options?: { isDragging: boolean }) => Promise<void>;
 }
 
 /** A function exported by a file in `test/browser/screenshots/`. */

@@ -17,7 +17,6 @@ interface ScenarioRun {
 }
 
 async function captureColorSchemes(page: Page, pathPrefix: string): Promise<void> {
-  await page.mouse.move(0, 0);
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     // Sheets and charts animate in JavaScript, which Playwright cannot fast-forward.
@@ -39,8 +38,10 @@ export async function runScenario(scenario: Scenario, run: ScenarioRun): Promise
         pages.push(page);
         return page;
       },
-      capture: (page, imageName) =>
-        captureColorSchemes(page, path.join(outputDirectory, imageName)),
+      async capture(page, imageName, options) {
+        if (!options?.isDragging) await page.mouse.move(0, 0);
+        await captureColorSchemes(page, path.join(outputDirectory, imageName));
+      },
     });
     console.log(`passed ${name}`);
     return true;
