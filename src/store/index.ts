@@ -11,4 +11,9 @@ export * from './records/recordHooks';
 export type { MemberRecord } from './records/storedRecord';
 export { callPagedProcedure, callProcedure, serverApi } from './server/serverApi';
 export { useRefetchOnScreenFocus } from './server/useRefetchOnScreenFocus';
-export { useIsSyncDelayed, useLossNotice, useSyncStatus } from './sync/useSyncStatus';
+export {
+  useIsSyncDelayed,
+  useLossNotice,
+  useSyncStatus,
+  useUnsyncedChangeCount,
+} from './sync/useSyncStatus';

@@ -1,3 +1,4 @@
+import { HABIT_RECORD_IDS } from '@sorrel/domain';
 import { shallowEqual, useDispatch } from 'react-redux';
 
 import type { RootState } from '../createStore';
@@ -29,6 +30,18 @@ export function selectSyncStatus(state: RootState): SyncStatus {
 
 export function useSyncStatus(): SyncStatus {
   return useAppSelector(selectSyncStatus, shallowEqual);
+}
+
+/** Counts what signing out would lose. A suggested habit is not the member's own change. */
+export function selectUnsyncedChangeCount(state: RootState): number {
+  return [
+    ...selectUnsyncedRecords(state, 'pending'),
+    ...selectUnsyncedRecords(state, 'failed'),
+  ].filter(({ type, id }) => type !== 'habit' || id !== HABIT_RECORD_IDS.suggestion).length;
+}
+
+export function useUnsyncedChangeCount(): number {
+  return useAppSelector(selectUnsyncedChangeCount);
 }
 
 /** Returns whether the last attempt to sync failed, so that pending records have to wait. */

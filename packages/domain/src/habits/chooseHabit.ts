@@ -21,6 +21,12 @@ export const HABIT_LOG_DAYS = 7;
 export const HABIT_HISTORY_DAYS = 28;
 const NO_REPEAT_DAYS = 7;
 
+/**
+ * The app's suggestion and the member's response are separate records, so that the suggestion of a
+ * phone that was offline cannot overwrite a tick from another phone.
+ */
+export const HABIT_RECORD_IDS = { suggestion: 'suggestion', response: 'response' } as const;
+
 const BASE_PRIORITY = 0.2;
 const SAME_KIND_FACTOR = 0.5;
 const CUISINE_FACTOR = 1.15;

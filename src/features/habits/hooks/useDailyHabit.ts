@@ -2,6 +2,7 @@ import {
   addLocalDays,
   chooseHabit,
   HABIT_HISTORY_DAYS,
+  HABIT_RECORD_IDS,
   type HabitContext,
   type HabitFields,
   listEligibleHabits,
@@ -13,11 +14,6 @@ import { i18n } from '@/locales/i18n';
 import { useRecordActions, useRecordsInRange, useSyncStatus } from '@/store';
 
 import { useHabitInputs } from './useHabitInputs';
-
-// What the app suggests and what the member does are separate records, so that the suggestion of a
-// phone that was offline cannot overwrite a tick from another phone.
-const SUGGESTION_ID = 'suggestion';
-const RESPONSE_ID = 'response';
 
 /** Keeps the record small; it is more than the number of habits that one member is offered. */
 const MAX_SWAP_HISTORY = 80;
@@ -51,17 +47,22 @@ export function useDailyHabit(date: LocalDate, currentDate: LocalDate): DailyHab
     const isAnswered = (habit: HabitFields): boolean =>
       records.some(
         ({ id, data }) =>
-          id === RESPONSE_ID && data.date === habit.date && data.templateId === habit.templateId,
+          id === HABIT_RECORD_IDS.response &&
+          data.date === habit.date &&
+          data.templateId === habit.templateId,
       );
     const history = records
-      .filter(({ id, data }) => data.date < date && (id === RESPONSE_ID || !isAnswered(data)))
+      .filter(
+        ({ id, data }) =>
+          data.date < date && (id === HABIT_RECORD_IDS.response || !isAnswered(data)),
+      )
       .map(({ data }) => data);
     return { ...inputs, date, history };
   }, [inputs, isLoading, records, date]);
 
   // A stored habit is replaced when the member's diet no longer allows it.
   const eligibleIds: string[] = context ? listEligibleHabits(context.diet).map(({ id }) => id) : [];
-  const storedHabit = [RESPONSE_ID, SUGGESTION_ID]
+  const storedHabit = [HABIT_RECORD_IDS.response, HABIT_RECORD_IDS.suggestion]
     .map((recordId) => records.find(({ id, data }) => id === recordId && data.date === date)?.data)
     .find(
       (habit) =>
@@ -74,17 +75,17 @@ export function useDailyHabit(date: LocalDate, currentDate: LocalDate): DailyHab
     [needsHabit, context],
   );
   useEffect(() => {
-    if (suggestion) void saveRecord('habit', suggestion, SUGGESTION_ID);
+    if (suggestion) void saveRecord('habit', suggestion, HABIT_RECORD_IDS.suggestion);
   }, [suggestion, saveRecord]);
 
   const habit = storedHabit ?? suggestion;
   if (!habit || !context) return undefined;
   return {
     habit,
-    setDone: (done) => saveRecord('habit', { ...habit, done }, RESPONSE_ID),
+    setDone: (done) => saveRecord('habit', { ...habit, done }, HABIT_RECORD_IDS.response),
     swap() {
       const swappedIds = [...habit.swappedTemplateIds, habit.templateId].slice(-MAX_SWAP_HISTORY);
-      return saveRecord('habit', createHabit(context, swappedIds), RESPONSE_ID);
+      return saveRecord('habit', createHabit(context, swappedIds), HABIT_RECORD_IDS.response);
     },
   };
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, useConfirm, useToast } from '@/components';
 import { useServices } from '@/services/ServicesContext';
-import { useSignOut, useSyncStatus } from '@/store';
+import { useSignOut, useUnsyncedChangeCount } from '@/store';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation('settings');
@@ -12,8 +12,7 @@ export function SignOutButton(): ReactElement {
   const confirm = useConfirm();
   const showToast = useToast();
   const signOut = useSignOut();
-  const { pendingCount, failedCount } = useSyncStatus();
-  const unsyncedCount = pendingCount + failedCount;
+  const unsyncedCount = useUnsyncedChangeCount();
 
   function confirmSignOut(): Promise<boolean> {
     const cancelLabel = t('signOut.cancel');
