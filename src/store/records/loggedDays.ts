@@ -17,7 +17,7 @@ function countDaysInMonth(month: Month): number {
   return new Date(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)), 0)).getUTCDate();
 }
 
-/** Equals `calculateStreak` over all logged dates, at one step a month instead of one a day. */
+/** Counts the consecutive logged days that end on `currentDate` or the day before. */
 export function countStreakDays(masks: LoggedDayMasks, currentDate: LocalDate): number {
   let month = getMonth(currentDate);
   let lastDay = getDayOfMonth(currentDate) - (isDateLogged(masks, currentDate) ? 0 : 1);

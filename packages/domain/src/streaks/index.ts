@@ -1,2 +1,1 @@
 export * from './badges';
-export * from './streaks';
