@@ -15,18 +15,22 @@ async function createPhone() {
   const fakes = createFakeServices();
   fakes.network.setOnline(false);
   const listeners = new Set<(session: AuthSession | null) => void>();
+  let currentSession: AuthSession | null = SESSION;
   const subscribe = (listener: (session: AuthSession | null) => void) => {
-    listener(SESSION);
+    listener(currentSession);
     listeners.add(listener);
     return () => listeners.delete(listener);
   };
   const endSession = () => listeners.forEach((listener) => listener(null));
+  const setSignedOut = () => {
+    currentSession = null;
+  };
   const api = { sync: { push: {}, pull: {} } };
   const services = { ...fakes, api, auth: { subscribe } } as unknown as AppServices;
   const appLease = acquireAccount(SESSION.uid, services);
   await connectStepSource(await appLease.account, fakes.deviceSteps, fakes.clock.now());
   fakes.deviceSteps.days = [{ date: toLocalDate(fakes.clock.now()), steps: 6000 }];
-  return { services, appLease, endSession };
+  return { services, fakes, appLease, endSession, setSignedOut };
 }
 
 async function readStepsAndRelease({ account, release }: ReturnType<typeof acquireAccount>) {
@@ -54,4 +58,18 @@ it('does not share an account whose session has ended with the next session', as
   await refreshInBackground(services);
   await appLease.release();
   expect(await readStepsAndRelease(acquireAccount(SESSION.uid, services))).toEqual([6000]);
+});
+
+it('cancels the reminders when the session has ended while the app was closed', async () => {
+  const { services, fakes, appLease, setSignedOut } = await createPhone();
+  const reminder = { topic: 'water' as const, times: ['10:00'], enabled: true };
+  await (await appLease.account).actions.saveRecord('reminder', reminder, 'water');
+  await appLease.release();
+  await fakes.push.requestPermission();
+  await refreshInBackground(services);
+  expect(fakes.push.pendingNotifications).toHaveLength(1);
+
+  setSignedOut();
+  await refreshInBackground(services);
+  expect(fakes.push.pendingNotifications).toHaveLength(0);
 });

@@ -51,6 +51,12 @@ it('takes the higher of two sources that recorded one walk', async () => {
   expect(await pullAndReadSteps()).toBe(6400);
 });
 
+it('does not ask to reconnect after a consent screen was only closed', async () => {
+  services.deviceSteps.promptResult = 'cancelled';
+  await connect();
+  expect(await readStatus()).toBeUndefined();
+});
+
 it('never lowers a stored count', async () => {
   await connect();
   services.deviceSteps.days = [{ date: TODAY, steps: 100 }];

@@ -78,6 +78,7 @@ export async function connectStepSource(
   now: number,
 ): Promise<StepAccess> {
   const access = await source.requestAccess();
+  if (access === 'cancelled') return access;
   await updateConnection(account, source, {
     status: access === 'granted' ? 'connected' : 'denied',
   });

@@ -1,7 +1,10 @@
 import type { DailySteps, StepRange, StepSourceId } from '@sorrel/domain';
 
-/** `account_not_linked`: the Google account that the member chose has no Fitbit data. */
-export type StepAccess = 'granted' | 'denied' | 'account_not_linked';
+/**
+ * `cancelled`: the member closed the consent screen without answering.
+ * `account_not_linked`: the Google account that the member chose has no Fitbit data.
+ */
+export type StepAccess = 'granted' | 'denied' | 'cancelled' | 'account_not_linked';
 
 export type StepReadResult = { status: 'granted'; days: DailySteps[] } | { status: 'denied' };
 

@@ -20,11 +20,11 @@ it('submits the code and state that the consent screen returns', async () => {
   expect(completeAuthorization).toHaveBeenCalledWith({ code: '4/a', state: 's' });
 });
 
-it.each([{ type: 'cancel' }, { type: 'success', url: 'sorrel://fitbit' }])(
-  'reports %j as denied',
-  async (result) => {
-    jest.mocked(openAuthSessionAsync).mockResolvedValue(result as never);
-    expect(await source.requestAccess()).toBe('denied');
-    expect(completeAuthorization).not.toHaveBeenCalled();
-  },
-);
+it.each([
+  [{ type: 'cancel' }, 'cancelled'],
+  [{ type: 'success', url: 'sorrel://fitbit' }, 'denied'],
+])('reports %j as %s', async (result, expectedAccess) => {
+  jest.mocked(openAuthSessionAsync).mockResolvedValue(result as never);
+  expect(await source.requestAccess()).toBe(expectedAccess);
+  expect(completeAuthorization).not.toHaveBeenCalled();
+});

@@ -14,7 +14,7 @@ export function createFitbitStepSource({ fitbit }: ApiClient): StepSource {
     async requestAccess() {
       const authorizationUrl = await fitbit.startAuthorization.mutate();
       const result = await openAuthSessionAsync(authorizationUrl, FITBIT_RETURN_URL);
-      if (result.type !== 'success') return 'denied';
+      if (result.type !== 'success') return 'cancelled';
       const { data } = fitbitAuthorizationResponseSchema.safeParse(
         Object.fromEntries(new URL(result.url).searchParams),
       );
