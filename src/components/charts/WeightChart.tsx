@@ -28,6 +28,7 @@ const MAX_GRID_LINE_COUNT = 4;
 const READING_RADIUS = 2.2;
 const END_MARKER_RADIUS = 5;
 const GOAL_LABEL_HEIGHT = 18;
+const GOAL_LABEL_GAP = 2;
 
 interface WeightChartProps {
   /** The consecutive dates of the horizontal axis. */
@@ -83,7 +84,13 @@ export function WeightChart({ dates, readings, unit, goalKg }: WeightChartProps)
 
   function renderGoalLabel(weightKg: number): ReactElement {
     const offChartKey = weightKg < minKg ? 'weight.goalBelow' : 'weight.goalAbove';
-    const top = Math.max(0, getY(weightKg) - GOAL_LABEL_HEIGHT);
+    const goalY = getY(weightKg);
+    // The label takes the side of its line that the start of the trend leaves free.
+    const isTrendAbove = (trendPoints[0]?.kg ?? weightKg) > weightKg;
+    const isBelowLine = isTrendAbove
+      ? goalY + GOAL_LABEL_HEIGHT <= HEIGHT
+      : goalY < GOAL_LABEL_HEIGHT;
+    const top = isBelowLine ? goalY + GOAL_LABEL_GAP : goalY - GOAL_LABEL_HEIGHT;
     return (
       <Text
         variant="caption"

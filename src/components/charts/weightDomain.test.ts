@@ -7,7 +7,7 @@ it('gives a single reading room on both sides', () => {
 });
 
 it('includes a near goal', () => {
-  expect(calculateWeightDomain([70, 68], 65)[0]).toBeLessThan(65);
+  expect(calculateWeightDomain([70, 68], 67)[0]).toBeLessThan(67);
 });
 
 it('leaves out a goal that would flatten the trend', () => {

@@ -1,7 +1,7 @@
 const MIN_SPAN_KG = 2;
 const PADDING_FRACTION = 0.08;
 /** A goal further away than this many spans would flatten the trend, so it stays off the chart. */
-const MAX_GOAL_DISTANCE_SPANS = 1.5;
+const MAX_GOAL_DISTANCE_SPANS = 0.75;
 
 /** Returns the weights at the bottom and the top of the chart. `weightsKg` must not be empty. */
 export function calculateWeightDomain(

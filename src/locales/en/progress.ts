@@ -53,7 +53,7 @@ export const progress = {
     readout: '{{kcal}} of {{target}}',
   },
   macros: {
-    label: 'Macros',
+    label: 'Macros, daily average',
     empty: 'Protein, carbs and fat appear with your meals',
     summary: 'Macro chart. Daily average: protein {{protein}}, carbs {{carbs}}, fat {{fat}}.',
     target: 'of {{grams}}',
@@ -138,13 +138,18 @@ export const progress = {
       label: 'Energy you use',
       unit: 'kcal a day, give or take {{margin}}',
       losing:
-        'You ate about {{intake}} a day while your weight went down by {{rate}} a week. So your body uses more than you eat.',
+        'You ate about {{intake}} a day while your weight went down by {{rate}} a week. {{conclusion}}',
       gaining:
-        'You ate about {{intake}} a day while your weight went up by {{rate}} a week. So your body uses less than you eat.',
-      steady:
-        'You ate about {{intake}} a day and your weight held steady. So your body uses about what you eat.',
+        'You ate about {{intake}} a day while your weight went up by {{rate}} a week. {{conclusion}}',
+      steady: 'You ate about {{intake}} a day and your weight held steady. {{conclusion}}',
+      conclusions: {
+        losing: 'So your body uses more than you eat.',
+        gaining: 'So your body uses less than you eat.',
+        steady: 'So your body uses about what you eat.',
+        uncertain: 'Water can hide a real change for weeks, so we don’t go by that alone.',
+      },
       basis:
-        'We started from the standard formula, {{formula}}, and adjusted it with {{dayCount}} logged days and {{weighInCount}} weigh-ins.',
+        'We started from the standard formula, {{formula}}, and adjusted it with {{weighInCount}} weigh-ins and {{dayCount}} logged days.',
       partial_one: 'One day looked partly logged, so we counted it as a usual day.',
       partial_other: '{{count}} days looked partly logged, so we counted them as usual days.',
       outliers_one: 'One weigh-in was far from the others, so we left it out.',
@@ -170,6 +175,7 @@ export const progress = {
       lose: 'It works towards losing about {{rate}} a week.',
       gain: 'It works towards gaining about {{rate}} a week.',
       keep: 'It works towards keeping your weight where it is.',
+      atFloor: 'Your weight may hold steady at this target, and a little more movement can help.',
       reached: 'You reached your goal weight. You can switch your goal to keeping it.',
       stepLimited: 'We move your target by at most {{kcal}} at a time, and look again next week.',
       floor: 'We never suggest less than {{kcal}} a day.',

@@ -1,12 +1,6 @@
 import { z } from 'zod';
 
-import {
-  addLocalDays,
-  countDaysBetween,
-  DAYS_PER_WEEK,
-  localDateSchema,
-  type LocalDate,
-} from '../dates';
+import { addLocalDays, DAYS_PER_WEEK, localDateSchema, type LocalDate } from '../dates';
 import {
   calculateGoalTargets,
   calculateMacroTargets,
@@ -15,9 +9,11 @@ import {
   type DailyTargets,
   type ProfileFields,
   type TargetInputs,
+  WEIGHT_KG_LIMITS,
 } from '../profile';
 import { clampNumber } from '../statistics';
-import { calculateWeightTrend, hasReachedGoalWeight, type WeightTrend } from '../weightTrend';
+import { roundToDigits } from '../units';
+import { calculateWeightTrend, getCurrentWeeklyChange, hasReachedGoalWeight } from '../weightTrend';
 import {
   estimateExpenditure,
   listWeightReadings,
@@ -30,7 +26,6 @@ export const MAX_TARGET_STEP_KCAL = 200;
 export const MIN_COMPLETE_DAY_COUNT = 7;
 export const MIN_WEIGH_IN_COUNT = 3;
 const MIN_TARGET_STEP_KCAL = 25;
-const MAX_WEIGH_IN_AGE_DAYS = 14;
 
 /** The member's answer to a check-in. */
 export const checkInFieldsSchema = z.object({
@@ -87,12 +82,6 @@ function proposeTargets(
   };
 }
 
-function isTrendCurrent(trend: WeightTrend, currentDate: LocalDate): boolean {
-  const latestPoint = trend.points.at(-1);
-  if (!latestPoint || trend.weeklyChangeKg === undefined) return false;
-  return countDaysBetween(latestPoint.date, currentDate) <= MAX_WEIGH_IN_AGE_DAYS;
-}
-
 /** `days` are consecutive and end on `currentDate`, whose unfinished intake is ignored. */
 export function createCheckIn(
   days: readonly EnergyBalanceDay[],
@@ -110,13 +99,13 @@ export function createCheckIn(
     ),
     formulaKcal,
   );
+  const weeklyChangeKg = getCurrentWeeklyChange(trend, currentDate);
   const analysis: CheckInAnalysis = {
     estimate,
     formulaKcal,
-    weeklyChangeKg: trend.weeklyChangeKg,
+    weeklyChangeKg,
     hasEnoughMeals: estimate.completeDayCount >= MIN_COMPLETE_DAY_COUNT,
-    hasEnoughWeights:
-      estimate.weighInCount >= MIN_WEIGH_IN_COUNT && isTrendCurrent(trend, currentDate),
+    hasEnoughWeights: estimate.weighInCount >= MIN_WEIGH_IN_COUNT && weeklyChangeKg !== undefined,
   };
 
   if (hasReachedGoalWeight(profile, readings)) {
@@ -130,6 +119,26 @@ export function createCheckIn(
   const proposal = proposeTargets(estimate.kcal, currentProfile, currentKcalTarget);
   const isUnchanged = Math.abs(proposal.changeKcal) < MIN_TARGET_STEP_KCAL;
   return { ...analysis, outcome: isUnchanged ? 'unchanged' : 'adjust', proposal };
+}
+
+/**
+ * Returns the profile that goes with an accepted proposal. A `keep` goal is left as it is, because
+ * a goal weight that followed the trend would hide a slow drift.
+ */
+export function applyProposalToProfile<Profile extends CheckInProfile>(
+  profile: Profile,
+  outcome: 'adjust' | 'goal_reached',
+  trendWeightKg: number,
+): Profile {
+  if (profile.goal === 'keep') return profile;
+  const { min, max } = WEIGHT_KG_LIMITS;
+  const roundedKg = clampNumber(roundToDigits(trendWeightKg, 1), min, max);
+  if (outcome === 'adjust') return { ...profile, weightKg: roundedKg };
+
+  // The scale usually reaches the goal before the trend does.
+  const selectFurthest = profile.goal === 'lose' ? Math.min : Math.max;
+  const weightKg = selectFurthest(roundedKg, profile.targetWeightKg);
+  return { ...profile, goal: 'keep', weightKg, targetWeightKg: weightKg };
 }
 
 /**

@@ -42,6 +42,14 @@ const UNKNOWN_WEIGHT_KG = 50;
 /** The fraction of a day's water weight that remains on the next day. */
 const WATER_RETENTION = 0.5;
 
+/**
+ * A change of diet shifts glycogen and gut contents by a kilogram or two, which says nothing about
+ * expenditure. Logs that begin after `MIN_BREAK_DAYS` unlogged days are taken as such a change.
+ */
+const MIN_BREAK_DAYS = 4;
+const DIET_CHANGE_DAYS = 7;
+const DIET_CHANGE_FRACTION_PER_DAY = 0.004;
+
 const MIN_FRACTION_OF_FORMULA = 0.55;
 const MAX_FRACTION_OF_FORMULA = 1.7;
 
@@ -55,12 +63,18 @@ export function listWeightReadings(
   return days.flatMap(({ date, weightKg }) => (weightKg ? [{ date, kg: weightKg }] : []));
 }
 
+function listDietChangeDates(days: readonly EnergyBalanceDay[]): LocalDate[] {
+  const startIndex = days.findIndex((day) => day.loggedSlotCount > 0);
+  if (startIndex < MIN_BREAK_DAYS) return [];
+  return days.slice(startIndex, startIndex + DIET_CHANGE_DAYS).map(({ date }) => date);
+}
+
 /** `intakeKcal` is absent on an unlogged or partial day, which counts as a usual day. */
 function advanceOneDay(
   state: GaussianState,
   intakeKcal: number | undefined,
   usualIntakeKcal: number,
-  waterVariance: number,
+  variances: { water: number; dietChange: number },
 ): GaussianState {
   const isKnown = intakeKcal !== undefined;
   const intakeErrorKcal =
@@ -75,8 +89,8 @@ function advanceOneDay(
     ],
     [(intakeKcal ?? 0) * KG_PER_KCAL, 0, 0, 0],
     [
-      (intakeErrorKcal * KG_PER_KCAL) ** 2,
-      waterVariance * (1 - WATER_RETENTION ** 2),
+      (intakeErrorKcal * KG_PER_KCAL) ** 2 + variances.dietChange,
+      variances.water * (1 - WATER_RETENTION ** 2),
       EXPENDITURE_DRIFT_KCAL ** 2,
       0,
     ],
@@ -112,6 +126,8 @@ export function estimateExpenditure(
   const intakeByDate = new Map(completeDays.map((day) => [day.date, day.loggedKcal]));
   const weightByDate = new Map(validReadings.map(({ date, kg }) => [date, kg]));
   const waterVariance = (firstReading.kg * WATER_FRACTION) ** 2;
+  const dietChangeVariance = (firstReading.kg * DIET_CHANGE_FRACTION_PER_DAY) ** 2;
+  const dietChangeDates = listDietChangeDates(days);
   let state: GaussianState = {
     mean: [firstReading.kg, 0, formulaKcal, averageIntakeKcal],
     covariance: createDiagonalMatrix([
@@ -125,7 +141,10 @@ export function estimateExpenditure(
     const weightKg = weightByDate.get(date);
     // A weigh-in is taken to precede that day's meals.
     if (weightKg) state = updateState(state, SCALE_COEFFICIENTS, weightKg, SCALE_ERROR_KG ** 2);
-    state = advanceOneDay(state, intakeByDate.get(date), averageIntakeKcal, waterVariance);
+    state = advanceOneDay(state, intakeByDate.get(date), averageIntakeKcal, {
+      water: waterVariance,
+      dietChange: dietChangeDates.includes(date) ? dietChangeVariance : 0,
+    });
   }
 
   const kcal = clampNumber(

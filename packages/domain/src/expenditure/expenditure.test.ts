@@ -1,5 +1,5 @@
 import { listLocalDates } from '../dates';
-import { createCheckIn, findNextCheckInDate } from './checkIn';
+import { applyProposalToProfile, createCheckIn, findNextCheckInDate } from './checkIn';
 import { type EnergyBalanceDay, estimateExpenditure } from './estimateExpenditure';
 
 const FORMULA_KCAL = 2200;
@@ -44,6 +44,24 @@ describe('estimateExpenditure', () => {
     ['missing weigh-ins', replaceEvery(2, { weightKg: undefined })],
   ])('withstands %s', (_name, days) => {
     expect(calculateError(days)).toBeLessThan(50);
+  });
+
+  it('discounts the water that a new diet loses in its first week', () => {
+    const unloggedDays = listLocalDates('2026-12-11', 21).map((date) => ({
+      date,
+      loggedKcal: 0,
+      loggedSlotCount: 0,
+    }));
+    const dietDays = createDays({
+      dayCount: 21,
+      intakeKcal: 1700,
+      expenditureKcal: FORMULA_KCAL,
+    }).map((day, index) => ({
+      ...day,
+      weightKg: (day.weightKg ?? 0) + 1.5 * Math.exp(-index / 3),
+    }));
+    const { kcal } = estimateExpenditure([...unloggedDays, ...dietDays], FORMULA_KCAL);
+    expect(kcal - FORMULA_KCAL).toBeLessThan(150);
   });
 
   it('treats one meal a day as complete when that is the usual pattern', () => {
@@ -116,6 +134,21 @@ describe('createCheckIn', () => {
       proposal: { changeKcal: 200 },
     });
   });
+
+  it.each([
+    ['lose', 'adjust', 70.04, { goal: 'lose', weightKg: 70, targetWeightKg: 65 }],
+    ['lose', 'goal_reached', 65.6, { goal: 'keep', weightKg: 65, targetWeightKg: 65 }],
+    ['lose', 'goal_reached', 63, { goal: 'keep', weightKg: 63, targetWeightKg: 63 }],
+    ['gain', 'goal_reached', 64.4, { goal: 'keep', weightKg: 65, targetWeightKg: 65 }],
+    ['keep', 'adjust', 67, { goal: 'keep', targetWeightKg: 65 }],
+  ] as const)(
+    'updates a %s profile for %s at a trend of %d kg',
+    (goal, outcome, trendKg, expected) => {
+      expect(applyProposalToProfile({ ...profile, goal }, outcome, trendKg)).toMatchObject(
+        expected,
+      );
+    },
+  );
 });
 
 describe('findNextCheckInDate', () => {

@@ -1,7 +1,7 @@
 import type { LocalDate } from '../dates';
 import { projectGoalDate, type ProfileFields } from '../profile';
 import { removeWeightOutliers, type WeightReading } from './weightOutliers';
-import type { WeightTrend } from './weightTrend';
+import { calculateWeightTrend, getCurrentWeeklyChange } from './weightTrend';
 
 type GoalFields = Pick<ProfileFields, 'goal' | 'targetWeightKg'>;
 
@@ -18,28 +18,32 @@ function getGoalSign({ goal }: GoalFields): number {
   return goal === 'lose' ? -1 : 1;
 }
 
-/** Uses the latest reading that is not an outlier, so a mistyped weight reaches no goal. */
+/**
+ * Either the latest reading or the trend can reach the goal, so that one heavier morning does not
+ * take it back. Outliers are left out, so a mistyped weight reaches no goal.
+ */
 export function hasReachedGoalWeight(
   profile: GoalFields,
   readings: readonly WeightReading[],
 ): boolean {
-  const latestReading = removeWeightOutliers(readings).at(-1);
-  if (profile.goal === 'keep' || !latestReading) return false;
-  return getGoalSign(profile) * (profile.targetWeightKg - latestReading.kg) <= GOAL_TOLERANCE_KG;
+  if (profile.goal === 'keep') return false;
+  return [removeWeightOutliers(readings), calculateWeightTrend(readings).points]
+    .flatMap((points) => points.slice(-1))
+    .some(({ kg }) => getGoalSign(profile) * (profile.targetWeightKg - kg) <= GOAL_TOLERANCE_KG);
 }
 
 export function projectWeightGoal(
   profile: GoalFields & Pick<ProfileFields, 'weightKg' | 'weeklyRateKg'>,
   readings: readonly WeightReading[],
-  trend: WeightTrend,
   currentDate: LocalDate,
 ): GoalProjection {
   if (profile.goal === 'keep') return { status: 'keeping' };
+  const trend = calculateWeightTrend(readings);
   const currentKg = trend.points.at(-1)?.kg ?? profile.weightKg;
   const remainingKg = getGoalSign(profile) * (profile.targetWeightKg - currentKg);
   if (remainingKg <= 0 || hasReachedGoalWeight(profile, readings)) return { status: 'reached' };
 
-  const measuredRateKg = getGoalSign(profile) * (trend.weeklyChangeKg ?? 0);
+  const measuredRateKg = getGoalSign(profile) * (getCurrentWeeklyChange(trend, currentDate) ?? 0);
   const isMeasured = measuredRateKg >= MIN_PROJECTED_RATE_KG;
   const rateKg = isMeasured ? measuredRateKg : profile.weeklyRateKg;
   return {

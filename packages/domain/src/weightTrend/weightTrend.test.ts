@@ -61,15 +61,25 @@ describe('goal progress', () => {
   });
 
   it('projects from the measured rate when there is one', () => {
-    const trend = calculateWeightTrend(fallingReadings);
-    expect(projectWeightGoal(profile, fallingReadings, trend, '2027-01-29')).toMatchObject({
+    expect(projectWeightGoal(profile, fallingReadings, '2027-01-29')).toMatchObject({
       basis: 'trend',
       date: expect.stringMatching(/^2027-04/),
     });
   });
 
+  it('stays reached after one heavier morning', () => {
+    const readings = createReadings([65, 64.8, 64.7, 64.6, 64.5, 64.6, 65.3]);
+    expect(hasReachedGoalWeight(profile, readings)).toBe(true);
+  });
+
+  it('does not project from a rate that is two months old', () => {
+    expect(projectWeightGoal(profile, fallingReadings, '2027-03-29')).toMatchObject({
+      basis: 'plan',
+    });
+  });
+
   it('projects from the chosen rate without readings', () => {
-    expect(projectWeightGoal(profile, [], { points: [] }, '2027-01-01')).toMatchObject({
+    expect(projectWeightGoal(profile, [], '2027-01-01')).toMatchObject({
       basis: 'plan',
       date: '2027-02-19',
     });

@@ -1,4 +1,4 @@
-import { countDaysBetween, DAYS_PER_WEEK } from '../dates';
+import { countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../dates';
 import { removeWeightOutliers, type WeightReading } from './weightOutliers';
 
 export interface WeightTrend {
@@ -17,6 +17,7 @@ const TREND_BANDWIDTH_DAYS = 6;
 const RATE_BANDWIDTH_DAYS = 14;
 const KERNEL_CUTOFF_BANDWIDTHS = 3;
 const MIN_READINGS_FOR_RATE = 3;
+const MAX_RATE_AGE_DAYS = 14;
 /** Ridge penalty in days², so that two adjacent readings do not imply a steep slope. */
 const SLOPE_PENALTY = 12;
 
@@ -75,4 +76,15 @@ export function calculateWeightTrend(readings: readonly WeightReading[]): Weight
     })),
     weeklyChangeKg: calculateWeeklyChange(samples),
   };
+}
+
+/** Returns the weekly change, unless the last reading is too old to describe `currentDate`. */
+export function getCurrentWeeklyChange(
+  trend: WeightTrend,
+  currentDate: LocalDate,
+): number | undefined {
+  const latestPoint = trend.points.at(-1);
+  const isCurrent =
+    latestPoint && countDaysBetween(latestPoint.date, currentDate) <= MAX_RATE_AGE_DAYS;
+  return isCurrent ? trend.weeklyChangeKg : undefined;
 }

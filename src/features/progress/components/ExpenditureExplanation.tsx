@@ -6,6 +6,7 @@ import { Card, Text } from '@/components';
 import { formatKcal, formatNumber, formatWeight } from '@/locales/format';
 import { useProfile } from '@/store';
 
+import { getEnergyConclusion } from '../energyConclusion';
 import { roundEstimateKcal } from '../roundEstimateKcal';
 import { getTrendDirection } from '../weeklyChange';
 import { CardHeading } from './CardHeading';
@@ -14,6 +15,8 @@ export function ExpenditureExplanation({ checkIn }: { checkIn: CheckIn }): React
   const { t } = useTranslation('progress');
   const { units } = useProfile();
   const { estimate, formulaKcal, weeklyChangeKg = 0 } = checkIn;
+  const intakeKcal = estimate.averageIntakeKcal ?? 0;
+  const conclusion = getEnergyConclusion(weeklyChangeKg, intakeKcal - estimate.kcal);
   const details = [
     t('checkIn.energy.basis', {
       formula: formatKcal(roundEstimateKcal(formulaKcal)),
@@ -36,8 +39,9 @@ export function ExpenditureExplanation({ checkIn }: { checkIn: CheckIn }): React
       />
       <Text>
         {t(`checkIn.energy.${getTrendDirection(weeklyChangeKg)}`, {
-          intake: formatKcal(roundEstimateKcal(estimate.averageIntakeKcal ?? 0)),
+          intake: formatKcal(roundEstimateKcal(intakeKcal)),
           rate: formatWeight(Math.abs(weeklyChangeKg), units.weight),
+          conclusion: t(`checkIn.energy.conclusions.${conclusion}`),
         })}
       </Text>
       <Text variant="supporting">{details.filter(Boolean).join(' ')}</Text>

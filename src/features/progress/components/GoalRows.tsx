@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { calculateWeightTrend, projectWeightGoal, type WeightReading } from '@sorrel/domain';
+import { projectWeightGoal, type WeightReading } from '@sorrel/domain';
 import Flag from 'lucide-react-native/icons/flag';
 import Weight from 'lucide-react-native/icons/weight';
 import { type ReactElement, useMemo } from 'react';
@@ -18,7 +18,7 @@ export function GoalRows({ readings }: { readings: readonly WeightReading[] }): 
   const unit = profile.units.weight;
   const latestReading = readings.at(-1);
   const projection = useMemo(
-    () => projectWeightGoal(profile, readings, calculateWeightTrend(readings), currentDate),
+    () => projectWeightGoal(profile, readings, currentDate),
     [profile, readings, currentDate],
   );
 

@@ -11,6 +11,7 @@ import { Card, Text } from '@/components';
 import { formatKcal, formatNumber, formatWeight } from '@/locales/format';
 import { useProfile } from '@/store';
 
+import { getTrendDirection } from '../weeklyChange';
 import { CardHeading } from './CardHeading';
 
 interface ProposalCardProps {
@@ -25,8 +26,12 @@ export function ProposalCard({ outcome, proposal, kcalTarget }: ProposalCardProp
   const changeKcal = outcome === 'unchanged' ? 0 : proposal.changeKcal;
   const changeKey = changeKcal > 0 ? 'checkIn.proposal.more' : 'checkIn.proposal.less';
   const rate = formatWeight(proposal.effectiveWeeklyRateKg, units.weight, 2);
+  // The floor can leave no deficit, and "losing about 0 kg a week" would explain nothing.
+  const hasNoDeficit =
+    goal === 'lose' && getTrendDirection(proposal.effectiveWeeklyRateKg) === 'steady';
+  const goalKey = hasNoDeficit ? 'atFloor' : goal;
   const sentences = [
-    t(`checkIn.proposal.${outcome === 'goal_reached' ? 'reached' : goal}`, { rate }),
+    t(`checkIn.proposal.${outcome === 'goal_reached' ? 'reached' : goalKey}`, { rate }),
     proposal.isStepLimited &&
       t('checkIn.proposal.stepLimited', { kcal: formatKcal(MAX_TARGET_STEP_KCAL) }),
     proposal.isFloorApplied && t('checkIn.proposal.floor', { kcal: formatKcal(MIN_KCAL_TARGET) }),

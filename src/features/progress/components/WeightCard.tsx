@@ -1,6 +1,7 @@
 import {
   calculateWeightTrend,
   convertFromKg,
+  getCurrentWeeklyChange,
   type LocalDate,
   type WeightReading,
   type WeightUnit,
@@ -14,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Card } from '@/components';
 import { WeightChart } from '@/components/charts';
 import { formatNumber, formatWeight } from '@/locales/format';
-import { useProfile } from '@/store';
+import { useCurrentDate, useProfile } from '@/store';
 
 import { formatWeeklyChange, getTrendDirection } from '../weeklyChange';
 import { CardHeading } from './CardHeading';
@@ -49,8 +50,9 @@ interface WeightCardProps {
 export function WeightCard({ dates, readings }: WeightCardProps): ReactElement {
   const { t } = useTranslation(['progress', 'common']);
   const { units, weightKg, targetWeightKg } = useProfile();
-  const { points, weeklyChangeKg } = useMemo(() => calculateWeightTrend(readings), [readings]);
-  const trendKg = points.at(-1)?.kg;
+  const trend = useMemo(() => calculateWeightTrend(readings), [readings]);
+  const weeklyChangeKg = getCurrentWeeklyChange(trend, useCurrentDate());
+  const trendKg = trend.points.at(-1)?.kg;
   return (
     <Card>
       <CardHeading

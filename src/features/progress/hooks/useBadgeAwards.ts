@@ -5,7 +5,7 @@ import {
   hasReachedGoalWeight,
   listNewBadges,
 } from '@sorrel/domain';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { useServices } from '@/services/ServicesContext';
 import {
@@ -31,11 +31,18 @@ export function useBadgeAwards(onAwarded: (code: BadgeCode) => void): void {
   // A new phone must not award a badge that it has yet to download.
   const hasSynced = useSyncStatus().lastSyncedAt !== null;
 
-  const readings = weights.records.map(({ data }) => data);
+  const isGoalReached = useMemo(
+    () =>
+      hasReachedGoalWeight(
+        profile,
+        weights.records.map(({ data }) => data),
+      ),
+    [profile, weights.records],
+  );
   const [newCode] =
     hasSynced && !badges.isLoading && !weights.isLoading
       ? listNewBadges(
-          { streakDays, isGoalReached: hasReachedGoalWeight(profile, readings) },
+          { streakDays, isGoalReached },
           badges.records.map(({ data }) => data.code),
         )
       : [];

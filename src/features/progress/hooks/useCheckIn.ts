@@ -1,16 +1,14 @@
 import {
+  applyProposalToProfile,
   CHECK_IN_WINDOW_DAYS,
   type CheckIn,
-  clampNumber,
   createCheckIn,
   DAYS_PER_WEEK,
   findNextCheckInDate,
   getRangeStart,
   type LocalDate,
   type ProgressDay,
-  roundToDigits,
   toEnergyBalanceDay,
-  WEIGHT_KG_LIMITS,
 } from '@sorrel/domain';
 import { useMemo } from 'react';
 
@@ -59,15 +57,10 @@ export function useCheckIn(): CheckInState | undefined {
     const fields = { date: currentDate, outcome, decision, expenditureKcal: estimate.kcal };
     await saveRecord('checkIn', fields, CHECK_IN_RECORD_ID);
     if (decision === 'declined' || outcome === 'unchanged') return;
-
-    const weightKg = clampNumber(
-      roundToDigits(proposal.weightKg, 1),
-      WEIGHT_KG_LIMITS.min,
-      WEIGHT_KG_LIMITS.max,
+    await saveProfile(
+      applyProposalToProfile(profile, outcome, proposal.weightKg),
+      proposal.targets,
     );
-    const goal = outcome === 'goal_reached' ? 'keep' : profile.goal;
-    const targetWeightKg = goal === 'keep' ? weightKg : profile.targetWeightKg;
-    await saveProfile({ ...profile, weightKg, goal, targetWeightKg }, proposal.targets);
   }
 
   if (isLoading || answers.isLoading) return undefined;
