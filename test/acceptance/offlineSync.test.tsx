@@ -1,9 +1,10 @@
-import { toLocalDate } from '@sorrel/domain';
+import { getRecordKey, PROFILE_RECORD_ID, toLocalDate } from '@sorrel/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setTimeout } from 'node:timers/promises';
 
 import { FakeClock } from '../../dev/services/FakeClock';
 import { readMemberRecords } from '../../functions/src/sync';
+import { getRecordCollection } from '../../functions/src/sync/recordDocuments';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
 import { sharedBackend } from '../support/sharedBackend';
@@ -41,6 +42,31 @@ test('an offline edit survives a restart and reaches a second device', async () 
   await renderApp({ user, services: { clock } });
   expect(await screen.findByText('Lunch · 260 kcal')).toBeOnTheScreen();
   expect(screen.getByLabelText('Water: 250 ml of 2,450 ml')).toBeOnTheScreen();
+});
+
+test('a storage that cannot be read at start-up is explained and can be retried', async () => {
+  const phone = await renderApp({ user: await createMemberWithLunch(), services: { clock } });
+  await screen.findByText('Rice, cooked');
+  const getItem = jest
+    .spyOn(phone.services.storage, 'getItem')
+    .mockRejectedValue(new Error('disk I/O error'));
+  await phone.launch();
+  await screen.findByText('This phone couldn’t open your diary');
+  getItem.mockRestore();
+  fireEvent.press(screen.getByText('Try again'));
+
+  expect(await screen.findByText('Lunch · 130 kcal')).toBeOnTheScreen();
+});
+
+test('a profile that only a later release can read asks for an update', async () => {
+  const user = await createMemberWithLunch();
+  const profileKey = getRecordKey({ type: 'profile', id: PROFILE_RECORD_ID });
+  await getRecordCollection(sharedBackend.firestore, user.uid)
+    .doc(profileKey)
+    .update({ dataJson: '{"goal":"recompose"}' });
+  await renderApp({ user, services: { clock } });
+
+  expect(await screen.findByText(/Update the app to open it/)).toBeOnTheScreen();
 });
 
 describe('a session that ends elsewhere', () => {

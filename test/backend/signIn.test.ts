@@ -184,10 +184,22 @@ describe('requesting a code', () => {
   test('can be repeated at once after an SMTP outage', async () => {
     const email = createTestEmail();
     mailer.isAvailable = false;
-    await expect(requestCode(email)).rejects.toMatchObject({ reason: 'mail_unavailable' });
+    for (let attemptIndex = 0; attemptIndex < 6; attemptIndex += 1) {
+      await expect(requestCode(email)).rejects.toMatchObject({ reason: 'mail_unavailable' });
+    }
     mailer.isAvailable = true;
 
     expect(await requestCode(email)).toMatch(/^\d{6}$/);
+  });
+
+  test('leaves the previous code valid during an SMTP outage', async () => {
+    const email = createTestEmail();
+    const code = await requestCode(email);
+    clock.advanceBy(SIGN_IN_CODE_RESEND_DELAY_MS);
+    mailer.isAvailable = false;
+    await expect(requestCode(email)).rejects.toMatchObject({ reason: 'mail_unavailable' });
+
+    expect(await signIn.verifyCode({ email, code })).toHaveProperty('customToken');
   });
 });
 

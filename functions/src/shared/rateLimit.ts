@@ -40,6 +40,24 @@ async function incrementCounter(
   });
 }
 
+async function decrementCounter(
+  { firestore }: ServerContext,
+  reference: DocumentReference,
+): Promise<void> {
+  await firestore.runTransaction(async (transaction) => {
+    const counter = (await transaction.get(reference)).data() as RateLimitDocument | undefined;
+    if (counter?.count) transaction.update(reference, { count: counter.count - 1 });
+  });
+}
+
+function getAnonymousCounter(
+  { firestore }: ServerContext,
+  subjectHash: string,
+  limit: RateLimit,
+): DocumentReference {
+  return firestore.collection('rateLimits').doc(`${limit.name}_${subjectHash}`);
+}
+
 function getMemberCounter(
   { firestore }: ServerContext,
   uid: string,
@@ -58,16 +76,12 @@ export function enforceMemberRateLimit(
 }
 
 /** Takes back one request that `enforceMemberRateLimit` counted. */
-export async function refundMemberRateLimit(
+export function refundMemberRateLimit(
   context: ServerContext,
   uid: string,
   limit: RateLimit,
 ): Promise<void> {
-  const reference = getMemberCounter(context, uid, limit);
-  await context.firestore.runTransaction(async (transaction) => {
-    const counter = (await transaction.get(reference)).data() as RateLimitDocument | undefined;
-    if (counter?.count) transaction.update(reference, { count: counter.count - 1 });
-  });
+  return decrementCounter(context, getMemberCounter(context, uid, limit));
 }
 
 /** As `enforceMemberRateLimit`, for a caller without an account. `subjectHash` identifies nobody. */
@@ -76,6 +90,14 @@ export function enforceAnonymousRateLimit(
   subjectHash: string,
   limit: RateLimit,
 ): Promise<void> {
-  const counters = context.firestore.collection('rateLimits');
-  return incrementCounter(context, counters.doc(`${limit.name}_${subjectHash}`), limit);
+  return incrementCounter(context, getAnonymousCounter(context, subjectHash, limit), limit);
+}
+
+/** Takes back one request that `enforceAnonymousRateLimit` counted. */
+export function refundAnonymousRateLimit(
+  context: ServerContext,
+  subjectHash: string,
+  limit: RateLimit,
+): Promise<void> {
+  return decrementCounter(context, getAnonymousCounter(context, subjectHash, limit));
 }

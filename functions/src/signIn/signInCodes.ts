@@ -11,7 +11,11 @@ import { createHmac, randomInt } from 'node:crypto';
 
 import type { RequestContext, ServerContext } from '../context';
 import { ApiError } from '../shared/ApiError';
-import { enforceAnonymousRateLimit, type RateLimit } from '../shared/rateLimit';
+import {
+  enforceAnonymousRateLimit,
+  type RateLimit,
+  refundAnonymousRateLimit,
+} from '../shared/rateLimit';
 import { createCodeMail } from './codeMail';
 
 const MAX_ATTEMPT_COUNT = 5;
@@ -63,10 +67,34 @@ async function enforceIssueLimits(context: RequestContext, subject: CodeSubject)
   }
 }
 
+async function sendCode(
+  context: ServerContext,
+  { email, purpose }: CodeSubject,
+  code: string,
+): Promise<void> {
+  try {
+    await context.services.mailer.sendMail(createCodeMail(email, purpose, code));
+  } catch (error) {
+    // The error's message can quote the recipient, so only its code is logged.
+    logger.error('sendMail failed', { code: (error as NodeJS.ErrnoException).code });
+    // Retries during an outage must not lock the address out after it.
+    for (const limit of ADDRESS_LIMITS) {
+      await refundAnonymousRateLimit(context, calculateHash(context, email), limit);
+    }
+    throw new ApiError(
+      'SERVICE_UNAVAILABLE',
+      'mail_unavailable',
+      'SMTP server did not accept the mail',
+    );
+  }
+}
+
 /** Never reads the account, so neither the response nor its timing reveals whether one exists. */
 export async function issueCode(context: RequestContext, subject: CodeSubject): Promise<void> {
   await enforceIssueLimits(context, subject);
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  // Stored after it is sent, so that a failed send keeps the previous code and allows no guess.
+  await sendCode(context, subject, code);
   const now = context.services.clock.now();
   const reference = getCodeReference(context, subject);
   await reference.set({
@@ -75,20 +103,6 @@ export async function issueCode(context: RequestContext, subject: CodeSubject): 
     issuedAt: now,
     expiresAt: Timestamp.fromMillis(now + SIGN_IN_CODE_LIFETIME_MINUTES * millisecondsInMinute),
   } satisfies CodeDocument);
-
-  try {
-    await context.services.mailer.sendMail(createCodeMail(subject.email, subject.purpose, code));
-  } catch (error) {
-    // An undelivered code must not start the resend delay.
-    await reference.delete();
-    // The error's message can quote the recipient, so only its code is logged.
-    logger.error('sendMail failed', { code: (error as NodeJS.ErrnoException).code });
-    throw new ApiError(
-      'SERVICE_UNAVAILABLE',
-      'mail_unavailable',
-      'SMTP server did not accept the mail',
-    );
-  }
 }
 
 /** Deletes the code when it matches, and throws otherwise. Racing attempts are all counted. */

@@ -28,6 +28,7 @@ export const onboarding = {
   },
   loading: {
     title: 'We couldn’t open your diary',
+    updateMessage: 'It was saved by a newer version of Sorrel. Update the app to open it.',
     message: 'Sorrel needs a connection the first time on a new phone. Your data is safe.',
   },
 } as const;

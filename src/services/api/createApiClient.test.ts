@@ -30,6 +30,19 @@ function sendError(response: ServerResponse, httpStatus: number, reason?: string
   response.writeHead(httpStatus).end(JSON.stringify({ error }));
 }
 
+test('a request that is repeated after a change of account carries no token', async () => {
+  const subscribe = jest.fn(auth.subscribe);
+  const api = createApiClient(getServerUrl(), { ...(auth as AuthService), subscribe });
+  const authorizations: (string | undefined)[] = [];
+  handleRequest = (request, response) => {
+    authorizations.push(request.headers.authorization);
+    subscribe.mock.calls[0]![0]({ uid: 'member2', email: 'member2@example.com' });
+    sendError(response, 401, 'token_expired');
+  };
+  await api.sync.push.mutate({ records: [] }).catch(getApiFailure);
+  expect(authorizations).toEqual(['Bearer cached-token', undefined]);
+});
+
 test('an expired token is refreshed and the request repeated', async () => {
   handleRequest = (request, response) => {
     if (request.headers.authorization === 'Bearer fresh-token')

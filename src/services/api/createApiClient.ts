@@ -2,6 +2,7 @@ import {
   createTRPCClient,
   httpBatchLink,
   httpLink,
+  type Operation,
   retryLink,
   splitLink,
   type TRPCClient,
@@ -15,7 +16,9 @@ import { fetchWithTimeout } from './fetchWithTimeout';
 interface LinkOptions {
   url: string;
   methodOverride: 'POST';
-  headers: () => Promise<Record<string, string>>;
+  headers: (
+    request: { op: Operation } | { opList: Operation[] },
+  ) => Promise<Record<string, string>>;
   fetch: (url: unknown, init?: object) => ReturnType<typeof fetchWithTimeout>;
 }
 
@@ -24,18 +27,19 @@ export type ApiClient = TRPCClient<AppRouter>;
 const MAX_BATCH_SIZE = 20;
 const TIMEOUTS_MS = { signIn: 20_000, query: 30_000, mutation: 60_000, photoAnalysis: 90_000 };
 
-/** Creates the client of the functions. A request carries the token of the current session. */
+/** Creates the client of the functions. A request carries the token of the session that made it. */
 export function createApiClient(functionsUrl: string, auth: AuthService): ApiClient {
   let uid: string | undefined;
-  let isTokenExpired = false;
   auth.subscribe((session) => {
     uid = session?.uid;
   });
 
-  async function createHeaders(): Promise<Record<string, string>> {
-    const forceRefresh = isTokenExpired;
-    isTokenExpired = false;
-    const idToken = uid && (await auth.getIdToken(uid, { forceRefresh }));
+  async function createHeaders(operations: readonly Operation[]): Promise<Record<string, string>> {
+    const contexts = operations.map(({ context }) => context);
+    // A request that outlives its session must not reach the next account.
+    if (!uid || contexts.some((context) => context.uid !== uid)) return {};
+    const forceRefresh = contexts.some((context) => context.isTokenExpired);
+    const idToken = await auth.getIdToken(uid, { forceRefresh });
     return idToken ? { authorization: `Bearer ${idToken}` } : {};
   }
 
@@ -43,7 +47,7 @@ export function createApiClient(functionsUrl: string, auth: AuthService): ApiCli
     url: `${functionsUrl}/${functionName}`,
     // Keeps search text and dates out of request logs.
     methodOverride: 'POST',
-    headers: createHeaders,
+    headers: (request) => createHeaders('op' in request ? [request.op] : request.opList),
     fetch: (url, init) => fetchWithTimeout(String(url), init, timeoutMs),
   });
 
@@ -67,17 +71,23 @@ export function createApiClient(functionsUrl: string, auth: AuthService): ApiCli
     false: httpLink(createLinkOptions('api', TIMEOUTS_MS.mutation)),
   });
 
+  const sessionLink: TRPCLink<AppRouter> =
+    () =>
+    ({ op, next }) =>
+      next({ ...op, context: { ...op.context, uid } });
+
   // The SDK judges expiry by the device clock, so a clock that is behind sends an expired token.
   const tokenRefreshLink = retryLink<AppRouter>({
-    retry({ error, attempts }) {
+    retry({ op, error, attempts }) {
       if (attempts > 1 || error.data?.reason !== 'token_expired') return false;
-      isTokenExpired = true;
+      op.context.isTokenExpired = true;
       return true;
     },
   });
 
   return createTRPCClient<AppRouter>({
     links: [
+      sessionLink,
       tokenRefreshLink,
       routeFunction('signIn', routeFunction('photoAnalysis', apiFunctionLink)),
     ],

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -36,7 +36,16 @@ export function VerifyEmailForm({ email, onFinish, onBack }: VerifyEmailFormProp
   });
 
   const sendFirstCode = useEffectEvent(() => form.runRequest(() => requestCode(email)));
-  useEffect(() => void sendFirstCode(), []);
+  const firstSend = useRef<Promise<boolean>>(null);
+  useEffect(() => {
+    firstSend.current = sendFirstCode();
+  }, []);
+
+  /** The mail can arrive before the response, while the form still refuses a second request. */
+  async function submitAfterFirstSend(): Promise<void> {
+    await firstSend.current;
+    form.submitForm();
+  }
 
   return (
     <CodeFormScreen
@@ -45,6 +54,7 @@ export function VerifyEmailForm({ email, onFinish, onBack }: VerifyEmailFormProp
       purpose="verify_email"
       title={t('verify.title')}
       submitLabel={t('verify.submit')}
+      onCodeComplete={() => void submitAfterFirstSend()}
       onBack={onBack}
       secondaryAction={<Button variant="plain" label={t('verify.postpone')} onPress={onFinish} />}
     >

@@ -62,12 +62,12 @@ export function CodeConfirmation({
 }: IdentityFormProps): ReactElement {
   const { t } = useTranslation(['account', 'auth', 'common']);
   const { api } = useServices();
-  const signInWithToken = useTokenSignIn();
+  const signInWithToken = useTokenSignIn(api.signIn.verifyCode.mutate);
   const form = useAuthForm({
     schema: codeFormSchema,
     defaultValues: { code: '' },
     async onSubmit({ code }) {
-      await signInWithToken(() => api.signIn.verifyCode.mutate({ email, code }));
+      await signInWithToken({ email, code });
       onConfirm();
     },
   });

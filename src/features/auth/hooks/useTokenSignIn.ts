@@ -2,14 +2,20 @@ import { useRef } from 'react';
 
 import { useServices } from '@/services/ServicesContext';
 
-type TokenRequest = () => Promise<{ customToken: string }>;
-
-/** A code works once, so a retry after a failed sign-in reuses the token that the code gave. */
-export function useTokenSignIn(): (requestToken: TokenRequest) => Promise<void> {
+/**
+ * Returns a function that exchanges `input` for a custom token and signs in. A code works once, so
+ * a retry with the same input reuses the token. Other input, such as a new code, gets its own.
+ */
+export function useTokenSignIn<Input>(
+  requestToken: (input: Input) => Promise<{ customToken: string }>,
+): (input: Input) => Promise<void> {
   const { auth } = useServices();
-  const customToken = useRef<string>(null);
-  return async (requestToken) => {
-    customToken.current ??= (await requestToken()).customToken;
-    await auth.signInWithToken(customToken.current);
+  const lastExchange = useRef<{ inputJson: string; customToken: string }>(null);
+  return async (input) => {
+    const inputJson = JSON.stringify(input);
+    if (lastExchange.current?.inputJson !== inputJson) {
+      lastExchange.current = { inputJson, ...(await requestToken(input)) };
+    }
+    await auth.signInWithToken(lastExchange.current.customToken);
   };
 }

@@ -14,12 +14,11 @@ export function NewPasswordScreen({ route }: StaticScreenProps<{ email: string }
   const { email } = route.params;
   const { t } = useTranslation('auth');
   const { api } = useServices();
-  const signInWithToken = useTokenSignIn();
+  const signInWithToken = useTokenSignIn(api.signIn.resetPassword.mutate);
   const form = useAuthForm({
     schema: newPasswordFormSchema,
     defaultValues: { code: '', password: '' },
-    onSubmit: (values) =>
-      signInWithToken(() => api.signIn.resetPassword.mutate({ email, ...values })),
+    onSubmit: (values) => signInWithToken({ email, ...values }),
   });
 
   return (

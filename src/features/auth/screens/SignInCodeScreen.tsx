@@ -13,11 +13,11 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
   const { email } = route.params;
   const { t } = useTranslation('auth');
   const { api } = useServices();
-  const signInWithToken = useTokenSignIn();
+  const signInWithToken = useTokenSignIn(api.signIn.verifyCode.mutate);
   const form = useAuthForm({
     schema: codeFormSchema,
     defaultValues: { code: '' },
-    onSubmit: ({ code }) => signInWithToken(() => api.signIn.verifyCode.mutate({ email, code })),
+    onSubmit: ({ code }) => signInWithToken({ email, code }),
   });
 
   return (
