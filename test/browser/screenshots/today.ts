@@ -59,3 +59,34 @@ export async function captureOffline({
   await page.getByText('Saved on this phone', { exact: true }).waitFor();
   await capture(page, 'offline');
 }
+
+export async function captureStorageFaults(context: ScenarioContext): Promise<void> {
+  const page = await context.openApp({ user: await createOnboardedMember(context.backend) });
+  await page.getByText('Add your first meal').waitFor();
+  await page.route('**/sync.push*', (route) => route.abort());
+  await page.getByText('+250').click();
+  await page.getByLabel(/^Water: 250 ml/).waitFor();
+  await page.evaluate(() => {
+    const key = Object.keys(localStorage).find((name) => name.includes('/records/waterEntry/'));
+    localStorage.setItem(key ?? '', '{');
+  });
+  await page.reload();
+  await page.getByText('Please check your latest entries').waitFor();
+  await context.capture(page, 'corrupt-storage');
+
+  await page.evaluate(() => {
+    devServices.storage.setItem = () => Promise.reject(new Error('database or disk is full'));
+  });
+  await page.getByText('+250').click();
+  await page.getByText('This phone can’t save right now').waitFor();
+  await context.capture(page, 'full-storage');
+}
+
+export async function captureWrongClock(context: ScenarioContext): Promise<void> {
+  const page = await context.openApp({
+    user: await createOnboardedMember(context.backend),
+    configure: () => devServices.clock.setTime(new Date('2001-01-01T12:00:00')),
+  });
+  await page.getByText('This phone’s date looks wrong').waitFor();
+  await context.capture(page, 'wrong-clock');
+}
