@@ -39,6 +39,7 @@ export const addFood = {
     understood: 'We understood',
     findFood: 'Find this food',
     results: 'Foods',
+    similarResults: 'Similar foods',
     otherResults: 'Or did you mean',
     restaurantResults: 'Restaurants',
     packagedResults: 'Packaged foods',

@@ -30,6 +30,7 @@ function DraftItemRow({ item, onEdit }: { item: DraftItem; onEdit: () => void })
   const { t } = useTranslation('addFood');
   const { food, amount } = item;
   const { protein, carbs, fat } = food.nutrients;
+  const isSingleQuickAdd = food.source === 'quick' && amount?.quantity === 1;
   const hasTypedMacros = food.source === 'quick' && protein + carbs + fat > 0;
   const amountText = amount ? formatFoodAmount(amount, food.basis) : t('draft.amountMissing');
   return (
@@ -39,14 +40,16 @@ function DraftItemRow({ item, onEdit }: { item: DraftItem; onEdit: () => void })
       subtitle={describeItem(item)}
       onPress={onEdit}
       trailing={
-        <View style={styles.amount}>
-          <Chip
-            label={amountText}
-            accessibilityLabel={t('draft.changeAmount', { name: food.name, amount: amountText })}
-            trailingIcon={ChevronDown}
-            onPress={onEdit}
-          />
-        </View>
+        !isSingleQuickAdd && (
+          <View style={styles.amount}>
+            <Chip
+              label={amountText}
+              accessibilityLabel={t('draft.changeAmount', { name: food.name, amount: amountText })}
+              trailingIcon={ChevronDown}
+              onPress={onEdit}
+            />
+          </View>
+        )
       }
     >
       {amount && hasTypedMacros && <MacroChips nutrients={calculateNutrients(food, amount)} />}

@@ -15,6 +15,7 @@ interface ResultGroupProps {
   query: string;
   servings: readonly FoodServing[];
   actions: ServingActions;
+  collapsedRowCount?: number;
   describeOrigin?: (food: Food) => string | undefined;
 }
 
@@ -23,13 +24,13 @@ export function ResultGroup({
   query,
   servings,
   actions,
+  collapsedRowCount = COLLAPSED_ROW_COUNT,
   describeOrigin,
 }: ResultGroupProps): ReactElement | null {
   const { t } = useTranslation();
   const [expandedQuery, setExpandedQuery] = useState<string>();
   if (servings.length === 0) return null;
-  const visibleServings =
-    expandedQuery === query ? servings : servings.slice(0, COLLAPSED_ROW_COUNT);
+  const visibleServings = expandedQuery === query ? servings : servings.slice(0, collapsedRowCount);
   return (
     <ListGroup title={title}>
       {visibleServings.map((serving) => (

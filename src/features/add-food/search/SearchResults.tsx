@@ -14,6 +14,9 @@ import { ResultGroup } from './ResultGroup';
 import { useBrandedSearch } from './useBrandedSearch';
 import type { TextSearch } from './useTextSearch';
 
+/** Partial matches must not push an exact restaurant or packaged food off the screen. */
+const PARTIAL_ROW_COUNT = 2;
+
 interface SearchResultsProps extends Pick<MemberFoods, 'getUsualAmount'> {
   search: TextSearch;
   actions: ServingActions;
@@ -28,7 +31,7 @@ export function SearchResults({
   onCreateFood,
 }: SearchResultsProps): ReactElement {
   const { t } = useTranslation(['addFood', 'common']);
-  const { query, amount, items, results, catalog } = search;
+  const { query, amount, items, results, isPartial, catalog } = search;
   const branded = useBrandedSearch(search.brandedQuery);
   const { restaurantFoods, packagedFoods } = branded;
   const { data: chains } = useRestaurantChainsQuery(undefined, {
@@ -52,12 +55,14 @@ export function SearchResults({
     return chain && t('restaurants.itemOrigin', { brand: chain.name, year: chain.menuYear });
   }
 
+  const resultsTitleKey = isPartial ? 'search.similarResults' : 'search.results';
   const groupProps = { query, actions };
   return (
     <>
       <ResultGroup
         {...groupProps}
-        title={t(items.length > 0 ? 'search.otherResults' : 'search.results')}
+        title={t(items.length > 0 ? 'search.otherResults' : resultsTitleKey)}
+        collapsedRowCount={isPartial ? PARTIAL_ROW_COUNT : undefined}
         servings={results}
       />
       <ResultGroup

@@ -13,6 +13,8 @@ const MAX_RESULT_COUNT = 30;
 
 export interface TextSearch extends Interpretation {
   results: FoodServing[];
+  /** True when no result matches every word. */
+  isPartial: boolean;
   catalog: CatalogAvailability;
 }
 
@@ -38,15 +40,15 @@ export function useTextSearch(
     };
     const interpretation = interpretText(text, context);
     const { items, query, amount } = interpretation;
-    const results = searcher
-      .search(query, MAX_RESULT_COUNT)
+    const matches = searcher.search(query, MAX_RESULT_COUNT);
+    const results = matches
       .filter(({ isPartial }) => items.length === 0 || !isPartial)
       .filter(({ food }) => items.every((item) => item.food.id !== food.id))
       .map(({ food }) => ({
         food,
         amount: amount ? adaptAmount(food, amount) : getUsualAmount(food),
       }));
-    return { ...interpretation, results };
+    return { ...interpretation, results, isPartial: matches.every((match) => match.isPartial) };
   }, [text, searcher, isCatalogReady, quickAddName, findLastAmount, getUsualAmount]);
 
   useEffect(() => setTypedItems(search.items), [search.items, setTypedItems]);
