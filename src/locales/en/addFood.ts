@@ -47,7 +47,7 @@ export const addFood = {
     brandedFailed: 'Restaurant and packaged foods didn’t load.',
     noResultsTitle: 'Nothing for “{{query}}” yet',
     noResultsMessage: 'Add it once and it will be here next time.',
-    createHint: 'Not in the list? Add it as your own food',
+    createHint: 'Not listed? Add your own',
     problems: {
       no_match: 'Not found, so not counted. Tap to search.',
       amount_out_of_range: 'That amount looks off, so it isn’t counted. Tap to set it.',
