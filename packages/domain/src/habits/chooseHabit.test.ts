@@ -69,6 +69,14 @@ describe('chooseHabit', () => {
     expect(count).toBeGreaterThan(90 / 3);
   });
 
+  it('offers every kind within four weeks, and a kind with a gap more often', () => {
+    const days = Array(7).fill({ ...onTrackDay, proteinG: 85, fiberG: 20 });
+    const kinds = simulateDays({ days }).map(({ kind }) => kind);
+    const countKind = (kind: HabitKind) => kinds.filter((other) => other === kind).length;
+    expect(new Set(kinds.slice(-28)).size).toBe(HABIT_KINDS.length);
+    expect(countKind('protein')).toBeGreaterThan(countKind('mindful') * 2);
+  });
+
   it('offers every other habit before a swapped one returns', () => {
     const context = createContext();
     const eligibleIds = listEligibleIds(context.diet);

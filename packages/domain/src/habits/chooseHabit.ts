@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { addLocalDays, localDateSchema, type LocalDate } from '../dates';
+import { addLocalDays, countDaysBetween, localDateSchema, type LocalDate } from '../dates';
 import {
   analyzeHabitDays,
   calculateHabitPriority,
@@ -29,6 +29,8 @@ export const HABIT_RECORD_IDS = { suggestion: 'suggestion', response: 'response'
 
 const BASE_PRIORITY = 0.2;
 const SAME_KIND_FACTOR = 0.5;
+const ROTATION_FACTOR_PER_DAY = 0.2;
+const MAX_ROTATION_DAYS = 14;
 const CUISINE_FACTOR = 1.15;
 const VARIETY_RANGE = 0.4;
 
@@ -79,6 +81,14 @@ function calculateCompletionRate(history: readonly PastHabit[], kind: HabitKind)
   return (habits.filter((habit) => habit.done).length + 1) / (habits.length + 2);
 }
 
+/** Rises with the days since a kind was offered, so that kinds without a gap also get their turn. */
+function calculateRotationFactor({ date, history }: HabitContext, kind: HabitKind): number {
+  const dayCounts = history
+    .filter((habit) => habit.kind === kind)
+    .map((habit) => countDaysBetween(habit.date, date));
+  return 1 + ROTATION_FACTOR_PER_DAY * Math.min(MAX_ROTATION_DAYS, ...dayCounts);
+}
+
 function listCandidates(context: HabitContext, swappedIds: readonly string[]): HabitTemplate[] {
   const firstRecentDate = addLocalDays(context.date, -NO_REPEAT_DAYS);
   const recentIds = context.history
@@ -102,10 +112,17 @@ export function chooseHabit(
     listEligibleHabits(context.diet).find(({ id }) => id === swappedIds.at(-1))?.kind ??
     context.history.find((habit) => habit.date === previousDate)?.kind;
 
+  const kindScores = new Map(
+    HABIT_KINDS.map((kind) => [
+      kind,
+      (BASE_PRIORITY + calculateHabitPriority(reasons[kind])) *
+        (0.5 + calculateCompletionRate(context.history, kind)) *
+        calculateRotationFactor(context, kind) *
+        (kind === previousKind ? SAME_KIND_FACTOR : 1),
+    ]),
+  );
   const calculateScore = ({ id, kind, cuisines }: HabitTemplate): number =>
-    (BASE_PRIORITY + calculateHabitPriority(reasons[kind])) *
-    (0.5 + calculateCompletionRate(context.history, kind)) *
-    (kind === previousKind ? SAME_KIND_FACTOR : 1) *
+    (kindScores.get(kind) ?? 0) *
     (cuisines ? CUISINE_FACTOR : 1) *
     (1 + VARIETY_RANGE * hashToFraction(`${context.date}:${id}`));
 
