@@ -125,7 +125,7 @@ export const progress = {
     estimate: 'You use about {{kcal}} a day',
     learning: 'Still getting to know you',
     goalReached: 'You reached your goal',
-    nextOn: 'Your next check-in is on {{date}}.',
+    nextOn: 'Next check-in: {{date}}',
     week: {
       title: 'The last 7 days',
       loggedDays: 'Days logged',
@@ -163,6 +163,7 @@ export const progress = {
       weights: 'Weigh-ins',
       weightsHint: 'Spread over a week or more, with a recent one',
       count: '{{count}} of {{required}}',
+      oneMore: 'One more',
       done: 'Done',
     },
     proposal: {

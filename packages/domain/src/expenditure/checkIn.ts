@@ -26,6 +26,8 @@ export const MAX_TARGET_STEP_KCAL = 200;
 export const MIN_COMPLETE_DAY_COUNT = 7;
 export const MIN_WEIGH_IN_COUNT = 3;
 const MIN_TARGET_STEP_KCAL = 25;
+/** Within this distance, the weight to keep is the goal that the member chose, not the trend. */
+const NEAR_GOAL_KG = 1.5;
 
 /** The member's answer to a check-in. */
 export const checkInFieldsSchema = z.object({
@@ -135,9 +137,8 @@ export function applyProposalToProfile<Profile extends CheckInProfile>(
   const roundedKg = clampNumber(roundToDigits(trendWeightKg, 1), min, max);
   if (outcome === 'adjust') return { ...profile, weightKg: roundedKg };
 
-  // The scale usually reaches the goal before the trend does.
-  const selectFurthest = profile.goal === 'lose' ? Math.min : Math.max;
-  const weightKg = selectFurthest(roundedKg, profile.targetWeightKg);
+  const isNearGoal = Math.abs(roundedKg - profile.targetWeightKg) <= NEAR_GOAL_KG;
+  const weightKg = isNearGoal ? profile.targetWeightKg : roundedKg;
   return { ...profile, goal: 'keep', weightKg, targetWeightKg: weightKg };
 }
 

@@ -17,15 +17,15 @@ function Requirement({ label, count, requiredCount, isMet, hint }: RequirementPr
   const { t } = useTranslation('progress');
   // Enough weigh-ins can still be too close together or too old, which one more puts right.
   const usableCount = isMet ? requiredCount : Math.min(count, requiredCount - 1);
+  const unmetText =
+    count >= requiredCount
+      ? t('checkIn.insufficient.oneMore')
+      : t('checkIn.insufficient.count', { count, required: requiredCount });
   return (
     <Column gap="sm">
       <Row justify="space-between" wrap>
         <Text variant="rowTitle">{label}</Text>
-        <Text variant="supporting">
-          {isMet
-            ? t('checkIn.insufficient.done')
-            : t('checkIn.insufficient.count', { count: usableCount, required: requiredCount })}
-        </Text>
+        <Text variant="supporting">{isMet ? t('checkIn.insufficient.done') : unmetText}</Text>
       </Row>
       <ProgressBar progress={usableCount / requiredCount} label={label} />
       {hint !== undefined && !isMet && <Text variant="supporting">{hint}</Text>}

@@ -4,7 +4,7 @@ import {
   MIN_KCAL_TARGET,
   type TargetProposal,
 } from '@sorrel/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Text } from '@/components';
@@ -18,9 +18,15 @@ interface ProposalCardProps {
   outcome: Exclude<CheckIn['outcome'], 'insufficient_data'>;
   proposal: TargetProposal;
   kcalTarget: number;
+  children: ReactNode;
 }
 
-export function ProposalCard({ outcome, proposal, kcalTarget }: ProposalCardProps): ReactElement {
+export function ProposalCard({
+  outcome,
+  proposal,
+  kcalTarget,
+  children,
+}: ProposalCardProps): ReactElement {
   const { t } = useTranslation('progress');
   const { goal, units } = useProfile();
   const changeKcal = outcome === 'unchanged' ? 0 : proposal.changeKcal;
@@ -49,6 +55,7 @@ export function ProposalCard({ outcome, proposal, kcalTarget }: ProposalCardProp
         }
       />
       <Text>{sentences.filter(Boolean).join(' ')}</Text>
+      {children}
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Column, Screen, SkeletonList, useToast } from '@/components';
+import { Banner, Button, Screen, SkeletonList, useToast } from '@/components';
 import { formatDate, formatKcal } from '@/locales/format';
 
 import { ExpenditureExplanation } from '../components/ExpenditureExplanation';
@@ -12,44 +12,55 @@ import { ProposalCard } from '../components/ProposalCard';
 import { WeekReview } from '../components/WeekReview';
 import { type CheckInState, useCheckIn } from '../hooks/useCheckIn';
 
-function AnswerButtons({ checkIn, kcalTarget, answer }: CheckInState): ReactElement {
-  const { t } = useTranslation('progress');
+interface AnswerButtonProps {
+  answer: CheckInState['answer'];
+  decision: 'accepted' | 'declined';
+  label: string;
+  toastMessage: string;
+}
+
+function AnswerButton({ answer, decision, label, toastMessage }: AnswerButtonProps): ReactElement {
   const navigation = useNavigation();
   const showToast = useToast();
-  const current = { kcal: formatKcal(kcalTarget) };
 
-  async function submit(decision: 'accepted' | 'declined', message: string): Promise<void> {
+  async function submit(): Promise<void> {
     navigation.goBack();
     await answer(decision);
-    showToast({ message });
+    showToast({ message: toastMessage });
   }
 
+  return (
+    <Button
+      variant={decision === 'accepted' ? 'filled' : 'inverse'}
+      label={label}
+      onPress={submit}
+    />
+  );
+}
+
+function PrimaryAction({ checkIn, kcalTarget, answer }: CheckInState): ReactElement {
+  const { t } = useTranslation('progress');
+  const navigation = useNavigation();
   if (checkIn.outcome === 'insufficient_data') {
     return <Button label={t('weight.log')} onPress={() => navigation.navigate('WeightEntry')} />;
   }
-  if (checkIn.outcome === 'unchanged') {
-    return (
-      <Button
-        label={t('checkIn.acknowledge')}
-        onPress={() => submit('accepted', t('checkIn.declined', current))}
-      />
-    );
-  }
   const proposed = { kcal: formatKcal(checkIn.proposal.targets.kcalTarget) };
+  const labels = {
+    adjust: t('checkIn.accept', proposed),
+    goal_reached: t('checkIn.acceptKeep'),
+    unchanged: t('checkIn.acknowledge'),
+  };
   return (
-    <Column gap="xs">
-      <Button
-        label={
-          checkIn.outcome === 'adjust' ? t('checkIn.accept', proposed) : t('checkIn.acceptKeep')
-        }
-        onPress={() => submit('accepted', t('checkIn.accepted', proposed))}
-      />
-      <Button
-        variant="plain"
-        label={t('checkIn.decline', current)}
-        onPress={() => submit('declined', t('checkIn.declined', current))}
-      />
-    </Column>
+    <AnswerButton
+      answer={answer}
+      decision="accepted"
+      label={labels[checkIn.outcome]}
+      toastMessage={
+        checkIn.outcome === 'unchanged'
+          ? t('checkIn.declined', { kcal: formatKcal(kcalTarget) })
+          : t('checkIn.accepted', proposed)
+      }
+    />
   );
 }
 
@@ -64,9 +75,10 @@ export function CheckInScreen(): ReactElement {
     );
   }
 
-  const { checkIn, kcalTarget, nextDate, weekDays } = state;
+  const { checkIn, kcalTarget, nextDate, weekDays, answer } = state;
+  const current = { kcal: formatKcal(kcalTarget) };
   return (
-    <Screen title={t('checkIn.title')} footer={!nextDate && <AnswerButtons {...state} />}>
+    <Screen title={t('checkIn.title')} footer={!nextDate && <PrimaryAction {...state} />}>
       {nextDate && (
         <Banner
           tone="primary"
@@ -82,7 +94,17 @@ export function CheckInScreen(): ReactElement {
             outcome={checkIn.outcome}
             proposal={checkIn.proposal}
             kcalTarget={kcalTarget}
-          />
+          >
+            {/* In the footer, a second button would lift the first under a weigh-in's Undo toast. */}
+            {checkIn.outcome !== 'unchanged' && (
+              <AnswerButton
+                answer={answer}
+                decision="declined"
+                label={t('checkIn.decline', current)}
+                toastMessage={t('checkIn.declined', current)}
+              />
+            )}
+          </ProposalCard>
         )
       )}
       {checkIn.hasEnoughMeals && checkIn.hasEnoughWeights && (
