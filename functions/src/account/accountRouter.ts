@@ -1,9 +1,8 @@
-import { exportSectionSchema } from '@sorrel/domain';
+import { exportCursorSchema, exportSectionSchema } from '@sorrel/domain';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { requestAccountDeletion } from '../deletion/accountDeletion';
-import { exportCursorSchema } from '../export/exportPage';
 import { READER_BY_SECTION } from '../export/exportSections';
 import { readExportSummary } from '../export/exportSummary';
 import { ApiError } from '../shared/ApiError';

@@ -1,3 +1,4 @@
+import type { ExportCursor, ExportPage } from '@sorrel/domain';
 import {
   FieldPath,
   type Firestore,
@@ -10,12 +11,7 @@ import { getAssignedPlans, getNoteReference } from '../clients/clientDocuments';
 import { getCoaches } from '../coaches/coachDocument';
 import { hashParts } from '../shared/hashParts';
 import { getSubscriptions, type SubscriptionDocument } from '../subscriptions/subscriptionDocument';
-import {
-  type ExportCursor,
-  type ExportPage,
-  type ExportPageReader,
-  readExportPage,
-} from './exportPage';
+import { type ExportPageReader, readExportPage } from './exportPage';
 
 type Thread = QueryDocumentSnapshot<SubscriptionDocument>;
 

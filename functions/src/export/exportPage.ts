@@ -1,24 +1,7 @@
+import type { ExportCursor, ExportPage } from '@sorrel/domain';
 import { FieldPath, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { z } from 'zod';
 
 import type { ServerContext } from '../context';
-import { documentIdSchema } from '../shared/documentId';
-
-export const exportCursorSchema = z.object({
-  /** The subscription to continue with, in a section that spans several. */
-  threadId: documentIdSchema.optional(),
-  /** The id of the last document of the previous page. A purchase's id can hold "." and ":". */
-  documentId: z
-    .string()
-    .regex(/^(?!__|\.)[\w.:-]{1,200}$/)
-    .optional(),
-});
-export type ExportCursor = z.infer<typeof exportCursorSchema>;
-
-export interface ExportPage {
-  items: object[];
-  nextCursor: ExportCursor | null;
-}
 
 export type ExportPageReader = (
   context: ServerContext,

@@ -1,17 +1,10 @@
-import { accountClaimsSchema } from '@sorrel/domain';
+import { accountClaimsSchema, type ExportSummary } from '@sorrel/domain';
 
 import { getCoaches } from '../coaches/coachDocument';
 import { exportCommunityData } from '../community';
 import type { ServerContext } from '../context';
 import { getFitbitStatus } from '../fitbit/fitbitConnection';
 import { getUserReference } from '../shared/userDocument';
-
-export interface ExportSummary {
-  /** The top-level properties of the export that are not paged. */
-  sections: Record<string, object | null>;
-  /** The sync cursor after the member's last record, from which the app calculates progress. */
-  lastRecordSequence: number;
-}
 
 export async function readExportSummary(
   context: ServerContext,

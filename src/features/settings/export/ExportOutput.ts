@@ -1,6 +1,6 @@
-/** Where an export sends its text. Each call ends a slice of work, after which the UI can render. */
+/** Where an export sends its text. */
 export interface ExportOutput {
   appendText: (text: string) => Promise<void>;
-  /** `fraction` is between 0 and 1. Rejects when the export has been cancelled. */
+  /** `fraction` is between 0 and 1. Lets the UI run, and rejects if the export was cancelled. */
   reportProgress: (fraction: number) => Promise<void>;
 }

@@ -2,6 +2,9 @@ import type { FileStorage } from '@/services/fileStorage/FileStorage';
 
 import type { ExportOutput } from './ExportOutput';
 
+/** A timer can wait for the next frame, so yielding after every short slice would waste seconds. */
+const YIELD_INTERVAL_MS = 12;
+
 /** Lets touches and rendering run, which a chain of resolved promises does not. */
 function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
@@ -14,6 +17,8 @@ export function createFileOutput(
   signal: AbortSignal,
   onProgress: (fraction: number) => void,
 ): ExportOutput {
+  let lastYieldTime = performance.now();
+
   function assertNotAborted(): void {
     if (signal.aborted) throw new Error('export was aborted');
   }
@@ -26,7 +31,9 @@ export function createFileOutput(
     async reportProgress(fraction) {
       assertNotAborted();
       onProgress(fraction);
+      if (performance.now() - lastYieldTime < YIELD_INTERVAL_MS) return;
       await yieldToEventLoop();
+      lastYieldTime = performance.now();
     },
   };
 }

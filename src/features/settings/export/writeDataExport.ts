@@ -1,16 +1,22 @@
-import { type ExportSection, exportSectionSchema, type RecordEnvelope } from '@sorrel/domain';
-
-import type { ApiClient } from '@/services/api/createApiClient';
+import {
+  type ExportCursor,
+  type ExportPage,
+  type ExportSection,
+  exportSectionSchema,
+  type ExportSummary,
+  type PullRequest,
+  type PullResponse,
+  type RecordEnvelope,
+} from '@sorrel/domain';
 
 import type { ExportOutput } from './ExportOutput';
 import { RecordArchive } from './RecordArchive';
 
 export interface ExportApi {
-  startExport: ApiClient['account']['startExport']['mutate'];
-  getExportPage: ApiClient['account']['getExportPage']['query'];
-  pullRecords: ApiClient['sync']['pull']['query'];
+  startExport: () => Promise<ExportSummary>;
+  getExportPage: (request: { section: ExportSection; cursor: ExportCursor }) => Promise<ExportPage>;
+  pullRecords: (request: PullRequest) => Promise<PullResponse>;
 }
-type ExportCursor = Parameters<ExportApi['getExportPage']>[0]['cursor'];
 
 const FORMAT_VERSION = 1;
 /** The progress at the end of the first two of the three stages. */
@@ -41,10 +47,10 @@ function writeSection(
   return writeArray(output, section, async (appendItems) => {
     let cursor: ExportCursor | null = {};
     while (cursor) {
-      const { items, nextCursor } = await api.getExportPage({ section, cursor });
+      const { items, nextCursor }: ExportPage = await api.getExportPage({ section, cursor });
       await appendItems(items);
       await output.reportProgress(progress);
-      cursor = nextCursor as ExportCursor | null;
+      cursor = nextCursor;
     }
   });
 }

@@ -1,13 +1,29 @@
 import type { LocalDate } from '@sorrel/domain';
 
 import type { ExportSource } from '@/store/records/exportSource';
-import { getMonth } from '@/store/records/partitionKeys';
+import type { DateRange, Month } from '@/store/records/partitionKeys';
 
 import { type DiaryCsvLabels, formatCsvHeader, formatCsvRows } from './diaryCsv';
 import type { ExportOutput } from './ExportOutput';
 
+/** The first and last day of each stored segment of a month, so that each is read once. */
+const SEGMENT_DAYS = [
+  ['01', '07'],
+  ['08', '14'],
+  ['15', '21'],
+  ['22', '28'],
+  ['29', '31'],
+];
+
+function splitMonth(month: Month): DateRange[] {
+  return SEGMENT_DAYS.map(([firstDay, lastDay]) => ({
+    startDate: `${month}-${firstDay}`,
+    endDate: `${month}-${lastDay}`,
+  }));
+}
+
 /**
- * Writes one row for each food logged on or after `startDate`, a month at a time, and resolves to
+ * Writes one row for each food logged on or after `startDate`, a week at a time, and resolves to
  * the number of rows. It reads this device's records, so it works offline.
  */
 export async function writeDiaryCsv(
@@ -16,18 +32,18 @@ export async function writeDiaryCsv(
   labels: DiaryCsvLabels,
   startDate: LocalDate = '',
 ): Promise<number> {
-  const months = source.listLoggedMonths().filter((month) => month >= getMonth(startDate));
+  const ranges = source
+    .listLoggedMonths()
+    .flatMap(splitMonth)
+    .filter(({ endDate }) => endDate >= startDate);
   let rowCount = 0;
   await output.appendText(formatCsvHeader(labels));
-  for (const [monthIndex, month] of months.entries()) {
-    const records = await source.readFoodEntries({
-      startDate: `${month}-01`,
-      endDate: `${month}-31`,
-    });
+  for (const [rangeIndex, range] of ranges.entries()) {
+    const records = await source.readFoodEntries(range);
     const entries = records.map(({ data }) => data).filter(({ date }) => date >= startDate);
     await output.appendText(formatCsvRows(entries, labels));
     rowCount += entries.length;
-    await output.reportProgress((monthIndex + 1) / months.length);
+    await output.reportProgress((rangeIndex + 1) / ranges.length);
   }
   return rowCount;
 }

@@ -1,0 +1,129 @@
+import { toLocalDate } from '@sorrel/domain';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+
+import { FakePushService } from '../../dev/services/FakePushService';
+import { getRecordCollection } from '../../functions/src/sync/recordDocuments';
+import { requestIdToken, TEST_PASSWORD } from '../support/authEmulator';
+import type { TestUser } from '../support/backend';
+import { createPublishableRecipe, listFeedTitles, publishTestRecipe } from '../support/community';
+import { createEggEntry } from '../support/dataExport';
+import { waitForMail } from '../support/inbox';
+import { createOnboardedMember } from '../support/onboardedMember';
+import { renderApp } from '../support/renderApp';
+import { sharedBackend } from '../support/sharedBackend';
+import type { TestDevice } from '../support/TestDevice';
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Opens the app of a member with a logged food, a scheduled reminder and a meal photo. */
+async function openApp() {
+  const user = await createOnboardedMember(sharedBackend, {
+    records: [
+      { type: 'foodEntry', data: createEggEntry({ date: toLocalDate(Date.now()) }) },
+      { type: 'reminder', id: 'water', data: { topic: 'water', times: ['10:00'], enabled: true } },
+    ],
+  });
+  const push = Object.assign(new FakePushService(), { permission: 'granted' });
+  const device = await renderApp({ user, services: { push } });
+  await waitFor(() => expect(push.pendingNotifications).not.toEqual([]));
+  await device.services.fileStorage.writeText(`photos/${user.uid}/lunch.jpg`, 'photo');
+  return { user, device };
+}
+
+async function expectDeviceCleared({ services }: TestDevice, { uid }: TestUser) {
+  await waitFor(() => {
+    const names = [...services.storage.values.keys(), ...services.fileStorage.files.keys()];
+    expect(names.filter((name) => name.includes(uid))).toEqual([]);
+    expect(services.push.pendingNotifications).toEqual([]);
+  });
+}
+
+async function countServerRecords({ uid }: TestUser) {
+  return (await getRecordCollection(sharedBackend.firestore, uid).get()).size;
+}
+
+async function readSharedFile({ services }: TestDevice) {
+  await screen.findByText('Your file is ready');
+  await waitFor(() => expect(services.fileSharing.sharedFiles).toHaveLength(1));
+  const uri = services.fileSharing.sharedFiles[0]?.uri ?? '';
+  return services.fileStorage.readText(uri.replace('memory://', ''));
+}
+
+it('acceptance check 12: after deletion, sign-in fails and public recipes are gone', async () => {
+  const { user, device } = await openApp();
+  const title = `Stew ${randomUUID().slice(0, 8)}`;
+  await publishTestRecipe(user, createPublishableRecipe({ title }));
+  const reader = await sharedBackend.createTestUser();
+  expect(await listFeedTitles(reader)).toContain(title);
+
+  await pressButton('Settings');
+  await pressButton('Delete account');
+  await pressButton('Continue');
+  fireEvent.changeText(await screen.findByLabelText('Password'), TEST_PASSWORD);
+  await pressButton('Continue');
+  await pressButton('Delete my account');
+
+  fireEvent.changeText(await screen.findByLabelText('E-mail address'), user.email);
+  await pressButton('Use a password instead');
+  fireEvent.changeText(await screen.findByLabelText('Password'), TEST_PASSWORD);
+  await pressButton('Sign in');
+  expect(await screen.findByText(/We could not sign you in/)).toBeOnTheScreen();
+  expect(await listFeedTitles(reader)).not.toContain(title);
+  await expectDeviceCleared(device, user);
+  await waitFor(async () => expect(await countServerRecords(user)).toBe(0));
+});
+
+it('a second phone clears itself and uploads nothing', async () => {
+  const { user, device } = await openApp();
+  device.setOnline(false);
+  await pressButton(/250 ml/);
+  await user.api.account.delete();
+  await waitFor(async () => expect(await countServerRecords(user)).toBe(0));
+  device.setOnline(true);
+
+  await screen.findByLabelText('E-mail address');
+  await expectDeviceCleared(device, user);
+  expect(await countServerRecords(user)).toBe(0);
+});
+
+it('offers the full export before deletion', async () => {
+  const { user, device } = await openApp();
+  await pressButton('Settings');
+  await pressButton('Delete account');
+  await pressButton(/^Export your data first/);
+  await pressButton('Export');
+
+  expect(JSON.parse((await readSharedFile(device)) ?? '')).toMatchObject({
+    account: { email: user.email },
+    records: expect.arrayContaining([expect.objectContaining({ type: 'foodEntry' })]) as unknown,
+  });
+});
+
+it('exports the diary while offline', async () => {
+  const { device } = await openApp();
+  device.setOnline(false);
+  await pressButton('Settings');
+  await pressButton(/^Export your data/);
+  await pressButton('Export');
+
+  expect(await readSharedFile(device)).toContain('Breakfast,Eggs,,120,g,120,,184,');
+});
+
+it('sets a password after confirming with a code', async () => {
+  const { user } = await openApp();
+  await pressButton('Settings');
+  await pressButton(/^Password/);
+  await pressButton('Send me a code instead');
+  const { text } = await waitForMail(user.email);
+  fireEvent.changeText(await screen.findByLabelText('Six-digit code'), text.match(/\d{6}/)?.[0]);
+  fireEvent.changeText(await screen.findByLabelText('New password'), 'a new password');
+  await pressButton('Save password');
+
+  expect(await screen.findByText('Your password is saved')).toBeOnTheScreen();
+  await expect(
+    requestIdToken({ email: user.email, password: 'a new password' }),
+  ).resolves.toBeDefined();
+});
