@@ -1,12 +1,11 @@
 import { toLocalDate } from '@sorrel/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 
 import { FakePushService } from '../../dev/services/FakePushService';
 import { getRecordCollection } from '../../functions/src/sync/recordDocuments';
 import { requestIdToken, TEST_PASSWORD } from '../support/authEmulator';
 import type { TestUser } from '../support/backend';
-import { createPublishableRecipe, listFeedTitles, publishTestRecipe } from '../support/community';
+import { createPublishableRecipe, publishTestRecipe } from '../support/community';
 import { createEggEntry } from '../support/dataExport';
 import { waitForMail } from '../support/inbox';
 import { createOnboardedMember } from '../support/onboardedMember';
@@ -41,6 +40,10 @@ async function expectDeviceCleared({ services }: TestDevice, { uid }: TestUser) 
   });
 }
 
+async function listFeedIds({ api }: TestUser) {
+  return (await api.community.listFeed({ sort: 'newest' })).items.map(({ id }) => id);
+}
+
 async function countServerRecords({ uid }: TestUser) {
   return (await getRecordCollection(sharedBackend.firestore, uid).get()).size;
 }
@@ -54,10 +57,9 @@ async function readSharedFile({ services }: TestDevice) {
 
 it('acceptance check 12: after deletion, sign-in fails and public recipes are gone', async () => {
   const { user, device } = await openApp();
-  const title = `Stew ${randomUUID().slice(0, 8)}`;
-  await publishTestRecipe(user, createPublishableRecipe({ title }));
+  const recipeId = await publishTestRecipe(user, createPublishableRecipe({ title: 'Pear stew' }));
   const reader = await sharedBackend.createTestUser();
-  expect(await listFeedTitles(reader)).toContain(title);
+  expect(await listFeedIds(reader)).toContain(recipeId);
 
   await pressButton('Settings');
   await pressButton('Delete account');
@@ -71,7 +73,7 @@ it('acceptance check 12: after deletion, sign-in fails and public recipes are go
   fireEvent.changeText(await screen.findByLabelText('Password'), TEST_PASSWORD);
   await pressButton('Sign in');
   expect(await screen.findByText(/We could not sign you in/)).toBeOnTheScreen();
-  expect(await listFeedTitles(reader)).not.toContain(title);
+  expect(await listFeedIds(reader)).not.toContain(recipeId);
   await expectDeviceCleared(device, user);
   await waitFor(async () => expect(await countServerRecords(user)).toBe(0));
 });

@@ -31,7 +31,7 @@ export const legal = {
     sections: [
       {
         heading: 'What we keep',
-        body: 'Your e-mail address, your phone number if you add one, your profile, and what you log: food, water, weight, steps and workouts. We also keep your plans, recipes, comments, messages, class bookings and purchases.',
+        body: 'Your e-mail address, your phone number if you add one, your profile, and what you log: food, water, weight, steps and workouts. We also keep your plans, recipes, comments, likes, messages, class bookings, purchases, reports and blocks, and a coach application if you make one.',
       },
       {
         heading: 'Where it lives',
@@ -39,15 +39,23 @@ export const legal = {
       },
       {
         heading: 'Meal photos',
-        body: 'Meal photos are kept only on your phone. To estimate a meal, the photo passes through our server to an image-analysis service. Our server does not store it.',
+        body: 'Meal photos are kept on your phone, not in your account. Only with your permission, a photo and your cuisines pass through our server to the image-analysis service that we name when we ask. Our server does not store the photo. You can withdraw the permission in Settings.',
       },
       {
         heading: 'Who can see it',
-        body: 'Other members see your name beside the recipes and comments that you publish. A coach sees your diary only while you have an active plan with them and allow it. Moderators see content that has been reported.',
+        body: 'Other members see your name beside the recipes and comments that you publish, never your e-mail address or phone number. Anyone with the link to a published photo can open it. Moderators see coach applications and content that has been reported, including a reported message.',
+      },
+      {
+        heading: 'Your coach',
+        body: 'During a plan, your coach sees your name, goal, targets, cuisines and restrictions, and can keep private notes. They see your diary and weight only while you allow it. Your chat is stored on our server and is not end-to-end encrypted.',
       },
       {
         heading: 'Steps',
-        body: 'Sorrel reads daily step counts only from the sources that you connect. You can disconnect them in Settings.',
+        body: 'Sorrel reads daily step counts only from the sources that you connect. You can disconnect them in Settings. For Fitbit, our server keeps an access token until you do.',
+      },
+      {
+        heading: 'E-mail, notifications and classes',
+        body: 'Our mail provider gets your address to deliver sign-in codes. If you allow notifications, we keep a token for your phone and send them through Apple or Google. A live class plays from the coach’s video service, which sees your IP address.',
       },
       {
         heading: 'Crash reports',
@@ -55,7 +63,7 @@ export const legal = {
       },
       {
         heading: 'Export and deletion',
-        body: 'You can export your data or delete your account in Settings. Public recipes go at once, and everything else within 30 days. We keep only purchase transaction numbers and moderation decisions, without your name or content.',
+        body: 'You can export your data or delete your account in Settings. Public recipes go at once, and everything else within 30 days. We keep only purchase transaction numbers and moderation decisions, without your name or content. A member who saved one of your recipes keeps their copy, without your name.',
       },
     ],
   },

@@ -22,7 +22,10 @@ export function createExportSource({ store, actions, scheduler }: Account): Expo
       await scheduler.sync();
       return store.getState().sync.hasPulledAll;
     },
-    listLoggedMonths: () => Object.keys(store.getState().records.loggedDayMasks).sort(),
+    listLoggedMonths: () =>
+      Object.entries(store.getState().records.loggedDayMasks)
+        .flatMap(([month, dayMask]) => (dayMask === 0 ? [] : month))
+        .sort(),
     readFoodEntries: (range) => actions.readRecords('foodEntry', range),
     listUnsyncedRecords: () => [
       ...selectUnsyncedRecords(store.getState(), 'pending'),
