@@ -23,7 +23,7 @@ export async function captureDirectory(context: ScenarioContext) {
   await chooseFilter(page, 'Role', 'Dietitian');
   await waitForText(page, 'Keep the jollof');
   await capture(page, 'directory');
-  await chooseFilter(page, 'Cuisine', 'Korean');
+  await chooseFilter(page, 'Cuisine', 'Italian');
   await waitForText(page, 'No coach matches');
   await capture(page, 'directory-no-match');
   await page.context().setOffline(true);
