@@ -94,7 +94,7 @@ export async function mirrorEntitlement(
   const purchaseReference = getPurchases(firestore).doc(transactionId);
   const now = services.clock.now();
 
-  const subscription = await firestore.runTransaction(async (transaction) => {
+  const newSubscription = await firestore.runTransaction(async (transaction) => {
     const current = (await transaction.get(subscriptionReference)).data();
     const purchaseSnapshot = await transaction.get(purchaseReference);
     const purchase = purchaseSnapshot.data();
@@ -106,12 +106,13 @@ export async function mirrorEntitlement(
     }
     // The member has since moved to another plan, which an ending purchase must not replace.
     const isSuperseded = current && current.expiresAt > entitlement.expiresAt && !autoRenews;
-    if (purchase && isSuperseded) return current;
+    if (purchase && isSuperseded) return undefined;
 
     const expiresAt = Math.max(entitlement.expiresAt, current?.expiresAt ?? 0);
     const term = { expiresAt, autoRenews, isCancelled: !autoRenews };
+    const isNew = isNewPurchase(entitlement, current);
     // An interrupted purchase loses the member's answer, which may have been to stop sharing.
-    const diaryChoice = sharesDiary ?? (isNewPurchase(entitlement, current) ? false : undefined);
+    const diaryChoice = sharesDiary ?? (isNew ? false : undefined);
     const period = { memberId, coachId, memberName, plan, term, sharesDiary: diaryChoice };
     const updated = {
       ...applySubscriptionPeriod(current, period, now),
@@ -120,7 +121,7 @@ export async function mirrorEntitlement(
     };
     transaction.set(subscriptionReference, updated);
     transaction.set(purchaseReference, { memberId, coachId });
-    return updated;
+    return isNew ? updated : undefined;
   });
-  if (subscription.startedAt === now) await announceNewClient(context, subscription);
+  if (newSubscription) await announceNewClient(context, newSubscription);
 }

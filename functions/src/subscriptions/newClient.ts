@@ -1,6 +1,6 @@
 import { getThreadId } from '@sorrel/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 
 import type { ServerContext } from '../context';
 import { notifyMembers } from '../notices/notifyMembers';
@@ -16,10 +16,11 @@ export async function readMemberName(firestore: Firestore, memberId: string): Pr
 
 export function announceNewClient(
   context: ServerContext,
-  { memberId, coachId, memberName }: SubscriptionDocument,
+  { memberId, coachId, memberName, startedAt }: SubscriptionDocument,
 ): Promise<void> {
+  const eventHash = createHash('sha256').update(`${memberId}:${startedAt}`).digest('hex');
   return notifyMembers(context, [coachId], {
-    id: `new-client-${randomUUID()}`,
+    id: `new-client-${eventHash}`,
     sourceUid: memberId,
     content: {
       category: 'coaching',

@@ -4,3 +4,4 @@ export { CoachingFailureBanner } from './CoachingFailureBanner';
 export { FoodTags } from './FoodTags';
 export * from './formatCoaching';
 export { useFailureToast } from './useFailureToast';
+export { useStorePrices } from './useStorePrices';

@@ -1,4 +1,5 @@
 import { TEST_LOGINS } from '../../../dev/seed/testLogins';
+import { applyCoachDecision } from '../../../functions/src/coaches/coachReview';
 import { TEST_APPLICATION } from '../../support/coaching';
 import { createOnboardedMember } from '../../support/onboardedMember';
 import { pressButton, selectTab, waitForText } from '../support/pageActions';
@@ -19,6 +20,13 @@ export async function captureApplication({ openApp, capture, backend }: Scenario
   await pressButton(page, 'Coach on Sorrel');
   await waitForText(page, 'We have your application');
   await capture(page, 'application-pending');
+
+  await pressButton(page, /^Back$/);
+  const decision = { status: 'declined', reason: 'Please add your licence number.' } as const;
+  await applyCoachDecision(backend, TEST_LOGINS.moderator.uid, user.uid, decision);
+  await pressButton(page, 'Coach on Sorrel');
+  await waitForText(page, decision.reason);
+  await capture(page, 'application-declined');
 }
 
 export async function captureConsole({ openApp, capture }: ScenarioContext) {

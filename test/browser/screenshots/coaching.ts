@@ -1,6 +1,8 @@
 import type { Page } from 'playwright-core';
 
 import { TEST_LOGINS } from '../../../dev/seed/testLogins';
+import { applyCoachDecision } from '../../../functions/src/coaches/coachReview';
+import { buyPaidPlan, createTestCoach } from '../../support/coaching';
 import { createOnboardedMember } from '../../support/onboardedMember';
 import { pressButton, selectTab, waitForText } from '../support/pageActions';
 import type { ScenarioContext } from '../support/Scenario';
@@ -95,4 +97,34 @@ export async function captureChats(context: ScenarioContext) {
   await pressButton(page, 'Your new meal plan');
   await waitForText(page, 'From Priya N.');
   await capture(page, 'assigned-plan');
+}
+
+export async function captureEmptyStates(context: ScenarioContext) {
+  const page = await openDirectory(context, await createOnboardedMember(context.backend));
+  await pressButton(page, 'Chats');
+  await waitForText(page, 'No chats yet');
+  await context.capture(page, 'chats-empty');
+  await pressButton(page, 'Find a coach');
+  await page.evaluate(() => (devServices.billing.listProducts = () => Promise.resolve([])));
+  await pressButton(page, 'Layla H.');
+  await pressButton(page, /^Start/);
+  await waitForText(page, 'can’t be bought');
+  await context.capture(page, 'purchase-unavailable');
+}
+
+export async function captureSuspendedCoach({ openApp, capture, backend }: ScenarioContext) {
+  const [coach, user] = [await createTestCoach(backend), await createOnboardedMember(backend)];
+  await buyPaidPlan(backend, user, coach);
+  const page = await openApp({ user });
+  await pressButton(page, 'No messages yet');
+  await page.getByRole('textbox', { name: 'Message' }).waitFor();
+  await page.context().setOffline(true);
+  await page.getByRole('textbox', { name: 'Message' }).fill('Can we talk about weekends?');
+  await pressButton(page, 'Send');
+  const decision = { status: 'suspended', reason: 'Unsafe advice' } as const;
+  await applyCoachDecision(backend, TEST_LOGINS.moderator.uid, coach.uid, decision);
+  await page.context().setOffline(false);
+  await waitForText(page, 'Not sent');
+  await waitForText(page, 'isn’t coaching at the moment');
+  await capture(page, 'chat-coach-suspended');
 }

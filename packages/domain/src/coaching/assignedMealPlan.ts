@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { listPlanDays, type MealPlan, mealPlanSchema } from '../planner';
 
-/** Limit of a plan as JSON, in UTF-16 code units; a generated week uses about a fifth of it. */
+/** Limit of a plan as JSON, in UTF-16 code units; a generated week uses about a quarter of it. */
 const MAX_PLAN_JSON_LENGTH = 200_000;
 
 export const assignablePlanSchema = mealPlanSchema

@@ -4,10 +4,12 @@ import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Avatar, Banner, Button, QueryPlaceholder, Row, Screen } from '@/components';
 import { CoachingFailureBanner, formatTerm } from '@/components/coaching';
 import { getApiFailure, useCurrentDate, useRefetchOnScreenFocus } from '@/store';
+import { spacing } from '@/theme';
 
 import { useGetClientQuery } from '../api';
 import { AttentionBadges } from '../components/AttentionBadges';
@@ -50,13 +52,13 @@ export function ClientScreen({ route }: StaticScreenProps<{ memberId: string }>)
             variant="tinted"
             icon={MessageCircle}
             label={t('client.message')}
-            style={{ flex: 1 }}
+            style={styles.action}
             onPress={() => navigation.navigate('Chat', { threadId }, { pop: true })}
           />
           <Button
             icon={CalendarDays}
             label={t('client.mealPlan')}
-            style={{ flex: 1 }}
+            style={styles.action}
             onPress={() => navigation.navigate('ClientMealPlan', { memberId })}
           />
         </Row>
@@ -80,3 +82,5 @@ export function ClientScreen({ route }: StaticScreenProps<{ memberId: string }>)
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ action: { flex: 1, paddingHorizontal: spacing.sm } });

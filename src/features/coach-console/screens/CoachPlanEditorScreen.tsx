@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
 import {
+  Banner,
   Button,
   Chip,
   Field,
@@ -23,7 +24,7 @@ import {
   SegmentedControl,
   useDiscardGuard,
 } from '@/components';
-import { formatListPrice, useFailureToast } from '@/components/coaching';
+import { formatListPrice, useFailureToast, useStorePrices } from '@/components/coaching';
 
 import { useSaveCoachPlanMutation, useSetCoachPlanActiveMutation } from '../api';
 import { SubmitFooter } from '../components/SubmitFooter';
@@ -46,6 +47,7 @@ export function CoachPlanEditorScreen({
   });
   const weeks = useController({ control, name: 'weeks' }).field;
   const price = useController({ control, name: 'priceUsd' }).field;
+  const { isUnavailable } = useStorePrices();
   const { allowRemoval } = useDiscardGuard(formState.isDirty);
 
   async function submitPlan(input: CoachPlanInput): Promise<void> {
@@ -106,6 +108,9 @@ export function CoachPlanEditorScreen({
           ))}
         </Row>
       </Field>
+      {isUnavailable({ priceUsd: price.value, weeks: weeks.value }) && (
+        <Banner message={t('coaching:failures.purchase_unavailable')} />
+      )}
       {plan && (
         <Button
           variant="neutral"

@@ -5,9 +5,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList } from '@/components';
+import { useStorePrices } from '@/components/coaching';
 
 import { useListCoachesInfiniteQuery } from '../api';
-import { useStorePrices } from '../hooks/useStorePrices';
 import { CoachCard } from './CoachCard';
 import { DirectoryFilters } from './DirectoryFilters';
 

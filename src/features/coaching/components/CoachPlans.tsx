@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Banner, Button, Card, Column, Row, SectionLabel, Text } from '@/components';
-import { formatTerm } from '@/components/coaching';
+import { formatTerm, useStorePrices } from '@/components/coaching';
 import { useServices } from '@/services/ServicesContext';
-
-import { useStorePrices } from '../hooks/useStorePrices';
 
 interface CoachPlansProps {
   coach: CoachDetail;

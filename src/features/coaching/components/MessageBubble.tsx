@@ -22,6 +22,7 @@ export function MessageBubble({
   const styles = useStyles();
   return (
     <Touchable
+      disabled={!touchableProps.onPress}
       aria-label={accessibilityLabel}
       style={[styles.bubble, isOwn ? styles.own : styles.peer, isFilled && styles.filled]}
       {...touchableProps}

@@ -1,4 +1,4 @@
-import type { ChatThread } from '@sorrel/domain';
+import { type ChatThread, isThreadOpen } from '@sorrel/domain';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +58,7 @@ export function MessageList({
   }, [newestUnsentId]);
 
   if (rows.length === 0) {
-    return thread.subscription.status === 'expired' ? null : <EmptyChat thread={thread} />;
+    return isThreadOpen(thread) ? <EmptyChat thread={thread} /> : null;
   }
   return (
     <>

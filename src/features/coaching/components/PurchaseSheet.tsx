@@ -16,12 +16,11 @@ import {
   SwitchRow,
   Text,
 } from '@/components';
-import { CoachingFailureBanner } from '@/components/coaching';
+import { CoachingFailureBanner, useStorePrices } from '@/components/coaching';
 import { useAccountId } from '@/store';
 
 import { useRestorePurchases } from '../hooks/useEntitlements';
 import { usePurchase } from '../hooks/usePurchase';
-import { useStorePrices } from '../hooks/useStorePrices';
 
 interface PurchaseSheetProps {
   coach: { id: string; name: string };
@@ -54,16 +53,22 @@ function PlanSummary({ plan, price }: { plan: CoachPlan; price: string }): React
   );
 }
 
+interface PurchaseFormProps extends Pick<PurchaseSheetProps, 'coach' | 'onClose'> {
+  plan: CoachPlan;
+  sharesDiary: boolean;
+  onSharesDiaryChange: (sharesDiary: boolean) => void;
+}
+
 function PurchaseForm({
   coach,
   plan,
-  wasSharingDiary,
+  sharesDiary,
+  onSharesDiaryChange,
   onClose,
-}: PurchaseSheetProps & { plan: CoachPlan }): ReactElement {
+}: PurchaseFormProps): ReactElement {
   const { t } = useTranslation('coaching');
   const navigation = useNavigation();
   const threadId = getThreadId(useAccountId(), coach.id);
-  const [sharesDiary, setSharesDiary] = useState(wasSharingDiary);
   const { startPlan, failure, isInterrupted } = usePurchase(coach.id, plan);
   const restorePurchases = useRestorePurchases();
   const { formatPrice, isUnavailable } = useStorePrices();
@@ -85,7 +90,7 @@ function PurchaseForm({
           title={t('purchase.shareDiary')}
           subtitle={t('purchase.shareDiaryHint')}
           isOn={sharesDiary}
-          onChange={setSharesDiary}
+          onChange={onSharesDiaryChange}
         />
       </ListGroup>
       {isUnavailable(plan) && <Banner message={t('failures.purchase_unavailable')} />}
@@ -116,8 +121,14 @@ function PurchaseForm({
   );
 }
 
-export function PurchaseSheet({ plan, ...formProps }: PurchaseSheetProps): ReactElement {
+export function PurchaseSheet({
+  plan,
+  wasSharingDiary,
+  ...formProps
+}: PurchaseSheetProps): ReactElement {
   const { t } = useTranslation('coaching');
+  // Held here because the form unmounts while the member reads the terms or verifies their address.
+  const [diaryChoice, setDiaryChoice] = useState<boolean>();
   return (
     <Sheet
       isOpen={plan !== undefined}
@@ -125,7 +136,14 @@ export function PurchaseSheet({ plan, ...formProps }: PurchaseSheetProps): React
       title={plan?.title}
       subtitle={t('purchase.withCoach', { name: formProps.coach.name })}
     >
-      {plan && <PurchaseForm {...formProps} plan={plan} />}
+      {plan && (
+        <PurchaseForm
+          {...formProps}
+          plan={plan}
+          sharesDiary={diaryChoice ?? wasSharingDiary}
+          onSharesDiaryChange={setDiaryChoice}
+        />
+      )}
     </Sheet>
   );
 }

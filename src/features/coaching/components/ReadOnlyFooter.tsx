@@ -6,8 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListRow, TextField } from '@/components';
-
-import { useStorePrices } from '../hooks/useStorePrices';
+import { useStorePrices } from '@/components/coaching';
 
 interface ReadOnlyFooterProps {
   thread: ChatThread;

@@ -4,12 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Button, ListGroup, ListRow, Row, SwitchRow } from '@/components';
-import { CoachAvatar, formatTerm, useFailureToast } from '@/components/coaching';
+import { CoachAvatar, formatTerm, useFailureToast, useStorePrices } from '@/components/coaching';
 import { spacing } from '@/theme';
 
 import { useSetDiarySharingMutation } from '../api';
 import { useCancellation } from '../hooks/useCancellation';
-import { useStorePrices } from '../hooks/useStorePrices';
 
 const STATUS_TONES = { active: 'primary', cancelled: 'warning', expired: 'neutral' } as const;
 

@@ -31,7 +31,8 @@ export function useOutboxDelivery(): void {
       const { error } = await sendMessage({ threadId, messageId: id, text });
       if (!isCurrent) return;
       const failure = error && getApiFailure(error);
-      if (!failure) {
+      // `not_subscribed`: the other account was deleted, so no chat is left to show the message.
+      if (!failure || failure.reason === 'not_subscribed') {
         setOutbox((current) => removeOutboxMessage(current, id));
       } else if (failure.kind === 'final') {
         setOutbox((current) => setFailureReason(current, id, failure.reason ?? 'unknown'));

@@ -17,7 +17,7 @@ import {
   Screen,
   Text,
 } from '@/components';
-import { CoachAvatar, CoachBackground } from '@/components/coaching';
+import { CoachAvatar, CoachBackground, useStorePrices } from '@/components/coaching';
 import { getApiFailure } from '@/store';
 
 import { useGetCoachQuery } from '../api';
@@ -27,7 +27,6 @@ import { PurchaseSheet } from '../components/PurchaseSheet';
 import { RatingCard } from '../components/RatingCard';
 import { formatRating } from '../formatRating';
 import { useFindCoachAction } from '../hooks/useFindCoachAction';
-import { useStorePrices } from '../hooks/useStorePrices';
 import { useSubscriptions } from '../hooks/useSubscriptions';
 
 function CoachIntroduction({ coach }: { coach: CoachDetail }): ReactElement {

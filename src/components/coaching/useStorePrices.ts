@@ -1,9 +1,10 @@
 import { getProductId, isFreePlan, listPaidPrices, type PlanPrice } from '@sorrel/domain';
 import { useEffect, useState } from 'react';
 
-import { formatListPrice } from '@/components/coaching';
 import type { BillingProduct } from '@/services/billing/Billing';
 import { useServices } from '@/services/ServicesContext';
+
+import { formatListPrice } from './formatCoaching';
 
 const PRODUCT_IDS = listPaidPrices().map(getProductId);
 
