@@ -9,7 +9,6 @@ import { useOutboxDelivery } from '@/features/coaching/hooks/useOutboxDelivery';
 import { usePushRegistration } from '@/features/notices/hooks/usePushRegistration';
 import { BadgeCelebration } from '@/features/progress/components/BadgeCelebration';
 import { RecipesTab } from '@/features/recipes/components/RecipesTab';
-import { useRecipePhotoCleanup } from '@/features/recipes/hooks/useOwnRecipeActions';
 import { useReminderScheduling } from '@/features/reminders/hooks/useReminderScheduling';
 import { useStepPull } from '@/features/steps/hooks/useStepPull';
 import { useCatalogDownload } from '@/store/catalog';
@@ -26,7 +25,6 @@ function MemberTasks(): null {
   usePhotoFileCleanup();
   usePhotoQueue();
   usePushRegistration();
-  useRecipePhotoCleanup();
   useReminderScheduling();
   useStepPull();
   return null;

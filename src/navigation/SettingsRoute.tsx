@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { PhotoConsentRow } from '@/features/add-food/photo/consent/PhotoConsentRow';
+import { usePendingPhotos } from '@/features/add-food/photo/pending/usePendingPhotos';
 import { VerifyEmailRow } from '@/features/auth/components/VerifyEmailRow';
 import { CoachSettingsRow } from '@/features/coach-console/components/CoachSettingsRow';
+import { chatOutbox } from '@/features/coaching/chatOutbox';
 import { SubscriptionsSettingsRow } from '@/features/coaching/components/SubscriptionsSettingsRow';
 import { BlockedPeopleRow } from '@/features/community/components/BlockedPeopleRow';
 import { NoticesRow } from '@/features/notices/components/NoticesRow';
@@ -10,6 +12,7 @@ import { RemindersRow } from '@/features/reminders/components/RemindersRow';
 import { type SettingsRows, SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 import { StepGoalRow } from '@/features/steps/components/StepGoalRow';
 import { StepSourcesRow } from '@/features/steps/components/StepSourcesRow';
+import { useDeviceState } from '@/store';
 
 const ROWS: SettingsRows = {
   identity: [VerifyEmailRow],
@@ -19,5 +22,7 @@ const ROWS: SettingsRows = {
 };
 
 export function SettingsRoute(): ReactElement {
-  return <SettingsScreen rows={ROWS} />;
+  const [unsentMessages] = useDeviceState(chatOutbox);
+  const { photos } = usePendingPhotos();
+  return <SettingsScreen rows={ROWS} unsentItemCount={unsentMessages.length + photos.length} />;
 }

@@ -1,6 +1,11 @@
 import { US_UNITS } from '@sorrel/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { chatOutbox } from '@/features/coaching/chatOutbox';
+import { AccountStorage } from '@/store/persistence/AccountStorage';
+import { getDeviceStateKey } from '@/store/persistence/storageFormat';
+
+import { InMemoryKeyValueStorage } from '../../dev/services/InMemoryKeyValueStorage';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
 import { sharedBackend } from '../support/sharedBackend';
@@ -66,4 +71,18 @@ it('warns about unsynced changes before signing out', async () => {
   expect(await screen.findByText(/\d+ changes haven’t synced yet/)).toBeOnTheScreen();
   await press('button', 'Sign out anyway');
   expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+});
+
+it('counts an unsent chat message in the sign-out warning', async () => {
+  const user = await createOnboardedMember(sharedBackend);
+  const storage = new InMemoryKeyValueStorage();
+  const outbox = [
+    { id: 'message', threadId: 'thread', text: 'Hello', createdAt: 0, failureReason: 'unknown' },
+  ];
+  await new AccountStorage(storage, user.uid).write(getDeviceStateKey(chatOutbox.key), outbox);
+  await renderApp({ user, services: { storage } });
+  await press('button', 'Settings');
+  await press('button', 'Sign out');
+
+  expect(await screen.findByText('1 change hasn’t synced yet')).toBeOnTheScreen();
 });

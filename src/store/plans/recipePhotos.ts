@@ -3,12 +3,8 @@ import type { OwnRecipe } from '@sorrel/domain';
 import { useFileUri } from '@/services/fileStorage/useFileUri';
 import { useAccountId } from '@/store';
 
-export function getRecipePhotoDirectory(accountId: string): string {
-  return `recipePhotos/${accountId}`;
-}
-
 export function getRecipePhotoPath(accountId: string, photoFileName: string): string {
-  return `${getRecipePhotoDirectory(accountId)}/${photoFileName}`;
+  return `recipePhotos/${accountId}/${photoFileName}`;
 }
 
 /** Returns `undefined` without a photo, and on a phone other than the one that has the file. */

@@ -60,8 +60,9 @@ export class SimulatedDevice {
   }
 
   /** Launches again from exactly what has been stored, as after the process was killed. */
-  async relaunchAfterKill(): Promise<void> {
+  async relaunchAfterKill(remainingWriteCount = Infinity): Promise<void> {
     this.storage = new InMemoryKeyValueStorage(this.storage.values);
+    this.storage.remainingWriteCount = remainingWriteCount;
     await this.launch();
   }
 

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { z } from 'zod';
 
 import { useServices } from '@/services/ServicesContext';
-import { defineDeviceState, useDeviceState, useRecordActions, useSignOutCleanup } from '@/store';
+import { defineDeviceState, useDeviceState, useRecordActions } from '@/store';
 import { useLoadedEntryPhotoNames } from '@/store/records/photoHooks';
 
 import { useMealPhotoPaths } from './mealPhotoPaths';
@@ -14,19 +14,17 @@ const DELETION_DELAY_MS = 30_000;
 /** Files that lost their entry or pending photo. Persisted, so that a restart leaves no orphan. */
 const releasedFileNamesState = defineDeviceState('releasedPhotoFiles', z.array(z.string()), []);
 
-/** Deletes a photo once no entry or pending photo uses it, and every photo at sign-out. */
+/** Deletes a photo once no entry or pending photo uses it. */
 export function usePhotoFileCleanup(): void {
   const { fileStorage, crashReporter } = useServices();
   const actions = useRecordActions();
-  const { directory, getPhotoPath } = useMealPhotoPaths();
+  const { getPhotoPath } = useMealPhotoPaths();
   const entryFileNames = useLoadedEntryPhotoNames();
   const { photos, isLoaded: arePhotosLoaded } = usePendingPhotos();
   const [releasedFileNames, setReleasedFileNames, isListLoaded] =
     useDeviceState(releasedFileNamesState);
   const isLoaded = arePhotosLoaded && isListLoaded;
   const usedFileNamesRef = useRef(new Set<string>());
-
-  useSignOutCleanup(() => fileStorage.remove(directory));
 
   useEffect(() => {
     const usedNames = new Set([...entryFileNames, ...photos.map(({ fileName }) => fileName)]);

@@ -2,14 +2,8 @@ import type { OwnRecipe } from '@sorrel/domain';
 import { v4 as createUuid } from 'uuid';
 
 import { useServices } from '@/services/ServicesContext';
-import {
-  type MemberRecord,
-  useAccountId,
-  useRecordActions,
-  useRecords,
-  useSignOutCleanup,
-} from '@/store';
-import { getRecipePhotoDirectory, getRecipePhotoPath } from '@/store/plans';
+import { type MemberRecord, useAccountId, useRecordActions, useRecords } from '@/store';
+import { getRecipePhotoPath } from '@/store/plans';
 
 interface OwnRecipeActions {
   /** `newPhotoUri` is copied into the app's storage and replaces the recipe's photo. */
@@ -50,10 +44,4 @@ export function useOwnRecipeActions(): OwnRecipeActions {
       removePhoto(record.data.photoFileName);
     },
   };
-}
-
-export function useRecipePhotoCleanup(): void {
-  const { fileStorage } = useServices();
-  const accountId = useAccountId();
-  useSignOutCleanup(() => fileStorage.remove(getRecipePhotoDirectory(accountId)));
 }

@@ -6,13 +6,13 @@ import { Button, useConfirm, useToast } from '@/components';
 import { useServices } from '@/services/ServicesContext';
 import { useSignOut, useUnsyncedChangeCount } from '@/store';
 
-export function SignOutButton(): ReactElement {
+export function SignOutButton({ unsentItemCount }: { unsentItemCount: number }): ReactElement {
   const { t } = useTranslation('settings');
   const { crashReporter } = useServices();
   const confirm = useConfirm();
   const showToast = useToast();
   const signOut = useSignOut();
-  const unsyncedCount = useUnsyncedChangeCount();
+  const unsyncedCount = useUnsyncedChangeCount() + unsentItemCount;
 
   function confirmSignOut(): Promise<boolean> {
     const cancelLabel = t('signOut.cancel');

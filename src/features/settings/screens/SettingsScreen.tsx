@@ -28,7 +28,13 @@ function RowGroup({ title, rows }: { title?: string; rows: ComponentType[] }): R
   );
 }
 
-export function SettingsScreen({ rows }: { rows: SettingsRows }): ReactElement {
+interface SettingsScreenProps {
+  rows: SettingsRows;
+  /** Number of items other than records that sign-out would discard, such as chat messages. */
+  unsentItemCount: number;
+}
+
+export function SettingsScreen({ rows, unsentItemCount }: SettingsScreenProps): ReactElement {
   const { t } = useTranslation('settings');
   return (
     <Screen title={t('title')}>
@@ -39,7 +45,7 @@ export function SettingsScreen({ rows }: { rows: SettingsRows }): ReactElement {
       <RowGroup title={t('groups.privacy')} rows={rows.privacy} />
       <AccountGroup />
       <AboutGroup />
-      <SignOutButton />
+      <SignOutButton unsentItemCount={unsentItemCount} />
     </Screen>
   );
 }
