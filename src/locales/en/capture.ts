@@ -1,8 +1,8 @@
 export const capture = {
   shortcuts: { photo: 'Photograph a meal', barcode: 'Scan a barcode' },
   camera: {
-    torchOn: 'Turn the torch on',
-    torchOff: 'Turn the torch off',
+    torchOn: 'Turn the flashlight on',
+    torchOff: 'Turn the flashlight off',
     deniedTitle: 'The camera is off for Sorrel',
     unavailableTitle: 'The camera didn’t start',
     unavailableMessage: 'Another app may be using it.',
@@ -53,7 +53,7 @@ export const capture = {
   consent: {
     title: 'Estimate meals from your photos?',
     message:
-      'Sorrel sends each meal photo and your favourite cuisines to {{recipient}}, where an AI model estimates what’s in it. Your name and location are never sent, and Sorrel’s server keeps no copy. You can turn this off in Settings.',
+      'Sorrel sends each meal photo and your favorite cuisines to {{recipient}}, where an AI model estimates what’s in it. Your name and location are never sent, and Sorrel’s server keeps no copy. You can turn this off in Settings.',
     allow: 'Allow',
     decline: 'Not now',
     unreachable: 'We couldn’t reach Sorrel. Check your connection and try again.',
@@ -86,7 +86,7 @@ export const capture = {
     },
     consent_required: {
       title: 'Photo estimates are off',
-      message: 'This photo hasn’t been analysed. Allow estimates, or log the meal yourself.',
+      message: 'This photo hasn’t been analyzed. Allow estimates, or log the meal yourself.',
     },
     not_food: {
       title: 'We couldn’t see any food',
@@ -137,6 +137,7 @@ export const capture = {
     log_one: 'Log {{count}} food to {{slot}}',
     log_other: 'Log {{count}} foods to {{slot}}',
     slots: { breakfast: 'breakfast', lunch: 'lunch', dinner: 'dinner', snack: 'snacks' },
+    removed: '{{name}} removed',
     discard: 'Discard photo',
     discarded: 'Photo discarded',
     editTitle: 'Edit food',

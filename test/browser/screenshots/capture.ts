@@ -50,6 +50,11 @@ function interceptAnalysis(page: Page): Promise<Route> {
   return new Promise((resolve) => void page.route(ANALYSIS_URL, resolve, { times: 1 }));
 }
 
+function refuseAnalysis(route: Route, reason: string): Promise<void> {
+  const error = { message: reason, code: -32603, data: { httpStatus: 503, reason } };
+  return route.fulfill({ status: 503, json: { error } });
+}
+
 async function lookUpDigits(page: Page, digits: string): Promise<void> {
   await page.getByLabel('Or type the digits').fill(digits);
   await clickButton(page, 'Look up');
@@ -128,8 +133,7 @@ export async function capturePhotoProblems({
     daily_limit: /estimates in a day/,
   };
   for (const [reason, message] of Object.entries(messages)) {
-    const error = { message: reason, code: -32603, data: { httpStatus: 503, reason } };
-    await route.fulfill({ status: 503, json: { error } });
+    await refuseAnalysis(route, reason);
     await page.getByText(message).waitFor();
     await capture(page, reason.replace('_', '-'));
     const nextRequest = interceptAnalysis(page);
@@ -141,7 +145,7 @@ export async function capturePhotoProblems({
   await capture(page, 'not-food');
 
   await clickButton(page, 'Log by hand');
-  await page.getByRole('searchbox').fill('banana');
+  await page.getByLabel('Search foods', { exact: true }).fill('banana');
   await page
     .getByRole('button', { name: /^Banana/ })
     .first()
@@ -151,12 +155,22 @@ export async function capturePhotoProblems({
   await capture(page, 'manual');
   await clickButton(page, 'Back');
 
+  const lastRequest = interceptAnalysis(page);
+  await submitPhoto(page);
+  await refuseAnalysis(await lastRequest, 'not_configured');
+  await page.getByText('Photo estimates aren’t set up yet').waitFor();
+  await capture(page, 'not-configured');
+  await clickButton(page, 'Back');
+
   await page.context().setOffline(true);
   await submitPhoto(page);
   await page.getByText('Pending until you’re online').evaluate((node) => {
     node.scrollIntoView({ block: 'end' });
   });
   await capture(page, 'pending');
+  await clickButton(page, 'Settings');
+  await page.getByText('Photo estimates', { exact: true }).scrollIntoViewIfNeeded();
+  await capture(page, 'settings-row');
 }
 
 export async function captureBarcode({

@@ -56,11 +56,12 @@ export function createPhotoFoodId(name: string): string {
 }
 
 export function toPhotoFood({ catalogFood, name, grams, ...item }: AnalyzedItem): Food {
-  if (catalogFood) return catalogFood;
+  const displayName = name.charAt(0).toUpperCase() + name.slice(1);
+  if (catalogFood) return { ...catalogFood, name: displayName };
   const { kcal, protein, fat, carbs }: Nutrients = item;
   return {
     id: createPhotoFoodId(name),
-    name: name.charAt(0).toUpperCase() + name.slice(1),
+    name: displayName,
     source: 'ai',
     nutrients: scaleNutrients({ kcal, protein, fat, carbs }, REFERENCE_GRAMS / grams),
     servingG: REFERENCE_GRAMS,

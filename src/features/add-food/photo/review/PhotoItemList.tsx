@@ -81,7 +81,7 @@ export function PhotoItemList({ review, onAddFood }: PhotoItemListProps): ReactE
         onReplace={() => editor && setEditor({ ...editor, step: 'replace' })}
         onRemove={() => {
           closeEditor();
-          if (editor) review.removeItem(editor.item.id);
+          if (editor) review.removeItem(editor.item);
         }}
       />
       <FoodPickerSheet

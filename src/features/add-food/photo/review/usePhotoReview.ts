@@ -26,7 +26,7 @@ export interface PhotoReview {
   /** Before an estimate has arrived, this switches the photo to logging by hand. */
   addItem: (serving: FoodServing) => void;
   updateItem: (id: string, changes: Partial<PhotoItem>) => void;
-  removeItem: (id: string) => void;
+  removeItem: (item: PhotoItem) => void;
   retryAnalysis: () => void;
   confirmMeal: () => Promise<void>;
   discardPhoto: () => void;
@@ -65,9 +65,15 @@ export function usePhotoReview(photo: PendingPhoto): PhotoReview {
           item.id === id ? { ...item, ...changes, isFlagged: false } : item,
         ),
       })),
-    removeItem: (id) =>
-      changePhoto(({ items }) => ({ items: items.filter((item) => item.id !== id) })),
     retryAnalysis: () => changePhoto(() => ({ status: 'queued' })),
+
+    removeItem(item) {
+      changePhoto(({ items }) => ({ items: items.filter(({ id }) => id !== item.id) }));
+      showToast({
+        message: t('review.removed', { name: item.food.name }),
+        onUndo: async () => changePhoto(({ items }) => ({ items: [...items, item] })),
+      });
+    },
 
     async confirmMeal() {
       if (isClosingRef.current) return;
