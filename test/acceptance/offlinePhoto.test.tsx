@@ -30,7 +30,7 @@ test('an offline photo is pending, survives a restart and is analysed on reconne
 test('a queued photo is not sent after consent is revoked', async () => {
   const device = await queueOfflinePhoto();
   fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
-  fireEvent(await screen.findByRole('switch', { name: 'Photo estimates' }), 'valueChange', false);
+  fireEvent(await screen.findByLabelText('Photo estimates'), 'valueChange', false);
   await screen.findByText('Off. Meal photos stay on this phone');
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
 

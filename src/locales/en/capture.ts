@@ -44,7 +44,7 @@ export const capture = {
     saveFailed: 'The photo couldn’t be saved. Check your free space and try again.',
     queueFull: '{{max}} photos are waiting on Today. Check or discard one first.',
     queued: 'Photo saved. We’ll look at it when you’re back online.',
-    cropGuidance: 'Drag the corners to keep only your meal',
+    cropGuidance: 'Drag the corners to crop',
     cropLabel: 'Your photo. Cropping is optional.',
     retake: 'Retake',
     use: 'Use photo',
