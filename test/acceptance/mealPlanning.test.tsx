@@ -9,6 +9,14 @@ async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
+async function addIngredient(query: string, resultName: RegExp, grams: string) {
+  await press('Add an ingredient');
+  fireEvent.changeText(await screen.findByLabelText('Search ingredients'), query);
+  await press(resultName);
+  fireEvent.changeText(await screen.findByLabelText('Amount'), grams);
+  await press('Add');
+}
+
 test('one tap plans the week, and one tap on Today logs the planned meal offline', async () => {
   const device = await renderApp({ user: await createOnboardedMember(sharedBackend) });
   await press('Plan', 'tab');
@@ -50,4 +58,46 @@ test('a 400 kcal recipe that is logged, then edited to 550 kcal, stays 400 kcal 
   expect(
     await screen.findByRole('button', { name: 'Stew, 1 serving, 400 kcal' }),
   ).toBeOnTheScreen();
+});
+
+test('a recipe is written with a photo and an uncounted ingredient, then planned', async () => {
+  const user = await createOnboardedMember(sharedBackend);
+  const device = await renderApp({ user });
+  await press('Plan', 'tab');
+  await press('Browse recipes');
+  await press('Write a recipe');
+  await press('Save recipe');
+  expect(await screen.findByText('Add at least one ingredient')).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Onion soup');
+  await press('Add a photo');
+  await addIngredient('onion', /^Onions$/, '500');
+  await addIngredient('House stock', /as written/, '750');
+  await press('Back');
+  await press('Keep editing');
+  await press('Save recipe');
+
+  expect(await screen.findByText(/^One ingredient has no nutrition data/)).toBeOnTheScreen();
+  expect(screen.getByText('100')).toBeOnTheScreen();
+  expect(await device.services.fileStorage.list(`recipePhotos/${user.uid}`)).toHaveLength(1);
+  await press('Increase servings');
+  expect(screen.getByText('1,125 g')).toBeOnTheScreen();
+
+  await press('Add to plan');
+  await press(/^Friday dinner/);
+  await press('Back');
+  await press('Back');
+  expect(await screen.findByLabelText('Friday dinner: Onion soup, Locked')).toBeOnTheScreen();
+});
+
+test('a saved recipe is logged from the Recipes tab of Add Food', async () => {
+  const recipe = createTestRecipe();
+  const records = [{ type: 'savedRecipe' as const, id: recipe.id, data: { recipe } }];
+  await renderApp({ user: await createOnboardedMember(sharedBackend, { records }) });
+  await press('Add to Lunch');
+  await press('Recipes', 'tab');
+  await press('Add Stew');
+  await press('Log 1 food');
+
+  expect(await screen.findByText('Lunch · 500 kcal')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import type { MealPlan, PlannerContext } from '@sorrel/domain';
+import { MEAL_SLOTS, type MealPlan, type PlannerContext } from '@sorrel/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Dimensions } from 'react-native';
@@ -141,6 +141,12 @@ test('regenerating a day keeps its locked meal', async () => {
   await press('Regenerate this day');
   expect(await screen.findByLabelText(/^Monday dinner: /)).toBeOnTheScreen();
   expect(screen.getByLabelText('Monday lunch: Soup, Locked')).toBeOnTheScreen();
+});
+
+test('a full day below the protein target shows the shortfall', () => {
+  const meals = MEAL_SLOTS.map((slot) => createTestMeal({ slot, servings: 0.25 }));
+  renderComponent(<StatefulEditor initialPlan={createTestPlan(meals)} />);
+  expect(screen.getByText(/average 50 g of protein, short of the 100 g target/)).toBeOnTheScreen();
 });
 
 test('a read-only plan offers no edits', async () => {

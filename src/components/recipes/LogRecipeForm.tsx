@@ -16,7 +16,7 @@ interface LogRecipeFormProps {
 
 /** Logs a snapshot of `recipe` to today's diary. */
 export function LogRecipeForm({ recipe, onDone }: LogRecipeFormProps): ReactElement {
-  const { t } = useTranslation(['recipes', 'plan']);
+  const { t } = useTranslation(['recipes', 'common']);
   const { clock } = useServices();
   const date = useCurrentDate();
   const logMeal = useLogMeal();
@@ -33,7 +33,7 @@ export function LogRecipeForm({ recipe, onDone }: LogRecipeFormProps): ReactElem
       <PortionEditor food={food} initialAmount={ONE_SERVING} onChange={setAmount} />
       <SlotPicker value={slot} onChange={setSlot} />
       <Button
-        label={t('detail.logTo', { slot: t(`plan:slotNames.${slot}`) })}
+        label={t('detail.logTo', { slot: t(`common:slots.${slot}`) })}
         isDisabled={!amount}
         onPress={logRecipe}
       />

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { TEST_LOGINS } from '../../../dev/seed/testLogins';
 import { createOnboardedMember } from '../../support/onboardedMember';
-import { liftMeal, moveToMeal } from '../support/mealDrag';
+import { liftMeal, locateMeal, moveToMeal } from '../support/mealDrag';
 import { pressButton, selectTab, waitForText } from '../support/pageActions';
 import type { ScenarioContext } from '../support/Scenario';
 
@@ -16,11 +16,7 @@ async function generateWeek(page: Page): Promise<void> {
 export async function captureMeals({ openApp, capture }: ScenarioContext): Promise<void> {
   const page = await openApp({ user: TEST_LOGINS.member });
   await selectTab(page, 'Plan');
-  await liftMeal(page, 'Tuesday breakfast');
-  await moveToMeal(page, 'Wednesday lunch', { x: -30, y: -25 });
-  await capture(page, 'dragging', { isDragging: true });
-  await moveToMeal(page, 'Tuesday breakfast');
-  await page.mouse.up();
+  await locateMeal(page, 'Monday lunch').waitFor();
   await capture(page, 'week');
   await pressButton(page, /^Tuesday dinner:/);
   await capture(page, 'meal');
@@ -39,6 +35,26 @@ export async function captureMeals({ openApp, capture }: ScenarioContext): Promi
   await pressButton(page, 'Close');
   await selectTab(page, 'Prep');
   await capture(page, 'prep');
+}
+
+export async function captureDrag({ openApp, capture }: ScenarioContext): Promise<void> {
+  const page = await openApp({ user: TEST_LOGINS.member });
+  await selectTab(page, 'Plan');
+  await liftMeal(page, 'Monday breakfast');
+  await moveToMeal(page, 'Tuesday lunch', { x: -40, y: -40 });
+  await capture(page, 'dragging', { isDragging: true });
+}
+
+export async function captureMissingRecipes({
+  backend,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const page = await openApp({ user: await createOnboardedMember(backend) });
+  await page.route(/catalog\./, (route) => route.abort());
+  await selectTab(page, 'Plan');
+  await waitForText(page, 'Recipes need one download');
+  await capture(page, 'recipes-missing');
 }
 
 export async function captureEmptyWeek({
@@ -62,7 +78,7 @@ export async function captureNotices({
   capture,
 }: ScenarioContext): Promise<void> {
   const user = await createOnboardedMember(backend, {
-    profile: { restrictions: ['vegan', 'soy_free'] },
+    profile: { restrictions: ['vegan', 'soy_free', 'gluten_free'], weightKg: 95 },
   });
   const page = await openApp({ user });
   await generateWeek(page);
