@@ -29,7 +29,7 @@ export const plan = {
   },
   notices: {
     proteinShortfall:
-      'These days average {{planned}} of protein, short of the {{target}} target. A protein-rich swap can close the gap.',
+      'These days average {{planned}} of protein, short of the {{target}} target. A protein-rich swap can narrow the gap.',
     restrictions_one: 'One meal may not suit the restrictions in the profile. It’s marked below.',
     restrictions_other:
       '{{count}} meals may not suit the restrictions in the profile. They’re marked below.',

@@ -87,6 +87,8 @@ const useStyles = createStyles(({ colors }) => ({
   card: {
     position: 'absolute',
     borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: `0 10px 24px ${colors.shadow}, 0 2px 6px ${colors.shadow}`,
     pointerEvents: 'none',
