@@ -13,7 +13,7 @@ import { ProfileLoadingScreen } from '@/features/onboarding/screens/ProfileLoadi
 import { progressScreens } from '@/features/progress/screens';
 import { recipeScreens } from '@/features/recipes/screens';
 import { reminderScreens } from '@/features/reminders/screens';
-import { settingsScreens } from '@/features/settings/screens';
+import { accountScreens, settingsScreens } from '@/features/settings/screens';
 import { stepScreens } from '@/features/steps/screens';
 
 import { CoachConsoleRoute } from './CoachConsoleRoute';
@@ -63,8 +63,11 @@ export const RootStack = createNativeStackNavigator({
         ...communityScreens,
         ...settingsScreens,
         ...stepScreens,
-        ...signedInAuthScreens,
       },
+    },
+    Account: {
+      if: createStageCondition('absent', 'present'),
+      screens: { ...accountScreens, ...signedInAuthScreens },
     },
     Shared: { screens: legalScreens },
   },

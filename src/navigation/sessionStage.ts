@@ -8,8 +8,8 @@ export type SessionStage = 'signedOut' | ProfileStatus;
 export const SessionStageContext = createContext<SessionStage>('signedOut');
 
 /** Returns a hook for the `if` option of a navigator group. */
-export function createStageCondition(stage: SessionStage): () => boolean {
+export function createStageCondition(...stages: SessionStage[]): () => boolean {
   return function useIsStage(): boolean {
-    return use(SessionStageContext) === stage;
+    return stages.includes(use(SessionStageContext));
   };
 }

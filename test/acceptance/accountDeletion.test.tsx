@@ -1,9 +1,14 @@
 import { toLocalDate } from '@sorrel/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import {
+  createProfileRecords,
+  createSampleProfile,
+  saveMemberRecords,
+} from '../../dev/seed/sampleMember';
 import { FakePushService } from '../../dev/services/FakePushService';
 import { getRecordCollection } from '../../functions/src/sync/recordDocuments';
-import { requestIdToken, TEST_PASSWORD } from '../support/authEmulator';
+import { createTestEmail, requestIdToken, TEST_PASSWORD } from '../support/authEmulator';
 import type { TestUser } from '../support/backend';
 import { createPublishableRecipe, publishTestRecipe } from '../support/community';
 import { createEggEntry } from '../support/dataExport';
@@ -15,6 +20,11 @@ import type { TestDevice } from '../support/TestDevice';
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function enterMailedCode(email: string, mailIndex: number) {
+  const { text } = await waitForMail(email, mailIndex);
+  fireEvent.changeText(await screen.findByLabelText('Six-digit code'), text.match(/\d{6}/)?.[0]);
 }
 
 /** Opens the app of a member with a logged food, a scheduled reminder and a meal photo. */
@@ -114,18 +124,43 @@ it('exports the diary while offline', async () => {
   expect(await readSharedFile(device)).toContain('Breakfast,Eggs,,120,g,120,,184,');
 });
 
-it('sets a password after confirming with a code', async () => {
-  const { user } = await openApp();
+it('deletes an account that has no profile yet, confirmed by a code', async () => {
+  const user = await sharedBackend.createTestUser();
+  await renderApp({ user });
+  await screen.findByLabelText('Name');
+  await pressButton('Back');
+  await pressButton('Delete account');
+  await screen.findByText('What happens');
+  await pressButton('Continue');
+  await pressButton('Send me a code instead');
+  await enterMailedCode(user.email, 0);
+  await pressButton('Delete my account');
+
+  await screen.findByLabelText('E-mail address');
+  await expect(user.api.accountStatus.get()).rejects.toMatchObject({ reason: 'account_deleted' });
+});
+
+it('sets the first password of a member who has only used codes', async () => {
+  const email = createTestEmail();
+  const { uid } = await sharedBackend.auth.createUser({ email, emailVerified: true });
+  const today = toLocalDate(Date.now());
+  await saveMemberRecords(
+    sharedBackend,
+    uid,
+    createProfileRecords(createSampleProfile(today), today),
+  );
+  await renderApp();
+  fireEvent.changeText(await screen.findByLabelText('E-mail address'), email);
+  await pressButton('Send me a code');
+  await enterMailedCode(email, 0);
+
   await pressButton('Settings');
   await pressButton(/^Password/);
   await pressButton('Send me a code instead');
-  const { text } = await waitForMail(user.email);
-  fireEvent.changeText(await screen.findByLabelText('Six-digit code'), text.match(/\d{6}/)?.[0]);
+  await enterMailedCode(email, 1);
   fireEvent.changeText(await screen.findByLabelText('New password'), 'a new password');
   await pressButton('Save password');
 
   expect(await screen.findByText('Your password is saved')).toBeOnTheScreen();
-  await expect(
-    requestIdToken({ email: user.email, password: 'a new password' }),
-  ).resolves.toBeDefined();
+  await expect(requestIdToken({ email, password: 'a new password' })).resolves.toBeDefined();
 });

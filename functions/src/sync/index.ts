@@ -1,2 +1,2 @@
 export { type ActivitySummary, parseActivitySummary } from './activitySummary';
-export { listRecordPage, readMemberProfile, readMemberRecords } from './readRecords';
+export { readMemberProfile, readMemberRecords } from './readRecords';

@@ -33,7 +33,7 @@ interface ServerRecord<Type extends RecordType> {
 }
 
 /** Returns the next records after `cursor` in the order of their writes, tombstones included. */
-export async function listRecordPage(
+async function listRecordPage(
   firestore: Firestore,
   uid: string,
   cursor: number,

@@ -9,11 +9,15 @@ import {
 } from './screens/profileScreens';
 
 export const settingsScreens = {
-  ConfirmDeletion: ConfirmDeletionScreen,
   DataSources: DataSourcesScreen,
-  DeleteAccount: DeleteAccountScreen,
   EditFoodPreferences: EditFoodPreferencesScreen,
   EditGoal: EditGoalScreen,
   EditProfile: EditProfileScreen,
+};
+
+/** These need no profile, so onboarding can open them too. */
+export const accountScreens = {
+  ConfirmDeletion: ConfirmDeletionScreen,
+  DeleteAccount: DeleteAccountScreen,
   Export: ExportScreen,
 };

@@ -53,7 +53,7 @@ export const account = {
     allDays: 'All',
     start: 'Export',
     running: 'Preparing your file',
-    percent: '{{percent}}%',
+    progress: 'Preparing your file · {{percent}}%',
     ready: 'Your file is ready',
     share: 'Share or save',
     problems: {
@@ -61,7 +61,7 @@ export const account = {
       failed:
         'We couldn’t finish the export. Check that this phone has free space, then try again.',
       incomplete: 'Your diary is still on its way to this phone. Connect, then try again.',
-      offline: 'Exporting everything needs a connection. Your food diary also exports offline.',
+      offline: 'Exporting everything needs a connection. The food diary works offline.',
       rate_limited: 'That’s a lot of exports. Please try again in an hour.',
     },
   },
@@ -92,7 +92,7 @@ export const account = {
     title: 'Delete account',
     introduction: 'This can’t be undone, so you may want a copy of your data first.',
     exportTitle: 'Export your data first',
-    exportSubtitle: 'Keep your diary, recipes and messages',
+    exportSubtitle: 'Keep your diary and recipes',
     consequencesTitle: 'What happens',
     consequences: {
       immediate: {

@@ -23,8 +23,7 @@ export const onboarding = {
   signOut: {
     action: 'Sign out',
     title: 'Leave for now?',
-    message: 'You’ll be signed out, and can finish setting up when you come back.',
-    cancel: 'Keep going',
+    message: 'You can finish setting up when you come back.',
   },
   loading: {
     title: 'We couldn’t open your diary',

@@ -32,8 +32,12 @@ export async function captureAccountRows(context: ScenarioContext) {
   await pressButton(page, 'Units');
   await page.getByRole('radio', { name: 'lb' }).click();
   await pressButton(page, 'Close');
-  await page.getByRole('button', { name: 'Sign out' }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded();
   await context.capture(page, 'rows-offline');
+  await page.route('**/sync.push*', (route) => route.fulfill({ status: 503 }));
+  await page.context().setOffline(false);
+  await waitForText(page, 'Sync didn’t finish');
+  await context.capture(page, 'rows-sync-error');
 }
 
 export async function captureExport(context: ScenarioContext) {
@@ -95,6 +99,13 @@ export async function captureDeletion(context: ScenarioContext) {
   await pressButton(page, 'Delete my account');
   await waitForText(page, 'We can’t reach Sorrel');
   await context.capture(page, 'delete-offline');
+}
+
+export async function captureOnboardingExit({ openApp, backend, capture }: ScenarioContext) {
+  const page = await openApp({ user: await backend.createTestUser() });
+  await pressButton(page, 'Back');
+  await waitForText(page, 'Leave for now?');
+  await capture(page, 'onboarding-exit');
 }
 
 export async function captureDeletionPage({ openApp, backend, capture }: ScenarioContext) {

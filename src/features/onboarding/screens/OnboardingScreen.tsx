@@ -1,30 +1,17 @@
 import { type ProfileDraft, profileFieldsSchema } from '@sorrel/domain';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, useState } from 'react';
 
-import { useConfirm } from '@/components';
-import { useDeviceState, useSignOut } from '@/store';
+import { useDeviceState } from '@/store';
 
+import { ExitMenu } from '../components/ExitMenu';
 import { FormStep } from '../components/FormStep';
 import { TargetsStep } from '../components/TargetsStep';
 import { onboardingProgress } from '../onboardingProgress';
 import { ONBOARDING_STEPS } from '../steps';
 
 export function OnboardingScreen(): ReactElement | null {
-  const { t } = useTranslation('onboarding');
-  const confirm = useConfirm();
-  const signOut = useSignOut();
+  const [isExitMenuOpen, setIsExitMenuOpen] = useState(false);
   const [{ step, draft }, setProgress, isLoaded] = useDeviceState(onboardingProgress);
-
-  async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('signOut.title'),
-      message: t('signOut.message'),
-      confirmLabel: t('signOut.action'),
-      cancelLabel: t('signOut.cancel'),
-    });
-    if (isConfirmed) await signOut();
-  }
 
   function updateDraft(values: ProfileDraft): void {
     setProgress((progress) => ({ ...progress, draft: { ...progress.draft, ...values } }));
@@ -33,7 +20,7 @@ export function OnboardingScreen(): ReactElement | null {
   function changeStep(stepOffset: 1 | -1): void {
     const nextStep = ONBOARDING_STEPS[ONBOARDING_STEPS.indexOf(step) + stepOffset];
     if (nextStep) setProgress((progress) => ({ ...progress, step: nextStep }));
-    else void confirmSignOut();
+    else setIsExitMenuOpen(true);
   }
 
   if (!isLoaded) return null;
@@ -47,16 +34,19 @@ export function OnboardingScreen(): ReactElement | null {
     );
   }
   return (
-    <FormStep
-      key={step}
-      step={step}
-      draft={draft}
-      onChange={updateDraft}
-      onBack={() => changeStep(-1)}
-      onContinue={(values) => {
-        updateDraft(values);
-        changeStep(1);
-      }}
-    />
+    <>
+      <FormStep
+        key={step}
+        step={step}
+        draft={draft}
+        onChange={updateDraft}
+        onBack={() => changeStep(-1)}
+        onContinue={(values) => {
+          updateDraft(values);
+          changeStep(1);
+        }}
+      />
+      <ExitMenu isOpen={isExitMenuOpen} onClose={() => setIsExitMenuOpen(false)} />
+    </>
   );
 }

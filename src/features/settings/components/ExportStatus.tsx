@@ -2,26 +2,36 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Column, ProgressBar, Row, Text } from '@/components';
+import { Banner, Button, Column, ProgressBar, Row, Text } from '@/components';
 
 import type { ExportState } from '../hooks/useExport';
 
-export function ExportStatus({ state }: { state: ExportState }): ReactElement | null {
-  const { t } = useTranslation('account');
+interface ExportStatusProps {
+  state: ExportState;
+  onCancel: () => void;
+}
+
+export function ExportStatus({ state, onCancel }: ExportStatusProps): ReactElement | null {
+  const { t } = useTranslation(['account', 'common']);
   switch (state.status) {
     case 'idle':
       return null;
     case 'running':
       return (
-        <Column gap="sm">
-          <Row justify="space-between">
-            <Text variant="rowTitle">{t('export.running')}</Text>
-            <Text color="textSecondary" isTabular>
-              {t('export.percent', { percent: state.percent })}
+        <Row>
+          <Column flex={1} gap="sm">
+            <Text variant="rowTitle" isTabular>
+              {t('export.progress', { percent: state.percent })}
             </Text>
-          </Row>
-          <ProgressBar progress={state.percent / 100} label={t('export.running')} />
-        </Column>
+            <ProgressBar progress={state.percent / 100} label={t('export.running')} />
+          </Column>
+          <Button
+            variant="plain"
+            size="small"
+            label={t('common:actions.cancel')}
+            onPress={onCancel}
+          />
+        </Row>
       );
     case 'ready':
       return (

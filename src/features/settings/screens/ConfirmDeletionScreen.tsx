@@ -9,6 +9,9 @@ import { useSession } from '@/services/auth/useSession';
 
 import { useAccountDeletion } from '../hooks/useAccountDeletion';
 
+/** `DeleteAccount` and this screen, which replaced `ConfirmIdentity`. */
+const FLOW_SCREEN_COUNT = 2;
+
 export function ConfirmDeletionScreen(): ReactElement {
   const { t } = useTranslation(['account', 'auth']);
   const navigation = useNavigation();
@@ -33,7 +36,7 @@ export function ConfirmDeletionScreen(): ReactElement {
             variant="plain"
             label={t('deletion.cancel')}
             isDisabled={isPending}
-            onPress={() => navigation.dispatch(StackActions.popTo('Settings'))}
+            onPress={() => navigation.dispatch(StackActions.pop(FLOW_SCREEN_COUNT))}
           />
         </Column>
       }

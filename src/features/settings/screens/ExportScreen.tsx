@@ -20,7 +20,7 @@ const PERIODS = [7, 30, 90, 'all'] as const;
 type ExportScreenProps = StaticScreenProps<{ type: ExportRequest['type'] } | undefined>;
 
 export function ExportScreen({ route }: ExportScreenProps): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation('account');
   const [type, setType] = useState(route.params?.type ?? 'csv');
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('all');
   const { state, startExport, resetExport, shareFile } = useExport();
@@ -28,15 +28,15 @@ export function ExportScreen({ route }: ExportScreenProps): ReactElement {
 
   const footer = (
     <Column>
-      <ExportStatus state={state} />
-      {state.status === 'running' && (
-        <Button variant="neutral" label={t('common:actions.cancel')} onPress={resetExport} />
-      )}
-      {state.status === 'ready' && (
+      <ExportStatus state={state} onCancel={resetExport} />
+      {state.status === 'ready' ? (
         <Button icon={Share} label={t('export.share')} onPress={() => shareFile(state.file)} />
-      )}
-      {(state.status === 'idle' || state.status === 'stopped') && (
-        <Button label={t('export.start')} onPress={() => startExport(request)} />
+      ) : (
+        <Button
+          label={t('export.start')}
+          isLoading={state.status === 'running'}
+          onPress={() => void startExport(request)}
+        />
       )}
     </Column>
   );
