@@ -1,7 +1,6 @@
 import { averageLoggedDays, type ProgressDay } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Card, Column, Row, Text } from '@/components';
 import { BarChart } from '@/components/charts';
@@ -31,14 +30,12 @@ export function MacrosCard({ days }: { days: readonly ProgressDay[] }): ReactEle
               <Text variant="supporting" weight="semibold" color={macro}>
                 {t(`common:nutrients.${macro}`)}
               </Text>
-              <Row gap="xs" align="baseline" wrap style={styles.figure}>
-                <Text variant="heading" weight="bold" isTabular>
-                  {formatNumber(getAverage(macro))}
-                </Text>
-                <Text variant="supporting">
-                  {t('macros.target', { grams: formatGrams(targetGrams[macro]) })}
-                </Text>
-              </Row>
+              <Text variant="heading" weight="bold" isTabular>
+                {formatNumber(getAverage(macro))}
+              </Text>
+              <Text variant="supporting">
+                {t('macros.target', { grams: formatGrams(targetGrams[macro]) })}
+              </Text>
             </Column>
           ))}
         </Row>
@@ -63,5 +60,3 @@ export function MacrosCard({ days }: { days: readonly ProgressDay[] }): ReactEle
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ figure: { rowGap: 0 } });

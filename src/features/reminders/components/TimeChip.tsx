@@ -46,6 +46,6 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  time: { paddingHorizontal: spacing.lg },
+  time: { paddingHorizontal: spacing.md },
   removableTime: { paddingRight: 0 },
 }));
