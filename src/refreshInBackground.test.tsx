@@ -6,6 +6,7 @@ import type { AuthSession } from '@/services/auth/AuthService';
 import { acquireAccount } from '@/store/account/acquireAccount';
 
 import { createFakeServices } from '../dev/services/createFakeServices';
+import { FakePushService } from '../dev/services/FakePushService';
 import { refreshInBackground } from './refreshInBackground';
 
 const SESSION = { uid: 'member', email: 'member@example.com' };
@@ -60,13 +61,26 @@ it('does not share an account whose session has ended with the next session', as
   expect(await readStepsAndRelease(acquireAccount(SESSION.uid, services))).toEqual([6000]);
 });
 
-it('cancels the reminders when the session has ended while the app was closed', async () => {
-  const { services, fakes, appLease, setSignedOut } = await createPhone();
+async function createClosedPhoneWithReminder() {
+  const phone = await createPhone();
   const reminder = { topic: 'water' as const, times: ['10:00'], enabled: true };
-  await (await appLease.account).actions.saveRecord('reminder', reminder, 'water');
-  await appLease.release();
-  await fakes.push.requestPermission();
-  await refreshInBackground(services);
+  await (await phone.appLease.account).actions.saveRecord('reminder', reminder, 'water');
+  await phone.appLease.release();
+  await phone.fakes.push.requestPermission();
+  await refreshInBackground(phone.services);
+  return phone;
+}
+
+it('does not replace unchanged reminders from a new process', async () => {
+  const { services } = await createClosedPhoneWithReminder();
+  const push = new FakePushService();
+  await push.requestPermission();
+  await refreshInBackground({ ...services, push });
+  expect(push.pendingNotifications).toEqual([]);
+});
+
+it('cancels the reminders when the session has ended while the app was closed', async () => {
+  const { services, fakes, setSignedOut } = await createClosedPhoneWithReminder();
   expect(fakes.push.pendingNotifications).toHaveLength(1);
 
   setSignedOut();

@@ -25,7 +25,9 @@ export async function refreshInBackground(services: AppServices): Promise<void> 
     await account.scheduler.sync();
     // The sync can end the session, and no mounted component would cancel the reminders then.
     const isSignedIn = (await readSession(services.auth))?.uid === session.uid;
-    await (isSignedIn ? scheduleReminders(account, services) : cancelReminders(services));
+    await (isSignedIn
+      ? scheduleReminders(account, services, { isBackground: true })
+      : cancelReminders(services));
   } finally {
     await lease.release();
   }

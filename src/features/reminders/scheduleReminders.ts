@@ -5,7 +5,11 @@ import { i18n } from '@/locales/i18n';
 import type { AppServices } from '@/services/AppServices';
 import type { LocalNotification, PushService } from '@/services/push/PushService';
 import type { Account } from '@/store/account/openAccount';
-import { defineDeviceState, updateDeviceState } from '@/store/deviceState/deviceState';
+import {
+  defineDeviceState,
+  readDeviceState,
+  updateDeviceState,
+} from '@/store/deviceState/deviceState';
 
 import { REMINDER_TARGETS } from './reminderTargets';
 
@@ -19,6 +23,9 @@ export const reminderDeliveryState = defineDeviceState(
   z.enum(['granted', 'denied', 'undetermined', 'failed']),
   'granted',
 );
+
+/** The signature of the triggers that an earlier process left scheduled. */
+const storedSignatureState = defineDeviceState('reminderSignature', z.string(), '');
 
 /** Each update resolves to the signature of what it left scheduled, if that is known. */
 const lastUpdates = new WeakMap<PushService, Promise<string | undefined>>();
@@ -53,10 +60,16 @@ async function listNotifications({ actions }: Account, now: number): Promise<Loc
   }));
 }
 
-/** Makes the device's pending reminders match the account's records. It never rejects. */
+/**
+ * Makes the device's pending reminders match the account's records. It never rejects.
+ *
+ * Replacing a trigger drops an alarm that Android is delivering late, so a background run leaves
+ * unchanged triggers alone. A launch replaces them, because a force stop clears the alarms.
+ */
 export async function scheduleReminders(
   account: Account,
   services: ReminderServices,
+  { isBackground = false } = {},
 ): Promise<void> {
   const { push, clock } = services;
   await enqueueUpdate(services, async (scheduledSignature) => {
@@ -65,10 +78,15 @@ export async function scheduleReminders(
     const notifications = permission === 'granted' ? await listNotifications(account, now) : [];
     // Android fixes the next alarm as an instant, so a new UTC offset needs new triggers.
     const signature = JSON.stringify([new Date(now).getTimezoneOffset(), notifications]);
+    if (isBackground && signature === (await readDeviceState(account, storedSignatureState))) {
+      return scheduledSignature;
+    }
     try {
       if (signature !== scheduledSignature) {
+        await updateDeviceState(account, storedSignatureState, '');
         await push.cancel(NOTIFICATION_ID_PREFIX);
         for (const notification of notifications) await push.send(notification);
+        await updateDeviceState(account, storedSignatureState, signature);
       }
     } catch (error) {
       await updateDeviceState(account, reminderDeliveryState, 'failed');
