@@ -74,7 +74,7 @@ export class AccountStorage {
       .map((key) => key.slice(this.keyPrefix.length));
   }
 
-  /** Discards every later write, such as that of a response that arrives after sign-out. */
+  /** Rejects every later write, such as that of a response that arrives after sign-out. */
   close(): void {
     this.isClosed = true;
   }
@@ -87,6 +87,7 @@ export class AccountStorage {
   }
 
   private async writeText(key: string, text: string): Promise<void> {
-    if (!this.isClosed) await this.storage.setItem(this.keyPrefix + key, text);
+    if (this.isClosed) throw new Error('a write requires an open AccountStorage');
+    await this.storage.setItem(this.keyPrefix + key, text);
   }
 }

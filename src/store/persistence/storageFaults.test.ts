@@ -140,3 +140,11 @@ test.each(['accounts/member/manifest', OLD_CHUNK_KEY])(
     expect(selectSyncStatus(phone.state).pendingCount).toBe(1);
   },
 );
+
+test('a write after an incomplete sign-out is reported and not dropped silently', async () => {
+  const { phone } = await createSyncFixture();
+  await phone.account.erase();
+  await phone.actions.saveRecord('foodEntry', createFoodEntry());
+  await phone.account.flush();
+  expect(selectSyncStatus(phone.state).hasStorageError).toBe(true);
+});
