@@ -88,13 +88,18 @@ it('acceptance check 12: after deletion, sign-in fails and public recipes are go
   await waitFor(async () => expect(await countServerRecords(user)).toBe(0));
 });
 
-it('a second phone clears itself and uploads nothing', async () => {
+it.each([
+  ['reconnects', false],
+  ['restarts', true],
+])('a second phone clears itself and uploads nothing when it %s', async (_event, isRestarted) => {
   const { user, device } = await openApp();
   device.setOnline(false);
   await pressButton(/250 ml/);
   await user.api.account.delete();
   await waitFor(async () => expect(await countServerRecords(user)).toBe(0));
+  if (isRestarted) await device.close();
   device.setOnline(true);
+  if (isRestarted) await device.launch();
 
   await screen.findByLabelText('E-mail address');
   await expectDeviceCleared(device, user);

@@ -41,12 +41,6 @@ export function ConfirmDeletionScreen(): ReactElement {
         </Column>
       }
     >
-      <EmptyState
-        icon={Trash}
-        tone="danger"
-        title={t('deletion.confirmTitle')}
-        message={t('deletion.confirmMessage', { email })}
-      />
       {failure === 'recent_sign_in_required' ? (
         <Banner
           message={t(`auth:failures.${failure}`)}
@@ -55,6 +49,12 @@ export function ConfirmDeletionScreen(): ReactElement {
       ) : (
         <AuthFailureBanner failure={failure} onRetry={deleteAccount} />
       )}
+      <EmptyState
+        icon={Trash}
+        tone="danger"
+        title={t('deletion.confirmTitle')}
+        message={t('deletion.confirmMessage', { email })}
+      />
     </Screen>
   );
 }
