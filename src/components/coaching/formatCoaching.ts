@@ -6,10 +6,8 @@ import {
   toLocalDate,
 } from '@sorrel/domain';
 
-import { coaching } from '@/locales/en';
 import { formatDate } from '@/locales/format';
 import { i18n } from '@/locales/i18n';
-import { getApiFailure } from '@/store';
 
 export function formatUsd(amount: number): string {
   return i18n.t('coaching:price.usd', { amount });
@@ -33,15 +31,4 @@ export function formatTerm({ status, autoRenews, expiresAt }: Subscription): str
   if (status === 'expired') return i18n.t('coaching:term.ended', { date });
   if (status === 'cancelled') return i18n.t('coaching:term.cancelled', { date });
   return i18n.t(autoRenews ? 'coaching:term.renews' : 'coaching:term.ends', { date });
-}
-
-function isKnownReason(reason: string | undefined): reason is keyof typeof coaching.failures {
-  return reason !== undefined && reason in coaching.failures;
-}
-
-/** Explains a failed coaching request; `error` is anything that `getApiFailure` accepts. */
-export function formatCoachingFailure(error: unknown): string {
-  const { kind, reason } = getApiFailure(error);
-  if (isKnownReason(reason)) return i18n.t(`coaching:failures.${reason}`);
-  return i18n.t(kind === 'offline' ? 'coaching:failures.offline' : 'coaching:failures.unknown');
 }

@@ -6,9 +6,9 @@ import { useCreateReportMutation } from '@/store/server/safetyApi';
 
 import { Text } from '../base/Text';
 import { Button } from '../buttons/Button';
+import { FailureBanner } from '../feedback/FailureBanner';
 import { TextField } from '../fields/TextField';
 import { ReasonPicker } from './ReasonPicker';
-import { SafetyFailureBanner } from './SafetyFailureBanner';
 
 interface ReportFormProps {
   target: ReportTarget;
@@ -45,7 +45,7 @@ export function ReportForm({ target, onNoteChange, onSent }: ReportFormProps): R
       {target.type === 'message' && (
         <Text variant="supporting">{t('report.messageDisclosure')}</Text>
       )}
-      <SafetyFailureBanner error={error} />
+      <FailureBanner error={error} />
       <Button label={t('report.send')} isDisabled={!reason} onPress={sendReport} />
     </>
   );

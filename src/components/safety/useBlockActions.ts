@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useBlockPersonMutation, useUnblockPersonMutation } from '@/store/server/safetyApi';
 
+import { formatFailure } from '../feedback/formatFailure';
 import { useConfirm } from '../overlays/ConfirmProvider';
 import { useToast } from '../overlays/ToastProvider';
-import { formatSafetyFailure } from './SafetyFailureBanner';
 
 interface BlockActions {
   /** Asks first, and resolves to whether `person` is now blocked. */
@@ -30,12 +30,12 @@ export function useBlockActions(): BlockActions {
       });
       if (!isConfirmed) return false;
       const { error } = await addBlock({ personId: id });
-      showToast({ message: error ? formatSafetyFailure(error) : t('block.done', { name }) });
+      showToast({ message: error ? formatFailure(error) : t('block.done', { name }) });
       return !error;
     },
     async unblockPerson({ id, name }) {
       const { error } = await removeBlock({ personId: id });
-      showToast({ message: error ? formatSafetyFailure(error) : t('block.undone', { name }) });
+      showToast({ message: error ? formatFailure(error) : t('block.undone', { name }) });
     },
   };
 }

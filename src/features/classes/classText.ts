@@ -1,15 +1,7 @@
-import {
-  CLASS_LIMITS,
-  countFreeSpots,
-  getJoinOpensAt,
-  JOIN_LEAD_MINUTES,
-  type LiveClass,
-} from '@sorrel/domain';
+import { countFreeSpots, getJoinOpensAt, type LiveClass } from '@sorrel/domain';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { classes as classStrings } from '@/locales/en/classes';
 import { i18n } from '@/locales/i18n';
-import { getApiFailure } from '@/store';
 
 /** From this long before its doors open, a class shows a countdown and its Join button. */
 const COUNTDOWN_MINUTES = 20;
@@ -49,17 +41,4 @@ export function formatClassSummary(liveClass: LiveClass, now: number, isHost: bo
     return `${subject} · ${formatAvailability(liveClass)}`;
   }
   return minutes > 0 ? i18n.t('classes:doorsOpenIn', { minutes }) : i18n.t('classes:doorsOpen');
-}
-
-export function formatClassFailure(error: unknown): string {
-  const { kind, reason } = getApiFailure(error);
-  const defaultKey = kind === 'offline' ? 'offline' : 'unknown';
-  const key =
-    reason && reason in classStrings.failures
-      ? (reason as keyof typeof classStrings.failures)
-      : defaultKey;
-  return i18n.t(`classes:failures.${key}`, {
-    leadMinutes: JOIN_LEAD_MINUTES,
-    maxDays: CLASS_LIMITS.daysAhead.max,
-  });
 }

@@ -8,6 +8,7 @@ export { coachConsole } from './coachConsole';
 export { coaching } from './coaching';
 export { common } from './common';
 export { community } from './community';
+export { failures } from './failures';
 export { foodPicker } from './foodPicker';
 export { grocery } from './grocery';
 export { habits } from './habits';

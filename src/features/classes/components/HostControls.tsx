@@ -4,16 +4,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
-import { Button, Row, TextField, useConfirm } from '@/components';
+import { Button, Row, TextField, useConfirm, useFailureToast } from '@/components';
 
 import { useEndClassMutation, useSendClassCueMutation, useStartClassMutation } from '../classesApi';
-import { useClassRequest } from '../hooks/useClassRequest';
 
 const createCueDraft = (): { cueId: string; text: string } => ({ cueId: createUuid(), text: '' });
 
 export function HostFooter({ liveClass }: { liveClass: LiveClass }): ReactElement {
   const { t } = useTranslation('classes');
-  const runRequest = useClassRequest();
+  const reportFailure = useFailureToast();
   const [startClass] = useStartClassMutation();
   const [sendClassCue] = useSendClassCueMutation();
   const [draft, setDraft] = useState(createCueDraft);
@@ -21,7 +20,7 @@ export function HostFooter({ liveClass }: { liveClass: LiveClass }): ReactElemen
   const canSend = cueTextSchema.safeParse(draft.text).success;
 
   async function sendCue(): Promise<void> {
-    if (canSend && (await runRequest(sendClassCue({ classId, ...draft }))))
+    if (canSend && (await reportFailure(sendClassCue({ classId, ...draft }))))
       setDraft(createCueDraft());
   }
 
@@ -30,7 +29,7 @@ export function HostFooter({ liveClass }: { liveClass: LiveClass }): ReactElemen
       <Button
         icon={Radio}
         label={t('hosting.start')}
-        onPress={() => runRequest(startClass({ classId }))}
+        onPress={() => reportFailure(startClass({ classId }))}
       />
     );
   }
@@ -56,7 +55,7 @@ export function HostFooter({ liveClass }: { liveClass: LiveClass }): ReactElemen
 export function EndClassButton({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation('classes');
   const confirm = useConfirm();
-  const runRequest = useClassRequest();
+  const reportFailure = useFailureToast();
   const [endClass] = useEndClassMutation();
 
   async function confirmEnd(): Promise<void> {
@@ -66,7 +65,7 @@ export function EndClassButton({ classId }: { classId: string }): ReactElement {
       confirmLabel: t('hosting.end'),
       isDestructive: true,
     });
-    if (isConfirmed) await runRequest(endClass({ classId }));
+    if (isConfirmed) await reportFailure(endClass({ classId }));
   }
 
   return <Button variant="danger" size="small" label={t('hosting.end')} onPress={confirmEnd} />;

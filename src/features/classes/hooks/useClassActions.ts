@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { canJoinClass, countFreeSpots, type LiveClass } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 
-import { playImpactHaptic, useToast } from '@/components';
+import { playImpactHaptic, useFailureToast, useToast } from '@/components';
 import { requestPermissionOnce } from '@/services/push/requestPermissionOnce';
 import { useServices } from '@/services/ServicesContext';
 import { useAccountId } from '@/store';
 
 import { useSetClassRsvpMutation } from '../classesApi';
-import { useClassRequest } from './useClassRequest';
 
 interface ClassActions {
   isHost: boolean;
@@ -24,7 +23,7 @@ export function useClassActions(liveClass: LiveClass, now: number): ClassActions
   const navigation = useNavigation();
   const { push } = useServices();
   const showToast = useToast();
-  const runRequest = useClassRequest();
+  const reportFailure = useFailureToast();
   const [setRsvp] = useSetClassRsvpMutation();
   const classId = liveClass.id;
   const isHost = useAccountId() === liveClass.coachId;
@@ -33,7 +32,7 @@ export function useClassActions(liveClass: LiveClass, now: number): ClassActions
   async function updateSpot(isGoing: boolean): Promise<void> {
     // Asked first, so that the reminder can be scheduled as soon as the spot is saved.
     if (isGoing) await requestPermissionOnce(push);
-    if (!(await runRequest(setRsvp({ classId, isGoing })))) return;
+    if (!(await reportFailure(setRsvp({ classId, isGoing })))) return;
     playImpactHaptic();
     showToast(
       isGoing

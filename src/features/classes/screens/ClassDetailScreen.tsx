@@ -10,6 +10,7 @@ import {
   Banner,
   Button,
   EmptyState,
+  formatFailure,
   IconButton,
   QueryPlaceholder,
   Screen,
@@ -82,7 +83,7 @@ export function ClassDetailScreen({ route }: StaticScreenProps<{ classId: string
   return (
     <Screen title={t('detail.title')}>
       {isDeleted ? (
-        <EmptyState icon={CalendarX} tone="neutral" title={t('failures.class_not_found')} />
+        <EmptyState icon={CalendarX} tone="neutral" title={formatFailure(query.error)} />
       ) : (
         <QueryPlaceholder query={query} />
       )}

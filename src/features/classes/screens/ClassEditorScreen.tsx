@@ -12,6 +12,7 @@ import {
   Screen,
   useConfirm,
   useDiscardGuard,
+  useFailureToast,
   useToast,
 } from '@/components';
 import { useServices } from '@/services/ServicesContext';
@@ -29,7 +30,6 @@ import {
   toClassInput,
 } from '../classForm';
 import { ClassFormFields } from '../components/ClassFormFields';
-import { useClassRequest } from '../hooks/useClassRequest';
 
 interface ClassEditorProps {
   title: string;
@@ -44,7 +44,7 @@ function ClassEditor({ title, classId, liveClass, defaultValues }: ClassEditorPr
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const runRequest = useClassRequest();
+  const reportFailure = useFailureToast();
   const [saveClass] = useSaveClassMutation();
   const [cancelClass] = useCancelClassMutation();
   const { control, handleSubmit, formState } = useForm({
@@ -60,7 +60,7 @@ function ClassEditor({ title, classId, liveClass, defaultValues }: ClassEditorPr
   }
 
   async function submitClass(values: ClassFormValues): Promise<void> {
-    if (await runRequest(saveClass({ classId, details: toClassInput(values) })))
+    if (await reportFailure(saveClass({ classId, details: toClassInput(values) })))
       closeEditor(t('hosting.saved'));
   }
 
@@ -72,7 +72,7 @@ function ClassEditor({ title, classId, liveClass, defaultValues }: ClassEditorPr
       cancelLabel: t('hosting.keep'),
       isDestructive: true,
     });
-    if (isConfirmed && (await runRequest(cancelClass({ classId }))))
+    if (isConfirmed && (await reportFailure(cancelClass({ classId }))))
       closeEditor(t('hosting.cancelled'));
   }
 

@@ -4,13 +4,17 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryPlaceholder, Screen } from '@/components';
+import {
+  EmptyState,
+  formatFailure,
+  QueryPlaceholder,
+  Screen,
+  useFailureAction,
+} from '@/components';
 import { getApiFailure } from '@/store';
 
 import { useEnterClassRoomQuery } from '../classesApi';
-import { formatClassFailure } from '../classText';
 import { ClassRoom } from '../components/ClassRoom';
-import { useFailureAction } from '../hooks/useClassRequest';
 
 const POLL_INTERVAL_MS = 3000;
 
@@ -35,7 +39,7 @@ export function ClassRoomScreen({ route }: StaticScreenProps<{ classId: string }
           icon={DoorClosed}
           tone="neutral"
           title={t('room.refusedTitle')}
-          message={formatClassFailure(error)}
+          message={formatFailure(error)}
           action={
             getFailureAction(error) ?? { label: t('common:actions.retry'), onPress: query.refetch }
           }

@@ -2,8 +2,15 @@ import { type ClientDetail, MAX_CLIENT_NOTE_LENGTH } from '@sorrel/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, SectionLabel, TextField, useDiscardGuard, useToast } from '@/components';
-import { useFailureToast } from '@/components/coaching';
+import {
+  Button,
+  Column,
+  SectionLabel,
+  TextField,
+  useDiscardGuard,
+  useFailureToast,
+  useToast,
+} from '@/components';
 
 import { useSaveClientNoteMutation } from '../api';
 

@@ -14,13 +14,13 @@ import {
   Button,
   EmptyState,
   ErrorState,
+  FailureBanner,
   IconButton,
   Row,
   ScreenBody,
   SkeletonList,
   useToast,
 } from '@/components';
-import { CoachingFailureBanner } from '@/components/coaching';
 import { MealPlanEditor } from '@/components/plan';
 import { formatDate } from '@/locales/format';
 import { useServices } from '@/services/ServicesContext';
@@ -98,7 +98,7 @@ export function ClientWeek({ client, targets, plan, week }: ClientWeekProps): Re
       isScrollable={false}
       footer={
         <>
-          <CoachingFailureBanner error={week.assignError} />
+          <FailureBanner error={week.assignError} />
           <Row>
             <IconButton
               icon={RefreshCw}

@@ -2,15 +2,15 @@ import type { CoachAccount } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row, useToast } from '@/components';
-import { CoachAvatar, useFailureToast } from '@/components/coaching';
+import { Button, Row, useFailureToast, useToast } from '@/components';
+import { CoachAvatar } from '@/components/coaching';
 import { useServices } from '@/services/ServicesContext';
 
 import { useSetCoachPhotoMutation } from '../api';
 
 /** A photo is saved at once, apart from the profile form. */
 export function CoachPhotoEditor({ account }: { account: CoachAccount }): ReactElement {
-  const { t } = useTranslation(['coachConsole', 'coaching', 'common']);
+  const { t } = useTranslation(['coachConsole', 'failures', 'common']);
   const { images } = useServices();
   const showToast = useToast();
   const reportFailure = useFailureToast();
@@ -19,7 +19,7 @@ export function CoachPhotoEditor({ account }: { account: CoachAccount }): ReactE
   async function choosePhoto(): Promise<void> {
     const image = await images
       .pickImage()
-      .catch(() => showToast({ message: t('coaching:failures.photo_invalid') }));
+      .catch(() => showToast({ message: t('failures:reasons.photo_invalid') }));
     if (image) await reportFailure(setPhoto({ photo: image.base64 }));
   }
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Text } from '@/components';
-import { CoachingFailureBanner } from '@/components/coaching';
+import { Button, FailureBanner, Text } from '@/components';
 
 interface SubmitFooterProps {
   label: string;
@@ -21,7 +20,7 @@ export function SubmitFooter({
   const { t } = useTranslation('coachConsole');
   return (
     <>
-      <CoachingFailureBanner error={error} />
+      <FailureBanner error={error} />
       {hasFieldErrors && (
         <Text variant="supporting" color="danger" align="center">
           {t('fields.checkForm')}

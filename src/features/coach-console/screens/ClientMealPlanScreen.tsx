@@ -3,8 +3,14 @@ import { getWeekStart, type LocalDate } from '@sorrel/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, QueryPlaceholder, Screen, ScreenBody, useDiscardGuard } from '@/components';
-import { CoachingFailureBanner } from '@/components/coaching';
+import {
+  Banner,
+  FailureBanner,
+  QueryPlaceholder,
+  Screen,
+  ScreenBody,
+  useDiscardGuard,
+} from '@/components';
 import { formatWeekRange, WeekButtons } from '@/components/plan';
 import { formatKcal } from '@/locales/format';
 import { getApiFailure, useCurrentDate } from '@/store';
@@ -28,7 +34,7 @@ export function ClientMealPlanScreen({ route }: ClientMealPlanScreenProps): Reac
 
   function renderPlaceholder(): ReactElement {
     const { error } = clientQuery;
-    if (getApiFailure(error).kind === 'final') return <CoachingFailureBanner error={error} />;
+    if (getApiFailure(error).kind === 'final') return <FailureBanner error={error} />;
     if (client && !targets) return <Banner message={t('client.noTargets')} />;
     return <QueryPlaceholder query={client ? week.query : clientQuery} />;
   }

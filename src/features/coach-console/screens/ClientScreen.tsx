@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Banner, Button, QueryPlaceholder, Row, Screen } from '@/components';
-import { CoachingFailureBanner, formatTerm } from '@/components/coaching';
+import { Avatar, Banner, Button, FailureBanner, QueryPlaceholder, Row, Screen } from '@/components';
+import { formatTerm } from '@/components/coaching';
 import { getApiFailure, useCurrentDate, useRefetchOnScreenFocus } from '@/store';
 import { spacing } from '@/theme';
 
@@ -31,11 +31,7 @@ export function ClientScreen({ route }: StaticScreenProps<{ memberId: string }>)
   if (!client || isRefused) {
     return (
       <Screen title={t('client.title')}>
-        {isRefused ? (
-          <CoachingFailureBanner error={query.error} />
-        ) : (
-          <QueryPlaceholder query={query} />
-        )}
+        {isRefused ? <FailureBanner error={query.error} /> : <QueryPlaceholder query={query} />}
       </Screen>
     );
   }

@@ -23,8 +23,9 @@ import {
   Screen,
   SegmentedControl,
   useDiscardGuard,
+  useFailureToast,
 } from '@/components';
-import { formatListPrice, useFailureToast, useStorePrices } from '@/components/coaching';
+import { formatListPrice, useStorePrices } from '@/components/coaching';
 
 import { useSaveCoachPlanMutation, useSetCoachPlanActiveMutation } from '../api';
 import { SubmitFooter } from '../components/SubmitFooter';
@@ -34,7 +35,7 @@ const NEW_PLAN: CoachPlanInput = { title: '', description: '', weeks: 4, priceUs
 export function CoachPlanEditorScreen({
   route,
 }: StaticScreenProps<{ plan?: CoachPlan }>): ReactElement {
-  const { t } = useTranslation(['coachConsole', 'coaching']);
+  const { t } = useTranslation(['coachConsole', 'coaching', 'failures']);
   const navigation = useNavigation();
   const reportFailure = useFailureToast();
   const { plan } = route.params;
@@ -109,7 +110,7 @@ export function CoachPlanEditorScreen({
         </Row>
       </Field>
       {isUnavailable({ priceUsd: price.value, weeks: weeks.value }) && (
-        <Banner message={t('coaching:failures.purchase_unavailable')} />
+        <Banner message={t('failures:reasons.purchase_unavailable')} />
       )}
       {plan && (
         <Button

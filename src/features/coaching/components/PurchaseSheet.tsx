@@ -9,6 +9,7 @@ import {
   Button,
   Card,
   Column,
+  FailureBanner,
   Icon,
   ListGroup,
   Row,
@@ -16,7 +17,7 @@ import {
   SwitchRow,
   Text,
 } from '@/components';
-import { CoachingFailureBanner, useStorePrices } from '@/components/coaching';
+import { useStorePrices } from '@/components/coaching';
 import { useAccountId } from '@/store';
 
 import { useRestorePurchases } from '../hooks/useEntitlements';
@@ -66,7 +67,7 @@ function PurchaseForm({
   onSharesDiaryChange,
   onClose,
 }: PurchaseFormProps): ReactElement {
-  const { t } = useTranslation('coaching');
+  const { t } = useTranslation(['coaching', 'failures']);
   const navigation = useNavigation();
   const threadId = getThreadId(useAccountId(), coach.id);
   const { startPlan, failure, isInterrupted } = usePurchase(coach.id, plan);
@@ -93,8 +94,8 @@ function PurchaseForm({
           onChange={onSharesDiaryChange}
         />
       </ListGroup>
-      {isUnavailable(plan) && <Banner message={t('failures.purchase_unavailable')} />}
-      <CoachingFailureBanner error={failure} />
+      {isUnavailable(plan) && <Banner message={t('failures:reasons.purchase_unavailable')} />}
+      <FailureBanner error={failure} />
       <Button
         label={isInterrupted ? t('purchase.finish') : startLabel}
         isDisabled={isUnavailable(plan)}

@@ -4,8 +4,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Card, Column, Icon, Row, Text, Touchable } from '@/components';
-import { useFailureToast } from '@/components/coaching';
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+  useFailureToast,
+} from '@/components';
 import { sizes } from '@/theme';
 
 import { useRateCoachMutation } from '../api';

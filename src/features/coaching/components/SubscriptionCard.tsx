@@ -3,8 +3,8 @@ import { type ChatThread, isFreePlan } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, ListGroup, ListRow, Row, SwitchRow } from '@/components';
-import { CoachAvatar, formatTerm, useFailureToast, useStorePrices } from '@/components/coaching';
+import { Badge, Button, ListGroup, ListRow, Row, SwitchRow, useFailureToast } from '@/components';
+import { CoachAvatar, formatTerm, useStorePrices } from '@/components/coaching';
 import { spacing } from '@/theme';
 
 import { useSetDiarySharingMutation } from '../api';

@@ -3,8 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, MenuSheet, Text } from '@/components';
-import { formatCoachingFailure } from '@/components/coaching';
+import { Column, formatFailure, MenuSheet, Text } from '@/components';
 import { useIsOnline } from '@/services/network/useIsOnline';
 import { useDeviceState } from '@/store';
 
@@ -42,7 +41,7 @@ export function UnsentMessage({ message }: { message: OutboxMessage }): ReactEle
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         title={t('chat.notSentTitle')}
-        subtitle={formatCoachingFailure({ kind: 'final', reason: failureReason })}
+        subtitle={formatFailure({ kind: 'final', reason: failureReason })}
         actions={[
           {
             label: t('common:actions.retry'),

@@ -1,8 +1,7 @@
 import { type ChatThread, getProductId, isFreePlan, toLocalDate } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm, useToast } from '@/components';
-import { formatCoachingFailure } from '@/components/coaching';
+import { formatFailure, useConfirm, useToast } from '@/components';
 import { formatDate } from '@/locales/format';
 import { useServices } from '@/services/ServicesContext';
 
@@ -40,7 +39,7 @@ export function useCancellation({ member, coach, subscription }: ChatThread): ()
       if (isFreePlan(subscription)) await cancelFreePlan({ coachId: coach.id }).unwrap();
       else await manageInStore();
     } catch (error) {
-      showToast({ message: formatCoachingFailure(error) });
+      showToast({ message: formatFailure(error) });
     }
   };
 }

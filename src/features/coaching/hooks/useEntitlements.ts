@@ -2,8 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
-import { useToast } from '@/components';
-import { formatCoachingFailure } from '@/components/coaching';
+import { formatFailure, useToast } from '@/components';
 import { useIsOnline } from '@/services/network/useIsOnline';
 import { useServices } from '@/services/ServicesContext';
 import { getApiFailure, useAccountId } from '@/store';
@@ -72,7 +71,7 @@ export function useRestorePurchases(): () => Promise<boolean> {
       showToast({ message: t(isRestored ? 'purchase.restored' : 'purchase.nothingToRestore') });
       return isRestored;
     } catch (error) {
-      showToast({ message: formatCoachingFailure(error) });
+      showToast({ message: formatFailure(error) });
       return false;
     }
   };

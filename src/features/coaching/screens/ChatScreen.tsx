@@ -3,8 +3,8 @@ import { isThreadOpen } from '@sorrel/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryPlaceholder, Screen } from '@/components';
-import { CoachAvatar, CoachingFailureBanner } from '@/components/coaching';
+import { FailureBanner, QueryPlaceholder, Screen } from '@/components';
+import { CoachAvatar } from '@/components/coaching';
 import { getApiFailure } from '@/store';
 
 import { ChatComposer } from '../components/ChatComposer';
@@ -29,11 +29,7 @@ export function ChatScreen({ route }: StaticScreenProps<{ threadId: string }>): 
   if (!thread || isRefused) {
     return (
       <Screen title={t('chats.title')}>
-        {isRefused ? (
-          <CoachingFailureBanner error={query.error} />
-        ) : (
-          <QueryPlaceholder query={query} />
-        )}
+        {isRefused ? <FailureBanner error={query.error} /> : <QueryPlaceholder query={query} />}
       </Screen>
     );
   }

@@ -2,8 +2,7 @@ import { MAX_COMMENT_LENGTH } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Composer } from '@/components';
-import { SafetyFailureBanner } from '@/components/safety';
+import { Banner, Composer, FailureBanner } from '@/components';
 
 import { useCommentDraft } from '../hooks/useCommentDraft';
 
@@ -17,7 +16,7 @@ export function CommentComposer({ recipeId, onSent }: CommentComposerProps): Rea
   const draft = useCommentDraft(recipeId, onSent);
   return (
     <>
-      <SafetyFailureBanner error={draft.error} />
+      <FailureBanner error={draft.error} />
       {draft.blockedWordMessage !== undefined && (
         <Banner tone="warning" message={draft.blockedWordMessage} />
       )}

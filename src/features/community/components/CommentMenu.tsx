@@ -3,8 +3,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type MenuAction, useConfirm, useToast } from '@/components';
-import { formatSafetyFailure, SafetyMenu } from '@/components/safety';
+import { formatFailure, type MenuAction, useConfirm, useToast } from '@/components';
+import { SafetyMenu } from '@/components/safety';
 import { useAccountId } from '@/store';
 
 import { useDeleteCommentMutation } from '../api';
@@ -36,7 +36,7 @@ export function CommentMenu({ comment, onClose }: CommentMenuProps): ReactElemen
         });
         if (!isConfirmed) return;
         const { error } = await deleteComment({ commentId });
-        showToast({ message: error ? formatSafetyFailure(error) : t('comments.deleted') });
+        showToast({ message: error ? formatFailure(error) : t('comments.deleted') });
       },
     };
   }

@@ -4,8 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { type MenuAction, useConfirm, useToast } from '@/components';
-import { formatSafetyFailure } from '@/components/safety';
+import { formatFailure, type MenuAction, useConfirm, useToast } from '@/components';
 import { useRecords } from '@/store';
 
 import { useUnpublishRecipeMutation } from '../api';
@@ -42,7 +41,7 @@ export function useAuthorActions(
       });
       if (!isConfirmed) return;
       const { error } = await unpublishRecipe({ sourceRecipeId });
-      showToast({ message: error ? formatSafetyFailure(error) : t('own.unpublished') });
+      showToast({ message: error ? formatFailure(error) : t('own.unpublished') });
       if (!error) onUnpublished?.();
     },
   };

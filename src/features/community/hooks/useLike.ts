@@ -1,8 +1,7 @@
 import type { PublishedRecipe } from '@sorrel/domain';
 import { useRef, useState } from 'react';
 
-import { playSelectionHaptic, useToast } from '@/components';
-import { formatSafetyFailure } from '@/components/safety';
+import { formatFailure, playSelectionHaptic, useToast } from '@/components';
 
 import { applyLike, useSetLikeMutation } from '../api';
 
@@ -25,7 +24,7 @@ export function useLike(published: PublishedRecipe): Like {
 
   async function sendLike(value: boolean): Promise<void> {
     const { error } = await setLike({ recipeId: published.id, isLiked: value });
-    if (error) showToast({ message: formatSafetyFailure(error) });
+    if (error) showToast({ message: formatFailure(error) });
     else if (pendingIsLikedRef.current === !value) await sendLike(!value);
   }
 

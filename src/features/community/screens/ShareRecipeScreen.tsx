@@ -15,6 +15,7 @@ import {
   Card,
   Column,
   EmptyState,
+  FailureBanner,
   IconButton,
   ListGroup,
   ListRow,
@@ -23,7 +24,6 @@ import {
   Screen,
   Text,
 } from '@/components';
-import { SafetyFailureBanner } from '@/components/safety';
 import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/store';
 import { useRecipePhotoUri } from '@/store/plans';
@@ -94,7 +94,7 @@ function ShareRecipe({ recipe }: { recipe: OwnRecipe }): ReactElement {
           {blockedWord !== undefined && (
             <Banner tone="warning" message={t('safety:blockedWord', { word: blockedWord })} />
           )}
-          <SafetyFailureBanner error={error} />
+          <FailureBanner error={error} />
           <Button
             label={t(summary ? 'publish.updateAction' : 'publish.action')}
             isDisabled={!isPublishable || summary?.moderationStatus === 'removed'}

@@ -4,8 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Row, Sheet, useToast } from '@/components';
-import { SafetyFailureBanner } from '@/components/safety';
+import { Button, FailureBanner, Row, Sheet, useToast } from '@/components';
 
 import { useDecideCaseMutation } from '../reportsApi';
 import { UpholdForm } from './UpholdForm';
@@ -30,7 +29,7 @@ export function CaseActions({ reportCase }: { reportCase: ReportCase }): ReactEl
 
   return (
     <>
-      <SafetyFailureBanner error={error} />
+      <FailureBanner error={error} />
       <Row align="stretch">
         <Button
           variant="danger"

@@ -7,8 +7,8 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Sheet, Text, TextField, useToast } from '@/components';
-import { CoachBackground, CoachingFailureBanner } from '@/components/coaching';
+import { Banner, Button, FailureBanner, Sheet, Text, TextField, useToast } from '@/components';
+import { CoachBackground } from '@/components/coaching';
 
 import { useDecideCoachMutation } from '../coachReviewApi';
 
@@ -73,7 +73,7 @@ function CoachReview({
   if (isRefusing) {
     return (
       <>
-        <CoachingFailureBanner error={error} />
+        <FailureBanner error={error} />
         <ReasonForm
           status={isPending ? 'declined' : 'suspended'}
           onSubmit={submitDecision}
@@ -89,7 +89,7 @@ function CoachReview({
       )}
       <Text weight="medium">{coach.headline}</Text>
       <CoachBackground coach={coach} />
-      <CoachingFailureBanner error={error} />
+      <FailureBanner error={error} />
       {(isPending || status === 'suspended') && (
         <Button
           label={t(isPending ? 'coaches.approve' : 'coaches.reinstate')}

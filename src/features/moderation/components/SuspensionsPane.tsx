@@ -7,13 +7,13 @@ import {
   Avatar,
   Button,
   EmptyState,
+  formatFailure,
   ListGroup,
   ListRow,
   PagedList,
   useConfirm,
   useToast,
 } from '@/components';
-import { formatSafetyFailure } from '@/components/safety';
 import { formatDate } from '@/locales/format';
 
 import { useListSuspensionsInfiniteQuery, useReinstateAccountMutation } from '../reportsApi';
@@ -33,7 +33,7 @@ export function SuspensionsPane(): ReactElement {
     });
     if (!isConfirmed) return;
     const { error } = await reinstateAccount({ personId: id });
-    showToast({ message: error ? formatSafetyFailure(error) : t('suspensions.done', { name }) });
+    showToast({ message: error ? formatFailure(error) : t('suspensions.done', { name }) });
   }
 
   return (
