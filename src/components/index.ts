@@ -1,4 +1,5 @@
 export { playImpactHaptic, playSelectionHaptic } from './base/haptics';
+export { useAnnouncement, useChangeAnnouncement } from './base/announcements';
 export { Icon } from './base/Icon';
 export { Column, Row } from './base/Stack';
 export { Text } from './base/Text';
@@ -35,7 +36,7 @@ export { useFailureAction } from './feedback/useFailureAction';
 export { useFailureToast } from './feedback/useFailureToast';
 export { Composer } from './fields/Composer';
 export { DateField } from './fields/DateField';
-export { DateTimeDialog } from './fields/DateTimeDialog';
+export { DateDialog } from './fields/DateDialog';
 export { Field } from './fields/Field';
 export { FormNumberField, FormTextField } from './fields/formFields';
 export { NumberField } from './fields/NumberField';

@@ -1,8 +1,11 @@
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '@/components';
 import { useSession } from '@/services/auth/useSession';
+import { useIsOnline } from '@/services/network/useIsOnline';
 import { AccountProvider, useProfileStatus } from '@/store';
 import { useTheme } from '@/theme';
 
@@ -39,7 +42,10 @@ function AccountNavigation(): ReactElement {
 
 export function AppNavigation(): ReactElement | null {
   const session = useSession();
+  const { t } = useTranslation();
   useDeviceCleanup(session);
+  // Every mounted screen has an offline banner, so none of them announces itself.
+  useAnnouncement(useIsOnline() ? undefined : t('states.offline'));
   if (session === undefined) return null;
   if (session === null) return <StageNavigation stage="signedOut" />;
   return (

@@ -29,7 +29,8 @@ import { SettingsRoute } from './SettingsRoute';
 /** The first screen of the first active group is the initial route. */
 export const RootStack = createNativeStackNavigator({
   layout: ({ children }) => <OverlayProvider>{children}</OverlayProvider>,
-  screenOptions: { headerShown: false },
+  // iOS 26 would go back on a swipe anywhere, such as a drag along a chart.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   groups: {
     SignedOut: {
       if: createStageCondition('signedOut'),

@@ -15,6 +15,7 @@ export function FilterBar({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
       contentContainerStyle={styles.chips}

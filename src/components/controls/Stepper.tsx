@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { formatNumber } from '@/locales/format';
 import { createStyles, radius, sizes } from '@/theme';
 
+import { useChangeAnnouncement } from '../base/announcements';
 import { playSelectionHaptic } from '../base/haptics';
 import { Row } from '../base/Stack';
 import { Text } from '../base/Text';
@@ -36,6 +37,7 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  useChangeAnnouncement(valueText);
 
   function changeValue(delta: number): void {
     playSelectionHaptic();
@@ -54,7 +56,6 @@ export function Stepper({
       <Touchable
         role={onValuePress ? 'button' : 'none'}
         aria-label={`${label}, ${valueText}`}
-        aria-live="polite"
         onPress={onValuePress}
         style={styles.value}
       >

@@ -23,7 +23,8 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // `Switch` does not translate `aria-label` for the native view.
+ accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}
           disabled={isDisabled}

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { radius, sizes, spacing, type Tone, TONES, useTheme } from '@/theme';
 
+import { useAnnouncement } from '../base/announcements';
 import { Icon } from '../base/Icon';
 import { Column, Row } from '../base/Stack';
 import { Text } from '../base/Text';
@@ -45,11 +46,12 @@ export function Banner({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { color, tint } = TONES[tone];
+  useAnnouncement(tone === 'warning' || tone === 'danger' ? (title ?? message) : undefined);
   return (
     <Row gap="md" align="flex-start" style={[styles.banner, { backgroundColor: colors[tint] }]}>
       <Icon icon={icon} color={color} />
       <Column flex={1} gap="none">
-        <Column accessible role="alert" aria-live="polite" gap="xs">
+        <Column accessible role="alert" gap="xs">
           {title !== undefined && <Text variant="rowTitle">{title}</Text>}
           <Text color={title === undefined ? 'text' : 'textSecondary'} style={styles.message}>
             {message}

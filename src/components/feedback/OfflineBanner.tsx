@@ -14,7 +14,7 @@ export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
   if (useIsOnline()) return null;
   return (
-    <Row justify="center" aria-live="polite" style={styles.banner}>
+    <Row justify="center" style={styles.banner}>
       <Icon icon={CloudOff} size={14} color="textSecondary" />
       <Text variant="caption" color="textSecondary" style={styles.message}>
         {t('states.offline')}

@@ -1,4 +1,4 @@
-import { type LocalDate, parseLocalDate, toLocalDate } from '@sorrel/domain';
+import { type LocalDate, toLocalDate } from '@sorrel/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { formatDate } from '@/locales/format';
 import { useServices } from '@/services/ServicesContext';
 
-import { DateTimeDialog } from './DateTimeDialog';
+import { DateDialog } from './DateDialog';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
 
@@ -41,16 +41,15 @@ export function DateField({
         placeholder={t('fields.chooseDate')}
         onPress={() => setIsOpen(true)}
       />
-      <DateTimeDialog
+      <DateDialog
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={fieldProps.label}
-        mode="date"
-        value={parseLocalDate(value ?? initialDate ?? toLocalDate(clock.now()))}
-        minimumDate={minDate ? parseLocalDate(minDate) : undefined}
-        maximumDate={maxDate ? parseLocalDate(maxDate) : undefined}
+        value={value ?? initialDate ?? toLocalDate(clock.now())}
+        minDate={minDate}
+        maxDate={maxDate}
         startOnYearSelection={startOnYearSelection}
-        onConfirm={(date) => onChange(toLocalDate(date))}
+        onChange={onChange}
       />
     </>
   );

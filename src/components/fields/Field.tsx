@@ -3,6 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
+import { useAnnouncement } from '../base/announcements';
 import { Column } from '../base/Stack';
 import { Text } from '../base/Text';
 
@@ -32,8 +33,9 @@ export function Field({
   isErrorAbove,
   children,
 }: FieldFrameProps): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   const errorText = error !== undefined && (
-    <Text variant="supporting" color="danger" role="alert" aria-live="polite">
+    <Text variant="supporting" color="danger" role="alert">
       {error}
     </Text>
   );

@@ -5,6 +5,7 @@ import type { ViewStyle } from 'react-native';
 import { spacing } from '@/theme';
 
 import { useBottomInset } from '../layout/useBottomInset';
+import { useFocusedInputScroll } from '../overlays/useFocusedInputScroll';
 
 /** The gutters and bottom clearance of a scrollable in a full-height sheet. */
 export function useSheetContentStyle(): ViewStyle {
@@ -13,8 +14,10 @@ export function useSheetContentStyle(): ViewStyle {
 
 export function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
   const contentStyle = useSheetContentStyle();
+  const scrollProps = useFocusedInputScroll();
   return (
     <BottomSheetScrollView
+ {...scrollProps}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ ...contentStyle, gap: spacing.md }}

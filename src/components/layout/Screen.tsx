@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,9 @@ import { ActionBar } from './ActionBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScreenScrollView } from './ScreenScrollView';
 import { HasFooterContext, useBottomInset } from './useBottomInset';
+
+/** True inside a body that already ends at the keyboard, so that a pane does not avoid it twice. */
+const IsAboveKeyboardContext = createContext(false);
 
 interface ScreenBodyProps {
   children: ReactNode;
@@ -32,6 +35,7 @@ export function ScreenBody({
 }: ScreenBodyProps): ReactElement {
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const isAboveKeyboard = use(IsAboveKeyboardContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const hasFooter = Boolean(footer);
 
@@ -39,12 +43,13 @@ export function ScreenBody({
     return (
       <KeyboardAvoidingView
         behavior="padding"
+        enabled={!isAboveKeyboard}
         automaticOffset
         keyboardVerticalOffset={-bottomInset}
         style={styles.fill}
       >
         <HasFooterContext value={hasFooter}>
-          <View style={styles.fill}>{children}</View>
+          <IsAboveKeyboardContext value><View style={styles.fill}>{children}</View></IsAboveKeyboardContext>
         </HasFooterContext>
         {hasFooter && <ActionBar>{footer}</ActionBar>}
       </KeyboardAvoidingView>
@@ -58,7 +63,7 @@ export function ScreenBody({
         </ScreenScrollView>
       </HasFooterContext>
       {hasFooter && (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView enabled={!isAboveKeyboard} offset={{ opened: bottomInset }}>
           <ActionBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
           </ActionBar>

@@ -7,7 +7,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 
 import { createStyles, radius, spacing } from '@/theme';
 
@@ -46,12 +46,14 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
   const confirm = useCallback<Confirm>(
     (options) =>
-      new Promise((resolve) =>
+      new Promise((resolve) => {
+        // On iOS the keyboard would cover the dialog's buttons.
+        Keyboard.dismiss();
         setRequest((previousRequest) => {
           previousRequest?.resolve(false);
           return { ...options, isOpen: true, resolve };
-        }),
-      ),
+        });
+      }),
     [],
   );
 
@@ -75,7 +77,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
           onRequestClose={() => closeDialog(false)}
         >
           <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
-            <View role="alertdialog" aria-modal={request.isOpen} style={styles.dialog}>
+            <View role="alertdialog" aria-modal={request.isOpen} onAccessibilityEscape={() => closeDialog(false)} collapsable={false} style={styles.dialog}>
               <Column gap="sm">
                 <Text variant="heading" role="heading">
                   {request.title}

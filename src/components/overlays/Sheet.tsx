@@ -1,6 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useId, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { SHEET_ANIMATION_MS, SheetSurface, type SheetSurfaceProps } from './SheetSurface';
 
@@ -17,6 +18,11 @@ export function Sheet({ isOpen, ...sheetProps }: SheetSurfaceProps): ReactElemen
     // A new key resets the content when the sheet reopens during its closing animation.
     setPresentation({ key: presentation.key + Number(isVisible), isVisible, isMounted: true });
   }
+
+  // A sheet avoids only the keyboard of its own inputs, and would open behind any other.
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
 
   const isClosing = presentation.isMounted && !isVisible;
   useEffect(() => {

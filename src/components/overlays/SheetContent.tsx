@@ -11,6 +11,7 @@ import { Column, Row } from '../base/Stack';
 import { Text } from '../base/Text';
 import { IconButton } from '../buttons/IconButton';
 import { ActionBar } from '../layout/ActionBar';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 export interface SheetContentProps {
   isOpen: boolean;
@@ -35,6 +36,7 @@ function SheetLayout({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollProps = useFocusedInputScroll(footer ? footerHeight : 0);
 
   const header = (
     <View style={styles.header}>
@@ -67,7 +69,7 @@ function SheetLayout({
   const paddingBottom = footer ? footerHeight : insets.bottom + spacing.lg;
   return (
     <View style={styles.fill}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+      <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
         {header}
         <Column style={[styles.body, { paddingBottom }]}>{children}</Column>
       </BottomSheetScrollView>

@@ -1,15 +1,14 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { type ReactElement, use, useEffect, useId, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, radius, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
+import { useAnnouncement } from '../base/announcements';
 import { SheetContent, type SheetContentProps } from './SheetContent';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
 import { IsInSheetContext, SheetStackContext } from './sheetStack';
 import { useBackHandler } from './useBackHandler';
 import { useConfirmDiscard } from './useDiscardGuard';
@@ -18,26 +17,14 @@ export const SHEET_ANIMATION_MS = 260;
 
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS, easing: Easing.out(Easing.cubic) };
 const FULL_SNAP_POINTS = ['100%'];
+/** Without it the sheet takes every drag on Android, and a row of chips cannot scroll sideways. */
+const PAN_ACTIVE_OFFSET_Y: [number, number] = [-12, 12];
 
 export interface SheetSurfaceProps extends SheetContentProps {
   /** Asks before a dismissal calls `onClose`. */
   hasUnsavedChanges?: boolean;
   /** Leaves vertical drags to the content, such as a spinner. The handle still drags. */
   isPanDisabled?: boolean;
-}
-
-function Backdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      style={[backdropProps.style, styles.backdrop]}
-    />
-  );
 }
 
 /** Registers an open sheet and returns whether it is the topmost one. */
@@ -60,12 +47,12 @@ export function SheetSurface({
   onClose,
   ...contentProps
 }: SheetSurfaceProps): ReactElement {
-  const { isOpen, isFullHeight } = contentProps;
-  const styles = useStyles();
+  const { isOpen, isFullHeight, title } = contentProps;
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const isTopSheet = useIsTopSheet(isOpen);
   const confirmDiscard = useConfirmDiscard();
+  useAnnouncement(isOpen && typeof title === 'string' ? title : undefined);
 
   async function closeAfterConfirmation(): Promise<void> {
     if (await confirmDiscard()) onClose();
@@ -89,6 +76,8 @@ export function SheetSurface({
   return (
     <View
       aria-hidden={!isTopSheet}
+      // A flattened view receives no escape gesture, and would remount natively with `aria-hidden`.
+      collapsable={false}
       onAccessibilityEscape={requestClose}
       style={[StyleSheet.absoluteFill, isOpen ? styles.open : styles.closing]}
     >
@@ -98,10 +87,11 @@ export function SheetSurface({
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
+        activeOffsetY={PAN_ACTIVE_OFFSET_Y}
         animationConfigs={ANIMATION_CONFIG}
-        backdropComponent={Backdrop}
-        backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
         enableBlurKeyboardOnGesture
         enableContentPanningGesture={!isPanDisabled}
         enableDynamicSizing={!isFullHeight}
@@ -120,10 +110,7 @@ export function SheetSurface({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   open: { pointerEvents: 'auto' },
   closing: { pointerEvents: 'none' },
-  backdrop: { backgroundColor: colors.scrim },
-  background: { backgroundColor: colors.background, borderRadius: radius.sheet },
-  handle: { width: 40, backgroundColor: colors.borderStrong },
-}));
+});

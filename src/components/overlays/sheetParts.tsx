@@ -1,0 +1,55 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStyles, radius } from '@/theme';
+
+// The library's own parts are three untranslated screen reader stops, two of them announced as
+// adjustable. These are silent; the sheet's Close button does their job.
+
+export function SheetBackdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[backdropProps.style, styles.backdropContainer]}>
+      <BottomSheetBackdrop
+        {...backdropProps}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        style={[backdropProps.style, styles.backdrop]}
+      />
+    </View>
+  );
+}
+
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+export function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  backdropContainer: { pointerEvents: 'box-none' },
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderRadius: radius.sheet,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radius.pill,
+    backgroundColor: colors.borderStrong,
+  },
+}));
