@@ -24,7 +24,7 @@ export function SwitchRow({
       trailing={
         <Switch
           // `Switch` does not translate `aria-label` for the native view.
- accessibilityLabel={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}
           disabled={isDisabled}

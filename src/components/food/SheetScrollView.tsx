@@ -17,7 +17,7 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
   const scrollProps = useFocusedInputScroll();
   return (
     <BottomSheetScrollView
- {...scrollProps}
+      {...scrollProps}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ ...contentStyle, gap: spacing.md }}

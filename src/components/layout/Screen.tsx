@@ -49,7 +49,9 @@ export function ScreenBody({
         style={styles.fill}
       >
         <HasFooterContext value={hasFooter}>
-          <IsAboveKeyboardContext value><View style={styles.fill}>{children}</View></IsAboveKeyboardContext>
+          <IsAboveKeyboardContext value>
+            <View style={styles.fill}>{children}</View>
+          </IsAboveKeyboardContext>
         </HasFooterContext>
         {hasFooter && <ActionBar>{footer}</ActionBar>}
       </KeyboardAvoidingView>

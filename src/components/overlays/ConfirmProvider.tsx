@@ -77,7 +77,13 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
           onRequestClose={() => closeDialog(false)}
         >
           <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
-            <View role="alertdialog" aria-modal={request.isOpen} onAccessibilityEscape={() => closeDialog(false)} collapsable={false} style={styles.dialog}>
+            <View
+              role="alertdialog"
+              aria-modal={request.isOpen}
+              onAccessibilityEscape={() => closeDialog(false)}
+              collapsable={false}
+              style={styles.dialog}
+            >
               <Column gap="sm">
                 <Text variant="heading" role="heading">
                   {request.title}

@@ -69,7 +69,11 @@ function SheetLayout({
   const paddingBottom = footer ? footerHeight : insets.bottom + spacing.lg;
   return (
     <View style={styles.fill}>
-      <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+      <BottomSheetScrollView
+        {...scrollProps}
+        keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={[0]}
+      >
         {header}
         <Column style={[styles.body, { paddingBottom }]}>{children}</Column>
       </BottomSheetScrollView>

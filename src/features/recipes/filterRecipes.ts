@@ -1,4 +1,5 @@
 import {
+  compareText,
   type Cuisine,
   filterByName,
   isSuitable,
@@ -57,6 +58,6 @@ export function sortByRelevance<Item extends Recipe>(
     return cuisine && cuisines.includes(cuisine) ? 1 : 2;
   }
   return [...recipes].sort(
-    (first, second) => getRank(first) - getRank(second) || first.title.localeCompare(second.title),
+    (first, second) => getRank(first) - getRank(second) || compareText(first.title, second.title),
   );
 }

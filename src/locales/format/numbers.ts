@@ -1,4 +1,4 @@
-import { parseDecimal } from '@sorrel/domain';
+import { parseDecimal, roundToDigits } from '@sorrel/domain';
 
 import { numberLocale } from '../deviceLocale';
 
@@ -14,9 +14,8 @@ export function formatNumber(value: number, maximumFractionDigits = 0): string {
     numberFormats.get(maximumFractionDigits) ??
     new Intl.NumberFormat(numberLocale, { maximumFractionDigits });
   numberFormats.set(maximumFractionDigits, numberFormat);
-  // A small negative value would otherwise be displayed as "-0".
-  const roundsToZero = Math.abs(value) * 10 ** maximumFractionDigits < 0.5;
-  return numberFormat.format(roundsToZero ? 0 : value);
+  // Hermes on iOS rounds halves to even: 12.5 to 12. Adding 0 turns -0 into 0.
+  return numberFormat.format(roundToDigits(value, maximumFractionDigits) + 0);
 }
 
 /** Returns the text of a number field; empty for `undefined`, `null` and `NaN`. */

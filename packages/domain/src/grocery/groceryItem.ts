@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { localDateSchema } from '../dates';
 import { MAX_FOOD_NAME_LENGTH } from '../foods';
 import { type Aisle, AISLES, aisleSchema } from '../recipes';
+import { compareText } from '../search';
 import { roundToDigits } from '../units';
 import { type ShoppingAmount, shoppingAmountSchema } from './shoppingAmount';
 
@@ -48,6 +49,6 @@ export function groupGroceryItems<Entry extends { data: GroceryItem }>(
     aisle,
     entries: entries
       .filter(({ data }) => data.aisle === aisle)
-      .sort((first, second) => first.data.name.localeCompare(second.data.name)),
+      .sort((first, second) => compareText(first.data.name, second.data.name)),
   })).filter((group) => group.entries.length > 0);
 }

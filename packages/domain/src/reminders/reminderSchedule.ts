@@ -1,4 +1,5 @@
 import { addLocalDays, DAYS_PER_WEEK, toLocalDate } from '../dates';
+import { compareText } from '../search';
 import type { MealSlot } from '../diet';
 import {
   combineDateAndTime,
@@ -82,5 +83,5 @@ export function listDueReminders(
     return elapsedMs >= 0 && elapsedMs < DUE_WINDOW_MS && !isMealLogged(topic, loggedSlots);
   });
   const latestByTopic = new Map(dueOccurrences.map((occurrence) => [occurrence.topic, occurrence]));
-  return [...latestByTopic.values()].sort((first, second) => second.time.localeCompare(first.time));
+  return [...latestByTopic.values()].sort((first, second) => compareText(second.time, first.time));
 }

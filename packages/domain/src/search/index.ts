@@ -1,3 +1,4 @@
+export { compareText } from './compareText';
 export * from './filterByName';
 export * from './foodSearcher';
 export * from './queryIndex';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Row, Text } from '@/components';
+import { Row, Text, useChangeAnnouncement } from '@/components';
 import { createStyles, radius, spacing, useTheme } from '@/theme';
 
 interface MediaCaptionProps {
@@ -13,6 +13,7 @@ interface MediaCaptionProps {
 export function MediaCaption({ text, isBusy }: MediaCaptionProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  useChangeAnnouncement(text);
   return (
     <Row style={styles.caption}>
       {isBusy && <ActivityIndicator aria-hidden size="small" color={colors.onMedia} />}
@@ -21,7 +22,6 @@ export function MediaCaption({ text, isBusy }: MediaCaptionProps): ReactElement 
         weight="medium"
         color="onMedia"
         align="center"
-        aria-live="polite"
         maxFontSizeMultiplier={1.5}
         style={styles.text}
       >

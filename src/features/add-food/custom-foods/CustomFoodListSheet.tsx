@@ -1,4 +1,4 @@
-import type { Food, FoodServing } from '@sorrel/domain';
+import { compareText, type Food, type FoodServing } from '@sorrel/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,7 @@ export function CustomFoodListSheet({
   const { t } = useTranslation('addFood');
   const [editor, setEditor] = useState<{ food?: Food } | null>(null);
   const foods = [...memberFoods.customFoods].sort((left, right) =>
-    left.name.localeCompare(right.name),
+    compareText(left.name, right.name),
   );
 
   function renderFood(food: Food): ReactElement {

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Column, Icon, Text } from '@/components';
+import { Column, Icon, Text, useAnnouncement } from '@/components';
 import { createStyles, radius, spacing, useTheme } from '@/theme';
 
 import { useLivePlayer } from '../hooks/useLivePlayer';
@@ -17,10 +17,10 @@ interface StageMessageProps {
 
 function StageMessage({ title, message, symbol }: StageMessageProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(title);
   return (
     <Column
       accessible
-      aria-live="polite"
       align="center"
       justify="center"
       gap="xs"

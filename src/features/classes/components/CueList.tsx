@@ -2,7 +2,7 @@ import type { ClassCue } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Row, SectionLabel, Text } from '@/components';
+import { Card, Row, SectionLabel, Text, useChangeAnnouncement } from '@/components';
 import { formatTime } from '@/locales/format';
 
 /** The newest cue comes first, large enough to read from an exercise mat. */
@@ -15,14 +15,13 @@ export function CueList({
 }): ReactElement {
   const { t } = useTranslation('classes');
   const [latestCue, ...earlierCues] = [...cues].reverse();
+  useChangeAnnouncement(latestCue?.text);
   return (
     <>
       <SectionLabel title={t(isHost ? 'room.hostCues' : 'room.cues')} />
       <Card tone={latestCue && 'primary'}>
         {latestCue ? (
-          <Text variant="heading" aria-live="polite">
-            {latestCue.text}
-          </Text>
+          <Text variant="heading">{latestCue.text}</Text>
         ) : (
           <Text color="textSecondary">{t(isHost ? 'room.noHostCues' : 'room.noCues')}</Text>
         )}

@@ -1,6 +1,7 @@
 import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -28,6 +29,17 @@ export function useLivePlayer(uri: string): LivePlayer {
   });
   // A playlist ends when the coach's encoder stops, although the class goes on.
   useEventListener(player, 'playToEnd', () => void reloadStream());
+
+  // The player pauses in the background and does not resume. A reload rejoins the live position.
+  const rejoinStream = useEffectEvent(() => {
+    if (!player.playing) void reloadStream();
+  });
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') rejoinStream();
+    });
+    return () => subscription.remove();
+  }, []);
 
   const retry = useEffectEvent(() => {
     setRetryCount(retryCount + 1);

@@ -22,6 +22,7 @@ import {
   Row,
   SectionLabel,
   Text,
+  useChangeAnnouncement,
 } from '@/components';
 import { formatFoodAmount, formatKcal, formatRelativeDate } from '@/locales/format';
 import { useCurrentDate } from '@/store';
@@ -73,6 +74,7 @@ export function ClientDiary({ memberId, lastLoggedDate }: ClientDiaryProps): Rea
   const currentDate = useCurrentDate();
   const [date, setDate] = useState(lastLoggedDate ?? currentDate);
   const query = useGetClientDiaryDayQuery({ memberId, date });
+  useChangeAnnouncement(formatRelativeDate(date, currentDate));
   // A member in another time zone can already be on the coach's tomorrow.
   const isLastDate = date >= currentDate && date >= (lastLoggedDate ?? currentDate);
   return (
@@ -85,9 +87,7 @@ export function ClientDiary({ memberId, lastLoggedDate }: ClientDiaryProps): Rea
             label={t('client.previousDay')}
             onPress={() => setDate(addLocalDays(date, -1))}
           />
-          <Text variant="rowTitle" aria-live="polite">
-            {formatRelativeDate(date, currentDate)}
-          </Text>
+          <Text variant="rowTitle">{formatRelativeDate(date, currentDate)}</Text>
           <IconButton
             icon={ChevronRight}
             label={t('client.nextDay')}

@@ -15,6 +15,7 @@ import {
   Sheet,
   Text,
   Touchable,
+  useChangeAnnouncement,
 } from '@/components';
 import { useCurrentDate, useProfile, useSelectedDate } from '@/store';
 import { createStyles, radius, sizes, spacing } from '@/theme';
@@ -32,6 +33,7 @@ export function HabitCard(): ReactElement | null {
   const { units } = useProfile();
   const dailyHabit = useDailyHabit(date, currentDate);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  useChangeAnnouncement(isSheetOpen ? dailyHabit?.habit.text : undefined);
   if (!dailyHabit) return null;
 
   const { habit, setDone, swap } = dailyHabit;
@@ -75,9 +77,7 @@ export function HabitCard(): ReactElement | null {
         </Touchable>
       </Row>
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={label}>
-        <Text variant="title" aria-live="polite">
-          {habit.text}
-        </Text>
+        <Text variant="title">{habit.text}</Text>
         <Card tone="accent">
           <Text variant="label" color="accent">
             {t('why')}

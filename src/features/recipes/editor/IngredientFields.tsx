@@ -15,6 +15,7 @@ import {
   SectionLabel,
   Sheet,
   Text,
+  useAnnouncement,
 } from '@/components';
 import { formatGrams, formatKcal } from '@/locales/format';
 
@@ -38,6 +39,7 @@ export function IngredientFields({ control }: { control: RecipeFormControl }): R
   const [editedIndex, setEditedIndex] = useState<number>();
   const ingredients = field.value;
   const hasNutrients = servings >= 1 && ingredients.length > 0;
+  useAnnouncement(fieldState.error && t('editor.ingredientsError'));
 
   function addIngredient(ingredient: Ingredient): void {
     setIsSearchOpen(false);
@@ -47,11 +49,7 @@ export function IngredientFields({ control }: { control: RecipeFormControl }): R
   return (
     <>
       <SectionLabel title={t('detail.ingredients')} />
-      <Text
-        variant="supporting"
-        color={fieldState.error ? 'danger' : 'textSecondary'}
-        aria-live="polite"
-      >
+      <Text variant="supporting" color={fieldState.error ? 'danger' : 'textSecondary'}>
         {t(fieldState.error ? 'editor.ingredientsError' : 'editor.ingredientHint')}
       </Text>
       {ingredients.length > 0 && (

@@ -1,10 +1,9 @@
-import { parseLocalDate, toLocalDate } from '@sorrel/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DateTimeDialog, Icon, Row, Text, Touchable } from '@/components';
+import { DateDialog, Icon, Row, Text, Touchable } from '@/components';
 import { formatDate, formatRelativeDate } from '@/locales/format';
 import { useCurrentDate, useSelectDate, useSelectedDate } from '@/store';
 
@@ -56,14 +55,13 @@ export function DateHeading({ displayName }: { displayName: string }): ReactElem
           {title}
         </Text>
       </Touchable>
-      <DateTimeDialog
+      <DateDialog
         isOpen={isCalendarOpen}
         onClose={() => setIsCalendarOpen(false)}
         title={t('calendar.title')}
-        mode="date"
-        value={parseLocalDate(date)}
-        maximumDate={parseLocalDate(currentDate)}
-        onConfirm={(value) => selectDate(toLocalDate(value))}
+        value={date}
+        maxDate={currentDate}
+        onChange={selectDate}
       />
     </>
   );

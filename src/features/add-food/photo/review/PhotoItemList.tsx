@@ -4,9 +4,18 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Icon, ListGroup, MacroChips, Row, Text, Touchable } from '@/components';
+import {
+  Card,
+  Icon,
+  ListGroup,
+  MacroChips,
+  Row,
+  Text,
+  Touchable,
+  useChangeAnnouncement,
+} from '@/components';
 import { AmountSheet, FoodPickerSheet } from '@/components/food';
-import { formatNumber } from '@/locales/format';
+import { formatKcal, formatNumber } from '@/locales/format';
 import { useMemberFoods } from '@/store/foods';
 import { sizes, spacing } from '@/theme';
 
@@ -28,6 +37,7 @@ export function PhotoItemList({ review, onAddFood }: PhotoItemListProps): ReactE
   const [editor, setEditor] = useState<{ item: PhotoItem; step: EditorStep }>();
   const { items, estimateKind } = review.photo;
   const nutrients = sumServingNutrients(items);
+  useChangeAnnouncement(formatKcal(nutrients.kcal));
   const closeEditor = (): void => setEditor(undefined);
 
   function saveEditedItem(changes: Partial<PhotoItem>): void {
@@ -39,7 +49,7 @@ export function PhotoItemList({ review, onAddFood }: PhotoItemListProps): ReactE
     <>
       <Card>
         <Row wrap justify="space-between">
-          <Row accessible aria-live="polite" gap="xs" align="baseline">
+          <Row accessible gap="xs" align="baseline">
             <Text variant="display" isTabular>
               {formatNumber(nutrients.kcal)}
             </Text>
