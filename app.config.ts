@@ -1,10 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+import { type ConfigPlugin, withAppDelegate, withGradleProperties } from 'expo/config-plugins';
 
 const APPLICATION_ID = process.env.SORREL_APPLICATION_ID || 'app.sorrel.mobile';
 const ASYNC_STORAGE_SIZE_MB = 1024;
 const BRAND_COLOR = '#3C6346';
-const CAMERA_PERMISSION = 'Sorrel uses the camera to photograph meals and scan barcodes.';
+const CAMERA_PERMISSION = 'Sorrel uses the camera to photograph your meals and scan food barcodes.';
 
 /** Android's default limit of 6 MB is reached after a few years of logs. */
 const withAsyncStorageSize: ConfigPlugin = (config) =>
@@ -16,6 +16,56 @@ const withAsyncStorageSize: ConfigPlugin = (config) =>
     ];
     return gradleConfig;
   });
+
+const START_REACT_NATIVE = '    let delegate = ReactNativeDelegate()';
+const EXCLUDE_DOCUMENTS_FROM_BACKUP = `    var documentsURL = URL.documentsDirectory
+    var backupValues = URLResourceValues()
+    backupValues.isExcludedFromBackup = true
+    try? documentsURL.setResourceValues(backupValues)
+`;
+
+/**
+ * App Store guideline 5.1.3 forbids health data in iCloud, and Documents holds meal photos and
+ * exports. expo-file-system has no API for this; AsyncStorage excludes its own directory.
+ */
+const withoutDocumentsBackup: ConfigPlugin = (config) =>
+  withAppDelegate(config, (delegateConfig) => {
+    const { contents } = delegateConfig.modResults;
+    if (!contents.includes(START_REACT_NATIVE)) {
+      throw new Error(`AppDelegate.swift does not contain "${START_REACT_NATIVE.trim()}"`);
+    }
+    if (!contents.includes(EXCLUDE_DOCUMENTS_FROM_BACKUP)) {
+      delegateConfig.modResults.contents = contents.replace(
+        START_REACT_NATIVE,
+        `${EXCLUDE_DOCUMENTS_FROM_BACKUP}\n${START_REACT_NATIVE}`,
+      );
+    }
+    return delegateConfig;
+  });
+
+/** The data of docs/privacy.md, in Apple's categories. None is used for tracking. */
+const COLLECTED_DATA_TYPES = [
+  'Name',
+  'EmailAddress',
+  'PhoneNumber',
+  'Health',
+  'Fitness',
+  'SensitiveInfo',
+  'PhotosorVideos',
+  'EmailsOrTextMessages',
+  'OtherUserContent',
+  'UserID',
+  'DeviceID',
+  'PurchaseHistory',
+];
+
+/** Xcode does not read the manifests of statically linked pods, so their reasons are repeated. */
+const REQUIRED_API_REASONS = {
+  DiskSpace: ['85F4.1', 'E174.1'],
+  FileTimestamp: ['C617.1', '3B52.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['CA92.1'],
+};
 
 const config: ExpoConfig = {
   name: 'Sorrel',
@@ -29,6 +79,20 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     googleServicesFile: process.env.GOOGLE_SERVICES_PLIST || './GoogleService-Info.plist',
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(REQUIRED_API_REASONS).map(([api, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${api}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -40,7 +104,12 @@ const config: ExpoConfig = {
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON || './google-services.json',
     // Android's automatic backup would copy the diary and the session to a cloud drive.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // The system's photo picker and share sheet need no access to storage.
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     permissions: [
       'android.permission.health.READ_STEPS',
       'android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND',
@@ -80,7 +149,7 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         cameraPermission: CAMERA_PERMISSION,
-        photosPermission: 'Sorrel opens the meal and recipe photos that you choose.',
+        photosPermission: 'Sorrel opens only the meal, recipe and profile photos that you choose.',
         microphonePermission: false,
       },
     ],
@@ -103,4 +172,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withAsyncStorageSize(config);
+export default withoutDocumentsBackup(withAsyncStorageSize(config));
