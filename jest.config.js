@@ -88,7 +88,10 @@ module.exports = {
   projects: [
     createNodeProject('unit', ['{bench,dev,functions,packages,src}/**/*.test.ts']),
     createNativeProject('components', 'ios', ['{dev,src}/**/*.test.tsx']),
-    addEmulators(createNodeProject('backend', ['test/backend/**/*.test.ts'])),
+    addEmulators({
+      ...createNodeProject('backend', ['test/backend/**/*.test.ts']),
+      setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/checkFirestoreConfiguration.ts`],
+    }),
     addEmulators(createNativeProject('ios', 'ios', ['test/acceptance/**/*.test.tsx'])),
     addEmulators(createNativeProject('android', 'android', ['test/acceptance/**/*.test.tsx'])),
   ],
