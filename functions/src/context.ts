@@ -14,4 +14,6 @@ export interface RequestContext extends ServerContext {
   /** The Bearer token as received. Only the procedures in `trpc.ts` verify it. */
   idToken: string | undefined;
   clientIp: string | undefined;
+  /** A procedure that runs for longer is refused with `server_timeout`. */
+  timeoutMs?: number;
 }

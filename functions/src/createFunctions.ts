@@ -19,6 +19,8 @@ type DeletionTrigger = ReturnType<typeof onDocumentCreated<typeof DELETION_PATH>
 
 const KIBIBYTE = 1024;
 const MEBIBYTE = 1024 * KIBIBYTE;
+/** Below the app's 30 s timeout of a query, so that the app receives the reason. */
+const API_TIMEOUT_MS = 25_000;
 
 /**
  * `createServices` runs at the first request, because the Firebase CLI loads this module during
@@ -34,7 +36,12 @@ export function createFunctions(
   return {
     api: onRequest(
       { cors: true, memory: '1GiB', timeoutSeconds: 60 },
-      createRouterHandler({ router: apiFunctionRouter, getContext, maxBodyBytes: 4 * MEBIBYTE }),
+      createRouterHandler({
+        router: apiFunctionRouter,
+        getContext,
+        maxBodyBytes: 4 * MEBIBYTE,
+        timeoutMs: API_TIMEOUT_MS,
+      }),
     ),
     signIn: onRequest(
       { cors: true, memory: '512MiB', timeoutSeconds: 30, maxInstances: 10 },

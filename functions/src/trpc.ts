@@ -1,17 +1,23 @@
 import type { Role } from '@sorrel/domain';
 import { initTRPC } from '@trpc/server';
 
-import { getAccountStatus } from './account/accountStatus';
 import { verifyCaller } from './account/caller';
 import type { RequestContext } from './context';
 import { ApiError } from './shared/ApiError';
+import { applyTimeout } from './shared/applyTimeout';
+
+/** A validation message quotes the keys of the input, which can be megabytes. */
+const MAX_MESSAGE_LENGTH = 1000;
 
 const trpc = initTRPC.context<RequestContext>().create({
   // Keeps stack traces out of responses, whatever NODE_ENV is.
   isDev: false,
   errorFormatter: ({ shape, error }) => ({
     ...shape,
-    message: error.code === 'INTERNAL_SERVER_ERROR' ? 'internal server error' : shape.message,
+    message:
+      error.code === 'INTERNAL_SERVER_ERROR'
+        ? 'internal server error'
+        : shape.message.slice(0, MAX_MESSAGE_LENGTH),
     data: { ...shape.data, reason: error instanceof ApiError ? error.reason : undefined },
   }),
 });
@@ -19,7 +25,9 @@ const trpc = initTRPC.context<RequestContext>().create({
 export const createRouter = trpc.router;
 export const mergeRouters = trpc.mergeRouters;
 
-export const publicProcedure = trpc.procedure;
+export const publicProcedure = trpc.procedure.use(({ ctx, next }) =>
+  ctx.timeoutMs === undefined ? next() : applyTimeout(next(), ctx.timeoutMs),
+);
 
 /** Any signed-in account. A suspended member keeps their own diary, export and deletion. */
 export const memberProcedure = publicProcedure.use(async ({ ctx, next }) =>
@@ -27,12 +35,11 @@ export const memberProcedure = publicProcedure.use(async ({ ctx, next }) =>
 );
 
 /** A member who is not suspended: required for anything that reaches other people. */
-export const activeProcedure = memberProcedure.use(async ({ ctx, next }) => {
-  const status = await getAccountStatus(ctx.auth, ctx.caller.uid);
-  if (status.isSuspended) {
+export const activeProcedure = memberProcedure.use(({ ctx, next }) => {
+  if (ctx.caller.isSuspended) {
     throw new ApiError('FORBIDDEN', 'account_suspended', 'caller has the isSuspended claim');
   }
-  return next({ ctx: { caller: { ...ctx.caller, ...status } } });
+  return next();
 });
 
 /** An active member with a verified address: required for posting, reporting and buying. */

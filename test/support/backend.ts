@@ -56,7 +56,8 @@ export function createTestBackend(projectId?: string): TestBackend {
   };
 
   const createCaller = (idToken?: string, clientIp?: string): ApiCaller =>
-    appRouter.createCaller({ ...context, idToken, clientIp });
+    // A function gives each call its own context, as each HTTP request has.
+    appRouter.createCaller(() => ({ ...context, idToken, clientIp }));
 
   return {
     ...context,

@@ -1,17 +1,17 @@
 import { type AccountClaims, accountClaimsSchema } from '@sorrel/domain';
-import type { Auth } from 'firebase-admin/auth';
+import type { Auth, UserRecord } from 'firebase-admin/auth';
 
 export interface AccountStatus extends AccountClaims {
   isEmailVerified: boolean;
 }
 
+export function toAccountStatus({ customClaims, emailVerified }: UserRecord): AccountStatus {
+  return { ...accountClaimsSchema.parse(customClaims ?? {}), isEmailVerified: emailVerified };
+}
+
 /** Reads the account itself, because the claims in an ID token can be an hour old. */
 export async function getAccountStatus(auth: Auth, uid: string): Promise<AccountStatus> {
-  const user = await auth.getUser(uid);
-  return {
-    ...accountClaimsSchema.parse(user.customClaims ?? {}),
-    isEmailVerified: user.emailVerified,
-  };
+  return toAccountStatus(await auth.getUser(uid));
 }
 
 /** Changes a role or a suspension. The server applies it from the account's next request. */

@@ -1,6 +1,9 @@
 import { createRouter, memberProcedure } from '../trpc';
-import { getAccountStatus } from './accountStatus';
+import type { AccountStatus } from './accountStatus';
 
 export const accountStatusRouter = createRouter({
-  get: memberProcedure.query(({ ctx }) => getAccountStatus(ctx.auth, ctx.caller.uid)),
+  get: memberProcedure.query(({ ctx }): AccountStatus => {
+    const { role, isSuspended, isEmailVerified } = ctx.caller;
+    return { role, isSuspended, isEmailVerified };
+  }),
 });

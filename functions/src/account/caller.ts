@@ -2,9 +2,10 @@ import { FirebaseAuthError } from 'firebase-admin/auth';
 
 import type { RequestContext } from '../context';
 import { ApiError } from '../shared/ApiError';
+import { type AccountStatus, toAccountStatus } from './accountStatus';
 
 /** The account behind a verified ID token. */
-export interface Caller {
+export interface Caller extends AccountStatus {
   uid: string;
   email: string | undefined;
   /** When the caller last presented a password or a code. */
@@ -21,17 +22,32 @@ const REASON_BY_AUTH_ERROR_CODE: Partial<Record<string, string>> = {
   'auth/user-not-found': 'account_deleted',
 };
 
-export async function verifyCaller({ auth, idToken }: RequestContext): Promise<Caller> {
+function throwAuthRefusal(error: unknown): never {
+  const reason = error instanceof FirebaseAuthError && REASON_BY_AUTH_ERROR_CODE[error.code];
+  if (!reason) throw error;
+  throw new ApiError('UNAUTHORIZED', reason, `ID token was rejected with ${error.code}`);
+}
+
+/** The SDK's `checkRevoked` option discards the account that it reads, which costs a second lookup. */
+async function readCaller({ auth, idToken }: RequestContext): Promise<Caller> {
   if (!idToken) {
     throw new ApiError('UNAUTHORIZED', 'invalid_token', 'Authorization header has no Bearer token');
   }
-  try {
-    const checkRevoked = true;
-    const token = await auth.verifyIdToken(idToken, checkRevoked);
-    return { uid: token.uid, email: token.email, signedInAt: token.auth_time * 1000 };
-  } catch (error) {
-    const reason = error instanceof FirebaseAuthError && REASON_BY_AUTH_ERROR_CODE[error.code];
-    if (!reason) throw error;
-    throw new ApiError('UNAUTHORIZED', reason, `ID token was rejected with ${error.code}`);
+  const token = await auth.verifyIdToken(idToken).catch(throwAuthRefusal);
+  const user = await auth.getUser(token.uid).catch(throwAuthRefusal);
+  const signedInAt = token.auth_time * 1000;
+  if (user.disabled) throw new ApiError('UNAUTHORIZED', 'account_deleted', 'user.disabled is true');
+  if (user.tokensValidAfterTime && signedInAt < Date.parse(user.tokensValidAfterTime)) {
+    throw new ApiError('UNAUTHORIZED', 'token_revoked', 'auth_time precedes tokensValidAfterTime');
   }
+  return { uid: token.uid, email: token.email, signedInAt, ...toAccountStatus(user) };
+}
+
+const callerByRequest = new WeakMap<RequestContext, Promise<Caller>>();
+
+/** The calls of one batch share a lookup, because Firebase Auth limits the lookups of a project. */
+export function verifyCaller(context: RequestContext): Promise<Caller> {
+  const caller = callerByRequest.get(context) ?? readCaller(context);
+  callerByRequest.set(context, caller);
+  return caller;
 }

@@ -2,6 +2,7 @@ import { classInputSchema, cueTextSchema, isClassOpen } from '@sorrel/domain';
 import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
+import { assertAcceptableText } from '../coaches/assertAcceptableText';
 import { documentIdSchema } from '../shared/documentId';
 import { enforceMemberRateLimit } from '../shared/rateLimit';
 import { coachProcedure, createRouter } from '../trpc';
@@ -40,6 +41,7 @@ export const classHostingRouter = createRouter({
     .input(z.object({ classId: z.uuid(), details: classInputSchema }))
     .mutation(async ({ ctx, input }) => {
       await enforceMemberRateLimit(ctx, ctx.caller.uid, SAVE_RATE_LIMIT);
+      assertAcceptableText([input.details.title, input.details.description]);
       await saveClass(ctx, ctx.caller.uid, input.classId, input.details);
     }),
 
@@ -63,6 +65,7 @@ export const classHostingRouter = createRouter({
   sendCue: hostProcedure
     .input(z.object({ cueId: z.uuid(), text: cueTextSchema }))
     .mutation(async ({ ctx, input: { classId, cueId, text } }) => {
+      assertAcceptableText([text]);
       const now = ctx.services.clock.now();
       await updateClass(ctx.firestore, classId, (document) => {
         assertJoinOpen(document, now);

@@ -1,7 +1,7 @@
 import { CLASS_LIMITS, type ClassInput, getClassEndsAt } from '@sorrel/domain';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { assertCoachApproved, readCoach } from '../coaches/coachDocument';
+import { assertCoachApproved, type CoachDocument, readCoach } from '../coaches/coachDocument';
 import type { ServerContext } from '../context';
 import { ApiError } from '../shared/ApiError';
 import { createPendingNotice, sendPendingNotice } from './classChanges';
@@ -11,7 +11,6 @@ import {
   type ClassDocument,
   getClasses,
   queryOpenClasses,
-  updateClass,
 } from './classDocument';
 
 export const MAX_OPEN_CLASS_COUNT = 50;
@@ -26,15 +25,7 @@ function assertValidStart(startsAt: number, now: number): void {
   }
 }
 
-async function assertScheduleHasRoom(
-  { firestore }: ServerContext,
-  coachId: string,
-  classId: string,
-  input: ClassInput,
-): Promise<void> {
-  const openClasses = queryOpenClasses(firestore).where('coachId', '==', coachId);
-  const { docs } = await openClasses.orderBy('startsAt').limit(MAX_OPEN_CLASS_COUNT).get();
-  const otherClasses = docs.map((snapshot) => snapshot.data()).filter(({ id }) => id !== classId);
+function assertScheduleHasRoom(otherClasses: readonly ClassDocument[], input: ClassInput): void {
   if (otherClasses.length >= MAX_OPEN_CLASS_COUNT) {
     throw new ApiError(
       'CONFLICT',
@@ -86,6 +77,27 @@ function getEditChanges(
   return { ...changes, ...createPendingNotice(document) };
 }
 
+function createClassDocument(
+  id: string,
+  coach: CoachDocument,
+  input: ClassInput,
+  now: number,
+): ClassDocument {
+  assertValidStart(input.startsAt, now);
+  return {
+    ...input,
+    id,
+    coachId: coach.userId,
+    coachName: coach.name,
+    coachKind: coach.kind,
+    status: 'scheduled',
+    rsvpUids: [],
+    cues: [],
+    changeCount: 0,
+    hasPendingNotice: false,
+  };
+}
+
 /** Creates or edits a class. The app chooses `classId`, so a repeated request creates one class. */
 export async function saveClass(
   context: ServerContext,
@@ -95,32 +107,26 @@ export async function saveClass(
 ): Promise<void> {
   const { firestore } = context;
   const now = context.services.clock.now();
-  const reference = getClasses(firestore).doc(classId);
-  const existingDocument = (await reference.get()).data();
-  if (existingDocument) assertHost(existingDocument, coachId);
   const coach = await readCoach(firestore, coachId);
   assertCoachApproved(coach);
-  await assertScheduleHasRoom(context, coachId, classId, input);
+  const reference = getClasses(firestore).doc(classId);
+  const schedule = queryOpenClasses(firestore)
+    .where('coachId', '==', coachId)
+    .orderBy('startsAt')
+    .limit(MAX_OPEN_CLASS_COUNT);
 
-  if (existingDocument) {
-    const document = await updateClass(firestore, classId, (current) => ({
-      ...getEditChanges(current, input, now),
-      coachName: coach.name,
-    }));
-    await sendPendingNotice(context, document);
-    return;
-  }
-  assertValidStart(input.startsAt, now);
-  await reference.create({
-    ...input,
-    id: classId,
-    coachId,
-    coachName: coach.name,
-    coachKind: coach.kind,
-    status: 'scheduled',
-    rsvpUids: [],
-    cues: [],
-    changeCount: 0,
-    hasPendingNotice: false,
+  const savedDocument = await firestore.runTransaction(async (transaction) => {
+    const current = (await transaction.get(reference)).data();
+    if (current) assertHost(current, coachId);
+    const otherClasses = (await transaction.get(schedule)).docs
+      .map((snapshot) => snapshot.data())
+      .filter(({ id }) => id !== classId);
+    assertScheduleHasRoom(otherClasses, input);
+    const document = current
+      ? { ...current, ...getEditChanges(current, input, now), coachName: coach.name }
+      : createClassDocument(classId, coach, input, now);
+    transaction.set(reference, document);
+    return document;
   });
+  await sendPendingNotice(context, savedDocument);
 }

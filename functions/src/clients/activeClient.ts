@@ -1,5 +1,6 @@
 import { getThreadId } from '@sorrel/domain';
 
+import { assertCoachApproved, readCoach } from '../coaches/coachDocument';
 import type { ServerContext } from '../context';
 import { assertNotBlocked } from '../subscriptions/purchaseCheck';
 import {
@@ -17,6 +18,8 @@ export async function readActiveClient(
   const threadId = getThreadId(memberId, coachId);
   const subscription = await readParticipantSubscription(firestore, coachId, threadId);
   assertCoachingAccess(subscription, services.clock.now());
+  // A suspension changes the coach document first, and the role only afterwards.
+  assertCoachApproved(await readCoach(firestore, coachId));
   await assertNotBlocked(firestore, memberId, coachId);
   return subscription;
 }

@@ -8,6 +8,7 @@ import {
 } from '@sorrel/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { assertCoachApproved, readCoach } from '../coaches/coachDocument';
 import type { ServerContext } from '../context';
 import { getUserReference } from '../shared/userDocument';
 import {
@@ -59,6 +60,7 @@ export async function listClients(
   coachId: string,
   today: LocalDate,
 ): Promise<ClientSummary[]> {
+  assertCoachApproved(await readCoach(firestore, coachId));
   const now = services.clock.now();
   const { docs } = await queryActiveSubscriptions(firestore, 'coachId', coachId, now).get();
   const subscriptions = docs.map((snapshot) => snapshot.data());

@@ -8,8 +8,9 @@ import {
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
+import { updateAuthorName } from '../community/updateAuthorName';
 import type { ServerContext } from '../context';
-import { deletePhoto, savePhoto } from '../photos/photoStore';
+import { getPhotoReference, savePhoto } from '../photos/photoStore';
 import { ApiError } from '../shared/ApiError';
 import { documentIdSchema } from '../shared/documentId';
 import { enforceMemberRateLimit } from '../shared/rateLimit';
@@ -73,7 +74,12 @@ export const coachAccountRouter = createRouter({
 
   updateProfile: editProcedure.input(coachProfileSchema).mutation(async ({ ctx, input }) => {
     assertAcceptableText([input.headline, input.bio]);
-    await updateCoach(ctx.firestore, ctx.caller.uid, () => input);
+    await updateCoach(ctx.firestore, ctx.caller.uid, ({ name }) => {
+      // A moderator approved the current name, which may be a real one that the filter matches.
+      if (input.name !== name) assertAcceptableText([input.name]);
+      return input;
+    });
+    await updateAuthorName(ctx, ctx.caller.uid);
   }),
 
   /** A `null` photo removes the current one. */
@@ -81,12 +87,10 @@ export const coachAccountRouter = createRouter({
     .input(z.object({ photo: photoUploadSchema.nullable() }))
     .mutation(async ({ ctx, input }) => {
       const photoId = input.photo ? await savePhoto(ctx, ctx.caller.uid, input.photo) : undefined;
-      let previousPhotoId: string | undefined;
-      await updateCoach(ctx.firestore, ctx.caller.uid, (coach) => {
-        previousPhotoId = coach.photoId;
+      await updateCoach(ctx.firestore, ctx.caller.uid, (coach, transaction) => {
+        if (coach.photoId) transaction.delete(getPhotoReference(ctx.firestore, coach.photoId));
         return { photoId };
       });
-      if (previousPhotoId) await deletePhoto(ctx.firestore, previousPhotoId);
     }),
 
   /** The app chooses `planId`, so a repeated request creates one plan. */

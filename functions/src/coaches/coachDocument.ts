@@ -79,11 +79,11 @@ export async function readCoachesById(
 export function updateCoach(
   firestore: Firestore,
   coachId: string,
-  getChanges: (coach: CoachDocument) => Partial<CoachDocument>,
+  getChanges: (coach: CoachDocument, transaction: Transaction) => Partial<CoachDocument>,
 ): Promise<CoachDocument> {
   return firestore.runTransaction(async (transaction) => {
     const coach = await readCoach(firestore, coachId, transaction);
-    const updatedCoach = addQueryFields({ ...coach, ...getChanges(coach) });
+    const updatedCoach = addQueryFields({ ...coach, ...getChanges(coach, transaction) });
     transaction.set(getCoaches(firestore).doc(coachId), updatedCoach);
     return updatedCoach;
   });

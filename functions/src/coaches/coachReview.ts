@@ -1,13 +1,17 @@
 import type { CoachDecision, CoachStatus, NoticeContent } from '@sorrel/domain';
 
-import { updateAccountClaims } from '../account/accountStatus';
+import {
+  type AccountStatus,
+  getAccountStatus,
+  updateAccountClaims,
+} from '../account/accountStatus';
 import { cancelCoachClasses } from '../classes/classChanges';
 import type { ServerContext } from '../context';
 import { logModerationDecision } from '../moderation/decisionLog';
 import { notifyMembers } from '../notices/notifyMembers';
 import { ApiError } from '../shared/ApiError';
 import { queryActiveSubscriptions } from '../subscriptions/subscriptionDocument';
-import { type CoachDocument, updateCoach } from './coachDocument';
+import { type CoachDocument, readCoach, updateCoach } from './coachDocument';
 
 /** Each list holds its own target, so a decision that failed before the role changed can be retried. */
 const PREVIOUS_STATUSES: Record<CoachDecision['status'], CoachStatus[]> = {
@@ -58,6 +62,16 @@ async function notifyClientsOfSuspension(
   });
 }
 
+/** A suspended account could be paid but not answer, and a moderator could approve themselves. */
+function assertCanCoach({ role, isSuspended }: AccountStatus): void {
+  if (isSuspended) {
+    throw new ApiError('CONFLICT', 'subject_is_suspended', 'subject has the isSuspended claim');
+  }
+  if (role === 'moderator') {
+    throw new ApiError('CONFLICT', 'moderator_cannot_coach', 'subject has the role "moderator"');
+  }
+}
+
 /** Approves, reinstates, declines or suspends a coach, and sets the account's role to match. */
 export async function applyCoachDecision(
   context: ServerContext,
@@ -67,8 +81,11 @@ export async function applyCoachDecision(
 ): Promise<void> {
   const { status } = decision;
   const reason = 'reason' in decision ? decision.reason : undefined;
-  let isChanged = false;
-  const updatedCoach = await updateCoach(context.firestore, coachId, (coach) => {
+  // Reports a deleted applicant as `coach_unavailable`, before Auth fails on the unknown uid.
+  await readCoach(context.firestore, coachId);
+  const account = await getAccountStatus(context.auth, coachId);
+  if (status === 'approved') assertCanCoach(account);
+  const updatedCoach = await updateCoach(context.firestore, coachId, (coach, transaction) => {
     if (!PREVIOUS_STATUSES[status].includes(coach.status)) {
       throw new ApiError(
         'CONFLICT',
@@ -76,18 +93,20 @@ export async function applyCoachDecision(
         `coach status cannot change from "${coach.status}" to "${status}"`,
       );
     }
-    isChanged = coach.status !== status;
-    return isChanged
-      ? { status, statusChangedAt: context.services.clock.now(), decisionReason: reason }
-      : {};
-  });
-  if (isChanged) {
+    if (coach.status === status) return {};
     const action = `coach_${status}` as const;
-    await logModerationDecision(context, { moderatorId, subjectId: coachId, action, reason });
-  }
-  await updateAccountClaims(context.auth, coachId, {
-    role: status === 'approved' ? 'coach' : 'member',
+    logModerationDecision(
+      context,
+      { moderatorId, subjectId: coachId, action, reason },
+      transaction,
+    );
+    return { status, statusChangedAt: context.services.clock.now(), decisionReason: reason };
   });
+  if (account.role !== 'moderator') {
+    await updateAccountClaims(context.auth, coachId, {
+      role: status === 'approved' ? 'coach' : 'member',
+    });
+  }
   await notifyMembers(context, [coachId], {
     id: `coach-${status}-${updatedCoach.statusChangedAt}`,
     content: { category: 'coaching', ...NOTICE_BY_STATUS[status] },

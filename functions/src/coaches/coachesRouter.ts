@@ -1,10 +1,12 @@
 import { directoryFilterSchema, getDirectoryKey, getThreadId, ratingSchema } from '@sorrel/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { ApiError } from '../shared/ApiError';
 import { documentIdSchema } from '../shared/documentId';
 import { pageCursorSchema, readPage } from '../shared/paging';
+import { enforceMemberRateLimit } from '../shared/rateLimit';
 import { getSubscriptions } from '../subscriptions/subscriptionDocument';
 import { activeProcedure, createRouter, memberProcedure } from '../trpc';
 import {
@@ -17,6 +19,7 @@ import {
 import { toCoachDetail, toCoachSummary } from './coachViews';
 
 export const DIRECTORY_PAGE_SIZE = 20;
+const RATING_RATE_LIMIT = { name: 'coachRating', maxCount: 10, windowMs: millisecondsInDay };
 
 function rateCoach(
   firestore: Firestore,
@@ -70,7 +73,8 @@ export const coachesRouter = createRouter({
 
   rate: activeProcedure
     .input(z.object({ coachId: documentIdSchema, rating: ratingSchema }))
-    .mutation(({ ctx, input }) =>
-      rateCoach(ctx.firestore, ctx.caller.uid, input.coachId, input.rating),
-    ),
+    .mutation(async ({ ctx, input }) => {
+      await enforceMemberRateLimit(ctx, ctx.caller.uid, RATING_RATE_LIMIT);
+      await rateCoach(ctx.firestore, ctx.caller.uid, input.coachId, input.rating);
+    }),
 });

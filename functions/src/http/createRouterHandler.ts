@@ -1,5 +1,6 @@
 import type { AnyTRPCRouter } from '@trpc/server';
 import { createHTTPHandler } from '@trpc/server/adapters/standalone';
+import { getHTTPStatusCodeFromError } from '@trpc/server/http';
 import compression from 'compression';
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/https';
@@ -7,6 +8,7 @@ import * as logger from 'firebase-functions/logger';
 import type { IncomingMessage } from 'node:http';
 
 import type { RequestContext, ServerContext } from '../context';
+import { isWithinStructureLimits } from './structureLimits';
 
 const MAX_BATCH_SIZE = 20;
 /** Cloud Functions compresses nothing, and the catalog download is four times smaller with it. */
@@ -16,6 +18,7 @@ interface RouterHandlerOptions {
   router: AnyTRPCRouter;
   getContext: () => ServerContext;
   maxBodyBytes: number;
+  timeoutMs?: number;
 }
 
 /** Google's front end appends the peer address; earlier entries come from the client. */
@@ -27,6 +30,7 @@ export function createRouterHandler({
   router,
   getContext,
   maxBodyBytes,
+  timeoutMs,
 }: RouterHandlerOptions): (request: Request, response: Response) => void {
   const handleRequest = createHTTPHandler({
     router,
@@ -37,10 +41,11 @@ export function createRouterHandler({
       ...getContext(),
       idToken: req.headers.authorization?.match(/^Bearer (.+)$/)?.[1],
       clientIp: getClientIp(req),
+      timeoutMs,
     }),
     onError: ({ error, path }) => {
       // The input is never logged, because it can hold health data.
-      if (error.code === 'INTERNAL_SERVER_ERROR')
+      if (getHTTPStatusCodeFromError(error) >= 500)
         logger.error(`procedure ${path} failed`, error.cause ?? error);
     },
   });
@@ -52,6 +57,10 @@ export function createRouterHandler({
       response
         .status(413)
         .send(`body must be at most ${maxBodyBytes} bytes, received ${bodyBytes}`);
+      return;
+    }
+    if (!isWithinStructureLimits(request.body)) {
+      response.status(400).send('body is nested too deeply, or has too many entries in one value');
       return;
     }
     compressResponse(request, response, () => handleRequest(request, response));

@@ -64,7 +64,7 @@ async function dismissCase(
   };
   updateReviewStatus(transaction, recipeSnapshot, closedCase);
   const action = `${target.type}_dismissed` as const;
-  await logModerationDecision(context, { moderatorId, subjectId, action }, transaction);
+  logModerationDecision(context, { moderatorId, subjectId, action }, transaction);
   return closedCase;
 }
 
@@ -79,7 +79,7 @@ async function upholdCase(
   if (target.type !== 'person') {
     await removeContent(context.firestore, transaction, target);
     const action = `${target.type}_removed` as const;
-    await logModerationDecision(context, { moderatorId, subjectId, action, reason }, transaction);
+    logModerationDecision(context, { moderatorId, subjectId, action, reason }, transaction);
   }
   return { ...reportCase, status: 'removed', reports: [], versions: [] };
 }

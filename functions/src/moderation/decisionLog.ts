@@ -21,14 +21,12 @@ export function getDecisions(firestore: Firestore): CollectionReference<Decision
   return firestore.collection('moderationDecisions') as CollectionReference<DecisionDocument>;
 }
 
-/** With `transaction`, the entry commits together with the change that it records. */
-export async function logModerationDecision(
+/** The entry commits together with the change that it records. */
+export function logModerationDecision(
   { firestore, services }: ServerContext,
   decision: ModerationDecision,
-  transaction?: Transaction,
-): Promise<void> {
-  const reference = getDecisions(firestore).doc();
+  transaction: Transaction,
+): void {
   const document = { ...decision, decidedAt: services.clock.now() };
-  if (transaction) transaction.create(reference, document);
-  else await reference.create(document);
+  transaction.create(getDecisions(firestore).doc(), document);
 }

@@ -3,6 +3,7 @@ import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
 import { getAccountStatus, updateAccountClaims } from '../account/accountStatus';
 import { assertOtherAccount } from '../account/otherAccount';
+import { getCoaches } from '../coaches/coachDocument';
 import { applyCoachDecision } from '../coaches/coachReview';
 import { readPublicName } from '../community/publicName';
 import { setAuthorSuspension } from '../community/publishRecipe';
@@ -43,13 +44,15 @@ export async function suspendAccount(
     const newSuspension = { name, reason, suspendedAt: services.clock.now() };
     transaction.create(reference, newSuspension);
     const decision = { moderatorId, subjectId, action: 'account_suspended', reason } as const;
-    await logModerationDecision(context, decision, transaction);
+    logModerationDecision(context, decision, transaction);
     return newSuspension;
   });
   await updateAccountClaims(auth, subjectId, { isSuspended: true });
   await setAuthorSuspension(firestore, subjectId, true);
   // A suspended coach cannot answer messages, so members must not be able to buy their plans.
-  if (role === 'coach') {
+  // The role is not consulted, because an interrupted call may have removed it already.
+  const coachStatus = (await getCoaches(firestore).doc(subjectId).get()).data()?.status;
+  if (coachStatus === 'approved' || coachStatus === 'suspended') {
     await applyCoachDecision(context, moderatorId, subjectId, {
       status: 'suspended',
       reason: 'Your account is suspended.',
@@ -75,7 +78,7 @@ export async function reinstateAccount(
     if (!(await transaction.get(reference)).exists) return;
     transaction.delete(reference);
     const decision = { moderatorId, subjectId, action: 'account_reinstated' } as const;
-    await logModerationDecision(context, decision, transaction);
+    logModerationDecision(context, decision, transaction);
   });
   await notifyOfReinstatement(context, subjectId, suspension.suspendedAt);
 }

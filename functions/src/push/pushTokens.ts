@@ -48,13 +48,16 @@ export async function pushToMember(
 ): Promise<void> {
   try {
     const { docs } = await queryNewestTokens(firestore, uid).get();
-    await Promise.all(
+    // Waits for every device, because an instance can be frozen once it has responded.
+    const results = await Promise.allSettled(
       docs.map(async (snapshot) => {
         const { platform, token } = snapshot.data() as PushTokenDocument;
         const result = await services.pushSenders[platform]?.sendPush(token, content);
         if (result === 'unregistered') await snapshot.ref.delete();
       }),
     );
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
   } catch (error) {
     logger.error('pushToMember failed', error);
   }

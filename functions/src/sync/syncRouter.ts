@@ -9,8 +9,9 @@ import { pullRecords } from './readRecords';
 export const syncRouter = createRouter({
   push: memberProcedure.input(pushRequestSchema).mutation(async ({ ctx, input }) => {
     const response = await pushRecords(ctx, ctx.caller.uid, input.records);
-    if (input.records.some(({ type }) => type === 'profile'))
-      await updateAuthorName(ctx.firestore, ctx.caller.uid);
+    const hasProfile = input.records.some(({ type }) => type === 'profile');
+    // A suspended member could otherwise still publish text, as the name on their comments.
+    if (hasProfile && !ctx.caller.isSuspended) await updateAuthorName(ctx, ctx.caller.uid);
     return response;
   }),
 

@@ -1,9 +1,10 @@
-import { type AnyTRPCProcedure, callTRPCProcedure } from '@trpc/server';
+import { callTRPCProcedure } from '@trpc/server';
 
 import { appRouter } from '../../../functions/src/router';
 import type { ApiError } from '../../../functions/src/shared/ApiError';
 import { createTestBackend, type TestUser } from '../../support/backend';
 import { createTestCoach } from '../../support/coaching';
+import { procedures } from '../../support/procedures';
 import { type ActiveMemberFixture, createActiveMember, MEMBER_PRIVATE_TEXTS } from './activeMember';
 import {
   CALLER_NAMES,
@@ -22,8 +23,6 @@ interface CallResult {
 }
 
 const backend = createTestBackend();
-/** tRPC keys every procedure by its whole path here, although the type is nested. */
-const procedures = appRouter._def.procedures as unknown as Record<string, AnyTRPCProcedure>;
 let fixture: ActiveMemberFixture;
 let callers: Record<CallerName, TestUser | undefined>;
 let rowByPath: Map<string, UntypedRow>;

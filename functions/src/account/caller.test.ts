@@ -1,0 +1,45 @@
+import type { RequestContext } from '../context';
+import { verifyCaller } from './caller';
+
+// Against the emulator the SDK checks revocation itself, so only a stub reaches these branches.
+const SIGNED_IN_AT = Date.UTC(2027, 0, 1);
+
+function createContext(user: object = {}) {
+  const auth = {
+    verifyIdToken: async () => ({ uid: 'member', auth_time: SIGNED_IN_AT / 1000 }),
+    getUser: jest.fn(async () => ({ emailVerified: true, disabled: false, ...user })),
+  };
+  return { auth, context: { auth, idToken: 'token' } as unknown as RequestContext };
+}
+
+it('refuses a session that began before its revocation', async () => {
+  const tokensValidAfterTime = new Date(SIGNED_IN_AT + 1000).toUTCString();
+
+  await expect(verifyCaller(createContext({ tokensValidAfterTime }).context)).rejects.toMatchObject(
+    {
+      reason: 'token_revoked',
+    },
+  );
+});
+
+it('accepts a session that began in the second of a revocation', async () => {
+  const tokensValidAfterTime = new Date(SIGNED_IN_AT).toUTCString();
+
+  expect(await verifyCaller(createContext({ tokensValidAfterTime }).context)).toMatchObject({
+    uid: 'member',
+  });
+});
+
+it('refuses a disabled account', async () => {
+  await expect(verifyCaller(createContext({ disabled: true }).context)).rejects.toMatchObject({
+    reason: 'account_deleted',
+  });
+});
+
+it('reads the account once for each request', async () => {
+  const { auth, context } = createContext();
+
+  await Promise.all([verifyCaller(context), verifyCaller(context), verifyCaller({ ...context })]);
+
+  expect(auth.getUser).toHaveBeenCalledTimes(2);
+});
