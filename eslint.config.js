@@ -52,6 +52,34 @@ const STAND_IN_RESTRICTIONS = [
   },
 ];
 
+/** What Node and the browser preview accept, but a phone does not. */
+const PHONE_RESTRICTIONS = [
+  {
+    selector: [
+      'MemberExpression[property.name=/^(toSorted|formatToParts|formatRange|throwIfAborted)$/]',
+      'MemberExpression[object.name=/^(Object|Map|Array)$/][property.name=/^(groupBy|fromAsync)$/]',
+      'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+      'MemberExpression[object.name="crypto"][property.name!="getRandomValues"]',
+      'MemberExpression[object.name=/^(Buffer|Iterator|document|localStorage)$/]',
+    ].join(),
+    message: 'This API is missing from Hermes on iOS, Android or both.',
+  },
+  {
+    selector:
+      'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
+      '[object.callee.object.name!="Object"][property.name!="next"]',
+    message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
+  },
+  {
+    selector: 'MemberExpression[property.name="localeCompare"]',
+    message: 'Use compareText: Hermes creates a native collator for every call.',
+  },
+  {
+    selector: 'JSXAttribute[name.name="aria-live"]',
+    message: 'iOS ignores aria-live. Use useAnnouncement or useChangeAnnouncement.',
+  },
+];
+
 const COLOR_RESTRICTION = {
   selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
   message: 'Take colours from src/theme.',
@@ -115,7 +143,12 @@ module.exports = defineConfig(
     files: ['src/**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, 'src/theme/**'],
     rules: {
-      'no-restricted-syntax': ['error', ...STAND_IN_RESTRICTIONS, COLOR_RESTRICTION],
+      'no-restricted-syntax': [
+        'error',
+        ...STAND_IN_RESTRICTIONS,
+        ...PHONE_RESTRICTIONS,
+        COLOR_RESTRICTION,
+      ],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {
@@ -134,6 +167,11 @@ module.exports = defineConfig(
         },
       ],
     },
+  },
+  {
+    files: ['packages/domain/src/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-syntax': ['error', ...STAND_IN_RESTRICTIONS, ...PHONE_RESTRICTIONS] },
   },
   // Catalog content is data, whose length says nothing about its complexity.
   { files: ['functions/catalog/**'], rules: { 'max-lines': 'off' } },

@@ -11,11 +11,13 @@ import { getEmulatorEnvironment } from './emulatorEnvironment';
 import { getBundleServerAddress } from './getBundleServerAddress';
 import { getPorts } from './ports';
 import { browserComponents } from './preview/browserComponents';
+import { emulateFontScale } from './preview/emulateFontScale';
 
 // The emulators run on the host that serves the bundle, at the same port offset.
 const { host, port } = getBundleServerAddress();
 const services = createDevServices(getEmulatorEnvironment(host, port - getPorts(0).metro));
 const platformComponents = Platform.OS === 'web' ? browserComponents : undefined;
+if (Platform.OS === 'web') emulateFontScale();
 
 // Lets the debugger console and the browser tests control the stand-ins.
 Object.assign(globalThis, { devServices: services });

@@ -4,6 +4,7 @@ import { nativeComponents, type PlatformComponents } from '@/services/PlatformCo
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { PhoneSafeAreaProvider } from './PhoneSafeAreaProvider';
+import { ScaledText } from './ScaledText';
 
 export const browserComponents: PlatformComponents = {
   ...nativeComponents,
@@ -11,4 +12,5 @@ export const browserComponents: PlatformComponents = {
   BottomSheetTextInput: TextInput,
   DateTimePicker: BrowserDateTimePicker,
   SafeAreaProvider: PhoneSafeAreaProvider,
+  Text: ScaledText,
 };

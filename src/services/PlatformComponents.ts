@@ -4,7 +4,7 @@ import DateTimePicker, {
   type IOSNativeProps,
 } from '@react-native-community/datetimepicker';
 import { type ComponentType, createContext, type Ref, use } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import { Text, type TextInput, type TextInputProps, type TextProps } from 'react-native';
 import { SafeAreaProvider, type SafeAreaProviderProps } from 'react-native-safe-area-context';
 
 /** Components backed by native views. An entry point may replace them through `<App>`. */
@@ -12,6 +12,7 @@ export interface PlatformComponents {
   BottomSheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
   DateTimePicker: ComponentType<IOSNativeProps | AndroidNativeProps>;
   SafeAreaProvider: ComponentType<SafeAreaProviderProps>;
+  Text: ComponentType<TextProps>;
 }
 
 export const nativeComponents: PlatformComponents = {
@@ -19,6 +20,7 @@ export const nativeComponents: PlatformComponents = {
   BottomSheetTextInput: BottomSheetTextInput as PlatformComponents['BottomSheetTextInput'],
   DateTimePicker,
   SafeAreaProvider,
+  Text,
 };
 
 export const PlatformComponentsContext = createContext(nativeComponents);

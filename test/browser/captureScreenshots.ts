@@ -17,6 +17,7 @@ import type { Scenario } from './support/Scenario';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'screenshots');
 const NARROW_VIEWPORT = { width: 320, height: 640 };
+const LARGE_FONT_SCALE = 2;
 
 /** Returns the scenarios whose `<feature>/<function name>` contains one of `filters`, by that name. */
 async function loadScenarios(filters: string[]): Promise<Map<string, Scenario>> {
@@ -37,7 +38,11 @@ async function loadScenarios(filters: string[]): Promise<Map<string, Scenario>> 
 runCommand(async () => {
   const { positionals: filters, values: flags } = parseArgs({
     allowPositionals: true,
-    options: { narrow: { type: 'boolean' }, 'skip-export': { type: 'boolean' } },
+    options: {
+      narrow: { type: 'boolean' },
+      'large-text': { type: 'boolean' },
+      'skip-export': { type: 'boolean' },
+    },
   });
   setAdminEnvironment(TEST_PORT_OFFSET);
   const scenarios = await loadScenarios(filters);
@@ -46,12 +51,18 @@ runCommand(async () => {
   await seedDemoData(backend, getEmulatorEnvironment(LOOPBACK_HOST, TEST_PORT_OFFSET).functionsUrl);
   const browser = await launchBrowser();
 
-  const outputRoot = path.join(ROOT_DIRECTORY, 'screenshots', flags.narrow ? 'narrow' : '');
+  const outputRoot = path.join(
+    ROOT_DIRECTORY,
+    'screenshots',
+    flags.narrow ? 'narrow' : '',
+    flags['large-text'] ? 'large-text' : '',
+  );
   const viewport = flags.narrow ? NARROW_VIEWPORT : undefined;
+  const fontScale = flags['large-text'] ? LARGE_FONT_SCALE : undefined;
   const failedNames: string[] = [];
   for (const [name, scenario] of scenarios) {
     const outputDirectory = path.join(outputRoot, path.dirname(name));
-    const run = { name, browser, backend, outputDirectory, viewport };
+    const run = { name, browser, backend, outputDirectory, viewport, fontScale };
     if (!(await runScenario(scenario, run))) failedNames.push(name);
   }
 

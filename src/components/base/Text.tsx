@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
 
+import { usePlatformComponents } from '@/services/PlatformComponents';
 import {
   type ColorName,
   fontFamilies,
@@ -32,6 +33,7 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const { Text: NativeText } = usePlatformComponents();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -29,6 +29,8 @@ export interface OpenAppOptions {
   configure?: () => unknown;
   isCameraAllowed?: boolean;
   viewport?: { width: number; height: number };
+  /** The system's text size; 2 is 200%. */
+  fontScale?: number;
 }
 
 /** Opens the preview on a new device: a browser context with empty storage. */
@@ -57,7 +59,7 @@ export async function openApp(browser: Browser, options: OpenAppOptions = {}): P
     const isNetworkError = message.text().startsWith('Failed to load resource');
     if (message.type() === 'error' && !isNetworkError) console.error(message.text());
   });
-  await page.goto(PREVIEW_URL);
+  await page.goto(`${PREVIEW_URL}/?fontScale=${options.fontScale ?? 1}`);
   if (configure) await page.evaluate(configure);
   if (user) {
     await page.evaluate(

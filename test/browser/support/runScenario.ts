@@ -14,6 +14,7 @@ interface ScenarioRun {
   backend: TestBackend;
   outputDirectory: string;
   viewport: OpenAppOptions['viewport'];
+  fontScale: OpenAppOptions['fontScale'];
 }
 
 async function captureColorSchemes(page: Page, pathPrefix: string): Promise<void> {
@@ -28,13 +29,13 @@ async function captureColorSchemes(page: Page, pathPrefix: string): Promise<void
 
 /** Returns whether the scenario succeeded. A failure is logged, with a screenshot of its page. */
 export async function runScenario(scenario: Scenario, run: ScenarioRun): Promise<boolean> {
-  const { name, browser, backend, outputDirectory, viewport } = run;
+  const { name, browser, backend, outputDirectory, viewport, fontScale } = run;
   const pages: Page[] = [];
   try {
     await scenario({
       backend,
       async openApp(options) {
-        const page = await openApp(browser, { viewport, ...options });
+        const page = await openApp(browser, { viewport, fontScale, ...options });
         pages.push(page);
         return page;
       },

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps, useWindowDimensions } from 'react-native';
+
+/** Applies `fontScale` as a phone does. The web build ignores it. */
+export function ScaledText({ style, ...textProps }: TextProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const scale = Math.min(fontScale, textProps.maxFontSizeMultiplier ?? Infinity);
+  const { fontSize, lineHeight } = StyleSheet.flatten(style);
+  const scaledStyle = {
+    fontSize: fontSize && fontSize * scale,
+    lineHeight: lineHeight && lineHeight * scale,
+  };
+  return <Text {...textProps} style={[style, scaledStyle]} />;
+}
