@@ -37,7 +37,6 @@ export const failures = {
     entitlement_other_member: 'That purchase belongs to another Sorrel account.',
     entitlement_replayed: 'That purchase has already been used.',
     already_applied: 'We already have your application.',
-    subject_is_suspended: 'This account is suspended. Reinstate the account first.',
     moderator_cannot_coach: 'A moderator account can’t coach. Apply from a separate account.',
     too_many_active_plans: 'You offer as many plans as you can. Retire one first.',
     too_many_plans: 'You’ve created as many plans as you can. Edit a retired one instead.',
