@@ -22,10 +22,12 @@ it('keeps only the newest year, wherever its rows are', async () => {
   expect(items.map(({ name }) => name)).toEqual(['New soup']);
 });
 
-it('skips incomplete rows and macros far above the energy, but keeps alcohol', async () => {
+it('skips incomplete rows and macros far from the energy, but keeps alcohol', async () => {
   const items = await readRows(
     '1,2018,Diner,Unknown,Entrees,,,300,,20,10,0',
     '2,2018,Diner,Mistyped,Entrees,,,300,"1,078",20,10,0',
+    '4,2018,Diner,Overstated,Entrees,,,370,27,52,4,0',
+    '5,2018,Diner,Fat missing,Desserts,,,950,0,81,16,0',
     '3,2018,Diner,Vodka,Beverages,,,100,0,0,0,0',
   );
   expect(items.map(({ name }) => name)).toEqual(['Vodka']);

@@ -30,8 +30,16 @@ const CHAIN_NAME_CORRECTIONS: Record<string, string> = {
   "TGI Friday's": 'TGI Fridays',
 };
 /** Labels round and count fibre at less than 4 kcal, so only a large excess is an error. */
-const MAX_MACRO_ENERGY_RATIO = 1.25;
-const MAX_MACRO_ENERGY_EXCESS_KCAL = 20;
+const MAX_MACRO_EXCESS = { share: 0.2, kcal: 20 };
+/** A larger shortfall means a missing macro, except in a drink, whose alcohol has energy too. */
+const MAX_MACRO_SHORTFALL = { share: 0.5, kcal: 50 };
+const DRINK_CATEGORY = 'Beverages';
+
+function isPlausibleEnergy(kcal: number, macroKcal: number, isDrink: boolean): boolean {
+  const limit = macroKcal > kcal ? MAX_MACRO_EXCESS : MAX_MACRO_SHORTFALL;
+  if (isDrink && macroKcal < kcal) return true;
+  return Math.abs(macroKcal - kcal) <= Math.max(limit.kcal, limit.share * kcal);
+}
 
 function parseNutrients(row: CsvRow): Nutrients | undefined {
   const kcal = row.getNumber('calories');
@@ -43,7 +51,8 @@ function parseNutrients(row: CsvRow): Nutrients | undefined {
   }
   const macroKcal =
     protein * KCAL_PER_GRAM.protein + fat * KCAL_PER_GRAM.fat + carbs * KCAL_PER_GRAM.carbs;
-  if (macroKcal > kcal * MAX_MACRO_ENERGY_RATIO + MAX_MACRO_ENERGY_EXCESS_KCAL) return undefined;
+  const isDrink = row.getText('food_category') === DRINK_CATEGORY;
+  if (!isPlausibleEnergy(kcal, macroKcal, isDrink)) return undefined;
   return {
     kcal,
     protein,
