@@ -1,4 +1,4 @@
-import { CUISINES, foodSchema } from '@sorrel/domain';
+import { fillUnknownMacros, CUISINES, foodSchema } from '@sorrel/domain';
 
 import { type ContentFood, mergeByPopularity } from './contentFood';
 import { loadDishes } from './dishes/loadDishes';
@@ -104,7 +104,7 @@ describe('dishes', () => {
 
   it('have energy within 10% or 8 kcal of their macronutrients, unless they contain alcohol', () => {
     const outliers = dishes.filter(({ food, recipe }) => {
-      const { kcal, protein, fat, carbs, fiber = 0 } = food.nutrients;
+      const { kcal, protein, fat, carbs, fiber = 0 } = fillUnknownMacros(food.nutrients);
       const hasAlcohol = recipe.ingredients.some((item) =>
         item.food?.dietTags?.includes('alcohol'),
       );
@@ -117,9 +117,10 @@ describe('dishes', () => {
   });
 
   it('have a cooked weight above the weight of their macronutrients', () => {
-    const outliers = dishes.filter(
-      ({ food: { nutrients } }) => nutrients.protein + nutrients.fat + nutrients.carbs >= 100,
-    );
+    const outliers = dishes.filter(({ food }) => {
+      const { protein, fat, carbs } = fillUnknownMacros(food.nutrients);
+      return protein + fat + carbs >= 100;
+    });
     expect(listNames(outliers)).toEqual([]);
   });
 });

@@ -30,6 +30,14 @@ function findText(text: string | RegExp) {
   return screen.findByText(text, { includeHiddenElements: true });
 }
 
+async function openMenu() {
+  await press('Add food');
+  fireEvent.press(await screen.findByText('Restaurants'));
+  await fill('Search restaurants', 'mcdonalds');
+  fireEvent.press(await screen.findByText(/^McDonald/));
+  await fill('Search this menu', 'big mac');
+}
+
 test('one draft collects a typed meal and a menu item, and asks before it is lost', async () => {
   await launchAtLunchtime();
   await press('Add food');
@@ -119,4 +127,49 @@ test('yesterday is copied to today with its slots', async () => {
   expect(await screen.findByText(/^Breakfast · /)).toBeOnTheScreen();
   expect(screen.getByText(/^Dinner · /)).toBeOnTheScreen();
   expect(screen.queryByText(/^Lunch · /)).toBeNull();
+});
+
+test('a draft returns after a restart, and only until it is logged', async () => {
+  const phone = await launchAtLunchtime();
+  await press('Add to Dinner');
+  await fill('Search or type a meal', '100 g rice, 2 chapatis');
+  await screen.findByLabelText('Log 2 foods');
+
+  await phone.launch();
+  await press('Add food');
+  await press('Log 2 foods');
+  expect(await screen.findByText('2 foods logged to Dinner')).toBeOnTheScreen();
+  // The name is the catalog's, without the synonym that was typed.
+  expect(await screen.findByLabelText(/^Roti, 2 /)).toBeOnTheScreen();
+
+  await phone.launch();
+  await press('Add food');
+  await fill('Search or type a meal', '450 kcal');
+  expect(await screen.findByLabelText('Log 1 food')).toBeOnTheScreen();
+});
+
+test('a macro that was not typed is not shown as 0 g', async () => {
+  await launchAtLunchtime();
+  await press('Add food');
+  await fill('Search or type a meal', '450 kcal 30p');
+  await press('Log 1 food');
+
+  expect(await screen.findByText('P 30')).toBeOnTheScreen();
+  await press(/^Quick add, 1 serving/);
+  await screen.findByText('30 g');
+  expect(screen.getAllByText('–')).toHaveLength(2);
+});
+
+test('a menu that was opened once works offline after a restart', async () => {
+  const phone = await launchAtLunchtime();
+  await openMenu();
+  await screen.findByLabelText('Add Big Mac');
+
+  phone.setOnline(false);
+  await phone.launch();
+  await openMenu();
+  await press('Add Big Mac');
+  await press('Log 1 food');
+
+  expect(await screen.findByText('Big Mac logged to Lunch')).toBeOnTheScreen();
 });

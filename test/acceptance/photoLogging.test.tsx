@@ -91,3 +91,38 @@ test('the file of a discarded photo is deleted', async () => {
 
   await waitFor(() => expect(listPhotoFiles(device)).toEqual([]));
 });
+
+test('foods in the draft are reviewed and logged with the photo', async () => {
+  const user = await createOnboardedMember(sharedBackend, { records: [PHOTO_CONSENT_RECORD] });
+  await renderApp({ user });
+  await pressButton('Add to Lunch');
+  fireEvent.changeText(await screen.findByLabelText('Search or type a meal'), 'lassi 135 kcal');
+  await screen.findByLabelText('Log 1 food');
+  fireEvent.press(screen.getByText('Photo'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Take photo', disabled: false }));
+  await pressButton('Use photo');
+
+  await pressButton('Log 5 foods to lunch');
+
+  expect(await screen.findByText('Lunch · 700 kcal')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Log 1 food')).not.toBeOnTheScreen();
+});
+
+test('an item can be replaced, and Undo returns a removed one to its position', async () => {
+  await openReview();
+  await pressButton(/^Edit Broccoli/);
+  await pressButton('Replace');
+  fireEvent.changeText(await screen.findByLabelText('Search foods'), 'banana');
+  fireEvent.press(await screen.findByLabelText(/^Banana, 1 /));
+  await pressButton(/^Use /);
+  await pressButton(/^Edit Ginger beef strips/);
+  await pressButton('Remove');
+  await screen.findByRole('button', { name: /^Log 3 foods/ });
+
+  fireEvent.press(await screen.findByText('Undo'));
+
+  await screen.findByRole('button', { name: /^Log 4 foods/ });
+  const [firstRow, , thirdRow] = screen.getAllByLabelText(/^Edit /);
+  expect(firstRow).toHaveTextContent(/^Ginger beef strips/);
+  expect(thirdRow).toHaveTextContent(/^Banana/);
+});

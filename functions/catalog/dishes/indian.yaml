@@ -766,6 +766,7 @@ dishes:
     ingredients: { yogurt: 75, cucumber: 25, cumin: 0.3, salt: 0.5 }
   - id: coconut-chutney
     name: Coconut chutney
+    synonyms: [chutney]
     portions: { serving: 30, tbsp: 15 }
     illustration: coconut
     cookedWeightG: 30

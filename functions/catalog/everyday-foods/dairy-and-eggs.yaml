@@ -26,7 +26,7 @@
   name: Butter
   sr28: '01001'
   synonyms: [makhan, mantequilla]
-  portions: { tbsp: 14.2, tsp: 4.7, pat: 5 }
+  portions: { tbsp: 14.2, tsp: 4.7, pat: 5, stick: 113 }
   illustration: butter
 - id: greek-yogurt-low-fat
   name: Greek yogurt, low-fat

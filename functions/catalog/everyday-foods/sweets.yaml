@@ -45,6 +45,12 @@
   synonyms: [kit kat]
   portions: { bar: 42, finger: 10.5 }
   illustration: chocolate_bar
+- id: candy-coated-chocolates
+  name: Candy-coated chocolates
+  sr28: '19141'
+  synonyms: [M&M's]
+  portions: { bag: 48, handful: 30, piece: 0.9 }
+  illustration: candy
 - id: ice-cream-chocolate
   name: Ice cream, chocolate
   sr28: '19270'

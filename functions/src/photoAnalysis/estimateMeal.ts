@@ -1,6 +1,7 @@
 import {
   type AnalyzedItem,
   calculateNutrients,
+  fillUnknownMacros,
   type Cuisine,
   type EstimatedItem,
   KCAL_PER_GRAM,
@@ -47,7 +48,7 @@ async function applyCatalogNutrients(
   if (!nutrients || !isSimilarEnergy(nutrients.kcal, item.kcal)) {
     return flagInconsistentEnergy(item);
   }
-  const { kcal, protein, fat, carbs } = nutrients;
+  const { kcal, protein, fat, carbs } = fillUnknownMacros(nutrients);
   return { ...item, kcal, protein, fat, carbs, catalogFood };
 }
 

@@ -10,7 +10,9 @@ import { describeFoodOrigin } from './describeFood';
 interface FoodRowProps extends FoodServing {
   /** Replaces the brand or source; `null` hides it. */
   origin?: string | null;
-  onPress: () => void;
+  /** The other name that a search matched, which explains the result: "Arugula (rocket)". */
+  synonym?: string;
+  onPress?: () => void;
   trailing?: ReactNode;
 }
 
@@ -18,6 +20,7 @@ export function FoodRow({
   food,
   amount,
   origin = describeFoodOrigin(food),
+  synonym,
   ...rowProps
 }: FoodRowProps): ReactElement {
   const kcalText = formatKcal(calculateNutrients(food, amount).kcal);
@@ -26,7 +29,7 @@ export function FoodRow({
     <ListRow
       aria-label={[food.name, ...details].join(', ')}
       leading={<FoodTile illustration={food.illustration} />}
-      title={food.name}
+      title={synonym ? `${food.name} (${synonym})` : food.name}
       subtitle={details.join(' · ')}
       {...rowProps}
     />

@@ -1,4 +1,4 @@
-import type { Nutrients } from '@sorrel/domain';
+import type { FoodNutrients } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,11 +17,11 @@ const TILES = [
 ] as const;
 
 interface NutrientTilesProps {
-  nutrients: Nutrients | null;
+  nutrients: FoodNutrients | null;
   showsKcal?: boolean;
 }
 
-/** Calories and macros side by side. Without `nutrients` each tile shows a dash. */
+/** Calories and macros side by side. An unknown value is a dash. */
 export function NutrientTiles({ nutrients, showsKcal = true }: NutrientTilesProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -30,6 +30,7 @@ export function NutrientTiles({ nutrients, showsKcal = true }: NutrientTilesProp
       {TILES.filter(({ nutrient }) => showsKcal || nutrient !== 'kcal').map(
         ({ nutrient, color, tint }) => {
           const formatValue = nutrient === 'kcal' ? formatNumber : formatGrams;
+          const value = nutrients?.[nutrient];
           return (
             <Column
               key={nutrient}
@@ -40,7 +41,7 @@ export function NutrientTiles({ nutrients, showsKcal = true }: NutrientTilesProp
               style={[styles.tile, { backgroundColor: colors[tint] }]}
             >
               <Text variant="heading" isTabular numberOfLines={1} adjustsFontSizeToFit>
-                {nutrients ? formatValue(nutrients[nutrient]) : '–'}
+                {value === undefined ? '–' : formatValue(value)}
               </Text>
               <Text variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit>
                 {t(`nutrients.${nutrient}`)}

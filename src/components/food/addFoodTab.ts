@@ -29,6 +29,6 @@ export interface MealDraft {
 export interface AddFoodTabProps {
   draft: MealDraft;
   onSelectTab: (tabId: AddFoodTabId) => void;
-  /** Closes the sheet if the draft is empty; otherwise shows the draft. */
-  onFinish: () => void;
+  /** Closes the sheet and discards the draft without asking. */
+  onClose: () => void;
 }

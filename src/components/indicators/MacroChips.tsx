@@ -1,4 +1,4 @@
-import type { Nutrients } from '@sorrel/domain';
+import { type FoodNutrients, listKnownMacros } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,10 +7,8 @@ import { formatGrams, formatKcal, formatNumber } from '@/locales/format';
 import { Row } from '../base/Stack';
 import { Badge } from './Badge';
 
-const MACROS = ['protein', 'carbs', 'fat'] as const;
-
 interface MacroChipsProps {
-  nutrients: Nutrients;
+  nutrients: FoodNutrients;
   showsKcal?: boolean;
 }
 
@@ -19,12 +17,12 @@ export function MacroChips({ nutrients, showsKcal }: MacroChipsProps): ReactElem
   return (
     <Row gap="xs" wrap>
       {showsKcal && <Badge label={formatKcal(nutrients.kcal)} />}
-      {MACROS.map((macro) => (
+      {listKnownMacros(nutrients).map(({ macro, grams }) => (
         <Badge
           key={macro}
           tone={macro}
-          label={`${t(`macroInitials.${macro}`)} ${formatNumber(nutrients[macro])}`}
-          accessibilityLabel={`${t(`nutrients.${macro}`)} ${formatGrams(nutrients[macro])}`}
+          label={`${t(`macroInitials.${macro}`)} ${formatNumber(grams)}`}
+          accessibilityLabel={`${t(`nutrients.${macro}`)} ${formatGrams(grams)}`}
         />
       ))}
     </Row>

@@ -11,6 +11,7 @@ import { SlotTitle } from './components/SlotTitle';
 import { TabRow } from './components/TabRow';
 import { DraftFooter } from './draft/DraftFooter';
 import { useMealDraft } from './draft/useMealDraft';
+import { useStoredDraft } from './draft/useStoredDraft';
 import { OWN_TABS, type TabComponents } from './tabs';
 
 interface AddFoodSheetProps {
@@ -38,6 +39,7 @@ export function AddFoodSheet({
   const [slot, setSlot] = useState(() => initialSlot ?? getDefaultSlot(clock.now()));
   const [tabId, setTabId] = useState(initialTab);
   const draft = useMealDraft(slot, onClose);
+  useStoredDraft(draft, isOpen, (storedSlot) => setSlot(initialSlot ?? storedSlot));
   const hasItems = draft.items.length > 0;
   const tabComponents: TabComponents = { ...OWN_TABS, ...(RecipesTab && { recipes: RecipesTab }) };
   const Tab = tabComponents[tabId];
@@ -59,13 +61,7 @@ export function AddFoodSheet({
       footer={hasItems && <DraftFooter draft={draft} />}
     >
       <TabRow tabComponents={tabComponents} selectedId={tabId} onSelect={setTabId} />
-      {Tab && (
-        <Tab
-          draft={draft}
-          onSelectTab={setTabId}
-          onFinish={() => (hasItems ? setTabId('search') : onClose())}
-        />
-      )}
+      {Tab && <Tab draft={draft} onSelectTab={setTabId} onClose={onClose} />}
     </Sheet>
   );
 }

@@ -139,6 +139,8 @@ export const capture = {
     slots: { breakfast: 'breakfast', lunch: 'lunch', dinner: 'dinner', snack: 'snacks' },
     removed: '{{name}} removed',
     discard: 'Discard photo',
+    discardMeal: 'Discard photo and foods',
+    carriedItems: 'Also in this meal',
     discarded: 'Photo discarded',
     editTitle: 'Edit food',
     editSubtitle: 'Nutrition for {{amount}}',

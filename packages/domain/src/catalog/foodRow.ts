@@ -1,4 +1,4 @@
-import type { Food, FoodSource } from '../foods';
+import { fillUnknownMacros, type Food, type FoodSource } from '../foods';
 
 type OptionalNumber = number | null;
 
@@ -20,7 +20,8 @@ function roundValue(value: number): number {
 }
 
 export function encodeFoodRow(food: Food): string {
-  const { nutrients, brand, barcode, basis, illustration } = food;
+  const { brand, barcode, basis, illustration } = food;
+  const nutrients = fillUnknownMacros(food.nutrients);
   const row: FoodRow = [
     food.id,
     food.name,

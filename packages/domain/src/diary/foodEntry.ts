@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { localDateSchema } from '../dates';
 import { mealSlotSchema } from '../diet';
-import { calculateNutrients, foodAmountSchema, foodSchema, type Nutrients } from '../foods';
+import { calculateNutrients, foodAmountSchema, type FoodNutrients, foodSchema } from '../foods';
 
 /** `food` is a snapshot, so that editing or deleting the food never changes the diary. */
 export const foodEntrySchema = z
@@ -26,6 +26,6 @@ export const foodEntrySchema = z
   });
 export type FoodEntry = z.infer<typeof foodEntrySchema>;
 
-export function calculateEntryNutrients({ food, amount }: FoodEntry): Nutrients {
+export function calculateEntryNutrients({ food, amount }: FoodEntry): FoodNutrients {
   return calculateNutrients(food, amount);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { type Food, portionSchema } from './food';
-import { type Nutrients, scaleNutrients } from './nutrients';
+import { type FoodNutrients, scaleNutrients } from './nutrients';
 
 export const GRAMS_PER_OUNCE = 28.349523125;
 export const SERVING_LIMITS = { min: 0.1, max: 20 } as const;
@@ -52,7 +52,7 @@ export function calculateServings(food: Food, amount: FoodAmount): number {
   return grams / food.servingG;
 }
 
-export function calculateNutrients(food: Food, amount: FoodAmount): Nutrients {
+export function calculateNutrients(food: Food, amount: FoodAmount): FoodNutrients {
   return scaleNutrients(food.nutrients, calculateServings(food, amount));
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { nutrientsSchema } from './nutrients';
+import { foodNutrientsSchema } from './nutrients';
 
 export const MAX_FOOD_NAME_LENGTH = 200;
 export const MAX_BRAND_LENGTH = 120;
@@ -35,7 +35,7 @@ export const foodSchema = z.object({
   brand: z.string().trim().max(MAX_BRAND_LENGTH).optional(),
   barcode: gtin14Schema.optional(),
   /** Nutrients of one serving. */
-  nutrients: nutrientsSchema,
+  nutrients: foodNutrientsSchema,
   /** Size of one serving; absent when the publisher gives none. Generic foods use 100. */
   servingG: z.number().positive().max(10_000).optional(),
   /** `ml` when `servingG` and `portions[].grams` are millilitres; absent means grams. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { normalizeBarcode } from '../catalog';
 import { type Food, FOOD_GRAMS_LIMITS, foodSchema, MAX_BRAND_LENGTH } from '../foods';
-import { QUICK_ADD_KCAL_LIMITS, typedMacroSchema } from './quickAdd';
+import { QUICK_ADD_KCAL_LIMITS, toTypedNutrients, typedMacroSchema } from './quickAdd';
 
 export const CUSTOM_FOOD_KCAL_LIMITS = { min: 0, max: QUICK_ADD_KCAL_LIMITS.max } as const;
 /** Pure fat has 902 kcal. A label's kilojoules, typed by mistake, are usually above this. */
@@ -42,14 +42,14 @@ export const customFoodFieldsSchema = z
 export type CustomFoodFields = z.infer<typeof customFoodFieldsSchema>;
 
 export function createCustomFood(id: string, fields: CustomFoodFields): Food {
-  const { name, brand, reference, servingG, kcal, protein, carbs, fat, barcode } = fields;
+  const { name, brand, reference, servingG, barcode } = fields;
   return {
     id,
     name,
     source: 'custom',
     brand: brand || undefined,
     barcode: normalizeBarcode(barcode) ?? undefined,
-    nutrients: { kcal, protein: protein ?? 0, carbs: carbs ?? 0, fat: fat ?? 0 },
+    nutrients: toTypedNutrients(fields),
     servingG: reference === '100g' ? REFERENCE_GRAMS : (servingG ?? undefined),
     portions: servingG ? [{ label: SERVING_LABEL, grams: servingG }] : [],
   };
@@ -58,7 +58,7 @@ export function createCustomFood(id: string, fields: CustomFoodFields): Food {
 /** The inverse of `createCustomFood`. */
 export function toCustomFoodFields(food: Food): CustomFoodFields {
   const servingG = food.portions[0]?.grams;
-  const { kcal, protein, carbs, fat } = food.nutrients;
+  const { kcal, protein = null, carbs = null, fat = null } = food.nutrients;
   return {
     name: food.name,
     brand: food.brand ?? '',

@@ -8,8 +8,8 @@ import {
   foodAmountSchema,
   foodSchema,
   getDefaultAmount,
-  type Nutrients,
-  sumNutrients,
+  type FoodNutrients,
+  sumKnownNutrients,
 } from '../foods';
 
 const FAVORITE_ID_NAMESPACE = '6f1d3c0a-52b7-4e8e-9a41-0c7d2b9e5f13';
@@ -18,8 +18,8 @@ const FAVORITE_ID_NAMESPACE = '6f1d3c0a-52b7-4e8e-9a41-0c7d2b9e5f13';
 export const foodServingSchema = z.object({ food: foodSchema, amount: foodAmountSchema });
 export type FoodServing = z.infer<typeof foodServingSchema>;
 
-export function sumServingNutrients(servings: readonly FoodServing[]): Nutrients {
-  return sumNutrients(servings.map(({ food, amount }) => calculateNutrients(food, amount)));
+export function sumServingNutrients(servings: readonly FoodServing[]): FoodNutrients {
+  return sumKnownNutrients(servings.map(({ food, amount }) => calculateNutrients(food, amount)));
 }
 
 /** Applies an amount that was entered for another food, or for an earlier version of `food`. */

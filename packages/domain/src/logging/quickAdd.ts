@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_FOOD_NAME_LENGTH } from '../foods';
+import { type FoodNutrients, MACROS, MAX_FOOD_NAME_LENGTH } from '../foods';
 import type { FoodServing } from './foodServing';
 
 export const QUICK_ADD_KCAL_LIMITS = { min: 1, max: 10_000 } as const;
@@ -21,15 +21,24 @@ export const quickAddFieldsSchema = z.object({
 });
 export type QuickAddFields = z.infer<typeof quickAddFieldsSchema>;
 
+/** A macro that was left blank stays unknown. */
+export function toTypedNutrients(fields: Omit<QuickAddFields, 'name'>): FoodNutrients {
+  const nutrients: FoodNutrients = { kcal: fields.kcal };
+  for (const macro of MACROS) {
+    const grams = fields[macro];
+    if (typeof grams === 'number') nutrients[macro] = grams;
+  }
+  return nutrients;
+}
+
 export function createQuickAddServing(fields: QuickAddFields, defaultName: string): FoodServing {
   const name = fields.name || defaultName;
-  const { kcal, protein, carbs, fat } = fields;
   return {
     food: {
-      id: `quick:${kcal}`,
+      id: `quick:${fields.kcal}`,
       name: name.charAt(0).toUpperCase() + name.slice(1),
       source: 'quick',
-      nutrients: { kcal, protein: protein ?? 0, carbs: carbs ?? 0, fat: fat ?? 0 },
+      nutrients: toTypedNutrients(fields),
       portions: [],
     },
     amount: { unit: 'serving', quantity: 1 },

@@ -1,2 +1,4 @@
 export * from './parseMealText';
 export * from './parseQuickAdd';
+export type { TypedMeasure } from './readMeasure';
+export { resolveAmount } from './resolveAmount';

@@ -1,4 +1,5 @@
-import { extractTerms, type FoodMatch, type FoodSearcher } from '../search';
+import { calculateGrams, getDefaultAmount } from '../foods';
+import { containsEveryTerm, extractTerms, type FoodMatch, type FoodSearcher } from '../search';
 import { findUnit } from './units';
 
 /** The member's foods come first in a result list, so the best match can be far down. */
@@ -7,9 +8,20 @@ const CANDIDATE_COUNT = 20;
 const MIN_COMMON_NAME_SCORE = 2.3;
 /** The query is nearly the whole name of any food. */
 const MIN_WHOLE_NAME_SCORE = 1.85;
+/** Below this the words are a detail of a long name: "green apple" in that of a tropical juice. */
+const MIN_SIMILARITY = 1.3;
+const MAX_NAME_WORD_COUNT = 3;
 const CONJUNCTION_PATTERN = /\b(and|with|on|n)\b|&/i;
+/** A food with a smaller default amount flavours the next word: "vinegar crisps", "honey ham". */
+const MIN_SEPARATE_FOOD_GRAMS = 25;
+/** Words that do not change the energy of a food, and can be dropped when no name has them. */
+const DESCRIPTORS = new Set(
+  'baked boiled boneless chilled chopped cold cooked cubed diced fresh frozen grated green grilled hot mashed melted peeled plain poached raw red ripe roast roasted shredded skinless sliced steamed toasted warm'.split(
+    ' ',
+  ),
+);
 
-export function matchFood(searcher: FoodSearcher, words: readonly string[]): FoodMatch | undefined {
+function findBestMatch(searcher: FoodSearcher, words: readonly string[]): FoodMatch | undefined {
   let bestMatch: FoodMatch | undefined;
   for (const match of searcher.search(words.join(' '), CANDIDATE_COUNT)) {
     if (!bestMatch || match.score > bestMatch.score) bestMatch = match;
@@ -17,14 +29,35 @@ export function matchFood(searcher: FoodSearcher, words: readonly string[]): Foo
   return bestMatch;
 }
 
+/**
+ * Returns the best match only if it accounts for every word. A typed meal is logged without a
+ * choice among results, so "ben" must not become the dish "benachin".
+ */
+function matchWords(searcher: FoodSearcher, words: readonly string[]): FoodMatch | undefined {
+  const match = findBestMatch(searcher, words);
+  if (!match || match.isPartial || match.similarity < MIN_SIMILARITY) return undefined;
+  const names = [match.food.name, match.food.brand, match.synonym].join(' ');
+  return containsEveryTerm(names, words.join(' ')) ? match : undefined;
+}
+
+export function matchFood(searcher: FoodSearcher, words: readonly string[]): FoodMatch | undefined {
+  const essentialWords = words.filter((word) => !DESCRIPTORS.has(word));
+  if (essentialWords.length === 0) return undefined;
+  const match = matchWords(searcher, words);
+  return (
+    match ??
+    (essentialWords.length < words.length ? matchWords(searcher, essentialWords) : undefined)
+  );
+}
+
 /** True when exactly these words are a food's name: "pot roast", but not "2 eggs". */
 export function isFoodName(searcher: FoodSearcher, words: readonly string[]): boolean {
   const terms = extractTerms(words.join(' '));
   if (terms.length < 2 || words[0] === 'a' || words[0] === 'an' || words[1] === 'of') return false;
-  const match = matchFood(searcher, words);
-  if (!match || match.isPartial) return false;
+  const match = matchWords(searcher, words);
+  if (!match) return false;
   // "2 milk" is a count of milk, not "2% milk".
-  const nameParts = (match.synonym ?? match.catalogName).replace(/%/g, 'percent').split(',');
+  const nameParts = (match.synonym ?? match.food.name).replace(/%/g, 'percent').split(/[,(]/);
   // A later part can be the name ("Beef, pot roast") but also an amount ("Omelet, 2 eggs").
   const candidates = findUnit(words[0]) ? nameParts : nameParts.slice(0, 1);
   return candidates.some((part) => extractTerms(part).join('') === terms.join(''));
@@ -32,13 +65,13 @@ export function isFoodName(searcher: FoodSearcher, words: readonly string[]): bo
 
 /** True when `words` with their conjunction name one food, as "macaroni and cheese" does. */
 export function isCompoundFoodName(searcher: FoodSearcher, words: readonly string[]): boolean {
-  const match = matchFood(searcher, words);
-  if (!match || match.isPartial) return false;
+  const match = matchWords(searcher, words);
+  if (!match) return false;
   const terms = extractTerms(words.join(' '));
-  const nameTerms = extractTerms(match.catalogName);
+  const nameTerms = extractTerms(match.food.name);
   // In "ham and cheese sandwich" the last word governs both parts, whatever the food is called.
   const sharesHeadNoun = words.includes('and') && words.indexOf('and') < words.length - 2;
-  if (!CONJUNCTION_PATTERN.test(match.catalogName)) {
+  if (!CONJUNCTION_PATTERN.test(match.food.name)) {
     return sharesHeadNoun && match.score >= MIN_COMMON_NAME_SCORE && endsAlike(terms, nameTerms);
   }
   const lastTermIndex = nameTerms.lastIndexOf(terms[terms.length - 1] ?? '');
@@ -55,16 +88,26 @@ export function isCommonFoodName(searcher: FoodSearcher, words: readonly string[
   return (matchFood(searcher, words)?.score ?? 0) >= MIN_COMMON_NAME_SCORE;
 }
 
-/** Returns where "idli sambar" divides into two common foods, when it names no single food. */
-export function findFoodBoundary(
+function isSeparateFood(searcher: FoodSearcher, words: readonly string[]): boolean {
+  const match = matchFood(searcher, words);
+  if (!match || match.score < MIN_COMMON_NAME_SCORE) return false;
+  const grams = calculateGrams(match.food, getDefaultAmount(match.food));
+  return (grams ?? Infinity) >= MIN_SEPARATE_FOOD_GRAMS;
+}
+
+/** Divides "idli sambar chutney" into common foods. Other words are returned as one name. */
+export function splitFoodNames(
   searcher: FoodSearcher,
   words: readonly string[],
-): number | undefined {
-  if (words.length < 2 || matchFood(searcher, words)?.isPartial === false) return undefined;
-  const boundary = words.findIndex(
-    (_, index) =>
-      isCommonFoodName(searcher, words.slice(0, index)) &&
-      isCommonFoodName(searcher, words.slice(index)),
-  );
-  return boundary < 0 ? undefined : boundary;
+): (readonly string[])[] {
+  const hasRepeatedWord = new Set(words).size < words.length;
+  if (words.length < 2 || hasRepeatedWord || matchFood(searcher, words)) return [words];
+  const longestIndex = Math.min(words.length - 1, MAX_NAME_WORD_COUNT);
+  for (let index = longestIndex; index > 0; index--) {
+    if (!isSeparateFood(searcher, words.slice(0, index))) continue;
+    const otherNames = splitFoodNames(searcher, words.slice(index));
+    const isSplit = otherNames.every((name) => isCommonFoodName(searcher, name));
+    return isSplit ? [words.slice(0, index), ...otherNames] : [words];
+  }
+  return [words];
 }

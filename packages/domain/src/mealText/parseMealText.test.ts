@@ -29,6 +29,16 @@ const foods: Food[] = [
   createFood('7up', { can: 369 }),
   createFood('Pot roast', { serving: 170 }),
   createFood('Two egg omelet', { omelet: 120 }),
+  createFood('Benachin', { plate: 280 }),
+  createFood('Macaroni', { cup: 140 }),
+  createFood('Quarter Pounder (McDonalds)', { burger: 170 }),
+  createFood('Chicken, cooked', { breast: 170 }),
+  createFood('Chicken, raw', { breast: 230 }),
+  createFood('Beef, 93% lean', { patty: 113 }),
+  createFood('Sugar', { tsp: 4, cube: 2 }),
+  createFood('Vinegar', { tbsp: 15 }),
+  createFood('Nougat', {}),
+  createFood('Crisps', { bag: 25 }),
   { ...createFood('Big Mac', {}), servingG: undefined },
 ];
 const searcher = createFoodSearcher(
@@ -86,6 +96,10 @@ describe('units', () => {
     ['2 beers', 'Beer 712'],
     ['2 pizza slices', 'Pizza 200'],
     ['half a pizza', 'Pizza 400'],
+    ['1 lb 4 oz paneer', 'Paneer 567'],
+    ['chicken 150', 'Chicken, cooked 150'],
+    ['2 sugars', 'Sugar 8'],
+    ['rice half cup', 'Rice, cooked 80'],
     ['rice 150', 'Rice, cooked 150'],
     ['2 bananas (100 g each)', 'Banana 200'],
   ])('reads "%s"', (text, expectedMeal) => {
@@ -105,6 +119,15 @@ describe('items', () => {
     ['macaroni and cheese', 'Macaroni and cheese 200'],
     ['2 cups mac & cheese with a beer', 'Macaroni and cheese 400 | Beer 356'],
     ['three bean salad', 'Three bean salad 150'],
+    ['2 roti paneer rice', 'Roti 80 | Paneer 80 | Rice, cooked 160'],
+    ['chicken 200g raw', 'Chicken, raw 200'],
+    ['93/7 beef 4 oz', 'Beef, 93% lean 113'],
+    ['lunch at 12:30 2 rotis', 'Roti 80'],
+    ['1 banana at 3pm', 'Banana 118'],
+    ['2 ripe bannanas', 'Banana 236'],
+    ['leftover rice 300g', 'Rice, cooked 300'],
+    ['50 g paneer in 100 g rice', 'Paneer 50 | Rice, cooked 100'],
+    ['quarter pounder and a beer', 'Quarter Pounder (McDonalds) 170 | Beer 356'],
     ['7up', '7up 369'],
     ['1 pot roast', 'Pot roast 170'],
   ])('reads "%s"', (text, expectedMeal) => {
@@ -113,8 +136,8 @@ describe('items', () => {
 
   it('reports whether an amount was typed', () => {
     expect(parseMealText('banana, 2 eggs', searcher)).toMatchObject([
-      { hasAmount: false },
-      { hasAmount: true },
+      { measure: undefined },
+      { measure: { count: 2 } },
     ]);
   });
 
@@ -129,11 +152,43 @@ describe('problems', () => {
   it.each([
     ['2 xqzvw, 1 egg', 'no_match | Egg 50'],
     ['9 kg rice', 'amount_out_of_range'],
+    ['25 pizza', 'amount_out_of_range'],
+    ['1 nougat', 'unknown_weight'],
     ['0 eggs', 'amount_out_of_range'],
     ['1/0 cup rice', 'amount_out_of_range'],
     ['200 g big mac', 'unknown_weight'],
     [' , + ', ''],
   ])('names the problem of "%s"', (text, expectedMeal) => {
     expect(describeMeal(text)).toBe(expectedMeal);
+  });
+});
+
+describe('unknown names', () => {
+  it.each([
+    ['100g ben and jerrys', 'ben and jerrys', 100],
+    ['2 big kings', 'big kings', 2],
+    ['five guys', 'five guys', undefined],
+    ['1 quest bar', 'quest bar', 1],
+    ['2 ban', 'ban', 2],
+    ['1 vegan cheese', 'vegan cheese', 1],
+    ['25 g vinegar crisps', 'vinegar crisps', 25],
+    ['12" pizza', '12 inch pizza', undefined],
+    ['2 100 calorie packs', '100 calorie packs', 2],
+    ["20 m&m's", "m&m's", 20],
+  ])('keeps "%s" whole for a search, and guesses no food', (text, query, expectedCount) => {
+    const items = parseMealText(text, searcher);
+    expect(items).toMatchObject([{ food: null, problem: 'no_match', query }]);
+    expect(items[0]?.measure?.count).toBe(expectedCount);
+  });
+
+  it('does not read "big mac" as macaroni when no food has that name', () => {
+    const macaroni = createFood('Macaroni', { cup: 140 });
+    const index = buildSearchIndex([{ name: macaroni.name, boost: 0.5 }]);
+    expect(
+      parseMealText(
+        'big mac',
+        createFoodSearcher(index, () => macaroni),
+      ),
+    ).toMatchObject([{ food: null, query: 'big mac' }]);
   });
 });

@@ -1,16 +1,16 @@
 import type { Food, FoodAmount } from '../foods';
 import type { FoodSearcher } from '../search';
 import {
-  findFoodBoundary,
   isCommonFoodName,
   isCompoundFoodName,
   isFoodName,
   matchFood,
+  splitFoodNames,
 } from './matchFood';
 import { readMeasure, type TypedMeasure } from './readMeasure';
 import { isNumberWord, isNumeral } from './readQuantity';
 import { type AmountProblem, resolveAmount } from './resolveAmount';
-import { type Phrase, splitPhrases } from './splitPhrases';
+import { isQualifierWord, type Phrase, splitPhrases } from './splitPhrases';
 import { findUnit } from './units';
 
 export const MAX_MEAL_TEXT_LENGTH = 500;
@@ -20,13 +20,12 @@ interface TypedItem {
   text: string;
   /** The words that name the food, for a search that replaces it. */
   query: string;
+  /** The typed amount, which `resolveAmount` applies to another food. Absent when there is none. */
+  measure?: TypedMeasure;
 }
 
 export type MealTextItem = TypedItem &
-  (
-    | { food: Food; amount: FoodAmount; hasAmount: boolean }
-    | { food: null; problem: 'no_match' | AmountProblem }
-  );
+  ({ food: Food; amount: FoodAmount } | { food: null; problem: 'no_match' | AmountProblem });
 
 interface ParseContext {
   searcher: FoodSearcher;
@@ -53,6 +52,12 @@ function readMeasureAt(
   );
 }
 
+function isUnknownName(words: readonly string[], context: ParseContext): boolean {
+  return splitMeasuredNames(words, context).every(
+    ({ nameWords }) => !matchFood(context.searcher, nameWords),
+  );
+}
+
 /** Returns how many phrases from the first form one food's name; 1 when it stands alone. */
 function countJoinedPhrases(phrases: readonly Phrase[], context: ParseContext): number {
   for (let count = Math.min(phrases.length, MAX_JOINED_PHRASE_COUNT); count > 1; count--) {
@@ -65,7 +70,10 @@ function countJoinedPhrases(phrases: readonly Phrase[], context: ParseContext): 
     const [first] = splitMeasuredNames(joinPhrases(phrases.slice(0, count)), context);
     const nameWords = first?.nameWords ?? [];
     const spansPhrases = followingPhrases.every(({ words }) => nameWords.includes(words[0] ?? ''));
-    if (spansPhrases && isCompoundFoodName(context.searcher, nameWords)) return count;
+    if (!spansPhrases) continue;
+    if (isCompoundFoodName(context.searcher, nameWords)) return count;
+    // Parts that mean nothing alone are one unknown name, such as "ben and jerry's".
+    if (phrases.slice(0, count).every(({ words }) => isUnknownName(words, context))) return count;
   }
   return 1;
 }
@@ -76,13 +84,19 @@ function joinPhrases(phrases: readonly Phrase[]): string[] {
   );
 }
 
+/** True at "150", "x 2" and "half plate". */
+function isAmountStart(word: string, nextWord: string | undefined): boolean {
+  if (word === 'x') return isNumeral(nextWord);
+  return isNumeral(word) || (isNumberWord(word) && findUnit(nextWord) !== undefined);
+}
+
 /** Splits words at their amounts, which may lead ("2 eggs 1 toast") or follow ("rice 150 g"). */
 function splitMeasuredNames(words: readonly string[], context: ParseContext): MeasuredName[] {
   if (words.length === 0) return [];
   const leading = readMeasureAt(words, 0, context);
   const rest = words.slice(leading.endIndex);
   const amountIndex = rest.findIndex(
-    (word, index) => index > 0 && (isNumeral(word) || (word === 'x' && isNumeral(rest[index + 1]))),
+    (word, index) => index > 0 && isAmountStart(word, rest[index + 1]),
   );
   if (amountIndex < 0 || isFoodName(context.searcher, rest)) {
     return [{ words, nameWords: rest, measure: leading }];
@@ -93,7 +107,10 @@ function splitMeasuredNames(words: readonly string[], context: ParseContext): Me
   const trailing = readMeasureAt(words, nameEndIndex, context);
   const isPerItem = words[trailing.endIndex] === 'each';
   const endIndex = trailing.endIndex + (isPerItem ? 1 : 0);
-  if (leading.count !== undefined && endIndex < words.length) {
+  // The "raw" of "chicken 200 g raw".
+  const qualifiers = words.slice(endIndex).every(isQualifierWord) ? words.slice(endIndex) : [];
+  const itemEndIndex = endIndex + qualifiers.length;
+  if (leading.count !== undefined && itemEndIndex < words.length) {
     const item = { words: words.slice(0, nameEndIndex), nameWords, measure: leading };
     return [item, ...splitMeasuredNames(words.slice(nameEndIndex), context)];
   }
@@ -105,8 +122,12 @@ function splitMeasuredNames(words: readonly string[], context: ParseContext): Me
     unit: trailing.unit ?? leading.unit,
     size: trailing.size ?? leading.size,
   };
-  const item = { words: words.slice(0, endIndex), nameWords, measure };
-  return [item, ...splitMeasuredNames(words.slice(endIndex), context)];
+  const item = {
+    words: words.slice(0, itemEndIndex),
+    nameWords: [...nameWords, ...qualifiers],
+    measure,
+  };
+  return [item, ...splitMeasuredNames(words.slice(itemEndIndex), context)];
 }
 
 /** Drops "no sugar", and reads the unit of "2 pizza slices", unless they belong to the name. */
@@ -117,7 +138,8 @@ function trimName(item: MeasuredName, searcher: FoodSearcher): MeasuredName {
   const hasTrailingUnit = !measure.unit && unit?.kind === 'piece';
   if ((negationIndex < 0 && !hasTrailingUnit) || isFoodName(searcher, nameWords)) return item;
   if (negationIndex >= 0) return { ...item, nameWords: nameWords.slice(0, negationIndex) };
-  const keepsUnitWord = isCommonFoodName(searcher, nameWords);
+  const keepsUnitWord =
+    isCommonFoodName(searcher, nameWords) || !matchFood(searcher, nameWords.slice(0, -1));
   return {
     ...item,
     nameWords: keepsUnitWord ? nameWords : nameWords.slice(0, -1),
@@ -126,28 +148,40 @@ function trimName(item: MeasuredName, searcher: FoodSearcher): MeasuredName {
 }
 
 function splitUnseparatedFoods(item: MeasuredName, searcher: FoodSearcher): MeasuredName[] {
-  const boundary = findFoodBoundary(searcher, item.nameWords);
-  if (boundary === undefined) return [item];
-  const secondWords = item.nameWords.slice(boundary);
+  const [nameWords = [], ...otherNames] = splitFoodNames(searcher, item.nameWords);
+  const otherWords = otherNames.flat();
   return [
-    {
-      ...item,
-      words: item.words.filter((word) => !secondWords.includes(word)),
-      nameWords: item.nameWords.slice(0, boundary),
-    },
-    { words: secondWords, nameWords: secondWords, measure: { endIndex: 0 } },
+    { ...item, words: item.words.filter((word) => !otherWords.includes(word)), nameWords },
+    ...otherNames.map((words) => ({ words, nameWords: words, measure: { endIndex: 0 } })),
   ];
 }
 
-function resolveItem(item: MeasuredName, searcher: FoodSearcher): MealTextItem {
-  const { words, nameWords, measure } = item;
-  const typedItem = { text: words.join(' '), query: nameWords.join(' ') };
-  const food = matchFood(searcher, nameWords)?.food;
-  if (!food) return { ...typedItem, food: null, problem: 'no_match' };
-  const amount = resolveAmount(food, measure);
-  if (typeof amount === 'string') return { ...typedItem, food: null, problem: amount };
+/** Before an unknown name, a size or a number word may be part of it: "big mac", "five guys". */
+function restoreUnknownName(item: MeasuredName): MeasuredName {
+  const { words, measure } = item;
+  const isLeadingMeasure = words.length === measure.endIndex + item.nameWords.length;
+  if (measure.unit || !isLeadingMeasure) return item;
+  if (!isNumeral(words[0])) return { words, nameWords: words, measure: { endIndex: 0 } };
+  if (!measure.size) return item;
+  const endIndex = measure.endIndex - 1;
+  return { words, nameWords: words.slice(endIndex), measure: { count: measure.count, endIndex } };
+}
+
+function toTypedItem({ words, nameWords, measure }: MeasuredName): TypedItem {
   const hasAmount = [measure.count, measure.unit, measure.size].some((part) => part !== undefined);
-  return { ...typedItem, food, amount, hasAmount };
+  return {
+    text: words.join(' '),
+    query: nameWords.join(' '),
+    measure: hasAmount ? measure : undefined,
+  };
+}
+
+function resolveItem(item: MeasuredName, searcher: FoodSearcher): MealTextItem {
+  const food = matchFood(searcher, item.nameWords)?.food;
+  if (!food) return { ...toTypedItem(restoreUnknownName(item)), food: null, problem: 'no_match' };
+  const amount = resolveAmount(food, item.measure);
+  if (typeof amount === 'string') return { ...toTypedItem(item), food: null, problem: amount };
+  return { ...toTypedItem(item), food, amount };
 }
 
 /**

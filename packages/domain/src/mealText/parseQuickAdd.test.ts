@@ -8,10 +8,12 @@ describe('parseQuickAdd', () => {
     ['1,200 calories', 1200],
     ['99,5 kcal', 99.5],
     ['1883 kJ', 450],
+    ['1883 kJ / 450 kcal', 450],
+    ['2 x 100 kcal', 200],
   ])('reads the energy of "%s"', (text, kcal) => {
     expect(parseQuickAdd(text)).toEqual({
       name: undefined,
-      nutrients: { kcal, protein: 0, fat: 0, carbs: 0 },
+      nutrients: { kcal },
     });
   });
 
@@ -36,10 +38,23 @@ describe('parseQuickAdd', () => {
     expect(parseQuickAdd(text)?.name).toBe(expectedName);
   });
 
-  it.each(['450', '2 calzones', '0 kcal', '-450 kcal', 'low calorie bread'])(
-    'returns null for "%s"',
-    (text) => {
-      expect(parseQuickAdd(text)).toBeNull();
-    },
-  );
+  it('adds up the energies of several foods', () => {
+    expect(parseQuickAdd('eggs 140 cal, toast 80 cal')).toEqual({
+      name: 'eggs, toast',
+      nutrients: { kcal: 220 },
+    });
+  });
+
+  it.each([
+    '450',
+    '2 calzones',
+    '0 kcal',
+    '-450 kcal',
+    'low calorie bread',
+    '100 calorie pack',
+    '200-300 kcal',
+    '1 200 kcal',
+  ])('returns null for "%s"', (text) => {
+    expect(parseQuickAdd(text)).toBeNull();
+  });
 });

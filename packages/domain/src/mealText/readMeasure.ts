@@ -1,5 +1,5 @@
 import { readAddedFraction, readQuantity } from './readQuantity';
-import { findSize, findUnit, isExactUnit, type Size, type Unit } from './units';
+import { findSize, findUnit, isExactUnit, OUNCES_PER_POUND, type Size, type Unit } from './units';
 
 /** An amount as it was typed, before a food gives it a weight. */
 export interface TypedMeasure {
@@ -43,6 +43,13 @@ export function readMeasure(
     if (fraction) {
       measure.count = (measure.count ?? 1) + fraction.value;
       measure.endIndex = fraction.endIndex;
+    }
+    // The "4 oz" of "1 lb 4 oz".
+    const minorQuantity =
+      unit?.name === 'lb' && readQuantity(words, measure.endIndex, locale, isFoodName);
+    if (minorQuantity && findUnit(words[minorQuantity.endIndex])?.name === 'oz') {
+      measure.count = (measure.count ?? 1) + minorQuantity.value / OUNCES_PER_POUND;
+      measure.endIndex = minorQuantity.endIndex + 1;
     }
     const hasContainer = findUnit(words[measure.endIndex]) && words[measure.endIndex + 1] === 'of';
     if (isExactUnit(unit) && hasContainer) measure.endIndex++;

@@ -12,11 +12,15 @@ import { isExactUnit } from './units';
 
 export type AmountProblem = 'amount_out_of_range' | 'unknown_weight';
 
+/** Nobody counts more than 20 of anything heavier. */
+const MAX_COUNTED_ITEM_GRAMS = 40;
+const MIN_BARE_WEIGHT_GRAMS = 50;
+
 function createGramAmount(grams: number): FoodAmount {
   return { unit: 'g', quantity: roundToDigits(grams, 1) };
 }
 
-function convertMeasure(food: Food, { count, unit, size }: TypedMeasure): FoodAmount {
+function convertMeasure(food: Food, { count, unit, size }: TypedMeasure): FoodAmount | undefined {
   if (count === undefined && !unit && !size) return getDefaultAmount(food);
   const quantity = count ?? 1;
   if (unit?.name === 'oz') return { unit: 'oz', quantity };
@@ -32,6 +36,10 @@ function convertMeasure(food: Food, { count, unit, size }: TypedMeasure): FoodAm
   const isBareWeight = !unit && exceedsCountLimit && (!portion || isBulkPortion(portion));
   if (isBareWeight) return createGramAmount(quantity);
   if (!portion) return { unit: 'serving', quantity: roundToDigits(quantity, 2) };
+  if (exceedsCountLimit && !unit && portion.grams > MAX_COUNTED_ITEM_GRAMS) {
+    // "chicken 150" is a weight; "25 fries" is neither that nor 25 servings.
+    return quantity >= MIN_BARE_WEIGHT_GRAMS ? createGramAmount(quantity) : undefined;
+  }
   if (exceedsCountLimit) return createGramAmount(quantity * portion.grams);
   return {
     unit: 'portion',
@@ -45,6 +53,10 @@ export function resolveAmount(food: Food, measure: TypedMeasure): FoodAmount | A
   const needsWeight = isExactUnit(measure.unit) || measure.unit?.kind === 'measure';
   if (needsWeight && food.servingG === undefined) return 'unknown_weight';
   const amount = convertMeasure(food, measure);
+  if (!amount) return 'amount_out_of_range';
+  // The 100 g of a food table is a reference quantity, not the weight of "1 Mars bar".
+  if (amount.unit === 'serving' && food.source === 'generic' && food.servingG !== undefined)
+    return 'unknown_weight';
   const isLoggable = amount.unit === 'serving' || food.servingG !== undefined;
   return isLoggable && foodAmountSchema.safeParse(amount).success ? amount : 'amount_out_of_range';
 }

@@ -49,7 +49,8 @@ function selectCountedPortion(food: Food, count: number): Portion | undefined {
     return wholePortion;
   }
   if (!defaultPortion || !isBulkPortion(defaultPortion)) return defaultPortion;
-  return findItemPortion(food, count > 1) ?? defaultPortion;
+  // "2 sugars" are teaspoons, although sugar also has a cube.
+  return findItemPortion(food, count > 1 && defaultPortion.label !== 'tsp') ?? defaultPortion;
 }
 
 function findItemPortion(food: Food, acceptsAnyItem: boolean): Portion | undefined {

@@ -11,10 +11,13 @@ export interface Phrase {
 const SEPARATORS = [',', ';', '+', '\n', 'plus', 'then'];
 const CONJUNCTIONS = ['and', 'with', '&', 'on'];
 const FILLER_PATTERN =
-  /\b(i (just )?(had|ate|drank)|(just )?(had|ate|drank)|for (breakfast|brunch|lunch|dinner|supper|dessert|a snack)|on (the side|top)|(a (little )?)?bit of|about|around|approx(imately)?|roughly|some|also|topped|served)\b|\b(breakfast|lunch|dinner|snack) ?:/gi;
+  /\b(i (just )?(had|ate|drank)|(just )?(had|ate|drank)|for (breakfast|brunch|lunch|dinner|supper|dessert|a snack)|on (the side|top)|(a (little )?)?bit of|about|around|approx(imately)?|roughly|some|also|topped|served|left-?overs?|home-?made|organic)\b|\b(breakfast|lunch|dinner|snack) ?:/gi;
+/** "at 3pm", "lunch at 12:30" and "8:15 am" are not amounts. */
+const TIME_PATTERN =
+  /\b((breakfast|lunch|dinner|snack) )?(at \d{1,2}([:.]\d\d)?( ?[ap]m)?|\d{1,2}:\d\d( ?[ap]m)?|\d{1,2} ?[ap]m)\b/gi;
 /** After a comma these continue the food's name: "rice, cooked". */
 const QUALIFIERS = new Set(
-  'baked boiled canned chopped cooked diced dried dry fresh fried frozen grated grilled mashed plain poached raw roasted scrambled skim skimmed sliced steamed toasted unsweetened whole'.split(
+  'baked boiled canned chopped cooked diced dried dry fresh fried frozen grated grilled mashed plain poached raw roasted scrambled skim skimmed sliced steamed toasted uncooked unsweetened whole'.split(
     ' ',
   ),
 );
@@ -31,21 +34,27 @@ function continuesQuantity(phraseWords: readonly string[], nextWords: readonly s
   );
 }
 
+export function isQualifierWord(word: string): boolean {
+  return QUALIFIERS.has(word);
+}
+
 /** True for a part without a food of its own: the "cooked" or "150 g" after "rice,". */
 function isQualifier({ words }: Phrase): boolean {
   const [firstWord, secondWord] = words;
   const isAmount = isNumeral(firstWord) && words.length === 2 && findUnit(secondWord) !== undefined;
-  return isAmount || words.every((word) => QUALIFIERS.has(word));
+  return isAmount || words.every(isQualifierWord);
 }
 
 export function splitPhrases(text: string): Phrase[] {
-  const words = splitWords(text.replace(FILLER_PATTERN, ' '));
+  const words = splitWords(text.replace(TIME_PATTERN, ' ').replace(FILLER_PATTERN, ' '));
   let phrase: Phrase = { words: [] };
   const phrases = [phrase];
   words.forEach((word, index) => {
     const isConjunction =
       CONJUNCTIONS.includes(word) && !continuesQuantity(phrase.words, words.slice(index + 1));
-    if (isConjunction || SEPARATORS.includes(word)) {
+    // "whey in 300 ml milk" is two foods, and "tuna in oil" is one.
+    const isSeparator = SEPARATORS.includes(word) || (word === 'in' && isNumeral(words[index + 1]));
+    if (isConjunction || isSeparator) {
       const canJoin = isConjunction && phrase.words.length > 0;
       phrase = { words: [], conjunction: canJoin ? word.replace('&', 'and') : undefined };
       phrases.push(phrase);

@@ -14,6 +14,7 @@ export interface Unit {
   alternatives?: string[];
 }
 
+export const OUNCES_PER_POUND = 16;
 const ML_PER_CUP = 8 * ML_PER_FLUID_OUNCE;
 
 /** Each unit with its other spellings. Plurals are derived. */
@@ -21,14 +22,14 @@ const UNITS: [Unit, spellings?: string][] = [
   [{ name: 'g', kind: 'weight', size: 1 }, 'gr gm grm gram gramme'],
   [{ name: 'kg', kind: 'weight', size: 1000 }, 'kilo kilogram'],
   [{ name: 'oz', kind: 'weight', size: GRAMS_PER_OUNCE }, 'ounce'],
-  [{ name: 'lb', kind: 'weight', size: 16 * GRAMS_PER_OUNCE }, 'pound'],
+  [{ name: 'lb', kind: 'weight', size: OUNCES_PER_POUND * GRAMS_PER_OUNCE }, 'pound'],
   [{ name: 'ml', kind: 'volume', size: 1 }, 'millilitre milliliter cc'],
   [{ name: 'cl', kind: 'volume', size: 10 }],
   [{ name: 'dl', kind: 'volume', size: 100 }, 'decilitre deciliter'],
   [{ name: 'l', kind: 'volume', size: 1000 }, 'litre liter ltr'],
   [{ name: 'fl oz', kind: 'volume', size: ML_PER_FLUID_OUNCE }, 'floz'],
   [{ name: 'quart', kind: 'volume', size: 4 * ML_PER_CUP }, 'qt'],
-  [{ name: 'cup', kind: 'measure', size: ML_PER_CUP }],
+  [{ name: 'cup', kind: 'measure', size: ML_PER_CUP }, 'c'],
   [{ name: 'tbsp', kind: 'measure', size: ML_PER_CUP / 16 }, 'tablespoon tbs tbl spoon spoonful'],
   [{ name: 'tsp', kind: 'measure', size: ML_PER_CUP / 48 }, 'teaspoon'],
   [{ name: 'pint', kind: 'container', size: 2 * ML_PER_CUP }],
@@ -57,7 +58,7 @@ const UNITS: [Unit, spellings?: string][] = [
   [{ name: 'square', kind: 'piece', size: 10, alternatives: ['piece'] }],
   [{ name: 'pat', kind: 'piece', size: 5 }, 'knob'],
   [{ name: 'pinch', kind: 'piece', size: 0.4 }],
-  ...'bar clove cube ear fillet floret head link skewer spear stalk stick'
+  ...'ball bar clove cube ear fillet floret head link skewer spear stalk stick'
     .split(' ')
     .map((name): [Unit] => [{ name, kind: 'piece' }]),
 ];

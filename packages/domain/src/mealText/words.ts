@@ -1,8 +1,18 @@
 import { normalizeDigits } from '../units';
 
-/** A percentage, a number or fraction, a word, or a separator. "150g" is two words. */
-const WORD_PATTERN =
-  /\d+(?:[.,]\d+)? ?%|\d+\/\d+|\d+(?:[.,]\d+)*|\.\d+|[\p{L}\p{M}][\p{L}\p{M}'’]*|[,;+&\n]/gu;
+/** A number that describes a food and is not its amount: "2%", "12 inch", "100 calorie". */
+const ATTRIBUTE = String.raw`\d+(?:[.,]\d+)?[ -]?(?:%|(?:inch(?:es)?|cm|mg|k?cals?|calories?)\b)`;
+const NUMBER = String.raw`\d+\/\d+|\d+(?:[.,]\d+)*|\.\d+`;
+/** "m&m's" and "pb&j". */
+const INITIALS = String.raw`\p{L}{1,2}&\p{L}['’]?s?\b`;
+const WORD = String.raw`[\p{L}\p{M}][\p{L}\p{M}'’]*`;
+/** "150g" is two words. */
+const WORD_PATTERN = new RegExp([ATTRIBUTE, NUMBER, INITIALS, WORD, '[,;+&\\n]'].join('|'), 'gu');
+
+/** Meat is sold by its shares of lean and fat: "93/7" is "93%", not a fraction. */
+function replaceLeanRatio(ratio: string, lean: string, fat: string): string {
+  return Number(lean) + Number(fat) === 100 ? `${lean}%` : ratio;
+}
 
 /** Makes digits, fractions and punctuation ASCII. */
 export function normalizeMealText(text: string): string {
@@ -16,6 +26,8 @@ export function normalizeMealText(text: string): string {
 export function splitWords(text: string): string[] {
   const lowerCaseText = normalizeMealText(text)
     .toLowerCase()
+    .replace(/(\d) ?["”]/g, '$1 inch ')
+    .replace(/\b(\d\d)\/(\d\d?)\b/g, replaceLeanRatio)
     .replace(/\bw\/o\b/g, ' without ')
     .replace(/\bw\//g, ' with ')
     .replace(/\b(?:fl\.?|fluid) ?(?:oz|ounces?)\b/g, ' floz ')

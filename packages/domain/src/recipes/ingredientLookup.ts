@@ -1,4 +1,4 @@
-import { type Food, scaleNutrients } from '../foods';
+import { fillUnknownMacros, type Food, scaleNutrients } from '../foods';
 import type { Ingredient, IngredientFood } from './ingredient';
 
 /** An ingredient whose diet tags, aisle and shopping unit are curated. */
@@ -32,7 +32,7 @@ export function createIngredient(
   knownIngredients: readonly KnownIngredient[],
 ): Ingredient {
   if (food.servingG === undefined) return { name: food.name, grams };
-  const per100G = scaleNutrients(food.nutrients, 100 / food.servingG);
+  const per100G = scaleNutrients(fillUnknownMacros(food.nutrients), 100 / food.servingG);
   const nameKey = normalizeIngredientName(food.name);
   const match =
     food.source === 'generic'

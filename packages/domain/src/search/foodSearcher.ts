@@ -4,10 +4,7 @@ import { buildSearchIndex, type SearchIndex } from './searchIndex';
 import { extractTerms, tokenize } from './tokenize';
 
 export interface FoodMatch extends Omit<SearchHit, 'documentIndex'> {
-  /** Its name ends with the matched synonym, which explains the result: "Arugula (rocket)". */
   food: Food;
-  /** The name without the synonym. */
-  catalogName: string;
 }
 
 export interface FoodSearcher {
@@ -24,11 +21,10 @@ export function createFoodSearcher(
 ): FoodSearcher {
   return {
     search: (query, limit) =>
-      queryIndex(index, query, limit).map(({ documentIndex, ...hit }) => {
-        const food = getFood(documentIndex);
-        const name = hit.synonym ? `${food.name} (${hit.synonym})` : food.name;
-        return { ...hit, food: hit.synonym ? { ...food, name } : food, catalogName: food.name };
-      }),
+      queryIndex(index, query, limit).map(({ documentIndex, ...hit }) => ({
+        ...hit,
+        food: getFood(documentIndex),
+      })),
   };
 }
 

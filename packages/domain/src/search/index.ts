@@ -6,3 +6,4 @@ export { buildSearchIndex, type SearchDocument, type SearchIndex } from './searc
 export { selectIllustration } from './selectIllustration';
 export { extractTerms, tokenize } from './tokenize';
 export { isNeutralTerm } from './vocabulary';
+export { containsEveryTerm } from './containsEveryTerm';

@@ -117,3 +117,8 @@ export function matchTerms(index: SearchIndex, token: string): TermMatches {
   }
   return matches;
 }
+
+/** Keeps the terms that the token equals or is another word for. */
+export function selectWholeWordMatches(matches: TermMatches): TermMatches {
+  return new Map([...matches].filter(([, quality]) => quality >= EQUIVALENT_QUALITY));
+}

@@ -1,4 +1,4 @@
-import { findTermIndex, matchTerms, type TermMatches } from './matchTerms';
+import { findTermIndex, matchTerms, selectWholeWordMatches, type TermMatches } from './matchTerms';
 import { scoreEntries } from './scoreEntries';
 import { BOOST_SCALE, type SearchIndex } from './searchIndex';
 import { isStopWord, stemToken, tokenize } from './tokenize';
@@ -110,8 +110,10 @@ export function queryIndex(index: SearchIndex, query: string, limit: number): Se
   }
 
   if (hits.length === 0 && tokens.length > 1 && tokens.length <= MAX_PARTIAL_TOKEN_COUNT) {
-    for (const ignoredMatches of tokenMatches) {
-      const matches = tokenMatches.filter((other) => other !== ignoredMatches);
+    // A guess at the remaining words as well would turn "ben and jerry's" into "benachin".
+    const wholeWordMatches = tokenMatches.map(selectWholeWordMatches);
+    for (const ignoredMatches of wholeWordMatches) {
+      const matches = wholeWordMatches.filter((other) => other !== ignoredMatches);
       hits.push(...findCandidateHits(index, matches, PARTIAL_FACTOR, limit));
     }
   }

@@ -18,15 +18,20 @@ interface AddableFoodRowProps {
   serving: FoodServing;
   actions: ServingActions;
   origin?: string | null;
+  synonym?: string;
 }
 
-export function AddableFoodRow({ serving, actions, origin }: AddableFoodRowProps): ReactElement {
+export function AddableFoodRow({
+  serving,
+  actions,
+  ...rowProps
+}: AddableFoodRowProps): ReactElement {
   const { t } = useTranslation('addFood');
   const { name } = serving.food;
   return (
     <FoodRow
       {...serving}
-      origin={origin}
+      {...rowProps}
       onPress={() => actions.onOpen(serving)}
       trailing={
         <AddButton

@@ -1,4 +1,9 @@
-import { calculateGrams, calculateNutrients, getDefaultAmount } from '@sorrel/domain';
+import {
+  calculateGrams,
+  calculateNutrients,
+  getDefaultAmount,
+  listKnownMacros,
+} from '@sorrel/domain';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Trash from 'lucide-react-native/icons/trash';
@@ -29,9 +34,8 @@ function describeItem({ food, amount }: DraftItem): string | undefined {
 function DraftItemRow({ item, onEdit }: { item: DraftItem; onEdit: () => void }): ReactElement {
   const { t } = useTranslation('addFood');
   const { food, amount } = item;
-  const { protein, carbs, fat } = food.nutrients;
   const isSingleQuickAdd = food.source === 'quick' && amount?.quantity === 1;
-  const hasTypedMacros = food.source === 'quick' && protein + carbs + fat > 0;
+  const hasTypedMacros = food.source === 'quick' && listKnownMacros(food.nutrients).length > 0;
   const amountText = amount ? formatFoodAmount(amount, food.basis) : t('draft.amountMissing');
   return (
     <ListRow

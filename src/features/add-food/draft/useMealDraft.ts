@@ -2,10 +2,9 @@ import { type MealSlot, sumServingNutrients } from '@sorrel/domain';
 import { useMemo, useReducer, useRef } from 'react';
 import { v7 as createUuid } from 'uuid';
 
-import type { DraftItem, MealDraft } from '@/components/food';
+import { type DraftItem, type MealDraft, useLogMeal } from '@/components/food';
 import { useRecordsOnDate, useSelectedDate, useTargets } from '@/store';
 
-import { useLogMeal } from '@/components/food';
 import { EMPTY_DRAFT, reduceDraft, toMealItems, type TypedItem } from './draftReducer';
 
 /** The draft as the Search tab sees it: some of its items follow the text. */

@@ -9,11 +9,15 @@ import { AddableFoodRow, type ServingActions } from '../components/AddableFoodRo
 /** Few enough to render with each keystroke, and to leave the next group within reach. */
 const COLLAPSED_ROW_COUNT = 6;
 
+export interface SearchResult extends FoodServing {
+  synonym?: string;
+}
+
 interface ResultGroupProps {
   title: string;
   /** The group collapses again when it changes. */
   query: string;
-  servings: readonly FoodServing[];
+  servings: readonly SearchResult[];
   actions: ServingActions;
   collapsedRowCount?: number;
   describeOrigin?: (food: Food) => string | undefined;
@@ -33,10 +37,11 @@ export function ResultGroup({
   const visibleServings = expandedQuery === query ? servings : servings.slice(0, collapsedRowCount);
   return (
     <ListGroup title={title}>
-      {visibleServings.map((serving) => (
+      {visibleServings.map(({ synonym, ...serving }) => (
         <AddableFoodRow
           key={serving.food.id}
           serving={serving}
+          synonym={synonym}
           actions={actions}
           origin={describeOrigin?.(serving.food)}
         />

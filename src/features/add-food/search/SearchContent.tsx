@@ -42,12 +42,7 @@ export const SearchContent = memo(function SearchContent({
           <DraftItemList title={t('draft.title')} items={draft.addedItems} draft={draft} />
         )}
         {isSearching ? (
-          <SearchResults
-            search={search}
-            actions={actions}
-            getUsualAmount={memberFoods.getUsualAmount}
-            onCreateFood={setNewFoodName}
-          />
+          <SearchResults search={search} actions={actions} onCreateFood={setNewFoodName} />
         ) : (
           <>
             <Suggestions

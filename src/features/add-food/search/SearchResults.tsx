@@ -1,4 +1,4 @@
-import { adaptAmount, type Food, type FoodServing, MAX_FOOD_NAME_LENGTH } from '@sorrel/domain';
+import { type Food, type FoodServing, MAX_FOOD_NAME_LENGTH } from '@sorrel/domain';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, EmptyState, ListGroup, ListRow, SkeletonList } from '@/components';
 import { useRestaurantChainsQuery } from '@/store/catalog';
-import type { MemberFoods } from '@/store/foods';
 
 import type { ServingActions } from '../components/AddableFoodRow';
 import { ResultGroup } from './ResultGroup';
@@ -17,22 +16,17 @@ import type { TextSearch } from './useTextSearch';
 /** Partial matches must not push an exact restaurant or packaged food off the screen. */
 const PARTIAL_ROW_COUNT = 2;
 
-interface SearchResultsProps extends Pick<MemberFoods, 'getUsualAmount'> {
+interface SearchResultsProps {
   search: TextSearch;
   actions: ServingActions;
   onCreateFood: (name: string) => void;
 }
 
 /** Foods on the phone, then restaurant and packaged foods from the server. */
-export function SearchResults({
-  search,
-  actions,
-  getUsualAmount,
-  onCreateFood,
-}: SearchResultsProps): ReactElement {
+export function SearchResults({ search, actions, onCreateFood }: SearchResultsProps): ReactElement {
   const { t } = useTranslation(['addFood', 'common']);
-  const { query, amount, items, results, isPartial, catalog } = search;
-  const branded = useBrandedSearch(search.brandedQuery);
+  const { query, toServing, items, results, isPartial, catalog } = search;
+  const branded = useBrandedSearch(query);
   const { restaurantFoods, packagedFoods } = branded;
   const { data: chains } = useRestaurantChainsQuery(undefined, {
     skip: restaurantFoods.length === 0,
@@ -47,7 +41,7 @@ export function SearchResults({
   function toServings(foods: readonly Food[]): FoodServing[] {
     return foods
       .filter(({ id }) => [...items, ...results].every(({ food }) => food.id !== id))
-      .map((food) => ({ food, amount: amount ? adaptAmount(food, amount) : getUsualAmount(food) }));
+      .map(toServing);
   }
 
   function describeMenu({ brand }: Food): string | undefined {

@@ -34,8 +34,8 @@ test.each(['rice', 'big mac', 'quarter pounder', 'rice, brown'])(
 test('a count before a brand name is kept for the results', () => {
   expect(interpretText('2 big macs', CONTEXT)).toMatchObject({
     items: [],
-    brandedQuery: 'big macs',
-    amount: { quantity: 2 },
+    query: 'big macs',
+    measure: { count: 2 },
   });
 });
 
@@ -43,6 +43,10 @@ test('a food typed without an amount gets the one last logged', () => {
   const amount = { unit: 'g', quantity: 220 } as const;
   const { items } = interpretText('rice, 90 g apple', { ...CONTEXT, findLastAmount: () => amount });
   expect(items.map((item) => item.amount.quantity)).toEqual([220, 90]);
+});
+
+test('a negation is left out of a search', () => {
+  expect(interpretText('rice no salt', CONTEXT).query).toBe('rice');
 });
 
 test('an unknown word is reported, not dropped', () => {

@@ -1,13 +1,13 @@
 import {
   createQuickAddServing,
   extractTerms,
-  type FoodAmount,
   type FoodSearcher,
   type MealTextItem,
   parseMealText,
   parseQuickAdd,
   type QuickAdd,
   quickAddFieldsSchema,
+  type TypedMeasure,
 } from '@sorrel/domain';
 
 import type { MemberFoods } from '@/store/foods';
@@ -23,10 +23,8 @@ export interface Interpretation {
   isQuickAddOutOfRange: boolean;
   /** The words to list foods for; blank when a list would not help. */
   query: string;
-  /** The words for the server. A brand name can begin with a measure, as "Big Mac" does. */
-  brandedQuery: string;
   /** The amount typed for a single food, which its alternatives take over. */
-  amount?: FoodAmount;
+  measure?: TypedMeasure;
 }
 
 interface InterpretationContext extends Pick<MemberFoods, 'findLastAmount'> {
@@ -37,12 +35,7 @@ interface InterpretationContext extends Pick<MemberFoods, 'findLastAmount'> {
   quickAddName: string;
 }
 
-const NAME_CANDIDATE_COUNT = 5;
-/** A number that does not end a word, as the one in "V8" does. */
-const NUMERAL_PATTERN = /(^|[\s,(x])\p{N}/u;
-const ARTICLE_PATTERN = /^an? /i;
-/** A count before or after the name: "2 ", "2x ", " x 2". */
-const COUNT_PATTERN = /^[\p{N}.,/]+\s*(x\s)?|\s(x\s*)?[\p{N}.,/]+$/iu;
+const NEGATION_PATTERN = /\b(no|without)\b/i;
 
 function createSearch(query: string): Interpretation {
   return {
@@ -50,33 +43,19 @@ function createSearch(query: string): Interpretation {
     unresolvedItems: [],
     isQuickAddOutOfRange: false,
     query,
-    brandedQuery: query,
   };
 }
 
-function containsWords(name: string, words: string): boolean {
-  const nameTerms = extractTerms(name);
-  return extractTerms(words).every((term) => nameTerms.includes(term));
-}
-
-/** True when the item's food was found only by a prefix or a misspelling, or not at all. */
-function isLooseMatch({ food, query }: MealTextItem): boolean {
-  return !food || !containsWords(food.name, query);
-}
-
-/** True when the text reads as a meal only by accident: "five guys", "rice, brown". */
-function isProbablyOneName(
+/** True when commas only order the words of one name, as in "rice, brown". */
+function isInvertedName(
   text: string,
   items: readonly MealTextItem[],
   searcher: FoodSearcher,
 ): boolean {
-  if (NUMERAL_PATTERN.test(text)) return false;
-  if (items.every(isLooseMatch)) return true;
-  const isInDoubt = items.length === 1 ? !ARTICLE_PATTERN.test(text) : items.some(isLooseMatch);
-  return (
-    isInDoubt &&
-    searcher.search(text, NAME_CANDIDATE_COUNT).some(({ food }) => containsWords(food.name, text))
-  );
+  if (items.some(({ measure }) => measure) || !text.includes(',')) return false;
+  const sortTerms = (name: string): string => extractTerms(name).sort().join(' ');
+  const name = searcher.search(text, 1)[0]?.food.name.split(',')[0] ?? '';
+  return sortTerms(name) === sortTerms(text) && !/\b(and|with)\b/i.test(name);
 }
 
 function interpretQuickAdd(text: string, quickAdd: QuickAdd, defaultName: string): Interpretation {
@@ -94,33 +73,27 @@ export function interpretText(text: string, context: InterpretationContext): Int
   if (!isCatalogReady) return createSearch(text);
 
   const parsedItems = parseMealText(text, searcher, locale);
-  const measuredItem = parsedItems
-    .filter((item) => item.food !== null)
-    .find((item) => item.hasAmount);
   const unresolvedItems = parsedItems.filter((item) => item.food === null);
   const items = parsedItems.flatMap((item, index) => {
     if (!item.food) return [];
-    const amount = item.hasAmount ? item.amount : (findLastAmount(item.food) ?? item.amount);
+    const amount = item.measure ? item.amount : (findLastAmount(item.food) ?? item.amount);
     return [{ id: `${index}:${item.text}:${item.food.id}`, food: item.food, amount }];
   });
+  const amountProblems = unresolvedItems.filter(({ problem }) => problem !== 'no_match');
 
-  if (items.length === 0) {
-    const amountProblems = unresolvedItems.filter(({ problem }) => problem !== 'no_match');
+  const [firstItem] = parsedItems;
+  if (firstItem && parsedItems.length === 1) {
+    const { food, query, measure } = firstItem;
+    if (measure && query) {
+      return { ...createSearch(query), items, unresolvedItems: amountProblems, measure };
+    }
+    // The parser has dropped "no sugar", which a search would look for.
+    return createSearch(food && NEGATION_PATTERN.test(text) ? query : text);
+  }
+  if (items.length === 0 || isInvertedName(text, parsedItems, searcher)) {
     return { ...createSearch(text), unresolvedItems: amountProblems };
   }
-  const isSingle = parsedItems.length === 1;
-  if ((isSingle && !measuredItem) || isProbablyOneName(text, parsedItems, searcher)) {
-    return createSearch(text);
-  }
-  if (isSingle && measuredItem) {
-    const { query, amount } = measuredItem;
-    const isWeight = amount.unit === 'g' || amount.unit === 'oz';
-    const brandedQuery = isWeight ? query : text.replace(COUNT_PATTERN, '').trim();
-    const hasMeasureWord = !containsWords(query, brandedQuery);
-    if (hasMeasureWord && isLooseMatch(measuredItem))
-      return { ...createSearch(brandedQuery), amount };
-    return { ...createSearch(query), items, amount, brandedQuery };
-  }
-  // Without any amount the text may still be one name, such as "ben and jerry's".
-  return { ...createSearch(measuredItem ? '' : text), items, unresolvedItems };
+  // Without any amount the text may still be one name, such as "salt and vinegar crisps".
+  const hasAmount = parsedItems.some(({ measure }) => measure);
+  return { ...createSearch(hasAmount ? '' : text), items, unresolvedItems };
 }

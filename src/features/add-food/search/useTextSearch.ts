@@ -1,4 +1,4 @@
-import { adaptAmount, type FoodServing } from '@sorrel/domain';
+import { type Food, type FoodServing, resolveAmount } from '@sorrel/domain';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,12 +7,15 @@ import { type CatalogAvailability, useFoodSearcher } from '@/store/catalog';
 import type { MemberFoods } from '@/store/foods';
 
 import type { TypedMealDraft } from '../draft/useMealDraft';
+import type { SearchResult } from './ResultGroup';
 import { type Interpretation, interpretText } from './interpretText';
 
 const MAX_RESULT_COUNT = 30;
 
 export interface TextSearch extends Interpretation {
-  results: FoodServing[];
+  results: SearchResult[];
+  /** Gives a food the typed amount where that fits it, and otherwise the usual one. */
+  toServing: (food: Food) => FoodServing;
   /** True when no result matches every word. */
   isPartial: boolean;
   catalog: CatalogAvailability;
@@ -39,16 +42,22 @@ export function useTextSearch(
       isCatalogReady,
     };
     const interpretation = interpretText(text, context);
-    const { items, query, amount } = interpretation;
+    const { items, query, measure } = interpretation;
+    function toServing(food: Food): FoodServing {
+      const amount = measure && resolveAmount(food, measure);
+      return { food, amount: typeof amount === 'object' ? amount : getUsualAmount(food) };
+    }
     const matches = searcher.search(query, MAX_RESULT_COUNT);
     const results = matches
       .filter(({ isPartial }) => items.length === 0 || !isPartial)
       .filter(({ food }) => items.every((item) => item.food.id !== food.id))
-      .map(({ food }) => ({
-        food,
-        amount: amount ? adaptAmount(food, amount) : getUsualAmount(food),
-      }));
-    return { ...interpretation, results, isPartial: matches.every((match) => match.isPartial) };
+      .map(({ food, synonym }) => ({ ...toServing(food), synonym }));
+    return {
+      ...interpretation,
+      results,
+      toServing,
+      isPartial: matches.every((match) => match.isPartial),
+    };
   }, [text, searcher, isCatalogReady, quickAddName, findLastAmount, getUsualAmount]);
 
   useEffect(() => setTypedItems(search.items), [search.items, setTypedItems]);

@@ -2,7 +2,8 @@ import {
   calculateEntryNutrients,
   type LocalDate,
   type MealSlot,
-  sumNutrients,
+  listKnownMacros,
+  sumKnownNutrients,
 } from '@sorrel/domain';
 import Apple from 'lucide-react-native/icons/apple';
 import Moon from 'lucide-react-native/icons/moon';
@@ -23,7 +24,6 @@ import type { MealListSlots } from '../todaySlots';
 import { EntryRow } from './EntryRow';
 
 const SLOT_ICONS = { breakfast: Sunrise, lunch: Sun, dinner: Moon, snack: Apple };
-const MACROS = ['protein', 'carbs', 'fat'] as const;
 
 interface MealSectionProps extends Omit<MealListSlots, 'mealShortcuts'> {
   date: LocalDate;
@@ -47,17 +47,17 @@ export function MealSection({
   const slotName = t(`common:slots.${slot}`);
   const [firstEntry] = entries;
   const slotProps = { date, slot, hasEntries: firstEntry !== undefined };
-  const nutrients = sumNutrients(entries.map(({ data }) => calculateEntryNutrients(data)));
-  const macroText = MACROS.map(
-    (macro) => `${t(`common:macroInitials.${macro}`)} ${formatNumber(nutrients[macro])}`,
-  ).join(' · ');
+  const nutrients = sumKnownNutrients(entries.map(({ data }) => calculateEntryNutrients(data)));
+  const macroText = listKnownMacros(nutrients)
+    .map(({ macro, grams }) => `${t(`common:macroInitials.${macro}`)} ${formatNumber(grams)}`)
+    .join(' · ');
   const photoFileName = entries.find(({ data }) => data.photoFileName)?.data.photoFileName;
   const photoUri = useFileUri(photoFileName && getPhotoPath?.(photoFileName));
 
   const headerProps = firstEntry
     ? {
         title: t('meals.slotTitle', { slot: slotName, kcal: formatKcal(nutrients.kcal) }),
-        subtitle: macroText,
+        subtitle: macroText || undefined,
         leading: <FoodTile illustration={firstEntry.data.food.illustration} photoUri={photoUri} />,
       }
     : {

@@ -10,6 +10,7 @@ import { type AddFoodTabProps, useSheetContentStyle } from '@/components/food';
 import type { CropRegion, PreparedImage } from '@/services/images/ImageService';
 import { useServices } from '@/services/ServicesContext';
 
+import { toCarriedItem } from '../review/photoItems';
 import { usePhotoConsent } from '../consent/usePhotoConsent';
 import { useMealPhotoPaths } from '../mealPhotoPaths';
 import { MAX_PENDING_PHOTO_COUNT } from '../pending/pendingPhoto';
@@ -17,7 +18,7 @@ import { usePendingPhotos } from '../pending/usePendingPhotos';
 import { PhotoCamera } from './PhotoCamera';
 import { PhotoCropper } from './PhotoCropper';
 
-export function PhotoTab({ draft: { date, slot }, onFinish }: AddFoodTabProps): ReactElement {
+export function PhotoTab({ draft, onSelectTab, onClose }: AddFoodTabProps): ReactElement {
   const { t } = useTranslation('capture');
   const { images, fileStorage, clock, network, crashReporter } = useServices();
   const navigation = useNavigation();
@@ -49,10 +50,20 @@ export function PhotoTab({ draft: { date, slot }, onFinish }: AddFoodTabProps): 
       return;
     }
     isQueuedRef.current = true;
-    addPhoto({ fileName, date, slot, capturedAt: clock.now(), status: 'queued', items: [] });
-    onFinish();
-    if (network.isOnline()) navigation.navigate('PhotoReview', { fileName });
-    else showToast({ message: t('photo.queued') });
+    const { date, slot, items } = draft;
+    const photo = { fileName, date, slot, capturedAt: clock.now(), status: 'queued' } as const;
+    if (network.isOnline()) {
+      // The draft continues in the photo's review, so that the meal is checked and logged once.
+      addPhoto({ ...photo, items: items.map(toCarriedItem) });
+      onClose();
+      navigation.navigate('PhotoReview', { fileName });
+      return;
+    }
+    // The estimate may be hours away, so the draft stays in the sheet, ready to log.
+    addPhoto({ ...photo, items: [] });
+    if (items.length > 0) onSelectTab('search');
+    else onClose();
+    showToast({ message: t('photo.queued') });
   }
 
   return (

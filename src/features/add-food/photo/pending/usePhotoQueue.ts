@@ -56,8 +56,10 @@ export function usePhotoQueue(): void {
     activeFileNames.add(fileName);
     const changes = await requestEstimate(fileName, recipient);
     activeFileNames.delete(fileName);
-    // A member who has begun to log by hand keeps their items.
-    updatePhoto(fileName, ({ status }) => (status === 'queued' ? changes : {}));
+    // A member who has begun to log by hand gets no estimate. Foods from the draft follow it.
+    updatePhoto(fileName, ({ status, items }) =>
+      status === 'queued' ? { ...changes, items: [...(changes.items ?? []), ...items] } : {},
+    );
   });
 
   const nextFileName = photos.findLast(({ status }) => status === 'queued')?.fileName;

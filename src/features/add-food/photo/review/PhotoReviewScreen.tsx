@@ -4,8 +4,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Chip, OptionSheet, Screen, SkeletonList } from '@/components';
-import { FoodPickerSheet } from '@/components/food';
+import { Banner, Button, Chip, ListGroup, OptionSheet, Screen, SkeletonList } from '@/components';
+import { FoodPickerSheet, FoodRow } from '@/components/food';
 import { formatRelativeDate } from '@/locales/format';
 import { useCurrentDate } from '@/store';
 
@@ -25,6 +25,8 @@ function PhotoReviewContent({ photo }: { photo: PendingPhoto }): ReactElement {
   const { stage } = review;
   const slotName = t(`common:slots.${photo.slot}`);
   const openFoodPicker = (): void => setOpenSheet('food');
+  const logManually = photo.items.length > 0 ? review.skipAnalysis : openFoodPicker;
+  const hasOwnItems = photo.items.some(({ aiConfidence }) => aiConfidence === undefined);
   const closeSheet = (): void => setOpenSheet(undefined);
 
   return (
@@ -41,12 +43,10 @@ function PhotoReviewContent({ photo }: { photo: PendingPhoto }): ReactElement {
           onPress={() => setOpenSheet('slot')}
         />
       }
-      footer={
-        stage !== 'analyzing' && <ReviewFooter review={review} onLogManually={openFoodPicker} />
-      }
+      footer={stage !== 'analyzing' && <ReviewFooter review={review} onLogManually={logManually} />}
     >
       <PhotoHero photo={photo} isAnalyzing={stage === 'analyzing'} />
-      {stage === 'analyzing' && <AnalysisProgress onLogManually={openFoodPicker} />}
+      {stage === 'analyzing' && <AnalysisProgress onLogManually={logManually} />}
       {stage === 'ready' && <PhotoItemList review={review} onAddFood={openFoodPicker} />}
       {stage !== 'analyzing' && stage !== 'ready' && (
         <Banner
@@ -54,10 +54,17 @@ function PhotoReviewContent({ photo }: { photo: PendingPhoto }): ReactElement {
           message={t(`problems.${stage}.message`)}
         />
       )}
+      {stage !== 'ready' && hasOwnItems && (
+        <ListGroup title={t('review.carriedItems')}>
+          {photo.items.map(({ id, food, amount }) => (
+            <FoodRow key={id} food={food} amount={amount} />
+          ))}
+        </ListGroup>
+      )}
       <Button
         variant="plain"
         size="small"
-        label={t('review.discard')}
+        label={t(hasOwnItems ? 'review.discardMeal' : 'review.discard')}
         onPress={review.discardPhoto}
       />
       <OptionSheet

@@ -33,9 +33,9 @@ test.each([
 test('typed nutrients apply to the current amount and scale with it', () => {
   const food = applyItemFields(item, { ...toItemFields(item), kcal: 400, fat: null });
 
+  expect(food.nutrients.fat).toBeUndefined();
   expect(calculateNutrients(food, { unit: 'g', quantity: 500 })).toMatchObject({
     kcal: 800,
-    fat: 0,
   });
 });
 

@@ -7,20 +7,24 @@ import {
   type Food,
   foodSchema,
   type FoodServing,
+  getDefaultAmount,
   MIN_UNFLAGGED_CONFIDENCE,
   roundToDigits,
   scaleNutrients,
   toPhotoFood,
+  toTypedNutrients,
   TYPED_MACRO_LIMITS,
 } from '@sorrel/domain';
 import { z } from 'zod';
+
+import type { DraftItem } from '@/components/food';
 
 import type { PhotoItem } from '../pending/pendingPhoto';
 
 const NUTRIENT_NAMES = ['kcal', 'protein', 'carbs', 'fat'] as const;
 const macroSchema = z.number().min(TYPED_MACRO_LIMITS.min).max(TYPED_MACRO_LIMITS.max).nullable();
 
-/** An item's name, and its nutrients for the amount on the plate. A blank macro is zero. */
+/** An item's name, and its nutrients for the amount on the plate. A blank macro is unknown. */
 export const itemFieldsSchema = z.object({
   name: foodSchema.shape.name,
   kcal: z.number().min(CUSTOM_FOOD_KCAL_LIMITS.min).max(CUSTOM_FOOD_KCAL_LIMITS.max),
@@ -40,14 +44,22 @@ export function toPhotoItem(item: AnalyzedItem, itemIndex: number): PhotoItem {
   };
 }
 
+export function toCarriedItem({ id, food, amount }: DraftItem): PhotoItem {
+  return { id, food, amount: amount ?? getDefaultAmount(food) };
+}
+
+function toMacroField(grams: number | undefined): number | null {
+  return grams === undefined ? null : roundToDigits(grams, 1);
+}
+
 export function toItemFields({ food, amount }: FoodServing): ItemFields {
   const { kcal, protein, carbs, fat } = calculateNutrients(food, amount);
   return {
     name: food.name,
     kcal: Math.round(kcal),
-    protein: roundToDigits(protein, 1),
-    carbs: roundToDigits(carbs, 1),
-    fat: roundToDigits(fat, 1),
+    protein: toMacroField(protein),
+    carbs: toMacroField(carbs),
+    fat: toMacroField(fat),
   };
 }
 
@@ -57,15 +69,14 @@ export function applyItemFields({ food, amount }: FoodServing, fields: ItemField
   const hasSameNutrients = NUTRIENT_NAMES.every((name) => fields[name] === previousFields[name]);
   if (hasSameNutrients && fields.name === food.name) return food;
 
-  const { name, kcal, protein, carbs, fat } = fields;
-  const typedNutrients = { kcal, protein: protein ?? 0, carbs: carbs ?? 0, fat: fat ?? 0 };
+  const { name } = fields;
   return {
     id: createPhotoFoodId(name),
     name,
     source: 'ai',
     nutrients: hasSameNutrients
       ? food.nutrients
-      : scaleNutrients(typedNutrients, 1 / calculateServings(food, amount)),
+      : scaleNutrients(toTypedNutrients(fields), 1 / calculateServings(food, amount)),
     servingG: food.servingG,
     basis: food.basis,
     portions: food.portions,

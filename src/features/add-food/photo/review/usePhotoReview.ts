@@ -28,6 +28,8 @@ export interface PhotoReview {
   updateItem: (id: string, changes: Partial<PhotoItem>) => void;
   removeItem: (item: PhotoItem) => void;
   retryAnalysis: () => void;
+  /** Continues with the foods that came from the draft. */
+  skipAnalysis: () => void;
   confirmMeal: () => Promise<void>;
   discardPhoto: () => void;
 }
@@ -65,13 +67,18 @@ export function usePhotoReview(photo: PendingPhoto): PhotoReview {
           item.id === id ? { ...item, ...changes, isFlagged: false } : item,
         ),
       })),
+    skipAnalysis: () => changePhoto(() => ({ status: 'ready' })),
     retryAnalysis: () => changePhoto(() => ({ status: 'queued' })),
 
     removeItem(item) {
+      const itemIndex = photo.items.findIndex(({ id }) => id === item.id);
       changePhoto(({ items }) => ({ items: items.filter(({ id }) => id !== item.id) }));
       showToast({
         message: t('review.removed', { name: item.food.name }),
-        onUndo: async () => changePhoto(({ items }) => ({ items: [...items, item] })),
+        onUndo: async () =>
+          changePhoto(({ items }) => ({
+            items: [...items.slice(0, itemIndex), item, ...items.slice(itemIndex)],
+          })),
       });
     },
 
