@@ -62,7 +62,8 @@ export function SegmentedControl<Value extends string | number>({
 
 const useStyles = createStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radius.button, backgroundColor: colors.inset },
-  segment: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  // A segment is as wide as its label plus an equal share of the rest, so long labels fit.
+  segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   thumb: {
     flexGrow: 1,
     alignItems: 'center',
