@@ -11,6 +11,9 @@ describe('findBlockedWord', () => {
     'Prick the potatoes all over',
     'Spotted dick with assorted berries',
     'A splash of Chinkiang vinegar',
+    'Fukuoka ramen with ajo negro',
+    'Shitaki or shittake, however it is spelled',
+    'Shital Dikshit and Analia Fagan',
     'Add 455g flour and bake at 455 F',
   ])('accepts "%s"', (text) => {
     expect(findBlockedWord([text])).toBeUndefined();

@@ -2,10 +2,13 @@ import { DataSet, englishDataset, englishRecommendedTransformers, RegExpMatcher 
 
 /** Foods and kitchen terms that contain one of the library's patterns. */
 const FOOD_TERMS = [
+  'ajo negro',
   'arroz negro',
   'assort',
   'bastard halibut',
+  'broccoli rape',
   'chile negro',
+  'chinkapin',
   'chinkiang',
   'cock-a-leekie',
   'cock a leekie',
@@ -24,17 +27,24 @@ const FOOD_TERMS = [
   'fu yung',
   'fuki',
   'fukujin',
+  'fukuoka',
   'mole negro',
+  'pan negro',
   'pissaladi',
+  'pissenlit',
   'rapeseed',
   'rape seed',
   'retard the dough',
   'schinken',
   'shiitake',
+  'shitaki',
   'shito',
+  'shittake',
   'spotted dick',
   'turdal',
 ];
+/** Personal names that contain a pattern. A refused display name is replaced without notice. */
+const NAME_TERMS = ['analia', 'analise', 'dickinson', 'dickson', 'dikshit', 'fagan', 'shital'];
 /** A cooking verb far more often than an insult. */
 const ALLOWED_WORD = 'prick';
 
@@ -48,7 +58,7 @@ const { blacklistedTerms, whitelistedTerms = [] } = new DataSet<{ originalWord: 
   .build();
 const matcher = new RegExpMatcher({
   blacklistedTerms,
-  whitelistedTerms: [...whitelistedTerms, ...FOOD_TERMS],
+  whitelistedTerms: [...whitelistedTerms, ...FOOD_TERMS, ...NAME_TERMS],
   ...englishRecommendedTransformers,
 });
 
