@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useMemo, useState } from 'react';
+import { type ReactElement, type Ref, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column } from '../base/Stack';
@@ -13,7 +13,7 @@ export interface PagedQuery<Item> {
   isFetching: boolean;
   isError: boolean;
   hasNextPage: boolean;
-  refetch: () => PromiseLike<unknown>;
+  refetch: (options?: { refetchCachedPages?: boolean }) => PromiseLike<unknown>;
   fetchNextPage: () => unknown;
 }
 
@@ -33,7 +33,7 @@ export function PagedList<Item extends { id: string }>({
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
-  const { currentData, isFetching, hasNextPage, refetch, fetchNextPage } = query;
+  const { currentData, isFetching, isError, hasNextPage, refetch, fetchNextPage } = query;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = useMemo(() => {
     // An item whose sort value changed between two requests can be on both pages.
@@ -41,9 +41,16 @@ export function PagedList<Item extends { id: string }>({
     return [...new Map(pageItems.map((item) => [item.id, item])).values()];
   }, [currentData]);
 
+  // The server omits blocked authors, so a page can be empty although more pages follow.
+  const needsNextPage = hasNextPage && currentData?.pages.at(-1)?.items.length === 0;
+  useEffect(() => {
+    if (needsNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [needsNextPage, isFetching, isError, fetchNextPage]);
+
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
-    await refetch();
+    // The list is at its top, and the default would request every loaded page in sequence.
+    await refetch({ refetchCachedPages: false });
     setIsRefreshing(false);
   }
 
@@ -57,10 +64,14 @@ export function PagedList<Item extends { id: string }>({
       onEndReachedThreshold={1}
       onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
       ListEmptyComponent={
-        currentData ? emptyState : <QueryPlaceholder query={query} skeleton={skeleton} />
+        currentData && !hasNextPage ? (
+          emptyState
+        ) : (
+          <QueryPlaceholder query={query} skeleton={skeleton} />
+        )
       }
       ListFooterComponent={
-        hasNextPage && currentData ? (
+        hasNextPage && items.length > 0 ? (
           <Column align="center">
             <Button
               variant="plain"

@@ -60,7 +60,7 @@ export function FeedFilters({ selection, onChange }: FeedFiltersProps): ReactEle
         role="checkbox"
         icon={Leaf}
         label={t('feed.fitsDiet')}
-        isSelected={hasRestrictions && selection.fitsDiet}
+        isSelected={selection.fitsDiet}
         onPress={toggleDietFilter}
       />
       <Chip

@@ -38,16 +38,19 @@ interface Feed {
 
 export function useFeed(): Feed {
   const { restrictions } = useProfile();
-  const [selection, setSelection, isSelectionLoaded] = useDeviceState(selectionState);
+  const [storedSelection, setSelection, isSelectionLoaded] = useDeviceState(selectionState);
   const [savedPage, setSavedPage] = useDeviceState(savedPageState);
-  const { sort, cuisine, fitsDiet } = selection;
+  const { sort, cuisine } = storedSelection;
+  // The member can remove every restriction after selecting the diet filter.
+  const fitsDiet = restrictions.length > 0 && storedSelection.fitsDiet;
+  const selection = { sort, cuisine, fitsDiet };
   const filter: FeedFilter = { sort, cuisine, restrictions: fitsDiet ? restrictions : [] };
   const filterKey = JSON.stringify(filter);
   const query = useListFeedInfiniteQuery(filter, {
     skip: !isSelectionLoaded,
     refetchOnMountOrArgChange: FEED_MAX_AGE_SECONDS,
   });
-  const { currentData, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const { currentData } = query;
   const firstItems = currentData?.pages[0]?.items;
 
   useEffect(() => {
@@ -57,12 +60,6 @@ export function useFeed(): Feed {
     );
     setSavedPage({ filterKey, items });
   }, [filterKey, firstItems, setSavedPage]);
-
-  // A page that held only blocked authors is empty, and the list would never reach its end.
-  const needsNextPage = hasNextPage && currentData?.pages.at(-1)?.items.length === 0;
-  useEffect(() => {
-    if (needsNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [needsNextPage, isFetching, isError, fetchNextPage]);
 
   const savedData = useMemo(
     () =>
