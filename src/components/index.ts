@@ -34,6 +34,7 @@ export { QueryPlaceholder } from './feedback/QueryPlaceholder';
 export { Skeleton, SkeletonList } from './feedback/Skeleton';
 export { useFailureAction } from './feedback/useFailureAction';
 export { useFailureToast } from './feedback/useFailureToast';
+export { useContactSupport } from './feedback/useContactSupport';
 export { Composer } from './fields/Composer';
 export { DateField } from './fields/DateField';
 export { DateDialog } from './fields/DateDialog';

@@ -13,6 +13,7 @@ import { Sheet } from '../overlays/Sheet';
 import { useToast } from '../overlays/ToastProvider';
 import { ReportForm } from './ReportForm';
 import { useBlockActions } from './useBlockActions';
+import { useIsSuspended } from './useIsSuspended';
 import { useVerifiedEmailCheck } from './useVerifiedEmailCheck';
 
 interface SafetyMenuProps {
@@ -49,6 +50,7 @@ export function SafetyMenu({
   const { t } = useTranslation('safety');
   const accountId = useAccountId();
   const showToast = useToast();
+  const isSuspended = useIsSuspended();
   const checkVerifiedEmail = useVerifiedEmailCheck();
   const { blockPerson, unblockPerson } = useBlockActions();
   const { data: blockedPeople } = useListBlockedPeopleQuery(undefined, { skip: !menuProps.isOpen });
@@ -87,6 +89,7 @@ export function SafetyMenu({
 
   function listSafetyActions(): MenuAction[] {
     if (!person || person.id === accountId) return [];
+    if (isSuspended) return [createBlockAction(person)];
     const targets: ReportTarget[] = [...(post ? [post] : []), { type: 'person', id: person.id }];
     return [
       ...targets.map((target) => createReportAction({ target, personName: person.name })),

@@ -33,5 +33,9 @@ export const safety = {
     undoAction: 'Unblock {{name}}',
     undone: '{{name}} is unblocked',
   },
+  suspension: {
+    title: 'Your account is suspended',
+    message: 'You can read, but not post, like or message. Your diary works as before.',
+  },
   blockedWord: 'We can’t post “{{word}}”. Please word it another way.',
 } as const;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Composer, FailureBanner } from '@/components';
+import { SuspensionBanner, useIsSuspended } from '@/components/safety';
 
 import { useCommentDraft } from '../hooks/useCommentDraft';
 
@@ -14,6 +15,7 @@ interface CommentComposerProps {
 export function CommentComposer({ recipeId, onSent }: CommentComposerProps): ReactElement {
   const { t } = useTranslation('community');
   const draft = useCommentDraft(recipeId, onSent);
+  if (useIsSuspended()) return <SuspensionBanner />;
   return (
     <>
       <FailureBanner error={draft.error} />

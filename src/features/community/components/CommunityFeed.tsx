@@ -3,9 +3,10 @@ import type { PublishedRecipe } from '@sorrel/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Banner, Button, EmptyState, PagedList } from '@/components';
+import { Banner, Button, Column, EmptyState, PagedList } from '@/components';
+import { SuspensionBanner, useIsSuspended } from '@/components/safety';
 import { useIsOnline } from '@/services/network/useIsOnline';
 import { spacing } from '@/theme';
 
@@ -48,6 +49,7 @@ export function CommunityFeed(): ReactElement {
   const { query, selection, setSelection } = useFeed();
   const openRecipe = useOpenRecipe();
   const isOnline = useIsOnline();
+  const isSuspended = useIsSuspended();
   const [menuRecipe, setMenuRecipe] = useState<PublishedRecipe>();
   const { sort, cuisine, fitsDiet } = selection;
   const isFiltered = cuisine !== undefined || fitsDiet;
@@ -69,10 +71,11 @@ export function CommunityFeed(): ReactElement {
           <EmptyFeed onClearFilters={isFiltered ? () => setSelection({ sort }) : undefined} />
         }
         ListHeaderComponent={
-          isStale ? (
-            <View style={styles.banner}>
-              <Banner message={t('feed.refreshFailed')} action={retryAction} />
-            </View>
+          isStale || isSuspended ? (
+            <Column style={styles.banners}>
+              <SuspensionBanner />
+              {isStale && <Banner message={t('feed.refreshFailed')} action={retryAction} />}
+            </Column>
           ) : null
         }
       />
@@ -81,4 +84,4 @@ export function CommunityFeed(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginBottom: spacing.md } });
+const styles = StyleSheet.create({ banners: { marginBottom: spacing.md } });

@@ -24,6 +24,7 @@ import {
   Screen,
   Text,
 } from '@/components';
+import { SuspensionBanner, useIsSuspended } from '@/components/safety';
 import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/store';
 import { useRecipePhotoUri } from '@/store/plans';
@@ -72,6 +73,7 @@ function ShareRecipe({ recipe }: { recipe: OwnRecipe }): ReactElement {
   });
   const navigation = useNavigation();
   const { photoHost } = useServices();
+  const isSuspended = useIsSuspended();
   const localPhotoUri = useRecipePhotoUri(recipe);
   const { publishRecipe, blockedWord, error } = usePublishRecipe();
   const summary = summaries?.find(({ sourceRecipeId }) => sourceRecipeId === recipe.id);
@@ -97,12 +99,13 @@ function ShareRecipe({ recipe }: { recipe: OwnRecipe }): ReactElement {
           <FailureBanner error={error} />
           <Button
             label={t(summary ? 'publish.updateAction' : 'publish.action')}
-            isDisabled={!isPublishable || summary?.moderationStatus === 'removed'}
+            isDisabled={!isPublishable || isSuspended || summary?.moderationStatus === 'removed'}
             onPress={() => publishRecipe(recipe, summary !== undefined)}
           />
         </>
       }
     >
+      <SuspensionBanner />
       {summary && <ModerationBanner status={summary.moderationStatus} />}
       <Card isFlush>
         <RecipeArtwork recipe={recipe} photoUri={photoUri} />

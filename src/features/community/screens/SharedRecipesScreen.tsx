@@ -14,6 +14,7 @@ import {
   QueryPlaceholder,
   Screen,
 } from '@/components';
+import { SuspensionBanner } from '@/components/safety';
 import { formatKcal } from '@/locales/format';
 import { useServices } from '@/services/ServicesContext';
 import { type MemberRecord, useRecords } from '@/store';
@@ -130,6 +131,7 @@ export function SharedRecipesScreen(): ReactElement {
         />
       }
     >
+      <SuspensionBanner />
       {query.data ? <OwnRecipes summaries={query.data} /> : <QueryPlaceholder query={query} />}
     </Screen>
   );

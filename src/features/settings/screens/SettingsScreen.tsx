@@ -2,6 +2,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, Screen } from '@/components';
+import { SuspensionBanner } from '@/components/safety';
 
 import { AboutGroup } from '../components/AboutGroup';
 import { AccountGroup } from '../components/AccountGroup';
@@ -38,6 +39,7 @@ export function SettingsScreen({ rows, unsentItemCount }: SettingsScreenProps): 
   const { t } = useTranslation('settings');
   return (
     <Screen title={t('title')}>
+      <SuspensionBanner />
       <RowGroup rows={[IdentityRow, ...rows.identity]} />
       <PlanGroup />
       <RowGroup title={t('groups.preferences')} rows={[...rows.preferences, UnitsRow, ThemeRow]} />
