@@ -10,6 +10,7 @@ import { createDevServices } from './createDevServices';
 import { getEmulatorEnvironment } from './emulatorEnvironment';
 import { getBundleServerAddress } from './getBundleServerAddress';
 import { getPorts } from './ports';
+import { adaptBrowserElements } from './preview/adaptBrowserElements';
 import { browserComponents } from './preview/browserComponents';
 import { emulateFontScale } from './preview/emulateFontScale';
 
@@ -17,7 +18,10 @@ import { emulateFontScale } from './preview/emulateFontScale';
 const { host, port } = getBundleServerAddress();
 const services = createDevServices(getEmulatorEnvironment(host, port - getPorts(0).metro));
 const platformComponents = Platform.OS === 'web' ? browserComponents : undefined;
-if (Platform.OS === 'web') emulateFontScale();
+if (Platform.OS === 'web') {
+  adaptBrowserElements();
+  emulateFontScale();
+}
 
 // Lets the debugger console and the browser tests control the stand-ins.
 Object.assign(globalThis, { devServices: services });
