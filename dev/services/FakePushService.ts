@@ -15,6 +15,7 @@ export class FakePushService implements PushService {
   private readonly foregroundFilters = new Set<(data: unknown) => boolean>();
   /** The data of a tap that is waiting for a subscriber, as when it launched the app. */
   launchTapData: unknown;
+  private readonly deliveryListeners = new Set<(data: unknown) => void>();
   private readonly tapListeners = new Set<(data: unknown) => void>();
 
   async getPermission(): Promise<NotificationPermission> {
@@ -53,6 +54,16 @@ export class FakePushService implements PushService {
 
   isHiddenInForeground(data: unknown): boolean {
     return [...this.foregroundFilters].some((isHidden) => isHidden(data));
+  }
+
+  subscribeToDeliveries(listener: (data: unknown) => void): () => void {
+    this.deliveryListeners.add(listener);
+    return () => this.deliveryListeners.delete(listener);
+  }
+
+  emitDelivery(data: unknown): void {
+    if (this.isHiddenInForeground(data)) return;
+    this.deliveryListeners.forEach((listener) => listener(data));
   }
 
   subscribeToTaps(listener: (data: unknown) => void): () => void {

@@ -6,6 +6,7 @@ import { usePhotoQueue } from '@/features/add-food/photo/pending/usePhotoQueue';
 import { usePhotoFileCleanup } from '@/features/add-food/photo/usePhotoFileCleanup';
 import { useEntitlementSync } from '@/features/coaching/hooks/useEntitlements';
 import { useOutboxDelivery } from '@/features/coaching/hooks/useOutboxDelivery';
+import { usePushRefresh } from '@/features/notices/hooks/usePushRefresh';
 import { usePushRegistration } from '@/features/notices/hooks/usePushRegistration';
 import { BadgeCelebration } from '@/features/progress/components/BadgeCelebration';
 import { RecipesTab } from '@/features/recipes/components/RecipesTab';
@@ -24,6 +25,7 @@ function MemberTasks(): null {
   useClassReminders();
   usePhotoFileCleanup();
   usePhotoQueue();
+  usePushRefresh();
   usePushRegistration();
   useReminderScheduling();
   useStepPull();

@@ -17,7 +17,9 @@ export const {
   useGetClientMealPlanQuery,
   useAssignMealPlanMutation,
 } = serverApi
-  .enhanceEndpoints({ addTagTypes: [...PROFILE_TAGS, 'Client', 'ClientMealPlan', 'Threads'] })
+  .enhanceEndpoints({
+    addTagTypes: [...PROFILE_TAGS, 'Client', 'Clients', 'ClientMealPlan', 'Threads'],
+  })
   .injectEndpoints({
     endpoints: (build) => ({
       getCoachAccount: build.query({
@@ -44,7 +46,10 @@ export const {
         ...callProcedure((api) => api.coachAccount.setPlanActive.mutate),
         invalidatesTags: PROFILE_TAGS,
       }),
-      listClients: build.query(callProcedure((api) => api.clients.list.query)),
+      listClients: build.query({
+        ...callProcedure((api) => api.clients.list.query),
+        providesTags: ['Clients'],
+      }),
       // A client's data is dropped with its screen, because the member can revoke access.
       getClient: build.query({
         ...callProcedure((api) => api.clients.get.query),

@@ -1,10 +1,13 @@
 import { callPagedProcedure, callProcedure, serverApi } from '@/store';
 
 const noticesApi = serverApi
-  .enhanceEndpoints({ addTagTypes: ['UnreadNoticeCount'] })
+  .enhanceEndpoints({ addTagTypes: ['Notices', 'UnreadNoticeCount'] })
   .injectEndpoints({
     endpoints: (build) => ({
-      listNotices: build.infiniteQuery(callPagedProcedure((api) => api.notices.list.query)),
+      listNotices: build.infiniteQuery({
+        ...callPagedProcedure((api) => api.notices.list.query),
+        providesTags: ['Notices'],
+      }),
       countUnreadNotices: build.query({
         ...callProcedure((api) => api.notices.countUnread.query),
         providesTags: ['UnreadNoticeCount'],

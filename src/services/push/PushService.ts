@@ -35,6 +35,8 @@ export interface PushService {
    * function that removes this filter.
    */
   hideInForeground(isHidden: (data: unknown) => boolean): () => void;
+  /** Reports the data of each notification shown while the app is open. Returns the unsubscribe function. */
+  subscribeToDeliveries(listener: (data: unknown) => void): () => void;
   /**
    * Reports the data of each tapped notification, local or remote, including the one that
    * launched the app. Returns the unsubscribe function.

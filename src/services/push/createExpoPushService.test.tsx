@@ -31,3 +31,15 @@ it('cancels only the notifications with the prefix', async () => {
   await push.cancel('reminder:');
   expect(native.cancelScheduledNotificationAsync.mock.calls).toEqual([['reminder:water:0']]);
 });
+
+it('reports a notification in the open app unless it is hidden', async () => {
+  const service = createExpoPushService();
+  const listener = jest.fn();
+  service.subscribeToDeliveries(listener);
+  service.hideInForeground((data) => data === 'hidden');
+  const handler = native.setNotificationHandler.mock.lastCall?.[0];
+  for (const data of ['hidden', 'shown']) {
+    await handler?.handleNotification({ request: { content: { data } } } as never);
+  }
+  expect(listener.mock.calls).toEqual([['shown']]);
+});

@@ -39,9 +39,12 @@ function toTriggerInput(trigger: NotificationTrigger): Notifications.Notificatio
 
 export function createExpoPushService(): PushService {
   const foregroundFilters = new Set<(data: unknown) => boolean>();
+  const deliveryListeners = new Set<(data: unknown) => void>();
   Notifications.setNotificationHandler({
     async handleNotification({ request }) {
-      const isShown = ![...foregroundFilters].some((isHidden) => isHidden(request.content.data));
+      const { data } = request.content;
+      const isShown = ![...foregroundFilters].some((isHidden) => isHidden(data));
+      if (isShown) deliveryListeners.forEach((listener) => listener(data));
       return {
         shouldShowBanner: isShown,
         shouldShowList: isShown,
@@ -89,6 +92,11 @@ export function createExpoPushService(): PushService {
     hideInForeground(isHidden) {
       foregroundFilters.add(isHidden);
       return () => foregroundFilters.delete(isHidden);
+    },
+
+    subscribeToDeliveries(listener) {
+      deliveryListeners.add(listener);
+      return () => deliveryListeners.delete(listener);
     },
 
     subscribeToTaps(listener) {
