@@ -1,3 +1,4 @@
+import { refreshClassReminders } from '@/features/classes/classReminders';
 import { cancelReminders, scheduleReminders } from '@/features/reminders/scheduleReminders';
 import { pullSteps } from '@/features/steps/pullSteps';
 import type { AppServices } from '@/services/AppServices';
@@ -25,9 +26,9 @@ export async function refreshInBackground(services: AppServices): Promise<void> 
     await account.scheduler.sync();
     // The sync can end the session, and no mounted component would cancel the reminders then.
     const isSignedIn = (await readSession(services.auth))?.uid === session.uid;
-    await (isSignedIn
-      ? scheduleReminders(account, services, { isBackground: true })
-      : cancelReminders(services));
+    if (!isSignedIn) return await cancelReminders(services);
+    await scheduleReminders(account, services, { isBackground: true });
+    await refreshClassReminders(services);
   } finally {
     await lease.release();
   }

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { FakePushService } from '../../dev/services/FakePushService';
@@ -45,8 +45,8 @@ test('a member who attends a class to its end can log it as a workout', async ()
   expect(await screen.findByText('Workout logged')).toBeOnTheScreen();
 });
 
-test('a saved spot schedules a reminder for when the doors open', async () => {
-  const { user, startsAt } = await createMemberWithClass('Morning flow', 120);
+test('a saved spot has a reminder for when the doors open, until the class is cancelled', async () => {
+  const { coach, user, classId, startsAt } = await createMemberWithClass('Morning flow', 120);
   const push = new FakePushService();
   push.permission = 'granted';
   await renderApp({ user, services: { push } });
@@ -59,4 +59,26 @@ test('a saved spot schedules a reminder for when the doors open', async () => {
       },
     ]),
   );
+
+  await coach.api.classHosting.cancel({ classId });
+  act(() => push.emitDelivery({ screen: 'ClassDetail', params: { classId } }));
+
+  await waitFor(() => expect(push.pendingNotifications).toEqual([]));
+  expect(await screen.findByText('1 new notification')).toBeOnTheScreen();
+});
+
+test('the page of a class shows that it ended while the member was in the room', async () => {
+  const { coach, user, classId } = await createMemberWithClass('Noon flow', 5);
+  await coach.api.classHosting.start({ classId });
+  const push = new FakePushService();
+  push.launchTapData = { screen: 'ClassDetail', params: { classId } };
+  await renderApp({ user, services: { push } });
+  await screen.findByText('Your coach for this class');
+  await userEvent.press(screen.getByRole('button', { name: 'Join: Noon flow' }));
+  await screen.findByText('From your coach');
+
+  await coach.api.classHosting.end({ classId });
+  await userEvent.press(await screen.findByRole('button', { name: 'Leave the room' }));
+
+  expect(await screen.findByText('This class has ended.')).toBeOnTheScreen();
 });

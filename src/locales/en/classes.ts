@@ -1,5 +1,6 @@
 export const classes = {
   liveNow: 'Live now',
+  closedStatuses: { cancelled: 'Cancelled', ended: 'Ended' },
   laterToday: 'Later today',
   hostLine: '{{activity}} with {{coachName}}',
   otherActivity: 'Class',
@@ -52,6 +53,7 @@ export const classes = {
     connecting: 'Connecting…',
     reconnecting: 'Reconnecting…',
     reconnectingMessage: 'We’ll pick the class up as soon as we can.',
+    hostReconnectingMessage: 'We can’t reach your stream. Check that it’s running.',
     cues: 'From your coach',
     hostCues: 'Your cues',
     noCues: 'Cues from your coach appear here. Nobody can see or hear you.',
@@ -64,7 +66,7 @@ export const classes = {
     logWorkoutShort: 'Log workout',
     leftMessage: 'You joined for {{minutes}} min',
     workoutLogged: 'Workout logged',
-    backToClasses: 'Back to classes',
+    leave: 'Leave the room',
   },
   hosting: {
     section: 'Your classes',
@@ -75,6 +77,7 @@ export const classes = {
     end: 'End class',
     endTitle: 'End the class for everyone?',
     endMessage: 'It can’t be started again.',
+    keepGoing: 'Keep going',
     cueLabel: 'Send a cue',
     sendCue: 'Send',
     cancel: 'Cancel class',

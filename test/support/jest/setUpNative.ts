@@ -32,14 +32,10 @@ jest.mock(
   'expo-camera',
   () => jest.requireActual<{ expoCameraMock: object }>('./fakeCamera').expoCameraMock,
 );
-jest.mock('expo-video', () => {
-  const player = {
-    status: 'readyToPlay',
-    play: () => undefined,
-    addListener: () => ({ remove: () => undefined }),
-  };
-  return { useVideoPlayer: () => player, VideoView: 'VideoView' };
-});
+jest.mock(
+  'expo-video',
+  () => jest.requireActual<{ expoVideoMock: object }>('./fakeVideoPlayer').expoVideoMock,
+);
 jest.mock('react-native-health-connect', () => ({
   initialize: jest.fn(),
   getGrantedPermissions: jest.fn(),

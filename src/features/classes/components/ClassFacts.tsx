@@ -21,18 +21,13 @@ export function ClassFacts({ liveClass }: { liveClass: LiveClass }): ReactElemen
   const navigation = useNavigation();
   const currentDate = useCurrentDate();
   const { startsAt, coachId, coachName, rsvpCount, isFree } = liveClass;
+  const isOpen = isClassOpen(liveClass.status);
   const freeSpotCount = countFreeSpots(liveClass);
   const attendance: string[] = [t('rsvpCount', { count: rsvpCount })];
   if (freeSpotCount !== undefined) attendance.push(t('spotsLeft', { count: freeSpotCount }));
 
   return (
-    <ListGroup
-      footnote={
-        isClassOpen(liveClass.status)
-          ? t('detail.joinNote', { minutes: JOIN_LEAD_MINUTES })
-          : undefined
-      }
-    >
+    <ListGroup footnote={isOpen ? t('detail.joinNote', { minutes: JOIN_LEAD_MINUTES }) : undefined}>
       <ListRow
         icon={Calendar}
         title={formatRelativeDate(toLocalDate(startsAt), currentDate, 'full')}
@@ -41,12 +36,14 @@ export function ClassFacts({ liveClass }: { liveClass: LiveClass }): ReactElemen
           end: formatTime(getClassEndsAt(liveClass)),
         })}
       />
-      <ListRow
-        icon={Users}
-        tone="water"
-        title={attendance.join(' · ')}
-        subtitle={t(isFree ? 'detail.freeAccess' : 'detail.planAccess')}
-      />
+      {isOpen && (
+        <ListRow
+          icon={Users}
+          tone="water"
+          title={attendance.join(' · ')}
+          subtitle={t(isFree ? 'detail.freeAccess' : 'detail.planAccess')}
+        />
+      )}
       <ListRow
         leading={<Avatar name={coachName} size={40} />}
         title={coachName}

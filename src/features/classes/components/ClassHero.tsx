@@ -47,10 +47,10 @@ export function ClassHero({
         <Icon icon={icon} size={150} color="onPrimary" strokeWidth={1.1} />
       </View>
       <Row>
-        {status === 'live' ? (
-          <Badge tone="accent" icon={Radio} label={t('liveNow')} />
-        ) : (
-          <Badge label={t(isFree ? 'free' : 'withPlan')} />
+        {status === 'live' && <Badge tone="accent" icon={Radio} label={t('liveNow')} />}
+        {status === 'scheduled' && <Badge label={t(isFree ? 'free' : 'withPlan')} />}
+        {(status === 'cancelled' || status === 'ended') && (
+          <Badge tone="neutral" label={t(`closedStatuses.${status}`)} />
         )}
       </Row>
       <Column gap="xs">

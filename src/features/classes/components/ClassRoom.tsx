@@ -56,7 +56,7 @@ export function ClassRoom({ liveClass, cues, streamUrl, isStale }: ClassRoomProp
       >
         <EmptyState
           {...content}
-          action={{ label: t('room.backToClasses'), onPress: () => navigation.goBack() }}
+          action={{ label: t('room.leave'), onPress: () => navigation.goBack() }}
         />
       </Screen>
     );
@@ -74,7 +74,11 @@ export function ClassRoom({ liveClass, cues, streamUrl, isStale }: ClassRoomProp
       headerActions={isHost && status === 'live' && <EndClassButton classId={id} />}
       footer={isHost && <HostFooter liveClass={liveClass} />}
     >
-      {streamUrl ? <LiveStage streamUrl={streamUrl} /> : <WaitingStage {...waitingText} />}
+      {streamUrl ? (
+        <LiveStage streamUrl={streamUrl} isHost={isHost} />
+      ) : (
+        <WaitingStage {...waitingText} />
+      )}
       <Row wrap>
         {status === 'live' && <Badge tone="accent" icon={Radio} label={t('liveNow')} />}
         <Badge tone="neutral" icon={Users} label={t('attendeeCount', { count: attendeeCount })} />

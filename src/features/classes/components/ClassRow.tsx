@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Column, ListRow, Text } from '@/components';
 import { formatDate, formatTime } from '@/locales/format';
-import { useAccountId } from '@/store';
+import { useAccountId, useCurrentDate } from '@/store';
 import { spacing } from '@/theme';
 
 import { formatClassSummary, getCountdownMinutes } from '../classText';
@@ -56,11 +56,12 @@ function ClassRowButton({ liveClass, now }: ClassRowProps): ReactElement | null 
 export function ClassRow({ liveClass, now, showsDate }: ClassRowProps): ReactElement {
   const navigation = useNavigation();
   const isHost = useAccountId() === liveClass.coachId;
+  const { t } = useTranslation();
+  const date = toLocalDate(liveClass.startsAt);
+  const dateLabel = date === useCurrentDate() ? t('days.today') : formatDate(date, 'short');
   const time = formatTime(liveClass.startsAt);
   // A 12-hour time has its day period after a space.
-  const timeLines = showsDate
-    ? [formatDate(toLocalDate(liveClass.startsAt), 'short'), time]
-    : time.split(/\s/);
+  const timeLines = showsDate ? [dateLabel, time] : time.split(/\s/);
   return (
     <ListRow
       leading={

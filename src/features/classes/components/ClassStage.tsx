@@ -48,11 +48,21 @@ export function WaitingStage(props: { title: string; message: string }): ReactEl
   );
 }
 
-export function LiveStage({ streamUrl }: { streamUrl: string }): ReactElement {
+export function LiveStage({
+  streamUrl,
+  isHost,
+}: {
+  streamUrl: string;
+  isHost: boolean;
+}): ReactElement {
   const { t } = useTranslation('classes');
   const styles = useStyles();
   const { colors } = useTheme();
-  const { player, connection } = useLivePlayer(streamUrl);
+  // The host's microphone would pick up their own delayed voice.
+  const { player, connection } = useLivePlayer(streamUrl, { isMuted: isHost });
+  const reconnectingMessage = t(
+    isHost ? 'room.hostReconnectingMessage' : 'room.reconnectingMessage',
+  );
   return (
     <View style={styles.stage}>
       {/* Android does not clip the default SurfaceView to rounded corners. */}
@@ -63,10 +73,17 @@ export function LiveStage({ streamUrl }: { streamUrl: string }): ReactElement {
         playsInline
         style={styles.video}
       />
-      {connection !== 'playing' && (
+      {connection === 'buffering' && (
+        <ActivityIndicator
+          aria-label={t('room.connecting')}
+          color={colors.onMedia}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {(connection === 'connecting' || connection === 'reconnecting') && (
         <StageMessage
           title={t(`room.${connection}`)}
-          message={connection === 'reconnecting' ? t('room.reconnectingMessage') : undefined}
+          message={connection === 'reconnecting' ? reconnectingMessage : undefined}
           symbol={<ActivityIndicator color={colors.onMedia} />}
         />
       )}

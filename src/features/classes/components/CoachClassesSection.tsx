@@ -11,6 +11,6 @@ export function CoachClassesSection({ coachId }: { coachId: string }): ReactElem
   const { t } = useTranslation('classes');
   const classes = useListClassesInfiniteQuery({ coachId }).currentData?.pages[0]?.items ?? [];
   return classes.length > 0 ? (
-    <ClassList title={t('upcoming')} classes={classes.slice(0, MAX_CLASS_COUNT)} />
+    <ClassList title={t('upcoming')} classes={classes} maxCount={MAX_CLASS_COUNT} />
   ) : null;
 }

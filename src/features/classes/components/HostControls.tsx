@@ -8,20 +8,24 @@ import { Button, Row, TextField, useConfirm, useFailureToast } from '@/component
 
 import { useEndClassMutation, useSendClassCueMutation, useStartClassMutation } from '../classesApi';
 
-const createCueDraft = (): { cueId: string; text: string } => ({ cueId: createUuid(), text: '' });
+/** Each edit gets a new id, and a retry keeps it, so that one text is delivered once. */
+const createCueDraft = (text = ''): { cueId: string; text: string } => ({
+  cueId: createUuid(),
+  text,
+});
 
 export function HostFooter({ liveClass }: { liveClass: LiveClass }): ReactElement {
   const { t } = useTranslation('classes');
   const reportFailure = useFailureToast();
   const [startClass] = useStartClassMutation();
   const [sendClassCue] = useSendClassCueMutation();
-  const [draft, setDraft] = useState(createCueDraft);
+  const [draft, setDraft] = useState(() => createCueDraft());
   const classId = liveClass.id;
   const canSend = cueTextSchema.safeParse(draft.text).success;
 
   async function sendCue(): Promise<void> {
-    if (canSend && (await reportFailure(sendClassCue({ classId, ...draft }))))
-      setDraft(createCueDraft());
+    if (!canSend || !(await reportFailure(sendClassCue({ classId, ...draft })))) return;
+    setDraft((current) => (current === draft ? createCueDraft() : current));
   }
 
   if (liveClass.status !== 'live') {
@@ -43,7 +47,7 @@ export function HostFooter({ liveClass }: { liveClass: LiveClass }): ReactElemen
         enterKeyHint="send"
         submitBehavior="submit"
         value={draft.text}
-        onChangeText={(text) => setDraft({ ...draft, text })}
+        onChangeText={(text) => setDraft(createCueDraft(text))}
         onSubmitEditing={() => void sendCue()}
         style={{ flex: 1 }}
       />
@@ -63,6 +67,7 @@ export function EndClassButton({ classId }: { classId: string }): ReactElement {
       title: t('hosting.endTitle'),
       message: t('hosting.endMessage'),
       confirmLabel: t('hosting.end'),
+      cancelLabel: t('hosting.keepGoing'),
       isDestructive: true,
     });
     if (isConfirmed) await reportFailure(endClass({ classId }));

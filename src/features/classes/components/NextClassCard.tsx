@@ -12,6 +12,6 @@ export function NextClassCard(): ReactElement | null {
   const { data: classes = [], refetch } = useListGoingClassesQuery();
   useRefetchOnScreenFocus(refetch);
   return classes.length > 0 ? (
-    <ClassList title={t('nextClass')} classes={classes.slice(0, 1)} />
+    <ClassList title={t('nextClass')} classes={classes} maxCount={1} />
   ) : null;
 }

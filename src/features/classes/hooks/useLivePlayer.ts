@@ -7,41 +7,39 @@ const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 const LOADING_TIMEOUT_MS = 10_000;
 
-interface LivePlayer {
-  player: VideoPlayer;
-  connection: 'connecting' | 'playing' | 'reconnecting';
-}
+/** `buffering` is a stall that is still shorter than the timeout, so the last frame stays visible. */
+type Connection = 'connecting' | 'playing' | 'buffering' | 'reconnecting';
 
 /** Plays an HLS stream, and loads it again with exponential backoff after an error or a stall. */
-export function useLivePlayer(uri: string): LivePlayer {
+export function useLivePlayer(
+  uri: string,
+  { isMuted }: { isMuted: boolean },
+): { player: VideoPlayer; connection: Connection } {
   const source = { uri, contentType: 'hls' } as const;
-  const player = useVideoPlayer(source);
+  const player = useVideoPlayer(source, (newPlayer) => {
+    newPlayer.muted = isMuted;
+  });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const [retryCount, setRetryCount] = useState(0);
+  const [hasPlayed, setHasPlayed] = useState(false);
 
   async function reloadStream(): Promise<void> {
     // A failure also sets the `error` status, which schedules the next attempt.
-    await player.replaceAsync(source).catch(() => undefined);
+    await player.replaceAsync(source).then(
+      () => player.play(),
+      () => undefined,
+    );
   }
 
   useEventListener(player, 'statusChange', (event) => {
-    if (event.status === 'readyToPlay') setRetryCount(0);
+    if (event.status !== 'readyToPlay') return;
+    setRetryCount(0);
+    setHasPlayed(true);
   });
   // A playlist ends when the coach's encoder stops, although the class goes on.
   useEventListener(player, 'playToEnd', () => void reloadStream());
 
-  // The player pauses in the background and does not resume. A reload rejoins the live position.
-  const rejoinStream = useEffectEvent(() => {
-    if (!player.playing) void reloadStream();
-  });
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') rejoinStream();
-    });
-    return () => subscription.remove();
-  }, []);
-
-  const retry = useEffectEvent(() => {
+  const retryStream = useEffectEvent(() => {
     setRetryCount(retryCount + 1);
     void reloadStream();
   });
@@ -52,15 +50,28 @@ export function useLivePlayer(uri: string): LivePlayer {
     }
     const backoffMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
     const timer = setTimeout(
-      () => retry(),
+      () => retryStream(),
       status === 'error' ? backoffMs : Math.max(backoffMs, LOADING_TIMEOUT_MS),
     );
     return () => clearTimeout(timer);
   }, [player, status, retryCount]);
 
-  if (status === 'readyToPlay') return { player, connection: 'playing' };
-  return {
-    player,
-    connection: status === 'error' || retryCount > 0 ? 'reconnecting' : 'connecting',
-  };
+  // The player pauses in the background, and would resume behind the coach's cues.
+  const resumeStream = useEffectEvent(() => {
+    if (!player.playing) void reloadStream();
+  });
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', (state) => {
+      if (state === 'active') resumeStream();
+    });
+    return () => listener.remove();
+  }, []);
+
+  function getConnection(): Connection {
+    if (status === 'readyToPlay') return 'playing';
+    if (status === 'error' || retryCount > 0) return 'reconnecting';
+    return hasPlayed ? 'buffering' : 'connecting';
+  }
+
+  return { player, connection: getConnection() };
 }

@@ -69,7 +69,7 @@ function ClassDetail({ liveClass }: { liveClass: LiveClass }): ReactElement {
         <Banner tone="primary" icon={Check} message={t('spotSaved')} />
       )}
       {liveClass.description !== '' && <Text>{liveClass.description}</Text>}
-      <ClassFacts liveClass={liveClass} />
+      <ClassFacts liveClass={{ ...liveClass, status }} />
       {isOpen && showsJoin && !isHost && !isFull && spotButton}
     </Screen>
   );

@@ -1,8 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { isClassOpen } from '@sorrel/domain';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
 import {
   EmptyState,
@@ -13,7 +14,7 @@ import {
 } from '@/components';
 import { getApiFailure } from '@/store';
 
-import { useEnterClassRoomQuery } from '../classesApi';
+import { classesApi, useEnterClassRoomQuery } from '../classesApi';
 import { ClassRoom } from '../components/ClassRoom';
 
 const POLL_INTERVAL_MS = 3000;
@@ -21,6 +22,7 @@ const POLL_INTERVAL_MS = 3000;
 export function ClassRoomScreen({ route }: StaticScreenProps<{ classId: string }>): ReactElement {
   const { t } = useTranslation(['classes', 'common']);
   const getFailureAction = useFailureAction();
+  const dispatch = useDispatch();
   const [isPolling, setIsPolling] = useState(true);
   const query = useEnterClassRoomQuery(route.params, {
     pollingInterval: isPolling ? POLL_INTERVAL_MS : 0,
@@ -30,6 +32,12 @@ export function ClassRoomScreen({ route }: StaticScreenProps<{ classId: string }
   const isRefused = error !== undefined && getApiFailure(error).kind === 'final';
   const shouldPoll = !isRefused && (!room || isClassOpen(room.liveClass.status));
   if (shouldPoll !== isPolling) setIsPolling(shouldPoll);
+
+  // The screens below this one still show the status that the class had on entering.
+  const status = room?.liveClass.status;
+  useEffect(() => {
+    if (status) dispatch(classesApi.util.invalidateTags(['Class']));
+  }, [status, dispatch]);
 
   if (room && !isRefused) return <ClassRoom {...room} isStale={error !== undefined} />;
   return (
