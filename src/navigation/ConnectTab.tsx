@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Screen, SegmentedControl } from '@/components';
 import { ClassesPane } from '@/features/classes/components/ClassesPane';
 import { ChatsButton } from '@/features/coaching/components/ChatsButton';
-import { CoachDirectory } from '@/features/coaching/components/CoachDirectory';
+import {
+  CoachDirectory,
+  type DirectoryParams,
+} from '@/features/coaching/components/CoachDirectory';
 import { CommunityFeed, ShareRecipeButton } from '@/features/community/components/CommunityFeed';
 
 type ConnectPaneId = 'coaches' | 'classes' | 'community';
@@ -25,7 +28,7 @@ const PANES: ConnectPane[] = [
 
 export function ConnectTab({
   route,
-}: StaticScreenProps<{ pane?: ConnectPaneId } | undefined>): ReactElement {
+}: StaticScreenProps<({ pane?: ConnectPaneId } & DirectoryParams) | undefined>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const pane = PANES.find(({ id }) => id === route.params?.pane) ?? PANES[0];

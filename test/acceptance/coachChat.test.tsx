@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getProductId, getThreadId } from '@sorrel/domain';
 import { randomUUID } from 'node:crypto';
 
@@ -102,4 +102,28 @@ test('a renewal in the store extends the plan at the next launch', async () => {
   await waitFor(async () =>
     expect((await readChat()).thread.subscription.expiresAt).toBe(expiresAt + PLAN_LENGTH_MS),
   );
+});
+
+test('a push in the open app shows the unread message on Today', async () => {
+  const { coach, device, threadId } = await launchAsSubscriber();
+  await pressButton('Back');
+  await screen.findByText('No messages yet');
+  await coach.api.chat.send({ threadId, messageId: randomUUID(), text: 'How was lunch?' });
+
+  act(() => device.services.push.emitDelivery({ screen: 'Chat', params: { threadId } }));
+
+  expect(await screen.findByLabelText('1 unread')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a chat that was deleted', 'Chat', 'This chat isn’t available'],
+  ['a screen that this version lacks', 'Retired', 'You’re all caught up'],
+])('a notification for %s opens an explanation', async (_, screenName, expectedText) => {
+  const user = await createOnboardedMember(sharedBackend);
+  const device = new TestDevice();
+  const params = { threadId: getThreadId(user.uid, 'deleted') };
+  device.services.push.launchTapData = { screen: screenName, params };
+  await device.launch(user.email);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

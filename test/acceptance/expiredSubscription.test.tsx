@@ -2,6 +2,8 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getProductId } from '@sorrel/domain';
 import { randomUUID } from 'node:crypto';
 
+import { unavailableBilling } from '@/services/billing/unavailableBilling';
+
 import { getSubscriptions } from '../../functions/src/subscriptions/subscriptionDocument';
 import { buyPaidPlan, createTestCoach, PAID_PLAN } from '../support/coaching';
 import { createOnboardedMember } from '../support/onboardedMember';
@@ -81,4 +83,25 @@ test('Restore purchases opens the chat for a purchase that the server has not se
   await pressButton(RENEW_LABEL);
   await pressButton('Restore purchases');
   await waitForEditableInput();
+});
+
+test('without a store, a paid plan leads to the coaches with free plans', async () => {
+  const { billing } = await openExpiredChat();
+  Object.assign(billing, unavailableBilling);
+  await pressButton(RENEW_LABEL);
+  await pressButton('See free plans');
+
+  expect(await screen.findByRole('button', { name: 'Remove filter: Free' })).toBeOnTheScreen();
+});
+
+test('the profile of a past coach offers to renew, and renewing returns to the same chat', async () => {
+  await openExpiredChat();
+  await pressButton('More options');
+  await pressButton('View profile');
+  await screen.findByText('Credentials reviewed');
+  await pressButton(RENEW_LABEL);
+  await pressButton(SUBSCRIBE_LABEL);
+  await waitForEditableInput();
+
+  expect(screen.getAllByLabelText('Message', { includeHiddenElements: true })).toHaveLength(1);
 });

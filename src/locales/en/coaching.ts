@@ -95,6 +95,7 @@ export const coaching = {
     freeTerms: 'It ends by itself after {{weeks}} weeks. There is nothing to pay.',
     subscribe: 'Subscribe for {{price}}',
     startFree: 'Start free plan',
+    findFree: 'See free plans',
     finish: 'Finish setting up',
     restore: 'Restore purchases',
     terms: 'Terms',
@@ -147,6 +148,9 @@ export const coaching = {
     clientEndedTitle: '{{name}}’s plan has ended',
     clientEndedMessage: 'You can write again if they renew.',
     unavailableTitle: '{{name}} isn’t coaching at the moment',
+    stillRenews: 'Your plan still renews until you cancel it.',
+    managePlan: 'Manage plan',
+    refusedTitle: 'This chat isn’t available',
     readOnly: 'This chat is read-only',
   },
   subscriptions: {

@@ -110,6 +110,9 @@ export async function captureEmptyStates(context: ScenarioContext) {
   await pressButton(page, /^Start/);
   await waitForText(page, 'can’t be bought');
   await context.capture(page, 'purchase-unavailable');
+  await pressButton(page, 'See free plans');
+  await page.getByRole('button', { name: 'Remove filter: Free' }).waitFor();
+  await context.capture(page, 'directory-free');
 }
 
 export async function captureSuspendedCoach({ openApp, capture, backend }: ScenarioContext) {

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { type DirectoryFilter, getDirectoryKey } from '@sorrel/domain';
 import UserSearch from 'lucide-react-native/icons/user-search';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList } from '@/components';
@@ -11,10 +11,17 @@ import { useListCoachesInfiniteQuery } from '../api';
 import { CoachCard } from './CoachCard';
 import { DirectoryFilters } from './DirectoryFilters';
 
+export interface DirectoryParams {
+  coachFilter?: DirectoryFilter;
+}
+
 export function CoachDirectory(): ReactElement {
   const { t } = useTranslation('coaching');
   const navigation = useNavigation();
-  const [filter, setFilter] = useState<DirectoryFilter>({});
+  // The filter is a route parameter, so that another screen can open a filtered directory.
+  const filter = useRoute<RouteProp<{ Connect?: DirectoryParams }>>().params?.coachFilter ?? {};
+  const setFilter = (coachFilter: DirectoryFilter): void =>
+    navigation.dispatch(CommonActions.setParams({ coachFilter }));
   // Refetching on focus would reload every page that the member has scrolled through.
   const query = useListCoachesInfiniteQuery(filter, { refetchOnFocus: false });
   const { formatPrice } = useStorePrices();

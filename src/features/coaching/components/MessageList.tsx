@@ -4,7 +4,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { Button, Column, EmptyState, ScreenBody, Text } from '@/components';
+import { Button, Column, EmptyState, ScreenBody, Text, useFailureToast } from '@/components';
 import { SafetyMenu } from '@/components/safety';
 import { formatRelativeDate } from '@/locales/format';
 import { useCurrentDate } from '@/store';
@@ -47,6 +47,7 @@ export function MessageList({
 }): ReactElement | null {
   const { t } = useTranslation('coaching');
   const currentDate = useCurrentDate();
+  const reportFailure = useFailureToast();
   const listRef = useRef<FlatList<ChatRow>>(null);
   const [menuMessageId, setMenuMessageId] = useState<string>();
   const peer = getThreadPeer(thread);
@@ -78,7 +79,7 @@ export function MessageList({
               variant="plain"
               label={t('chat.showEarlier')}
               isLoading={isLoadingEarlier}
-              onPress={loadEarlier}
+              onPress={() => reportFailure(loadEarlier())}
             />
           )
         }

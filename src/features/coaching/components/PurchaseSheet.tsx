@@ -80,7 +80,22 @@ function PurchaseForm({
   async function submitPurchase(): Promise<void> {
     if (!(await startPlan(sharesDiary))) return;
     onClose();
-    navigation.navigate('Chat', { threadId });
+    navigation.navigate('Chat', { threadId }, { pop: true });
+  }
+
+  function findFreeCoach(): void {
+    const params = { pane: 'coaches', coachFilter: { maxPriceUsd: 0 } } as const;
+    navigation.navigate('Tabs', { screen: 'Connect', params }, { pop: true });
+  }
+
+  if (isUnavailable(plan)) {
+    return (
+      <>
+        <PlanSummary plan={plan} price={terms.price} />
+        <Banner message={t('failures:reasons.purchase_unavailable')} />
+        <Button label={t('purchase.findFree')} onPress={findFreeCoach} />
+      </>
+    );
   }
 
   return (
@@ -94,13 +109,8 @@ function PurchaseForm({
           onChange={onSharesDiaryChange}
         />
       </ListGroup>
-      {isUnavailable(plan) && <Banner message={t('failures:reasons.purchase_unavailable')} />}
       <FailureBanner error={failure} />
-      <Button
-        label={isInterrupted ? t('purchase.finish') : startLabel}
-        isDisabled={isUnavailable(plan)}
-        onPress={submitPurchase}
-      />
+      <Button label={isInterrupted ? t('purchase.finish') : startLabel} onPress={submitPurchase} />
       <Text variant="supporting" align="center">
         {isFree ? t('purchase.freeTerms', terms) : t('purchase.renewalTerms', terms)}
       </Text>

@@ -18,8 +18,11 @@ export function ReadOnlyFooter({ thread, onRenew }: ReadOnlyFooterProps): ReactE
   const { t } = useTranslation('coaching');
   const navigation = useNavigation();
   const { formatPrice } = useStorePrices();
-  const { side, member, coach, renewalPlan } = thread;
+  const { side, member, coach, renewalPlan, subscription } = thread;
   const canRenew = side === 'member' && coach.isAvailable;
+  const isStillBilled =
+    side === 'member' && subscription.status === 'active' && subscription.autoRenews;
+  const memberMessage = t(isStillBilled ? 'chat.stillRenews' : 'chat.endedMessage');
 
   function getTitle(): string {
     if (side === 'coach') return t('chat.clientEndedTitle', { name: member.name });
@@ -32,7 +35,7 @@ export function ReadOnlyFooter({ thread, onRenew }: ReadOnlyFooterProps): ReactE
         icon={Clock}
         tone="accent"
         title={getTitle()}
-        subtitle={t(side === 'coach' ? 'chat.clientEndedMessage' : 'chat.endedMessage')}
+        subtitle={side === 'coach' ? t('chat.clientEndedMessage') : memberMessage}
       />
       {canRenew && renewalPlan && (
         <Button
@@ -48,8 +51,11 @@ export function ReadOnlyFooter({ thread, onRenew }: ReadOnlyFooterProps): ReactE
       {canRenew && !renewalPlan && (
         <Button
           label={t('chat.seePlans')}
-          onPress={() => navigation.navigate('CoachProfile', { coachId: coach.id })}
+          onPress={() => navigation.navigate('CoachProfile', { coachId: coach.id }, { pop: true })}
         />
+      )}
+      {isStillBilled && (
+        <Button label={t('chat.managePlan')} onPress={() => navigation.navigate('Subscriptions')} />
       )}
       <TextField
         isLabelHidden

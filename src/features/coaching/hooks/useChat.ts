@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ChatThread } from '@sorrel/domain';
 import { useEffect, useMemo } from 'react';
 
-import { useDeviceState } from '@/store';
+import { getApiFailure, useDeviceState } from '@/store';
 
 import { chatApi } from '../chatApi';
 import { chatOutbox } from '../chatOutbox';
@@ -15,8 +15,10 @@ export interface Chat {
   thread: ChatThread | undefined;
   rows: ChatRow[];
   query: { isError: boolean; isFetching: boolean; error?: unknown; refetch: () => unknown };
+  /** The server denies access, as after the other account is deleted. */
+  isRefused: boolean;
   /** Absent once the first message is loaded. */
-  loadEarlier: (() => unknown) | undefined;
+  loadEarlier: (() => PromiseLike<{ error?: unknown }>) | undefined;
   isLoadingEarlier: boolean;
 }
 
@@ -38,11 +40,13 @@ export function useChat(threadId: string): Chat {
         }),
       },
     );
+  const { kind, code } = getApiFailure(error);
+  const isRefused = kind === 'final' && code !== 'UNAUTHORIZED';
   const polledSequence = data?.polledSequence;
   const { refetch } = chatApi.endpoints.pollChat.useQuerySubscription(
     { threadId, afterSequence: polledSequence },
     {
-      pollingInterval: isFocused && data ? POLL_INTERVAL_MS : 0,
+      pollingInterval: isFocused && data && !isRefused ? POLL_INTERVAL_MS : 0,
       skipPollingIfUnfocused: true,
       refetchOnMountOrArgChange: true,
     },
@@ -72,6 +76,7 @@ export function useChat(threadId: string): Chat {
     thread: data?.thread,
     rows,
     query: { isError, isFetching, error, refetch },
+    isRefused,
     loadEarlier:
       beforeSequence > 1 ? () => loadEarlierMessages({ threadId, beforeSequence }) : undefined,
     isLoadingEarlier: earlierRequest.isLoading,

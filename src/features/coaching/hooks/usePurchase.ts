@@ -1,7 +1,6 @@
 import { type CoachPlan, getProductId, isFreePlan } from '@sorrel/domain';
 import { useState } from 'react';
 
-import { requestPermissionOnce } from '@/services/push/requestPermissionOnce';
 import { useServices } from '@/services/ServicesContext';
 import { type ApiFailure, getApiFailure, useAccountId } from '@/store';
 
@@ -26,7 +25,7 @@ interface Purchase {
 const INTERRUPTION: ApiFailure = { kind: 'retryable', reason: 'purchase_interrupted' };
 
 export function usePurchase(coachId: string, plan: CoachPlan): Purchase {
-  const { billing, push } = useServices();
+  const { billing } = useServices();
   const memberId = useAccountId();
   const mirrorEntitlements = useMirrorEntitlements();
   const [checkPurchase] = useCheckPurchaseMutation();
@@ -35,9 +34,21 @@ export function usePurchase(coachId: string, plan: CoachPlan): Purchase {
   const [setDiarySharing] = useSetDiarySharingMutation();
   const [failure, setFailure] = useState<ApiFailure>();
   const selection = { coachId, planId: plan.id };
-  const isInterrupted = failure === INTERRUPTION;
+  const [unconfirmedEntitlement, setUnconfirmedEntitlement] = useState<string>();
+
+  async function confirmPurchase(
+    signedEntitlement: string,
+    sharesDiary: boolean,
+  ): Promise<PurchaseOutcome> {
+    const { error } = await mirrorEntitlement({ signedEntitlement, sharesDiary });
+    const isRetryable = error !== undefined && getApiFailure(error).kind !== 'final';
+    setUnconfirmedEntitlement(isRetryable ? signedEntitlement : undefined);
+    if (!error) return 'subscribed';
+    return isRetryable ? INTERRUPTION : getApiFailure(error);
+  }
 
   async function buyPaidPlan(sharesDiary: boolean): Promise<PurchaseOutcome> {
+    if (unconfirmedEntitlement) return confirmPurchase(unconfirmedEntitlement, sharesDiary);
     const productId = getProductId(plan);
     // An earlier payment is mirrored first, so that the check refuses to charge for it again.
     await mirrorEntitlements(await billing.entitlement(memberId));
@@ -48,10 +59,7 @@ export function usePurchase(coachId: string, plan: CoachPlan): Purchase {
     if (result.status !== 'purchased')
       return { kind: 'final', reason: `purchase_${result.status}` };
 
-    const { signedEntitlement } = result;
-    const { error } = await mirrorEntitlement({ signedEntitlement, sharesDiary });
-    if (!error) return 'subscribed';
-    return getApiFailure(error).kind === 'final' ? getApiFailure(error) : INTERRUPTION;
+    return confirmPurchase(result.signedEntitlement, sharesDiary);
   }
 
   async function requestPlan(sharesDiary: boolean): Promise<PurchaseOutcome> {
@@ -67,14 +75,10 @@ export function usePurchase(coachId: string, plan: CoachPlan): Purchase {
   }
 
   async function startPlan(sharesDiary: boolean): Promise<boolean> {
-    const outcome = await requestPlan(sharesDiary).catch((error: unknown) =>
-      isInterrupted ? INTERRUPTION : getApiFailure(error),
-    );
+    const outcome = await requestPlan(sharesDiary).catch(getApiFailure);
     setFailure(typeof outcome === 'string' ? undefined : outcome);
-    // The coach's replies arrive by push.
-    if (outcome === 'subscribed') void requestPermissionOnce(push);
     return outcome === 'subscribed';
   }
 
-  return { startPlan, failure, isInterrupted };
+  return { startPlan, failure, isInterrupted: unconfirmedEntitlement !== undefined };
 }

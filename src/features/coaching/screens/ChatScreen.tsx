@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { isThreadOpen } from '@sorrel/domain';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FailureBanner, QueryPlaceholder, Screen } from '@/components';
+import { EmptyState, formatFailure, QueryPlaceholder, Screen } from '@/components';
 import { CoachAvatar } from '@/components/coaching';
-import { getApiFailure } from '@/store';
 
 import { ChatComposer } from '../components/ChatComposer';
 import { ChatMenu } from '../components/ChatMenu';
@@ -16,20 +16,27 @@ import { useChat } from '../hooks/useChat';
 import { useChatNotifications } from '../hooks/useChatNotifications';
 import { getThreadPeer } from '../threadPeer';
 
-export function ChatScreen({ route }: StaticScreenProps<{ threadId: string }>): ReactElement {
+function ChatView({ threadId }: { threadId: string }): ReactElement {
   const { t } = useTranslation('coaching');
-  const chat = useChat(route.params.threadId);
+  const chat = useChat(threadId);
   const [isRenewing, setIsRenewing] = useState(false);
-  const { thread, query } = chat;
-  const { kind, code } = getApiFailure(query.error);
-  const isRefused = kind === 'final' && code !== 'UNAUTHORIZED';
+  const { thread, query, isRefused } = chat;
   const canWrite = thread !== undefined && isThreadOpen(thread);
-  useChatNotifications(route.params.threadId, canWrite);
+  useChatNotifications(threadId, canWrite);
 
   if (!thread || isRefused) {
     return (
       <Screen title={t('chats.title')}>
-        {isRefused ? <FailureBanner error={query.error} /> : <QueryPlaceholder query={query} />}
+        {isRefused ? (
+          <EmptyState
+            icon={MessageCircleOff}
+            tone="neutral"
+            title={t('chat.refusedTitle')}
+            message={formatFailure(query.error)}
+          />
+        ) : (
+          <QueryPlaceholder query={query} />
+        )}
       </Screen>
     );
   }
@@ -59,4 +66,9 @@ export function ChatScreen({ route }: StaticScreenProps<{ threadId: string }>): 
       />
     </Screen>
   );
+}
+
+/** A notification can replace the thread, and the diary choice must not carry over to another coach. */
+export function ChatScreen({ route }: StaticScreenProps<{ threadId: string }>): ReactElement {
+  return <ChatView key={route.params.threadId} threadId={route.params.threadId} />;
 }

@@ -99,28 +99,28 @@ export function CoachProfileScreen({
     );
   }
 
+  const hasCoachingPlan = thread !== undefined && thread.subscription.status !== 'expired';
+  const suggestedPlan =
+    coach.plans.find(({ id }) => id === thread?.subscription.planId) ??
+    findLowestPricedPlan(coach.plans);
+
   function renderMainAction(): ReactElement | undefined {
-    if (thread) {
-      const openChat = (): void =>
-        navigation.navigate('Chat', { threadId: thread.id }, { pop: true });
-      return <Button icon={MessageCircle} label={t('profile.message')} onPress={openChat} />;
+    if (suggestedPlan && !hasCoachingPlan) {
+      const { id, weeks } = suggestedPlan;
+      const price = t('price.forWeeks', { price: formatPrice(suggestedPlan), weeks });
+      const label = t(thread ? 'chat.renew' : 'profile.start', { price });
+      return <Button label={label} onPress={() => setSelectedPlanId(id)} />;
     }
-    const plan = findLowestPricedPlan(coach?.plans ?? []);
-    if (!plan) return undefined;
-    const price = t('price.forWeeks', { price: formatPrice(plan), weeks: plan.weeks });
-    return (
-      <Button label={t('profile.start', { price })} onPress={() => setSelectedPlanId(plan.id)} />
-    );
+    if (!thread) return undefined;
+    const openChat = (): void =>
+      navigation.navigate('Chat', { threadId: thread.id }, { pop: true });
+    return <Button icon={MessageCircle} label={t('profile.message')} onPress={openChat} />;
   }
 
   return (
     <Screen
-      headerActions={
-        <CoachMenu
-          coach={coach}
-          hasCoachingPlan={thread && thread.subscription.status !== 'expired'}
-        />
-      }
+      key={coachId}
+      headerActions={<CoachMenu coach={coach} hasCoachingPlan={hasCoachingPlan} />}
       footer={renderMainAction()}
     >
       <CoachIntroduction coach={coach} />
