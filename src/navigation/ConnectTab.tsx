@@ -1,14 +1,12 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { DirectoryFilter } from '@sorrel/domain';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, SegmentedControl } from '@/components';
 import { ClassesPane } from '@/features/classes/components/ClassesPane';
 import { ChatsButton } from '@/features/coaching/components/ChatsButton';
-import {
-  CoachDirectory,
-  type DirectoryParams,
-} from '@/features/coaching/components/CoachDirectory';
+import { CoachDirectory } from '@/features/coaching/components/CoachDirectory';
 import { CommunityFeed, ShareRecipeButton } from '@/features/community/components/CommunityFeed';
 
 type ConnectPaneId = 'coaches' | 'classes' | 'community';
@@ -28,7 +26,9 @@ const PANES: ConnectPane[] = [
 
 export function ConnectTab({
   route,
-}: StaticScreenProps<({ pane?: ConnectPaneId } & DirectoryParams) | undefined>): ReactElement {
+}: StaticScreenProps<
+  { pane?: ConnectPaneId; coachFilter?: DirectoryFilter } | undefined
+>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const pane = PANES.find(({ id }) => id === route.params?.pane) ?? PANES[0];

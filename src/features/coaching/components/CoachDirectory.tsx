@@ -11,15 +11,13 @@ import { useListCoachesInfiniteQuery } from '../api';
 import { CoachCard } from './CoachCard';
 import { DirectoryFilters } from './DirectoryFilters';
 
-export interface DirectoryParams {
-  coachFilter?: DirectoryFilter;
-}
+type DirectoryRoute = RouteProp<{ Connect?: { coachFilter?: DirectoryFilter } }>;
 
 export function CoachDirectory(): ReactElement {
   const { t } = useTranslation('coaching');
   const navigation = useNavigation();
   // The filter is a route parameter, so that another screen can open a filtered directory.
-  const filter = useRoute<RouteProp<{ Connect?: DirectoryParams }>>().params?.coachFilter ?? {};
+  const filter = useRoute<DirectoryRoute>().params?.coachFilter ?? {};
   const setFilter = (coachFilter: DirectoryFilter): void =>
     navigation.dispatch(CommonActions.setParams({ coachFilter }));
   // Refetching on focus would reload every page that the member has scrolled through.
