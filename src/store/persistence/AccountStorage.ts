@@ -63,6 +63,12 @@ export class AccountStorage {
     return replacement;
   }
 
+  /** Returns whether the JSON of `key` contains one of `texts`, without parsing it. */
+  async containsAnyText(key: string, texts: readonly string[]): Promise<boolean> {
+    const json = await this.storage.getItem(this.keyPrefix + key);
+    return texts.some((text) => json?.includes(text));
+  }
+
   async write(key: string, value: unknown): Promise<void> {
     await this.writeText(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value }));
   }

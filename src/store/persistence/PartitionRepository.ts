@@ -71,4 +71,14 @@ export class PartitionRepository {
     const chunkKeys = await this.storage.listKeys(RECORDS_KEY_PREFIX + prefix);
     return [...new Set(chunkKeys.map(getPartitionKeyOfChunk))];
   }
+
+  /** As `listKeys`, but only those whose JSON contains one of `texts`. Reads one chunk at a time. */
+  async listKeysContaining(prefix: string, texts: readonly string[]): Promise<PartitionKey[]> {
+    const keys = new Set<PartitionKey>();
+    for (const chunkKey of await this.storage.listKeys(RECORDS_KEY_PREFIX + prefix)) {
+      const isMatch = await this.storage.containsAnyText(chunkKey, texts);
+      if (isMatch) keys.add(getPartitionKeyOfChunk(chunkKey));
+    }
+    return [...keys];
+  }
 }

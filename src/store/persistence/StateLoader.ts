@@ -1,4 +1,4 @@
-import { isDatedRecordType, type RecordType } from '@sorrel/domain';
+import { type DatedRecordType, isDatedRecordType, type RecordType } from '@sorrel/domain';
 
 import { StorageReadError } from '@/services/storage/StorageReadError';
 
@@ -62,6 +62,12 @@ export class StateLoader {
     if (type in this.store.getState().records.completeTypes) return;
     await this.loadStoredPartitions(`${type}/`);
     this.store.dispatch(recordsSlice.actions.markTypeComplete(type));
+  }
+
+  /** Loads the partitions of `type` whose stored JSON contains one of `texts`, and parses no other. */
+  async loadRecordsContaining(type: DatedRecordType, texts: readonly string[]): Promise<void> {
+    const keys = await this.retryRead(() => this.repository.listKeysContaining(`${type}/`, texts));
+    await this.loadPartitions(keys);
   }
 
   /** Loads every stored partition whose key begins with `prefix`. */

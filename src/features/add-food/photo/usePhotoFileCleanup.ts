@@ -2,8 +2,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { z } from 'zod';
 
 import { useServices } from '@/services/ServicesContext';
-import { defineDeviceState, useDeviceState, useRecordActions } from '@/store';
-import { useLoadedEntryPhotoNames } from '@/store/records/photoHooks';
+import { defineDeviceState, useDeviceState } from '@/store';
+import { useAccount } from '@/store/account/AccountContext';
+import { findUnusedPhotoNames, useLoadedEntryPhotoNames } from '@/store/records/photoHooks';
 
 import { useMealPhotoPaths } from './mealPhotoPaths';
 import { usePendingPhotos } from './pending/usePendingPhotos';
@@ -17,7 +18,7 @@ const releasedFileNamesState = defineDeviceState('releasedPhotoFiles', z.array(z
 /** Deletes a photo once no entry or pending photo uses it. */
 export function usePhotoFileCleanup(): void {
   const { fileStorage, crashReporter } = useServices();
-  const actions = useRecordActions();
+  const account = useAccount();
   const { getPhotoPath } = useMealPhotoPaths();
   const entryFileNames = useLoadedEntryPhotoNames();
   const { photos, isLoaded: arePhotosLoaded } = usePendingPhotos();
@@ -34,12 +35,9 @@ export function usePhotoFileCleanup(): void {
   }, [entryFileNames, photos, setReleasedFileNames]);
 
   async function deleteUnusedFiles(fileNames: string[]): Promise<void> {
-    // The whole diary is read, because an entry of the same meal may have moved to any date.
-    const entries = await actions.readRecords('foodEntry');
-    const entryNames = new Set(entries.map(({ data }) => data.photoFileName));
-    for (const fileName of fileNames) {
-      const isUsed = entryNames.has(fileName) || usedFileNamesRef.current.has(fileName);
-      if (!isUsed) await fileStorage.remove(getPhotoPath(fileName));
+    // Another entry of the same meal may have moved to a date that is not loaded.
+    for (const fileName of await findUnusedPhotoNames(account, fileNames)) {
+      if (!usedFileNamesRef.current.has(fileName)) await fileStorage.remove(getPhotoPath(fileName));
     }
     setReleasedFileNames((names) => names.filter((name) => !fileNames.includes(name)));
   }
