@@ -1,14 +1,19 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { useServices } from '../ServicesContext';
 
-/** Returns the clock's time, and renders again every `intervalMs`. */
+/** Returns the clock's time, and renders again every `intervalMs` while the screen has focus. */
 export function useCurrentTime(intervalMs: number): number {
   const { clock } = useServices();
   const [now, setNow] = useState(() => clock.now());
-  useEffect(() => {
-    const timer = setInterval(() => setNow(clock.now()), intervalMs);
-    return () => clearInterval(timer);
-  }, [clock, intervalMs]);
+  useFocusEffect(
+    useCallback(() => {
+      const updateTime = (): void => setNow(clock.now());
+      updateTime();
+      const timer = setInterval(updateTime, intervalMs);
+      return () => clearInterval(timer);
+    }, [clock, intervalMs]),
+  );
   return now;
 }
