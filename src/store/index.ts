@@ -12,8 +12,10 @@ export type { MemberRecord } from './records/storedRecord';
 export { callPagedProcedure, callProcedure, serverApi } from './server/serverApi';
 export { useRefetchOnScreenFocus } from './server/useRefetchOnScreenFocus';
 export {
+  useHasSynced,
   useIsSyncDelayed,
   useLossNotice,
+  useSyncFaults,
   useSyncStatus,
   useUnsyncedChangeCount,
 } from './sync/useSyncStatus';

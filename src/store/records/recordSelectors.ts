@@ -15,7 +15,7 @@ import {
   getPartitionKey,
   listMonths,
   listPartitionKeys,
-  parsePartitionKey,
+  type PartitionKey,
 } from './partitionKeys';
 import {
   listMemberRecords,
@@ -35,6 +35,12 @@ export function selectStoredRecord(
   return state.records.partitions[getPartitionKey(identity)]?.[getRecordKey(identity)];
 }
 
+function selectPartitionKeys(state: RootState, type: RecordType): PartitionKey[] {
+  // Every action runs the profile's selectors, so they must not scan the loaded history.
+  if (!isDatedRecordType(type)) return [type];
+  return Object.keys(state.records.partitions).filter((key) => key.startsWith(`${type}/`));
+}
+
 /** Returns the loaded records of `type`, sorted by date and then by id. */
 export function selectRecords<Type extends RecordType>(
   state: RootState,
@@ -42,9 +48,7 @@ export function selectRecords<Type extends RecordType>(
   range?: DateRange,
 ): MemberRecord<Type>[] {
   const { partitions } = state.records;
-  const partitionKeys = range
-    ? listPartitionKeys(type, range)
-    : Object.keys(partitions).filter((key) => parsePartitionKey(key).type === type);
+  const partitionKeys = range ? listPartitionKeys(type, range) : selectPartitionKeys(state, type);
   const records = partitionKeys.sort().flatMap((key) => {
     const partition = partitions[key];
     return partition ? listMemberRecords<Type>(partition) : [];

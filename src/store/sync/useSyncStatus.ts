@@ -32,6 +32,22 @@ export function useSyncStatus(): SyncStatus {
   return useAppSelector(selectSyncStatus, shallowEqual);
 }
 
+/** Unlike `useSyncStatus`, it does not render again with each write and sync. */
+export function useSyncFaults(): Pick<
+  SyncStatus,
+  'failedCount' | 'hasStorageError' | 'isClockWrong'
+> {
+  return useAppSelector((state) => {
+    const { failedCount, hasStorageError, isClockWrong } = selectSyncStatus(state);
+    return { failedCount, hasStorageError, isClockWrong };
+  }, shallowEqual);
+}
+
+/** Returns whether this device has completed a sync of the account. */
+export function useHasSynced(): boolean {
+  return useAppSelector(({ sync }) => sync.lastSyncedAt !== null);
+}
+
 /** Counts what signing out would lose. A suggested habit is not the member's own change. */
 export function selectUnsyncedChangeCount(state: RootState): number {
   return [

@@ -11,7 +11,7 @@ import {
 import { useEffect, useMemo } from 'react';
 
 import { i18n } from '@/locales/i18n';
-import { useRecordActions, useRecordsInRange, useSyncStatus } from '@/store';
+import { useHasSynced, useRecordActions, useRecordsInRange } from '@/store';
 
 import { useHabitInputs } from './useHabitInputs';
 
@@ -34,7 +34,7 @@ function createHabit(context: HabitContext, swappedTemplateIds: string[] = []): 
 export function useDailyHabit(date: LocalDate, currentDate: LocalDate): DailyHabit | undefined {
   const { saveRecord } = useRecordActions();
   // A new phone waits for the history, which decides what must not be repeated.
-  const hasSynced = useSyncStatus().lastSyncedAt !== null;
+  const hasSynced = useHasSynced();
   const inputs = useHabitInputs(date);
   const { records, isLoading } = useRecordsInRange(
     'habit',

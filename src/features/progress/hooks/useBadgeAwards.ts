@@ -10,12 +10,12 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useServices } from '@/services/ServicesContext';
 import {
   useCurrentDate,
+  useHasSynced,
   useProfile,
   useRecordActions,
   useRecords,
   useRecordsInRange,
   useStreakLength,
-  useSyncStatus,
 } from '@/store';
 
 /** Saves each badge when its condition first holds. The record id is the badge's code. */
@@ -29,7 +29,7 @@ export function useBadgeAwards(onAwarded: (code: BadgeCode) => void): void {
   const startDate = getRangeStart(currentDate, CHECK_IN_WINDOW_DAYS);
   const weights = useRecordsInRange('weightEntry', startDate, currentDate);
   // A new phone must not award a badge that it has yet to download.
-  const hasSynced = useSyncStatus().lastSyncedAt !== null;
+  const hasSynced = useHasSynced();
 
   const isGoalReached = useMemo(
     () =>

@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components';
-import { useLossNotice, useRecordActions, useSyncStatus } from '@/store';
+import { useLossNotice, useRecordActions, useSyncFaults } from '@/store';
 
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation('today');
-  const { hasStorageError, isClockWrong, failedCount } = useSyncStatus();
+  const { hasStorageError, isClockWrong, failedCount } = useSyncFaults();
   const lossNotice = useLossNotice();
   const { syncNow } = useRecordActions();
 
