@@ -16,10 +16,11 @@ dairy_eggs:
   cheddar: { name: Cheddar, sr28: '01009', tags: [dairy] }
   mozzarella: { name: Mozzarella, sr28: '01028', tags: [dairy] }
   parmesan: { name: Parmesan, sr28: '01033', tags: [dairy, animal_rennet] }
-  feta: { name: Feta, sr28: '01019', tags: [dairy] }
+  # Traditional feta has animal rennet, so the name tells the shopper which kind to buy.
+  feta: { name: Vegetarian feta, sr28: '01019', tags: [dairy] }
   ricotta: { name: Ricotta, sr28: '01037', tags: [dairy] }
-  swiss_cheese: { name: Swiss cheese, sr28: '01040', tags: [dairy] }
-  queso_fresco: { name: Queso fresco, sr28: '01228', tags: [dairy] }
+  swiss_cheese: { name: Swiss cheese, sr28: '01040', tags: [dairy, animal_rennet] }
+  queso_fresco: { name: Queso fresco, sr28: '01228', tags: [dairy, animal_rennet] }
   # Closest SR28 row: queso fresco.
   paneer: { name: Paneer, sr28: '01228', tags: [dairy] }
   soy_milk: { name: Unsweetened soy milk, sr28: '16222', unit: [ml, 1.03], tags: [soy] }

@@ -6,16 +6,16 @@ dairy_eggs:
   strained_yogurt: { name: Whole-milk Greek yogurt, sr28: '01293', tags: [dairy] }
 meat_fish:
   cooked_bacon: { name: Cooked bacon, sr28: '10862', tags: [pork] }
-  smoked_sausage: { name: Smoked sausage, sr28: '07970', tags: [pork, beef] }
+  smoked_sausage: { name: Smoked sausage, sr28: '07970', tags: [pork, beef, allium] }
   roast_duck: { name: Roast duck, sr28: '05140', tags: [poultry] }
   short_ribs: { name: Beef short ribs, sr28: '23128', tags: [beef] }
-  surimi: { name: Surimi, sr28: '15109', tags: [fish, shellfish, egg, gluten] }
+  surimi: { name: Surimi, sr28: '15109', tags: [fish, shellfish, egg, gluten, soy, alcohol] }
   octopus: { name: Octopus, sr28: '15166', tags: [shellfish] }
 produce:
   jute_leaves: { name: Jute leaves, sr28: '11231' }
 bakery:
-  croutons: { name: Croutons, sr28: '18242', tags: [gluten, dairy] }
-  ladyfingers: { name: Ladyfingers, sr28: '18423', tags: [gluten, egg] }
+  croutons: { name: Croutons, sr28: '18242', tags: [gluten, dairy, soy, allium] }
+  ladyfingers: { name: Ladyfingers, sr28: '18423', tags: [gluten, egg, dairy, soy] }
 grains_pulses:
   puffed_rice: { name: Puffed rice, sr28: '08156' }
   teff: { name: Teff, sr28: '20142' }
@@ -27,7 +27,11 @@ canned:
   baked_beans: { name: Baked beans, sr28: '16006', tags: [allium] }
 oils_sauces:
   caesar_dressing:
-    { name: Caesar dressing, sr28: '43015', tags: [fish, egg, dairy, soy, allium, animal_rennet] }
+    {
+      name: Caesar dressing,
+      sr28: '43015',
+      tags: [fish, egg, dairy, soy, allium, animal_rennet, gluten],
+    }
 baking:
   dulce_de_leche: { name: Dulce de leche, sr28: '01225', tags: [dairy] }
   chocolate_syrup: { name: Chocolate syrup, sr28: '14181' }

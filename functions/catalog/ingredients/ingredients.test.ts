@@ -45,6 +45,22 @@ it.each<[DietTag, RegExp]>([
   ).toEqual([]);
 });
 
+it.each<[key: string, tag: DietTag]>([
+  ['worcestershire', 'fish'],
+  ['worcestershire', 'soy'],
+  ['kimchi', 'shellfish'],
+  ['gochujang', 'gluten'],
+  ['chicken_broth', 'gluten'],
+  ['vegetable_broth', 'soy'],
+  ['balsamic', 'alcohol'],
+  ['parmesan', 'animal_rennet'],
+  ['swiss_cheese', 'animal_rennet'],
+  ['curry_powder', 'allium'],
+  ['rice_paper', 'root_vegetable'],
+])('tags %s with %s, which its name does not reveal', (key, tag) => {
+  expect(table.get(key)?.food.dietTags).toContain(tag);
+});
+
 it('names an unknown key', () => {
   expect(() => resolveIngredients({ onoin: 100 }, table)).toThrow('"onoin"');
 });

@@ -22,8 +22,8 @@ meat_fish:
   ground_pork: { name: Ground pork, sr28: '10972', tags: [pork] }
   bacon: { name: Bacon, sr28: '10123', unit: [slice, 28], tags: [pork] }
   ham: { name: Sliced ham, sr28: '07028', tags: [pork] }
-  chorizo: { name: Chorizo, sr28: '07019', tags: [pork, beef, allium] }
-  pork_sausage: { name: Italian pork sausage, sr28: '07036', tags: [pork, allium] }
+  chorizo: { name: Chorizo, sr28: '07019', tags: [pork, beef, allium, dairy, soy] }
+  pork_sausage: { name: Italian pork sausage, sr28: '07036', tags: [pork, allium, gluten] }
   salmon: { name: Salmon fillet, sr28: '15236', tags: [fish] }
   smoked_salmon: { name: Smoked salmon, sr28: '15077', tags: [fish] }
   cod: { name: Cod fillet, sr28: '15015', tags: [fish] }

@@ -19,15 +19,41 @@ canned:
   bamboo_shoots:
     { name: Canned bamboo shoots, sr28: '11028', unit: [can, 140], tags: [root_vegetable] }
   chicken_broth:
-    { name: Chicken broth, sr28: '06194', unit: [ml, 1], tags: [poultry, allium, root_vegetable] }
+    {
+      name: Chicken broth,
+      sr28: '06194',
+      unit: [ml, 1],
+      tags: [poultry, allium, root_vegetable, gluten, soy],
+    }
   beef_broth:
-    { name: Beef broth, sr28: '06008', unit: [ml, 1], tags: [beef, allium, root_vegetable] }
+    {
+      name: Beef broth,
+      sr28: '06008',
+      unit: [ml, 1],
+      tags: [beef, allium, root_vegetable, gluten, soy],
+    }
   vegetable_broth:
-    { name: Vegetable broth, sr28: '06700', unit: [ml, 1], tags: [allium, root_vegetable] }
+    {
+      name: Vegetable broth,
+      sr28: '06700',
+      unit: [ml, 1],
+      tags: [allium, root_vegetable, gluten, soy],
+    }
   # Closest SR28 row: fish broth.
-  dashi: { name: Dashi stock, sr28: '06963', unit: [ml, 1], tags: [fish] }
+  dashi: { name: Dashi stock, sr28: '06963', unit: [ml, 1], tags: [fish, gluten, soy] }
   evaporated_milk: { name: Evaporated milk, sr28: '01096', unit: [ml, 1.06], tags: [dairy] }
   condensed_milk: { name: Condensed milk, sr28: '01095', tags: [dairy] }
+  miso: { name: Miso, sr28: '16112', tags: [soy, gluten] }
+  # Closest SR28 row: miso.
+  doenjang: { name: Doenjang, sr28: '16112', tags: [soy, gluten] }
+  # Closest SR28 row: miso.
+  doubanjiang: { name: Chili bean paste, sr28: '16112', tags: [soy, gluten, allium] }
+  # Closest SR28 row: hoisin sauce.
+  gochujang: { name: Gochujang, sr28: '06175', tags: [soy, gluten, allium, alcohol] }
+  salsa: { name: Salsa, sr28: '06164', tags: [allium] }
+  pesto: { name: Pesto, sr28: '06626', tags: [dairy, animal_rennet, tree_nut, allium, egg] }
+  marinara: { name: Marinara sauce, sr28: '06931', tags: [allium] }
+  tamarind: { name: Tamarind pulp, sr28: '09322' }
 frozen:
   peas: { name: Frozen peas, sr28: '11312' }
   corn: { name: Frozen corn, sr28: '11178' }

@@ -1,3 +1,4 @@
+# The grocery list collapses these aisles as pantry stock, so a main ingredient belongs elsewhere.
 oils_sauces:
   oil: { name: Canola oil, sr28: '04582', unit: [ml, 0.92] }
   olive_oil: { name: Olive oil, sr28: '04053', unit: [ml, 0.92] }
@@ -19,47 +20,23 @@ oils_sauces:
     }
   teriyaki_sauce:
     { name: Teriyaki sauce, sr28: '06112', unit: [ml, 1.2], tags: [soy, gluten, allium, alcohol] }
-  miso: { name: Miso, sr28: '16112', tags: [soy, gluten] }
-  # Closest SR28 row: miso.
-  doenjang: { name: Doenjang, sr28: '16112', tags: [soy, gluten] }
-  # Closest SR28 row: miso.
-  doubanjiang: { name: Chili bean paste, sr28: '16112', tags: [soy, gluten, allium] }
-  # Closest SR28 row: hoisin sauce.
-  gochujang: { name: Gochujang, sr28: '06175', tags: [soy, gluten, allium, alcohol] }
   sriracha: { name: Sriracha, sr28: '06631', unit: [tsp, 6], tags: [allium] }
   hot_sauce: { name: Hot sauce, sr28: '06168', unit: [tsp, 5], tags: [allium] }
   worcestershire:
-    { name: Worcestershire sauce, sr28: '06971', unit: [tsp, 6], tags: [fish, gluten, allium] }
+    { name: Worcestershire sauce, sr28: '06971', unit: [tsp, 6], tags: [fish, gluten, allium, soy] }
   ketchup: { name: Ketchup, sr28: '11935', tags: [allium] }
   barbecue_sauce: { name: Barbecue sauce, sr28: '06150', tags: [allium, gluten, soy, fish] }
   mayonnaise: { name: Mayonnaise, sr28: '04025', tags: [egg, soy] }
   mustard: { name: Mustard, sr28: '02046', unit: [tsp, 5], tags: [allium] }
-  salsa: { name: Salsa, sr28: '06164', tags: [allium] }
-  pesto: { name: Pesto, sr28: '06626', tags: [dairy, animal_rennet, tree_nut, allium] }
-  marinara: { name: Marinara sauce, sr28: '06931', tags: [allium] }
-  tamarind: { name: Tamarind pulp, sr28: '09322' }
   vinegar: { name: Cider vinegar, sr28: '02048', unit: [ml, 1] }
   # Closest SR28 row: distilled vinegar.
   rice_vinegar: { name: Rice vinegar, sr28: '02053', unit: [ml, 1] }
   wine_vinegar: { name: Red wine vinegar, sr28: '02068', unit: [ml, 1], tags: [alcohol] }
-  balsamic: { name: Balsamic vinegar, sr28: '02069', unit: [ml, 1.06] }
+  balsamic: { name: Balsamic vinegar, sr28: '02069', unit: [ml, 1.06], tags: [alcohol] }
   rice_wine: { name: Rice wine, sr28: '43479', unit: [ml, 1], tags: [alcohol, gluten] }
-  # Closest SR28 row: raw laver.
-  nori: { name: Nori, sr28: '11446' }
-  wakame: { name: Soaked wakame, sr28: '11669' }
 baking:
   flour: { name: All-purpose flour, sr28: '20081', tags: [gluten] }
-  whole_wheat_flour: { name: Whole-wheat flour, sr28: '20080', tags: [gluten] }
-  rice_flour: { name: Rice flour, sr28: '20061' }
-  chickpea_flour: { name: Chickpea flour, sr28: '16157' }
-  millet_flour: { name: Millet flour, sr28: '20647' }
-  buckwheat_flour: { name: Buckwheat flour, sr28: '20011' }
-  masa: { name: Masa harina, sr28: '20017' }
-  # Closest SR28 row: white cornmeal.
-  arepa_flour: { name: Arepa flour, sr28: '20322' }
   cornstarch: { name: Cornstarch, sr28: '20027' }
-  wheat_gluten: { name: Vital wheat gluten, sr28: '48052', tags: [gluten] }
-  breadcrumbs: { name: Breadcrumbs, sr28: '18079', tags: [gluten, soy, dairy] }
   baking_powder: { name: Baking powder, sr28: '18369', unit: [tsp, 4.6] }
   baking_soda: { name: Baking soda, sr28: '18372', unit: [tsp, 4.6] }
   yeast: { name: Dry yeast, sr28: '18375', unit: [tsp, 4] }
@@ -73,7 +50,6 @@ baking:
   vanilla: { name: Vanilla extract, sr28: '02050', unit: [tsp, 4], tags: [alcohol] }
   gelatin: { name: Gelatin, sr28: '19177', unit: [tsp, 3], tags: [gelatin] }
   milk_powder: { name: Whole milk powder, sr28: '01090', tags: [dairy] }
-  soy_protein: { name: Soy protein powder, sr28: '14067', tags: [soy] }
 spices:
   salt: { name: Salt, sr28: '02047', unit: [tsp, 6] }
   black_pepper: { name: Black pepper, sr28: '02030', unit: [tsp, 2.3] }

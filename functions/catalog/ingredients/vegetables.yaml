@@ -62,3 +62,8 @@ produce:
   dill: { name: Dill, sr28: '02045', unit: [bunch, 30] }
   rosemary: { name: Rosemary, sr28: '02063', unit: [bunch, 20] }
   lemongrass: { name: Lemongrass, sr28: '11972', unit: [stalk, 20] }
+  # Closest SR28 row: raw laver.
+  nori: { name: Nori, sr28: '11446' }
+  wakame: { name: Soaked wakame, sr28: '11669' }
+  # Closest SR28 row: dry red seaweed.
+  dried_wakame: { name: Dried wakame, sr28: '31019' }

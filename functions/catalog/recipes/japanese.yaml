@@ -336,7 +336,7 @@ recipes:
     minutes: 10
     servings: 2
     sideIds: [short-grain-rice]
-    ingredients: { tofu: 260, edamame: 120, wakame: 30, miso: 36, water: 600 }
+    ingredients: { tofu: 260, edamame: 120, dried_wakame: 3, miso: 36, water: 600 }
     steps:
       - Simmer the edamame in the water for 4 minutes.
       - Add the diced tofu and wakame for 2 minutes.

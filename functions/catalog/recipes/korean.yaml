@@ -408,10 +408,11 @@ recipes:
     storage: freezer
     sideIds: [short-grain-rice]
     ingredients:
-      { flank_steak: 500, wakame: 240, garlic: 9, fish_sauce: 30, sesame_oil: 12, water: 1500 }
+      { flank_steak: 500, dried_wakame: 24, garlic: 9, fish_sauce: 30, sesame_oil: 12, water: 1500 }
     steps:
+      - Soak the wakame in cold water for 10 minutes, then rinse, squeeze and chop it.
       - Fry small slices of beef in the sesame oil for 3 minutes.
-      - Add the chopped seaweed and garlic and stir for 2 minutes.
+      - Add the soaked seaweed and the garlic and stir for 2 minutes.
       - Add the water and fish sauce and simmer for 25 minutes, until the broth turns milky.
 
   - id: korean-street-toast
