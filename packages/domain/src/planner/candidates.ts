@@ -55,7 +55,7 @@ export function createCandidate(recipe: Recipe): Candidate {
   };
 }
 
-function addSide(dish: Candidate, side: Candidate): Candidate {
+export function addSide(dish: Candidate, side: Candidate): Candidate {
   return {
     ...dish,
     side: side.recipe,

@@ -12,7 +12,7 @@ import { CUISINES, RESTRICTIONS } from '../diet';
 import { listLeftoverPositions } from '../prep';
 import type { PlannerContext } from './candidates';
 import { findMeal, setMeal } from './editMealPlan';
-import { generateMealPlan } from './generateMealPlan';
+import { generateMealPlan, replaceUnsuitableMeals } from './generateMealPlan';
 import { getComponentAmount, type Meal } from './meal';
 import { createMealPlan, listMeals, type MealPlan, mealPlanSchema } from './mealPlan';
 import { findProteinShortfall, listMealWarnings, listPlanDays } from './planSummary';
@@ -72,6 +72,14 @@ describe('for any member', () => {
       calculateMaxKcalError(plan, targets.kcalTarget),
     );
     expect(Math.max(...errors)).toBeLessThanOrEqual(0.03);
+  });
+
+  it('keeps nine days in ten under 3,300 mg of sodium and within 17% to 33% fat', () => {
+    const days = samples.flatMap(({ plan }) => listPlanDays(plan).map((day) => day.nutrients));
+    const sodiumDays = days.filter(({ sodiumMg = 0 }) => sodiumMg < 3300);
+    const fatDays = days.filter(({ fat, kcal }) => Math.abs((9 * fat) / kcal - 0.25) < 0.08);
+    expect(sodiumDays.length / days.length).toBeGreaterThan(0.9);
+    expect(fatDays.length / days.length).toBeGreaterThan(0.9);
   });
 
   it('plans at least seven different main dishes', () => {
@@ -192,6 +200,35 @@ describe('regeneration', () => {
     );
     expect(changedDays).toMatchObject([{ date: WEDNESDAY, meals: { length: 4 } }]);
     expect(calculateMaxKcalError(plan)).toBeLessThan(0.03);
+  });
+});
+
+describe('after the restrictions change', () => {
+  const restrictions = ['vegan'] as const;
+  const isUnsuitable = (meal: Meal) => listMealWarnings(meal, restrictions).length > 0;
+  const replaceInPlan = (plan: MealPlan) =>
+    replaceUnsuitableMeals(plan, { ...context, restrictions }, 2);
+  const unsuitableMeal = listMeals(week).find(isUnsuitable)!;
+  const plan = replaceInPlan(week);
+
+  it('replaces every unsuitable meal', () => {
+    expect(findMeal(plan, unsuitableMeal)).not.toEqual(unsuitableMeal);
+    expect(listMeals(plan).filter((meal) => !isUnsuitable(meal))).toHaveLength(28);
+  });
+
+  it('keeps the suitable meals and their servings', () => {
+    const suitableMeals = listMeals(week).filter((meal) => !isUnsuitable(meal));
+    expect(listMeals(plan)).toEqual(expect.arrayContaining(suitableMeals));
+  });
+
+  it('keeps the leftovers and the calorie target', () => {
+    expect(listLeftoverPositions(plan)).toEqual(listLeftoverPositions(week));
+    expect(calculateMaxKcalError(plan)).toBeLessThan(0.03);
+  });
+
+  it('keeps a locked meal', () => {
+    const lockedMeal = { ...unsuitableMeal, isLocked: true };
+    expect(findMeal(replaceInPlan(setMeal(week, lockedMeal)), lockedMeal)).toEqual(lockedMeal);
   });
 });
 

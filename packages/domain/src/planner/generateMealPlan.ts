@@ -1,16 +1,41 @@
 import { DAYS_PER_WEEK, listLocalDates, type LocalDate } from '../dates';
 import type { PlannerContext } from './candidates';
 import type { Meal } from './meal';
-import { listMealGroups } from './mealGroups';
+import { groupMealsByDish, listMealGroups } from './mealGroups';
 import { listMeals, type MealPlan, replaceMeals } from './mealPlan';
+import { listMealWarnings } from './planSummary';
 import { portionDay } from './portionDay';
-import { selectDishes } from './selectDishes';
+import { selectDishes, type SelectionRequest } from './selectDishes';
 
 export interface GenerationOptions {
   /** Equal inputs with an equal seed give an equal plan. */
   seed: number;
   /** The days to fill; the whole week when absent. */
   dates?: readonly LocalDate[];
+}
+
+function fillGroups(plan: MealPlan, request: SelectionRequest, context: PlannerContext): MealPlan {
+  const { keptMeals } = request;
+  const openMeals = selectDishes(request, context).flatMap(({ group, candidate }) =>
+    group.map((position) => ({ position, candidate })),
+  );
+  const newMeals = [...new Set(openMeals.map(({ position }) => position.date))].flatMap((date) =>
+    portionDay(
+      openMeals.filter(({ position }) => position.date === date),
+      keptMeals.filter((meal) => meal.date === date),
+      context.targets,
+    ),
+  );
+  return replaceMeals(plan, [...keptMeals, ...newMeals]);
+}
+
+function partitionMeals(
+  plan: MealPlan,
+  isReplaced: (meal: Meal) => boolean,
+): Pick<SelectionRequest, 'keptMeals' | 'replacedMeals'> {
+  const meals = listMeals(plan);
+  const replacedMeals = meals.filter((meal) => !meal.isLocked && isReplaced(meal));
+  return { replacedMeals, keptMeals: meals.filter((meal) => !replacedMeals.includes(meal)) };
 }
 
 /**
@@ -25,21 +50,24 @@ export function generateMealPlan(
   const openDates = listLocalDates(plan.date, DAYS_PER_WEEK).filter(
     (date) => dates?.includes(date) ?? true,
   );
-  const isReplaced = (meal: Meal): boolean => !meal.isLocked && openDates.includes(meal.date);
-  const currentMeals = listMeals(plan);
-  const keptMeals = currentMeals.filter((meal) => !isReplaced(meal));
-  const replacedMeals = currentMeals.filter(isReplaced);
+  const meals = partitionMeals(plan, ({ date }) => openDates.includes(date));
+  const groups = listMealGroups(openDates, meals.keptMeals);
+  return fillGroups(plan, { ...meals, groups, seed }, context);
+}
 
-  const groups = listMealGroups(openDates, keptMeals);
-  const openMeals = selectDishes({ groups, keptMeals, replacedMeals, seed }, context).flatMap(
-    ({ group, candidate }) => group.map((position) => ({ position, candidate })),
+/** Replaces only the unlocked meals that have a restriction warning. Leftovers stay leftovers. */
+export function replaceUnsuitableMeals(
+  plan: MealPlan,
+  context: PlannerContext,
+  seed: number,
+): MealPlan {
+  const meals = partitionMeals(
+    plan,
+    (meal) => listMealWarnings(meal, context.restrictions).length > 0,
   );
-  const newMeals = openDates.flatMap((date) =>
-    portionDay(
-      openMeals.filter(({ position }) => position.date === date),
-      keptMeals.filter((meal) => meal.date === date),
-      context.targets,
-    ),
+  return fillGroups(
+    plan,
+    { ...meals, groups: groupMealsByDish(meals.replacedMeals), seed },
+    context,
   );
-  return replaceMeals(plan, [...keptMeals, ...newMeals]);
 }

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../dates';
 import type { MealSlot } from '../diet';
-import { isSamePosition, type MealPosition } from './meal';
+import { isSamePosition, type Meal, type MealPosition } from './meal';
 
 /** Chronological positions that receive the same dish. */
 export type MealGroup = [MealPosition, ...MealPosition[]];
@@ -43,4 +43,15 @@ export function listMealGroups(
       .filter((position) => !occupiedPositions.some((other) => isSamePosition(other, position)));
     return first ? [[first, ...others] satisfies MealGroup] : [];
   });
+}
+
+/** Groups the positions of chronological `meals` that share a dish. */
+export function groupMealsByDish(meals: readonly Meal[]): MealGroup[] {
+  const groupsById = new Map<string, MealGroup>();
+  for (const { recipe, date, slot } of meals) {
+    const group = groupsById.get(recipe.id);
+    if (group) group.push({ date, slot });
+    else groupsById.set(recipe.id, [{ date, slot }]);
+  }
+  return [...groupsById.values()];
 }

@@ -1,4 +1,3 @@
-import { KCAL_PER_GRAM } from '../profile';
 import { SLOT_ENERGY_FRACTIONS } from './budgets';
 import type { Candidate, PlannerContext } from './candidates';
 import type { MealGroup } from './mealGroups';
@@ -6,19 +5,14 @@ import type { MealGroup } from './mealGroups';
 /** Costs are relative; a lower total is a better choice. */
 const COSTS = {
   otherCuisineMainMeal: 2.2,
-  otherCuisineLightMeal: 0.5,
-  favorite: -0.8,
+  otherCuisineLightMeal: 1,
+  favorite: -1.4,
   leftoversDoNotKeep: 4,
   perExcessMinute: 0.02,
-  perExcessFatFraction: 12,
-  perExcessSodiumMgPerKcal: 1.2,
   perExcessServing: 2,
   perSquaredExcessServing: 5,
 } as const;
 
-const MAX_FAT_ENERGY_FRACTION = 0.32;
-/** 2,300 mg in a 2,000 kcal day. */
-const MAX_SODIUM_MG_PER_KCAL = 1.15;
 /** Narrower than `PLANNED_SERVINGS`, so that portioning can adjust in both directions. */
 const PREFERRED_SERVINGS = { min: 0.7, max: 1.9 } as const;
 const PREFERRED_MAX_MINUTES = { breakfast: 20, lunch: 30, dinner: 50, snack: 15 } as const;
@@ -40,15 +34,6 @@ function calculatePreferenceCost(
   return recipe.cuisine ? COSTS.otherCuisineLightMeal : 0;
 }
 
-function calculateNutritionCost({ nutrients: { kcal, fat, sodiumMg = 0 } }: Candidate): number {
-  const excessFatFraction = (fat * KCAL_PER_GRAM.fat) / kcal - MAX_FAT_ENERGY_FRACTION;
-  const excessSodiumMgPerKcal = sodiumMg / kcal - MAX_SODIUM_MG_PER_KCAL;
-  return (
-    COSTS.perExcessFatFraction * Math.max(0, excessFatFraction) +
-    COSTS.perExcessSodiumMgPerKcal * Math.max(0, excessSodiumMgPerKcal)
-  );
-}
-
 /** Returns the part of the cost of `candidate` that does not depend on the other meals. */
 export function calculateRecipeCost(
   candidate: Candidate,
@@ -68,8 +53,7 @@ export function calculateRecipeCost(
   const costPerMeal =
     calculatePreferenceCost(candidate, isMain, context) +
     COSTS.perExcessServing * excessServings +
-    COSTS.perSquaredExcessServing * excessServings ** 2 +
-    calculateNutritionCost(candidate) * SLOT_ENERGY_FRACTIONS[slot];
+    COSTS.perSquaredExcessServing * excessServings ** 2;
 
   const activeMinutes = Math.min(recipe.minutes ?? 0, MAX_ACTIVE_MINUTES);
   const timeCost = COSTS.perExcessMinute * Math.max(0, activeMinutes - PREFERRED_MAX_MINUTES[slot]);

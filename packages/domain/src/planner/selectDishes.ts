@@ -1,8 +1,15 @@
-import { type Candidate, createCandidate, listCandidates, type PlannerContext } from './candidates';
+import {
+  addSide,
+  type Candidate,
+  createCandidate,
+  listCandidates,
+  type PlannerContext,
+} from './candidates';
+import type { Selection } from './dayCost';
 import { calculateMealNutrients, type Meal } from './meal';
 import type { MealGroup } from './mealGroups';
 import { calculateRecipeCost } from './recipeCost';
-import { createWeekCostFunction, type Selection } from './weekCost';
+import { createWeekCostFunction } from './weekCost';
 
 /** The first pass fills the week; later passes revise each choice with the others known. */
 const PASS_COUNT = 3;
@@ -25,10 +32,11 @@ function createRandomGenerator(seed: number): () => number {
 }
 
 export function convertMealToSelection(meal: Meal): Selection {
+  const dish = createCandidate(meal.recipe);
   return {
     group: [meal],
-    candidate: { ...createCandidate(meal.recipe), side: meal.side?.recipe },
-    fixedProteinG: calculateMealNutrients(meal).protein,
+    candidate: meal.side ? addSide(dish, createCandidate(meal.side.recipe)) : dish,
+    fixedNutrients: calculateMealNutrients(meal),
   };
 }
 
@@ -50,7 +58,7 @@ function findBestCandidate(
   return best;
 }
 
-interface SelectionRequest {
+export interface SelectionRequest {
   groups: readonly MealGroup[];
   keptMeals: readonly Meal[];
   /** Their dishes are avoided, so that regenerating gives a different result. */

@@ -9,7 +9,7 @@ export const MIN_KCAL_TARGET = 1200;
 export const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 } as const;
 
 const PROTEIN_G_PER_KG = 1.6;
-const FAT_ENERGY_RATIO = 0.25;
+export const FAT_ENERGY_RATIO = 0.25;
 const MIN_CARB_G = 50;
 const WATER_ML_PER_KG = 35;
 
