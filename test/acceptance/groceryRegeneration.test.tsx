@@ -82,6 +82,8 @@ test('added, edited and deleted items are shared as text', async () => {
   await press('Edit Rice');
   await press('Delete');
   await screen.findByText('Rice deleted');
+  await press('Regenerate the list');
+  await screen.findByText('Your list matches your plan');
   await press('Share the list');
 
   await waitFor(() => expect(shareSpy).toHaveBeenCalledTimes(1));

@@ -132,6 +132,15 @@ test('a searched recipe that breaks a restriction is planned with a warning', as
   expect(await screen.findByText('Vegetarian: contains sirloin.')).toBeOnTheScreen();
 });
 
+test('one tap replaces a meal that no longer suits the restrictions', async () => {
+  renderComponent(
+    <StatefulEditor initialPlan={createTestPlan([createTestMeal({ recipe: steak })])} />,
+  );
+  await press('Replace the marked meal');
+  expect(await screen.findByLabelText(/^Monday dinner: (Soup|Stew|Curry)$/)).toBeOnTheScreen();
+  expect(screen.queryByText(/may not suit/)).not.toBeOnTheScreen();
+});
+
 test('regenerating a day keeps its locked meal', async () => {
   renderEditor();
   await press('Monday lunch: Soup');

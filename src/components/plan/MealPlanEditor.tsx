@@ -10,6 +10,7 @@ import {
   type PlannerContext,
   type Recipe,
   removeMeal,
+  replaceUnsuitableMeals,
   setMeal,
   swapMeals,
 } from '@sorrel/domain';
@@ -65,6 +66,8 @@ export function MealPlanEditor({
   const day = days.find(
     ({ date }) => date === (sheet?.name === 'day' ? sheet.date : position?.date),
   );
+  // Without recipes, generation would only remove meals.
+  const canGenerate = !isReadOnly && context.recipes.length > 0;
 
   function closeSheet(): void {
     setSheet(undefined);
@@ -104,6 +107,10 @@ export function MealPlanEditor({
     );
   }
 
+  function replaceMarkedMeals(): void {
+    commitChange(replaceUnsuitableMeals(plan, context, clock.now()), t('changes.replaced'));
+  }
+
   return (
     <>
       <MealGrid
@@ -114,8 +121,8 @@ export function MealPlanEditor({
         header={
           <PlanNotices
             plan={plan}
-            targetProteinG={context.targets.proteinG}
-            warningCount={cells.filter(({ hasWarning }) => hasWarning).length}
+            context={context}
+            onReplaceUnsuitable={canGenerate ? replaceMarkedMeals : undefined}
           />
         }
         onPressCell={(cell) =>
@@ -156,8 +163,7 @@ export function MealPlanEditor({
         day={sheet?.name === 'day' ? day : undefined}
         targets={context.targets}
         onClose={closeSheet}
-        // Without recipes, regeneration would only remove the day's meals.
-        onRegenerate={isReadOnly || context.recipes.length === 0 ? undefined : regenerateDay}
+        onRegenerate={canGenerate ? regenerateDay : undefined}
       />
     </>
   );

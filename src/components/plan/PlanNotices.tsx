@@ -1,6 +1,11 @@
-import { findProteinShortfall, type MealPlan } from '@sorrel/domain';
+import {
+  findProteinShortfall,
+  listUnsuitableMeals,
+  type MealPlan,
+  type PlannerContext,
+} from '@sorrel/domain';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,19 +15,27 @@ import { spacing } from '@/theme';
 
 interface PlanNoticesProps {
   plan: MealPlan;
-  targetProteinG: number;
-  /** The number of meals that have a restriction warning. */
-  warningCount: number;
+  context: PlannerContext;
+  /** Absent when the plan cannot be edited. */
+  onReplaceUnsuitable: (() => void) | undefined;
 }
 
 export function PlanNotices({
   plan,
-  targetProteinG,
-  warningCount,
+  context,
+  onReplaceUnsuitable,
 }: PlanNoticesProps): ReactElement | null {
   const { t } = useTranslation('plan');
   const [isShortfallDismissed, setIsShortfallDismissed] = useState(false);
-  const shortfall = isShortfallDismissed ? undefined : findProteinShortfall(plan, targetProteinG);
+  const shortfall = isShortfallDismissed
+    ? undefined
+    : findProteinShortfall(plan, context.targets.proteinG);
+  const unsuitableMeals = useMemo(
+    () => listUnsuitableMeals(plan, context.restrictions),
+    [plan, context.restrictions],
+  );
+  const warningCount = unsuitableMeals.length;
+  const unlockedCount = unsuitableMeals.filter(({ isLocked }) => !isLocked).length;
   if (!shortfall && warningCount === 0) return null;
   return (
     <Column gap="sm" style={styles.notices}>
@@ -31,6 +44,14 @@ export function PlanNotices({
           tone="warning"
           icon={TriangleAlert}
           message={t('notices.restrictions', { count: warningCount })}
+          action={
+            onReplaceUnsuitable && unlockedCount > 0
+              ? {
+                  label: t('notices.replace', { count: unlockedCount }),
+                  onPress: onReplaceUnsuitable,
+                }
+              : undefined
+          }
         />
       )}
       {shortfall && (

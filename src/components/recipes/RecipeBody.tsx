@@ -27,6 +27,7 @@ import { createStyles, radius, sizes, spacing } from '@/theme';
 
 import { formatShoppingAmount } from './formatShoppingAmount';
 import { RestrictionBanner } from './RestrictionBanner';
+import { useUnitSystem } from './useUnitSystem';
 
 const SERVING_LIMITS = { min: 1, max: RECIPE_LIMITS.servings };
 
@@ -37,7 +38,8 @@ function formatServings(quantity: number): string {
 function IngredientLine({ ingredient }: { ingredient: Ingredient }): ReactElement {
   const { t } = useTranslation('recipes');
   const styles = useStyles();
-  const householdAmount = calculateHouseholdAmount(ingredient);
+  const householdAmount = calculateHouseholdAmount(ingredient, useUnitSystem());
+  const gramsText = formatGrams(ingredient.grams);
   return (
     <Row accessible gap="md" style={styles.ingredient}>
       <Row wrap style={styles.fill}>
@@ -46,8 +48,7 @@ function IngredientLine({ ingredient }: { ingredient: Ingredient }): ReactElemen
       </Row>
       <Text color="textSecondary" align="right" isTabular style={styles.amount}>
         {householdAmount && <Text weight="medium">{formatShoppingAmount(householdAmount)}</Text>}
-        {householdAmount && ' · '}
-        {formatGrams(ingredient.grams)}
+        {householdAmount ? ` (${gramsText})` : gramsText}
       </Text>
     </Row>
   );

@@ -60,6 +60,8 @@ export const grocery = {
     fl_oz: 'fl oz',
     tsp: 'tsp',
     tbsp: 'tbsp',
+    cup_one: 'cup',
+    cup_other: 'cups',
     piece_one: 'piece',
     piece_other: 'pieces',
     clove_one: 'clove',

@@ -29,10 +29,11 @@ export const plan = {
   },
   notices: {
     proteinShortfall:
-      'These days average {{planned}} of protein, short of the {{target}} target. A protein-rich swap can narrow the gap.',
-    restrictions_one: 'One meal may not suit the restrictions in the profile. It’s marked below.',
-    restrictions_other:
-      '{{count}} meals may not suit the restrictions in the profile. They’re marked below.',
+      'These days average {{planned}} of protein, short of the {{target}} target. A protein-rich swap can help.',
+    restrictions_one: 'One meal may not suit the dietary restrictions.',
+    restrictions_other: '{{count}} meals may not suit the dietary restrictions.',
+    replace_one: 'Replace the marked meal',
+    replace_other: 'Replace {{count}} marked meals',
   },
   meal: {
     dayTotal: 'Day total {{total}} of {{target}}',
@@ -79,6 +80,7 @@ export const plan = {
     moved: 'Moved to {{position}}',
     planned: 'Planned for {{position}}',
     removed: '{{title}} removed',
+    replaced: 'Replaced with meals that suit',
     cleared: 'Week cleared',
   },
   add: { title: 'Add to plan', hint: 'It replaces the meal that’s there' },
@@ -96,5 +98,10 @@ export const plan = {
     safety:
       'Nothing stays in the fridge for more than {{days}} days. Freeze the marked portions once they’ve cooled.',
   },
-  today: { planned: 'Planned · {{kcal}}', log: 'Log', logLabel: 'Log {{title}}' },
+  today: {
+    planned: 'Planned · {{kcal}}',
+    hasWarning: 'May not suit you',
+    log: 'Log',
+    logLabel: 'Log {{title}}',
+  },
 } as const;

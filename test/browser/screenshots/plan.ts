@@ -1,6 +1,8 @@
+import { createMealPlan, generateMealPlan, toLocalDate } from '@sorrel/domain';
 import type { Page } from 'playwright-core';
 
 import { TEST_LOGINS } from '../../../dev/seed/testLogins';
+import { loadStarterRecipes } from '../../../functions/catalog/recipes/loadStarterRecipes';
 import { createOnboardedMember } from '../../support/onboardedMember';
 import { liftMeal, locateMeal, moveToMeal } from '../support/mealDrag';
 import { pressButton, selectTab, waitForText } from '../support/pageActions';
@@ -127,4 +129,45 @@ export async function captureGroceries({
   await pressButton(page, /^Check your pantry/);
   await page.mouse.wheel(0, 300);
   await capture(page, 'grocery-pantry');
+}
+
+export async function captureChangedRestrictions({
+  backend,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const plan = generateMealPlan(
+    createMealPlan(toLocalDate(backend.services.clock.now()), 4),
+    {
+      recipes: loadStarterRecipes(),
+      targets: { kcalTarget: 1650, proteinG: 110 },
+      cuisines: ['korean', 'italian'],
+      restrictions: [],
+    },
+    { seed: 1 },
+  );
+  const user = await createOnboardedMember(backend, {
+    profile: {
+      restrictions: ['vegetarian'],
+      units: { weight: 'lb', height: 'ft_in', volume: 'fl_oz' },
+    },
+    records: [{ type: 'mealPlan', id: plan.date, data: plan }],
+  });
+  const page = await openApp({ user });
+  await page
+    .getByRole('button', { name: 'Add to Lunch' })
+    .evaluate((node) => node.scrollIntoView({ block: 'center' }));
+  await capture(page, 'unsuitable-today');
+  await selectTab(page, 'Plan');
+  await pressButton(page, 'Generate grocery list');
+  await page.getByRole('checkbox').first().waitFor();
+  await capture(page, 'unsuitable-grocery');
+  await pressButton(page, 'See meals');
+  await capture(page, 'unsuitable-week');
+  await pressButton(page, /^Replace \d+ marked meals/);
+  await capture(page, 'unsuitable-replaced');
+  await selectTab(page, 'Prep');
+  await pressButton(page, / for 2 meals/);
+  await page.getByText('Ingredients').evaluate((node) => node.scrollIntoView({ block: 'start' }));
+  await capture(page, 'batch-imperial');
 }

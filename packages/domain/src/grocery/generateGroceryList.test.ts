@@ -13,6 +13,7 @@ import type { Ingredient } from '../recipes';
 import { generateGroceryList, type GroceryEntry } from './generateGroceryList';
 import {
   calculateAdditionalAmount,
+  dismissGroceryItem,
   type GroceryItem,
   groupGroceryItems,
   setGroceryItemChecked,
@@ -137,6 +138,16 @@ describe('regeneration', () => {
     ]);
   });
 
+  it('reports growth beyond an amount that was typed in another unit', () => {
+    const checkedEntries = updateItems(initialEntries, (item) =>
+      checkItem({ ...item, amount: { quantity: 0.5, unit: 'kg' } }),
+    );
+    const entries = regenerateList(createPlan([rice], 7), checkedEntries);
+    expect(entries.map(({ data }) => calculateAdditionalAmount(data))).toEqual([
+      { quantity: 200, unit: 'g' },
+    ]);
+  });
+
   it('reports no growth after the item is unchecked', () => {
     const entries = regenerateList(createPlan([rice], 5), updateItems(initialEntries, checkItem));
     const items = entries.map(({ data }) => setGroceryItemChecked(data, false));
@@ -170,5 +181,29 @@ describe('regeneration', () => {
     const checkedEntries = updateItems(initialEntries, checkItem);
     expect(regenerateList(createTestPlan([]), initialEntries)).toEqual([]);
     expect(regenerateList(createTestPlan([]), checkedEntries)).toEqual(checkedEntries);
+  });
+});
+
+describe('a deleted item', () => {
+  const entries = updateItems(regenerateList(createPlan([rice, onion], 2)), (item) =>
+    item.name === 'Rice' ? dismissGroceryItem(item) : item,
+  );
+  const listVisibleNames = (listEntries: GroceryEntry[]) =>
+    listEntries.filter(({ data }) => !data.isDismissed).map(({ data }) => data.name);
+
+  it.each([1, 2])('stays deleted when the plan needs it on %d of the 2 days', (dayCount) => {
+    const plan = createPlan([rice, onion], dayCount);
+    expect(listVisibleNames(regenerateList(plan, entries))).toEqual(['Onions']);
+  });
+
+  it('returns when the plan needs more of it', () => {
+    const plan = createPlan([rice, onion], 3);
+    expect(listVisibleNames(regenerateList(plan, entries))).toEqual(['Rice', 'Onions']);
+  });
+
+  it('returns when every item was deleted', () => {
+    const plan = createPlan([rice, onion], 2);
+    const nextEntries = regenerateList(plan, updateItems(entries, dismissGroceryItem));
+    expect(listVisibleNames(nextEntries)).toEqual(['Rice', 'Onions']);
   });
 });

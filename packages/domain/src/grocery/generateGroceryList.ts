@@ -41,28 +41,39 @@ function sumIngredients(plan: MealPlan): Map<string, IngredientTotal> {
   return totals;
 }
 
-function isSameAmount(first: ShoppingAmount | undefined, second: ShoppingAmount): boolean {
-  return first?.unit === second.unit && first.quantity === second.quantity;
+/** An edited amount is kept until the planned amount changes, and a dismissal until it grows. */
+function isCurrent({ plannedAmount, isDismissed }: GroceryItem, amount: ShoppingAmount): boolean {
+  if (plannedAmount?.unit !== amount.unit) return false;
+  return isDismissed
+    ? plannedAmount.quantity >= amount.quantity
+    : plannedAmount.quantity === amount.quantity;
 }
 
 /**
  * Returns the writes that bring `currentEntries`, the week's list, up to date with `plan`. Manual
- * items and checked items are never removed, and an edited amount is kept until the planned amount
- * changes. Unchanged items are not written, so they cannot overwrite a tick from another phone.
+ * items and checked items are never removed. Unchanged items are not written, so they cannot
+ * overwrite a tick from another phone. A list whose items are all dismissed starts again.
  */
 export function generateGroceryList<Entry extends GroceryEntry>(
   plan: MealPlan,
   currentEntries: readonly Entry[],
 ): { entriesToSave: GroceryEntry[]; entriesToRemove: Entry[] } {
   const unmatchedById = new Map(currentEntries.map((entry) => [entry.id, entry]));
+  const isListEmpty = currentEntries.every(({ data }) => data.isDismissed);
   const entriesToSave: GroceryEntry[] = [];
   for (const [key, { name, grams, aisle, unit }] of sumIngredients(plan)) {
     const id = createNameBasedUuid(`${plan.date} ${key}`, GROCERY_ID_NAMESPACE);
     const amount = calculateShoppingAmount(grams, unit);
-    const item = unmatchedById.get(id)?.data ?? { date: plan.date, name, aisle, isChecked: false };
+    const item: GroceryItem = unmatchedById.get(id)?.data ?? {
+      date: plan.date,
+      name,
+      aisle,
+      isChecked: false,
+    };
     unmatchedById.delete(id);
-    if (!isSameAmount(item.plannedAmount, amount)) {
-      entriesToSave.push({ id, data: { ...item, amount, plannedAmount: amount } });
+    if (isListEmpty || !isCurrent(item, amount)) {
+      const { isDismissed: _isDismissed, ...fields } = item;
+      entriesToSave.push({ id, data: { ...fields, amount, plannedAmount: amount } });
     }
   }
   const entriesToRemove = [...unmatchedById.values()].filter(

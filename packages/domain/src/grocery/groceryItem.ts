@@ -5,7 +5,7 @@ import { MAX_FOOD_NAME_LENGTH } from '../foods';
 import { type Aisle, AISLES, aisleSchema } from '../recipes';
 import { compareText } from '../search';
 import { roundToDigits } from '../units';
-import { type ShoppingAmount, shoppingAmountSchema } from './shoppingAmount';
+import { convertToBaseUnit, type ShoppingAmount, shoppingAmountSchema } from './shoppingAmount';
 
 export const groceryItemSchema = z.object({
   /** The Monday of the list's week. */
@@ -19,6 +19,8 @@ export const groceryItemSchema = z.object({
   isChecked: z.boolean(),
   /** `amount` at the time the item was checked. */
   checkedAmount: shoppingAmountSchema.optional(),
+  /** A generated item that the member deleted. Its record stays, so that regeneration omits it. */
+  isDismissed: z.boolean().optional(),
 });
 export type GroceryItem = z.infer<typeof groceryItemSchema>;
 
@@ -31,14 +33,22 @@ export function setGroceryItemChecked(item: GroceryItem, isChecked: boolean): Gr
   return { ...fields, isChecked, ...(isChecked && item.amount && { checkedAmount: item.amount }) };
 }
 
+export function dismissGroceryItem(item: GroceryItem): GroceryItem {
+  return { ...setGroceryItemChecked(item, false), isDismissed: true };
+}
+
 /** Returns how much the amount of a checked item has grown since it was checked. */
 export function calculateAdditionalAmount({
   amount,
   checkedAmount,
 }: GroceryItem): ShoppingAmount | undefined {
-  if (!amount || checkedAmount?.unit !== amount.unit) return undefined;
-  const quantity = roundToDigits(amount.quantity - checkedAmount.quantity, 2);
-  return quantity > 0 ? { quantity, unit: amount.unit } : undefined;
+  if (!amount || !checkedAmount) return undefined;
+  const required = convertToBaseUnit(amount);
+  const bought = convertToBaseUnit(checkedAmount);
+  const quantity = roundToDigits(required.quantity - bought.quantity, 2);
+  return required.unit === bought.unit && quantity > 0
+    ? { quantity, unit: required.unit }
+    : undefined;
 }
 
 /** Returns the non-empty aisles in shop order, each sorted by name. */

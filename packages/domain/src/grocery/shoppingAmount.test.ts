@@ -4,6 +4,7 @@ import {
   calculateShoppingAmount,
   convertAmountForDisplay,
   type GroceryUnit,
+  type UnitSystem,
 } from './shoppingAmount';
 
 const ONION_UNIT = { name: 'piece', grams: 110 } as const;
@@ -26,7 +27,7 @@ it.each([
   expect(calculateShoppingAmount(grams, ONION_UNIT)).toEqual({ quantity, unit: 'piece' });
 });
 
-it.each<[number, GroceryUnit, 'metric' | 'imperial', number, GroceryUnit]>([
+it.each<[number, GroceryUnit, UnitSystem, number, GroceryUnit]>([
   [1200, 'g', 'metric', 1.2, 'kg'],
   [950, 'ml', 'metric', 950, 'ml'],
   [7, 'tsp', 'metric', 3, 'tbsp'],
@@ -43,5 +44,21 @@ it.each<[number, GroceryUnit, 'metric' | 'imperial', number, GroceryUnit]>([
 
 it('measures a recipe ingredient in quarters', () => {
   const ingredient = createTestIngredient('Onions', 160, { unit: ONION_UNIT });
-  expect(calculateHouseholdAmount(ingredient)).toEqual({ quantity: 1.5, unit: 'piece' });
+  expect(calculateHouseholdAmount(ingredient, 'metric')).toEqual({ quantity: 1.5, unit: 'piece' });
+});
+
+it.each<[number, UnitSystem, number, GroceryUnit]>([
+  [10, 'metric', 2, 'tsp'],
+  [30, 'imperial', 2, 'tbsp'],
+  [358, 'metric', 360, 'ml'],
+  [358, 'imperial', 1.5, 'cup'],
+])('measures %d ml in %s as %d %s', (grams, unitSystem, quantity, unit) => {
+  const ingredient = createTestIngredient('Milk', grams, { unit: { name: 'ml', grams: 1 } });
+  expect(calculateHouseholdAmount(ingredient, unitSystem)).toEqual({ quantity, unit });
+});
+
+it('gives ounces for a weighed ingredient only in imperial', () => {
+  const ingredient = createTestIngredient('Rice', 170);
+  expect(calculateHouseholdAmount(ingredient, 'imperial')).toEqual({ quantity: 6, unit: 'oz' });
+  expect(calculateHouseholdAmount(ingredient, 'metric')).toBeUndefined();
 });

@@ -12,9 +12,12 @@ export const GROCERY_UNITS = [
   'lb',
   'fl_oz',
   'tbsp',
+  'cup',
   'pack',
 ] as const;
 export type GroceryUnit = (typeof GROCERY_UNITS)[number];
+
+export type UnitSystem = 'metric' | 'imperial';
 
 export const MAX_GROCERY_QUANTITY = 1_000_000;
 
@@ -27,9 +30,29 @@ export type ShoppingAmount = z.infer<typeof shoppingAmountSchema>;
 const OUNCES_PER_POUND = 16;
 const MILLILITERS_PER_FLUID_OUNCE = 29.5735;
 const TEASPOONS_PER_TABLESPOON = 3;
+const MILLILITERS_PER_TEASPOON = 5;
+const MILLILITERS_PER_CUP = 240;
+/** Four tablespoons. */
+const MAX_SPOON_MILLILITERS = 60;
 /** 7.1 onions are bought as 7; 7.2 as 8. */
 const COUNT_TOLERANCE = 0.15;
 const FLOATING_POINT_TOLERANCE = 1e-9;
+
+/** The units that only a member types, in the units of generated amounts. */
+const BASE_AMOUNTS: Partial<Record<GroceryUnit, ShoppingAmount>> = {
+  kg: { quantity: 1000, unit: 'g' },
+  oz: { quantity: GRAMS_PER_OUNCE, unit: 'g' },
+  lb: { quantity: GRAMS_PER_OUNCE * OUNCES_PER_POUND, unit: 'g' },
+  l: { quantity: 1000, unit: 'ml' },
+  fl_oz: { quantity: MILLILITERS_PER_FLUID_OUNCE, unit: 'ml' },
+  cup: { quantity: MILLILITERS_PER_CUP, unit: 'ml' },
+  tbsp: { quantity: TEASPOONS_PER_TABLESPOON, unit: 'tsp' },
+};
+
+export function convertToBaseUnit(amount: ShoppingAmount): ShoppingAmount {
+  const base = BASE_AMOUNTS[amount.unit];
+  return base ? { quantity: Math.round(amount.quantity * base.quantity), unit: base.unit } : amount;
+}
 
 function roundUp(value: number, step: number): number {
   const stepCount = Math.max(1, Math.ceil(value / step - FLOATING_POINT_TOLERANCE));
@@ -62,7 +85,7 @@ export function calculateShoppingAmount(
 /** Converts grams, millilitres and teaspoons to the unit that reads best: 1200 g is 1.2 kg. */
 export function convertAmountForDisplay(
   amount: ShoppingAmount,
-  unitSystem: 'metric' | 'imperial',
+  unitSystem: UnitSystem,
 ): ShoppingAmount {
   const { quantity, unit } = amount;
   if (unit === 'tsp' && quantity >= 2 * TEASPOONS_PER_TABLESPOON) {
@@ -83,13 +106,36 @@ export function convertAmountForDisplay(
     : { quantity: roundUp(ounces / OUNCES_PER_POUND, 0.25), unit: 'lb' };
 }
 
+/** Returns the unit that a cook would measure `quantity` of `unit` in. */
+function convertToKitchenUnit(
+  { quantity, unit }: ShoppingAmount,
+  unitSystem: UnitSystem,
+): ShoppingAmount {
+  if (unit === 'ml' && quantity < MAX_SPOON_MILLILITERS) {
+    return convertToKitchenUnit(
+      { quantity: quantity / MILLILITERS_PER_TEASPOON, unit: 'tsp' },
+      unitSystem,
+    );
+  }
+  if (unit === 'tsp' && quantity >= TEASPOONS_PER_TABLESPOON) {
+    return { quantity: quantity / TEASPOONS_PER_TABLESPOON, unit: 'tbsp' };
+  }
+  if (unitSystem === 'metric') return { quantity, unit };
+  if (unit === 'ml') return { quantity: quantity / MILLILITERS_PER_CUP, unit: 'cup' };
+  return unit === 'g' ? { quantity: quantity / GRAMS_PER_OUNCE, unit: 'oz' } : { quantity, unit };
+}
+
 /**
  * Returns the household measure of a recipe ingredient to the nearest quarter (1.5 onions), or
- * `undefined` when it is weighed or less than a quarter of a unit.
+ * `undefined` when it is weighed in grams or less than a quarter of a unit.
  */
-export function calculateHouseholdAmount({ grams, food }: Ingredient): ShoppingAmount | undefined {
-  if (!food?.unit) return undefined;
-  const step = food.unit.name === 'ml' ? 1 : 0.25;
-  const quantity = Math.round(grams / food.unit.grams / step) * step;
-  return quantity > 0 ? { quantity, unit: food.unit.name } : undefined;
+export function calculateHouseholdAmount(
+  { grams, food }: Ingredient,
+  unitSystem: UnitSystem,
+): ShoppingAmount | undefined {
+  const amount = { quantity: grams / (food?.unit?.grams ?? 1), unit: food?.unit?.name ?? 'g' };
+  const { quantity, unit } = convertToKitchenUnit(amount, unitSystem);
+  const step = unit === 'ml' ? MILLILITERS_PER_TEASPOON : 0.25;
+  const roundedQuantity = Math.round(quantity / step) * step;
+  return unit !== 'g' && roundedQuantity > 0 ? { quantity: roundedQuantity, unit } : undefined;
 }

@@ -42,3 +42,7 @@ export function listMealWarnings(
 ): RestrictionWarning[] {
   return listRestrictionWarnings(listMealIngredients(meal), restrictions);
 }
+
+export function listUnsuitableMeals(plan: MealPlan, restrictions: readonly Restriction[]): Meal[] {
+  return listMeals(plan).filter((meal) => listMealWarnings(meal, restrictions).length > 0);
+}

@@ -5,15 +5,18 @@ import {
   findMeal,
   getWeekStart,
   listMealFoods,
+  listMealWarnings,
   type MealPosition,
 } from '@sorrel/domain';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, FoodTile, Row, Text, Touchable } from '@/components';
+import { Badge, Button, Column, FoodTile, Row, Text, Touchable } from '@/components';
 import { useLogMeal } from '@/components/food';
 import { formatMealTitle } from '@/components/plan';
 import { formatKcal } from '@/locales/format';
+import { useProfile } from '@/store';
 import { useFollowedPlan } from '@/store/plans';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
@@ -27,6 +30,7 @@ export function PlannedMeal({ date, slot, hasEntries }: PlannedMealProps): React
   const styles = useStyles();
   const navigation = useNavigation();
   const logMeal = useLogMeal();
+  const { restrictions } = useProfile();
   const { plan } = useFollowedPlan(getWeekStart(date));
   const meal = hasEntries ? undefined : findMeal(plan, { date, slot });
   if (!meal) return null;
@@ -51,6 +55,9 @@ export function PlannedMeal({ date, slot, hasEntries }: PlannedMealProps): React
           <Text variant="supporting">
             {t('today.planned', { kcal: formatKcal(calculateMealNutrients(meal).kcal) })}
           </Text>
+          {listMealWarnings(meal, restrictions).length > 0 && (
+            <Badge tone="warning" icon={TriangleAlert} label={t('today.hasWarning')} />
+          )}
         </Column>
       </Touchable>
       <Button

@@ -26,6 +26,8 @@ import { formatFoodAmount, formatQuantity, formatRelativeDate } from '@/locales/
 import { useCurrentDate } from '@/store';
 import { spacing } from '@/theme';
 
+import { UnsuitableMealsBanner } from './UnsuitableMealsBanner';
+
 function BatchRow({ batch }: { batch: CookingBatch }): ReactElement {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
@@ -88,6 +90,7 @@ export function PrepPane({ plan, onOpenMeals }: PrepPaneProps): ReactElement {
   }
   return (
     <ScreenBody>
+      <UnsuitableMealsBanner plan={plan} onOpenMeals={onOpenMeals} />
       <Text variant="supporting">
         {t('prep.summary', { count: batchCount })}{' '}
         {t('prep.household', { count: plan.householdSize })}

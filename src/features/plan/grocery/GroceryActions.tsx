@@ -7,8 +7,9 @@ import { Share } from 'react-native';
 
 import { IconButton, useToast } from '@/components';
 import { formatWeekRange } from '@/components/plan';
+import { useUnitSystem } from '@/components/recipes';
 
-import { formatGroceryText, useUnitSystem } from './formatGroceries';
+import { formatGroceryText } from './formatGroceries';
 import { useGroceryList } from './useGroceryList';
 
 export function GroceryActions({ plan }: { plan: MealPlan }): ReactElement | null {

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, CheckMark, Icon, playSelectionHaptic, Row, Text, Touchable } from '@/components';
+import { useUnitSystem } from '@/components/recipes';
 import { useRecordActions } from '@/store';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
-import { formatAdditionalAmount, formatItemAmount, useUnitSystem } from './formatGroceries';
+import { formatAdditionalAmount, formatItemAmount } from './formatGroceries';
 import type { GroceryRecord } from './useGroceryList';
 
 interface GroceryItemRowProps {

@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   AISLES,
+  dismissGroceryItem,
   GROCERY_UNITS,
   type GroceryItem,
   groceryItemSchema,
+  isManualGroceryItem,
   type LocalDate,
   MAX_FOOD_NAME_LENGTH,
   MAX_GROCERY_QUANTITY,
@@ -26,12 +28,11 @@ import {
   useToast,
 } from '@/components';
 import { useAfterSheetOpens } from '@/components/overlays/useAfterSheetOpens';
-import { formatShoppingUnit } from '@/components/recipes';
+import { formatShoppingUnit, useUnitSystem } from '@/components/recipes';
 import { useRecordActions } from '@/store';
 
-import { getDisplayAmount, useUnitSystem } from './formatGroceries';
+import { getDisplayAmount } from './formatGroceries';
 import type { GroceryRecord } from './useGroceryList';
-import { useMarkItemDeleted } from './useIsListOutdated';
 
 const QUANTITY_LIMITS = { min: 0.01, max: MAX_GROCERY_QUANTITY };
 
@@ -57,7 +58,6 @@ function GroceryItemForm({
   const { t } = useTranslation(['grocery', 'common']);
   const actions = useRecordActions();
   const showToast = useToast();
-  const markItemDeleted = useMarkItemDeleted();
   const item: GroceryItem = record?.data ?? {
     date: weekStart,
     name: '',
@@ -100,8 +100,9 @@ function GroceryItemForm({
   }
 
   async function deleteItem(deletedRecord: GroceryRecord): Promise<void> {
-    markItemDeleted(deletedRecord.id);
-    const onUndo = await actions.deleteRecord(deletedRecord);
+    const onUndo = await (isManualGroceryItem(item)
+      ? actions.deleteRecord(deletedRecord)
+      : actions.saveRecord('groceryItem', dismissGroceryItem(item), deletedRecord.id));
     showToast({ message: t('deleted', { name: item.name }), onUndo });
     onClose();
   }

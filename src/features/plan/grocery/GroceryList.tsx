@@ -15,7 +15,7 @@ import type { GroceryRecord } from './useGroceryList';
 
 interface GroceryListProps {
   records: readonly GroceryRecord[];
-  header: ReactElement | null;
+  header: ReactElement;
   onEdit: (record: GroceryRecord) => void;
 }
 

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Banner,
+  Column,
   EmptyState,
   IconButton,
   ProgressBar,
@@ -18,11 +19,11 @@ import {
 } from '@/components';
 import { spacing } from '@/theme';
 
+import { UnsuitableMealsBanner } from '../components/UnsuitableMealsBanner';
 import { GroceryItemSheet } from './GroceryItemSheet';
 import { GroceryList } from './GroceryList';
 import { isPantryItem } from './groceryRows';
-import { type GroceryRecord, useGroceryList } from './useGroceryList';
-import { useIsListOutdated } from './useIsListOutdated';
+import { type GroceryRecord, useGroceryList, useIsListOutdated } from './useGroceryList';
 
 function BasketProgress({
   records,
@@ -66,7 +67,7 @@ export function GroceryPane({ plan, onOpenMeals }: GroceryPaneProps): ReactEleme
   const { records, isLoading, regenerate } = useGroceryList(plan);
   const [editor, setEditor] = useState<{ recordId?: string }>();
   const editItem = useCallback(({ id }: GroceryRecord) => setEditor({ recordId: id }), []);
-  const isOutdated = useIsListOutdated(plan, records);
+  const isOutdated = useIsListOutdated(plan);
   const hasMeals = plan.meals.length > 0;
 
   return (
@@ -95,14 +96,17 @@ export function GroceryPane({ plan, onOpenMeals }: GroceryPaneProps): ReactEleme
           <GroceryList
             records={records}
             header={
-              isOutdated ? (
-                <Banner
-                  tone="primary"
-                  icon={RefreshCw}
-                  message={t('outdated')}
-                  action={{ label: t('update'), onPress: regenerate }}
-                />
-              ) : null
+              <Column gap="sm">
+                <UnsuitableMealsBanner plan={plan} onOpenMeals={onOpenMeals} />
+                {isOutdated && (
+                  <Banner
+                    tone="primary"
+                    icon={RefreshCw}
+                    message={t('outdated')}
+                    action={{ label: t('update'), onPress: regenerate }}
+                  />
+                )}
+              </Column>
             }
             onEdit={editItem}
           />

@@ -4,17 +4,11 @@ import {
   type GroceryItem,
   groupGroceryItems,
   type ShoppingAmount,
+  type UnitSystem,
 } from '@sorrel/domain';
 
 import { formatShoppingAmount } from '@/components/recipes';
 import { i18n } from '@/locales/i18n';
-import { useProfile } from '@/store';
-
-export type UnitSystem = 'metric' | 'imperial';
-
-export function useUnitSystem(): UnitSystem {
-  return useProfile().units.weight === 'kg' ? 'metric' : 'imperial';
-}
 
 /** An amount that the member typed keeps its unit; only the plan's amounts are converted. */
 export function getDisplayAmount(

@@ -1,4 +1,5 @@
 import { generateGroceryList, type MealPlan } from '@sorrel/domain';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components';
@@ -7,6 +8,7 @@ import { type MemberRecord, useRecordActions, useRecordsOnDate } from '@/store';
 export type GroceryRecord = MemberRecord<'groceryItem'>;
 
 interface GroceryList {
+  /** Without the dismissed items. */
   records: GroceryRecord[];
   isLoading: boolean;
   /** Brings the list up to date with the plan. Resolves to whether anything changed. */
@@ -17,7 +19,11 @@ export function useGroceryList(plan: MealPlan): GroceryList {
   const { t } = useTranslation('grocery');
   const showToast = useToast();
   const actions = useRecordActions();
-  const { records, isLoading } = useRecordsOnDate('groceryItem', plan.date);
+  const { records: storedRecords, isLoading } = useRecordsOnDate('groceryItem', plan.date);
+  const records = useMemo(
+    () => storedRecords.filter(({ data }) => !data.isDismissed),
+    [storedRecords],
+  );
 
   async function regenerate(): Promise<boolean> {
     // `records` is empty while it loads, and generating from it would overwrite the ticks.
@@ -36,4 +42,13 @@ export function useGroceryList(plan: MealPlan): GroceryList {
   }
 
   return { records, isLoading, regenerate };
+}
+
+/** Returns whether regenerating would change the list. */
+export function useIsListOutdated(plan: MealPlan): boolean {
+  const { records } = useRecordsOnDate('groceryItem', plan.date);
+  return useMemo(() => {
+    const { entriesToSave, entriesToRemove } = generateGroceryList(plan, records);
+    return entriesToSave.length > 0 || entriesToRemove.some(({ data }) => !data.isDismissed);
+  }, [plan, records]);
 }
