@@ -14,9 +14,14 @@ export const SAMPLE_IMAGE: PreparedImage = {
 export class FakeImageService implements ImageService {
   /** What the picker returns; `null` is a cancelled picker. */
   pickedImage: PreparedImage | null = SAMPLE_IMAGE;
+  isCameraAllowed = true;
 
   async pickImage(): Promise<PreparedImage | null> {
     return this.pickedImage;
+  }
+
+  async captureImage(): ReturnType<ImageService['captureImage']> {
+    return this.isCameraAllowed ? this.pickedImage : 'permission_denied';
   }
 
   async prepareImage(sourceUri: string): Promise<PreparedImage> {

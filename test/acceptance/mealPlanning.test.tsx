@@ -1,7 +1,8 @@
+import { createMealPlan, setMeal, toLocalDate } from '@sorrel/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createOnboardedMember } from '../support/onboardedMember';
-import { createTestIngredient, createTestRecipe } from '../support/recipeFixtures';
+import { createTestIngredient, createTestMeal, createTestRecipe } from '../support/recipeFixtures';
 import { renderApp } from '../support/renderApp';
 import { sharedBackend } from '../support/sharedBackend';
 
@@ -31,6 +32,25 @@ test('one tap plans the week, and one tap on Today logs the planned meal offline
 
   expect(await screen.findByText(/^Breakfast · \d+ kcal$/)).toBeOnTheScreen();
   expect(screen.getAllByText(/^Planned · /)).toHaveLength(3);
+});
+
+test('a plan that predates a restriction is flagged on Today and in Grocery', async () => {
+  const recipe = createTestRecipe({
+    ingredients: [createTestIngredient('Peanuts', 100, { dietTags: ['peanut'] })],
+  });
+  const date = toLocalDate(sharedBackend.services.clock.now());
+  const plan = setMeal(createMealPlan(date), createTestMeal({ date, recipe }));
+  const user = await createOnboardedMember(sharedBackend, {
+    profile: { restrictions: ['nut_free'] },
+    records: [{ type: 'mealPlan', id: plan.date, data: plan }],
+  });
+  await renderApp({ user });
+  expect(await screen.findByText('May not suit you')).toBeOnTheScreen();
+
+  await press('Plan', 'tab');
+  await press('Generate grocery list');
+  await screen.findByRole('checkbox', { name: /^Peanuts/ });
+  expect(screen.getByText('One meal may not suit the dietary restrictions.')).toBeOnTheScreen();
 });
 
 test('a 400 kcal recipe that is logged, then edited to 550 kcal, stays 400 kcal in the diary', async () => {
@@ -70,7 +90,10 @@ test('a recipe is written with a photo and an uncounted ingredient, then planned
   expect(await screen.findByText('Add at least one ingredient')).toBeOnTheScreen();
 
   fireEvent.changeText(screen.getByLabelText('Name'), 'Onion soup');
-  await press('Add a photo');
+  device.services.images.isCameraAllowed = false;
+  await press('Take a photo');
+  await screen.findByText('Allow the camera in Settings, or choose a photo');
+  await press('Choose a photo');
   await addIngredient('onion', /^Onions$/, '500');
   await addIngredient('House stock', /as written/, '750');
   await press('Back');

@@ -1,22 +1,17 @@
-import { type FoodServing, MAX_SEARCH_QUERY_LENGTH } from '@sorrel/domain';
-import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
+import type { FoodServing } from '@sorrel/domain';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { useFoodSearch } from '@/store/catalog';
 import { useMemberFoods } from '@/store/foods';
-import { spacing } from '@/theme';
 
 import { ListGroup } from '../content/ListGroup';
 import { EmptyState } from '../feedback/EmptyState';
 import { SkeletonList } from '../feedback/Skeleton';
-import { SearchField } from '../fields/SearchField';
 import { Sheet } from '../overlays/Sheet';
-import { useAfterSheetOpens } from '../overlays/useAfterSheetOpens';
 import { AmountSheet } from './AmountSheet';
-import { CatalogNotice } from './CatalogNotice';
 import { FoodRow } from './FoodRow';
-import { SheetScrollView } from './SheetScrollView';
+import { FoodSearchPane, type FoodSearchResult } from './FoodSearchPane';
 
 const MAX_ROW_COUNT = 20;
 
@@ -36,39 +31,25 @@ interface FoodPickerSheetProps extends FoodPickerProps {
 }
 
 function FoodPicker({
-  initialQuery = '',
+  initialQuery,
   isWeightRequired = false,
   confirmLabel,
   onPick,
 }: FoodPickerProps): ReactElement {
   const { t } = useTranslation('foodPicker');
-  const [text, setText] = useState(initialQuery);
   const [selection, setSelection] = useState<FoodServing | null>(null);
-  const query = useDeferredValue(text).trim();
   const { searchableFoods, getUsualAmount } = useMemberFoods();
-  const search = useFoodSearch(query, searchableFoods);
-  const servings = (query ? search.foods : searchableFoods)
-    .filter((food) => !isWeightRequired || food.servingG !== undefined)
-    .slice(0, MAX_ROW_COUNT)
-    .map((food) => ({ food, amount: getUsualAmount(food) }));
-  const isEmpty = servings.length === 0;
-  const inputRef = useRef<TextInput>(null);
-  useAfterSheetOpens(() => inputRef.current?.focus());
 
-  return (
-    <>
-      <SearchField
-        ref={inputRef}
-        label={t('searchLabel')}
-        maxLength={MAX_SEARCH_QUERY_LENGTH}
-        value={text}
-        onChangeText={setText}
-        style={styles.field}
-      />
-      <SheetScrollView>
-        <CatalogNotice {...search} />
-        {isEmpty && search.status === 'loading' && <SkeletonList />}
-        {isEmpty && search.status === 'ready' && (
+  function renderResult({ query, foods, status }: FoodSearchResult): ReactElement {
+    const servings = (query ? foods : searchableFoods)
+      .filter((food) => !isWeightRequired || food.servingG !== undefined)
+      .slice(0, MAX_ROW_COUNT)
+      .map((food) => ({ food, amount: getUsualAmount(food) }));
+    const isEmpty = servings.length === 0;
+    return (
+      <>
+        {isEmpty && status === 'loading' && <SkeletonList />}
+        {isEmpty && status === 'ready' && (
           <EmptyState
             illustration="carrot"
             title={query ? t('noResultsTitle', { query }) : t('promptTitle')}
@@ -89,7 +70,18 @@ function FoodPicker({
             ))}
           </ListGroup>
         )}
-      </SheetScrollView>
+      </>
+    );
+  }
+
+  return (
+    <>
+      <FoodSearchPane
+        label={t('searchLabel')}
+        initialQuery={initialQuery}
+        memberFoods={searchableFoods}
+        renderResult={renderResult}
+      />
       <AmountSheet
         item={selection}
         onClose={() => setSelection(null)}
@@ -120,7 +112,3 @@ export function FoodPickerSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
-});

@@ -3,5 +3,6 @@ export { AmountSheet } from './AmountSheet';
 export { CatalogNotice } from './CatalogNotice';
 export { FoodPickerSheet } from './FoodPickerSheet';
 export { FoodRow } from './FoodRow';
+export { FoodSearchPane, type FoodSearchResult } from './FoodSearchPane';
 export { SheetScrollView, useSheetContentStyle } from './SheetScrollView';
 export { useLogMeal } from './useLogMeal';

@@ -35,7 +35,8 @@ export const recipes = {
     scaledNote: 'Any amounts in the steps are for {{servings}}.',
     planOutdated:
       'Your plan and groceries have an earlier version of this recipe. Add it to the plan again to use this one.',
-    disclaimer: 'Sorrel checks ingredients, not certification or cross-contact.',
+    disclaimer:
+      'Sorrel checks ingredients, not certification or cross-contact. Brands differ, so read the labels on cheese, sauces and stock.',
     save: 'Save recipe',
     unsave: 'Remove from saved',
     saved: 'Saved. Your plans will choose it more often.',
@@ -66,8 +67,9 @@ export const recipes = {
     nameError: 'Give your recipe a name',
     servings: 'Servings',
     minutes: 'Time (optional)',
-    addPhoto: 'Add a photo',
-    changePhoto: 'Change photo',
+    takePhoto: 'Take a photo',
+    choosePhoto: 'Choose a photo',
+    cameraDenied: 'Allow the camera in Settings, or choose a photo',
     removePhoto: 'Remove photo',
     photoFailed: 'That photo couldn’t be added. Try another one.',
     saveFailed: 'That didn’t save. Your recipe is still here, so try again.',

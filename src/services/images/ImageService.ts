@@ -19,6 +19,8 @@ export const WHOLE_IMAGE: CropRegion = { x: 0, y: 0, width: 1, height: 1 };
 export interface ImageService {
   /** Opens the system's photo picker, which needs no permission. Returns `null` on cancel. */
   pickImage(): Promise<PreparedImage | null>;
+  /** Opens the system's camera after asking for its permission. Returns `null` on cancel. */
+  captureImage(): Promise<PreparedImage | 'permission_denied' | null>;
   /** Rejects when `sourceUri` cannot be decoded. */
   prepareImage(sourceUri: string, region?: CropRegion): Promise<PreparedImage>;
 }

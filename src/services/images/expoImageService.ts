@@ -1,5 +1,10 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  type ImagePickerResult,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import { limitSize, toPixelRectangle } from './imageGeometry';
 import { type ImageService, type PreparedImage, WHOLE_IMAGE } from './ImageService';
@@ -26,10 +31,17 @@ async function prepareImage(sourceUri: string, region = WHOLE_IMAGE): Promise<Pr
   return { ...file, base64 };
 }
 
+async function prepareFirstAsset({ assets }: ImagePickerResult): Promise<PreparedImage | null> {
+  return assets?.[0] ? prepareImage(assets[0].uri) : null;
+}
+
 export const expoImageService: ImageService = {
   async pickImage() {
-    const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
-    return assets?.[0] ? prepareImage(assets[0].uri) : null;
+    return prepareFirstAsset(await launchImageLibraryAsync({ mediaTypes: 'images' }));
+  },
+  async captureImage() {
+    if (!(await requestCameraPermissionsAsync()).granted) return 'permission_denied';
+    return prepareFirstAsset(await launchCameraAsync({ mediaTypes: 'images' }));
   },
   prepareImage,
 };

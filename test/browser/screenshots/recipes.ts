@@ -52,7 +52,7 @@ export async function captureEditor({ backend, openApp, capture }: ScenarioConte
   await capture(page, 'editor-errors');
   await page.getByLabel('Name', { exact: true }).fill('Weeknight onion soup');
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add a photo');
+  await pressButton(page, 'Choose a photo');
   await (await fileChooser).setFiles('assets/icon.png');
   await searchIngredient(page, 'onion');
   await waitForText(page, 'Other foods');

@@ -1,20 +1,13 @@
-import {
-  createIngredient,
-  filterByName,
-  type Ingredient,
-  MAX_FOOD_NAME_LENGTH,
-  MAX_SEARCH_QUERY_LENGTH,
-} from '@sorrel/domain';
+import { createIngredient, filterByName, type Ingredient } from '@sorrel/domain';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { EmptyState, ListGroup, ListRow, SearchField } from '@/components';
-import { CatalogNotice, SheetScrollView } from '@/components/food';
-import { useAfterSheetOpens } from '@/components/overlays/useAfterSheetOpens';
+import { EmptyState, ListGroup, ListRow } from '@/components';
+import { FoodSearchPane, type FoodSearchResult } from '@/components/food';
 import { formatKcal } from '@/locales/format';
-import { useFoodSearch, useStarterRecipes } from '@/store/catalog';
+import { useStarterRecipes } from '@/store/catalog';
 import { useMemberFoods } from '@/store/foods';
 
 import { type IngredientSelection, IngredientSheet } from './IngredientSheet';
@@ -30,33 +23,9 @@ export function IngredientSearch({
   onAdd: (ingredient: Ingredient) => void;
 }): ReactElement {
   const { t } = useTranslation(['recipes', 'common']);
-  const [text, setText] = useState('');
   const [selection, setSelection] = useState<IngredientSelection>();
-  const query = useDeferredValue(text).trim();
   const knownIngredients = useStarterRecipes().ingredients;
-  const search = useFoodSearch(query, useMemberFoods().customFoods);
-  const inputRef = useRef<TextInput>(null);
-  useAfterSheetOpens(() => inputRef.current?.focus());
-
-  const knownChoices = filterByName(knownIngredients, query, ({ name }) => name)
-    .slice(0, KNOWN_ROW_COUNT)
-    .map((known) => ({
-      ingredient: {
-        ...known,
-        grams:
-          known.food.unit && known.food.unit.name !== 'ml' ? known.food.unit.grams : DEFAULT_GRAMS,
-      },
-    }));
-  const foodChoices = search.foods
-    .map((food) => ({
-      ingredient: createIngredient(food, DEFAULT_GRAMS, knownIngredients),
-      portions: food.portions,
-    }))
-    .filter(
-      ({ ingredient }) =>
-        ingredient.food && knownChoices.every((known) => known.ingredient.name !== ingredient.name),
-    )
-    .slice(0, FOOD_ROW_COUNT);
+  const { customFoods } = useMemberFoods();
 
   function select(nextSelection: IngredientSelection): void {
     Keyboard.dismiss();
@@ -81,43 +50,69 @@ export function IngredientSearch({
     );
   }
 
-  return (
-    <SheetScrollView>
-      <SearchField
-        ref={inputRef}
-        label={t('editor.ingredientSearch')}
-        value={text}
-        onChangeText={setText}
-        maxLength={Math.min(MAX_SEARCH_QUERY_LENGTH, MAX_FOOD_NAME_LENGTH)}
-      />
-      <CatalogNotice {...search} />
-      {query === '' ? (
+  function renderResult({ query, foods }: FoodSearchResult): ReactElement {
+    if (query === '') {
+      return (
         <EmptyState
           illustration="carrot"
           title={t('editor.searchPrompt')}
           message={t('editor.ingredientHint')}
         />
-      ) : (
-        <>
-          {renderChoices(t('editor.commonIngredients'), knownChoices)}
-          {renderChoices(t('editor.otherFoods'), foodChoices)}
-          <ListGroup>
-            <ListRow
-              icon={PenLine}
-              tone="neutral"
-              title={t('editor.addAsText', { name: query })}
-              subtitle={t('editor.addAsTextHint')}
-              onPress={() => select({ ingredient: { name: query, grams: DEFAULT_GRAMS } })}
-            />
-          </ListGroup>
-        </>
-      )}
+      );
+    }
+    const knownChoices = filterByName(knownIngredients, query, ({ name }) => name)
+      .slice(0, KNOWN_ROW_COUNT)
+      .map((known) => ({
+        ingredient: {
+          ...known,
+          grams:
+            known.food.unit && known.food.unit.name !== 'ml'
+              ? known.food.unit.grams
+              : DEFAULT_GRAMS,
+        },
+      }));
+    const foodChoices = foods
+      .map((food) => ({
+        ingredient: createIngredient(food, DEFAULT_GRAMS, knownIngredients),
+        portions: food.portions,
+      }))
+      .filter(
+        ({ ingredient }) =>
+          ingredient.food &&
+          knownChoices.every((known) => known.ingredient.name !== ingredient.name),
+      )
+      .slice(0, FOOD_ROW_COUNT);
+
+    return (
+      <>
+        {renderChoices(t('editor.commonIngredients'), knownChoices)}
+        {renderChoices(t('editor.otherFoods'), foodChoices)}
+        <ListGroup>
+          <ListRow
+            icon={PenLine}
+            tone="neutral"
+            title={t('editor.addAsText', { name: query })}
+            subtitle={t('editor.addAsTextHint')}
+            onPress={() => select({ ingredient: { name: query, grams: DEFAULT_GRAMS } })}
+          />
+        </ListGroup>
+      </>
+    );
+  }
+
+  return (
+    <>
+      <FoodSearchPane
+        label={t('editor.ingredientSearch')}
+        memberFoods={customFoods}
+        renderResult={renderResult}
+      />
       <IngredientSheet
         selection={selection}
         confirmLabel={t('common:actions.add')}
         onClose={() => setSelection(undefined)}
         onConfirm={onAdd}
       />
-    </SheetScrollView>
+    </>
   );
 }

@@ -1,11 +1,13 @@
+import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 
 import { FoodTile, Icon, IconButton, Row, Text, Touchable, useToast } from '@/components';
+import type { ImageService } from '@/services/images/ImageService';
 import { useServices } from '@/services/ServicesContext';
 import { useRecipePhotoUri } from '@/store/plans';
 import { createStyles, radius, spacing } from '@/theme';
@@ -13,7 +15,7 @@ import { createStyles, radius, spacing } from '@/theme';
 import type { RecipeFormControl } from './recipeForm';
 
 export function PhotoField({ control }: { control: RecipeFormControl }): ReactElement {
-  const { t } = useTranslation('recipes');
+  const { t } = useTranslation(['recipes', 'common']);
   const styles = useStyles();
   const { images } = useServices();
   const showToast = useToast();
@@ -22,14 +24,35 @@ export function PhotoField({ control }: { control: RecipeFormControl }): ReactEl
   const storedUri = useRecipePhotoUri({ photoFileName: fileField.value ?? undefined });
   const photoUri = newPhotoField.value ?? storedUri;
 
-  async function pickPhoto(): Promise<void> {
+  async function acquirePhoto(getImage: ImageService['captureImage']): Promise<void> {
     try {
-      const image = await images.pickImage();
-      if (image) newPhotoField.onChange(image.uri);
+      const image = await getImage();
+      if (image === 'permission_denied') {
+        showToast({
+          message: t('editor.cameraDenied'),
+          action: {
+            label: t('common:actions.openSettings'),
+            onPress: () => Linking.openSettings(),
+          },
+        });
+      } else if (image) newPhotoField.onChange(image.uri);
     } catch {
       showToast({ message: t('editor.photoFailed') });
     }
   }
+
+  const sources = [
+    {
+      icon: Camera,
+      label: t('editor.takePhoto'),
+      onPress: () => acquirePhoto(() => images.captureImage()),
+    },
+    {
+      icon: ImagePlus,
+      label: t('editor.choosePhoto'),
+      onPress: () => acquirePhoto(() => images.pickImage()),
+    },
+  ];
 
   function removePhoto(): void {
     fileField.onChange(null);
@@ -38,24 +61,25 @@ export function PhotoField({ control }: { control: RecipeFormControl }): ReactEl
 
   if (photoUri === undefined) {
     return (
-      <Touchable onPress={() => void pickPhoto()} style={styles.placeholder}>
-        <Icon icon={ImagePlus} size={24} color="primary" />
-        <Text variant="rowTitle" color="primary">
-          {t('editor.addPhoto')}
-        </Text>
-      </Touchable>
+      <Row gap="md" align="stretch">
+        {sources.map(({ icon, label, onPress }) => (
+          <Touchable key={label} onPress={() => void onPress()} style={styles.placeholder}>
+            <Icon icon={icon} size={24} color="primary" />
+            <Text variant="rowTitle" color="primary" align="center">
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </Row>
     );
   }
   return (
     <View>
       <FoodTile photoUri={photoUri} size={200} style={styles.photo} />
       <Row style={styles.actions}>
-        <IconButton
-          variant="media"
-          icon={ImagePlus}
-          label={t('editor.changePhoto')}
-          onPress={pickPhoto}
-        />
+        {sources.map((source) => (
+          <IconButton key={source.label} variant="media" {...source} />
+        ))}
         <IconButton
           variant="media"
           icon={X}
@@ -69,9 +93,11 @@ export function PhotoField({ control }: { control: RecipeFormControl }): ReactEl
 
 const useStyles = createStyles(({ colors }) => ({
   placeholder: {
+    flex: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    padding: spacing.xxl,
+    paddingVertical: spacing.xxl,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.card,
     backgroundColor: colors.primaryTint,
   },
