@@ -15,12 +15,9 @@ import { createEggEntry } from '../support/dataExport';
 import { waitForMail } from '../support/inbox';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
 import type { TestDevice } from '../support/TestDevice';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function enterMailedCode(email: string, mailIndex: number) {
   const { text } = await waitForMail(email, mailIndex);

@@ -4,13 +4,10 @@ import { scanBarcode } from '../support/camera';
 import { fakeCamera } from '../support/jest/fakeCamera';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
 
 const UNKNOWN_BARCODE = '4006381333931';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openScanner() {
   const device = await renderApp({ user: await createOnboardedMember(sharedBackend) });

@@ -6,6 +6,7 @@ import { FakeClock } from '../../dev/services/FakeClock';
 import { scanBarcode } from '../support/camera';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
+import { fillField, pressByLabel } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
 import { TEST_DATE } from '../support/sync/syncFixtures';
 
@@ -15,13 +16,13 @@ const GRANOLA_BARCODE = '042563008123';
 class ActionCounter {
   count = 0;
 
-  async tap(label: string) {
-    fireEvent.press(await screen.findByLabelText(label));
+  async pressByLabel(label: string) {
+    await pressByLabel(label);
     this.count += 1;
   }
 
-  async fill(label: string, text: string) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
+  async fillField(label: string, text: string) {
+    await fillField(label, text);
     this.count += 1;
   }
 }
@@ -36,33 +37,33 @@ test(`four standard tasks take at most ${MAX_ACTION_COUNT} actions`, async () =>
   const records = createSampleDiary(addLocalDays(TEST_DATE, -1), 7);
   const user = await createOnboardedMember(sharedBackend, { records });
   await renderApp({ user, services: { clock } });
-  const member = new ActionCounter();
+  const counter = new ActionCounter();
 
-  await member.tap('Add food');
-  await member.fill('Search or type a meal', '3 idlis, 150 g paneer');
-  await member.tap('Log 2 foods');
+  await counter.pressByLabel('Add food');
+  await counter.fillField('Search or type a meal', '3 idlis, 150 g paneer');
+  await counter.pressByLabel('Log 2 foods');
   await expectEntries(/^Idli, 3 × /);
   await expectEntries(/^Paneer, 150 g, /);
 
-  await member.tap('Add food');
-  await member.tap('Log Banana');
-  await member.tap('Log Egg');
+  await counter.pressByLabel('Add food');
+  await counter.pressByLabel('Log Banana');
+  await counter.pressByLabel('Log Egg');
   await expectEntries(/^Banana logged$/, /^Egg logged$/);
   // Not counted: the task ended when its entries were saved, and the sheet stays open for more.
   fireEvent.press(screen.getByLabelText('Close'));
   await screen.findByText('Hello, Meera');
   await expectEntries(/^Banana, 1 medium, /, /^Egg, 2 × /);
 
-  await member.tap('Scan a barcode');
+  await counter.pressByLabel('Scan a barcode');
   await scanBarcode(GRANOLA_BARCODE);
-  await member.fill('Amount', '2');
-  await member.tap('Log 1 food');
+  await counter.fillField('Amount', '2');
+  await counter.pressByLabel('Log 1 food');
   await expectEntries(/^Honey Almond Granola, 2 .*540 kcal/);
 
-  await member.tap('Add food');
-  await member.fill('Search or type a meal', '450 kcal');
-  await member.tap('Log 1 food');
+  await counter.pressByLabel('Add food');
+  await counter.fillField('Search or type a meal', '450 kcal');
+  await counter.pressByLabel('Log 1 food');
   await expectEntries(/^Quick add, 1 serving, 450 kcal/);
 
-  expect(member.count).toBeLessThanOrEqual(MAX_ACTION_COUNT);
+  expect(counter.count).toBeLessThanOrEqual(MAX_ACTION_COUNT);
 });

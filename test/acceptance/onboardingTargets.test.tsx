@@ -1,45 +1,38 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pickDateTime } from '../support/pickDateTime';
 import { renderApp } from '../support/renderApp';
+import { fillField, pressButton, pressByRole } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
-
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function enterText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function fillAboutStep(age: number) {
   const device = await renderApp({ user: await sharedBackend.createTestUser() });
-  await enterText('Name', 'Meera');
-  await press('radio', 'Female');
+  await fillField('Name', 'Meera');
+  await pressByRole('radio', 'Female');
   await pickDateTime('Birth date', new Date(new Date().getFullYear() - age, 0, 1));
-  await press('checkbox', /I agree/);
-  await press('button', 'Continue');
+  await pressByRole('checkbox', /I agree/);
+  await pressButton('Continue');
   return device;
 }
 
 async function fillBodyStep() {
-  await press('radio', 'kg and cm');
-  await enterText('Height', '165');
-  await enterText('Weight', '70');
-  await press('radio', 'Moderately active');
-  await press('button', 'Continue');
+  await pressByRole('radio', 'kg and cm');
+  await fillField('Height', '165');
+  await fillField('Weight', '70');
+  await pressByRole('radio', 'Moderately active');
+  await pressButton('Continue');
 }
 
 async function fillGoalStep(targetWeight: string) {
-  await press('radio', 'Lose weight');
-  await enterText('Target weight', targetWeight);
-  await press('radio', '0.5 kg');
-  await press('button', 'Continue');
+  await pressByRole('radio', 'Lose weight');
+  await fillField('Target weight', targetWeight);
+  await pressByRole('radio', '0.5 kg');
+  await pressButton('Continue');
 }
 
 async function skipFoodStep() {
   await screen.findByText('Food you love');
-  await press('button', 'Continue');
+  await pressButton('Continue');
 }
 
 it('shows 1,651 kcal on Today for female, 30, 165 cm, 70 kg, moderate, losing 0.5 kg', async () => {
@@ -47,7 +40,7 @@ it('shows 1,651 kcal on Today for female, 30, 165 cm, 70 kg, moderate, losing 0.
   await fillBodyStep();
   await fillGoalStep('65');
   await skipFoodStep();
-  await press('button', 'Go to Today');
+  await pressButton('Go to Today');
 
   expect(await screen.findByText('Hello, Meera')).toBeOnTheScreen();
   expect(await screen.findByLabelText('Calories: 0 of 1,651 kcal')).toBeOnTheScreen();
@@ -55,12 +48,12 @@ it('shows 1,651 kcal on Today for female, 30, 165 cm, 70 kg, moderate, losing 0.
 
 it('resumes with every answer after a restart in the middle of a step', async () => {
   const device = await fillAboutStep(30);
-  await press('radio', 'kg and cm');
-  await enterText('Height', '165');
+  await pressByRole('radio', 'kg and cm');
+  await fillField('Height', '165');
   await device.launch();
 
   expect(await screen.findByLabelText('Height')).toHaveDisplayValue('165');
-  await press('button', 'Back');
+  await pressButton('Back');
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Meera');
 });
 
@@ -74,8 +67,8 @@ it('declines a target below BMI 18.5 and offers to keep the weight', async () =>
   await fillAboutStep(30);
   await fillBodyStep();
   await fillGoalStep('45');
-  await press('button', 'Keep my weight instead');
-  await press('button', 'Continue');
+  await pressButton('Keep my weight instead');
+  await pressButton('Continue');
   await skipFoodStep();
 
   expect(await screen.findByText('Stay around 70 kg')).toBeOnTheScreen();

@@ -4,12 +4,9 @@ import { takeMealPhoto } from '../support/camera';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { PHOTO_CONSENT_RECORD } from '../support/photoConsent';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
 import type { TestDevice } from '../support/TestDevice';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openReview() {
   const user = await createOnboardedMember(sharedBackend, { records: [PHOTO_CONSENT_RECORD] });

@@ -4,6 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { SeedRecord } from '../../dev/seed/sampleMember';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
 import { createFoodEntry, TEST_FOOD } from '../support/sync/syncFixtures';
 
@@ -19,10 +20,6 @@ function createWeight(daysAgo: number, kg: number): SeedRecord {
 function createLoggedDay(daysAgo: number, kcal: number): SeedRecord {
   const food = { ...TEST_FOOD, nutrients: { ...TEST_FOOD.nutrients, kcal } };
   return { type: 'foodEntry', data: createFoodEntry({ date: getPastDate(daysAgo), food }) };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openProgress(options?: Parameters<typeof createOnboardedMember>[1]) {

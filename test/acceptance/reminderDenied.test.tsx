@@ -5,11 +5,8 @@ import { FakeClock } from '../../dev/services/FakeClock';
 import { FakePushService } from '../../dev/services/FakePushService';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Switches a reminder on at 10:30, half an hour after the first default water reminder. */
 async function enableReminder(name: string, promptResult: 'granted' | 'denied') {

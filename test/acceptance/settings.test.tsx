@@ -8,32 +8,29 @@ import { getDeviceStateKey } from '@/store/persistence/storageFormat';
 import { InMemoryKeyValueStorage } from '../../dev/services/InMemoryKeyValueStorage';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
+import { pressButton, pressByRole } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
-
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function openSettings(options?: Parameters<typeof createOnboardedMember>[1]) {
   const device = await renderApp({ user: await createOnboardedMember(sharedBackend, options) });
-  await press('button', 'Settings');
+  await pressButton('Settings');
   return device;
 }
 
 async function submitSlowerPace() {
-  await press('button', /Body and goal/);
-  await press('radio', '0.25 kg');
-  await press('button', 'Save');
+  await pressButton(/Body and goal/);
+  await pressByRole('radio', '0.25 kg');
+  await pressButton('Save');
 }
 
 it('reopens 233 lb and 5 ft 11 in with the same values', async () => {
   await openSettings({ profile: { units: US_UNITS } });
-  await press('button', /Body and goal/);
+  await pressButton(/Body and goal/);
   fireEvent.changeText(await screen.findByLabelText('Weight'), '233');
   fireEvent.changeText(screen.getByLabelText('Inches'), '11');
-  await press('button', 'Save');
-  await press('button', 'Use these targets');
-  await press('button', /Body and goal/);
+  await pressButton('Save');
+  await pressButton('Use these targets');
+  await pressButton(/Body and goal/);
 
   expect(await screen.findByLabelText('Weight')).toHaveDisplayValue('233');
   expect(screen.getByLabelText('Height in feet')).toHaveDisplayValue('5');
@@ -46,17 +43,17 @@ it.each([
 ])('after "%s" the target is %s kcal', async (choice, expectedKcal) => {
   await openSettings();
   await submitSlowerPace();
-  await press('button', choice);
+  await pressButton(choice);
 
   expect(await screen.findByText(`Lose weight · ${expectedKcal} kcal a day`)).toBeOnTheScreen();
 });
 
 it('asks before discarding an edited form', async () => {
   await openSettings();
-  await press('button', /Your profile/);
+  await pressButton(/Your profile/);
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Mira');
-  await press('button', 'Back');
-  await press('button', 'Discard');
+  await pressButton('Back');
+  await pressButton('Discard');
 
   expect(await screen.findByRole('button', { name: 'Your profile, Meera' })).toBeOnTheScreen();
 });
@@ -65,11 +62,11 @@ it('warns about unsynced changes before signing out', async () => {
   const device = await openSettings();
   device.setOnline(false);
   await submitSlowerPace();
-  await press('button', 'Use these targets');
-  await press('button', 'Sign out');
+  await pressButton('Use these targets');
+  await pressButton('Sign out');
 
   expect(await screen.findByText(/\d+ changes haven’t synced yet/)).toBeOnTheScreen();
-  await press('button', 'Sign out anyway');
+  await pressButton('Sign out anyway');
   expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
 });
 
@@ -81,8 +78,8 @@ it('counts an unsent chat message in the sign-out warning', async () => {
   ];
   await new AccountStorage(storage, user.uid).write(getDeviceStateKey(chatOutbox.key), outbox);
   await renderApp({ user, services: { storage } });
-  await press('button', 'Settings');
-  await press('button', 'Sign out');
+  await pressButton('Settings');
+  await pressButton('Sign out');
 
   expect(await screen.findByText('1 change hasn’t synced yet')).toBeOnTheScreen();
 });

@@ -3,11 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function saveManualSteps(text: string) {
   fireEvent.changeText(await screen.findByLabelText('Type your steps'), text);

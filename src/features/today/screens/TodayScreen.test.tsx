@@ -15,6 +15,7 @@ import { ThemeProvider } from '@/theme/ThemeProvider';
 
 import { createSampleProfile } from '../../../../dev/seed/sampleMember';
 import { createFakeServices } from '../../../../dev/services/createFakeServices';
+import { pressByLabel } from '../../../../test/support/screenActions';
 import {
   createFoodEntry,
   createSyncFixture,
@@ -59,10 +60,6 @@ async function renderToday(lunchGrams?: number, profileFields?: Partial<ProfileF
   return { phone, clock, onAddFood, MealAccessory };
 }
 
-async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByLabelText(name));
-}
-
 test('an empty day invites the first meal', async () => {
   const { onAddFood } = await renderToday();
   fireEvent.press(screen.getByText('Add your first meal'));
@@ -77,16 +74,16 @@ test('a day over target is described neutrally', async () => {
 
 test('an amount with a decimal comma updates the ring', async () => {
   await renderToday(100);
-  await press(/^Rice, cooked/);
-  await press('cup (158 g)');
+  await pressByLabel(/^Rice, cooked/);
+  await pressByLabel('cup (158 g)');
   fireEvent.changeText(screen.getByLabelText('Amount'), '1,51');
-  await press('Save changes');
+  await pressByLabel('Save changes');
   expect(await screen.findByLabelText('Calories: 310 of 1,651 kcal')).toBeOnTheScreen();
 });
 
 test('an amount out of range is explained and cannot be saved', async () => {
   await renderToday(100);
-  await press(/^Rice, cooked/);
+  await pressByLabel(/^Rice, cooked/);
   fireEvent.changeText(await screen.findByLabelText('Amount'), '5001');
   expect(screen.getByText('Enter between 1 and 5,000')).toBeOnTheScreen();
   expect(screen.getByLabelText('Save changes')).toBeDisabled();
@@ -94,16 +91,16 @@ test('an amount out of range is explained and cannot be saved', async () => {
 
 test('an entry moves to another meal', async () => {
   await renderToday(100);
-  await press(/^Rice, cooked/);
+  await pressByLabel(/^Rice, cooked/);
   fireEvent.press(await screen.findByRole('radio', { name: 'Dinner' }));
-  await press('Save changes');
+  await pressByLabel('Save changes');
   expect(await screen.findByText('Dinner · 130 kcal')).toBeOnTheScreen();
 });
 
 test('Undo restores a deleted entry', async () => {
   await renderToday(100);
-  await press(/^Rice, cooked/);
-  await press('Delete');
+  await pressByLabel(/^Rice, cooked/);
+  await pressByLabel('Delete');
   await screen.findByText('Add your first meal');
   fireEvent.press(await screen.findByText('Undo'));
   expect(await screen.findByText('Lunch · 130 kcal')).toBeOnTheScreen();
@@ -111,24 +108,24 @@ test('Undo restores a deleted entry', async () => {
 
 test('water outside 50 to 1,000 ml is refused with the limits', async () => {
   await renderToday();
-  await press(/Add another amount/);
+  await pressByLabel(/Add another amount/);
   fireEvent.changeText(await screen.findByLabelText('Another amount'), '1001');
-  await press('Add water');
+  await pressByLabel('Add water');
   expect(screen.getByText('Enter between 50 and 1,000 ml')).toBeOnTheScreen();
 });
 
 test('a custom amount of water is entered in the member’s unit', async () => {
   await renderToday(undefined, { units: { weight: 'lb', height: 'ft_in', volume: 'fl_oz' } });
-  await press(/Add another amount/);
+  await pressByLabel(/Add another amount/);
   fireEvent.changeText(await screen.findByLabelText('Another amount'), '12');
-  await press('Add water');
+  await pressByLabel('Add water');
   expect(await screen.findByLabelText(/^Water: 12 fl oz of/)).toBeOnTheScreen();
 });
 
 test('adding water does not render the meals again', async () => {
   const { MealAccessory } = await renderToday(100);
   MealAccessory.mockClear();
-  await press('Add 250 ml of water');
+  await pressByLabel('Add 250 ml of water');
   await screen.findByLabelText('Water: 250 ml of 2,450 ml');
   expect(MealAccessory).not.toHaveBeenCalled();
 });
@@ -136,7 +133,7 @@ test('adding water does not render the meals again', async () => {
 test('a full storage is shown', async () => {
   const { phone } = await renderToday();
   phone.storage.remainingWriteCount = 0;
-  await press('Add 250 ml of water');
+  await pressByLabel('Add 250 ml of water');
   expect(await screen.findByText('This phone can’t save right now')).toBeOnTheScreen();
   await act(() => phone.account.close());
 });
@@ -161,7 +158,7 @@ test('a possible loss of unsynced records is shown until it is dismissed', async
       void phone.account.store.dispatch(syncSlice.actions.setProgress({ isLossPossible: true })),
   );
   expect(screen.getByText('Please check your latest entries')).toBeOnTheScreen();
-  await press('Dismiss');
+  await pressByLabel('Dismiss');
   expect(screen.queryByText('Please check your latest entries')).toBeNull();
 });
 
@@ -175,7 +172,7 @@ test('a new day begins empty and the previous day stays reachable', async () => 
   jest.useRealTimers();
   expect(screen.getByText('Add your first meal')).toBeOnTheScreen();
 
-  await press(/meals logged$/);
+  await pressByLabel(/meals logged$/);
   expect(screen.getByText('Yesterday')).toBeOnTheScreen();
   expect(screen.getByText('Lunch · 130 kcal')).toBeOnTheScreen();
 });
@@ -191,7 +188,7 @@ describe('a change of time zone', () => {
     act(() => trackCurrentDate(phone.account.store, clock)());
     expect(screen.getByText('Add your first meal')).toBeOnTheScreen();
 
-    await press(/meals logged$/);
+    await pressByLabel(/meals logged$/);
     expect(screen.getByText('Yesterday')).toBeOnTheScreen();
     expect(screen.getByText('Lunch · 130 kcal')).toBeOnTheScreen();
   });

@@ -1,0 +1,17 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export async function pressByRole(role: string, name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressByRole('button', name);
+}
+
+export async function pressByLabel(label: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByLabelText(label));
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
