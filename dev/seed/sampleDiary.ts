@@ -9,6 +9,7 @@ import {
   parseLocalDate,
   roundToDigits,
 } from '@sorrel/domain';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { loadDishes } from '../../functions/catalog/dishes/loadDishes';
 import { loadEverydayFoods } from '../../functions/catalog/everyday-foods/loadEverydayFoods';
@@ -43,7 +44,6 @@ const MEALS: Record<MealSlot, Meal[]> = {
 };
 
 const SLOT_HOURS: Record<MealSlot, number> = { breakfast: 8, lunch: 13, snack: 16, dinner: 19 };
-const MS_PER_HOUR = 3_600_000;
 const GLASS_ML = 250;
 const CURRENT_WEIGHT_KG = 68;
 const DAILY_LOSS_KG = 0.05;
@@ -65,7 +65,7 @@ function getDayNumber(date: LocalDate): number {
 }
 
 function getTime(date: LocalDate, hour: number): number {
-  return parseLocalDate(date).getTime() + Math.round(hour * MS_PER_HOUR);
+  return parseLocalDate(date).getTime() + Math.round(hour * millisecondsInHour);
 }
 
 export function createMealRecords(date: LocalDate, slot: MealSlot): SeedRecord[] {

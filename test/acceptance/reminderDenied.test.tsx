@@ -1,5 +1,6 @@
 import { combineDateAndTime, toLocalDate } from '@sorrel/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { FakeClock } from '../../dev/services/FakeClock';
 import { FakePushService } from '../../dev/services/FakePushService';
@@ -12,7 +13,7 @@ import { sharedBackend } from '../support/sharedBackend';
 async function enableReminder(name: string, promptResult: 'granted' | 'denied') {
   const clock = new FakeClock();
   // Yesterday, because the server refuses records from the future.
-  clock.setTime(combineDateAndTime(toLocalDate(clock.now() - 86_400_000), '10:30'));
+  clock.setTime(combineDateAndTime(toLocalDate(clock.now() - millisecondsInDay), '10:30'));
   const push = Object.assign(new FakePushService(), { promptResult });
   const user = await createOnboardedMember(sharedBackend);
   const device = await renderApp({ user, services: { clock, push } });

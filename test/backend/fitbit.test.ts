@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { createGoogleHealthClient } from '../../functions/src/fitbit/createGoogleHealthClient';
 import { createFitbitReturnUrl } from '../../functions/src/fitbit/fitbitReturnUrl';
 import { type ApiCaller, createTestBackend } from '../support/backend';
@@ -68,7 +70,7 @@ describe('authorization', () => {
 
   it('refuses a state after 15 minutes', async () => {
     const response = server.grantConsent(await fitbit.startAuthorization());
-    backend.services.clock.advanceBy(16 * 60_000);
+    backend.services.clock.advanceBy(16 * millisecondsInMinute);
     await expect(fitbit.completeAuthorization(response)).rejects.toMatchObject({
       reason: 'invalid_state',
     });

@@ -1,4 +1,5 @@
 import { addLocalDays, listLocalDates, type RecordEnvelope, toLocalDate } from '@sorrel/domain';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import {
   createSampleProfile,
@@ -122,7 +123,7 @@ describe('push', () => {
 
   test('a timestamp an hour ahead is not stored', async () => {
     const user = await backend.createTestUser();
-    const record = createLunch('a', currentDate, backend.services.clock.now() + 3_600_000);
+    const record = createLunch('a', currentDate, backend.services.clock.now() + millisecondsInHour);
     expect(await pushRecords(user, record)).toEqual(['future_timestamp']);
   });
 

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { randomBytes } from 'node:crypto';
 
 import type { DailySteps, StepRange } from '@sorrel/domain';
@@ -19,7 +20,7 @@ interface ConnectionDocument {
   refreshToken: string;
 }
 
-const AUTHORIZATION_LIFETIME_MS = 15 * 60_000;
+const AUTHORIZATION_LIFETIME_MS = 15 * millisecondsInMinute;
 
 /** Documents in `credentials` never leave the server, not even in a data export. */
 function getCredentialReference(

@@ -1,4 +1,5 @@
 import { fitbitAuthorizationResponseSchema, stepRangeSchema } from '@sorrel/domain';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { enforceMemberRateLimit } from '../shared/rateLimit';
 import { createRouter, memberProcedure } from '../trpc';
@@ -10,7 +11,7 @@ import {
   startAuthorization,
 } from './fitbitConnection';
 
-const RATE_LIMIT = { name: 'fitbit', maxCount: 60, windowMs: 60 * 60_000 };
+const RATE_LIMIT = { name: 'fitbit', maxCount: 60, windowMs: millisecondsInHour };
 
 const limitedProcedure = memberProcedure.use(async ({ ctx, next }) => {
   await enforceMemberRateLimit(ctx, ctx.caller.uid, RATE_LIMIT);

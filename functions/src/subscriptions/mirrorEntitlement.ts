@@ -5,6 +5,7 @@ import {
   listPaidPrices,
   type PlanPrice,
 } from '@sorrel/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
 import { getCoachPlan, readCoach, type StoredCoachPlan } from '../coaches/coachDocument';
@@ -15,7 +16,7 @@ import { getSubscriptions, type SubscriptionDocument } from './subscriptionDocum
 import { applySubscriptionPeriod } from './subscriptionPeriod';
 
 /** Covers a price change while the store's payment sheet is open or awaits approval. */
-const PRICE_CHANGE_GRACE_MS = 24 * 60 * 60 * 1000;
+const PRICE_CHANGE_GRACE_MS = millisecondsInDay;
 
 /** Account deletion removes both fields and keeps the document, against replay. */
 interface PurchaseTransactionDocument {

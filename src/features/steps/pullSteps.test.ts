@@ -1,4 +1,5 @@
 import { mapHighestSteps } from '@sorrel/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { readDeviceState } from '@/store/deviceState/deviceState';
 
@@ -9,7 +10,6 @@ import { connectStepSource, disconnectStepSource, pullSteps } from './pullSteps'
 import { stepConnectionsState } from './stepConnections';
 
 const TODAY = '2027-01-14';
-const MS_PER_DAY = 86_400_000;
 
 let services: FakeServices;
 let device: SimulatedDevice;
@@ -65,7 +65,7 @@ it('never lowers a stored count', async () => {
 
 it('fills in the days since the last pull after a restart', async () => {
   await connect();
-  services.clock.advanceBy(40 * MS_PER_DAY);
+  services.clock.advanceBy(40 * millisecondsInDay);
   services.deviceSteps.days = [{ date: '2027-01-15', steps: 9000 }];
   await device.launch();
   expect(await pullAndReadSteps('2027-01-15')).toBe(9000);

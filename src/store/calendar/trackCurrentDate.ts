@@ -1,12 +1,11 @@
 import { toLocalDate } from '@sorrel/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { AppState } from 'react-native';
 
 import type { Clock } from '@/services/clock/Clock';
 
 import type { AppStore } from '../createStore';
 import { calendarSlice } from './calendarSlice';
-
-const MS_PER_MINUTE = 60_000;
 
 /**
  * Updates the current date at each full minute and on return to the foreground. One timer for
@@ -19,7 +18,7 @@ export function trackCurrentDate(store: AppStore, clock: Clock): () => void {
     const now = clock.now();
     store.dispatch(calendarSlice.actions.setCurrentDate(toLocalDate(now)));
     clearTimeout(timer);
-    timer = setTimeout(updateCurrentDate, MS_PER_MINUTE - (now % MS_PER_MINUTE));
+    timer = setTimeout(updateCurrentDate, millisecondsInMinute - (now % millisecondsInMinute));
   }
 
   updateCurrentDate();

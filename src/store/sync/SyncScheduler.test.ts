@@ -1,6 +1,6 @@
-import { createFoodEntry, createSyncFixture } from '../../../test/support/sync/syncFixtures';
+import { millisecondsInMinute } from 'date-fns/constants';
 
-const MINUTE_MS = 60_000;
+import { createFoodEntry, createSyncFixture } from '../../../test/support/sync/syncFixtures';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -11,7 +11,7 @@ async function logDuringOutage() {
   const push = jest.spyOn(server, 'push').mockRejectedValue(new Error('Firestore is unavailable'));
   phone.account.scheduler.start(jest.fn());
   await phone.actions.saveRecord('foodEntry', createFoodEntry());
-  await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(10 * millisecondsInMinute);
   return { phone, server, push };
 }
 
@@ -28,7 +28,7 @@ test('retries during an outage back off', async () => {
 test('a record is pushed after the outage without any action', async () => {
   const { server, push } = await logDuringOutage();
   push.mockRestore();
-  await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(5 * millisecondsInMinute);
   expect(server.records.size).toBe(1);
 });
 
@@ -36,6 +36,6 @@ test('no retry follows a sign-out', async () => {
   const { phone, push } = await logDuringOutage();
   await phone.account.erase();
   push.mockClear();
-  await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(10 * millisecondsInMinute);
   expect(push).not.toHaveBeenCalled();
 });

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { type ApiFailure, getApiFailure } from '@/services/api/apiFailure';
 import type { NetworkStatus } from '@/services/network/NetworkStatus';
 
@@ -7,7 +9,7 @@ import { type SyncPhase, syncSlice } from './syncSlice';
 
 /** Long enough to send a burst of taps as one request. */
 const WRITE_DEBOUNCE_MS = 400;
-const POLL_INTERVAL_MS = 5 * 60_000;
+const POLL_INTERVAL_MS = 5 * millisecondsInMinute;
 const INITIAL_RETRY_DELAY_MS = 2000;
 
 /** Runs one sync at a time, and decides when the next one is due. */

@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import fc from 'fast-check';
 
 import { InMemorySyncServer } from '../../../test/support/sync/InMemorySyncServer';
@@ -6,22 +7,21 @@ import { createFoodEntry, ManualClock, syncInOrder } from '../../../test/support
 import { selectDailyTotals } from '../records/recordSelectors';
 import { selectSyncStatus } from './useSyncStatus';
 
-const MINUTE_MS = 60_000;
-const YEAR_MS = 365 * 24 * 60 * MINUTE_MS;
+const YEAR_MS = 365 * millisecondsInDay;
 const DATES = ['2026-03-31', '2026-04-01', '2026-04-20'];
 
 const skewArbitrary = fc.constantFrom(
   0,
-  4 * MINUTE_MS,
-  9 * MINUTE_MS,
-  -MINUTE_MS,
+  4 * millisecondsInMinute,
+  9 * millisecondsInMinute,
+  -millisecondsInMinute,
   YEAR_MS,
   -YEAR_MS,
 );
 const faultArbitrary = fc.constantFrom(null, 'dropRequest' as const, 'dropResponse' as const);
 const stepArbitrary = fc.record({
   deviceIndex: fc.nat(2),
-  elapsedMs: fc.constantFrom(0, 0, 1000, 3 * MINUTE_MS),
+  elapsedMs: fc.constantFrom(0, 0, 1000, 3 * millisecondsInMinute),
   command: fc.oneof(
     fc.record({ name: fc.constant('create'), date: fc.constantFrom(...DATES) }),
     { weight: 2, arbitrary: fc.record({ name: fc.constant('edit'), recordIndex: fc.nat(3) }) },
@@ -77,7 +77,7 @@ async function runSteps(steps: Step[]) {
     }
   }
 
-  clock.advanceBy(MINUTE_MS);
+  clock.advanceBy(millisecondsInMinute);
   await syncInOrder(...devices, ...devices);
   return { devices, createdIds, deletedIds, replacedVersions };
 }

@@ -1,4 +1,5 @@
 import { findTargetPeriod, MAX_CLOCK_SKEW_MS } from '@sorrel/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { createSampleProfile } from '../../../dev/seed/sampleMember';
 import {
@@ -10,7 +11,6 @@ import {
 import { selectProfileStatus } from '../records/recordSelectors';
 import { selectSyncStatus } from './useSyncStatus';
 
-const DAY_MS = 86_400_000;
 const LUNCH = { type: 'foodEntry', id: 'lunch', date: TEST_DATE };
 
 async function createFixtureWithLunch() {
@@ -66,7 +66,7 @@ test('yesterday keeps its target when the target changes', async () => {
   const profile = createSampleProfile(TEST_DATE);
   const macros = { proteinG: 100, fatG: 50, carbG: 200 };
   await phone.actions.saveProfile(profile, { ...macros, kcalTarget: 2000 });
-  clock.advanceBy(DAY_MS);
+  clock.advanceBy(millisecondsInDay);
   await phone.actions.saveProfile(profile, { ...macros, kcalTarget: 1700 });
 
   const history = (await phone.actions.readRecords('targetPeriod')).map(({ data }) => data);
@@ -76,11 +76,11 @@ test('yesterday keeps its target when the target changes', async () => {
 
 test('an offline edit from a clock that is a year ahead loses to a later deletion', async () => {
   const { phone, tablet, clock } = await createFixtureWithLunch();
-  phone.clockSkewMs = 365 * DAY_MS;
+  phone.clockSkewMs = 365 * millisecondsInDay;
   await phone.actions.saveRecord('foodEntry', createFoodEntry({ slot: 'dinner' }), LUNCH.id);
-  clock.advanceBy(DAY_MS);
+  clock.advanceBy(millisecondsInDay);
   await tablet.actions.deleteRecord(LUNCH);
-  clock.advanceBy(DAY_MS);
+  clock.advanceBy(millisecondsInDay);
   await syncInOrder(tablet, phone);
   expect(await phone.actions.readRecords('foodEntry')).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { type RecordEnvelope, recordEnvelopeSchema } from './recordEnvelope';
@@ -6,7 +7,7 @@ export const MAX_PUSH_RECORD_COUNT = 100;
 /** Limit of the summed JSON length of the records in one push or one pull page. */
 export const MAX_SYNC_BATCH_LENGTH = 1_000_000;
 /** The server refuses an `updatedAt` that is further ahead of its own clock than this. */
-export const MAX_CLOCK_SKEW_MS = 5 * 60_000;
+export const MAX_CLOCK_SKEW_MS = 5 * millisecondsInMinute;
 
 export const pushRequestSchema = z.strictObject({
   records: z.array(recordEnvelopeSchema.strict()).min(1).max(MAX_PUSH_RECORD_COUNT),

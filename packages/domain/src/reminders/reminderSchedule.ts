@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { addLocalDays, DAYS_PER_WEEK, toLocalDate } from '../dates';
 import { compareText } from '../search';
 import type { MealSlot } from '../diet';
@@ -27,7 +29,7 @@ export interface PlannedReminder extends ReminderOccurrence {
 }
 
 const SKIPPED_WEEKDAY_WEEK_COUNT = 4;
-const DUE_WINDOW_MS = 2 * 60 * 60 * 1000;
+const DUE_WINDOW_MS = 2 * millisecondsInHour;
 
 function listOccurrences(reminders: readonly ReminderFields[]): ReminderOccurrence[] {
   return reminders

@@ -3,6 +3,7 @@ import '@/locales/i18n';
 import { NavigationContainer } from '@react-navigation/native';
 import { calculateDailyTargets, type ProfileFields } from '@sorrel/domain';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { Provider } from 'react-redux';
 
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
@@ -24,8 +25,6 @@ import {
 import { TodayScreen } from './TodayScreen';
 
 declare function setProcessTimeZone(timeZone: string): void;
-
-const DAY_MS = 86_400_000;
 
 async function renderToday(lunchGrams?: number, profileFields?: Partial<ProfileFields>) {
   const { phone, clock } = await createSyncFixture();
@@ -142,7 +141,7 @@ test.each([365, -365])(
   'a clock that is off by %i days is shown until it is corrected',
   async (dayCount) => {
     const { phone } = await renderToday();
-    phone.clockSkewMs = dayCount * DAY_MS;
+    phone.clockSkewMs = dayCount * millisecondsInDay;
     await act(() => phone.actions.syncNow());
     expect(screen.getByText('This phone’s date looks wrong')).toBeOnTheScreen();
     phone.clockSkewMs = 0;
@@ -166,7 +165,7 @@ test('a new day begins empty and the previous day stays reachable', async () => 
   const { phone, clock } = await renderToday(100);
   jest.useFakeTimers();
   const stopTracking = trackCurrentDate(phone.account.store, clock);
-  clock.advanceBy(DAY_MS);
+  clock.advanceBy(millisecondsInDay);
   await act(() => jest.advanceTimersByTimeAsync(60_000));
   stopTracking();
   jest.useRealTimers();
