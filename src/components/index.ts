@@ -19,7 +19,7 @@ export { CheckMark } from './controls/CheckMark';
 export { Chip } from './controls/Chip';
 export { ChipGroup } from './controls/ChipGroup';
 export { FilterBar, FilterChip, type FilterChipProps } from './controls/FilterBar';
-export { type Option, toggleValue } from './controls/option';
+export type { Option } from './controls/option';
 export { OptionCards } from './controls/OptionCards';
 export { SegmentedControl } from './controls/SegmentedControl';
 export { Stepper } from './controls/Stepper';

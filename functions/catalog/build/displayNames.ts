@@ -1,4 +1,4 @@
-import { MAX_FOOD_NAME_LENGTH } from '@sorrel/domain';
+import { capitalizeName, MAX_FOOD_NAME_LENGTH } from '@sorrel/domain';
 
 /** A table's group name before the food's own name: "Nuts, almonds". */
 const GROUP_PREFIX_PATTERN =
@@ -11,17 +11,13 @@ const OMITTED_TEXT_PATTERN =
 const UPPER_CASE_WORD_PATTERN = /(?<![\p{L}])(Mc)?\p{Lu}[\p{Lu}']{2,}(?!\p{Ll})/gu;
 const ACRONYMS = new Set(['ABV', 'BBQ', 'BLT', 'DHA', 'IPA', 'KFC', 'UHT', 'USA', 'USDA']);
 
-function capitalize(text: string): string {
-  return text.replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
-}
-
 /** Rewrites "BIG MAC" as "Big Mac", and every word of a text that has no lower-case letter. */
 export function convertUpperCaseWords(text: string): string {
   const pattern = /\p{Ll}/u.test(text) ? UPPER_CASE_WORD_PATTERN : /\p{Lu}[\p{Lu}']+/gu;
   return text.replace(pattern, (word) => {
     if (ACRONYMS.has(word)) return word;
     const prefix = word.startsWith('Mc') ? 'Mc' : '';
-    return prefix + capitalize(word.slice(prefix.length).toLowerCase());
+    return prefix + capitalizeName(word.slice(prefix.length).toLowerCase());
   });
 }
 
@@ -34,7 +30,7 @@ function splitParts(name: string): string[] {
 
 function joinParts(parts: readonly string[], originalName: string): string {
   const name = convertUpperCaseWords(parts.join(', ') || originalName);
-  return capitalize(name).slice(0, MAX_FOOD_NAME_LENGTH).trim();
+  return capitalizeName(name).slice(0, MAX_FOOD_NAME_LENGTH).trim();
 }
 
 /** Rewrites a food table's name for members: "Fish, salmon, NFS" becomes "Salmon". */

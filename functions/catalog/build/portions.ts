@@ -1,4 +1,10 @@
-import { MAX_PORTION_COUNT, parseDecimal, type Portion, portionSchema } from '@sorrel/domain';
+import {
+  MAX_PORTION_COUNT,
+  parseDecimal,
+  type Portion,
+  portionSchema,
+  roundToDigits,
+} from '@sorrel/domain';
 
 import type { Measure } from '../sources/sourceTypes';
 
@@ -24,7 +30,7 @@ function formatDescription(description: string): string {
   );
 }
 
-function singularize(label: string): string {
+function singularizeLabel(label: string): string {
   return label
     .replace(/(patt|cand|gumm|berr|cherr|pastr|fr)ies$/, '$1y')
     .replace(/(ch|sh|to)es$/, '$1')
@@ -36,11 +42,11 @@ function parseMeasure({ description, grams }: Measure): Portion[] {
   const [, countText = '', label = ''] = MEASURE_PATTERN.exec(formatDescription(description)) ?? [];
   const count = parseDecimal(countText, 'en-US');
   if (!count || OMITTED_LABEL_PATTERN.test(label)) return [];
-  return [{ label: count > 1 ? singularize(label) : label, grams: roundGrams(grams / count) }];
+  return [{ label: count > 1 ? singularizeLabel(label) : label, grams: roundGrams(grams / count) }];
 }
 
 export function roundGrams(grams: number): number {
-  return Math.round(grams * 10) / 10;
+  return roundToDigits(grams, 1);
 }
 
 function createServingPortion({ description, grams }: Measure): Portion {

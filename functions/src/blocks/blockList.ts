@@ -9,7 +9,7 @@ import {
 
 import { ApiError } from '../shared/ApiError';
 import { getUserReference } from '../shared/userDocument';
-import { readBlockedUids } from './blockedMembers';
+import { getBlockedUids, readBlockedUids } from './blockedMembers';
 
 /** Matches the user documents of the accounts that have blocked `uid`, and reads no field. */
 export function queryBlockers(firestore: Firestore, uid: string): Query {
@@ -39,7 +39,7 @@ export async function omitBlockedAuthors(
 export function blockMember(firestore: Firestore, uid: string, blockedUid: string): Promise<void> {
   const reference = getUserReference(firestore, uid);
   return firestore.runTransaction(async (transaction) => {
-    const blockedUids = ((await transaction.get(reference)).get('blockedUids') ?? []) as string[];
+    const blockedUids = getBlockedUids(await transaction.get(reference));
     if (blockedUids.includes(blockedUid)) return;
     if (blockedUids.length >= MAX_BLOCKED_COUNT) {
       throw new ApiError('CONFLICT', 'too_many_blocks', `caller has ${blockedUids.length} blocks`);

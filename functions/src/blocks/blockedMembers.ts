@@ -1,11 +1,14 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
 import { getUserReference } from '../shared/userDocument';
 
+export function getBlockedUids(userSnapshot: DocumentSnapshot): string[] {
+  return (userSnapshot.get('blockedUids') as string[] | undefined) ?? [];
+}
+
 /** Returns the accounts that `uid` has blocked, at the cost of one read. */
 export async function readBlockedUids(firestore: Firestore, uid: string): Promise<string[]> {
-  const snapshot = await getUserReference(firestore, uid).get();
-  return (snapshot.get('blockedUids') as string[] | undefined) ?? [];
+  return getBlockedUids(await getUserReference(firestore, uid).get());
 }
 
 /** Returns whether either account has blocked the other. */

@@ -8,6 +8,7 @@ import {
 } from '@sorrel/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { getBlockedUids } from '../blocks/blockedMembers';
 import { assertCoachApproved, readCoach } from '../coaches/coachDocument';
 import type { ServerContext } from '../context';
 import { getUserReference } from '../shared/userDocument';
@@ -30,7 +31,7 @@ export async function readSharedActivity(
     ...sharing.map(({ memberId }) => getUserReference(firestore, memberId)),
   );
   const unblockedUsers = users.filter((user, index) => {
-    const blockedUids = (user.get('blockedUids') as string[] | undefined) ?? [];
+    const blockedUids = getBlockedUids(user);
     return !blockedUids.some((uid) => uid === sharing[index]?.coachId);
   });
   return new Map(unblockedUsers.map((user) => [user.id, parseActivitySummary(user.data())]));

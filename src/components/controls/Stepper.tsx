@@ -1,4 +1,4 @@
-import { roundToDigits } from '@sorrel/domain';
+import { clampNumber, roundToDigits } from '@sorrel/domain';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -41,7 +41,7 @@ export function Stepper({
 
   function changeValue(delta: number): void {
     playSelectionHaptic();
-    onChange(Math.min(limits.max, Math.max(limits.min, roundToDigits(value + delta, 4))));
+    onChange(clampNumber(roundToDigits(value + delta, 4), limits.min, limits.max));
   }
 
   return (

@@ -1,3 +1,4 @@
+import { clampNumber } from '@sorrel/domain';
 import { useEffect } from 'react';
 import type { AccessibilityProps } from 'react-native';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -16,7 +17,7 @@ export function useAnimatedProgress({ progress, label }: ProgressProps): {
   animatedProgress: SharedValue<number>;
   accessibilityProps: AccessibilityProps;
 } {
-  const clampedProgress = Math.min(1, Math.max(0, progress || 0));
+  const clampedProgress = clampNumber(progress || 0, 0, 1);
   const animatedProgress = useSharedValue(clampedProgress);
 
   useEffect(() => {

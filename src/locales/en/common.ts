@@ -49,10 +49,8 @@ export const common = {
     hidePassword: 'Hide password',
   },
   validation: {
-    required: 'Fill this in to continue',
     notANumber: 'Enter a number, like 12 or 1.5',
     range: 'Enter between {{min}} and {{max}}',
-    tooLong: 'Use {{max}} characters or fewer',
   },
   tabs: {
     today: 'Today',

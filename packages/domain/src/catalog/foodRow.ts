@@ -1,4 +1,5 @@
 import { fillUnknownMacros, type Food, type FoodSource } from '../foods';
+import { roundToDigits } from '../units';
 
 type OptionalNumber = number | null;
 
@@ -15,8 +16,8 @@ type FoodRow = [
 
 const OPTIONAL_NUTRIENT_KEYS = ['fiber', 'sugars', 'saturatedFat', 'sodiumMg'] as const;
 
-function roundValue(value: number): number {
-  return Math.round(value * 100) / 100;
+function roundNutrient(value: number): number {
+  return roundToDigits(value, 2);
 }
 
 export function encodeFoodRow(food: Food): string {
@@ -27,13 +28,13 @@ export function encodeFoodRow(food: Food): string {
     food.name,
     food.source,
     [
-      roundValue(nutrients.kcal),
-      roundValue(nutrients.protein),
-      roundValue(nutrients.fat),
-      roundValue(nutrients.carbs),
+      roundNutrient(nutrients.kcal),
+      roundNutrient(nutrients.protein),
+      roundNutrient(nutrients.fat),
+      roundNutrient(nutrients.carbs),
       ...OPTIONAL_NUTRIENT_KEYS.map((key) => {
         const value = nutrients[key];
-        return value === undefined ? null : roundValue(value);
+        return value === undefined ? null : roundNutrient(value);
       }),
     ],
     food.servingG ?? null,

@@ -1,4 +1,5 @@
 export * from './amount';
+export * from './capitalizeName';
 export * from './food';
 export * from './illustrations';
 export * from './nutrients';

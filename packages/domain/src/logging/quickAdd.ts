@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type FoodNutrients, MACROS, MAX_FOOD_NAME_LENGTH } from '../foods';
+import { capitalizeName, type FoodNutrients, MACROS, MAX_FOOD_NAME_LENGTH } from '../foods';
 import type { FoodServing } from './foodServing';
 
 export const QUICK_ADD_KCAL_LIMITS = { min: 1, max: 10_000 } as const;
@@ -36,7 +36,7 @@ export function createQuickAddServing(fields: QuickAddFields, defaultName: strin
   return {
     food: {
       id: `quick:${fields.kcal}`,
-      name: name.charAt(0).toUpperCase() + name.slice(1),
+      name: capitalizeName(name),
       source: 'quick',
       nutrients: toTypedNutrients(fields),
       portions: [],

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { type Food, FOOD_GRAMS_LIMITS, type Nutrients, scaleNutrients } from '../foods';
+import {
+  capitalizeName,
+  type Food,
+  FOOD_GRAMS_LIMITS,
+  type Nutrients,
+  scaleNutrients,
+} from '../foods';
 
 export const MAX_DAILY_PHOTO_ANALYSES = 30;
 export const MAX_PHOTO_ITEM_COUNT = 20;
@@ -56,7 +62,7 @@ export function createPhotoFoodId(name: string): string {
 }
 
 export function toPhotoFood({ catalogFood, name, grams, ...item }: AnalyzedItem): Food {
-  const displayName = name.charAt(0).toUpperCase() + name.slice(1);
+  const displayName = capitalizeName(name);
   if (catalogFood) return { ...catalogFood, name: displayName };
   const { kcal, protein, fat, carbs }: Nutrients = item;
   return {

@@ -1,6 +1,7 @@
 import { MEAL_SLOTS } from '../diet';
 import { sumNutrients } from '../foods';
 import type { Recipe } from '../recipes';
+import { clampNumber } from '../statistics';
 import { SLOT_ENERGY_FRACTIONS } from './budgets';
 import { type Candidate, createCandidate, listCandidates, type PlannerContext } from './candidates';
 import { calculateMealNutrients, isSamePosition, type Meal, type MealPosition } from './meal';
@@ -24,7 +25,7 @@ function calculateSlotKcal(plan: MealPlan, position: MealPosition, kcalTarget: n
     .map((slot) => SLOT_ENERGY_FRACTIONS[slot])
     .reduce((sum, fraction) => sum + fraction);
   const { min, max } = SLOT_ENERGY_SCALE_LIMITS;
-  const scale = Math.min(max, Math.max(min, openKcal / (openFraction * kcalTarget)));
+  const scale = clampNumber(openKcal / (openFraction * kcalTarget), min, max);
   return scale * kcalTarget * SLOT_ENERGY_FRACTIONS[position.slot];
 }
 

@@ -1,4 +1,4 @@
-import { type Food, type FoodServing, MAX_FOOD_NAME_LENGTH } from '@sorrel/domain';
+import { capitalizeName, type Food, type FoodServing, MAX_FOOD_NAME_LENGTH } from '@sorrel/domain';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -35,8 +35,7 @@ export function SearchResults({ search, actions, onCreateFood }: SearchResultsPr
   const isEmpty = [items, results, restaurantFoods, packagedFoods].every(
     ({ length }) => length === 0,
   );
-  const createFood = (): void =>
-    onCreateFood(query.charAt(0).toUpperCase() + query.slice(1, MAX_FOOD_NAME_LENGTH));
+  const createFood = (): void => onCreateFood(capitalizeName(query.slice(0, MAX_FOOD_NAME_LENGTH)));
 
   function toServings(foods: readonly Food[]): FoodServing[] {
     return foods
