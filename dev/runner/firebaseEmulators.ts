@@ -131,21 +131,21 @@ export async function startFirebaseEmulators(
   fs.closeSync(logFile);
 
   const exited = once(child, 'exit');
-  function interrupt(): void {
+  function interruptEmulators(): void {
     if (!child.killed) child.kill('SIGINT');
   }
-  async function stop(): Promise<void> {
-    interrupt();
+  async function stopEmulators(): Promise<void> {
+    interruptEmulators();
     await exited;
     fs.rmSync(temporaryDirectory, { recursive: true, force: true });
   }
-  process.once('exit', interrupt);
+  process.once('exit', interruptEmulators);
 
   try {
     await waitForEmulators(portOffset, child);
   } catch (error) {
-    await stop();
+    await stopEmulators();
     throw error;
   }
-  return stop;
+  return stopEmulators;
 }

@@ -53,18 +53,18 @@ export async function startLocalBackend(options: LocalBackendOptions): Promise<L
   const stopMailServer = await startMailServer(ports, options.onMail);
   const emulatorsStart = startFirebaseEmulators(options);
 
-  async function stop(): Promise<void> {
+  async function stopBackend(): Promise<void> {
     stopMailServer();
     const stopEmulators = await emulatorsStart;
     await stopEmulators();
     await functionsBuild.dispose();
   }
   for (const signal of STOP_SIGNALS) {
-    process.on(signal, () => void stop().finally(() => process.exit(130)));
+    process.on(signal, () => void stopBackend().finally(() => process.exit(130)));
   }
 
   await emulatorsStart;
-  return { stop };
+  return { stop: stopBackend };
 }
 
 /**

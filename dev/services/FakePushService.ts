@@ -37,8 +37,8 @@ export class FakePushService implements PushService {
   }
 
   async send(notification: LocalNotification): Promise<void> {
-    const others = this.pendingNotifications.filter(({ id }) => id !== notification.id);
-    this.pendingNotifications = [...others, notification];
+    const otherNotifications = this.pendingNotifications.filter(({ id }) => id !== notification.id);
+    this.pendingNotifications = [...otherNotifications, notification];
   }
 
   async cancel(idPrefix: string): Promise<void> {

@@ -10,7 +10,7 @@ const backend = createTestBackend();
 let server: GoogleHealthServer;
 let fitbit: ApiCaller['fitbit'];
 
-async function connect() {
+async function connectFitbit() {
   return fitbit.completeAuthorization(server.grantConsent(await fitbit.startAuthorization()));
 }
 
@@ -78,13 +78,13 @@ describe('authorization', () => {
 
   it('reports an account without a Google Health profile, and stores nothing', async () => {
     server.isLinked = false;
-    expect(await connect()).toBe('account_not_linked');
+    expect(await connectFitbit()).toBe('account_not_linked');
     expect(await fitbit.getStatus()).toBe('disconnected');
   });
 
   it('reports an unticked scope as denied', async () => {
     server.isScopeGranted = false;
-    expect(await connect()).toBe('denied');
+    expect(await connectFitbit()).toBe('denied');
   });
 
   it('forwards only the code and the state to the app', () => {
@@ -101,7 +101,7 @@ describe('readSteps', () => {
     days: [8, 7, 5, 4].map((day) => ({ date: `2027-01-0${day}`, steps: day * 1000 })),
   };
 
-  beforeEach(connect);
+  beforeEach(connectFitbit);
 
   it('reads every page of an inclusive range and omits days without data', async () => {
     expect(await fitbit.readSteps(RANGE)).toEqual(expectedResult);

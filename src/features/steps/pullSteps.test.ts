@@ -25,7 +25,7 @@ beforeEach(async () => {
 });
 afterEach(() => device.account.close());
 
-function connect(source = services.deviceSteps) {
+function connectSource(source = services.deviceSteps) {
   return connectStepSource(device.account, source, services.clock.now());
 }
 
@@ -46,25 +46,25 @@ it('reads no source that the member has not connected', async () => {
 
 it('takes the higher of two sources that recorded one walk', async () => {
   services.fitbitSteps.days = [{ date: TODAY, steps: 6400 }];
-  await connect();
-  await connect(services.fitbitSteps);
+  await connectSource();
+  await connectSource(services.fitbitSteps);
   expect(await pullAndReadSteps()).toBe(6400);
 });
 
 it('does not ask to reconnect after a consent screen was only closed', async () => {
   services.deviceSteps.promptResult = 'cancelled';
-  await connect();
+  await connectSource();
   expect(await readStatus()).toBeUndefined();
 });
 
 it('never lowers a stored count', async () => {
-  await connect();
+  await connectSource();
   services.deviceSteps.days = [{ date: TODAY, steps: 100 }];
   expect(await pullAndReadSteps()).toBe(6000);
 });
 
 it('fills in the days since the last pull after a restart', async () => {
-  await connect();
+  await connectSource();
   services.clock.advanceBy(40 * millisecondsInDay);
   services.deviceSteps.days = [{ date: '2027-01-15', steps: 9000 }];
   await device.launch();
@@ -73,12 +73,12 @@ it('fills in the days since the last pull after a restart', async () => {
 
 it('reports a source that returns nothing as empty', async () => {
   services.deviceSteps.days = [];
-  await connect();
+  await connectSource();
   expect(await readStatus()).toBe('empty');
 });
 
 it('notices a permission that is withdrawn and then restored in Settings', async () => {
-  await connect();
+  await connectSource();
   services.deviceSteps.isGranted = false;
   await pullSteps(device.account, services);
   expect(await readStatus()).toBe('denied');
@@ -88,15 +88,15 @@ it('notices a permission that is withdrawn and then restored in Settings', async
 });
 
 it('reads one source when the other fails', async () => {
-  await connect();
-  await connect(services.fitbitSteps);
+  await connectSource();
+  await connectSource(services.fitbitSteps);
   services.fitbitSteps.readSteps = () => Promise.reject(new Error('unreachable'));
   services.deviceSteps.days = [{ date: TODAY, steps: 7000 }];
   expect(await pullAndReadSteps()).toBe(7000);
 });
 
 it('keeps the history but stops reading after a disconnect', async () => {
-  await connect();
+  await connectSource();
   await disconnectStepSource(device.account, services.deviceSteps);
   Object.assign(services.deviceSteps, { isGranted: true, days: [{ date: TODAY, steps: 9000 }] });
   expect(await pullAndReadSteps()).toBe(6000);

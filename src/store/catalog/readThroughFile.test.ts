@@ -2,16 +2,16 @@ import { InMemoryFileStorage } from '../../../dev/services/InMemoryFileStorage';
 import { readThroughFile } from './readThroughFile';
 
 const PATH = 'menus/diner.json';
-const failOffline = (): Promise<string> => Promise.reject(new Error('offline'));
+const rejectAsOffline = (): Promise<string> => Promise.reject(new Error('offline'));
 
 it('returns a value offline once it has been fetched', async () => {
   const fileStorage = new InMemoryFileStorage();
   await readThroughFile(fileStorage, PATH, async () => 'menu');
-  expect(await readThroughFile(fileStorage, PATH, failOffline)).toBe('menu');
+  expect(await readThroughFile(fileStorage, PATH, rejectAsOffline)).toBe('menu');
 });
 
 it('rejects offline when nothing is stored', async () => {
-  await expect(readThroughFile(new InMemoryFileStorage(), PATH, failOffline)).rejects.toThrow(
+  await expect(readThroughFile(new InMemoryFileStorage(), PATH, rejectAsOffline)).rejects.toThrow(
     'offline',
   );
 });
@@ -20,7 +20,7 @@ it('refreshes the stored value for the next call', async () => {
   const fileStorage = new InMemoryFileStorage();
   await readThroughFile(fileStorage, PATH, async () => 'old menu');
   await readThroughFile(fileStorage, PATH, async () => 'new menu');
-  expect(await readThroughFile(fileStorage, PATH, failOffline)).toBe('new menu');
+  expect(await readThroughFile(fileStorage, PATH, rejectAsOffline)).toBe('new menu');
 });
 
 it('replaces a damaged file', async () => {

@@ -70,10 +70,10 @@ test('history pages join without a gap or an overlap', async () => {
   }
   const { messages } = await member.api.chat.poll({ threadId });
   const beforeSequence = messages[0]?.sequence ?? 0;
-  const earlier = await member.api.chat.listEarlierMessages({ threadId, beforeSequence });
+  const earlierPage = await member.api.chat.listEarlierMessages({ threadId, beforeSequence });
 
   expect(messages).toHaveLength(MESSAGE_PAGE_SIZE);
-  expect([...earlier, ...messages].map(({ sequence }) => sequence)).toEqual(
+  expect([...earlierPage, ...messages].map(({ sequence }) => sequence)).toEqual(
     Array.from({ length: messageCount }, (_, index) => index + 1),
   );
 });

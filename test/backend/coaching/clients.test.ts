@@ -119,12 +119,16 @@ test("a coach cannot turn on a client's diary sharing", async () => {
 });
 
 test('the client list is ordered by need, with the reasons', async () => {
-  const quiet = await createOnboardedMember(backend, { profile: { displayName: 'Abby' } });
-  const waiting = await createOnboardedMember(backend, { profile: { displayName: 'Zoe' } });
-  await buyPaidPlan(backend, quiet, coach);
+  const clientWithoutReasons = await createOnboardedMember(backend, {
+    profile: { displayName: 'Abby' },
+  });
+  const clientWithUnreadMessage = await createOnboardedMember(backend, {
+    profile: { displayName: 'Zoe' },
+  });
+  await buyPaidPlan(backend, clientWithoutReasons, coach);
   await buyPaidPlan(backend, member, coach);
-  const threadId = await buyPaidPlan(backend, waiting, coach);
-  await waiting.api.chat.send({ threadId, messageId: randomUUID(), text: 'Hello' });
+  const threadId = await buyPaidPlan(backend, clientWithUnreadMessage, coach);
+  await clientWithUnreadMessage.api.chat.send({ threadId, messageId: randomUUID(), text: 'Hello' });
 
   expect(await coach.api.clients.list({ today })).toMatchObject([
     { name: 'Zoe', reasons: [{ type: 'unread', messageCount: 1 }] },

@@ -151,8 +151,8 @@ describe('a block', () => {
   });
 
   it('needs another existing account', async () => {
-    const block = (personId: string) => reader.api.blocks.add({ personId });
-    await expect(block(reader.uid)).rejects.toMatchObject({ reason: 'own_account' });
-    await expect(block('unknown')).rejects.toMatchObject({ reason: 'not_found' });
+    const blockPerson = (personId: string) => reader.api.blocks.add({ personId });
+    await expect(blockPerson(reader.uid)).rejects.toMatchObject({ reason: 'own_account' });
+    await expect(blockPerson('unknown')).rejects.toMatchObject({ reason: 'not_found' });
   });
 });

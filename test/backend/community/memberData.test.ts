@@ -22,33 +22,39 @@ const COLLECTION_NAMES = [
 
 let backend: TestBackend;
 let member: TestUser;
-let other: TestUser;
+let otherMember: TestUser;
 let moderator: TestUser;
 let otherRecipeId: string;
 
-/** Every text of `member` contains "private". Their report is the third that hides `other`'s recipe. */
+/** Every text of `member` contains "private". Their report, the third, hides `otherRecipeId`. */
 beforeEach(async () => {
   backend = createTestBackend();
-  [member, other, moderator] = await Promise.all([
+  [member, otherMember, moderator] = await Promise.all([
     createOnboardedMember(backend, { profile: { displayName: 'private name' } }),
     backend.createTestUser(),
     backend.createTestUser({ role: 'moderator' }),
   ]);
   const recipe = createPublishableRecipe({ title: 'private title' });
   const recipeId = await publishTestRecipe(member, recipe, await createTestPhoto());
-  otherRecipeId = await publishTestRecipe(other, createPublishableRecipe({ title: 'Dal' }));
-  for (const { api } of [member, other]) {
+  otherRecipeId = await publishTestRecipe(otherMember, createPublishableRecipe({ title: 'Dal' }));
+  for (const { api } of [member, otherMember]) {
     await api.community.setLike({ recipeId, isLiked: true });
     await api.community.setLike({ recipeId: otherRecipeId, isLiked: true });
   }
-  await addTestComment(other, recipeId);
+  await addTestComment(otherMember, recipeId);
   await addTestComment(member, otherRecipeId, 'private comment');
-  await other.api.reports.create({ target: { type: 'person', id: member.uid }, reason: 'spam' });
-  await other.api.reports.create({ target: { type: 'recipe', id: recipeId }, reason: 'spam' });
+  await otherMember.api.reports.create({
+    target: { type: 'person', id: member.uid },
+    reason: 'spam',
+  });
+  await otherMember.api.reports.create({
+    target: { type: 'recipe', id: recipeId },
+    reason: 'spam',
+  });
   const target = { type: 'recipe', id: otherRecipeId } as const;
   await reportAsNewMembers(backend, target, 2);
   await member.api.reports.create({ target, reason: 'other', note: 'private note' });
-  await other.api.blocks.add({ personId: member.uid });
+  await otherMember.api.blocks.add({ personId: member.uid });
   await decideFirstCase(moderator, { action: 'suspend', reason: 'spam' });
 });
 afterEach(() => backend.close());
@@ -63,7 +69,7 @@ it('exports the posts, likes, reports and decisions of a member, and no id of an
     suspensions: [{ reason: 'spam' }],
     moderationDecisions: [{ action: 'account_suspended' }],
   });
-  expect(JSON.stringify(data)).not.toMatch(new RegExp(`${other.uid}|${moderator.uid}`));
+  expect(JSON.stringify(data)).not.toMatch(new RegExp(`${otherMember.uid}|${moderator.uid}`));
 });
 
 it('deletes every id and text of a member and keeps the decision', async () => {
@@ -73,7 +79,7 @@ it('deletes every id and text of a member and keeps the decision', async () => {
   );
   const documents = snapshots.flatMap(({ docs }) => docs.map((item) => [item.id, item.data()]));
   expect(JSON.stringify(documents)).not.toMatch(new RegExp(`${member.uid}|private`));
-  expect(await other.api.blocks.list()).toEqual([]);
+  expect(await otherMember.api.blocks.list()).toEqual([]);
   const [decision] = (await moderator.api.moderation.listDecisions({})).items;
   expect(decision).toMatchObject({ action: 'account_suspended', subjectName: undefined });
 });
@@ -82,7 +88,7 @@ it('corrects counts and review status once, however often the deletion runs', as
   await deleteCommunityData(backend, member.uid);
   await deleteCommunityData(backend, member.uid);
   expect(await listFeedTitles(moderator)).toEqual(['Dal']);
-  expect(await other.api.community.getRecipe({ recipeId: otherRecipeId })).toMatchObject({
+  expect(await otherMember.api.community.getRecipe({ recipeId: otherRecipeId })).toMatchObject({
     likeCount: 1,
     commentCount: 0,
   });

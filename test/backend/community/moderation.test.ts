@@ -186,13 +186,13 @@ it('removes a chat message, which only a participant can report', async () => {
 });
 
 describe('a suspension', () => {
-  const suspend = async (uid: string) => {
+  const suspendPerson = async (uid: string) => {
     await reader.api.reports.create({ target: { type: 'person', id: uid }, reason: 'harassment' });
     await decideFirstCase(moderator, { action: 'suspend', reason: 'harassment' });
   };
 
   it('stops posts and hides recipes until the account is reinstated', async () => {
-    await suspend(author.uid);
+    await suspendPerson(author.uid);
     await expect(publishTestRecipe(author)).rejects.toMatchObject({ reason: 'account_suspended' });
     expect(await listFeedTitles(reader)).toEqual([]);
     await moderator.api.moderation.reinstate({ personId: author.uid });
@@ -202,13 +202,13 @@ describe('a suspension', () => {
   });
 
   it('takes a coach out of the directory', async () => {
-    await suspend((await createTestCoach(backend)).uid);
+    await suspendPerson((await createTestCoach(backend)).uid);
     expect((await reader.api.coaches.list({})).items).toEqual([]);
   });
 
   it('does not apply to a moderator', async () => {
     const otherModerator = await backend.createTestUser({ role: 'moderator' });
-    await expect(suspend(otherModerator.uid)).rejects.toMatchObject({
+    await expect(suspendPerson(otherModerator.uid)).rejects.toMatchObject({
       reason: 'subject_is_moderator',
     });
   });

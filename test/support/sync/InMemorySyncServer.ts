@@ -43,12 +43,12 @@ export class InMemorySyncServer implements SyncTransport {
   }
 
   async pull({ cursor }: PullRequest): Promise<PullResponse> {
-    const newer = [...this.sequences].filter(([, sequence]) => sequence > cursor);
-    const page = newer.slice(0, this.pageSize);
+    const newerEntries = [...this.sequences].filter(([, sequence]) => sequence > cursor);
+    const page = newerEntries.slice(0, this.pageSize);
     return {
       records: page.flatMap(([key]) => this.records.get(key) ?? []),
       cursor: page.at(-1)?.[1] ?? cursor,
-      hasMore: newer.length > page.length,
+      hasMore: newerEntries.length > page.length,
       serverTime: this.clock.now(),
     };
   }

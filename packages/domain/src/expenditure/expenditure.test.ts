@@ -152,7 +152,7 @@ describe('createCheckIn', () => {
 });
 
 describe('findNextCheckInDate', () => {
-  const answer = {
+  const lastCheckIn = {
     date: '2027-01-04',
     outcome: 'adjust',
     decision: 'accepted',
@@ -160,11 +160,11 @@ describe('findNextCheckInDate', () => {
   } as const;
 
   it('allows one answer a week', () => {
-    expect(findNextCheckInDate(answer, 'adjust', '2027-01-10')).toBe('2027-01-11');
-    expect(findNextCheckInDate(answer, 'adjust', '2027-01-11')).toBeUndefined();
+    expect(findNextCheckInDate(lastCheckIn, 'adjust', '2027-01-10')).toBe('2027-01-11');
+    expect(findNextCheckInDate(lastCheckIn, 'adjust', '2027-01-11')).toBeUndefined();
   });
 
   it('does not make the member wait to keep a reached goal', () => {
-    expect(findNextCheckInDate(answer, 'goal_reached', '2027-01-05')).toBeUndefined();
+    expect(findNextCheckInDate(lastCheckIn, 'goal_reached', '2027-01-05')).toBeUndefined();
   });
 });

@@ -72,7 +72,9 @@ export function isCompoundFoodName(searcher: FoodSearcher, words: readonly strin
   // In "ham and cheese sandwich" the last word governs both parts, whatever the food is called.
   const sharesHeadNoun = words.includes('and') && words.indexOf('and') < words.length - 2;
   if (!CONJUNCTION_PATTERN.test(match.food.name)) {
-    return sharesHeadNoun && match.score >= MIN_COMMON_NAME_SCORE && endsAlike(terms, nameTerms);
+    return (
+      sharesHeadNoun && match.score >= MIN_COMMON_NAME_SCORE && hasSameLastTerm(terms, nameTerms)
+    );
   }
   const lastTermIndex = nameTerms.lastIndexOf(terms[terms.length - 1] ?? '');
   const isReversed = lastTermIndex >= 0 && lastTermIndex < nameTerms.indexOf(terms[0] ?? '');
@@ -80,7 +82,7 @@ export function isCompoundFoodName(searcher: FoodSearcher, words: readonly strin
   return !isReversed && match.score >= minScore;
 }
 
-function endsAlike(terms: readonly string[], nameTerms: readonly string[]): boolean {
+function hasSameLastTerm(terms: readonly string[], nameTerms: readonly string[]): boolean {
   return terms[terms.length - 1] === nameTerms[nameTerms.length - 1];
 }
 

@@ -94,15 +94,15 @@ function isAmountStart(word: string, nextWord: string | undefined): boolean {
 function splitMeasuredNames(words: readonly string[], context: ParseContext): MeasuredName[] {
   if (words.length === 0) return [];
   const leading = readMeasureAt(words, 0, context);
-  const rest = words.slice(leading.endIndex);
-  const amountIndex = rest.findIndex(
-    (word, index) => index > 0 && isAmountStart(word, rest[index + 1]),
+  const remainingWords = words.slice(leading.endIndex);
+  const amountIndex = remainingWords.findIndex(
+    (word, index) => index > 0 && isAmountStart(word, remainingWords[index + 1]),
   );
-  if (amountIndex < 0 || isFoodName(context.searcher, rest)) {
-    return [{ words, nameWords: rest, measure: leading }];
+  if (amountIndex < 0 || isFoodName(context.searcher, remainingWords)) {
+    return [{ words, nameWords: remainingWords, measure: leading }];
   }
 
-  const nameWords = rest.slice(0, amountIndex);
+  const nameWords = remainingWords.slice(0, amountIndex);
   const nameEndIndex = leading.endIndex + amountIndex;
   const trailing = readMeasureAt(words, nameEndIndex, context);
   const isPerItem = words[trailing.endIndex] === 'each';

@@ -77,9 +77,9 @@ export function readQuantity(
     const fraction = readAddedFraction(words, endIndex, locale);
     if (fraction) return { value: total + fraction.value, endIndex: fraction.endIndex };
 
-    const joiner = words[endIndex] ?? '';
-    const isRange = RANGE_WORDS.includes(joiner);
-    const isJoined = isRange || LINK_WORDS.includes(joiner) || joiner === 'and';
+    const conjunction = words[endIndex] ?? '';
+    const isRange = RANGE_WORDS.includes(conjunction);
+    const isJoined = isRange || LINK_WORDS.includes(conjunction) || conjunction === 'and';
     const numberIndex = isJoined ? endIndex + 1 : endIndex;
     const value = parseNumber(words[numberIndex], locale);
     if (value === undefined || isFoodName(numberIndex)) return { value: total, endIndex };

@@ -45,17 +45,17 @@ function findBestCandidate(
   options: readonly RankedCandidate[],
   calculateWeekCost: (candidate: Candidate) => number,
 ): Candidate | undefined {
-  let best: Candidate | undefined;
+  let bestCandidate: Candidate | undefined;
   let bestCost = Infinity;
   for (const { candidate, cost } of options) {
     if (cost >= bestCost) break;
     const totalCost = cost + calculateWeekCost(candidate);
     if (totalCost < bestCost) {
-      best = candidate;
+      bestCandidate = candidate;
       bestCost = totalCost;
     }
   }
-  return best;
+  return bestCandidate;
 }
 
 export interface SelectionRequest {
@@ -95,8 +95,8 @@ export function selectDishes(
   for (let passIndex = 0; passIndex < PASS_COUNT; passIndex++) {
     for (const [group, options] of optionsByGroup) {
       selections.delete(group);
-      const others = [...keptSelections, ...selections.values()];
-      const calculateWeekCost = createWeekCostFunction(group, others, context.targets);
+      const otherSelections = [...keptSelections, ...selections.values()];
+      const calculateWeekCost = createWeekCostFunction(group, otherSelections, context.targets);
       const candidate = findBestCandidate(options, calculateWeekCost);
       if (candidate) selections.set(group, { group, candidate });
     }

@@ -45,11 +45,11 @@ export function suggestMeals(
 ): Meal[] {
   const meals = listMeals(plan);
   const currentRecipeId = meals.find((meal) => isSamePosition(meal, position))?.recipe.id;
-  const others = meals.filter((meal) => !isSamePosition(meal, position));
+  const otherMeals = meals.filter((meal) => !isSamePosition(meal, position));
   const group: MealGroup = [position];
   const calculateWeekCost = createWeekCostFunction(
     group,
-    others.map(convertMealToSelection),
+    otherMeals.map(convertMealToSelection),
     context.targets,
   );
   const ranking = listCandidates(context)

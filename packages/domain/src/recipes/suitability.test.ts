@@ -32,8 +32,10 @@ it.each<[DietTag, Restriction[]]>([
   ['mushroom', ['jain']],
 ])('%s breaks exactly %j', (tag, expectedRestrictions) => {
   const ingredients = [createTaggedIngredient(tag)];
-  const broken = RESTRICTIONS.filter((restriction) => !isSuitable(ingredients, [restriction]));
-  expect(broken).toEqual(expectedRestrictions);
+  const violatedRestrictions = RESTRICTIONS.filter(
+    (restriction) => !isSuitable(ingredients, [restriction]),
+  );
+  expect(violatedRestrictions).toEqual(expectedRestrictions);
 });
 
 it('reports meat with dairy as not kosher', () => {

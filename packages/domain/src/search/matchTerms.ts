@@ -81,11 +81,11 @@ function addTypoMatches(index: SearchIndex, stem: string, matches: TermMatches):
 
 /** Looks up each edit of the first letter, which `addTypoMatches` assumes to be correct. */
 function addFirstLetterTypoMatches(index: SearchIndex, stem: string, matches: TermMatches): void {
-  const rest = stem.slice(1);
+  const stemSuffix = stem.slice(1);
   const candidates = [
-    rest,
-    rest.charAt(0) + stem.charAt(0) + rest.slice(1),
-    ...LETTERS.flatMap((letter) => [letter + rest, letter + stem]),
+    stemSuffix,
+    stemSuffix.charAt(0) + stem.charAt(0) + stemSuffix.slice(1),
+    ...LETTERS.flatMap((letter) => [letter + stemSuffix, letter + stem]),
   ];
   for (const candidate of candidates) {
     addMatch(matches, findTermIndex(index, candidate), TYPO_BASE_QUALITY - 2 * TYPO_EDIT_PENALTY);

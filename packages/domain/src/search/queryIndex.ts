@@ -38,15 +38,16 @@ function listRespacedQueries(index: SearchIndex, tokens: readonly string[]): str
   const isTerm = (token: string): boolean => findTermIndex(index, stemToken(token)) !== undefined;
   const queries: string[][] = [];
   tokens.forEach((token, position) => {
-    const before = tokens.slice(0, position);
+    const precedingTokens = tokens.slice(0, position);
     const next = tokens[position + 1];
     if (next && isTerm(token + next)) {
-      queries.push([...before, token + next, ...tokens.slice(position + 2)]);
+      queries.push([...precedingTokens, token + next, ...tokens.slice(position + 2)]);
     }
     const lastOffset = token.length - MIN_COMPOUND_PART_LENGTH;
     for (let offset = MIN_COMPOUND_PART_LENGTH; offset <= lastOffset; offset++) {
       const parts = [token.slice(0, offset), token.slice(offset)];
-      if (parts.every(isTerm)) queries.push([...before, ...parts, ...tokens.slice(position + 1)]);
+      if (parts.every(isTerm))
+        queries.push([...precedingTokens, ...parts, ...tokens.slice(position + 1)]);
     }
   });
   return queries;

@@ -33,10 +33,10 @@ export function removeWeightOutliers(readings: readonly WeightReading[]): Weight
   const maxStartIndex = Math.max(0, readings.length - MEDIAN_WINDOW_SIZE);
   return readings.filter((reading, index) => {
     const startIndex = clampNumber(index - (MEDIAN_WINDOW_SIZE - 1) / 2, 0, maxStartIndex);
-    const neighbours = readings
+    const neighbors = readings
       .slice(startIndex, startIndex + MEDIAN_WINDOW_SIZE)
       .sort((first, second) => first.kg - second.kg);
-    const medianReading = neighbours[Math.floor(neighbours.length / 2)] ?? reading;
+    const medianReading = neighbors[Math.floor(neighbors.length / 2)] ?? reading;
     return !isImplausibleWeightChange(medianReading, reading);
   });
 }

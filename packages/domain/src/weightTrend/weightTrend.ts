@@ -21,15 +21,15 @@ const MAX_RATE_AGE_DAYS = 14;
 /** Ridge penalty in days², so that two adjacent readings do not imply a steep slope. */
 const SLOPE_PENALTY = 12;
 
-function selectNeighbours(samples: Sample[], centre: Sample, bandwidthDays: number): Sample[] {
+function selectNeighbors(samples: Sample[], center: Sample, bandwidthDays: number): Sample[] {
   const maxDistance = bandwidthDays * KERNEL_CUTOFF_BANDWIDTHS;
-  return samples.filter(({ dayOffset }) => Math.abs(dayOffset - centre.dayOffset) <= maxDistance);
+  return samples.filter(({ dayOffset }) => Math.abs(dayOffset - center.dayOffset) <= maxDistance);
 }
 
 /** Gaussian-weighted linear regression. Unlike a moving average, it does not lag the readings. */
 function fitLocalLine(
   samples: Sample[],
-  centre: Sample,
+  center: Sample,
   bandwidthDays: number,
 ): { kg: number; kgPerDay: number } {
   let sumWeights = 0;
@@ -37,8 +37,8 @@ function fitLocalLine(
   let sumY = 0;
   let sumXX = 0;
   let sumXY = 0;
-  for (const { dayOffset, kg } of selectNeighbours(samples, centre, bandwidthDays)) {
-    const x = dayOffset - centre.dayOffset;
+  for (const { dayOffset, kg } of selectNeighbors(samples, center, bandwidthDays)) {
+    const x = dayOffset - center.dayOffset;
     const weight = Math.exp(-0.5 * (x / bandwidthDays) ** 2);
     sumWeights += weight;
     sumX += weight * x;
@@ -54,7 +54,7 @@ function fitLocalLine(
 function calculateWeeklyChange(samples: Sample[]): number | undefined {
   const latestSample = samples.at(-1);
   if (!latestSample) return undefined;
-  const recentSamples = selectNeighbours(samples, latestSample, RATE_BANDWIDTH_DAYS);
+  const recentSamples = selectNeighbors(samples, latestSample, RATE_BANDWIDTH_DAYS);
   const spanDays = latestSample.dayOffset - (recentSamples[0] ?? latestSample).dayOffset;
   if (recentSamples.length < MIN_READINGS_FOR_RATE || spanDays < DAYS_PER_WEEK) return undefined;
   return fitLocalLine(recentSamples, latestSample, RATE_BANDWIDTH_DAYS).kgPerDay * DAYS_PER_WEEK;

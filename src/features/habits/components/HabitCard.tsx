@@ -36,7 +36,7 @@ export function HabitCard(): ReactElement | null {
   useChangeAnnouncement(isSheetOpen ? dailyHabit?.habit.text : undefined);
   if (!dailyHabit) return null;
 
-  const { habit, setDone, swap } = dailyHabit;
+  const { habit, setDone, swapHabit } = dailyHabit;
   const isToday = date === currentDate;
   const label = t(isToday ? 'todayLabel' : 'pastLabel');
 
@@ -90,7 +90,7 @@ export function HabitCard(): ReactElement | null {
           onPress={toggleDone}
         />
         {isToday && !habit.done && (
-          <Button variant="plain" icon={Shuffle} label={t('swap')} onPress={swap} />
+          <Button variant="plain" icon={Shuffle} label={t('swap')} onPress={swapHabit} />
         )}
       </Sheet>
     </Card>

@@ -21,7 +21,7 @@ const MAX_SWAP_HISTORY = 80;
 export interface DailyHabit {
   habit: HabitFields;
   setDone: (done: boolean) => Promise<unknown>;
-  swap: () => Promise<unknown>;
+  swapHabit: () => Promise<unknown>;
 }
 
 function createHabit(context: HabitContext, swappedTemplateIds: string[] = []): HabitFields {
@@ -83,7 +83,7 @@ export function useDailyHabit(date: LocalDate, currentDate: LocalDate): DailyHab
   return {
     habit,
     setDone: (done) => saveRecord('habit', { ...habit, done }, HABIT_RECORD_IDS.response),
-    swap() {
+    swapHabit() {
       const swappedIds = [...habit.swappedTemplateIds, habit.templateId].slice(-MAX_SWAP_HISTORY);
       return saveRecord('habit', createHabit(context, swappedIds), HABIT_RECORD_IDS.response);
     },

@@ -44,7 +44,7 @@ export function MealsPane({
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   async function generateGroceries(): Promise<void> {
-    await groceryList.regenerate();
+    await groceryList.regenerateItems();
     onOpenGrocery();
   }
 

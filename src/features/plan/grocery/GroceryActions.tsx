@@ -16,11 +16,11 @@ export function GroceryActions({ plan }: { plan: MealPlan }): ReactElement | nul
   const { t } = useTranslation('grocery');
   const showToast = useToast();
   const unitSystem = useUnitSystem();
-  const { records, regenerate } = useGroceryList(plan);
+  const { records, regenerateItems } = useGroceryList(plan);
   if (records.length === 0) return null;
 
   async function regenerateList(): Promise<void> {
-    if (!(await regenerate())) showToast({ message: t('upToDate') });
+    if (!(await regenerateItems())) showToast({ message: t('upToDate') });
   }
 
   async function shareList(): Promise<void> {

@@ -64,7 +64,7 @@ interface GroceryPaneProps {
 
 export function GroceryPane({ plan, onOpenMeals }: GroceryPaneProps): ReactElement {
   const { t } = useTranslation('grocery');
-  const { records, isLoading, regenerate } = useGroceryList(plan);
+  const { records, isLoading, regenerateItems } = useGroceryList(plan);
   const [editor, setEditor] = useState<{ recordId?: string }>();
   const editItem = useCallback(({ id }: GroceryRecord) => setEditor({ recordId: id }), []);
   const isOutdated = useIsListOutdated(plan);
@@ -83,7 +83,7 @@ export function GroceryPane({ plan, onOpenMeals }: GroceryPaneProps): ReactEleme
               message={t(hasMeals ? 'empty.withPlan' : 'empty.withoutPlan')}
               action={
                 hasMeals
-                  ? { label: t('generate'), onPress: regenerate }
+                  ? { label: t('generate'), onPress: regenerateItems }
                   : { label: t('empty.openMeals'), onPress: onOpenMeals }
               }
               secondaryAction={{ label: t('add'), onPress: () => setEditor({}) }}
@@ -103,7 +103,7 @@ export function GroceryPane({ plan, onOpenMeals }: GroceryPaneProps): ReactEleme
                     tone="primary"
                     icon={RefreshCw}
                     message={t('outdated')}
-                    action={{ label: t('update'), onPress: regenerate }}
+                    action={{ label: t('update'), onPress: regenerateItems }}
                   />
                 )}
               </Column>

@@ -12,7 +12,7 @@ interface GroceryList {
   records: GroceryRecord[];
   isLoading: boolean;
   /** Brings the list up to date with the plan. Resolves to whether anything changed. */
-  regenerate: () => Promise<boolean>;
+  regenerateItems: () => Promise<boolean>;
 }
 
 export function useGroceryList(plan: MealPlan): GroceryList {
@@ -25,7 +25,7 @@ export function useGroceryList(plan: MealPlan): GroceryList {
     [storedRecords],
   );
 
-  async function regenerate(): Promise<boolean> {
+  async function regenerateItems(): Promise<boolean> {
     // `records` is empty while it loads, and generating from it would overwrite the ticks.
     const currentRecords = await actions.readRecords('groceryItem', {
       startDate: plan.date,
@@ -41,7 +41,7 @@ export function useGroceryList(plan: MealPlan): GroceryList {
     return true;
   }
 
-  return { records, isLoading, regenerate };
+  return { records, isLoading, regenerateItems };
 }
 
 /** Returns whether regenerating would change the list. */

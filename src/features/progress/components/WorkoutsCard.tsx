@@ -18,7 +18,7 @@ export function WorkoutsCard(): ReactElement {
   const { records } = useRecordsInRange('workoutEntry', getWeekStart(currentDate), currentDate);
   const workouts = records.map(({ data }) => data);
   const { totalMinutes, days } = calculateWeeklyActivity(workouts, currentDate);
-  const figures = {
+  const formattedValues = {
     minutes: formatNumber(totalMinutes),
     goal: formatNumber(WEEKLY_ACTIVE_MINUTES_GOAL),
   };
@@ -26,8 +26,8 @@ export function WorkoutsCard(): ReactElement {
     <Card>
       <CardHeading
         label={t('workouts.label')}
-        value={figures.minutes}
-        unit={t('workouts.weekTotal', figures)}
+        value={formattedValues.minutes}
+        unit={t('workouts.weekTotal', formattedValues)}
         trailing={
           <IconButton
             variant="tinted"
@@ -39,7 +39,7 @@ export function WorkoutsCard(): ReactElement {
       />
       <ProgressBar
         progress={totalMinutes / WEEKLY_ACTIVE_MINUTES_GOAL}
-        label={t('workouts.summary', figures)}
+        label={t('workouts.summary', formattedValues)}
       />
       {totalMinutes > 0 && (
         <BarChart

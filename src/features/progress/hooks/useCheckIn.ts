@@ -30,7 +30,7 @@ export interface CheckInState {
   kcalTarget: number;
   /** Absent when a check-in is due. */
   nextDate?: LocalDate;
-  answer: (decision: 'accepted' | 'declined') => Promise<void>;
+  saveDecision: (decision: 'accepted' | 'declined') => Promise<void>;
 }
 
 /** Returns `undefined` while the logs are loading. */
@@ -40,7 +40,7 @@ export function useCheckIn(): CheckInState | undefined {
   const { kcalTarget } = useTargets(currentDate);
   const { saveProfile, saveRecord } = useRecordActions();
   const { days, isLoading } = useProgressDays(currentDate, CHECK_IN_WINDOW_DAYS);
-  const answers = useRecordsInRange(
+  const storedCheckIns = useRecordsInRange(
     'checkIn',
     getRangeStart(currentDate, DAYS_PER_WEEK),
     currentDate,
@@ -51,7 +51,7 @@ export function useCheckIn(): CheckInState | undefined {
     [days, profile, kcalTarget, currentDate],
   );
 
-  async function answer(decision: 'accepted' | 'declined'): Promise<void> {
+  async function saveDecision(decision: 'accepted' | 'declined'): Promise<void> {
     if (checkIn.outcome === 'insufficient_data') return;
     const { outcome, proposal, estimate } = checkIn;
     const fields = { date: currentDate, outcome, decision, expenditureKcal: estimate.kcal };
@@ -63,12 +63,16 @@ export function useCheckIn(): CheckInState | undefined {
     );
   }
 
-  if (isLoading || answers.isLoading) return undefined;
+  if (isLoading || storedCheckIns.isLoading) return undefined;
   return {
     checkIn,
     weekDays: days.slice(-DAYS_PER_WEEK - 1, -1),
     kcalTarget,
-    nextDate: findNextCheckInDate(answers.records.at(-1)?.data, checkIn.outcome, currentDate),
-    answer,
+    nextDate: findNextCheckInDate(
+      storedCheckIns.records.at(-1)?.data,
+      checkIn.outcome,
+      currentDate,
+    ),
+    saveDecision,
   };
 }

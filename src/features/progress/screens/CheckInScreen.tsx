@@ -12,20 +12,25 @@ import { ProposalCard } from '../components/ProposalCard';
 import { WeekReview } from '../components/WeekReview';
 import { type CheckInState, useCheckIn } from '../hooks/useCheckIn';
 
-interface AnswerButtonProps {
-  answer: CheckInState['answer'];
+interface DecisionButtonProps {
+  saveDecision: CheckInState['saveDecision'];
   decision: 'accepted' | 'declined';
   label: string;
   toastMessage: string;
 }
 
-function AnswerButton({ answer, decision, label, toastMessage }: AnswerButtonProps): ReactElement {
+function DecisionButton({
+  saveDecision,
+  decision,
+  label,
+  toastMessage,
+}: DecisionButtonProps): ReactElement {
   const navigation = useNavigation();
   const showToast = useToast();
 
-  async function submit(): Promise<void> {
+  async function submitDecision(): Promise<void> {
     navigation.goBack();
-    await answer(decision);
+    await saveDecision(decision);
     showToast({ message: toastMessage });
   }
 
@@ -33,12 +38,12 @@ function AnswerButton({ answer, decision, label, toastMessage }: AnswerButtonPro
     <Button
       variant={decision === 'accepted' ? 'filled' : 'inverse'}
       label={label}
-      onPress={submit}
+      onPress={submitDecision}
     />
   );
 }
 
-function PrimaryAction({ checkIn, kcalTarget, answer }: CheckInState): ReactElement {
+function PrimaryAction({ checkIn, kcalTarget, saveDecision }: CheckInState): ReactElement {
   const { t } = useTranslation('progress');
   const navigation = useNavigation();
   if (checkIn.outcome === 'insufficient_data') {
@@ -51,8 +56,8 @@ function PrimaryAction({ checkIn, kcalTarget, answer }: CheckInState): ReactElem
     unchanged: t('checkIn.acknowledge'),
   };
   return (
-    <AnswerButton
-      answer={answer}
+    <DecisionButton
+      saveDecision={saveDecision}
       decision="accepted"
       label={labels[checkIn.outcome]}
       toastMessage={
@@ -75,7 +80,7 @@ export function CheckInScreen(): ReactElement {
     );
   }
 
-  const { checkIn, kcalTarget, nextDate, weekDays, answer } = state;
+  const { checkIn, kcalTarget, nextDate, weekDays, saveDecision } = state;
   const current = { kcal: formatKcal(kcalTarget) };
   return (
     <Screen title={t('checkIn.title')} footer={!nextDate && <PrimaryAction {...state} />}>
@@ -97,8 +102,8 @@ export function CheckInScreen(): ReactElement {
           >
             {/* In the footer, a second button would lift the first under a weigh-in's Undo toast. */}
             {checkIn.outcome !== 'unchanged' && (
-              <AnswerButton
-                answer={answer}
+              <DecisionButton
+                saveDecision={saveDecision}
                 decision="declined"
                 label={t('checkIn.decline', current)}
                 toastMessage={t('checkIn.declined', current)}

@@ -57,7 +57,7 @@ export function RecipesTab({ draft }: AddFoodTabProps): ReactElement {
       return [{ title: t('title'), servings: listServings(filterRecipes(recipes, { query })) }];
     const plannedMeal = findMeal(plan, { date, slot });
     const isFavorite = ({ id }: Recipe): boolean => favoriteRecipeIds?.includes(id) === true;
-    const ideas = filterRecipes(recipes, { query, slot, restrictions }).filter(
+    const suggestedRecipes = filterRecipes(recipes, { query, slot, restrictions }).filter(
       (recipe) => !isFavorite(recipe),
     );
     return [
@@ -66,7 +66,7 @@ export function RecipesTab({ draft }: AddFoodTabProps): ReactElement {
         servings: plannedMeal ? listMealFoods(plannedMeal) : [],
       },
       { title: t('library.favoriteSection'), servings: listServings(recipes.filter(isFavorite)) },
-      { title: t('library.ideaSection'), servings: listServings(ideas) },
+      { title: t('library.ideaSection'), servings: listServings(suggestedRecipes) },
     ];
   }, [query, recipes, plan, date, slot, favoriteRecipeIds, restrictions, t]).filter(
     ({ servings }) => servings.length > 0,

@@ -27,7 +27,7 @@ export function IngredientSearch({
   const knownIngredients = useStarterRecipes().ingredients;
   const { customFoods } = useMemberFoods();
 
-  function select(nextSelection: IngredientSelection): void {
+  function selectIngredient(nextSelection: IngredientSelection): void {
     Keyboard.dismiss();
     setSelection(nextSelection);
   }
@@ -43,7 +43,7 @@ export function IngredientSearch({
             subtitle={t('editor.per100G', {
               kcal: formatKcal(choice.ingredient.food?.per100G.kcal ?? 0),
             })}
-            onPress={() => select(choice)}
+            onPress={() => selectIngredient(choice)}
           />
         ))}
       </ListGroup>
@@ -93,7 +93,7 @@ export function IngredientSearch({
             tone="neutral"
             title={t('editor.addAsText', { name: query })}
             subtitle={t('editor.addAsTextHint')}
-            onPress={() => select({ ingredient: { name: query, grams: DEFAULT_GRAMS } })}
+            onPress={() => selectIngredient({ ingredient: { name: query, grams: DEFAULT_GRAMS } })}
           />
         </ListGroup>
       </>

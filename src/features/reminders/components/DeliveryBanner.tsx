@@ -19,13 +19,13 @@ export function DeliveryBanner(): ReactElement | null {
   const hasReminder = useRecords('reminder').records.some(({ data }) => data.enabled);
   if (!hasReminder || delivery === 'granted') return null;
 
-  async function retry(): Promise<void> {
+  async function retryScheduling(): Promise<void> {
     await services.push.requestPermission();
     await scheduleReminders(account, services);
   }
 
   if (delivery === 'failed') {
-    const action = { label: t('common:actions.retry'), onPress: retry };
+    const action = { label: t('common:actions.retry'), onPress: retryScheduling };
     return <Banner tone="warning" icon={BellOff} message={t('scheduleError')} action={action} />;
   }
   return (
@@ -37,7 +37,7 @@ export function DeliveryBanner(): ReactElement | null {
       action={
         delivery === 'denied'
           ? { label: t('common:actions.openSettings'), onPress: () => Linking.openSettings() }
-          : { label: t('permission.allow'), onPress: retry }
+          : { label: t('permission.allow'), onPress: retryScheduling }
       }
     />
   );

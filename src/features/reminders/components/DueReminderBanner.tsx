@@ -43,9 +43,9 @@ function LatestDueReminder({ onOpen }: DueReminderBannerProps): ReactElement | n
   if (!occurrence || !isLoaded) return null;
 
   const { topic, time } = occurrence;
-  const dismiss = (): void => setDismissals({ ...dismissals, [topic]: `${date}T${time}` });
+  const dismissReminder = (): void => setDismissals({ ...dismissals, [topic]: `${date}T${time}` });
   const openTarget = (): void => {
-    dismiss();
+    dismissReminder();
     onOpen(REMINDER_TARGETS[topic]);
   };
   return (
@@ -57,7 +57,7 @@ function LatestDueReminder({ onOpen }: DueReminderBannerProps): ReactElement | n
       action={
         topic === 'water' ? undefined : { label: t(`dueActions.${topic}`), onPress: openTarget }
       }
-      onDismiss={dismiss}
+      onDismiss={dismissReminder}
     />
   );
 }

@@ -13,7 +13,10 @@ export function useReminderScheduling(): void {
   const services = useServices();
   const reminders = useRecords('reminder').records;
   const entries = useRecordsOnDate('foodEntry', useCurrentDate()).records;
-  const reschedule = useCallback(() => scheduleReminders(account, services), [account, services]);
-  useHourlyRefresh(reschedule);
-  useEffect(() => void reschedule(), [reschedule, reminders, entries]);
+  const rescheduleReminders = useCallback(
+    () => scheduleReminders(account, services),
+    [account, services],
+  );
+  useHourlyRefresh(rescheduleReminders);
+  useEffect(() => void rescheduleReminders(), [rescheduleReminders, reminders, entries]);
 }

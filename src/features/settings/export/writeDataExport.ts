@@ -55,7 +55,7 @@ function writeSection(
   });
 }
 
-function interpolate(start: number, end: number, fraction: number): number {
+function interpolateProgress(start: number, end: number, fraction: number): number {
   return start + (end - start) * Math.min(fraction, 1);
 }
 
@@ -71,7 +71,7 @@ async function downloadRecords(
     ({ cursor, hasMore } = page);
     const fraction = cursor / Math.max(lastSequence, 1);
     await output.reportProgress(
-      interpolate(PROGRESS.sectionsWritten, PROGRESS.recordsDownloaded, fraction),
+      interpolateProgress(PROGRESS.sectionsWritten, PROGRESS.recordsDownloaded, fraction),
     );
   }
   return archive;
@@ -83,7 +83,7 @@ function writeRecords(output: ExportOutput, archive: RecordArchive): Promise<voi
     for (const [batchIndex, batchKey] of batchKeys.entries()) {
       await appendItems(archive.readBatch(batchKey));
       const fraction = (batchIndex + 1) / batchKeys.length;
-      await output.reportProgress(interpolate(PROGRESS.recordsDownloaded, 1, fraction));
+      await output.reportProgress(interpolateProgress(PROGRESS.recordsDownloaded, 1, fraction));
     }
   });
 }
@@ -107,7 +107,11 @@ export async function writeDataExport(
 
   const pagedSections = exportSectionSchema.options;
   for (const [sectionIndex, section] of pagedSections.entries()) {
-    const progress = interpolate(0, PROGRESS.sectionsWritten, sectionIndex / pagedSections.length);
+    const progress = interpolateProgress(
+      0,
+      PROGRESS.sectionsWritten,
+      sectionIndex / pagedSections.length,
+    );
     await writeSection(api, output, section, progress);
   }
 

@@ -22,13 +22,13 @@ export function StepsCard(): ReactElement {
   const statuses = Object.values(connections).map(({ status }) => status);
   const hasIssue = statuses.some((status) => status === 'denied' || status === 'empty');
   const needsSource = isLoaded && steps === 0 && !statuses.includes('connected');
-  const figures = { steps: formatNumber(steps), goal: formatNumber(goal) };
+  const formattedValues = { steps: formatNumber(steps), goal: formatNumber(goal) };
   const prompt = (hasIssue && t('card.reconnect')) || (needsSource && t('card.connect'));
 
   return (
     <Card
       onPress={() => navigation.navigate('Steps', { date })}
-      accessibilityLabel={[t('progress', figures), prompt].filter(Boolean).join('. ')}
+      accessibilityLabel={[t('progress', formattedValues), prompt].filter(Boolean).join('. ')}
       style={styles.card}
     >
       <Row style={styles.titleRow}>
@@ -37,17 +37,17 @@ export function StepsCard(): ReactElement {
       </Row>
       <Row gap="xs" align="baseline" wrap>
         <Text variant="heading" weight="bold" isTabular>
-          {figures.steps}
+          {formattedValues.steps}
         </Text>
         {prompt ? (
           <Text variant="supporting" weight="semibold" color="accent">
             {`· ${prompt}`}
           </Text>
         ) : (
-          <Text variant="supporting">{t('ofGoal', figures)}</Text>
+          <Text variant="supporting">{t('ofGoal', formattedValues)}</Text>
         )}
       </Row>
-      <ProgressBar progress={steps / goal} color="accent" label={t('progress', figures)} />
+      <ProgressBar progress={steps / goal} color="accent" label={t('progress', formattedValues)} />
     </Card>
   );
 }

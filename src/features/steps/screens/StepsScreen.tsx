@@ -35,7 +35,7 @@ export function StepsScreen({
   const goal = useStepGoal();
   const { control, submit } = useManualStepsForm(date);
   const sources = useStepSources();
-  const figures = { steps: formatNumber(steps), goal: formatNumber(goal) };
+  const formattedValues = { steps: formatNumber(steps), goal: formatNumber(goal) };
 
   return (
     <Screen title={t('title')} footer={<Button label={t('manual.save')} onPress={submit} />}>
@@ -46,11 +46,15 @@ export function StepsScreen({
         <Text variant="label">{formatRelativeDate(date, currentDate)}</Text>
         <Row align="baseline" wrap>
           <Text variant="display" isTabular>
-            {figures.steps}
+            {formattedValues.steps}
           </Text>
-          <Text color="textSecondary">{t('ofGoal', figures)}</Text>
+          <Text color="textSecondary">{t('ofGoal', formattedValues)}</Text>
         </Row>
-        <ProgressBar progress={steps / goal} color="accent" label={t('progress', figures)} />
+        <ProgressBar
+          progress={steps / goal}
+          color="accent"
+          label={t('progress', formattedValues)}
+        />
         <FormNumberField
           control={control}
           name="steps"

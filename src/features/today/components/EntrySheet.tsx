@@ -22,7 +22,7 @@ export function EntrySheet({ entry, isOpen, onClose }: EntrySheetProps): ReactEl
   const [isDirty, setIsDirty] = useState(false);
   const { name, brand } = entry.data.food;
 
-  function close(): void {
+  function closeSheet(): void {
     setIsDirty(false);
     onClose();
   }
@@ -36,14 +36,14 @@ export function EntrySheet({ entry, isOpen, onClose }: EntrySheetProps): ReactEl
   }
 
   async function saveEntry(changes: EntryChanges): Promise<void> {
-    close();
+    closeSheet();
     playImpactHaptic();
     const onUndo = await actions.updateRecord(entry, changes);
     showToast({ message: describeChanges(changes), onUndo });
   }
 
   async function deleteEntry(): Promise<void> {
-    close();
+    closeSheet();
     const onUndo = await actions.deleteRecord(entry);
     showToast({ message: t('entry.deleted', { name }), onUndo });
   }
@@ -51,7 +51,7 @@ export function EntrySheet({ entry, isOpen, onClose }: EntrySheetProps): ReactEl
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={close}
+      onClose={closeSheet}
       title={name}
       subtitle={brand}
       hasUnsavedChanges={isDirty}

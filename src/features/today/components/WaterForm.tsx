@@ -43,7 +43,7 @@ export function WaterForm({ waterLog, onAdded }: WaterFormProps): ReactElement {
     void addWater(toWaterMl(addedVolume, unit));
   }
 
-  function submit(): void {
+  function submitVolume(): void {
     setIsSubmitted(true);
     if (isValidWaterVolume(volume, unit)) addVolume(volume);
   }
@@ -71,10 +71,10 @@ export function WaterForm({ waterLog, onAdded }: WaterFormProps): ReactElement {
         suffix={t(`common:units.${unit}`)}
         value={volume}
         onChange={setVolume}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitVolume}
         error={isSubmitted && !isValidWaterVolume(volume, unit) ? rangeText : undefined}
       />
-      <Button label={t('water.add')} onPress={submit} />
+      <Button label={t('water.add')} onPress={submitVolume} />
       {entries.length > 0 && (
         <ListGroup title={t('water.logged')}>
           {[...entries].reverse().map((entry) => {
