@@ -3,11 +3,18 @@ import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, EmptyState, ListRow, QueryPlaceholder, SearchField } from '@/components';
+import {
+  type CardSection,
+  Avatar,
+  EmptyState,
+  ListRow,
+  QueryPlaceholder,
+  SearchField,
+} from '@/components';
 import { useRestaurantChainsQuery } from '@/store/catalog';
 import { sizes, spacing } from '@/theme';
 
-import { CardList, type CardSection } from '../components/CardList';
+import { CardList } from '../components/CardList';
 import { formatChainSummary } from './formatChain';
 
 interface ChainListProps {

@@ -6,7 +6,7 @@ import {
   type RestaurantMenu,
 } from '@sorrel/domain';
 
-import type { CardSection } from '../components/CardList';
+import type { CardSection } from '@/components';
 
 export interface MenuFilter {
   query: string;

@@ -1,8 +1,18 @@
 import type { FoodServing } from '@sorrel/domain';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Chip, Column, FoodTile, ListGroup, Row, SkeletonList, Text } from '@/components';
+import {
+  Button,
+  Card,
+  Chip,
+  Column,
+  FoodTile,
+  ListGroup,
+  Row,
+  SkeletonList,
+  Text,
+} from '@/components';
 import type { MealDraft } from '@/components/food';
 import { useCurrentDate } from '@/store';
 import type { MemberFoods } from '@/store/foods';
@@ -12,6 +22,8 @@ import { OneTapRow } from './OneTapRow';
 import { selectSuggestions } from './selectSuggestions';
 
 const EXAMPLES = ['meal', 'weight', 'calories'] as const;
+/** Favourites have no limit, and these rows render each time that the search text is cleared. */
+const COLLAPSED_ROW_COUNT = 10;
 
 interface SuggestionsProps {
   memberFoods: MemberFoods;
@@ -40,6 +52,30 @@ function TypingTip({ onTryExample }: { onTryExample: (text: string) => void }): 
   );
 }
 
+function ServingGroup({
+  title,
+  servings,
+  ...rowProps
+}: Pick<SuggestionsProps, 'draft' | 'actions'> & {
+  title: string;
+  servings: readonly FoodServing[];
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (servings.length === 0) return null;
+  const visibleServings = isExpanded ? servings : servings.slice(0, COLLAPSED_ROW_COUNT);
+  return (
+    <ListGroup title={title}>
+      {visibleServings.map((serving) => (
+        <OneTapRow key={serving.food.id} servings={[serving]} {...rowProps} />
+      ))}
+      {visibleServings.length < servings.length && (
+        <Button variant="plain" label={t('actions.showMore')} onPress={() => setIsExpanded(true)} />
+      )}
+    </ListGroup>
+  );
+}
+
 /** What the member can log without typing. */
 export function Suggestions({
   memberFoods,
@@ -56,14 +92,7 @@ export function Suggestions({
   );
   if (memberFoods.isLoading) return <SkeletonList />;
 
-  const renderServings = (title: string, servings: readonly FoodServing[]): ReactElement | false =>
-    servings.length > 0 && (
-      <ListGroup title={title}>
-        {servings.map((serving) => (
-          <OneTapRow key={serving.food.id} servings={[serving]} draft={draft} actions={actions} />
-        ))}
-      </ListGroup>
-    );
+  const rowProps = { draft, actions };
   const isNewSlot = usualChoices.length === 0;
 
   return (
@@ -74,12 +103,12 @@ export function Suggestions({
       {!isNewSlot && (
         <ListGroup title={t(`usual.titles.${slot}`)}>
           {usualChoices.map(({ key, ...choice }) => (
-            <OneTapRow key={key} {...choice} draft={draft} actions={actions} />
+            <OneTapRow key={key} {...choice} {...rowProps} />
           ))}
         </ListGroup>
       )}
-      {renderServings(t('favorites.title'), memberFoods.favorites)}
-      {renderServings(t('usual.recent'), recentServings)}
+      <ServingGroup title={t('favorites.title')} servings={memberFoods.favorites} {...rowProps} />
+      <ServingGroup title={t('usual.recent')} servings={recentServings} {...rowProps} />
     </>
   );
 }

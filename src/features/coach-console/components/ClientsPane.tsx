@@ -1,59 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ClientSummary, filterByName, type Subscription } from '@sorrel/domain';
+import { type ClientSummary, filterByName } from '@sorrel/domain';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Avatar,
   Banner,
+  type CardSection,
   EmptyState,
-  ListGroup,
   ListRow,
   QueryPlaceholder,
   ScreenBody,
+  ScreenCardList,
   SearchField,
 } from '@/components';
+import { spacing } from '@/theme';
 
 import { useClients } from '../hooks/useClients';
 import { AttentionBadges } from './AttentionBadges';
 
 const MIN_SEARCHABLE_COUNT = 8;
 
-function ClientGroup({
-  title,
-  clients,
-}: {
-  title: string;
-  clients: ClientSummary[];
-}): ReactElement | null {
+function ClientRow({ client }: { client: ClientSummary }): ReactElement {
   const navigation = useNavigation();
   const { t } = useTranslation('coachConsole');
+  const { memberId, name, reasons, subscription } = client;
 
-  function getSubtitle(
-    { sharesDiary, planTitle }: Subscription,
-    hasReasons: boolean,
-  ): string | undefined {
-    if (!sharesDiary) return t('clients.diaryPrivate');
-    return hasReasons ? undefined : planTitle;
+  function getSubtitle(): string | undefined {
+    if (!subscription.sharesDiary) return t('clients.diaryPrivate');
+    return reasons.length > 0 ? undefined : subscription.planTitle;
   }
 
-  if (clients.length === 0) return null;
   return (
-    <ListGroup title={`${title} · ${clients.length}`}>
-      {clients.map(({ memberId, name, reasons, subscription }) => (
-        <ListRow
-          key={memberId}
-          leading={<Avatar name={name} />}
-          title={name}
-          subtitle={getSubtitle(subscription, reasons.length > 0)}
-          onPress={() => navigation.navigate('Client', { memberId })}
-        >
-          <AttentionBadges reasons={reasons} />
-        </ListRow>
-      ))}
-    </ListGroup>
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={getSubtitle()}
+      onPress={() => navigation.navigate('Client', { memberId })}
+    >
+      <AttentionBadges reasons={reasons} />
+    </ListRow>
   );
+}
+
+function createSection(title: string, items: ClientSummary[]): CardSection<ClientSummary> {
+  return { title: `${title} · ${items.length}`, items };
 }
 
 export function ClientsPane(): ReactElement {
@@ -65,28 +58,51 @@ export function ClientsPane(): ReactElement {
     ? filterByName(clients, searchText, ({ name }) => name)
     : clients;
 
+  if (clients.length === 0) {
+    return (
+      <ScreenBody>
+        {query.data ? (
+          <EmptyState
+            icon={UsersRound}
+            title={t('clients.emptyTitle')}
+            message={t('clients.emptyMessage')}
+          />
+        ) : (
+          <QueryPlaceholder query={query} />
+        )}
+      </ScreenBody>
+    );
+  }
+  const isSearchable = clients.length >= MIN_SEARCHABLE_COUNT || searchText !== '';
   return (
-    <ScreenBody>
-      {!query.data && <QueryPlaceholder query={query} />}
-      {query.data?.length === 0 && (
-        <EmptyState
-          icon={UsersRound}
-          title={t('clients.emptyTitle')}
-          message={t('clients.emptyMessage')}
+    <>
+      {isSearchable && (
+        <SearchField
+          label={t('clients.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+          style={styles.field}
         />
       )}
-      {(clients.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
-        <SearchField label={t('clients.search')} value={searchText} onChangeText={setSearchText} />
-      )}
-      {clients.length > 0 && matches.length === 0 && <Banner message={t('clients.noMatch')} />}
-      <ClientGroup
-        title={t('clients.needsAttention')}
-        clients={matches.filter(({ reasons }) => reasons.length > 0)}
+      <ScreenCardList
+        sections={[
+          createSection(
+            t('clients.needsAttention'),
+            matches.filter(({ reasons }) => reasons.length > 0),
+          ),
+          createSection(
+            t('clients.onTrack'),
+            matches.filter(({ reasons }) => reasons.length === 0),
+          ),
+        ]}
+        getKey={({ memberId }) => memberId}
+        renderItem={(client) => <ClientRow client={client} />}
+        emptyState={<Banner message={t('clients.noMatch')} />}
       />
-      <ClientGroup
-        title={t('clients.onTrack')}
-        clients={matches.filter(({ reasons }) => reasons.length === 0)}
-      />
-    </ScreenBody>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { marginHorizontal: spacing.gutter, marginTop: spacing.xs, marginBottom: spacing.sm },
+});

@@ -9,10 +9,11 @@ import {
   Button,
   EmptyState,
   FoodTile,
-  ListGroup,
   ListRow,
   QueryPlaceholder,
   Screen,
+  ScreenBody,
+  ScreenCardList,
 } from '@/components';
 import { SuspensionBanner } from '@/components/safety';
 import { formatKcal } from '@/locales/format';
@@ -85,34 +86,33 @@ function OwnRecipes({ summaries }: { summaries: OwnRecipeSummary[] }): ReactElem
   if (isLoading) return null;
   if (summaries.length + records.length === 0) {
     return (
-      <EmptyState
-        illustration="cooking"
-        title={t('own.emptyTitle')}
-        message={t('own.emptyMessage')}
-      />
+      <ScreenBody>
+        <EmptyState
+          illustration="cooking"
+          title={t('own.emptyTitle')}
+          message={t('own.emptyMessage')}
+        />
+      </ScreenBody>
     );
   }
   return (
-    <>
-      {summaries.length > 0 && (
-        <ListGroup title={t('own.shared')}>
-          {summaries.map((summary) => (
-            <SharedRecipeRow
-              key={summary.id}
-              summary={summary}
-              source={records.find(({ id }) => id === summary.sourceRecipeId)}
-            />
-          ))}
-        </ListGroup>
-      )}
-      {privateRecords.length > 0 && (
-        <ListGroup title={t('own.private')}>
-          {privateRecords.map((record) => (
-            <PrivateRecipeRow key={record.id} record={record} />
-          ))}
-        </ListGroup>
-      )}
-    </>
+    <ScreenCardList<OwnRecipeSummary | MemberRecord<'ownRecipe'>>
+      sections={[
+        { title: t('own.shared'), items: summaries },
+        { title: t('own.private'), items: privateRecords },
+      ]}
+      getKey={({ id }) => id}
+      renderItem={(item) =>
+        'data' in item ? (
+          <PrivateRecipeRow record={item} />
+        ) : (
+          <SharedRecipeRow
+            summary={item}
+            source={records.find(({ id }) => id === item.sourceRecipeId)}
+          />
+        )
+      }
+    />
   );
 }
 
@@ -123,6 +123,7 @@ export function SharedRecipesScreen(): ReactElement {
   return (
     <Screen
       title={t('yourRecipes')}
+      isScrollable={false}
       footer={
         <Button
           icon={Plus}
@@ -132,7 +133,13 @@ export function SharedRecipesScreen(): ReactElement {
       }
     >
       <SuspensionBanner />
-      {query.data ? <OwnRecipes summaries={query.data} /> : <QueryPlaceholder query={query} />}
+      {query.data ? (
+        <OwnRecipes summaries={query.data} />
+      ) : (
+        <ScreenBody>
+          <QueryPlaceholder query={query} />
+        </ScreenBody>
+      )}
     </Screen>
   );
 }
