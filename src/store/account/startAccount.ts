@@ -5,6 +5,7 @@ import type { AppServices } from '@/services/AppServices';
 
 import { refreshTimeZone } from '../calendar/refreshTimeZone';
 import { trackCurrentDate } from '../calendar/trackCurrentDate';
+import { selectUnsyncedRecords } from '../records/recordSelectors';
 import { serverApi } from '../server/serverApi';
 import type { Account } from './openAccount';
 import { signOutAccount } from './signOutAccount';
@@ -24,7 +25,9 @@ export function startAccount(account: Account, services: AppServices): () => voi
       if (appState === 'inactive') return;
       if (appState === 'active') void refreshTimeZone(account, services.timeZone);
       dispatch(appState === 'active' ? queryEvents.onFocus() : queryEvents.onFocusLost());
-      void scheduler.sync();
+      // In the background a sync is only worth a request if it has something to push.
+      const hasPendingRecords = selectUnsyncedRecords(store.getState(), 'pending').length > 0;
+      if (appState === 'active' || hasPendingRecords) void scheduler.sync();
     });
     return () => {
       unsubscribeNetwork();

@@ -49,11 +49,13 @@ function ScheduleSectionView({
 export function ClassesPane(): ReactElement {
   const { t } = useTranslation('classes');
   const now = useClassTime();
+  const isFocused = useIsFocused();
   const query = useListClassesInfiniteQuery(
     {},
     {
       refetchOnMountOrArgChange: true,
-      pollingInterval: useIsFocused() ? millisecondsInMinute : 0,
+      refetchOnFocus: isFocused,
+      pollingInterval: isFocused ? millisecondsInMinute : 0,
       skipPollingIfUnfocused: true,
     },
   );

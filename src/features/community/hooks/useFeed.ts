@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   FEED_PAGE_SIZE,
   type FeedFilter,
@@ -5,17 +6,20 @@ import {
   type PublishedRecipe,
   publishedRecipeSchema,
 } from '@sorrel/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useMemo } from 'react';
 import { z } from 'zod';
 
 import type { PagedQuery } from '@/components';
-import { defineDeviceState, useDeviceState, useProfile } from '@/store';
+import { defineDeviceState, useDeviceState, useProfile, useRefetchOnScreenFocus } from '@/store';
 
 import { useListFeedInfiniteQuery } from '../api';
 
 /** A page of longer recipes would exceed the limit of a device state. */
 const MAX_SAVED_RECIPE_LENGTH = 280_000 / FEED_PAGE_SIZE;
 const FEED_MAX_AGE_SECONDS = 60;
+/** Long enough that going back from a recipe rarely reorders the feed. */
+const MIN_REFETCH_INTERVAL_MS = 30 * millisecondsInMinute;
 
 const selectionSchema = feedFilterSchema
   .pick({ sort: true, cuisine: true })
@@ -49,7 +53,10 @@ export function useFeed(): Feed {
   const query = useListFeedInfiniteQuery(filter, {
     skip: !isSelectionLoaded,
     refetchOnMountOrArgChange: FEED_MAX_AGE_SECONDS,
+    // The tab stays mounted, and would reload every page at each return to the foreground.
+    refetchOnFocus: useIsFocused(),
   });
+  useRefetchOnScreenFocus(query.refetch, MIN_REFETCH_INTERVAL_MS);
   const { currentData } = query;
   const firstItems = currentData?.pages[0]?.items;
 
