@@ -2,7 +2,7 @@ import { type Browser, chromium } from 'playwright-core';
 
 import { findExecutable } from '../../../dev/runner/prerequisites';
 
-export function launchBrowser(): Promise<Browser> {
+export function launchBrowser(extraArguments: readonly string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath:
       process.env.CHROMIUM_PATH ??
@@ -15,6 +15,7 @@ export function launchBrowser(): Promise<Browser> {
       '--disable-sync',
       '--no-first-run',
       '--use-fake-device-for-media-stream',
+      ...extraArguments,
     ],
   });
 }
