@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const SUPPORT_DIRECTORY = '<rootDir>/test/support/jest';
 const ESBUILD_TRANSFORMER = `${SUPPORT_DIRECTORY}/esbuildTransformer.js`;
 
@@ -85,6 +87,10 @@ function addEmulators(project) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest's default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker retains the modules of each finished test file, and would exceed Node's heap limit.
+  workerIdleMemoryLimit: '1200MB',
   projects: [
     createNodeProject('unit', ['{bench,dev,functions,packages,src}/**/*.test.ts']),
     createNativeProject('components', 'ios', ['{dev,src}/**/*.test.tsx']),
