@@ -4,7 +4,8 @@ import { StyleSheet, Text, type TextProps, useWindowDimensions } from 'react-nat
 /** Applies `fontScale` as a phone does. The web build ignores it. */
 export function ScaledText({ style, ...textProps }: TextProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const scale = Math.min(fontScale, textProps.maxFontSizeMultiplier ?? Infinity);
+  const { allowFontScaling = true, maxFontSizeMultiplier } = textProps;
+  const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier ?? Infinity) : 1;
   const { fontSize, lineHeight } = StyleSheet.flatten(style);
   const scaledStyle = {
     fontSize: fontSize && fontSize * scale,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
 
 import { usePlatformComponents } from '@/services/PlatformComponents';
@@ -11,7 +11,7 @@ import {
   useTheme,
 } from '@/theme';
 
-const MAX_FONT_SCALE = 2;
+import { MaxFontScaleContext } from './fontScale';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -30,13 +30,15 @@ export function Text({
   align,
   isTabular,
   style,
+  maxFontSizeMultiplier = Infinity,
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const { Text: NativeText } = usePlatformComponents();
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier, maxFontScale)}
       style={[
         typography[variant],
         { color: colors[color] },

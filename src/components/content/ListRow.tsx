@@ -5,6 +5,7 @@ import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, type Tone } from '@/theme';
 
+import { useIsLargeText } from '../base/fontScale';
 import { Icon } from '../base/Icon';
 import { Row } from '../base/Stack';
 import { Text } from '../base/Text';
@@ -43,9 +44,10 @@ export function ListRow({
   accessory = onPress && !trailing && <Icon icon={ChevronRight} size={18} color="textSecondary" />,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const contentProps = {
     ...accessibilityProps,
-    style: styles.content,
+    style: [styles.content, isLargeText && styles.wide],
     children: (
       <>
         {icon ? <IconTile icon={icon} tone={tone} /> : leading}
@@ -66,7 +68,7 @@ export function ListRow({
     ),
   };
   return (
-    <Row>
+    <Row wrap={isLargeText} justify="flex-end">
       {onPress ? (
         <Touchable onPress={onPress} onLongPress={onLongPress} {...contentProps} />
       ) : (
@@ -86,6 +88,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingVertical: 10,
   },
+  // Wraps trailing controls below the row, unless they are as narrow as two icon buttons.
+  wide: { minWidth: '65%' },
   text: { flex: 1, gap: 2 },
   value: { maxWidth: '50%' },
 });

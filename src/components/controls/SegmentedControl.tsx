@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
+import { MAX_PINNED_FONT_SCALE, useIsLargeText } from '../base/fontScale';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import type { Option } from './option';
@@ -24,12 +25,13 @@ export function SegmentedControl<Value extends string | number>({
   accessibilityLabel,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const selectedStyle = role === 'tab' ? styles.selectedTab : styles.selectedRadio;
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={accessibilityLabel}
-      style={styles.track}
+      style={[styles.track, isLargeText && styles.wrapping]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -48,6 +50,7 @@ export function SegmentedControl<Value extends string | number>({
                 color={isSelected ? 'text' : 'textSecondary'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}
@@ -64,6 +67,7 @@ const useStyles = createStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radius.button, backgroundColor: colors.inset },
   // A segment is as wide as its label plus an equal share of the rest, so long labels fit.
   segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  wrapping: { flexWrap: 'wrap' },
   thumb: {
     flexGrow: 1,
     alignItems: 'center',

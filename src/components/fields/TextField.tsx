@@ -5,6 +5,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { usePlatformComponents } from '@/services/PlatformComponents';
 import { createStyles, spacing, typography, useTheme } from '@/theme';
 
+import { MAX_FONT_SCALE } from '../base/fontScale';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { IsInSheetContext } from '../overlays/sheetStack';
@@ -58,7 +59,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint ?? suffix}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           style={[styles.input, inputProps.multiline && [styles.multiline, { minHeight }]]}

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { pickDateTime } from '../../../test/support/pickDateTime';
 import { renderComponent } from '../../../test/support/renderComponent';
@@ -35,6 +36,11 @@ describe('NumberField', () => {
     screen.rerender(<NumberField label="Amount" value={1200} onChange={jest.fn()} />);
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1200');
   });
+});
+
+it('announces the error of a field to screen readers', () => {
+  renderComponent(<NumberField label="Amount" value={0} error="Too small" onChange={jest.fn()} />);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Amount: Too small');
 });
 
 it('TimeField reports 8 pm as 20:00', async () => {

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { formatGrams, formatNumber } from '@/locales/format';
 import { radius, spacing, useTheme } from '@/theme';
 
+import { useIsLargeText } from '../base/fontScale';
 import { Column, Row } from '../base/Stack';
 import { Text } from '../base/Text';
 
@@ -25,8 +26,9 @@ interface NutrientTilesProps {
 export function NutrientTiles({ nutrients, showsKcal = true }: NutrientTilesProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
-    <Row align="stretch">
+    <Row align="stretch" wrap={isLargeText}>
       {TILES.filter(({ nutrient }) => showsKcal || nutrient !== 'kcal').map(
         ({ nutrient, color, tint }) => {
           const formatValue = nutrient === 'kcal' ? formatNumber : formatGrams;
@@ -38,7 +40,7 @@ export function NutrientTiles({ nutrients, showsKcal = true }: NutrientTilesProp
               flex={1}
               gap="none"
               align="center"
-              style={[styles.tile, { backgroundColor: colors[tint] }]}
+              style={[styles.tile, isLargeText && styles.half, { backgroundColor: colors[tint] }]}
             >
               <Text variant="heading" isTabular numberOfLines={1} adjustsFontSizeToFit>
                 {value === undefined ? '–' : formatValue(value)}
@@ -56,4 +58,5 @@ export function NutrientTiles({ nutrients, showsKcal = true }: NutrientTilesProp
 
 const styles = StyleSheet.create({
   tile: { borderRadius: radius.tile, paddingVertical: spacing.md, paddingHorizontal: spacing.xs },
+  half: { minWidth: '45%' },
 });

@@ -3,6 +3,7 @@ import { View, type ViewProps } from 'react-native';
 
 import { createStyles, radius, spacing } from '@/theme';
 
+import { MAX_PINNED_FONT_SCALE, MaxFontScaleContext } from '../base/fontScale';
 import { useBottomInset, useIsInTab } from './useBottomInset';
 
 interface ActionBarProps {
@@ -20,7 +21,7 @@ export function ActionBar({ children, onLayout }: ActionBarProps): ReactElement 
       onLayout={onLayout}
       style={[styles.bar, isInTab ? styles.flat : styles.raised, { paddingBottom }]}
     >
-      {children}
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>{' '}
     </View>
   );
 }

@@ -6,10 +6,14 @@ import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '@/theme';
 
+import { MAX_PINNED_FONT_SCALE, MaxFontScaleContext } from '../base/fontScale';
 import { Column, Row } from '../base/Stack';
 import { Text } from '../base/Text';
 import { IconButton } from '../buttons/IconButton';
 import { useIsInTab } from './useBottomInset';
+
+/** Larger buttons would leave no room for the title. */
+const MAX_ACTION_FONT_SCALE = 1.15;
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -41,31 +45,36 @@ export function ScreenHeader({
     </Text>
   );
   return (
-    <Row gap="md" justify="space-between" style={styles.header}>
-      {hasBackButton && (
-        <IconButton
-          icon={ArrowLeft}
-          label={t('actions.back')}
-          onPress={onBack ?? (() => navigation.goBack())}
-        />
-      )}
-      {headerLeading}
-      {title !== undefined && (
-        <Column flex={1} gap="none">
-          {isInTab && subtitleText}
-          <Text
-            variant={isInTab ? 'title' : 'heading'}
-            role="heading"
-            numberOfLines={isInTab ? 1 : 2}
-            maxFontSizeMultiplier={1.5}
-          >
-            {title}
-          </Text>
-          {!isInTab && subtitleText}
-        </Column>
-      )}
-      {headerActions && <Row>{headerActions}</Row>}
-    </Row>
+    <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+      <Row gap="md" justify="space-between" style={styles.header}>
+        {hasBackButton && (
+          <IconButton
+            icon={ArrowLeft}
+            label={t('actions.back')}
+            onPress={onBack ?? (() => navigation.goBack())}
+          />
+        )}
+        {headerLeading}
+        {title !== undefined && (
+          <Column flex={1} gap="none">
+            {isInTab && subtitleText}
+            <Text
+              variant={isInTab ? 'title' : 'heading'}
+              role="heading"
+              numberOfLines={isInTab ? 1 : 2}
+            >
+              {title}
+            </Text>
+            {!isInTab && subtitleText}
+          </Column>
+        )}
+        {headerActions && (
+          <MaxFontScaleContext value={MAX_ACTION_FONT_SCALE}>
+            <Row>{headerActions}</Row>
+          </MaxFontScaleContext>
+        )}
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 

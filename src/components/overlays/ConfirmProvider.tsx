@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radius, spacing } from '@/theme';
 
@@ -42,6 +43,7 @@ export function useConfirm(): Confirm {
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
 
   const confirm = useCallback<Confirm>(
@@ -76,7 +78,13 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
           visible={request.isOpen}
           onRequestClose={() => closeDialog(false)}
         >
-          <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
+          <ScrollView
+            style={styles.scrim}
+            contentContainerStyle={[
+              styles.centered,
+              { paddingTop: insets.top + spacing.md, paddingBottom: insets.bottom + spacing.md },
+            ]}
+          >
             <View
               role="alertdialog"
               aria-modal={request.isOpen}
@@ -114,7 +122,12 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
 const useStyles = createStyles(({ colors }) => ({
   scrim: { backgroundColor: colors.scrim },
-  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  centered: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxl,
+  },
   dialog: {
     width: '100%',
     maxWidth: 360,

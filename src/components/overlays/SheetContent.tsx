@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '@/theme';
 
+import { MAX_PINNED_FONT_SCALE, MaxFontScaleContext } from '../base/fontScale';
 import { Column, Row } from '../base/Stack';
 import { Text } from '../base/Text';
 import { IconButton } from '../buttons/IconButton';
@@ -40,19 +41,21 @@ function SheetLayout({
 
   const header = (
     <View style={styles.header}>
-      <Row gap="md">
-        <Column flex={1} gap="none">
-          {typeof title === 'string' ? (
-            <Text variant="heading" role="heading" numberOfLines={2}>
-              {title}
-            </Text>
-          ) : (
-            title
-          )}
-          {subtitle !== undefined && <Text variant="supporting">{subtitle}</Text>}
-        </Column>
-        <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
-      </Row>
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+        <Row gap="md">
+          <Column flex={1} gap="none">
+            {typeof title === 'string' ? (
+              <Text variant="heading" role="heading" numberOfLines={2}>
+                {title}
+              </Text>
+            ) : (
+              title
+            )}
+            {subtitle !== undefined && <Text variant="supporting">{subtitle}</Text>}
+          </Column>
+          <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
+        </Row>
+      </MaxFontScaleContext>{' '}
     </View>
   );
 
@@ -83,7 +86,7 @@ function SheetLayout({
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
         >
-          {footer}
+          <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{footer}</MaxFontScaleContext>
         </Column>
       )}
     </View>

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { renderComponent } from '../../../test/support/renderComponent';
 import { Button } from '../buttons/Button';
@@ -36,6 +37,15 @@ it('hides the screen from assistive technology while a sheet is open', async () 
 
   expect(await screen.findByLabelText('Text')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
+it('dismisses the keyboard of the screen when a sheet opens', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  renderComponent(<NoteEditor />);
+  await pressButton('Edit');
+  await screen.findByLabelText('Text');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 it('unmounts the content of a closed sheet', async () => {
