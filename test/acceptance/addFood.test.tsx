@@ -1,5 +1,6 @@
 import { addLocalDays } from '@sorrel/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createMealRecords } from '../../dev/seed/sampleDiary';
 import type { SeedRecord } from '../../dev/seed/sampleMember';
@@ -172,4 +173,17 @@ test('a menu that was opened once works offline after a restart', async () => {
   await press('Log 1 food');
 
   expect(await screen.findByText('Big Mac logged to Lunch')).toBeOnTheScreen();
+});
+
+test('going back from a menu shows the chains and keeps the draft', async () => {
+  await launchAtLunchtime();
+  await openMenu();
+  await press('Add Big Mac');
+
+  if (Platform.OS === 'android') act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  else await press('Back to restaurants');
+
+  expect(await screen.findByLabelText('Search restaurants')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Log 1 food')).toBeOnTheScreen();
+  expect(screen.queryByText('Keep editing')).not.toBeOnTheScreen();
 });

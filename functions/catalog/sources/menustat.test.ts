@@ -13,6 +13,11 @@ it('reads numbers with a group separator', async () => {
   expect(item?.nutrientsPerServing.kcal).toBe(1040);
 });
 
+it('reads an id that a spreadsheet saved as a decimal', async () => {
+  const [item] = await readRows('102.0,2018.0,Diner,Soup,Soup,,,100,2,15,5,0');
+  expect(item).toMatchObject({ sourceId: '102', menuYear: 2018 });
+});
+
 it('keeps only the newest year, wherever its rows are', async () => {
   const items = await readRows(
     '1,2016,Diner,Old soup,Soup,,,100,2,15,5,0',

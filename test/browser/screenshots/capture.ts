@@ -215,3 +215,25 @@ export async function captureCameraDenied({
   await page.getByText(/Allow it to scan/).waitFor();
   await capture(page, 'scanner-denied');
 }
+
+export async function capturePhotoWithDraft({
+  backend,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const user = await createOnboardedMember(backend, { records: [PHOTO_CONSENT_RECORD] });
+  const page = await openApp({ user });
+  await clickButton(page, 'Add to Lunch');
+  await page.getByLabel('Search or type a meal').fill('2 rotis, 1 glass lassi');
+  await page.getByRole('button', { name: 'Log 2 foods' }).waitFor();
+  await page.getByRole('tab', { name: 'Photo' }).click();
+  await choosePhoto(page);
+  const request = interceptAnalysis(page);
+  await clickButton(page, 'Use photo');
+  await refuseAnalysis(await request, 'timeout');
+  await page.getByText(/took too long/).waitFor();
+  await capture(page, 'draft-timeout');
+  await clickButton(page, 'Try again');
+  await page.getByRole('button', { name: 'Log 6 foods to lunch' }).waitFor();
+  await capture(page, 'draft-review');
+}
