@@ -1,5 +1,5 @@
 import { calculateGrams, type Food } from '../foods';
-import { buildSearchIndex, createFoodSearcher } from '../search';
+import { buildSearchIndex, createFoodSearcher, createMemberFoodSearcher } from '../search';
 import { parseMealText } from './parseMealText';
 
 function createFood(name: string, portions: Record<string, number>): Food {
@@ -139,6 +139,16 @@ describe('items', () => {
       { measure: undefined },
       { measure: { count: 2 } },
     ]);
+  });
+
+  it('prefers the food that a word names to a recent dish that contains the word', () => {
+    const breast = createFood('Chicken breast, skinless', {});
+    const index = buildSearchIndex([{ name: breast.name, synonyms: ['chicken'], boost: 0.5 }]);
+    const memberSearcher = createMemberFoodSearcher(
+      [createFood('Butter chicken', {}), breast],
+      createFoodSearcher(index, () => breast),
+    );
+    expect(parseMealText('100 g chicken', memberSearcher)).toMatchObject([{ food: breast }]);
   });
 
   it('counts servings of a food without a weight', () => {

@@ -67,7 +67,11 @@ export function createMemberFoodSearcher(
 
       const matchesById = new Map<string, FoodMatch>();
       for (const match of matches) {
-        if (!matchesById.has(match.food.id)) matchesById.set(match.food.id, match);
+        const earlierMatch = matchesById.get(match.food.id);
+        // The member's copy of a food has no synonyms, so the catalog's match can be the better one.
+        if (!earlierMatch || match.score > earlierMatch.score) {
+          matchesById.set(match.food.id, { ...match, food: earlierMatch?.food ?? match.food });
+        }
       }
       return [...matchesById.values()].slice(0, limit);
     },
