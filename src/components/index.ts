@@ -66,3 +66,4 @@ export { useToast } from './overlays/ToastProvider';
 export { useBackHandler } from './overlays/useBackHandler';
 export { useCloseAfterWrite } from './overlays/useCloseAfterWrite';
 export { useDiscardGuard } from './overlays/useDiscardGuard';
+export { useIsCompact } from './base/useIsCompact';

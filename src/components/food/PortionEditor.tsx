@@ -63,7 +63,12 @@ export function PortionEditor({
     const servingGrams = measure.unit === 'serving' ? food.servingG : undefined;
     const grams = measure.unit === 'portion' ? measure.portion.grams : servingGrams;
     if (grams === undefined) return label;
-    return t('measureWithWeight', { label, weight: formatQuantity(grams, weightUnit, 1) });
+    // "serving (1/2 cup)" would put two brackets in a row.
+    const plainLabel = label.replace(/ \((.*)\)$/, ', $1');
+    return t('measureWithWeight', {
+      label: plainLabel,
+      weight: formatQuantity(grams, weightUnit, 1),
+    });
   }
 
   function formatError(): string {

@@ -11,7 +11,15 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Chip, FoodTile, IconButton, ListGroup, ListRow, MacroChips } from '@/components';
+import {
+  Chip,
+  FoodTile,
+  IconButton,
+  ListGroup,
+  ListRow,
+  MacroChips,
+  useIsCompact,
+} from '@/components';
 import { AmountSheet, type DraftItem, FoodPickerSheet, type MealDraft } from '@/components/food';
 import { formatFoodAmount, formatKcal, formatQuantity } from '@/locales/format';
 
@@ -37,13 +45,17 @@ function DraftItemRow({ item, onEdit }: { item: DraftItem; onEdit: () => void })
   const isSingleQuickAdd = food.source === 'quick' && amount?.quantity === 1;
   const hasTypedMacros = food.source === 'quick' && listKnownMacros(food.nutrients).length > 0;
   const amountText = amount ? formatFoodAmount(amount, food.basis) : t('draft.amountMissing');
+  // A chip would leave the name a word a line, so the amount moves into the subtitle.
+  const isCompact = useIsCompact();
+  const subtitleParts = [isCompact && !isSingleQuickAdd && amountText, describeItem(item)];
   return (
     <ListRow
       leading={<FoodTile illustration={food.illustration} />}
       title={food.name}
-      subtitle={describeItem(item)}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
       onPress={onEdit}
       trailing={
+        !isCompact &&
         !isSingleQuickAdd && (
           <View style={styles.amount}>
             <Chip

@@ -1,4 +1,10 @@
-import { capitalizeName, type Food, type FoodServing, MAX_FOOD_NAME_LENGTH } from '@sorrel/domain';
+import {
+  containsEveryTerm,
+  capitalizeName,
+  type Food,
+  type FoodServing,
+  MAX_FOOD_NAME_LENGTH,
+} from '@sorrel/domain';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -35,6 +41,9 @@ export function SearchResults({ search, actions, onCreateFood }: SearchResultsPr
   const isEmpty = [items, results, restaurantFoods, packagedFoods].every(
     ({ length }) => length === 0,
   );
+  const hasExactBrandedFood = [...restaurantFoods, ...packagedFoods].some(({ name, brand = '' }) =>
+    containsEveryTerm(`${name} ${brand}`, query),
+  );
   const createFood = (): void => onCreateFood(capitalizeName(query.slice(0, MAX_FOOD_NAME_LENGTH)));
 
   function toServings(foods: readonly Food[]): FoodServing[] {
@@ -56,7 +65,7 @@ export function SearchResults({ search, actions, onCreateFood }: SearchResultsPr
         {...groupProps}
         title={t(items.length > 0 ? 'search.otherResults' : resultsTitleKey)}
         collapsedRowCount={isPartial ? PARTIAL_ROW_COUNT : undefined}
-        servings={results}
+        servings={isPartial && hasExactBrandedFood ? [] : results}
       />
       <ResultGroup
         {...groupProps}

@@ -3,11 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DateDialog, Icon, Row, Text, Touchable } from '@/components';
+import { DateDialog, Icon, Row, Text, Touchable, useIsCompact } from '@/components';
 import { formatDate, formatRelativeDate } from '@/locales/format';
 import { useCurrentDate, useSelectDate, useSelectedDate } from '@/store';
-
-import { useIsCompact } from '../hooks/useIsCompact';
 
 const MAX_FONT_SCALE = 1.5;
 

@@ -5,12 +5,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Column, Text, Touchable } from '@/components';
+import { Badge, Column, Text, Touchable, useIsCompact } from '@/components';
 import { formatFoodAmount, formatKcal } from '@/locales/format';
 import { type MemberRecord, useIsSyncDelayed } from '@/store';
 import { sizes, spacing } from '@/theme';
-
-import { useIsCompact } from '../hooks/useIsCompact';
 
 interface EntryRowProps {
   entry: MemberRecord<'foodEntry'>;

@@ -3,11 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Card, Column, ProgressBar, ProgressRing, Row, Skeleton, Text } from '@/components';
+import {
+  Card,
+  Column,
+  ProgressBar,
+  ProgressRing,
+  Row,
+  Skeleton,
+  Text,
+  useIsCompact,
+} from '@/components';
 import { formatKcal, formatNumber, formatQuantity } from '@/locales/format';
 import { useDailyTotals, useTargets } from '@/store';
-
-import { useIsCompact } from '../hooks/useIsCompact';
 
 const MACRO_TARGET_KEYS = { protein: 'proteinG', carbs: 'carbG', fat: 'fatG' } as const;
 const MACROS = ['protein', 'carbs', 'fat'] as const;
