@@ -30,7 +30,7 @@ export function Text({
   align,
   isTabular,
   style,
-  maxFontSizeMultiplier = Infinity,
+  maxFontSizeMultiplier,
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
@@ -38,7 +38,7 @@ export function Text({
   const maxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier, maxFontScale)}
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier ?? Infinity, maxFontScale)}
       style={[
         typography[variant],
         { color: colors[color] },
