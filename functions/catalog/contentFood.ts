@@ -7,8 +7,6 @@ export interface ContentFood {
   synonyms: string[];
 }
 
-export const REFERENCE_GRAMS = 100;
-
 /** The YAML fields that everyday foods and dishes have in common. */
 export const contentEntrySchema = z.strictObject({
   /** Diary entries and favourites store this value, so it must not change when `name` does. */

@@ -19,6 +19,7 @@ export { Checkbox } from './controls/Checkbox';
 export { CheckMark } from './controls/CheckMark';
 export { Chip } from './controls/Chip';
 export { ChipGroup } from './controls/ChipGroup';
+export { useCuisineOptions, useSlotOptions } from './controls/dietOptions';
 export { FilterBar, FilterChip, type FilterChipProps } from './controls/FilterBar';
 export type { Option } from './controls/option';
 export { OptionCards } from './controls/OptionCards';

@@ -1,6 +1,11 @@
-import { type CatalogSource, GENERIC_ROWS_PER_SHARD, selectIllustration } from '@sorrel/domain';
+import {
+  type CatalogSource,
+  GENERIC_ROWS_PER_SHARD,
+  REFERENCE_GRAMS,
+  selectIllustration,
+} from '@sorrel/domain';
 
-import { type ContentFood, REFERENCE_GRAMS } from '../contentFood';
+import type { ContentFood } from '../contentFood';
 import { loadDishes } from '../dishes/loadDishes';
 import { loadEverydayFoods } from '../everyday-foods/loadEverydayFoods';
 import type { Source, TableFood } from '../sources/sourceTypes';

@@ -3,16 +3,12 @@ import {
   cuisineSchema,
   type Recipe,
   recipeSchema,
+  REFERENCE_GRAMS,
   scaleNutrients,
 } from '@sorrel/domain';
 import { z } from 'zod';
 
-import {
-  contentEntrySchema,
-  type ContentFood,
-  mergeByPopularity,
-  REFERENCE_GRAMS,
-} from '../contentFood';
+import { contentEntrySchema, type ContentFood, mergeByPopularity } from '../contentFood';
 import {
   ingredientGramsSchema,
   type IngredientTable,

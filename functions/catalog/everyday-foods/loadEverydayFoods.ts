@@ -1,11 +1,7 @@
+import { REFERENCE_GRAMS } from '@sorrel/domain';
 import { z } from 'zod';
 
-import {
-  contentEntrySchema,
-  type ContentFood,
-  mergeByPopularity,
-  REFERENCE_GRAMS,
-} from '../contentFood';
+import { contentEntrySchema, type ContentFood, mergeByPopularity } from '../contentFood';
 import { readYamlDirectory } from '../readYamlDirectory';
 import { getSr28Food } from '../sources/sr28';
 

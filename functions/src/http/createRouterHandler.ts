@@ -1,3 +1,4 @@
+import { MAX_CALLS_PER_BATCH } from '@sorrel/domain';
 import type { AnyTRPCRouter } from '@trpc/server';
 import { createHTTPHandler } from '@trpc/server/adapters/standalone';
 import { getHTTPStatusCodeFromError } from '@trpc/server/http';
@@ -10,7 +11,6 @@ import type { IncomingMessage } from 'node:http';
 import type { RequestContext, ServerContext } from '../context';
 import { isWithinStructureLimits } from './structureLimits';
 
-const MAX_BATCH_SIZE = 20;
 /** Cloud Functions compresses nothing, and the catalog download is four times smaller with it. */
 const compressResponse = compression();
 
@@ -36,7 +36,7 @@ export function createRouterHandler({
     router,
     // Lets the app send queries as POST, which keeps search text and dates out of request logs.
     allowMethodOverride: true,
-    maxBatchSize: MAX_BATCH_SIZE,
+    maxBatchSize: MAX_CALLS_PER_BATCH,
     createContext: ({ req }): RequestContext => ({
       ...getContext(),
       idToken: req.headers.authorization?.match(/^Bearer (.+)$/)?.[1],

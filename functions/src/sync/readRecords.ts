@@ -5,6 +5,7 @@ import {
   parseRecordData,
   PROFILE_RECORD_ID,
   type ProfileFields,
+  PULL_PAGE_SIZE,
   type RecordData,
   type RecordEnvelope,
   type RecordPage,
@@ -14,7 +15,6 @@ import { FieldPath, type Firestore } from 'firebase-admin/firestore';
 
 import { getRecordCollection, getRecordDocument, toRecordEnvelope } from './recordDocuments';
 
-const PULL_PAGE_SIZE = 500;
 const DEFAULT_RECORD_LIMIT = 1000;
 
 interface RecordQueryOptions {

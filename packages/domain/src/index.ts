@@ -1,4 +1,5 @@
 export * from './account';
+export * from './api';
 export * from './catalog';
 export * from './classes';
 export * from './coaching';

@@ -1,7 +1,8 @@
-import { MEAL_SLOTS, type MealSlot } from '@sorrel/domain';
+import type { MealSlot } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSlotOptions } from '../controls/dietOptions';
 import { SegmentedControl } from '../controls/SegmentedControl';
 
 interface SlotPickerProps {
@@ -11,11 +12,12 @@ interface SlotPickerProps {
 
 export function SlotPicker({ value, onChange }: SlotPickerProps): ReactElement {
   const { t } = useTranslation(['portion', 'common']);
+  const slotOptions = useSlotOptions();
   return (
     <SegmentedControl
       role="radio"
       accessibilityLabel={t('meal')}
-      options={MEAL_SLOTS.map((slot) => ({ value: slot, label: t(`common:slots.${slot}`) }))}
+      options={slotOptions}
       value={value}
       onChange={onChange}
     />

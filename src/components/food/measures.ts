@@ -1,11 +1,12 @@
 import {
   calculateGrams,
-  FOOD_GRAMS_LIMITS,
   type Food,
+  FOOD_GRAMS_LIMITS,
   type FoodAmount,
   foodAmountSchema,
   GRAMS_PER_OUNCE,
   type Portion,
+  REFERENCE_GRAMS,
   roundToDigits,
   SERVING_LIMITS,
 } from '@sorrel/domain';
@@ -18,8 +19,6 @@ export interface AmountDraft {
   measure: Measure;
   quantity: number | null;
 }
-
-const REFERENCE_GRAMS = 100;
 
 export const QUANTITY_RULES = {
   g: { ...FOOD_GRAMS_LIMITS, step: 10 },

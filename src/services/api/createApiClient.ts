@@ -1,3 +1,4 @@
+import { MAX_CALLS_PER_BATCH } from '@sorrel/domain';
 import {
   createTRPCClient,
   httpBatchLink,
@@ -24,7 +25,6 @@ interface LinkOptions {
 
 export type ApiClient = TRPCClient<AppRouter>;
 
-const MAX_BATCH_SIZE = 20;
 const TIMEOUTS_MS = { signIn: 20_000, query: 30_000, mutation: 60_000, photoAnalysis: 90_000 };
 
 /** Creates the client of the functions. A request carries the token of the session that made it. */
@@ -66,7 +66,7 @@ export function createApiClient(functionsUrl: string, auth: AuthService): ApiCli
     condition: ({ type }) => type === 'query',
     true: httpBatchLink({
       ...createLinkOptions('api', TIMEOUTS_MS.query),
-      maxItems: MAX_BATCH_SIZE,
+      maxItems: MAX_CALLS_PER_BATCH,
     }),
     false: httpLink(createLinkOptions('api', TIMEOUTS_MS.mutation)),
   });

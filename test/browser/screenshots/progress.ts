@@ -5,11 +5,8 @@ import { createMealRecords, createSampleDiary } from '../../../dev/seed/sampleDi
 import type { SeedRecord } from '../../../dev/seed/sampleMember';
 import { TEST_LOGINS } from '../../../dev/seed/testLogins';
 import { createOnboardedMember } from '../../support/onboardedMember';
+import { pressButton } from '../support/pageActions';
 import type { ScenarioContext } from '../support/Scenario';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).last().click();
-}
 
 async function openProgress(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Progress' }).click();

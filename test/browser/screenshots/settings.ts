@@ -1,11 +1,8 @@
 import type { Page } from 'playwright-core';
 
 import { createOnboardedMember } from '../../support/onboardedMember';
+import { pressButton } from '../support/pageActions';
 import type { ScenarioContext } from '../support/Scenario';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 async function openSettings({ openApp, backend }: ScenarioContext): Promise<Page> {
   const page = await openApp({ user: await createOnboardedMember(backend) });

@@ -4,6 +4,9 @@ import { type Food, portionSchema } from './food';
 import { type FoodNutrients, scaleNutrients } from './nutrients';
 
 export const GRAMS_PER_OUNCE = 28.349523125;
+export const OUNCES_PER_POUND = 16;
+/** The quantity that composition tables state nutrients for. */
+export const REFERENCE_GRAMS = 100;
 export const SERVING_LIMITS = { min: 0.1, max: 20 } as const;
 export const FOOD_GRAMS_LIMITS = { min: 1, max: 5000 } as const;
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { GRAMS_PER_OUNCE } from '../foods';
+import { GRAMS_PER_OUNCE, OUNCES_PER_POUND } from '../foods';
 import { type Ingredient, type IngredientFood, SHOPPING_UNITS } from '../recipes';
-import { roundToDigits } from '../units';
+import { ML_PER_FLUID_OUNCE, roundToDigits } from '../units';
 
 export const GROCERY_UNITS = [
   ...SHOPPING_UNITS,
@@ -27,8 +27,6 @@ export const shoppingAmountSchema = z.object({
 });
 export type ShoppingAmount = z.infer<typeof shoppingAmountSchema>;
 
-const OUNCES_PER_POUND = 16;
-const MILLILITERS_PER_FLUID_OUNCE = 29.5735;
 const TEASPOONS_PER_TABLESPOON = 3;
 const MILLILITERS_PER_TEASPOON = 5;
 const MILLILITERS_PER_CUP = 240;
@@ -44,7 +42,7 @@ const BASE_AMOUNTS: Partial<Record<GroceryUnit, ShoppingAmount>> = {
   oz: { quantity: GRAMS_PER_OUNCE, unit: 'g' },
   lb: { quantity: GRAMS_PER_OUNCE * OUNCES_PER_POUND, unit: 'g' },
   l: { quantity: 1000, unit: 'ml' },
-  fl_oz: { quantity: MILLILITERS_PER_FLUID_OUNCE, unit: 'ml' },
+  fl_oz: { quantity: ML_PER_FLUID_OUNCE, unit: 'ml' },
   cup: { quantity: MILLILITERS_PER_CUP, unit: 'ml' },
   tbsp: { quantity: TEASPOONS_PER_TABLESPOON, unit: 'tsp' },
 };
@@ -98,7 +96,7 @@ export function convertAmountForDisplay(
       : { quantity: quantity / 1000, unit: unit === 'g' ? 'kg' : 'l' };
   }
   if (unit === 'ml') {
-    return { quantity: roundUp(quantity / MILLILITERS_PER_FLUID_OUNCE, 0.5), unit: 'fl_oz' };
+    return { quantity: roundUp(quantity / ML_PER_FLUID_OUNCE, 0.5), unit: 'fl_oz' };
   }
   const ounces = quantity / GRAMS_PER_OUNCE;
   return ounces < OUNCES_PER_POUND

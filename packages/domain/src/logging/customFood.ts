@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { normalizeBarcode } from '../catalog';
-import { type Food, FOOD_GRAMS_LIMITS, foodSchema, MAX_BRAND_LENGTH } from '../foods';
+import {
+  type Food,
+  FOOD_GRAMS_LIMITS,
+  foodSchema,
+  MAX_BRAND_LENGTH,
+  REFERENCE_GRAMS,
+} from '../foods';
 import { QUICK_ADD_KCAL_LIMITS, toTypedNutrients, typedMacroSchema } from './quickAdd';
 
 export const CUSTOM_FOOD_KCAL_LIMITS = { min: 0, max: QUICK_ADD_KCAL_LIMITS.max } as const;
@@ -10,7 +16,6 @@ export const KCAL_PER_100_G_LIMITS = { min: 0, max: 910 } as const;
 export const MACRO_PER_100_G_LIMITS = { min: 0, max: 100 } as const;
 export const MAX_BARCODE_TEXT_LENGTH = 24;
 
-const REFERENCE_GRAMS = 100;
 const SERVING_LABEL = 'serving';
 
 export const customFoodFieldsSchema = z

@@ -1,5 +1,6 @@
+import { OUNCES_PER_POUND } from '../foods';
 import { readAddedFraction, readQuantity } from './readQuantity';
-import { findSize, findUnit, isExactUnit, OUNCES_PER_POUND, type Size, type Unit } from './units';
+import { findSize, findUnit, isExactUnit, type Size, type Unit } from './units';
 
 /** An amount as it was typed, before a food gives it a weight. */
 export interface TypedMeasure {

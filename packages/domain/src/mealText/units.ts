@@ -1,4 +1,4 @@
-import { GRAMS_PER_OUNCE } from '../foods';
+import { GRAMS_PER_OUNCE, OUNCES_PER_POUND } from '../foods';
 import { ML_PER_FLUID_OUNCE } from '../units';
 
 export interface Unit {
@@ -14,7 +14,6 @@ export interface Unit {
   alternatives?: string[];
 }
 
-export const OUNCES_PER_POUND = 16;
 const ML_PER_CUP = 8 * ML_PER_FLUID_OUNCE;
 
 /** Each unit with its other spellings. Plurals are derived. */

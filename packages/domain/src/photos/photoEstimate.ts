@@ -5,6 +5,7 @@ import {
   type Food,
   FOOD_GRAMS_LIMITS,
   type Nutrients,
+  REFERENCE_GRAMS,
   scaleNutrients,
 } from '../foods';
 
@@ -14,7 +15,6 @@ export const MAX_PHOTO_ITEM_COUNT = 20;
 export const MIN_UNFLAGGED_CONFIDENCE = 0.5;
 
 const MAX_PHOTO_ITEM_NAME_LENGTH = 80;
-const REFERENCE_GRAMS = 100;
 /** Pure fat has 9 kcal per gram, and no food has more. */
 const MAX_KCAL_PER_GRAM = 9;
 /** Allows for a model that rounds each number separately. */

@@ -8,6 +8,7 @@ export const MAX_PUSH_RECORD_COUNT = 100;
 export const MAX_SYNC_BATCH_LENGTH = 1_000_000;
 /** The server refuses an `updatedAt` that is further ahead of its own clock than this. */
 export const MAX_CLOCK_SKEW_MS = 5 * millisecondsInMinute;
+export const PULL_PAGE_SIZE = 500;
 
 export const pushRequestSchema = z.strictObject({
   records: z.array(recordEnvelopeSchema.strict()).min(1).max(MAX_PUSH_RECORD_COUNT),

@@ -1,11 +1,10 @@
+import { MACROS } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, FormNumberField, Row, Text } from '@/components';
-
-const MACROS = ['protein', 'carbs', 'fat'] as const;
 
 interface MacroFieldsProps<Values extends FieldValues> {
   control: Control<Values>;

@@ -1,10 +1,10 @@
-import { MEAL_SLOTS, type MealSlot } from '@sorrel/domain';
+import type { MealSlot } from '@sorrel/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { Icon, OptionSheet, Text, Touchable } from '@/components';
+import { Icon, OptionSheet, Text, Touchable, useSlotOptions } from '@/components';
 import { sizes, spacing } from '@/theme';
 
 interface SlotTitleProps {
@@ -14,6 +14,7 @@ interface SlotTitleProps {
 
 export function SlotTitle({ slot, onChange }: SlotTitleProps): ReactElement {
   const { t } = useTranslation(['addFood', 'common']);
+  const slotOptions = useSlotOptions();
   const [isChoosing, setIsChoosing] = useState(false);
   const slotName = t(`common:slots.${slot}`);
   return (
@@ -36,7 +37,7 @@ export function SlotTitle({ slot, onChange }: SlotTitleProps): ReactElement {
         isOpen={isChoosing}
         onClose={() => setIsChoosing(false)}
         title={t('header.chooseSlot')}
-        options={MEAL_SLOTS.map((value) => ({ value, label: t(`common:slots.${value}`) }))}
+        options={slotOptions}
         value={slot}
         onChange={onChange}
       />

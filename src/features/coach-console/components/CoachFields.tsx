@@ -1,15 +1,9 @@
-import {
-  COACH_LANGUAGES,
-  COACH_LIMITS,
-  type CoachApplication,
-  CUISINES,
-  RESTRICTIONS,
-} from '@sorrel/domain';
+import { COACH_LANGUAGES, COACH_LIMITS, type CoachApplication, RESTRICTIONS } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup, Field, FormTextField, type Option } from '@/components';
+import { ChipGroup, Field, FormTextField, type Option, useCuisineOptions } from '@/components';
 
 interface CoachFieldsProps {
   control: Control<CoachApplication>;
@@ -58,16 +52,13 @@ function ChoiceField({ control, name, options }: ChoiceFieldProps): ReactElement
 /** The fields that the application and the profile editor have in common. */
 export function CoachFields({ control }: CoachFieldsProps): ReactElement {
   const { t } = useTranslation(['common', 'coaching']);
+  const cuisineOptions = useCuisineOptions();
   return (
     <>
       <CoachTextField control={control} name="name" />
       <CoachTextField control={control} name="headline" minLineCount={2} />
       <CoachTextField control={control} name="bio" minLineCount={5} />
-      <ChoiceField
-        control={control}
-        name="cuisines"
-        options={CUISINES.map((value) => ({ value, label: t(`cuisines.${value}`) }))}
-      />
+      <ChoiceField control={control} name="cuisines" options={cuisineOptions} />
       <ChoiceField
         control={control}
         name="languages"

@@ -1,12 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { CUISINES, FEED_SORTS } from '@sorrel/domain';
+import { FEED_SORTS } from '@sorrel/domain';
 import BookUser from 'lucide-react-native/icons/book-user';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Leaf from 'lucide-react-native/icons/leaf';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, FilterBar, FilterChip, OptionSheet, useToast } from '@/components';
+import {
+  Chip,
+  FilterBar,
+  FilterChip,
+  OptionSheet,
+  useCuisineOptions,
+  useToast,
+} from '@/components';
 import { useProfile } from '@/store';
 
 import type { FeedSelection } from '../hooks/useFeed';
@@ -18,6 +25,7 @@ interface FeedFiltersProps {
 
 export function FeedFilters({ selection, onChange }: FeedFiltersProps): ReactElement {
   const { t } = useTranslation(['community', 'common']);
+  const cuisineOptions = useCuisineOptions();
   const navigation = useNavigation();
   const showToast = useToast();
   const hasRestrictions = useProfile().restrictions.length > 0;
@@ -49,10 +57,7 @@ export function FeedFilters({ selection, onChange }: FeedFiltersProps): ReactEle
       />
       <FilterChip
         title={t('feed.cuisine')}
-        options={CUISINES.map((cuisine) => ({
-          value: cuisine,
-          label: t(`common:cuisines.${cuisine}`),
-        }))}
+        options={cuisineOptions}
         value={selection.cuisine}
         onChange={(cuisine) => onChange({ ...selection, cuisine })}
       />

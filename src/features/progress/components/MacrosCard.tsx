@@ -1,4 +1,4 @@
-import { averageLoggedDays, type ProgressDay } from '@sorrel/domain';
+import { averageLoggedDays, MACROS, type ProgressDay } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,6 @@ import { useCurrentDate, useTargets } from '@/store';
 
 import { CardHeading } from './CardHeading';
 
-const MACROS = ['protein', 'carbs', 'fat'] as const;
 type Macro = (typeof MACROS)[number];
 
 export function MacrosCard({ days }: { days: readonly ProgressDay[] }): ReactElement {

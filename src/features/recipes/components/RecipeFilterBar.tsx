@@ -1,8 +1,7 @@
-import { CUISINES, MEAL_SLOTS } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, FilterBar, FilterChip } from '@/components';
+import { Chip, FilterBar, FilterChip, useCuisineOptions, useSlotOptions } from '@/components';
 import { useProfile } from '@/store';
 
 import { QUICK_RECIPE_MINUTES, type RecipeFilters } from '../filterRecipes';
@@ -14,6 +13,8 @@ interface RecipeFilterBarProps {
 
 export function RecipeFilterBar({ filters, onChange }: RecipeFilterBarProps): ReactElement {
   const { t } = useTranslation(['recipes', 'common']);
+  const slotOptions = useSlotOptions();
+  const cuisineOptions = useCuisineOptions();
   const { restrictions } = useProfile();
   return (
     <FilterBar>
@@ -29,16 +30,13 @@ export function RecipeFilterBar({ filters, onChange }: RecipeFilterBarProps): Re
       )}
       <FilterChip
         title={t('library.slot')}
-        options={MEAL_SLOTS.map((slot) => ({ value: slot, label: t(`common:slots.${slot}`) }))}
+        options={slotOptions}
         value={filters.slot}
         onChange={(slot) => onChange({ ...filters, slot })}
       />
       <FilterChip
         title={t('library.cuisine')}
-        options={CUISINES.map((cuisine) => ({
-          value: cuisine,
-          label: t(`common:cuisines.${cuisine}`),
-        }))}
+        options={cuisineOptions}
         value={filters.cuisine}
         onChange={(cuisine) => onChange({ ...filters, cuisine })}
       />

@@ -1,9 +1,15 @@
-import { CUISINES, MEAL_SLOTS } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup, SectionLabel, SelectField, Text } from '@/components';
+import {
+  ChipGroup,
+  SectionLabel,
+  SelectField,
+  Text,
+  useCuisineOptions,
+  useSlotOptions,
+} from '@/components';
 
 import type { RecipeFormControl } from './recipeForm';
 
@@ -11,6 +17,8 @@ const STORAGE_OPTIONS = ['none', 'fridge', 'freezer'] as const;
 
 export function PlanningFields({ control }: { control: RecipeFormControl }): ReactElement {
   const { t } = useTranslation(['recipes', 'common']);
+  const slotOptions = useSlotOptions();
+  const cuisineOptions = useCuisineOptions();
   const { field: slots } = useController({ control, name: 'slots' });
   const { field: cuisine } = useController({ control, name: 'cuisine' });
   const { field: storage } = useController({ control, name: 'storage' });
@@ -18,17 +26,10 @@ export function PlanningFields({ control }: { control: RecipeFormControl }): Rea
     <>
       <SectionLabel title={t('editor.planning')} />
       <Text variant="supporting">{t('editor.planningHint')}</Text>
-      <ChipGroup
-        options={MEAL_SLOTS.map((slot) => ({ value: slot, label: t(`common:slots.${slot}`) }))}
-        values={slots.value}
-        onChange={slots.onChange}
-      />
+      <ChipGroup options={slotOptions} values={slots.value} onChange={slots.onChange} />
       <SelectField<typeof cuisine.value>
         label={t('editor.cuisine')}
-        options={[
-          { value: 'none', label: t('editor.noCuisine') },
-          ...CUISINES.map((value) => ({ value, label: t(`common:cuisines.${value}`) })),
-        ]}
+        options={[{ value: 'none', label: t('editor.noCuisine') }, ...cuisineOptions]}
         value={cuisine.value}
         onChange={cuisine.onChange}
       />

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@sorrel/domain';
+import { type LocalDate, MACROS } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -17,7 +17,6 @@ import { formatKcal, formatNumber, formatQuantity } from '@/locales/format';
 import { useDailyTotals, useTargets } from '@/store';
 
 const MACRO_TARGET_KEYS = { protein: 'proteinG', carbs: 'carbG', fat: 'fatG' } as const;
-const MACROS = ['protein', 'carbs', 'fat'] as const;
 const MAX_RING_FONT_SCALE = 1.2;
 const MIN_MACRO_COLUMN_WIDTH = 100;
 

@@ -1,10 +1,19 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { MAX_DAILY_PHOTO_ANALYSES, MEAL_SLOTS } from '@sorrel/domain';
+import { MAX_DAILY_PHOTO_ANALYSES } from '@sorrel/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Chip, ListGroup, OptionSheet, Screen, SkeletonList } from '@/components';
+import {
+  Banner,
+  Button,
+  Chip,
+  ListGroup,
+  OptionSheet,
+  Screen,
+  SkeletonList,
+  useSlotOptions,
+} from '@/components';
 import { FoodPickerSheet, FoodRow } from '@/components/food';
 import { formatRelativeDate } from '@/locales/format';
 import { useCurrentDate } from '@/store';
@@ -19,6 +28,7 @@ import { usePhotoReview } from './usePhotoReview';
 
 function PhotoReviewContent({ photo }: { photo: PendingPhoto }): ReactElement {
   const { t } = useTranslation(['capture', 'addFood', 'common']);
+  const slotOptions = useSlotOptions();
   const currentDate = useCurrentDate();
   const review = usePhotoReview(photo);
   const [openSheet, setOpenSheet] = useState<'slot' | 'food'>();
@@ -71,7 +81,7 @@ function PhotoReviewContent({ photo }: { photo: PendingPhoto }): ReactElement {
         isOpen={openSheet === 'slot'}
         onClose={closeSheet}
         title={t('addFood:header.chooseSlot')}
-        options={MEAL_SLOTS.map((value) => ({ value, label: t(`common:slots.${value}`) }))}
+        options={slotOptions}
         value={photo.slot}
         onChange={review.changeSlot}
       />

@@ -3,7 +3,7 @@ import {
   calculateNutrients,
   calculateServings,
   createPhotoFoodId,
-  CUSTOM_FOOD_KCAL_LIMITS,
+  customFoodFieldsSchema,
   type Food,
   foodSchema,
   type FoodServing,
@@ -27,7 +27,7 @@ const macroSchema = z.number().min(TYPED_MACRO_LIMITS.min).max(TYPED_MACRO_LIMIT
 /** An item's name, and its nutrients for the amount on the plate. A blank macro is unknown. */
 export const itemFieldsSchema = z.object({
   name: foodSchema.shape.name,
-  kcal: z.number().min(CUSTOM_FOOD_KCAL_LIMITS.min).max(CUSTOM_FOOD_KCAL_LIMITS.max),
+  kcal: customFoodFieldsSchema.shape.kcal,
   protein: macroSchema,
   carbs: macroSchema,
   fat: macroSchema,
