@@ -1,13 +1,8 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getUserReference } from '../../functions/src/shared/userDocument';
-import { createPublishableRecipe } from '../support/community';
-import {
-  createUniqueTitle,
-  openFeed,
-  pressByRole,
-  publishUniqueRecipe,
-} from '../support/communityScreens';
+import { createPublishableRecipe, createUniqueTitle } from '../support/community';
+import { openFeed, pressByRole, publishUniqueRecipe } from '../support/communityScreens';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
 import { sharedBackend } from '../support/sharedBackend';
@@ -106,4 +101,29 @@ test('blocking an author takes their recipe out of the feed', async () => {
 
   await screen.findByText('Noor is blocked');
   await waitFor(() => expect(screen.queryByText(title)).not.toBeOnTheScreen());
+});
+
+test('pulling the feed shows a recipe that was shared meanwhile', async () => {
+  const { title } = await publishUniqueRecipe();
+  await renderApp({ user: await createOnboardedMember(sharedBackend) });
+  await openFeed();
+  const cardTitle = await screen.findByText(title);
+  const newRecipe = await publishUniqueRecipe();
+
+  fireEvent(cardTitle, 'refresh');
+
+  expect(await screen.findByText(newRecipe.title)).toBeOnTheScreen();
+});
+
+test('a suspended member is told so in place of the comment field', async () => {
+  const { title } = await publishUniqueRecipe();
+  await renderApp({ user: await createOnboardedMember(sharedBackend, { isSuspended: true }) });
+  await openFeed();
+  await screen.findByText('Your account is suspended');
+  await pressByRole('button', new RegExp(`^${title}`));
+  await pressByRole('button', /^Write a comment/);
+
+  await screen.findByText('No comments yet');
+  expect(screen.getByRole('button', { name: 'Contact support' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Add a comment')).not.toBeOnTheScreen();
 });

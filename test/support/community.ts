@@ -1,5 +1,5 @@
 import type { Recipe, ReportReason, ReportTarget } from '@sorrel/domain';
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import {
   loadIngredients,
@@ -13,6 +13,11 @@ export function createCatalogIngredients(
   gramsByKey: Record<string, number>,
 ): Recipe['ingredients'] {
   return resolveIngredients(gramsByKey, ingredientTable);
+}
+
+/** Test files share one feed. */
+export function createUniqueTitle(): string {
+  return `Stew ${randomInt(1e8, 1e9)}`;
 }
 
 /** Returns a vegan recipe. Its steps name its title, so that recipes with two titles are no copies. */

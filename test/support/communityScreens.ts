@@ -1,8 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { randomInt } from 'node:crypto';
 
 import type { TestUser } from './backend';
-import { createPublishableRecipe, publishTestRecipe } from './community';
+import { createPublishableRecipe, createUniqueTitle, publishTestRecipe } from './community';
 import { createOnboardedMember } from './onboardedMember';
 import { sharedBackend } from './sharedBackend';
 
@@ -13,11 +12,6 @@ export async function pressByRole(role: string, name: string | RegExp): Promise<
 export async function openFeed(): Promise<void> {
   await pressByRole('tab', 'Connect');
   await pressByRole('tab', 'Community');
-}
-
-/** Test files share one feed. */
-export function createUniqueTitle(): string {
-  return `Stew ${randomInt(1e8, 1e9)}`;
 }
 
 export async function publishUniqueRecipe(): Promise<{
