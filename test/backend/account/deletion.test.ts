@@ -106,14 +106,18 @@ describe('deleting a member who used every feature, with the job interrupted onc
   ];
   let fixture: ActiveMemberFixture;
   let documentsBefore: DumpedDocument[];
+  let tracesAfterInterruption: string[];
 
   beforeAll(async () => {
     backend = createTestBackend();
     fixture = await createActiveMember(backend);
+    // The authorization table needs a member who has not rated yet, so the fixture omits this.
+    await fixture.member.api.coaches.rate({ coachId: fixture.coach.uid, rating: 5 });
     documentsBefore = await dumpFirestore(backend.firestore);
     await fixture.member.api.account.delete();
     jest.spyOn(backend.firestore, 'recursiveDelete').mockRejectedValueOnce(new Error('timeout'));
     await expect(runDeletionPass(backend, fixture.member.uid)).rejects.toThrow('timeout');
+    tracesAfterInterruption = await findTraces(fixture.member);
     await runFinalPass();
   });
   afterAll(() => backend.close());
@@ -126,6 +130,17 @@ describe('deleting a member who used every feature, with the job interrupted onc
 
   it.each(memberTexts)('starts with "%s" stored', (text) => {
     expect(findDocuments(documentsBefore, [text])).not.toEqual([]);
+  });
+
+  it('still has data of the member after the interrupted pass', () => {
+    expect(tracesAfterInterruption).toContainEqual(expect.stringContaining('/records/'));
+  });
+
+  it('leaves nothing that refers to the member’s recipe, comment or case', async () => {
+    const { recipeId, commentId, caseId } = fixture;
+    const documents = await dumpFirestore(backend.firestore);
+
+    expect(findDocuments(documents, [recipeId, commentId, caseId])).toEqual([]);
   });
 
   it('leaves no id, address or content of the member in Firestore', async () => {
@@ -160,13 +175,14 @@ describe('deleting a member who used every feature, with the job interrupted onc
   });
 });
 
-describe('deleting a coach and a moderator', () => {
+describe('deleting a coach, a moderator, an applicant and a suspended member', () => {
   let fixture: ActiveMemberFixture;
 
   beforeAll(async () => {
     backend = createTestBackend();
     fixture = await createActiveMember(backend);
-    for (const { api, uid } of [fixture.coach, fixture.moderator]) {
+    const { coach, moderator, applicant, offender } = fixture;
+    for (const { api, uid } of [coach, moderator, applicant, offender]) {
       await api.account.delete();
       await runDeletionPass(backend, uid);
     }
@@ -178,9 +194,12 @@ describe('deleting a coach and a moderator', () => {
     expect(await findTraces(fixture.coach, Object.values(COACH_TEXTS))).toEqual([]);
   });
 
-  it('leaves no id of the moderator', async () => {
-    expect(await findTraces(fixture.moderator)).toEqual([]);
-  });
+  it.each(['moderator', 'applicant', 'offender'] as const)(
+    'leaves no id of the %s',
+    async (name) => {
+      expect(await findTraces(fixture[name])).toEqual([]);
+    },
+  );
 
   it.each(['Your coach has left Sorrel', 'A class you saved is cancelled'])(
     'tells the member "%s" once',
