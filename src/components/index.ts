@@ -9,6 +9,7 @@ export { IconButton } from './buttons/IconButton';
 export { Avatar } from './content/Avatar';
 export { Card } from './content/Card';
 export { CardRow, type CardRowData, type CardSection, listCardRows } from './content/CardRow';
+export { CardSegment } from './content/CardSegment';
 export { FoodTile } from './content/FoodTile';
 export { IconTile } from './content/IconTile';
 export { ListGroup } from './content/ListGroup';

@@ -7,6 +7,7 @@ import type { SeedRecord } from '../../dev/seed/sampleMember';
 import { FakeClock } from '../../dev/services/FakeClock';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
+import { fillField, pressByLabel } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
 import { createFoodEntry, TEST_DATE } from '../support/sync/syncFixtures';
 
@@ -19,40 +20,32 @@ async function launchAtLunchtime(records: SeedRecord[] = []) {
   return renderApp({ user, services: { clock } });
 }
 
-async function press(label: string | RegExp) {
-  fireEvent.press(await screen.findByLabelText(label));
-}
-
-async function fill(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 function findText(text: string | RegExp) {
   return screen.findByText(text, { includeHiddenElements: true });
 }
 
 async function openMenu() {
-  await press('Add food');
+  await pressByLabel('Add food');
   fireEvent.press(await screen.findByText('Restaurants'));
-  await fill('Search restaurants', 'mcdonalds');
+  await fillField('Search restaurants', 'mcdonalds');
   fireEvent.press(await screen.findByText(/^McDonald/));
-  await fill('Search this menu', 'big mac');
+  await fillField('Search this menu', 'big mac');
 }
 
 test('one draft collects a typed meal and a menu item, and asks before it is lost', async () => {
   await launchAtLunchtime();
-  await press('Add food');
-  await fill('Search or type a meal', '100g rice, 1,5 banana');
+  await pressByLabel('Add food');
+  await fillField('Search or type a meal', '100g rice, 1,5 banana');
   await screen.findByLabelText('Log 2 foods');
   fireEvent.press(screen.getByText('Restaurants'));
-  await fill('Search restaurants', 'mcdonalds');
+  await fillField('Search restaurants', 'mcdonalds');
   fireEvent.press(await screen.findByText(/^McDonald/));
-  await fill('Search this menu', 'big mac');
-  await press('Add Big Mac');
+  await fillField('Search this menu', 'big mac');
+  await pressByLabel('Add Big Mac');
   await screen.findByLabelText('Log 3 foods');
 
-  await press('Close');
-  await press('Keep editing');
+  await pressByLabel('Close');
+  await pressByLabel('Keep editing');
   const logButton = await screen.findByLabelText('Log 3 foods');
   fireEvent.press(logButton);
   fireEvent.press(logButton);
@@ -66,19 +59,19 @@ test('a food created offline is logged, and editing it leaves the diary as it wa
   const phone = await launchAtLunchtime();
   await screen.findByText('Hello, Meera');
   phone.setOnline(false);
-  await press('Add food');
-  await fill('Search or type a meal', 'qwxzv');
-  await press('Create a food');
-  await fill('Calories', '185,0');
-  await press('Save food');
-  await press('Log 1 food');
+  await pressByLabel('Add food');
+  await fillField('Search or type a meal', 'qwxzv');
+  await pressByLabel('Create a food');
+  await fillField('Calories', '185,0');
+  await pressByLabel('Save food');
+  await pressByLabel('Log 1 food');
   await screen.findByText('Lunch · 185 kcal');
 
-  await press('Add food');
+  await pressByLabel('Add food');
   fireEvent.press(await screen.findByText('Your foods'));
-  await press('Edit Qwxzv');
-  await fill('Calories', '200');
-  await press('Save food');
+  await pressByLabel('Edit Qwxzv');
+  await fillField('Calories', '200');
+  await pressByLabel('Save food');
 
   expect(await screen.findByText('1 serving · 200 kcal')).toBeOnTheScreen();
   expect(await findText('Lunch · 185 kcal')).toBeOnTheScreen();
@@ -87,9 +80,9 @@ test('a food created offline is logged, and editing it leaves the diary as it wa
 test('one tap logs a usual food with its last portion, and Undo removes it', async () => {
   const data = createFoodEntry({ date: YESTERDAY, amount: { unit: 'g', quantity: 200 } });
   await launchAtLunchtime([{ type: 'foodEntry', data }]);
-  await press('Add food');
+  await pressByLabel('Add food');
 
-  await press('Log Rice, cooked');
+  await pressByLabel('Log Rice, cooked');
   expect(await findText('Lunch · 260 kcal')).toBeOnTheScreen();
 
   fireEvent.press(await screen.findByText('Undo'));
@@ -99,16 +92,16 @@ test('one tap logs a usual food with its last portion, and Undo removes it', asy
 
 test('a favourite is offered with the amount at which it was marked', async () => {
   await launchAtLunchtime();
-  await press('Add food');
-  await fill('Search or type a meal', 'bananna');
-  await press(/^Banana, 1 /);
-  await fill('Amount', '2');
-  await press('Add to favourites');
+  await pressByLabel('Add food');
+  await fillField('Search or type a meal', 'bananna');
+  await pressByLabel(/^Banana, 1 /);
+  await fillField('Amount', '2');
+  await pressByLabel('Add to favourites');
   await screen.findByLabelText('Remove from favourites');
-  await press('Close');
-  await press('Clear');
+  await pressByLabel('Close');
+  await pressByLabel('Clear');
 
-  await press('Log Banana');
+  await pressByLabel('Log Banana');
 
   expect(await screen.findByLabelText(/^Banana, 2 × /)).toBeOnTheScreen();
   expect(await screen.findByText('Banana logged to Lunch')).toBeOnTheScreen();
@@ -120,10 +113,10 @@ test('yesterday is copied to today with its slots', async () => {
     ...createMealRecords(YESTERDAY, 'dinner'),
   ];
   await launchAtLunchtime(records);
-  await press('Copy options for Lunch');
-  await press('Copy a whole day from…');
+  await pressByLabel('Copy options for Lunch');
+  await pressByLabel('Copy a whole day from…');
 
-  await press(`Copy ${records.length} foods`);
+  await pressByLabel(`Copy ${records.length} foods`);
 
   expect(await screen.findByText(/^Breakfast · /)).toBeOnTheScreen();
   expect(screen.getByText(/^Dinner · /)).toBeOnTheScreen();
@@ -132,31 +125,31 @@ test('yesterday is copied to today with its slots', async () => {
 
 test('a draft returns after a restart, and only until it is logged', async () => {
   const phone = await launchAtLunchtime();
-  await press('Add to Dinner');
-  await fill('Search or type a meal', '100 g rice, 2 chapatis');
+  await pressByLabel('Add to Dinner');
+  await fillField('Search or type a meal', '100 g rice, 2 chapatis');
   await screen.findByLabelText('Log 2 foods');
 
   await phone.launch();
-  await press('Add food');
-  await press('Log 2 foods');
+  await pressByLabel('Add food');
+  await pressByLabel('Log 2 foods');
   expect(await screen.findByText('2 foods logged to Dinner')).toBeOnTheScreen();
   // The name is the catalog's, without the synonym that was typed.
   expect(await screen.findByLabelText(/^Roti, 2 /)).toBeOnTheScreen();
 
   await phone.launch();
-  await press('Add food');
-  await fill('Search or type a meal', '450 kcal');
+  await pressByLabel('Add food');
+  await fillField('Search or type a meal', '450 kcal');
   expect(await screen.findByLabelText('Log 1 food')).toBeOnTheScreen();
 });
 
 test('a macro that was not typed is not shown as 0 g', async () => {
   await launchAtLunchtime();
-  await press('Add food');
-  await fill('Search or type a meal', '450 kcal 30p');
-  await press('Log 1 food');
+  await pressByLabel('Add food');
+  await fillField('Search or type a meal', '450 kcal 30p');
+  await pressByLabel('Log 1 food');
 
   expect(await screen.findByText('P 30')).toBeOnTheScreen();
-  await press(/^Quick add, 1 serving/);
+  await pressByLabel(/^Quick add, 1 serving/);
   await screen.findByText('30 g');
   expect(screen.getAllByText('–')).toHaveLength(2);
 });
@@ -169,8 +162,8 @@ test('a menu that was opened once works offline after a restart', async () => {
   phone.setOnline(false);
   await phone.launch();
   await openMenu();
-  await press('Add Big Mac');
-  await press('Log 1 food');
+  await pressByLabel('Add Big Mac');
+  await pressByLabel('Log 1 food');
 
   expect(await screen.findByText('Big Mac logged to Lunch')).toBeOnTheScreen();
 });
@@ -178,10 +171,10 @@ test('a menu that was opened once works offline after a restart', async () => {
 test('going back from a menu shows the chains and keeps the draft', async () => {
   await launchAtLunchtime();
   await openMenu();
-  await press('Add Big Mac');
+  await pressByLabel('Add Big Mac');
 
   if (Platform.OS === 'android') act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-  else await press('Back to restaurants');
+  else await pressByLabel('Back to restaurants');
 
   expect(await screen.findByLabelText('Search restaurants')).toBeOnTheScreen();
   expect(screen.getByLabelText('Log 1 food')).toBeOnTheScreen();

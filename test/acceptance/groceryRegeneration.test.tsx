@@ -11,6 +11,7 @@ import { Share } from 'react-native';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { createTestIngredient, createTestMeal, createTestRecipe } from '../support/recipeFixtures';
 import { renderApp } from '../support/renderApp';
+import { pressButton, pressByRole } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
 
 const recipe = createTestRecipe({
@@ -20,10 +21,6 @@ const recipe = createTestRecipe({
     createTestIngredient('Tomatoes', 200),
   ],
 });
-
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 function findItem(name: string, checked: boolean) {
   return screen.findByRole('checkbox', { name, checked });
@@ -38,9 +35,9 @@ async function openGroceryList() {
     { type: 'mealPlan' as const, id: emptyPlan.date, data: replaceMeals(emptyPlan, meals) },
   ];
   await renderApp({ user: await createOnboardedMember(sharedBackend, { records }) });
-  await press('Plan', 'tab');
+  await pressByRole('tab', 'Plan');
   await screen.findByRole('button', { name: 'Monday dinner: Stew' });
-  await press('Generate grocery list');
+  await pressButton('Generate grocery list');
 }
 
 test('regenerating keeps two ticks and sums the quantities of seven days', async () => {
@@ -49,16 +46,16 @@ test('regenerating keeps two ticks and sums the quantities of seven days', async
   fireEvent.press(await findItem('Rice, 700 g', false));
   await findItem('Rice, 700 g', true);
 
-  await press('Regenerate the list');
+  await pressButton('Regenerate the list');
   await screen.findByText('Your list matches your plan');
   expect(await findItem('Onions, 7', true)).toBeOnTheScreen();
 
-  await press('Meals', 'tab');
-  await press('Week options');
-  await press('Increase household size');
+  await pressByRole('tab', 'Meals');
+  await pressButton('Week options');
+  await pressButton('Increase household size');
   await screen.findByLabelText('household size, 2');
-  await press('Close');
-  await press('Generate grocery list');
+  await pressButton('Close');
+  await pressButton('Generate grocery list');
 
   expect(await findItem('Onions, 14, 7 more', true)).toBeOnTheScreen();
   expect(await findItem('Rice, 1.4 kg, 700 g more', true)).toBeOnTheScreen();
@@ -70,21 +67,21 @@ test('added, edited and deleted items are shared as text', async () => {
   const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await openGroceryList();
 
-  await press('Add an item');
+  await pressButton('Add an item');
   fireEvent.changeText(await screen.findByLabelText('Item'), ' Kitchen roll ');
-  await press('Add');
+  await pressButton('Add');
   await findItem('Kitchen roll', false);
-  await press('Edit Tomatoes');
+  await pressButton('Edit Tomatoes');
   await screen.findByDisplayValue('Tomatoes');
   fireEvent.changeText(screen.getByLabelText('Amount'), '1,5');
-  await press('Save');
+  await pressButton('Save');
   fireEvent.press(await findItem('Tomatoes, 1.5 kg', false));
-  await press('Edit Rice');
-  await press('Delete');
+  await pressButton('Edit Rice');
+  await pressButton('Delete');
   await screen.findByText('Rice deleted');
-  await press('Regenerate the list');
+  await pressButton('Regenerate the list');
   await screen.findByText('Your list matches your plan');
-  await press('Share the list');
+  await pressButton('Share the list');
 
   await waitFor(() => expect(shareSpy).toHaveBeenCalledTimes(1));
   expect(shareSpy.mock.calls[0]?.[0].message).toMatch(

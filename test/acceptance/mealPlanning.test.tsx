@@ -6,27 +6,27 @@ import { createTestIngredient, createTestMeal, createTestRecipe } from '../suppo
 import { renderApp } from '../support/renderApp';
 import { sharedBackend } from '../support/sharedBackend';
 
-async function press(name: string | RegExp, role = 'button') {
+async function pressWhenEnabled(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 async function addIngredient(query: string, resultName: RegExp, grams: string) {
-  await press('Add an ingredient');
+  await pressWhenEnabled('Add an ingredient');
   fireEvent.changeText(await screen.findByLabelText('Search ingredients'), query);
-  await press(resultName);
+  await pressWhenEnabled(resultName);
   fireEvent.changeText(await screen.findByLabelText('Amount'), grams);
-  await press('Add');
+  await pressWhenEnabled('Add');
 }
 
 test('one tap plans the week, and one tap on Today logs the planned meal offline', async () => {
   const device = await renderApp({ user: await createOnboardedMember(sharedBackend) });
-  await press('Plan', 'tab');
-  await press('Plan my week');
+  await pressWhenEnabled('Plan', 'tab');
+  await pressWhenEnabled('Plan my week');
   await screen.findByText('Your week is ready');
   expect(screen.getAllByLabelText(/day (breakfast|lunch|dinner|snack): /)).toHaveLength(28);
 
   device.setOnline(false);
-  await press('Today', 'tab');
+  await pressWhenEnabled('Today', 'tab');
   const [breakfastButton] = await screen.findAllByText('Log');
   fireEvent.press(breakfastButton!);
 
@@ -47,8 +47,8 @@ test('a plan that predates a restriction is flagged on Today and in Grocery', as
   await renderApp({ user });
   expect(await screen.findByText('May not suit you')).toBeOnTheScreen();
 
-  await press('Plan', 'tab');
-  await press('Generate grocery list');
+  await pressWhenEnabled('Plan', 'tab');
+  await pressWhenEnabled('Generate grocery list');
   await screen.findByRole('checkbox', { name: /^Peanuts/ });
   expect(screen.getByText('One meal may not suit the dietary restrictions.')).toBeOnTheScreen();
 });
@@ -57,23 +57,23 @@ test('a 400 kcal recipe that is logged, then edited to 550 kcal, stays 400 kcal 
   const recipe = createTestRecipe({ ingredients: [createTestIngredient('Lentils', 400)] });
   const records = [{ type: 'ownRecipe' as const, id: recipe.id, data: recipe }];
   await renderApp({ user: await createOnboardedMember(sharedBackend, { records }) });
-  await press('Plan', 'tab');
-  await press('Browse recipes');
-  await press(/^Stew/);
-  await press('Log');
-  await press(/^Log to /);
+  await pressWhenEnabled('Plan', 'tab');
+  await pressWhenEnabled('Browse recipes');
+  await pressWhenEnabled(/^Stew/);
+  await pressWhenEnabled('Log');
+  await pressWhenEnabled(/^Log to /);
 
-  await press('Edit recipe');
-  await press(/^Lentils/);
+  await pressWhenEnabled('Edit recipe');
+  await pressWhenEnabled(/^Lentils/);
   fireEvent.changeText(await screen.findByDisplayValue('400'), '550');
-  await press('Done');
-  await press('Save recipe');
+  await pressWhenEnabled('Done');
+  await pressWhenEnabled('Save recipe');
   await screen.findByText('Recipe saved');
   expect(await screen.findByText('550')).toBeOnTheScreen();
-  await press('Back');
+  await pressWhenEnabled('Back');
   await screen.findByText(/^550 kcal · /);
-  await press('Back');
-  await press('Today', 'tab');
+  await pressWhenEnabled('Back');
+  await pressWhenEnabled('Today', 'tab');
 
   expect(
     await screen.findByRole('button', { name: 'Stew, 1 serving, 400 kcal' }),
@@ -83,33 +83,33 @@ test('a 400 kcal recipe that is logged, then edited to 550 kcal, stays 400 kcal 
 test('a recipe is written with a photo and an uncounted ingredient, then planned', async () => {
   const user = await createOnboardedMember(sharedBackend);
   const device = await renderApp({ user });
-  await press('Plan', 'tab');
-  await press('Browse recipes');
-  await press('Write a recipe');
-  await press('Save recipe');
+  await pressWhenEnabled('Plan', 'tab');
+  await pressWhenEnabled('Browse recipes');
+  await pressWhenEnabled('Write a recipe');
+  await pressWhenEnabled('Save recipe');
   expect(await screen.findByText('Add at least one ingredient')).toBeOnTheScreen();
 
   fireEvent.changeText(screen.getByLabelText('Name'), 'Onion soup');
   device.services.images.isCameraAllowed = false;
-  await press('Take a photo');
+  await pressWhenEnabled('Take a photo');
   await screen.findByText('Allow the camera in Settings, or choose a photo');
-  await press('Choose a photo');
+  await pressWhenEnabled('Choose a photo');
   await addIngredient('onion', /^Onions$/, '500');
   await addIngredient('House stock', /as written/, '750');
-  await press('Back');
-  await press('Keep editing');
-  await press('Save recipe');
+  await pressWhenEnabled('Back');
+  await pressWhenEnabled('Keep editing');
+  await pressWhenEnabled('Save recipe');
 
   expect(await screen.findByText(/^One ingredient has no nutrition data/)).toBeOnTheScreen();
   expect(screen.getByText('100')).toBeOnTheScreen();
   expect(await device.services.fileStorage.list(`recipePhotos/${user.uid}`)).toHaveLength(1);
-  await press('Increase servings');
+  await pressWhenEnabled('Increase servings');
   expect(screen.getByText('1,125 g')).toBeOnTheScreen();
 
-  await press('Add to plan');
-  await press(/^Friday dinner/);
-  await press('Back');
-  await press('Back');
+  await pressWhenEnabled('Add to plan');
+  await pressWhenEnabled(/^Friday dinner/);
+  await pressWhenEnabled('Back');
+  await pressWhenEnabled('Back');
   expect(await screen.findByLabelText('Friday dinner: Onion soup, Locked')).toBeOnTheScreen();
 });
 
@@ -117,10 +117,10 @@ test('a saved recipe is logged from the Recipes tab of Add Food', async () => {
   const recipe = createTestRecipe();
   const records = [{ type: 'savedRecipe' as const, id: recipe.id, data: { recipe } }];
   await renderApp({ user: await createOnboardedMember(sharedBackend, { records }) });
-  await press('Add to Lunch');
-  await press('Recipes', 'tab');
-  await press('Add Stew');
-  await press('Log 1 food');
+  await pressWhenEnabled('Add to Lunch');
+  await pressWhenEnabled('Recipes', 'tab');
+  await pressWhenEnabled('Add Stew');
+  await pressWhenEnabled('Log 1 food');
 
   expect(await screen.findByText('Lunch · 500 kcal')).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles, radius, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
+import { CardSegment } from './CardSegment';
 import { SectionLabel } from './SectionLabel';
 
 export interface CardSection<Item> {
@@ -39,42 +40,21 @@ export function CardRow({
   position: CardRowPosition;
   children: ReactNode;
 }): ReactElement {
-  const styles = useStyles();
   return (
-    <View>
+    <View style={isLast && styles.last}>
       {isFirst && title !== undefined && (
         <View style={styles.title}>
           <SectionLabel title={title} />
         </View>
       )}
-      <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
-        <View style={!isFirst && styles.divider}>{children}</View>
-      </View>
+      <CardSegment isFirst={isFirst} isLast={isLast}>
+        {children}
+      </CardSegment>
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   title: { marginBottom: spacing.md },
-  card: {
-    paddingHorizontal: spacing.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  first: {
-    paddingTop: spacing.xs,
-    borderTopWidth: 1,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  last: {
-    marginBottom: spacing.md,
-    paddingBottom: spacing.xs,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
-  divider: { borderTopWidth: 1, borderTopColor: colors.border },
-}));
+  last: { paddingBottom: spacing.md },
+});

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { renderComponent } from '../../../test/support/renderComponent';
+import { pressButton } from '../../../test/support/screenActions';
 import { Button } from '../buttons/Button';
 import { TextField } from '../fields/TextField';
 import { Sheet } from './Sheet';
@@ -25,10 +26,6 @@ function NoteEditor({ hasUnsavedChanges = false, onUndo = jest.fn() }) {
       </Sheet>
     </>
   );
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('hides the screen from assistive technology while a sheet is open', async () => {

@@ -1,10 +1,7 @@
-import { callTRPCProcedure } from '@trpc/server';
-
-import { appRouter } from '../../../functions/src/router';
 import type { ApiError } from '../../../functions/src/shared/ApiError';
 import { createTestBackend, type TestUser } from '../../support/backend';
 import { createTestCoach } from '../../support/coaching';
-import { procedures } from '../../support/procedures';
+import { callProcedureByPath, procedures } from '../../support/procedures';
 import { type ActiveMemberFixture, createActiveMember, MEMBER_PRIVATE_TEXTS } from './activeMember';
 import {
   CALLER_NAMES,
@@ -55,21 +52,12 @@ afterAll(() => backend.close());
 /** Calls the procedure on the initial state, and then restores that state. */
 async function callAs(callerName: CallerName, path: string, input: unknown): Promise<CallResult> {
   const caller = callers[callerName];
-  const type = procedures[path]?._def.type ?? 'mutation';
   backend.services.clock.setTime(initialTime);
-  const result = await callTRPCProcedure({
-    router: appRouter,
-    ctx: { ...backend, idToken: caller?.idToken, clientIp: undefined },
-    path,
-    type,
-    getRawInput: async () => input,
-    signal: undefined,
-    batchIndex: 0,
-  }).then(
+  const result = await callProcedureByPath(backend, { path, input, idToken: caller?.idToken }).then(
     (response: unknown) => ({ outcome: 'ok', responseText: JSON.stringify(response ?? null) }),
     (error: Partial<ApiError>) => ({ outcome: error.reason ?? String(error), responseText: '' }),
   );
-  if (type === 'query') return { ...result, documents: initialDocuments };
+  if (procedures[path]?._def.type === 'query') return { ...result, documents: initialDocuments };
 
   const documents = await dumpFirestore(backend.firestore);
   await restoreFirestore(backend.firestore, documents, initialDocuments);

@@ -1,9 +1,8 @@
-import { callTRPCProcedure, type TRPCError } from '@trpc/server';
+import { type TRPCError } from '@trpc/server';
 
-import { appRouter } from '../../../functions/src/router';
 import { createTestBackend, type TestUser } from '../../support/backend';
 import { observeRpcs } from '../../support/firestore/observeRpcs';
-import { procedures } from '../../support/procedures';
+import { callProcedureByPath, procedures } from '../../support/procedures';
 import { createActiveMember } from '../account/activeMember';
 import { createAuthorizationTable, type Outcomes } from '../account/authorizationTable';
 
@@ -56,15 +55,8 @@ afterAll(() => backend.close());
 
 /** Returns `OK` or the error code. */
 function callProcedure(path: string, input: unknown): Promise<string> {
-  return callTRPCProcedure({
-    router: appRouter,
-    ctx: { ...backend, idToken: requestByPath.get(path)?.caller.idToken, clientIp: undefined },
-    path,
-    type: procedures[path]?._def.type ?? 'mutation',
-    getRawInput: async () => input,
-    signal: undefined,
-    batchIndex: 0,
-  }).then(
+  const idToken = requestByPath.get(path)?.caller.idToken;
+  return callProcedureByPath(backend, { path, input, idToken }).then(
     () => 'OK',
     (error: TRPCError) => error.code,
   );

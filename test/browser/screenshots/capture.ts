@@ -4,6 +4,7 @@ import sharp from 'sharp';
 
 import { createOnboardedMember } from '../../support/onboardedMember';
 import { PHOTO_CONSENT_RECORD } from '../../support/photoConsent';
+import { pressExactButton } from '../support/pageActions';
 import type { ScenarioContext } from '../support/Scenario';
 
 const ANALYSIS_URL = /photoAnalysis\.analyze/;
@@ -13,24 +14,20 @@ const PLATE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="
   <rect x="620" y="600" width="260" height="220" rx="70" fill="#7a4527"/>
   <g fill="#4f8a3c"><circle cx="590" cy="990" r="90"/><circle cx="720" cy="950" r="90"/></g></svg>`;
 
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
 async function choosePhoto(page: Page): Promise<void> {
   const buffer = await sharp(Buffer.from(PLATE_SVG)).jpeg().toBuffer();
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    clickButton(page, 'Choose a photo'),
+    pressExactButton(page, 'Choose a photo'),
   ]);
   await chooser.setFiles({ name: 'plate.jpg', mimeType: 'image/jpeg', buffer });
   await page.getByRole('button', { name: 'Use photo' }).waitFor();
 }
 
 async function submitPhoto(page: Page): Promise<void> {
-  await clickButton(page, 'Photograph a meal');
+  await pressExactButton(page, 'Photograph a meal');
   await choosePhoto(page);
-  await clickButton(page, 'Use photo');
+  await pressExactButton(page, 'Use photo');
 }
 
 async function dragCropCorner(page: Page, side: 'top' | 'bottom'): Promise<void> {
@@ -57,7 +54,7 @@ function refuseAnalysis(route: Route, reason: string): Promise<void> {
 
 async function lookUpDigits(page: Page, digits: string): Promise<void> {
   await page.getByLabel('Or type the digits').fill(digits);
-  await clickButton(page, 'Look up');
+  await pressExactButton(page, 'Look up');
 }
 
 export async function capturePhotoFlow({
@@ -79,32 +76,32 @@ export async function capturePhotoFlow({
     records: [{ type: 'foodEntry', data: entry }],
   });
   const page = await openApp({ user });
-  await clickButton(page, 'Photograph a meal');
+  await pressExactButton(page, 'Photograph a meal');
   await page.getByRole('button', { name: 'Take photo', disabled: false }).waitFor();
   await capture(page, 'camera');
-  await clickButton(page, 'Take photo');
-  await clickButton(page, 'Retake');
+  await pressExactButton(page, 'Take photo');
+  await pressExactButton(page, 'Retake');
 
   await choosePhoto(page);
   await dragCropCorner(page, 'top');
   await dragCropCorner(page, 'bottom');
   await capture(page, 'crop');
-  await clickButton(page, 'Use photo');
+  await pressExactButton(page, 'Use photo');
   await page.getByText('Estimate meals from your photos?').waitFor();
   await capture(page, 'consent');
-  await clickButton(page, 'Not now');
+  await pressExactButton(page, 'Not now');
   await page.getByText('Photo estimates are off').waitFor();
   await capture(page, 'consent-declined');
 
-  await clickButton(page, 'Allow photo estimates');
-  await clickButton(page, 'Allow');
+  await pressExactButton(page, 'Allow photo estimates');
+  await pressExactButton(page, 'Allow');
   await page.getByText('Check your meal').waitFor();
   await capture(page, 'review');
-  await clickButton(page, /^Edit Ginger/);
+  await pressExactButton(page, /^Edit Ginger/);
   await page.getByText('Edit food').waitFor();
   await capture(page, 'edit-item');
-  await clickButton(page, 'Close');
-  await clickButton(page, /^Log 4 foods/);
+  await pressExactButton(page, 'Close');
+  await pressExactButton(page, /^Log 4 foods/);
   await page.getByRole('button', { name: /^Ginger beef strips, .* kcal/ }).evaluate((node) => {
     node.scrollIntoView({ block: 'center' });
   });
@@ -137,30 +134,30 @@ export async function capturePhotoProblems({
     await page.getByText(message).waitFor();
     await capture(page, reason.replace('_', '-'));
     const nextRequest = interceptAnalysis(page);
-    await clickButton(page, 'Try again');
+    await pressExactButton(page, 'Try again');
     route = await nextRequest;
   }
   await route.fulfill({ json: { result: { data: { items: [], isSample: false } } } });
   await page.getByText('We couldn’t see any food').waitFor();
   await capture(page, 'not-food');
 
-  await clickButton(page, 'Log by hand');
+  await pressExactButton(page, 'Log by hand');
   await page.getByLabel('Search foods', { exact: true }).fill('banana');
   await page
     .getByRole('button', { name: /^Banana/ })
     .first()
     .click();
-  await clickButton(page, 'Add to meal');
+  await pressExactButton(page, 'Add to meal');
   await page.getByText('Check your meal').waitFor();
   await capture(page, 'manual');
-  await clickButton(page, 'Back');
+  await pressExactButton(page, 'Back');
 
   const lastRequest = interceptAnalysis(page);
   await submitPhoto(page);
   await refuseAnalysis(await lastRequest, 'not_configured');
   await page.getByText('Photo estimates aren’t set up yet').waitFor();
   await capture(page, 'not-configured');
-  await clickButton(page, 'Back');
+  await pressExactButton(page, 'Back');
 
   await page.context().setOffline(true);
   await submitPhoto(page);
@@ -168,7 +165,7 @@ export async function capturePhotoProblems({
     node.scrollIntoView({ block: 'end' });
   });
   await capture(page, 'pending');
-  await clickButton(page, 'Settings');
+  await pressExactButton(page, 'Settings');
   await page.getByText('Photo estimates', { exact: true }).scrollIntoViewIfNeeded();
   await capture(page, 'settings-row');
 }
@@ -179,7 +176,7 @@ export async function captureBarcode({
   capture,
 }: ScenarioContext): Promise<void> {
   const page = await openApp({ user: await createOnboardedMember(backend) });
-  await clickButton(page, 'Scan a barcode');
+  await pressExactButton(page, 'Scan a barcode');
   await page.getByText('Hold the barcode inside the frame').waitFor();
   await capture(page, 'scanner');
   await lookUpDigits(page, '042563008124');
@@ -188,13 +185,13 @@ export async function captureBarcode({
   await page.getByText('Honey Almond Granola').waitFor();
   await capture(page, 'barcode-found');
 
-  await clickButton(page, 'Scan another');
+  await pressExactButton(page, 'Scan another');
   await page.context().setOffline(true);
   await lookUpDigits(page, '4006381333931');
   await page.getByText('No connection').waitFor();
   await capture(page, 'barcode-offline');
   await page.context().setOffline(false);
-  await clickButton(page, 'Try again');
+  await pressExactButton(page, 'Try again');
   await page.getByRole('button', { name: 'Save food' }).waitFor();
   await capture(page, 'barcode-miss');
 }
@@ -208,7 +205,7 @@ export async function captureCameraDenied({
     user: await createOnboardedMember(backend),
     isCameraAllowed: false,
   });
-  await clickButton(page, 'Photograph a meal');
+  await pressExactButton(page, 'Photograph a meal');
   await page.getByText('The camera is off for Sorrel').waitFor();
   await capture(page, 'camera-denied');
   await page.getByRole('tab', { name: 'Barcode' }).click();
@@ -223,17 +220,17 @@ export async function capturePhotoWithDraft({
 }: ScenarioContext): Promise<void> {
   const user = await createOnboardedMember(backend, { records: [PHOTO_CONSENT_RECORD] });
   const page = await openApp({ user });
-  await clickButton(page, 'Add to Lunch');
+  await pressExactButton(page, 'Add to Lunch');
   await page.getByLabel('Search or type a meal').fill('2 rotis, 1 glass lassi');
   await page.getByRole('button', { name: 'Log 2 foods' }).waitFor();
   await page.getByRole('tab', { name: 'Photo' }).click();
   await choosePhoto(page);
   const request = interceptAnalysis(page);
-  await clickButton(page, 'Use photo');
+  await pressExactButton(page, 'Use photo');
   await refuseAnalysis(await request, 'timeout');
   await page.getByText(/took too long/).waitFor();
   await capture(page, 'draft-timeout');
-  await clickButton(page, 'Try again');
+  await pressExactButton(page, 'Try again');
   await page.getByRole('button', { name: 'Log 6 foods to lunch' }).waitFor();
   await capture(page, 'draft-review');
 }

@@ -1,48 +1,45 @@
 import type { Page } from 'playwright-core';
 
 import { TEST_LOGIN_PASSWORD } from '../../../dev/seed/testLogins';
+import { pressExactButton } from '../support/pageActions';
 import type { ScenarioContext } from '../support/Scenario';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function fillAboutStep(page: Page): Promise<void> {
   await page.getByLabel('Name').fill('Meera');
   await page.getByRole('radio', { name: 'Female' }).click();
-  await pressButton(page, 'Birth date');
-  await pressButton(page, 'Done');
+  await pressExactButton(page, 'Birth date');
+  await pressExactButton(page, 'Done');
   await page.getByRole('checkbox').click();
 }
 
 export async function captureSteps({ openApp, capture, backend }: ScenarioContext) {
   const page = await openApp({ user: await backend.createTestUser() });
-  await pressButton(page, 'Continue');
+  await pressExactButton(page, 'Continue');
   await capture(page, 'about-invalid');
   await fillAboutStep(page);
   await capture(page, 'about');
-  await pressButton(page, 'Continue');
+  await pressExactButton(page, 'Continue');
 
   await page.getByRole('radio', { name: 'kg and cm' }).click();
   await page.getByLabel('Height').fill('165');
   await page.getByLabel('Weight').fill('70');
   await page.getByRole('radio', { name: 'Moderately active' }).click();
   await capture(page, 'body');
-  await pressButton(page, 'Continue');
+  await pressExactButton(page, 'Continue');
 
   await page.getByRole('radio', { name: 'Lose weight' }).click();
   await page.getByLabel('Target weight').fill('45');
-  await pressButton(page, 'Continue');
+  await pressExactButton(page, 'Continue');
   await capture(page, 'goal-declined');
   await page.getByLabel('Target weight').fill('65');
   await capture(page, 'goal');
-  await pressButton(page, 'Continue');
+  await pressExactButton(page, 'Continue');
 
   for (const name of ['Vegetarian', 'Indian', 'Mediterranean']) {
     await page.getByRole('checkbox', { name }).click();
   }
   await capture(page, 'food');
-  await pressButton(page, 'Continue');
+  await pressExactButton(page, 'Continue');
 
   await capture(page, 'targets');
   await page.getByText('How we worked this out').click();
@@ -52,18 +49,18 @@ export async function captureSteps({ openApp, capture, backend }: ScenarioContex
 export async function captureCalorieFloor({ openApp, capture, backend }: ScenarioContext) {
   const page = await openApp({ user: await backend.createTestUser() });
   await fillAboutStep(page);
-  await pressButton(page, 'Continue');
+  await pressExactButton(page, 'Continue');
   await page.getByRole('radio', { name: 'lb and ft' }).click();
   await page.getByLabel('Height in feet').fill('5');
   await page.getByLabel('Inches').fill('2');
   await page.getByLabel('Weight').fill('140');
   await page.getByRole('radio', { name: 'Mostly sitting' }).click();
   await capture(page, 'body-us-units');
-  await pressButton(page, 'Continue');
+  await pressExactButton(page, 'Continue');
   await page.getByRole('radio', { name: 'Lose weight' }).click();
   await page.getByLabel('Target weight').fill('120');
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Continue');
+  await pressExactButton(page, 'Continue');
+  await pressExactButton(page, 'Continue');
   await capture(page, 'targets-floor');
 }
 

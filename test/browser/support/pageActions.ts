@@ -5,6 +5,11 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).filter({ visible: true }).last().click();
 }
 
+/** Unlike `pressButton`, it matches a string against the whole name. */
+export function pressExactButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
 export function waitForText(page: Page, text: string | RegExp): Promise<void> {
   return page.getByText(text).filter({ visible: true }).first().waitFor();
 }

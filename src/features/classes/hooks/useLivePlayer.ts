@@ -1,7 +1,8 @@
 import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState } from 'react-native';
+
+import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -60,12 +61,7 @@ export function useLivePlayer(
   const resumeStream = useEffectEvent(() => {
     if (!player.playing) void reloadStream();
   });
-  useEffect(() => {
-    const listener = AppState.addEventListener('change', (state) => {
-      if (state === 'active') resumeStream();
-    });
-    return () => listener.remove();
-  }, []);
+  useEffect(() => subscribeToForeground(() => resumeStream()), []);
 
   function getConnection(): Connection {
     if (status === 'readyToPlay') return 'playing';

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
 import { formatFailure, useToast } from '@/components';
+import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import { useIsOnline } from '@/services/network/useIsOnline';
 import { useServices } from '@/services/ServicesContext';
 import { getApiFailure, useAccountId } from '@/store';
@@ -51,10 +51,7 @@ export function useEntitlementSync(): void {
       }
     }
     void syncEntitlements();
-    const listener = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void syncEntitlements();
-    });
-    return () => listener.remove();
+    return subscribeToForeground(() => void syncEntitlements());
   }, [billing, crashReporter, isOnline, memberId, mirrorEntitlements, sentEntitlements]);
 }
 

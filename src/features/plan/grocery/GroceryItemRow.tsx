@@ -2,12 +2,21 @@ import { isManualGroceryItem, setGroceryItemChecked } from '@sorrel/domain';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Badge, CheckMark, Icon, playSelectionHaptic, Row, Text, Touchable } from '@/components';
+import {
+  Badge,
+  CardSegment,
+  CheckMark,
+  Icon,
+  playSelectionHaptic,
+  Row,
+  Text,
+  Touchable,
+} from '@/components';
 import { useUnitSystem } from '@/components/recipes';
 import { useRecordActions } from '@/store';
-import { createStyles, radius, sizes, spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { formatAdditionalAmount, formatItemAmount } from './formatGroceries';
 import type { GroceryRecord } from './useGroceryList';
@@ -27,7 +36,6 @@ export const GroceryItemRow = memo(function GroceryItemRow({
   onEdit,
 }: GroceryItemRowProps): ReactElement {
   const { t } = useTranslation('grocery');
-  const styles = useStyles();
   const actions = useRecordActions();
   const unitSystem = useUnitSystem();
   const item = record.data;
@@ -42,8 +50,8 @@ export const GroceryItemRow = memo(function GroceryItemRow({
   }
 
   return (
-    <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
-      <Row gap="none" align="stretch" style={!isFirst && styles.divider}>
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <Row gap="none" align="stretch">
         <Touchable
           role="checkbox"
           aria-checked={item.isChecked}
@@ -77,31 +85,11 @@ export const GroceryItemRow = memo(function GroceryItemRow({
           <Icon icon={EllipsisVertical} size={16} color="borderStrong" />
         </Touchable>
       </Row>
-    </View>
+    </CardSegment>
   );
 });
 
-const useStyles = createStyles(({ colors }) => ({
-  card: {
-    paddingHorizontal: spacing.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  first: {
-    paddingTop: spacing.xs,
-    borderTopWidth: 1,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  last: {
-    paddingBottom: spacing.xs,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
-  divider: { borderTopWidth: 1, borderTopColor: colors.border },
+const styles = StyleSheet.create({
   toggle: {
     flex: 1,
     flexDirection: 'row',
@@ -121,4 +109,4 @@ const useStyles = createStyles(({ colors }) => ({
     minWidth: sizes.touchTarget,
     paddingLeft: spacing.sm,
   },
-}));
+});
