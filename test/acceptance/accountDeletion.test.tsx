@@ -12,16 +12,16 @@ import { createTestEmail, requestIdToken, TEST_PASSWORD } from '../support/authE
 import type { TestUser } from '../support/backend';
 import { createPublishableRecipe, publishTestRecipe } from '../support/community';
 import { createEggEntry } from '../support/dataExport';
-import { waitForMail } from '../support/inbox';
+import { waitForMailedCode } from '../support/inbox';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/screenActions';
+import { fillField, pressButton } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
 import type { TestDevice } from '../support/TestDevice';
 
 async function enterMailedCode(email: string, mailIndex: number) {
-  const { text } = await waitForMail(email, mailIndex);
-  fireEvent.changeText(await screen.findByLabelText('Six-digit code'), text.match(/\d{6}/)?.[0]);
+  const code = await waitForMailedCode(email, mailIndex);
+  await fillField('Six-digit code', code);
 }
 
 /** Opens the app of a member with a logged food, a scheduled reminder and a meal photo. */

@@ -5,11 +5,9 @@ import { randomUUID } from 'node:crypto';
 import { getUserReference } from '../../functions/src/shared/userDocument';
 import { createTestCoach, PAID_PLAN, PLAN_LENGTH_MS } from '../support/coaching';
 import { createOnboardedMember } from '../support/onboardedMember';
+import { simulatePress } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
 import { TestDevice } from '../support/TestDevice';
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 /** The store has the purchase before the app starts, so the launch has to mirror it. */
 async function launchAsSubscriber() {
@@ -21,7 +19,7 @@ async function launchAsSubscriber() {
   const subject = { memberId: user.uid, coachId: coach.uid, planId: coach.paidPlanId };
   await device.services.billing.purchase(getProductId(PAID_PLAN), subject);
   await device.launch(user.email);
-  await pressButton(/Anjali R\./);
+  await simulatePress('button', /Anjali R\./);
   await screen.findByText('Say hello to Anjali R.');
   const threadId = getThreadId(user.uid, coach.uid);
   return { coach, user, device, threadId, readChat: () => coach.api.chat.poll({ threadId }) };
@@ -29,7 +27,7 @@ async function launchAsSubscriber() {
 
 async function sendMessage(text: string) {
   await userEvent.paste(screen.getByLabelText('Message'), text);
-  await pressButton('Send');
+  await simulatePress('button', 'Send');
 }
 
 test('a reply appears in the open chat, without a push banner, and is marked read', async () => {
@@ -52,7 +50,7 @@ test('a draft and a message written offline survive a restart, and the message i
 
   await device.launch();
   device.setOnline(true);
-  await pressButton(/Anjali R\./);
+  await simulatePress('button', /Anjali R\./);
 
   expect(await screen.findByText(/^Sent /)).toBeOnTheScreen();
   expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
@@ -67,23 +65,23 @@ test('a refused message is kept, with its reason, until it is sent again', async
   await coachReference.set({ blockedUids: [user.uid] });
   await sendMessage('Are you there?');
   await screen.findByText('Not sent. Tap for options.');
-  await pressButton('Are you there?');
+  await simulatePress('button', 'Are you there?');
   await screen.findByText(/one of you has blocked the other/);
 
   await coachReference.set({ blockedUids: [] });
-  await pressButton('Try again');
+  await simulatePress('button', 'Try again');
   expect(await screen.findByText(/^Sent /)).toBeOnTheScreen();
 });
 
 test('a member shares their diary and cancels, and the plan runs to its end', async () => {
   const { readChat } = await launchAsSubscriber();
   const { expiresAt } = (await readChat()).thread.subscription;
-  await pressButton('More options');
-  await pressButton('Plan and diary sharing');
+  await simulatePress('button', 'More options');
+  await simulatePress('button', 'Plan and diary sharing');
   fireEvent(await screen.findByLabelText('Share my diary with Anjali R.'), 'valueChange', true);
   await screen.findByText('They can see your food log and weight');
-  await pressButton('Cancel plan');
-  await pressButton('Yes, cancel');
+  await simulatePress('button', 'Cancel plan');
+  await simulatePress('button', 'Yes, cancel');
 
   await screen.findByText(/^Cancelled · runs until/);
   expect((await readChat()).thread.subscription).toMatchObject({
@@ -106,7 +104,7 @@ test('a renewal in the store extends the plan at the next launch', async () => {
 
 test('a push in the open app shows the unread message on Today', async () => {
   const { coach, device, threadId } = await launchAsSubscriber();
-  await pressButton('Back');
+  await simulatePress('button', 'Back');
   await screen.findByText('No messages yet');
   await coach.api.chat.send({ threadId, messageId: randomUUID(), text: 'How was lunch?' });
 

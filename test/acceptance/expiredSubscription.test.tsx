@@ -8,13 +8,12 @@ import { getSubscriptions } from '../../functions/src/subscriptions/subscription
 import { buyPaidPlan, createTestCoach, PAID_PLAN } from '../support/coaching';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
+import { simulatePress } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
 
 const RENEW_LABEL = 'Renew · $19 for 4 weeks';
 const SUBSCRIBE_LABEL = 'Subscribe for $19';
 
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 const waitForEditableInput = () =>
   waitFor(() => expect(screen.getByLabelText('Message')).toBeEnabled());
 
@@ -31,8 +30,8 @@ async function openExpiredChat() {
 
   const device = await renderApp({ user });
   await userEvent.press(await screen.findByRole('tab', { name: 'Connect' }));
-  await pressButton(/^Chats/);
-  await pressButton(/Well done this month/);
+  await simulatePress('button', /^Chats/);
+  await simulatePress('button', /Well done this month/);
   await screen.findByText('Your coaching plan has ended');
   return { coach, user, device, billing: device.services.billing };
 }
@@ -48,13 +47,13 @@ test('an expired chat keeps its history, disables the input and offers to renew'
 test('a refused renewal leaves the chat read-only, and a successful one opens it', async () => {
   const { billing } = await openExpiredChat();
   billing.outcome = 'refused';
-  await pressButton(RENEW_LABEL);
-  await pressButton(SUBSCRIBE_LABEL);
+  await simulatePress('button', RENEW_LABEL);
+  await simulatePress('button', SUBSCRIBE_LABEL);
   await screen.findByText(/The store declined the payment/);
   expect(screen.getByLabelText('Message', { includeHiddenElements: true })).toBeDisabled();
 
   billing.outcome = 'active';
-  await pressButton(SUBSCRIBE_LABEL);
+  await simulatePress('button', SUBSCRIBE_LABEL);
   await waitForEditableInput();
 });
 
@@ -65,12 +64,12 @@ test('a purchase that is interrupted before mirroring completes without a second
     device.setOnline(false);
     return purchase(...purchaseArguments);
   };
-  await pressButton(RENEW_LABEL);
-  await pressButton(SUBSCRIBE_LABEL);
+  await simulatePress('button', RENEW_LABEL);
+  await simulatePress('button', SUBSCRIBE_LABEL);
   await screen.findByText(/Your payment went through/);
 
   device.setOnline(true);
-  await pressButton('Finish setting up');
+  await simulatePress('button', 'Finish setting up');
   await waitForEditableInput();
   expect(billing.purchaseCount).toBe(1);
 });
@@ -80,27 +79,27 @@ test('Restore purchases opens the chat for a purchase that the server has not se
   const subject = { memberId: user.uid, coachId: coach.uid, planId: coach.paidPlanId };
   await billing.purchase(getProductId(PAID_PLAN), subject);
 
-  await pressButton(RENEW_LABEL);
-  await pressButton('Restore purchases');
+  await simulatePress('button', RENEW_LABEL);
+  await simulatePress('button', 'Restore purchases');
   await waitForEditableInput();
 });
 
 test('without a store, a paid plan leads to the coaches with free plans', async () => {
   const { billing } = await openExpiredChat();
   Object.assign(billing, unavailableBilling);
-  await pressButton(RENEW_LABEL);
-  await pressButton('See free plans');
+  await simulatePress('button', RENEW_LABEL);
+  await simulatePress('button', 'See free plans');
 
   expect(await screen.findByRole('button', { name: 'Remove filter: Free' })).toBeOnTheScreen();
 });
 
 test('the profile of a past coach offers to renew, and renewing returns to the same chat', async () => {
   await openExpiredChat();
-  await pressButton('More options');
-  await pressButton('View profile');
+  await simulatePress('button', 'More options');
+  await simulatePress('button', 'View profile');
   await screen.findByText('Credentials reviewed');
-  await pressButton(RENEW_LABEL);
-  await pressButton(SUBSCRIBE_LABEL);
+  await simulatePress('button', RENEW_LABEL);
+  await simulatePress('button', SUBSCRIBE_LABEL);
   await waitForEditableInput();
 
   expect(screen.getAllByLabelText('Message', { includeHiddenElements: true })).toHaveLength(1);

@@ -1,31 +1,30 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createTestEmail } from '../support/authEmulator';
-import { waitForMail } from '../support/inbox';
+import { waitForMailedCode } from '../support/inbox';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
+import { simulatePress } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
 
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-const fillField = async (label: string, text: string) =>
+const pasteText = async (label: string, text: string) =>
   userEvent.paste(await screen.findByLabelText(label), text);
 
 async function enterMailedCode(email: string) {
-  await fillField('Six-digit code', (await waitForMail(email)).text.match(/\d{6}/)![0]);
+  await pasteText('Six-digit code', await waitForMailedCode(email));
 }
 
 async function openPasswordSignIn(email: string) {
   await renderApp();
-  await fillField('E-mail address', email);
-  await pressButton('Use a password instead');
+  await pasteText('E-mail address', email);
+  await simulatePress('button', 'Use a password instead');
 }
 
 test('a mailed code signs a member in to Today', async () => {
   const { email } = await createOnboardedMember(sharedBackend);
   await renderApp();
-  await fillField('E-mail address', ` ${email.toUpperCase()}`);
-  await pressButton('Send me a code');
+  await pasteText('E-mail address', ` ${email.toUpperCase()}`);
+  await simulatePress('button', 'Send me a code');
   await enterMailedCode(email);
 
   expect(await screen.findByText('Add your first meal')).toBeOnTheScreen();
@@ -34,9 +33,9 @@ test('a mailed code signs a member in to Today', async () => {
 test('signing up with a password confirms the address by code', async () => {
   const email = createTestEmail();
   await openPasswordSignIn(email);
-  await pressButton('Create an account');
-  await fillField('Password', 'a new password');
-  await pressButton('Create account');
+  await simulatePress('button', 'Create an account');
+  await pasteText('Password', 'a new password');
+  await simulatePress('button', 'Create account');
   await enterMailedCode(email);
 
   await screen.findByText('Your address is confirmed');
@@ -46,28 +45,28 @@ test('signing up with a password confirms the address by code', async () => {
 test('resetting the password signs the member in', async () => {
   const { email } = await createOnboardedMember(sharedBackend);
   await openPasswordSignIn(email);
-  await pressButton('Reset my password');
-  await pressButton('Send me a code');
+  await simulatePress('button', 'Reset my password');
+  await simulatePress('button', 'Send me a code');
   await enterMailedCode(email);
-  await fillField('New password', 'a new password');
-  await pressButton('Save and sign in');
+  await pasteText('New password', 'a new password');
+  await simulatePress('button', 'Save and sign in');
 
   expect(await screen.findByText('Add your first meal')).toBeOnTheScreen();
 });
 
 test('a wrong password gets a generic refusal', async () => {
   await openPasswordSignIn((await sharedBackend.createTestUser()).email);
-  await fillField('Password', 'a wrong password');
-  await pressButton('Sign in');
+  await pasteText('Password', 'a wrong password');
+  await simulatePress('button', 'Sign in');
 
   expect(await screen.findByText(/We could not sign you in/)).toBeOnTheScreen();
 });
 
 test('an unreachable server gets the offline message', async () => {
   const device = await renderApp();
-  await fillField('E-mail address', createTestEmail());
+  await pasteText('E-mail address', createTestEmail());
   device.setOnline(false);
-  await pressButton('Send me a code');
+  await simulatePress('button', 'Send me a code');
 
   expect(await screen.findByText(/We can’t reach Sorrel right now/)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Browser, Page } from 'playwright-core';
 
 import { TEST_LOGIN_PASSWORD } from '../../dev/seed/testLogins';
-import { waitForMail } from '../support/inbox';
+import { waitForMailedCode } from '../support/inbox';
 import { launchBrowser } from './support/launchBrowser';
 import { openApp } from './support/openApp';
 import { pressButton, waitForText } from './support/pageActions';
@@ -23,8 +23,7 @@ async function createAccount(page: Page, email: string) {
   await waitForText(page, 'Create your account');
   await page.getByLabel('Password', { exact: true }).last().fill(TEST_LOGIN_PASSWORD);
   await pressButton(page, 'Create account');
-  const { text } = await waitForMail(email);
-  await page.getByLabel('Six-digit code').fill(/\d{6}/.exec(text)?.[0] ?? '');
+  await page.getByLabel('Six-digit code').fill(await waitForMailedCode(email));
 }
 
 async function completeOnboarding(page: Page) {

@@ -1,6 +1,6 @@
 import type { Browser, Page } from 'playwright-core';
 
-import { waitForMail } from '../support/inbox';
+import { waitForMailedCode } from '../support/inbox';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { sharedBackend } from '../support/sharedBackend';
 import { launchBrowser } from './support/launchBrowser';
@@ -27,8 +27,7 @@ it('signs in with an e-mailed code and stays signed in after a reload', async ()
 
   await page.getByLabel('E-mail address').fill(email);
   await page.getByRole('button', { name: 'Send me a code' }).click();
-  const { text } = await waitForMail(email);
-  await page.getByLabel('Six-digit code').fill(/\d{6}/.exec(text)?.[0] ?? '');
+  await page.getByLabel('Six-digit code').fill(await waitForMailedCode(email));
   await expectVisibleWater(page, '0 ml');
   await page.reload();
 

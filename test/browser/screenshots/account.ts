@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 
 import { createSampleDiary } from '../../../dev/seed/sampleDiary';
 import { TEST_PASSWORD } from '../../support/authEmulator';
-import { waitForMail } from '../../support/inbox';
+import { waitForMailedCode } from '../../support/inbox';
 import { createOnboardedMember } from '../../support/onboardedMember';
 import { testEnvironment } from '../../support/testEnvironment';
 import { pressButton, waitForText } from '../support/pageActions';
@@ -119,8 +119,7 @@ export async function captureDeletionPage({ openApp, backend, capture }: Scenari
   await pressButton(page, 'Delete my account');
   await waitForText(page, 'Enter all six digits');
   await capture(page, 'web-code');
-  const { text } = await waitForMail(email);
-  await page.getByLabel('Six-digit code').fill(text.match(/\d{6}/)?.[0] ?? '');
+  await page.getByLabel('Six-digit code').fill(await waitForMailedCode(email));
   await pressButton(page, 'Delete my account');
   await waitForText(page, 'Your account is deleted');
   await capture(page, 'web-deleted');

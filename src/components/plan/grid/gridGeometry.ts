@@ -1,6 +1,8 @@
-import { DAYS_PER_WEEK, MEAL_SLOTS } from '@sorrel/domain';
+import { clampNumber, DAYS_PER_WEEK, MEAL_SLOTS } from '@sorrel/domain';
 
 import { spacing } from '@/theme/metrics';
+
+import { MAX_FONT_SCALE } from '../../base/fontScale';
 
 export const COLUMN_COUNT = MEAL_SLOTS.length;
 export const CELL_COUNT = DAYS_PER_WEEK * COLUMN_COUNT;
@@ -12,7 +14,6 @@ export const CELL_GAP = spacing.sm;
 const MIN_COLUMN_WIDTH = 100;
 const DAY_LABEL_WIDTH = 50;
 const TITLE_LINE_HEIGHT = 16;
-const MAX_FONT_SCALE = 2;
 const EDGE_ZONE_LENGTH = 56;
 const MAX_SCROLL_POINTS_PER_MS = 0.6;
 
@@ -31,7 +32,7 @@ export interface GridMetrics {
 }
 
 export function calculateGridMetrics(windowWidth: number, fontScale: number): GridMetrics {
-  const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const textScale = clampNumber(fontScale, 1, MAX_FONT_SCALE);
   const dayColumnWidth = spacing.gutter + DAY_LABEL_WIDTH * textScale;
   const fittedWidth = (windowWidth - dayColumnWidth - spacing.gutter) / COLUMN_COUNT;
   return {
