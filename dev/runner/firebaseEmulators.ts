@@ -122,7 +122,8 @@ export async function startFirebaseEmulators(
       // The emulator starts one Node process per concurrent request, up to this limit.
       FUNCTIONS_EMULATOR_PARALLEL: '3',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
-      JAVA_TOOL_OPTIONS: '-Xmx768m -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
+      JAVA_TOOL_OPTIONS:
+        process.env.JAVA_TOOL_OPTIONS ?? '-Xmx768m -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',
       npm_config_offline: 'true',
