@@ -16,6 +16,7 @@ export const classes = {
     join: 'Join',
     host: 'Host',
     saveSpot: 'Save a spot',
+    saveSpotShort: 'Save',
     going: 'Going',
     giveUpSpot: 'Give up my spot',
     full: 'Full',

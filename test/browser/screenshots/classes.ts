@@ -23,6 +23,10 @@ export async function captureSchedule({ openApp, capture }: ScenarioContext) {
   await openSchedule(page);
   await page.getByText('Cook-along: dal').waitFor();
   await capture(page, 'schedule');
+  await page
+    .getByText('Cook-along: dal')
+    .evaluate((title) => title.scrollIntoView({ block: 'center' }));
+  await capture(page, 'schedule-later');
 
   await page.getByText('Cook-along: dal').click();
   await page.getByText('Your coach for this class').waitFor();

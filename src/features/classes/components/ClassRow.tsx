@@ -5,7 +5,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, ListRow, Text } from '@/components';
+import { Button, Column, ListRow, Text, useIsCompact } from '@/components';
 import { formatDate, formatTime } from '@/locales/format';
 import { useAccountId, useCurrentDate } from '@/store';
 import { spacing } from '@/theme';
@@ -23,6 +23,7 @@ interface ClassRowProps {
 function ClassRowButton({ liveClass, now }: ClassRowProps): ReactElement | null {
   const { t } = useTranslation('classes');
   const { isHost, isFull, canJoin, joinClass, toggleSpot } = useClassActions(liveClass, now);
+  const isCompact = useIsCompact();
   const getButtonProps = (
     action: 'join' | 'host' | 'saveSpot' | 'going' | 'full',
   ): Omit<ComponentProps<typeof Button>, 'onPress'> => ({
@@ -49,8 +50,15 @@ function ClassRowButton({ liveClass, now }: ClassRowProps): ReactElement | null 
   }
   if (isHost) return null;
   if (liveClass.isGoing)
-    return <Button {...getButtonProps('going')} icon={Check} onPress={toggleSpot} />;
-  return <Button {...getButtonProps('saveSpot')} onPress={toggleSpot} />;
+    return (
+      <Button
+        {...getButtonProps('going')}
+        icon={isCompact ? undefined : Check}
+        onPress={toggleSpot}
+      />
+    );
+  const label = t(isCompact ? 'actions.saveSpotShort' : 'actions.saveSpot');
+  return <Button {...getButtonProps('saveSpot')} label={label} onPress={toggleSpot} />;
 }
 
 export function ClassRow({ liveClass, now, showsDate }: ClassRowProps): ReactElement {
@@ -62,21 +70,31 @@ export function ClassRow({ liveClass, now, showsDate }: ClassRowProps): ReactEle
   const time = formatTime(liveClass.startsAt);
   // A 12-hour time has its day period after a space.
   const timeLines = showsDate ? [dateLabel, time] : time.split(/\s/);
+  // On a small phone, a date column would leave the title a few characters.
+  const isDateInline = useIsCompact() && showsDate;
   return (
     <ListRow
       leading={
-        <Column gap="none" style={showsDate ? styles.date : styles.time}>
-          <Text variant="rowTitle" isTabular>
-            {timeLines[0]}
-          </Text>
-          {timeLines.length > 1 && <Text variant="supporting">{timeLines.slice(1).join(' ')}</Text>}
-        </Column>
+        !isDateInline && (
+          <Column gap="none" style={showsDate ? styles.date : styles.time}>
+            <Text variant="rowTitle" isTabular>
+              {timeLines[0]}
+            </Text>
+            {timeLines.length > 1 && (
+              <Text variant="supporting">{timeLines.slice(1).join(' ')}</Text>
+            )}
+          </Column>
+        )
       }
       title={liveClass.title}
-      subtitle={formatClassSummary(liveClass, now, isHost)}
+      subtitle={isDateInline ? timeLines.join(' · ') : undefined}
       onPress={() => navigation.navigate('ClassDetail', { classId: liveClass.id })}
       trailing={<ClassRowButton liveClass={liveClass} now={now} />}
-    />
+    >
+      <Text variant="supporting" numberOfLines={2}>
+        {formatClassSummary(liveClass, now, isHost)}
+      </Text>
+    </ListRow>
   );
 }
 
