@@ -68,7 +68,7 @@ export function ListRow({
     ),
   };
   return (
-    <Row wrap={isLargeText} justify="flex-end">
+    <Row style={isLargeText && Boolean(trailing) && styles.wrapping}>
       {onPress ? (
         <Touchable onPress={onPress} onLongPress={onLongPress} {...contentProps} />
       ) : (
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingVertical: 10,
   },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingBottom: spacing.sm },
   // Wraps trailing controls below the row, unless they are as narrow as two icon buttons.
   wide: { minWidth: '65%' },
   text: { flex: 1, gap: 2 },
