@@ -69,11 +69,16 @@ export function calculateWeightTrend(readings: readonly WeightReading[]): Weight
     kg,
     dayOffset: countDaysBetween(firstReading.date, date),
   }));
+  // A date has at most one reading, so a neighbour is at most this many indexes away.
+  const radius = TREND_BANDWIDTH_DAYS * KERNEL_CUTOFF_BANDWIDTHS;
   return {
-    points: samples.map((sample) => ({
-      date: sample.date,
-      kg: fitLocalLine(samples, sample, TREND_BANDWIDTH_DAYS).kg,
-    })),
+    points: samples.map((sample, index) => {
+      const nearbySamples = samples.slice(Math.max(0, index - radius), index + radius + 1);
+      return {
+        date: sample.date,
+        kg: fitLocalLine(nearbySamples, sample, TREND_BANDWIDTH_DAYS).kg,
+      };
+    }),
     weeklyChangeKg: calculateWeeklyChange(samples),
   };
 }
