@@ -17,7 +17,7 @@ test('a member shares a recipe with its photo', async () => {
   await pressByRole('button', 'Share a recipe');
   await pressByRole('button', new RegExp(`^${recipe.title}`));
   await pressByRole('button', 'Edit recipe');
-  await pressByRole('button', 'Add a photo');
+  await pressByRole('button', 'Choose a photo');
   await pressByRole('button', 'Save recipe');
   await pressByRole('button', 'Share recipe');
 

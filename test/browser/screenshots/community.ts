@@ -109,7 +109,7 @@ export async function captureOwnRecipes(context: ScenarioContext): Promise<void>
   await pressButton(page, /^Sunday chana/);
   await pressButton(page, 'Edit recipe');
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add a photo');
+  await pressButton(page, 'Choose a photo');
   await (await fileChooser).setFiles('assets/icon.png');
   await page.getByRole('button', { name: 'Remove photo' }).waitFor();
   await pressButton(page, 'Save recipe');
