@@ -28,6 +28,7 @@ export const shoppingAmountSchema = z.object({
 export type ShoppingAmount = z.infer<typeof shoppingAmountSchema>;
 
 const TEASPOONS_PER_TABLESPOON = 3;
+const MIN_TEASPOONS_AS_TABLESPOONS = 6;
 const MILLILITERS_PER_TEASPOON = 5;
 const MILLILITERS_PER_CUP = 240;
 /** Four tablespoons. */
@@ -86,7 +87,7 @@ export function convertAmountForDisplay(
   unitSystem: UnitSystem,
 ): ShoppingAmount {
   const { quantity, unit } = amount;
-  if (unit === 'tsp' && quantity >= 2 * TEASPOONS_PER_TABLESPOON) {
+  if (unit === 'tsp' && quantity >= MIN_TEASPOONS_AS_TABLESPOONS) {
     return { quantity: roundUp(quantity / TEASPOONS_PER_TABLESPOON, 1), unit: 'tbsp' };
   }
   if (unit !== 'g' && unit !== 'ml') return amount;
@@ -115,7 +116,7 @@ function convertToKitchenUnit(
       unitSystem,
     );
   }
-  if (unit === 'tsp' && quantity >= TEASPOONS_PER_TABLESPOON) {
+  if (unit === 'tsp' && quantity >= MIN_TEASPOONS_AS_TABLESPOONS) {
     return { quantity: quantity / TEASPOONS_PER_TABLESPOON, unit: 'tbsp' };
   }
   if (unitSystem === 'metric') return { quantity, unit };
