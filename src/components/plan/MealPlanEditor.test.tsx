@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { MEAL_SLOTS, type MealPlan, type PlannerContext } from '@sorrel/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
@@ -13,6 +15,7 @@ import {
   TEST_WEEK_START,
 } from '../../../test/support/recipeFixtures';
 import { renderComponent } from '../../../test/support/renderComponent';
+import { SHEET_ANIMATION_MS } from '../overlays/SheetSurface';
 import { calculateGridMetrics } from './grid/gridGeometry';
 import { MealPlanEditor } from './MealPlanEditor';
 
@@ -63,6 +66,12 @@ async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
+/** A closing sheet unmounts on a timer, which React reports when it fires between two queries. */
+async function pressAndCloseSheet(name: string | RegExp) {
+  await press(name);
+  await act(() => setTimeout(SHEET_ANIMATION_MS));
+}
+
 async function dragMondayLunch(columnCount: number, rowCount: number, endState: State = State.END) {
   const { width, fontScale } = Dimensions.get('window');
   const { columnWidth, rowHeight } = calculateGridMetrics(width, fontScale);
@@ -103,9 +112,9 @@ test.each([
 test('"Move to…" swaps meals without a gesture', async () => {
   renderEditor();
   await press('Monday lunch: Soup');
-  await press('Move to…');
+  await pressAndCloseSheet('Move to…');
   await press('Dinner', 'radio');
-  await press('Tuesday dinner, Stew');
+  await pressAndCloseSheet('Tuesday dinner, Stew');
   expect(await screen.findByLabelText('Monday lunch: Stew')).toBeOnTheScreen();
 });
 
@@ -127,7 +136,7 @@ test('a searched recipe that breaks a restriction is planned with a warning', as
   renderEditor();
   await press('Add Friday dinner');
   fireEvent.changeText(await screen.findByLabelText('Search all recipes'), 'steak');
-  await press(/^Steak/);
+  await pressAndCloseSheet(/^Steak/);
   await press('Friday dinner: Steak, Check your restrictions');
   expect(await screen.findByText('Vegetarian: contains sirloin.')).toBeOnTheScreen();
 });
@@ -145,9 +154,9 @@ test('regenerating a day keeps its locked meal', async () => {
   renderEditor();
   await press('Monday lunch: Soup');
   fireEvent(await screen.findByLabelText('Lock this meal'), 'valueChange', true);
-  await press('Close');
+  await pressAndCloseSheet('Close');
   await press(/^Monday, /);
-  await press('Regenerate this day');
+  await pressAndCloseSheet('Regenerate this day');
   expect(await screen.findByLabelText(/^Monday dinner: /)).toBeOnTheScreen();
   expect(screen.getByLabelText('Monday lunch: Soup, Locked')).toBeOnTheScreen();
 });

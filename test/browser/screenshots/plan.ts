@@ -119,6 +119,8 @@ export async function captureGroceries({
   await capture(page, 'grocery-more');
   await page.getByText(/^List updated/).waitFor({ state: 'hidden' });
   await pressButton(page, 'Add an item');
+  // Focusing a field of a sheet that is still rising scrolls the browser's page; a click waits.
+  await page.getByLabel('Item', { exact: true }).click();
   await page.getByLabel('Item', { exact: true }).fill('Kitchen roll');
   await capture(page, 'grocery-add');
   await pressButton(page, /^Add$/);
@@ -168,6 +170,8 @@ export async function captureChangedRestrictions({
   await capture(page, 'unsuitable-replaced');
   await selectTab(page, 'Prep');
   await pressButton(page, / for 2 meals/);
-  await page.getByText('Ingredients').evaluate((node) => node.scrollIntoView({ block: 'start' }));
+  await page
+    .getByRole('heading', { name: 'Ingredients' })
+    .evaluate((node) => node.scrollIntoView({ block: 'start' }));
   await capture(page, 'batch-imperial');
 }
