@@ -2,9 +2,10 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 
 import { getUserReference } from '../../functions/src/shared/userDocument';
 import { createPublishableRecipe, createUniqueTitle } from '../support/community';
-import { openFeed, pressByRole, publishUniqueRecipe } from '../support/communityScreens';
+import { openFeed, publishUniqueRecipe } from '../support/communityScreens';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
+import { simulatePress } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
 
 test('a member shares a recipe with its photo', async () => {
@@ -14,12 +15,12 @@ test('a member shares a recipe with its photo', async () => {
   });
   await renderApp({ user });
   await openFeed();
-  await pressByRole('button', 'Share a recipe');
-  await pressByRole('button', new RegExp(`^${recipe.title}`));
-  await pressByRole('button', 'Edit recipe');
-  await pressByRole('button', 'Choose a photo');
-  await pressByRole('button', 'Save recipe');
-  await pressByRole('button', 'Share recipe');
+  await simulatePress('button', 'Share a recipe');
+  await simulatePress('button', new RegExp(`^${recipe.title}`));
+  await simulatePress('button', 'Edit recipe');
+  await simulatePress('button', 'Choose a photo');
+  await simulatePress('button', 'Save recipe');
+  await simulatePress('button', 'Share recipe');
 
   await screen.findByText('Your recipe is in the feed');
   expect(await user.api.community.listOwnRecipes()).toMatchObject([
@@ -31,8 +32,8 @@ test('a like shows at once', async () => {
   const { author, title, recipeId } = await publishUniqueRecipe();
   await renderApp({ user: await createOnboardedMember(sharedBackend) });
   await openFeed();
-  await pressByRole('button', new RegExp(`^${title}`));
-  await pressByRole('button', 'Like, 0 likes');
+  await simulatePress('button', new RegExp(`^${title}`));
+  await simulatePress('button', 'Like, 0 likes');
   expect(screen.getByRole('button', { name: 'Like, 1 like' })).toBeSelected();
   await waitFor(async () =>
     expect((await author.api.community.getRecipe({ recipeId })).likeCount).toBe(1),
@@ -44,7 +45,7 @@ test('a like that is withdrawn while its request runs ends as no like', async ()
   const user = await createOnboardedMember(sharedBackend);
   await renderApp({ user });
   await openFeed();
-  await pressByRole('button', new RegExp(`^${title}`));
+  await simulatePress('button', new RegExp(`^${title}`));
   const likeButton = await screen.findByRole('button', { name: 'Like, 0 likes' });
   fireEvent.press(likeButton);
   fireEvent.press(likeButton);
@@ -68,7 +69,7 @@ test('the last feed and its recipes are readable after an offline restart', asyn
   device.setOnline(false);
   await device.launch();
   await openFeed();
-  await pressByRole('button', new RegExp(`^${title}`));
+  await simulatePress('button', new RegExp(`^${title}`));
 
   expect(await screen.findByText('Add the chickpeas and simmer.')).toBeOnTheScreen();
 });
@@ -77,16 +78,16 @@ test('a refused comment keeps its text and can be corrected', async () => {
   const { title } = await publishUniqueRecipe();
   await renderApp({ user: await createOnboardedMember(sharedBackend) });
   await openFeed();
-  await pressByRole('button', new RegExp(`^${title}`));
-  await pressByRole('button', /^Write a comment/);
+  await simulatePress('button', new RegExp(`^${title}`));
+  await simulatePress('button', /^Write a comment/);
   const input = await screen.findByLabelText('Add a comment');
   await userEvent.paste(input, 'Tastes like shit');
-  await pressByRole('button', 'Post comment');
+  await simulatePress('button', 'Post comment');
   await screen.findByText(/We can’t post “shit”/);
   expect(input).toHaveDisplayValue('Tastes like shit');
 
   await userEvent.paste(input, 'Lovely with shiitake');
-  await pressByRole('button', 'Post comment');
+  await simulatePress('button', 'Post comment');
 
   expect(await screen.findByText('Lovely with shiitake')).toBeOnTheScreen();
 });
@@ -95,9 +96,9 @@ test('blocking an author takes their recipe out of the feed', async () => {
   const { title } = await publishUniqueRecipe();
   await renderApp({ user: await createOnboardedMember(sharedBackend) });
   await openFeed();
-  await pressByRole('button', `More options for ${title}`);
-  await pressByRole('button', 'Block Noor');
-  await pressByRole('button', 'Block');
+  await simulatePress('button', `More options for ${title}`);
+  await simulatePress('button', 'Block Noor');
+  await simulatePress('button', 'Block');
 
   await screen.findByText('Noor is blocked');
   await waitFor(() => expect(screen.queryByText(title)).not.toBeOnTheScreen());
@@ -120,8 +121,8 @@ test('a suspended member is told so in place of the comment field', async () => 
   await renderApp({ user: await createOnboardedMember(sharedBackend, { isSuspended: true }) });
   await openFeed();
   await screen.findByText('Your account is suspended');
-  await pressByRole('button', new RegExp(`^${title}`));
-  await pressByRole('button', /^Write a comment/);
+  await simulatePress('button', new RegExp(`^${title}`));
+  await simulatePress('button', /^Write a comment/);
 
   await screen.findByText('No comments yet');
   expect(screen.getByRole('button', { name: 'Contact support' })).toBeOnTheScreen();

@@ -1,9 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { reportAsNewMembers } from '../support/community';
-import { openFeed, pressByRole, publishUniqueRecipe } from '../support/communityScreens';
+import { openFeed, publishUniqueRecipe } from '../support/communityScreens';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
+import { simulatePress } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
 
 test('the third report hides a recipe and queues it, and a dismissal restores it', async () => {
@@ -13,20 +14,20 @@ test('the third report hides a recipe and queues it, and a dismissal restores it
   await renderApp({ user: reporter });
   await openFeed();
 
-  await pressByRole('button', `More options for ${title}`);
-  await pressByRole('button', 'Report recipe');
-  await pressByRole('radio', 'Unsafe diet or health advice');
-  await pressByRole('button', 'Send report');
+  await simulatePress('button', `More options for ${title}`);
+  await simulatePress('button', 'Report recipe');
+  await simulatePress('radio', 'Unsafe diet or health advice');
+  await simulatePress('button', 'Send report');
 
   await screen.findByText('Thank you. A moderator will take a look.');
   await waitFor(() => expect(screen.queryByText(title)).not.toBeOnTheScreen());
 
   await renderApp({ user: await createOnboardedMember(sharedBackend, { role: 'moderator' }) });
-  await pressByRole('button', /^Moderation/);
+  await simulatePress('button', /^Moderation/);
   const caseCard = await screen.findByRole('button', { name: new RegExp(title) });
   expect(caseCard).toHaveTextContent(/3 reports.*Hidden from the feed/);
   await userEvent.press(caseCard);
-  await pressByRole('button', 'Dismiss and restore');
+  await simulatePress('button', 'Dismiss and restore');
 
   await screen.findByText('Dismissed');
   expect((await reporter.api.community.getRecipe({ recipeId })).moderationStatus).toBe('clear');

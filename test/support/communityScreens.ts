@@ -1,17 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import type { TestUser } from './backend';
 import { createPublishableRecipe, createUniqueTitle, publishTestRecipe } from './community';
 import { createOnboardedMember } from './onboardedMember';
+import { simulatePress } from './screenActions';
 import { sharedBackend } from './sharedBackend';
 
-export async function pressByRole(role: string, name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 export async function openFeed(): Promise<void> {
-  await pressByRole('tab', 'Connect');
-  await pressByRole('tab', 'Community');
+  await simulatePress('tab', 'Connect');
+  await simulatePress('tab', 'Community');
 }
 
 export async function publishUniqueRecipe(): Promise<{

@@ -14,7 +14,7 @@ import { ProgressBar } from '../indicators/ProgressBar';
 export function CatalogNotice({
   status,
   progress,
-  retry,
+  retryDownload,
 }: CatalogAvailability): ReactElement | null {
   const { t } = useTranslation(['foodPicker', 'common']);
   if (status === 'loading' || status === 'ready') return null;
@@ -33,7 +33,9 @@ export function CatalogNotice({
       title={t(`catalog.${status}Title`)}
       message={t(`catalog.${status}Message`)}
       action={
-        status === 'failed' ? { label: t('common:actions.retry'), onPress: retry } : undefined
+        status === 'failed'
+          ? { label: t('common:actions.retry'), onPress: retryDownload }
+          : undefined
       }
     />
   );

@@ -15,6 +15,7 @@ import {
   TEST_WEEK_START,
 } from '../../../test/support/recipeFixtures';
 import { renderComponent } from '../../../test/support/renderComponent';
+import { pressButton, pressByRole } from '../../../test/support/screenActions';
 import { SHEET_ANIMATION_MS } from '../overlays/SheetSurface';
 import { calculateGridMetrics } from './grid/gridGeometry';
 import { MealPlanEditor } from './MealPlanEditor';
@@ -62,13 +63,9 @@ function renderEditor(isReadOnly?: boolean) {
   renderComponent(<StatefulEditor initialPlan={createTestPlan(meals)} isReadOnly={isReadOnly} />);
 }
 
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 /** A closing sheet unmounts on a timer, which React reports when it fires between two queries. */
 async function pressAndCloseSheet(name: string | RegExp) {
-  await press(name);
+  await pressButton(name);
   await act(() => setTimeout(SHEET_ANIMATION_MS));
 }
 
@@ -111,33 +108,33 @@ test.each([
 
 test('"Move to…" swaps meals without a gesture', async () => {
   renderEditor();
-  await press('Monday lunch: Soup');
+  await pressButton('Monday lunch: Soup');
   await pressAndCloseSheet('Move to…');
-  await press('Dinner', 'radio');
+  await pressByRole('radio', 'Dinner');
   await pressAndCloseSheet('Tuesday dinner, Stew');
   expect(await screen.findByLabelText('Monday lunch: Stew')).toBeOnTheScreen();
 });
 
 test('changing the servings updates the day total', async () => {
   renderEditor();
-  await press('Monday lunch: Soup');
-  await press('Increase amount of Soup');
+  await pressButton('Monday lunch: Soup');
+  await pressButton('Increase amount of Soup');
   expect(await screen.findByText('Day total 625 of 2,000 kcal')).toBeOnTheScreen();
 });
 
 test('suggestions leave out a recipe that breaks a restriction', async () => {
   renderEditor();
-  await press('Add Friday dinner');
+  await pressButton('Add Friday dinner');
   expect(await screen.findByText('Curry')).toBeOnTheScreen();
   expect(screen.queryByText('Steak')).not.toBeOnTheScreen();
 });
 
 test('a searched recipe that breaks a restriction is planned with a warning', async () => {
   renderEditor();
-  await press('Add Friday dinner');
+  await pressButton('Add Friday dinner');
   fireEvent.changeText(await screen.findByLabelText('Search all recipes'), 'steak');
   await pressAndCloseSheet(/^Steak/);
-  await press('Friday dinner: Steak, Check your restrictions');
+  await pressButton('Friday dinner: Steak, Check your restrictions');
   expect(await screen.findByText('Vegetarian: contains sirloin.')).toBeOnTheScreen();
 });
 
@@ -145,17 +142,17 @@ test('one tap replaces a meal that no longer suits the restrictions', async () =
   renderComponent(
     <StatefulEditor initialPlan={createTestPlan([createTestMeal({ recipe: steak })])} />,
   );
-  await press('Replace the marked meal');
+  await pressButton('Replace the marked meal');
   expect(await screen.findByLabelText(/^Monday dinner: (Soup|Stew|Curry)$/)).toBeOnTheScreen();
   expect(screen.queryByText(/may not suit/)).not.toBeOnTheScreen();
 });
 
 test('regenerating a day keeps its locked meal', async () => {
   renderEditor();
-  await press('Monday lunch: Soup');
+  await pressButton('Monday lunch: Soup');
   fireEvent(await screen.findByLabelText('Lock this meal'), 'valueChange', true);
   await pressAndCloseSheet('Close');
-  await press(/^Monday, /);
+  await pressButton(/^Monday, /);
   await pressAndCloseSheet('Regenerate this day');
   expect(await screen.findByLabelText(/^Monday dinner: /)).toBeOnTheScreen();
   expect(screen.getByLabelText('Monday lunch: Soup, Locked')).toBeOnTheScreen();
@@ -170,7 +167,7 @@ test('a full day below the protein target shows the shortfall', () => {
 test('a read-only plan offers no edits', async () => {
   renderEditor(true);
   expect(screen.queryByLabelText('Add Friday dinner')).not.toBeOnTheScreen();
-  await press('Monday lunch: Soup');
+  await pressButton('Monday lunch: Soup');
   expect(await screen.findByText('1 serving')).toBeOnTheScreen();
   expect(screen.queryByText('Replace')).not.toBeOnTheScreen();
 });

@@ -12,8 +12,8 @@ export function isDownloadBlocked(status: CatalogAvailability['status']): boolea
 /** Explains why the starter recipes are missing; renders nothing otherwise. */
 export function RecipeDownloadBanner({
   status,
-  retry,
-}: Pick<CatalogAvailability, 'status' | 'retry'>): ReactElement | null {
+  retryDownload,
+}: Pick<CatalogAvailability, 'status' | 'retryDownload'>): ReactElement | null {
   const { t } = useTranslation(['recipes', 'common']);
   if (!isDownloadBlocked(status)) return null;
   return (
@@ -21,7 +21,7 @@ export function RecipeDownloadBanner({
       icon={CloudDownload}
       title={t('library.downloadTitle')}
       message={t('library.downloadMessage')}
-      action={{ label: t('common:actions.retry'), onPress: retry }}
+      action={{ label: t('common:actions.retry'), onPress: retryDownload }}
     />
   );
 }

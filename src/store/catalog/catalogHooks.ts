@@ -15,7 +15,7 @@ export interface CatalogAvailability {
   status: CatalogStatus;
   /** The downloaded share, from 0 to 1. */
   progress: number;
-  retry: () => void;
+  retryDownload: () => void;
 }
 
 /** Lets Today render and the first sync finish before the download uses the connection. */
@@ -28,9 +28,9 @@ function useResource<Value>(
 ): CatalogAvailability & { value: Value | undefined } {
   const state = useSyncExternalStore(resource.subscribe, resource.getState);
   const isOnline = useIsOnline();
-  const retry = useCallback(() => void resource.load(), [resource]);
-  useEffect(retry, [retry, isOnline]);
-  return { ...state, retry };
+  const retryDownload = useCallback(() => void resource.load(), [resource]);
+  useEffect(retryDownload, [retryDownload, isOnline]);
+  return { ...state, retryDownload };
 }
 
 /** Keeps the stored catalog current. It parses nothing, so it costs Today no time. */

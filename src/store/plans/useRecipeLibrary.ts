@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useRecords } from '@/store';
 import { type CatalogAvailability, useStarterRecipes } from '@/store/catalog';
 
-export interface RecipeLibrary extends Pick<CatalogAvailability, 'status' | 'retry'> {
+export interface RecipeLibrary extends Pick<CatalogAvailability, 'status' | 'retryDownload'> {
   /** Own, saved and starter recipes in that order, with distinct ids. */
   recipes: OwnRecipe[];
   ownRecipes: OwnRecipe[];
@@ -13,7 +13,7 @@ export interface RecipeLibrary extends Pick<CatalogAvailability, 'status' | 'ret
 
 /** `status` is that of the starter recipes; the member's recipes are listed in every status. */
 export function useRecipeLibrary(): RecipeLibrary {
-  const { recipes: starterRecipes, status, retry } = useStarterRecipes();
+  const { recipes: starterRecipes, status, retryDownload } = useStarterRecipes();
   const ownRecords = useRecords('ownRecipe').records;
   const savedRecords = useRecords('savedRecipe').records;
   const lists = useMemo(() => {
@@ -26,5 +26,5 @@ export function useRecipeLibrary(): RecipeLibrary {
     );
     return { ownRecipes, savedRecipes, recipes: [...recipesById.values()] };
   }, [ownRecords, savedRecords, starterRecipes]);
-  return { ...lists, status, retry };
+  return { ...lists, status, retryDownload };
 }

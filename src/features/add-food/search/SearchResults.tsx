@@ -94,7 +94,7 @@ export function SearchResults({ search, actions, onCreateFood }: SearchResultsPr
         <Banner
           icon={CloudAlert}
           message={t('search.brandedFailed')}
-          action={{ label: t('common:actions.retry'), onPress: branded.retry }}
+          action={{ label: t('common:actions.retry'), onPress: branded.retrySearch }}
         />
       )}
       {!isLoading && !isEmpty && (

@@ -14,7 +14,7 @@ const NO_RESULTS: BrandedSearchResults = { restaurantFoods: [], packagedFoods: [
 
 export interface BrandedSearch extends BrandedSearchResults {
   status: 'loading' | 'ready' | 'offline' | 'failed';
-  retry: () => unknown;
+  retrySearch: () => unknown;
 }
 
 /** Searches restaurant and packaged foods on the server, once typing has paused. */
@@ -38,5 +38,5 @@ export function useBrandedSearch(query: string): BrandedSearch {
     return isError && !isFetching ? 'failed' : 'loading';
   }
 
-  return { ...(currentData ?? NO_RESULTS), status: getStatus(), retry: refetch };
+  return { ...(currentData ?? NO_RESULTS), status: getStatus(), retrySearch: refetch };
 }

@@ -45,7 +45,7 @@ export function ClientWeek({ client, targets, plan, week }: ClientWeekProps): Re
   const currentDate = useCurrentDate();
   const showToast = useToast();
   const confirmAssignment = useAssignConfirmation(client);
-  const { recipes, status, retry } = useRecipeLibrary();
+  const { recipes, status, retryDownload } = useRecipeLibrary();
   const { name, cuisines, restrictions } = client;
   const context = useMemo(
     () => ({ recipes, targets, cuisines, restrictions }),
@@ -67,7 +67,7 @@ export function ClientWeek({ client, targets, plan, week }: ClientWeekProps): Re
   if (status === 'offline' || status === 'failed') {
     return (
       <ScreenBody>
-        <ErrorState onRetry={retry} />
+        <ErrorState onRetry={retryDownload} />
       </ScreenBody>
     );
   }

@@ -36,7 +36,7 @@ export function EmptyWeek({
 }: EmptyWeekProps): ReactElement {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
-  const { status, retry } = useStarterRecipes();
+  const { status, retryDownload } = useStarterRecipes();
   const isBlocked = isDownloadBlocked(status);
   return (
     <ScreenBody
@@ -60,7 +60,7 @@ export function EmptyWeek({
         </>
       }
     >
-      <RecipeDownloadBanner status={status} retry={retry} />
+      <RecipeDownloadBanner status={status} retryDownload={retryDownload} />
       <Column align="center" justify="center" gap="sm" style={styles.introduction}>
         <Row style={styles.artwork}>
           {ARTWORK.map(({ rotate, ...tileProps }) => (

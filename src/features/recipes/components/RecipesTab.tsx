@@ -41,7 +41,7 @@ function convertToServing(recipe: Recipe): FoodServing {
 export function RecipesTab({ draft }: AddFoodTabProps): ReactElement {
   const { t } = useTranslation(['recipes', 'common']);
   const navigation = useNavigation();
-  const { status, retry } = useStarterRecipes();
+  const { status, retryDownload } = useStarterRecipes();
   const { favoriteRecipeIds, restrictions } = usePlannerContext();
   const recipes = useRankedRecipes();
   const { plan } = useFollowedPlan(getWeekStart(draft.date));
@@ -103,7 +103,7 @@ export function RecipesTab({ draft }: AddFoodTabProps): ReactElement {
         onChangeText={setText}
         maxLength={MAX_SEARCH_QUERY_LENGTH}
       />
-      <RecipeDownloadBanner status={status} retry={retry} />
+      <RecipeDownloadBanner status={status} retryDownload={retryDownload} />
       {sections.map(({ title, servings }) => (
         <ListGroup key={title} title={title}>
           {servings.map((serving) => (

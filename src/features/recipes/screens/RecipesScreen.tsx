@@ -33,7 +33,7 @@ export function RecipesScreen(): ReactElement {
   const { t } = useTranslation('recipes');
   const navigation = useNavigation();
   const { restrictions } = useProfile();
-  const { ownRecipes, savedRecipes, status, retry } = useRecipeLibrary();
+  const { ownRecipes, savedRecipes, status, retryDownload } = useRecipeLibrary();
   const rankedRecipes = useRankedRecipes();
   const [collectionId, setCollectionId] = useState<(typeof COLLECTION_IDS)[number]>('all');
   const [filters, setFilters] = useState<RecipeFilters>({ query: '', restrictions });
@@ -120,7 +120,9 @@ export function RecipesScreen(): ReactElement {
         keyExtractor={({ id }) => id}
         keyboardDismissMode="on-drag"
         ListHeaderComponent={
-          collectionId === 'all' ? <RecipeDownloadBanner status={status} retry={retry} /> : null
+          collectionId === 'all' ? (
+            <RecipeDownloadBanner status={status} retryDownload={retryDownload} />
+          ) : null
         }
         ListEmptyComponent={renderEmptyState()}
         renderItem={({ item: recipe }) => (
