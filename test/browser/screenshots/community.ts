@@ -1,8 +1,10 @@
 import type { Page } from 'playwright-core';
 
 import { TEST_LOGINS } from '../../../dev/seed/testLogins';
+import { getCaseId } from '../../../functions/src/moderation/caseDocument';
 import type { TestUser } from '../../support/backend';
 import {
+  addTestComment,
   createPublishableRecipe,
   publishTestRecipe,
   reportAsNewMembers,
@@ -167,4 +169,46 @@ export async function captureEmailConfirmation(context: ScenarioContext): Promis
   await context.capture(page, 'confirm-address');
   await pressButton(page, 'Back');
   await waitForText(page, 'We won’t tell Noor who reported.');
+}
+
+export async function captureLongNamesAndSuspension(context: ScenarioContext): Promise<void> {
+  const { backend, capture } = context;
+  const author = await createOnboardedMember(backend, {
+    profile: { displayName: 'Maria-Guadalupe Wolfeschlegelstein' },
+  });
+  const title = 'Slow-roasted aubergine with pomegranate, whipped tahini and crispy chickpeas';
+  const recipeId = await publishTestRecipe(author, createPublishableRecipe({ title }));
+  await addTestComment(author, recipeId, 'It keeps for three days, and is better on the second.');
+  const target = { type: 'recipe', id: recipeId } as const;
+  await reportAsNewMembers(backend, target, 1, 'unsafe_advice');
+
+  const moderatorPage = await context.openApp({ user: TEST_LOGINS.moderator });
+  await pressButton(moderatorPage, /^Moderation/);
+  await pressButton(moderatorPage, /^Slow-roasted/);
+  await waitForText(moderatorPage, 'As reported');
+  await capture(moderatorPage, 'long-case');
+  await moderatorPage.close();
+
+  const page = await context.openApp({ user: author });
+  await selectTab(page, 'Connect');
+  await selectTab(page, 'Community');
+  await waitForText(page, title);
+  await capture(page, 'long-feed');
+  await pressButton(page, /^Slow-roasted/);
+  await pressButton(page, /^See all and reply/);
+  await page.getByLabel('Add a comment').waitFor();
+  await capture(page, 'long-comments');
+
+  const moderator = await backend.createTestUser({ role: 'moderator' });
+  const decision = { action: 'suspend', reason: 'unsafe_advice' } as const;
+  await moderator.api.moderation.decide({ caseId: getCaseId(target), versionCount: 1, decision });
+  const suspendedPage = await openFeed(context, author);
+  await waitForText(suspendedPage, 'Your account is suspended');
+  await capture(suspendedPage, 'suspended-feed');
+  await pressButton(suspendedPage, 'Share a recipe');
+  await waitForText(suspendedPage, 'Removed');
+  await capture(suspendedPage, 'suspended-own-recipes');
+  await pressButton(suspendedPage, /^Slow-roasted/);
+  await waitForText(suspendedPage, /^A moderator found/);
+  await capture(suspendedPage, 'removed');
 }
