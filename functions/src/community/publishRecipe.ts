@@ -114,12 +114,12 @@ async function assertBelowRecipeLimit(
   throw new ApiError('CONFLICT', 'too_many_recipes', `caller has ${count} published recipes`);
 }
 
-/** Publishes or updates a recipe and returns its id. Likes, comments and moderation carry over. */
+/** Publishes or updates a recipe. Likes, comments and moderation carry over. */
 export async function publishRecipe(
   context: ServerContext,
   authorId: string,
   { recipe: source, photo }: Publication,
-): Promise<PostResult<{ id: string }>> {
+): Promise<PostResult<{ id: string; moderationStatus: ModerationStatus }>> {
   const { firestore, services } = context;
   const reference = getRecipes(firestore).doc(getPublishedRecipeId(authorId, source.id));
   const content = await createRecipeContent(context, reference.id, source);
@@ -130,7 +130,7 @@ export async function publishRecipe(
   const newPhotoId = photo ? await savePhoto(context, authorId, photo) : undefined;
 
   try {
-    await firestore.runTransaction(async (transaction) => {
+    const moderationStatus = await firestore.runTransaction(async (transaction) => {
       const current = (await transaction.get(reference)).data();
       if (current?.moderationStatus === 'removed') throw createModerationError('removed');
       if (!current?.isPublished) await assertBelowRecipeLimit(firestore, transaction, authorId);
@@ -154,12 +154,13 @@ export async function publishRecipe(
         isAuthorSuspended: false,
         updatedAt: now,
       });
+      return current?.moderationStatus ?? 'clear';
     });
+    return { post: { id: reference.id, moderationStatus } };
   } catch (error) {
     if (newPhotoId && error instanceof ApiError) await deletePhoto(firestore, newPhotoId);
     throw error;
   }
-  return { post: { id: reference.id } };
 }
 
 /** Applies `changes` and deletes the photo, which anyone who has its URL could otherwise load. */

@@ -88,6 +88,7 @@ export const community = {
     updateAction: 'Update shared recipe',
     done: 'Your recipe is in the feed',
     updated: 'Your shared recipe is up to date',
+    underReview: 'Saved. It stays hidden until a moderator has had a look.',
     needsStep: 'Add at least one step, so that others can cook it.',
     missingTitle: 'This recipe isn’t on this phone',
     missingMessage: 'It may have been deleted from your recipes.',

@@ -84,6 +84,13 @@ describe('a recipe under review', () => {
     expect(await listFeedTitles(reader)).toEqual([]);
   });
 
+  it('tells an author who publishes it again that it is still under review', async () => {
+    await author.api.community.unpublish({ sourceRecipeId: recipe.id });
+    expect(await author.api.community.publish({ recipe })).toEqual({
+      post: { id: recipeId, moderationStatus: 'under_review' },
+    });
+  });
+
   it('cannot be published as a copy', async () => {
     const copy = { ...recipe, id: randomUUID(), title: 'Another name' };
     await expect(publishTestRecipe(author, copy)).rejects.toMatchObject({

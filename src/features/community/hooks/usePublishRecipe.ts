@@ -38,7 +38,9 @@ export function usePublishRecipe(): Publishing {
     const result = await sendRecipe({ recipe, photo: await readPhoto(recipe) });
     if (!result.data || 'blockedWord' in result.data) return;
     playImpactHaptic();
-    showToast({ message: t(isUpdate ? 'publish.updated' : 'publish.done') });
+    const isUnderReview = result.data.post.moderationStatus === 'under_review';
+    const listedKey = isUpdate ? 'publish.updated' : 'publish.done';
+    showToast({ message: t(isUnderReview ? 'publish.underReview' : listedKey) });
     if (navigation.isFocused()) navigation.goBack();
   }
 
