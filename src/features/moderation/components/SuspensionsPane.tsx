@@ -6,11 +6,13 @@ import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Button,
+  Card,
+  Column,
   EmptyState,
   formatFailure,
-  ListGroup,
-  ListRow,
   PagedList,
+  Row,
+  Text,
   useConfirm,
   useToast,
 } from '@/components';
@@ -47,25 +49,27 @@ export function SuspensionsPane(): ReactElement {
         />
       }
       renderItem={({ item }) => (
-        <ListGroup>
-          <ListRow
-            leading={<Avatar name={item.name} />}
-            title={item.name}
-            subtitle={t('suspensions.since', {
-              date: formatDate(toLocalDate(item.suspendedAt), 'short'),
-              reason: t(`safety:reasons.${item.reason}`),
-            })}
-            trailing={
-              <Button
-                variant="tinted"
-                size="small"
-                label={t('suspensions.reinstate')}
-                accessibilityLabel={t('suspensions.reinstateName', { name: item.name })}
-                onPress={() => confirmReinstatement(item)}
-              />
-            }
+        <Card>
+          <Row gap="md">
+            <Avatar name={item.name} />
+            <Column flex={1} gap="none">
+              <Text variant="rowTitle">{item.name}</Text>
+              <Text variant="supporting">
+                {t('suspensions.since', {
+                  date: formatDate(toLocalDate(item.suspendedAt), 'short'),
+                  reason: t(`safety:reasons.${item.reason}`),
+                })}
+              </Text>
+            </Column>
+          </Row>
+          <Button
+            variant="tinted"
+            size="small"
+            label={t('suspensions.reinstate')}
+            accessibilityLabel={t('suspensions.reinstateName', { name: item.name })}
+            onPress={() => confirmReinstatement(item)}
           />
-        </ListGroup>
+        </Card>
       )}
     />
   );
