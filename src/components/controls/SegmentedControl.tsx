@@ -66,7 +66,13 @@ export function SegmentedControl<Value extends string | number>({
 const useStyles = createStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radius.button, backgroundColor: colors.inset },
   // A segment is as wide as its label plus an equal share of the rest, so long labels fit.
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    padding: spacing.xs,
+  },
   wrapping: { flexWrap: 'wrap' },
   thumb: {
     flexGrow: 1,
