@@ -1,6 +1,8 @@
-import { type OwnRecipe, ownRecipeSchema, RECIPE_LIMITS } from '@sorrel/domain';
+import { type OwnRecipe, ownRecipeSchema, RECIPE_LIMITS, selectIllustration } from '@sorrel/domain';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
+
+type SourceRecipe = Pick<OwnRecipe, 'title' | 'illustration' | 'sideIds'>;
 
 const DEFAULT_SERVINGS = 2;
 const { shape } = ownRecipeSchema;
@@ -42,7 +44,7 @@ export function createFormValues(recipe: Partial<OwnRecipe> = {}): RecipeFormVal
 export function convertFormToRecipe(
   values: RecipeFormValues,
   id: string,
-  source: Pick<OwnRecipe, 'illustration' | 'sideIds'> | undefined,
+  source: SourceRecipe | undefined,
 ): OwnRecipe {
   return {
     id,
@@ -55,7 +57,13 @@ export function convertFormToRecipe(
     cuisine: values.cuisine === 'none' ? undefined : values.cuisine,
     storage: values.storage === 'none' ? undefined : values.storage,
     photoFileName: values.photoFileName ?? undefined,
-    illustration: source?.illustration,
+    illustration: selectRecipeIllustration(values.title, source),
     sideIds: source?.sideIds,
   };
+}
+
+/** The illustration follows the title, so that lists show the one of the recipe's page. */
+function selectRecipeIllustration(title: string, source?: SourceRecipe): string | undefined {
+  if (title === source?.title && source.illustration) return source.illustration;
+  return selectIllustration(title) ?? source?.illustration;
 }
