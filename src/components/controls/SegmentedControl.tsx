@@ -26,6 +26,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const hasEqualWidths = options.length === 2 && !isLargeText;
   const selectedStyle = role === 'tab' ? styles.selectedTab : styles.selectedRadio;
   return (
     <View
@@ -41,7 +42,7 @@ export function SegmentedControl<Value extends string | number>({
             role={role}
             {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, hasEqualWidths && styles.equalWidth]}
           >
             <View style={[styles.thumb, isSelected && selectedStyle]}>
               <Text
@@ -73,6 +74,7 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: sizes.touchTarget,
     padding: spacing.xs,
   },
+  equalWidth: { flexBasis: 0 },
   wrapping: { flexWrap: 'wrap' },
   thumb: {
     flexGrow: 1,
