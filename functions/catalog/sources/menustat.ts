@@ -1,4 +1,9 @@
-import { GRAMS_PER_OUNCE, KCAL_PER_GRAM, ML_PER_FLUID_OUNCE, type Nutrients } from '@sorrel/domain';
+import {
+  calculateMacroKcal,
+  GRAMS_PER_OUNCE,
+  ML_PER_FLUID_OUNCE,
+  type Nutrients,
+} from '@sorrel/domain';
 
 import { type CsvRow, readCsv } from './readCsv';
 import type { MenuItem } from './sourceTypes';
@@ -49,8 +54,7 @@ function parseNutrients(row: CsvRow): Nutrients | undefined {
   if (kcal === undefined || protein === undefined || fat === undefined || carbs === undefined) {
     return undefined;
   }
-  const macroKcal =
-    protein * KCAL_PER_GRAM.protein + fat * KCAL_PER_GRAM.fat + carbs * KCAL_PER_GRAM.carbs;
+  const macroKcal = calculateMacroKcal({ protein, fat, carbs });
   const isDrink = row.getText('food_category') === DRINK_CATEGORY;
   if (!isPlausibleEnergy(kcal, macroKcal, isDrink)) return undefined;
   return {

@@ -1,10 +1,10 @@
 import {
   type AnalyzedItem,
+  calculateMacroKcal,
   calculateNutrients,
-  fillUnknownMacros,
   type Cuisine,
   type EstimatedItem,
-  KCAL_PER_GRAM,
+  fillUnknownMacros,
 } from '@sorrel/domain';
 
 import type { Catalog } from '../catalog/catalog';
@@ -29,11 +29,7 @@ function isSimilarEnergy(firstKcal: number, secondKcal: number): boolean {
 }
 
 function flagInconsistentEnergy(item: EstimatedItem): EstimatedItem {
-  const macroKcal =
-    item.protein * KCAL_PER_GRAM.protein +
-    item.fat * KCAL_PER_GRAM.fat +
-    item.carbs * KCAL_PER_GRAM.carbs;
-  if (isSimilarEnergy(item.kcal, macroKcal)) return item;
+  if (isSimilarEnergy(item.kcal, calculateMacroKcal(item))) return item;
   return { ...item, confidence: Math.min(item.confidence, INCONSISTENT_ITEM_CONFIDENCE) };
 }
 

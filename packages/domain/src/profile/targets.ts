@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { addLocalDays, DAYS_PER_WEEK, type LocalDate } from '../dates';
+import type { Nutrients } from '../foods';
 import { calculateAge } from './eligibility';
 import type { ActivityLevel, Goal, ProfileFields, Sex } from './profile';
 
@@ -114,4 +115,13 @@ export function projectGoalDate(
 ): LocalDate | null {
   const dayCount = Math.round((Math.abs(remainingKg) / weeklyRateKg) * DAYS_PER_WEEK);
   return dayCount <= MAX_PROJECTION_DAYS ? addLocalDays(currentDate, dayCount) : null;
+}
+
+/** Returns the energy that the macros, in grams, account for. */
+export function calculateMacroKcal({
+  protein,
+  fat,
+  carbs,
+}: Pick<Nutrients, 'protein' | 'fat' | 'carbs'>): number {
+  return protein * KCAL_PER_GRAM.protein + fat * KCAL_PER_GRAM.fat + carbs * KCAL_PER_GRAM.carbs;
 }

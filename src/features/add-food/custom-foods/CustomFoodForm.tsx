@@ -27,7 +27,7 @@ import {
 } from '@/components';
 import { SheetScrollView } from '@/components/food';
 
-import { MacroFields } from '../components/MacroFields';
+import { NutrientFields } from '../components/NutrientFields';
 
 const REFERENCES = ['serving', '100g'] as const;
 const BLANK_FIELDS = { name: '', brand: '', barcode: '', reference: 'serving' } as const;
@@ -94,16 +94,10 @@ export function CustomFoodForm({
           value={reference.value}
           onChange={reference.onChange}
         />
-        <FormNumberField
+        <NutrientFields
           control={control}
-          name="kcal"
-          label={t('common:nutrients.kcal')}
-          suffix={t('common:units.kcal')}
-          limits={isPerServing ? CUSTOM_FOOD_KCAL_LIMITS : KCAL_PER_100_G_LIMITS}
-        />
-        <MacroFields
-          control={control}
-          limits={isPerServing ? TYPED_MACRO_LIMITS : MACRO_PER_100_G_LIMITS}
+          kcalLimits={isPerServing ? CUSTOM_FOOD_KCAL_LIMITS : KCAL_PER_100_G_LIMITS}
+          macroLimits={isPerServing ? TYPED_MACRO_LIMITS : MACRO_PER_100_G_LIMITS}
         />
         <FormNumberField
           control={control}

@@ -11,11 +11,11 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormNumberField, FormTextField, Sheet } from '@/components';
+import { Button, FormTextField, Sheet } from '@/components';
 import type { MealDraft } from '@/components/food';
 import { useAfterSheetOpens } from '@/components/overlays/useAfterSheetOpens';
 
-import { MacroFields } from '../components/MacroFields';
+import { NutrientFields } from '../components/NutrientFields';
 
 interface QuickAddFormProps {
   submitLabel: string;
@@ -47,14 +47,11 @@ function QuickAddForm({
 
   return (
     <>
-      <FormNumberField
+      <NutrientFields
         control={control}
-        name="kcal"
-        label={t('common:nutrients.kcal')}
-        suffix={t('common:units.kcal')}
-        limits={QUICK_ADD_KCAL_LIMITS}
+        kcalLimits={QUICK_ADD_KCAL_LIMITS}
+        macroLimits={TYPED_MACRO_LIMITS}
       />
-      <MacroFields control={control} limits={TYPED_MACRO_LIMITS} />
       <FormTextField
         control={control}
         name="name"

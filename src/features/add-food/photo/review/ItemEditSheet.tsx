@@ -12,10 +12,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, FormNumberField, FormTextField, Row, Sheet } from '@/components';
+import { Button, Column, FormTextField, Row, Sheet } from '@/components';
 import { formatFoodAmount } from '@/locales/format';
 
-import { MacroFields } from '../../components/MacroFields';
+import { NutrientFields } from '../../components/NutrientFields';
 import type { PhotoItem } from '../pending/pendingPhoto';
 import { applyItemFields, type ItemFields, itemFieldsSchema, toItemFields } from './photoItems';
 
@@ -54,14 +54,11 @@ function ItemForm({
         errorMessage={t('addFood:custom.nameError')}
         maxLength={MAX_FOOD_NAME_LENGTH}
       />
-      <FormNumberField
+      <NutrientFields
         control={control}
-        name="kcal"
-        label={t('common:nutrients.kcal')}
-        suffix={t('common:units.kcal')}
-        limits={CUSTOM_FOOD_KCAL_LIMITS}
+        kcalLimits={CUSTOM_FOOD_KCAL_LIMITS}
+        macroLimits={TYPED_MACRO_LIMITS}
       />
-      <MacroFields control={control} limits={TYPED_MACRO_LIMITS} />
       <Row wrap>
         <Button
           variant="neutral"
