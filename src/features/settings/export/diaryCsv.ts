@@ -44,6 +44,12 @@ const CSV_OPTIONS = {
   escape_formulas: true,
 } as const;
 
+/**
+ * Excel in a region that separates with semicolons starts a cell inside a name, and a community
+ * recipe's name comes from another member.
+ */
+const INNER_FORMULA_PATTERN = /[;\t\r\n](?="*[=+\-@])/g;
+
 function getUnitLabel({ food, amount }: FoodEntry, labels: DiaryCsvLabels): string {
   if (amount.unit === 'portion') return amount.portion.label;
   if (amount.unit === 'serving') return labels.serving;
@@ -66,7 +72,8 @@ function toRow(entry: FoodEntry, labels: DiaryCsvLabels): (string | number | und
   };
   return COLUMNS.map((column) => {
     const cell = cells[column];
-    return typeof cell === 'number' ? roundToDigits(cell, column === 'amount' ? 2 : 1) : cell;
+    if (typeof cell === 'number') return roundToDigits(cell, column === 'amount' ? 2 : 1);
+    return cell?.replace(INNER_FORMULA_PATTERN, "$&'");
   });
 }
 

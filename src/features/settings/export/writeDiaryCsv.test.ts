@@ -35,6 +35,16 @@ it.each(['=1+1', '+1', '-1', '@SUM(A1)'])('keeps a food named %s as text', async
   expect(rows).toMatchObject([{ Food: `'${name}` }]);
 });
 
+it.each([
+  ['Stew;=1+1', "Stew;'=1+1"],
+  ['Stew\n"=1+1', `Stew\n'"=1+1`],
+  ['Rice; half-cooked', 'Rice; half-cooked'],
+])('keeps %j as text where a semicolon separates cells', async (name, expectedCell) => {
+  const { rows } = await exportEntries([createEggEntry({}, { name })]);
+
+  expect(rows).toMatchObject([{ Food: expectedCell }]);
+});
+
 it('keeps accents, other scripts, commas, quotes and line breaks in one cell', async () => {
   const name = 'Crème "brûlée",\nदाल';
   const { rows } = await exportEntries([createEggEntry({}, { name })]);
