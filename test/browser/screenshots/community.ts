@@ -207,7 +207,7 @@ export async function captureLongNamesAndSuspension(context: ScenarioContext): P
   await capture(suspendedPage, 'suspended-feed');
   await pressButton(suspendedPage, 'Share a recipe');
   await waitForText(suspendedPage, 'Removed');
-  await capture(suspendedPage, 'suspended-own-recipes');
+  await capture(suspendedPage, 'removed-row');
   await pressButton(suspendedPage, /^Slow-roasted/);
   await waitForText(suspendedPage, /^A moderator found/);
   await capture(suspendedPage, 'removed');

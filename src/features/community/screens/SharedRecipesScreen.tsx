@@ -15,7 +15,6 @@ import {
   ScreenBody,
   ScreenCardList,
 } from '@/components';
-import { SuspensionBanner } from '@/components/safety';
 import { formatKcal } from '@/locales/format';
 import { useServices } from '@/services/ServicesContext';
 import { type MemberRecord, useRecords } from '@/store';
@@ -132,7 +131,6 @@ export function SharedRecipesScreen(): ReactElement {
         />
       }
     >
-      <SuspensionBanner />
       {query.data ? (
         <OwnRecipes summaries={query.data} />
       ) : (
