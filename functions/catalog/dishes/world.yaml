@@ -374,3 +374,9 @@ dishes:
     cookedWeightG: 380
     ingredients:
       { potato: 340, oil: 26, cheddar: 62, beef_broth: 100, flour: 7, butter: 7, salt: 0.8 }
+  - id: beans-on-toast
+    name: Beans on toast
+    portions: { plate: 265 }
+    illustration: beans
+    cookedWeightG: 265
+    ingredients: { baked_beans: 207, white_bread: 58, butter: 5 }

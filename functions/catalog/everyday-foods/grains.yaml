@@ -13,7 +13,7 @@
 - id: oatmeal-cooked
   name: Oatmeal, cooked
   sr28: '08121'
-  synonyms: [oatmeal, porridge with water, avena]
+  synonyms: [oatmeal, cooked oats, porridge with water, avena]
   portions: { cup: 234, bowl: 300 }
   illustration: bowl_with_spoon
 - id: oats-dry

@@ -1,7 +1,7 @@
 - id: potato-chips
   name: Potato chips
   sr28: '19411'
-  synonyms: [crisps, papas fritas de bolsa]
+  synonyms: [crisps, salt and vinegar crisps, cheese and onion crisps, papas fritas de bolsa]
   portions: { small bag: 28, handful: 15, chip: 2 }
   illustration: potato
 - id: tortilla-chips
