@@ -7,10 +7,12 @@ import {
 } from '@sorrel/domain';
 import { useMemo } from 'react';
 
-import { type Undo, useRecordActions, useRecordsInRange } from '@/store';
+import { type Undo, useRecordActions, useRecordsInRange, useRecordsOnDate } from '@/store';
+
+const HOUSEHOLD_LOOKBACK_DAYS = 26 * DAYS_PER_WEEK;
 
 interface WeekPlan {
-  /** Empty, with the previous week's household size, until the week has been saved. */
+  /** Empty, with the household size of the latest earlier plan, until the week has been saved. */
   plan: MealPlan;
   isLoading: boolean;
   savePlan: (plan: MealPlan) => Promise<Undo>;
@@ -18,8 +20,11 @@ interface WeekPlan {
 
 export function useWeekPlan(weekStart: LocalDate): WeekPlan {
   const actions = useRecordActions();
-  const previousWeekStart = addLocalDays(weekStart, -DAYS_PER_WEEK);
-  const { records, isLoading } = useRecordsInRange('mealPlan', previousWeekStart, weekStart);
+  const week = useRecordsOnDate('mealPlan', weekStart);
+  // Today uses this hook at start-up, so earlier plans are loaded only for an unsaved week.
+  const isUnsaved = !week.isLoading && week.records.length === 0;
+  const startDate = isUnsaved ? addLocalDays(weekStart, -HOUSEHOLD_LOOKBACK_DAYS) : weekStart;
+  const { records, isLoading } = useRecordsInRange('mealPlan', startDate, weekStart);
   const latestPlan = records.at(-1)?.data;
   const plan = useMemo(
     () =>
