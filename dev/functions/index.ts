@@ -1,5 +1,4 @@
 import { getCatalogOutputDirectory } from '../../functions/catalog/directories';
-import { openCatalog } from '../../functions/src/catalog/catalog';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createSmtpMailer } from '../../functions/src/mail/createSmtpMailer';
 import { createConfiguredAnalyzer } from '../../functions/src/photoAnalysis/createConfiguredAnalyzer';
@@ -9,10 +8,9 @@ import { createFakeServerServices } from './services/createFakeServerServices';
 
 function createServices(): ServerServices {
   const ports = getPorts(DEV_PORT_OFFSET);
-  const fakeServices = createFakeServerServices();
+  const fakeServices = createFakeServerServices(getCatalogOutputDirectory());
   return {
     ...fakeServices,
-    catalog: openCatalog(getCatalogOutputDirectory()),
     mailer: createSmtpMailer({
       url: `smtp://127.0.0.1:${ports.smtp}`,
       from: 'Sorrel <hello@sorrel.example>',

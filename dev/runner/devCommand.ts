@@ -6,6 +6,7 @@ import { parseArgs } from 'node:util';
 
 import { initializeApp } from 'firebase-admin/app';
 
+import { getCatalogOutputDirectory } from '../../functions/catalog/directories';
 import type { ServerContext } from '../../functions/src/context';
 import { createServerContext } from '../../functions/src/createServerContext';
 import { runScheduledJobs } from '../../functions/src/jobs';
@@ -95,7 +96,7 @@ runCommand(async () => {
 
   setAdminEnvironment(DEV_PORT_OFFSET);
   const app = initializeApp({ projectId: DEMO_PROJECT_ID });
-  const context = createServerContext(app, createFakeServerServices());
+  const context = createServerContext(app, createFakeServerServices(getCatalogOutputDirectory()));
   const { functionsUrl } = getEmulatorEnvironment(lanAddress ?? LOOPBACK_HOST, DEV_PORT_OFFSET);
   await seedDemoData(context, functionsUrl);
   scheduleJobs(context);

@@ -9,10 +9,13 @@ import { FakePushSender } from './FakePushSender';
 
 export type FakeServerServices = ReturnType<typeof createFakeServerServices>;
 
-/** Creates the controllable stand-ins that the backend tests and the dev functions start from. */
-export function createFakeServerServices() {
+/**
+ * Creates the controllable stand-ins that the backend tests and the dev functions start from.
+ * The default `catalogDirectory` exists only after the test backend has started once.
+ */
+export function createFakeServerServices(catalogDirectory: string = TEST_CATALOG_DIRECTORY) {
   return {
-    catalog: openCatalog(TEST_CATALOG_DIRECTORY),
+    catalog: openCatalog(catalogDirectory),
     clock: new FakeClock(),
     entitlementVerifier: createJwsEntitlementVerifier(DEV_ENTITLEMENT_PUBLIC_KEY_PEM),
     mailer: new FakeMailer(),
