@@ -55,6 +55,11 @@ const STAND_IN_RESTRICTIONS = [
 /** What Node and the browser preview accept, but a phone does not. */
 const PHONE_RESTRICTIONS = [
   {
+    selector:
+      'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
+    message: 'React Native rejects a string outside Text, which the browser preview renders.',
+  },
+  {
     selector: [
       'MemberExpression[property.name=/^(toSorted|formatToParts|formatRange|throwIfAborted)$/]',
       'MemberExpression[object.name=/^(Object|Map|Array)$/][property.name=/^(groupBy|fromAsync)$/]',

@@ -21,7 +21,7 @@ export function ActionBar({ children, onLayout }: ActionBarProps): ReactElement 
       onLayout={onLayout}
       style={[styles.bar, isInTab ? styles.flat : styles.raised, { paddingBottom }]}
     >
-      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>{' '}
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>
     </View>
   );
 }

@@ -55,7 +55,7 @@ function SheetLayout({
           </Column>
           <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
         </Row>
-      </MaxFontScaleContext>{' '}
+      </MaxFontScaleContext>
     </View>
   );
 

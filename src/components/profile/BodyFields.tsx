@@ -38,7 +38,6 @@ export function BodyFields({ control }: ProfileFieldsProps): ReactElement {
           <HeightField control={control} />
         </View>
         <View style={styles.halfWidth}>
-          {' '}
           <WeightField
             control={control}
             name="weightKg"
