@@ -3,7 +3,7 @@ import type { ChatMessage, ChatThread } from '@sorrel/domain';
 
 import { callProcedure } from '@/store';
 
-import { coachingApi } from './api';
+import { coachingApi } from './coachingApi';
 
 const CHAT_CACHE_SECONDS = 3600;
 

@@ -1,3 +1,3 @@
-import { LegalDocumentScreen } from './LegalDocumentScreen';
+import { LegalDocumentScreen } from './screens/LegalDocumentScreen';
 
 export const legalScreens = { LegalDocument: LegalDocumentScreen };

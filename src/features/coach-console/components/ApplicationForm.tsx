@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Screen, SelectField, Text, useDiscardGuard } from '@/components';
 import { useProfile } from '@/store';
 
-import { useSubmitApplicationMutation } from '../api';
+import { useSubmitApplicationMutation } from '../coachConsoleApi';
 import { CoachFields, CoachTextField } from './CoachFields';
 import { SubmitFooter } from './SubmitFooter';
 

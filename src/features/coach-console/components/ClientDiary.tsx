@@ -27,7 +27,7 @@ import {
 import { formatFoodAmount, formatKcal, formatRelativeDate } from '@/locales/format';
 import { useCurrentDate } from '@/store';
 
-import { useGetClientDiaryDayQuery } from '../api';
+import { useGetClientDiaryDayQuery } from '../coachConsoleApi';
 
 function DiaryEntries({ entries }: { entries: (FoodEntry & { id: string })[] }): ReactElement {
   const { t } = useTranslation(['coachConsole', 'common']);

@@ -12,7 +12,7 @@ import {
   useToast,
 } from '@/components';
 
-import { useSaveClientNoteMutation } from '../api';
+import { useSaveClientNoteMutation } from '../coachConsoleApi';
 
 export function ClientNotes({
   client: { memberId, note },

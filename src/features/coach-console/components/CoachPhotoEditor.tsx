@@ -6,7 +6,7 @@ import { Button, Row, useFailureToast, useToast } from '@/components';
 import { CoachAvatar } from '@/components/coaching';
 import { useServices } from '@/services/ServicesContext';
 
-import { useSetCoachPhotoMutation } from '../api';
+import { useSetCoachPhotoMutation } from '../coachConsoleApi';
 
 /** A photo is saved at once, apart from the profile form. */
 export function CoachPhotoEditor({ account }: { account: CoachAccount }): ReactElement {

@@ -2,7 +2,7 @@ import { createMealPlan, type LocalDate, type MealPlan } from '@sorrel/domain';
 import { useMemo, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
-import { useAssignMealPlanMutation, useGetClientMealPlanQuery } from '../api';
+import { useAssignMealPlanMutation, useGetClientMealPlanQuery } from '../coachConsoleApi';
 
 interface Draft {
   plan: MealPlan;

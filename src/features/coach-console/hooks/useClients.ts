@@ -2,7 +2,7 @@ import type { ClientSummary } from '@sorrel/domain';
 
 import { useCurrentDate, useRefetchOnScreenFocus } from '@/store';
 
-import { useListClientsQuery } from '../api';
+import { useListClientsQuery } from '../coachConsoleApi';
 
 interface ClientsQuery {
   data?: ClientSummary[];

@@ -15,7 +15,7 @@ import { formatWeekRange, WeekButtons } from '@/components/plan';
 import { formatKcal } from '@/locales/format';
 import { getApiFailure, useCurrentDate } from '@/store';
 
-import { useGetClientQuery } from '../api';
+import { useGetClientQuery } from '../coachConsoleApi';
 import { ClientWeek } from '../components/ClientWeek';
 import { useClientMealPlan } from '../hooks/useClientMealPlan';
 

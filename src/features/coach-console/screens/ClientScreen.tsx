@@ -11,7 +11,7 @@ import { formatTerm } from '@/components/coaching';
 import { getApiFailure, useCurrentDate, useRefetchOnScreenFocus } from '@/store';
 import { spacing } from '@/theme';
 
-import { useGetClientQuery } from '../api';
+import { useGetClientQuery } from '../coachConsoleApi';
 import { AttentionBadges } from '../components/AttentionBadges';
 import { ClientDiary } from '../components/ClientDiary';
 import { ClientNotes } from '../components/ClientNotes';

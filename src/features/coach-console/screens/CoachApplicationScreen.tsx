@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryPlaceholder, Screen } from '@/components';
 
-import { useGetCoachAccountQuery } from '../api';
+import { useGetCoachAccountQuery } from '../coachConsoleApi';
 import { ApplicationForm } from '../components/ApplicationForm';
 
 function ApplicationStatus({ account }: { account: CoachAccount }): ReactElement {

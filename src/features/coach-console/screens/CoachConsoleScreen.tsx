@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, QueryPlaceholder, Screen, SegmentedControl } from '@/components';
 
-import { useGetCoachAccountQuery } from '../api';
+import { useGetCoachAccountQuery } from '../coachConsoleApi';
 import { ClientsPane } from '../components/ClientsPane';
 import { PlansPane } from '../components/PlansPane';
 import { CoachApplicationScreen } from './CoachApplicationScreen';

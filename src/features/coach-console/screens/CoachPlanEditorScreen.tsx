@@ -27,7 +27,7 @@ import {
 } from '@/components';
 import { formatListPrice, useStorePrices } from '@/components/coaching';
 
-import { useSaveCoachPlanMutation, useSetCoachPlanActiveMutation } from '../api';
+import { useSaveCoachPlanMutation, useSetCoachPlanActiveMutation } from '../coachConsoleApi';
 import { SubmitFooter } from '../components/SubmitFooter';
 
 const NEW_PLAN: CoachPlanInput = { title: '', description: '', weeks: 4, priceUsd: 19 };

@@ -17,7 +17,7 @@ import {
   useToast,
 } from '@/components';
 
-import { useGetCoachAccountQuery, useUpdateCoachProfileMutation } from '../api';
+import { useGetCoachAccountQuery, useUpdateCoachProfileMutation } from '../coachConsoleApi';
 import { CoachFields } from '../components/CoachFields';
 import { CoachPhotoEditor } from '../components/CoachPhotoEditor';
 import { SubmitFooter } from '../components/SubmitFooter';

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedList } from '@/components';
 import { useStorePrices } from '@/components/coaching';
 
-import { useListCoachesInfiniteQuery } from '../api';
+import { useListCoachesInfiniteQuery } from '../coachingApi';
 import { CoachCard } from './CoachCard';
 import { DirectoryFilters } from './DirectoryFilters';
 

@@ -17,7 +17,7 @@ import {
 } from '@/components';
 import { sizes } from '@/theme';
 
-import { useRateCoachMutation } from '../api';
+import { useRateCoachMutation } from '../coachingApi';
 
 const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
 

@@ -7,7 +7,7 @@ import { Badge, Button, ListGroup, ListRow, Row, SwitchRow, useFailureToast } fr
 import { CoachAvatar, formatTerm, useStorePrices } from '@/components/coaching';
 import { spacing } from '@/theme';
 
-import { useSetDiarySharingMutation } from '../api';
+import { useSetDiarySharingMutation } from '../coachingApi';
 import { useCancellation } from '../hooks/useCancellation';
 
 const STATUS_TONES = { active: 'primary', cancelled: 'warning', expired: 'neutral' } as const;

@@ -5,7 +5,7 @@ import { formatFailure, useConfirm, useToast } from '@/components';
 import { formatDate } from '@/locales/format';
 import { useServices } from '@/services/ServicesContext';
 
-import { useCancelFreePlanMutation } from '../api';
+import { useCancelFreePlanMutation } from '../coachingApi';
 import { useMirrorEntitlements } from './useEntitlements';
 
 /** Returns a function that cancels the plan, or resumes a cancelled paid plan in the store. */

@@ -7,7 +7,7 @@ import { useIsOnline } from '@/services/network/useIsOnline';
 import { useServices } from '@/services/ServicesContext';
 import { getApiFailure, useAccountId } from '@/store';
 
-import { useMirrorEntitlementMutation } from '../api';
+import { useMirrorEntitlementMutation } from '../coachingApi';
 
 /**
  * Returns a function that sends entitlements to the server and resolves to the number accepted.

@@ -9,7 +9,7 @@ import {
   useMirrorEntitlementMutation,
   useSetDiarySharingMutation,
   useStartFreePlanMutation,
-} from '../api';
+} from '../coachingApi';
 import { useMirrorEntitlements } from './useEntitlements';
 
 type PurchaseOutcome = 'subscribed' | 'cancelled' | ApiFailure;

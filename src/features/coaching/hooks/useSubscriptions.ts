@@ -2,7 +2,7 @@ import type { ChatThread } from '@sorrel/domain';
 
 import { useRefetchOnScreenFocus } from '@/store';
 
-import { useListSubscriptionsQuery } from '../api';
+import { useListSubscriptionsQuery } from '../coachingApi';
 
 interface SubscriptionsQuery {
   data?: ChatThread[];

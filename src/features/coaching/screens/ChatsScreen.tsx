@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedList, Screen } from '@/components';
 import { useRefetchOnScreenFocus } from '@/store';
 
-import { useListThreadsInfiniteQuery } from '../api';
+import { useListThreadsInfiniteQuery } from '../coachingApi';
 import { ThreadCard } from '../components/ThreadCard';
 import { useFindCoachAction } from '../hooks/useFindCoachAction';
 

@@ -20,7 +20,7 @@ import {
 import { CoachAvatar, CoachBackground, useStorePrices } from '@/components/coaching';
 import { getApiFailure } from '@/store';
 
-import { useGetCoachQuery } from '../api';
+import { useGetCoachQuery } from '../coachingApi';
 import { CoachMenu } from '../components/CoachMenu';
 import { CoachPlans } from '../components/CoachPlans';
 import { PurchaseSheet } from '../components/PurchaseSheet';

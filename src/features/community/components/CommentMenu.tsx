@@ -7,7 +7,7 @@ import { formatFailure, type MenuAction, useConfirm, useToast } from '@/componen
 import { SafetyMenu } from '@/components/safety';
 import { useAccountId } from '@/store';
 
-import { useDeleteCommentMutation } from '../api';
+import { useDeleteCommentMutation } from '../communityApi';
 
 interface CommentMenuProps {
   /** The menu is open while this is defined. */

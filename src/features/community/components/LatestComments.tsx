@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '@/components';
 
-import { useListCommentsInfiniteQuery } from '../api';
+import { useListCommentsInfiniteQuery } from '../communityApi';
 import { CommentMenu } from './CommentMenu';
 import { CommentRow } from './CommentRow';
 

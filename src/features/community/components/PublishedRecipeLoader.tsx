@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryPlaceholder, Screen } from '@/components';
 import { getApiFailure } from '@/store';
 
-import { useGetPublishedRecipeQuery } from '../api';
+import { useGetPublishedRecipeQuery } from '../communityApi';
 
 interface PublishedRecipeLoaderProps {
   recipeId: string;

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { formatFailure, type MenuAction, useConfirm, useToast } from '@/components';
 import { useRecords } from '@/store';
 
-import { useUnpublishRecipeMutation } from '../api';
+import { useUnpublishRecipeMutation } from '../communityApi';
 
 /** Returns what the author can do with a published recipe, and nothing for anyone else. */
 export function useAuthorActions(

@@ -6,7 +6,7 @@ import { v4 as createUuid } from 'uuid';
 import { useDiscardGuard } from '@/components';
 import { useVerifiedEmailCheck } from '@/components/safety';
 
-import { useAddCommentMutation } from '../api';
+import { useAddCommentMutation } from '../communityApi';
 
 interface CommentDraft {
   text: string;

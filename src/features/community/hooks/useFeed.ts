@@ -13,7 +13,7 @@ import { z } from 'zod';
 import type { PagedQuery } from '@/components';
 import { defineDeviceState, useDeviceState, useProfile, useRefetchOnScreenFocus } from '@/store';
 
-import { useListFeedInfiniteQuery } from '../api';
+import { useListFeedInfiniteQuery } from '../communityApi';
 
 /** A page of longer recipes would exceed the limit of a device state. */
 const MAX_SAVED_RECIPE_LENGTH = 280_000 / FEED_PAGE_SIZE;

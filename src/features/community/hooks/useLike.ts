@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 
 import { formatFailure, playSelectionHaptic, useToast } from '@/components';
 
-import { applyLike, useSetLikeMutation } from '../api';
+import { applyLike, useSetLikeMutation } from '../communityApi';
 
 interface Like extends Pick<PublishedRecipe, 'isLiked' | 'likeCount'> {
   toggleLike: () => Promise<void>;

@@ -3,7 +3,7 @@ import type { PublishedRecipe } from '@sorrel/domain';
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { communityApi } from '../api';
+import { communityApi } from '../communityApi';
 
 export type RecipeScreenName = 'CommunityRecipe' | 'RecipeComments';
 

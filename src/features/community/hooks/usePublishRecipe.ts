@@ -8,7 +8,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useAccountId } from '@/store';
 import { getRecipePhotoPath } from '@/store/plans';
 
-import { usePublishRecipeMutation } from '../api';
+import { usePublishRecipeMutation } from '../communityApi';
 
 interface Publishing {
   publishRecipe: (recipe: OwnRecipe, isUpdate: boolean) => Promise<void>;

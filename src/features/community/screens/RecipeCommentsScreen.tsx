@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, EmptyState, PagedList, Screen } from '@/components';
 
-import { useListCommentsInfiniteQuery } from '../api';
+import { useListCommentsInfiniteQuery } from '../communityApi';
 import { CommentComposer } from '../components/CommentComposer';
 import { CommentMenu } from '../components/CommentMenu';
 import { CommentRow } from '../components/CommentRow';

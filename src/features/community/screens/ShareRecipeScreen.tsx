@@ -30,7 +30,7 @@ import { useRecords } from '@/store';
 import { useRecipePhotoUri } from '@/store/plans';
 import { spacing } from '@/theme';
 
-import { useListOwnRecipesQuery } from '../api';
+import { useListOwnRecipesQuery } from '../communityApi';
 import { ModerationBanner } from '../components/ModerationBanner';
 import { usePublishRecipe } from '../hooks/usePublishRecipe';
 

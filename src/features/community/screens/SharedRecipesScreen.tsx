@@ -20,7 +20,7 @@ import { useServices } from '@/services/ServicesContext';
 import { type MemberRecord, useRecords } from '@/store';
 import { useRecipePhotoUri } from '@/store/plans';
 
-import { useListOwnRecipesQuery } from '../api';
+import { useListOwnRecipesQuery } from '../communityApi';
 
 interface SharedRecipeRowProps {
   summary: OwnRecipeSummary;
