@@ -8,17 +8,17 @@ const VALID_VARIABLES = {
   EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.com',
 };
 
-it('removes the trailing slash of the functions URL', () => {
+test('removes the trailing slash of the functions URL', () => {
   expect(parseEnvironment(VALID_VARIABLES).functionsUrl).toBe('https://functions.example.com');
 });
 
-it('names a missing variable', () => {
+test('names a missing variable', () => {
   const variables = { ...VALID_VARIABLES, EXPO_PUBLIC_FIREBASE_API_KEY: undefined };
 
   expect(() => parseEnvironment(variables)).toThrow('EXPO_PUBLIC_FIREBASE_API_KEY');
 });
 
-it('rejects a functions URL that would send ID tokens unencrypted', () => {
+test('rejects a functions URL that would send ID tokens unencrypted', () => {
   const variables = { ...VALID_VARIABLES, EXPO_PUBLIC_FUNCTIONS_URL: 'http://example.com' };
 
   expect(() => parseEnvironment(variables)).toThrow('EXPO_PUBLIC_FUNCTIONS_URL');

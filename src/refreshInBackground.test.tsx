@@ -40,20 +40,20 @@ async function readStepsAndRelease({ account, release }: ReturnType<typeof acqui
   return records.map(({ data }) => data.steps);
 }
 
-it('stores steps while the app is closed', async () => {
+test('stores steps while the app is closed', async () => {
   const { services, appLease } = await createPhone();
   await appLease.release();
   await refreshInBackground(services);
   expect(await readStepsAndRelease(acquireAccount(SESSION.uid, services))).toEqual([6000]);
 });
 
-it('writes to the store of a running app, and leaves it open', async () => {
+test('writes to the store of a running app, and leaves it open', async () => {
   const { services, appLease } = await createPhone();
   await refreshInBackground(services);
   expect(await readStepsAndRelease(appLease)).toEqual([6000]);
 });
 
-it('does not share an account whose session has ended with the next session', async () => {
+test('does not share an account whose session has ended with the next session', async () => {
   const { services, appLease, endSession } = await createPhone();
   endSession();
   await refreshInBackground(services);
@@ -71,7 +71,7 @@ async function createClosedPhoneWithReminder() {
   return phone;
 }
 
-it('does not replace unchanged reminders from a new process', async () => {
+test('does not replace unchanged reminders from a new process', async () => {
   const { services } = await createClosedPhoneWithReminder();
   const push = new FakePushService();
   await push.requestPermission();
@@ -79,7 +79,7 @@ it('does not replace unchanged reminders from a new process', async () => {
   expect(push.pendingNotifications).toEqual([]);
 });
 
-it('cancels the reminders when the session has ended while the app was closed', async () => {
+test('cancels the reminders when the session has ended while the app was closed', async () => {
   const { services, fakes, setSignedOut } = await createClosedPhoneWithReminder();
   expect(fakes.push.pendingNotifications).toHaveLength(1);
 

@@ -19,21 +19,21 @@ function listDuplicates(values: string[]) {
 }
 
 describe('everyday foods and dishes', () => {
-  it('are valid foods', () => {
+  test('are valid foods', () => {
     const invalidFoods = allFoods.filter(({ food }) => !foodSchema.safeParse(food).success);
     expect(listNames(invalidFoods)).toEqual([]);
   });
 
-  it('have unique ids', () => {
+  test('have unique ids', () => {
     expect(listDuplicates(allFoods.map(({ food }) => food.id))).toEqual([]);
   });
 
-  it('use each name or synonym for one food only', () => {
+  test('use each name or synonym for one food only', () => {
     const names = allFoods.flatMap(({ food, synonyms }) => [food.name, ...synonyms]);
     expect(listDuplicates(names.map((name) => name.toLowerCase()))).toEqual([]);
   });
 
-  it('have default portions of at most 750 g and 1,400 kcal', () => {
+  test('have default portions of at most 750 g and 1,400 kcal', () => {
     const oversizedFoods = allFoods.filter(({ food }) => {
       const grams = food.portions[0]?.grams ?? Infinity;
       return grams > 750 || (food.nutrients.kcal * grams) / 100 > 1400;
@@ -41,7 +41,7 @@ describe('everyday foods and dishes', () => {
     expect(listNames(oversizedFoods)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['tsp', 1, 8],
     ['tbsp', 1, 22],
     ['cup', 8, 310],
@@ -58,11 +58,11 @@ describe('everyday foods and dishes', () => {
 });
 
 describe('everyday foods', () => {
-  it('number at least 420', () => {
+  test('number at least 420', () => {
     expect(everydayFoods.length).toBeGreaterThanOrEqual(420);
   });
 
-  it.each([
+  test.each([
     ['rice', 'Rice, cooked'],
     ['pasta', 'Pasta, cooked'],
     ['potato', 'Potato, boiled'],
@@ -75,7 +75,7 @@ describe('everyday foods', () => {
     expect(listNames(matches)).toEqual([expectedName]);
   });
 
-  it('give every drink a cup, so that millilitres convert to grams', () => {
+  test('give every drink a cup, so that millilitres convert to grams', () => {
     const beverageGroupCode = '1400';
     const drinksWithoutCup = everydayFoods.filter(({ food, ndbNumber }) => {
       const { foodGroupCode, description } = getSr28Food(ndbNumber);
@@ -87,22 +87,22 @@ describe('everyday foods', () => {
 });
 
 describe('dishes', () => {
-  it('number at least 280', () => {
+  test('number at least 280', () => {
     expect(dishes.length).toBeGreaterThanOrEqual(280);
   });
 
-  it.each(CUISINES)('include at least 20 of the cuisine %s', (cuisine) => {
+  test.each(CUISINES)('include at least 20 of the cuisine %s', (cuisine) => {
     const cuisineDishes = dishes.filter(({ recipe }) => recipe.cuisine === cuisine);
     expect(cuisineDishes.length).toBeGreaterThanOrEqual(20);
   });
 
-  it('divide the nutrients of the ingredients by the cooked weight', () => {
+  test('divide the nutrients of the ingredients by the cooked weight', () => {
     const mascarpone = dishes.find(({ food }) => food.id === 'dish:mascarpone');
     // 125 g of cream at 340 kcal per 100 g yields 100 g.
     expect(mascarpone?.food.nutrients.kcal).toBeCloseTo(425);
   });
 
-  it('have energy within 10% or 8 kcal of their macronutrients, unless they contain alcohol', () => {
+  test('have energy within 10% or 8 kcal of their macronutrients, unless they contain alcohol', () => {
     const outliers = dishes.filter(({ food, recipe }) => {
       const { kcal, protein, fat, carbs, fiber = 0 } = fillUnknownMacros(food.nutrients);
       const hasAlcohol = recipe.ingredients.some((item) =>
@@ -116,7 +116,7 @@ describe('dishes', () => {
     expect(listNames(outliers)).toEqual([]);
   });
 
-  it('have a cooked weight above the weight of their macronutrients', () => {
+  test('have a cooked weight above the weight of their macronutrients', () => {
     const outliers = dishes.filter(({ food }) => {
       const { protein, fat, carbs } = fillUnknownMacros(food.nutrients);
       return protein + fat + carbs >= 100;
@@ -126,7 +126,7 @@ describe('dishes', () => {
 });
 
 describe('mergeByPopularity', () => {
-  it('orders items by their relative index in their list', () => {
+  test('orders items by their relative index in their list', () => {
     const merged = mergeByPopularity([
       ['beer', 'sake'],
       ['banana', 'apple', 'durian'],

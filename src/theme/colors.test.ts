@@ -26,7 +26,7 @@ const COLOR_PAIRS: (readonly [ColorName, ColorName])[] = [
   ]),
 ];
 
-it.each([
+test.each([
   ['light', lightColors],
   ['dark', darkColors],
 ])('%s text colours reach a contrast of 4.5 on their backgrounds', (_, colors) => {

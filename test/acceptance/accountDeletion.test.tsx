@@ -62,7 +62,7 @@ async function readSharedFile({ services }: TestDevice) {
   return services.fileStorage.readText(uri.replace('memory://', ''));
 }
 
-it('acceptance check 12: after deletion, sign-in fails and public recipes are gone', async () => {
+test('acceptance check 12: after deletion, sign-in fails and public recipes are gone', async () => {
   const { user, device } = await openApp();
   const recipeId = await publishTestRecipe(user, createPublishableRecipe({ title: 'Pear stew' }));
   const reader = await sharedBackend.createTestUser();
@@ -85,7 +85,7 @@ it('acceptance check 12: after deletion, sign-in fails and public recipes are go
   await waitFor(async () => expect(await countServerRecords(user)).toBe(0));
 });
 
-it.each([
+test.each([
   ['reconnects', false],
   ['restarts', true],
 ])('a second phone clears itself and uploads nothing when it %s', async (_event, isRestarted) => {
@@ -103,7 +103,7 @@ it.each([
   expect(await countServerRecords(user)).toBe(0);
 });
 
-it('offers the full export before deletion', async () => {
+test('offers the full export before deletion', async () => {
   const { user, device } = await openApp();
   await pressButton('Settings');
   await pressButton('Delete account');
@@ -116,7 +116,7 @@ it('offers the full export before deletion', async () => {
   });
 });
 
-it('exports the diary while offline', async () => {
+test('exports the diary while offline', async () => {
   const { device } = await openApp();
   device.setOnline(false);
   await pressButton('Settings');
@@ -126,7 +126,7 @@ it('exports the diary while offline', async () => {
   expect(await readSharedFile(device)).toContain('Breakfast,Eggs,,120,g,120,,184,');
 });
 
-it('deletes an account that has no profile yet, confirmed by a code', async () => {
+test('deletes an account that has no profile yet, confirmed by a code', async () => {
   const user = await sharedBackend.createTestUser();
   await renderApp({ user });
   await screen.findByLabelText('Name');
@@ -142,7 +142,7 @@ it('deletes an account that has no profile yet, confirmed by a code', async () =
   await expect(user.api.accountStatus.get()).rejects.toMatchObject({ reason: 'account_deleted' });
 });
 
-it('sets the first password of a member who has only used codes', async () => {
+test('sets the first password of a member who has only used codes', async () => {
   const email = createTestEmail();
   const { uid } = await sharedBackend.auth.createUser({ email, emailVerified: true });
   const today = toLocalDate(Date.now());

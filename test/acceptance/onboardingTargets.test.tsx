@@ -35,7 +35,7 @@ async function skipFoodStep() {
   await pressButton('Continue');
 }
 
-it('shows 1,651 kcal on Today for female, 30, 165 cm, 70 kg, moderate, losing 0.5 kg', async () => {
+test('shows 1,651 kcal on Today for female, 30, 165 cm, 70 kg, moderate, losing 0.5 kg', async () => {
   await fillAboutStep(30);
   await fillBodyStep();
   await fillGoalStep('65');
@@ -46,7 +46,7 @@ it('shows 1,651 kcal on Today for female, 30, 165 cm, 70 kg, moderate, losing 0.
   expect(await screen.findByLabelText('Calories: 0 of 1,651 kcal')).toBeOnTheScreen();
 });
 
-it('resumes with every answer after a restart in the middle of a step', async () => {
+test('resumes with every answer after a restart in the middle of a step', async () => {
   const device = await fillAboutStep(30);
   await pressByRole('radio', 'kg and cm');
   await fillField('Height', '165');
@@ -57,13 +57,13 @@ it('resumes with every answer after a restart in the middle of a step', async ()
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Meera');
 });
 
-it('declines a member under 18', async () => {
+test('declines a member under 18', async () => {
   await fillAboutStep(17);
 
   expect(await screen.findByText('Sorrel is for people who are 18 or older')).toBeOnTheScreen();
 });
 
-it('declines a target below BMI 18.5 and offers to keep the weight', async () => {
+test('declines a target below BMI 18.5 and offers to keep the weight', async () => {
   await fillAboutStep(30);
   await fillBodyStep();
   await fillGoalStep('45');

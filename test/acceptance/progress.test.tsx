@@ -33,7 +33,7 @@ async function submitWeight(text: string) {
   await pressButton('Save weight');
 }
 
-it('logs, edits and deletes a weight in pounds while offline', async () => {
+test('logs, edits and deletes a weight in pounds while offline', async () => {
   const device = await openProgress({ profile: { units: US_UNITS, weightKg: 105 } });
   device.setOnline(false);
   await pressButton('Log weight');
@@ -48,7 +48,7 @@ it('logs, edits and deletes a weight in pounds while offline', async () => {
   expect(await screen.findByText('No weigh-ins yet')).toBeOnTheScreen();
 });
 
-it('asks before saving an implausible jump', async () => {
+test('asks before saving an implausible jump', async () => {
   await openProgress({ records: [createWeight(1, 70)] });
   await pressButton('Log weight');
   await submitWeight('79');
@@ -58,7 +58,7 @@ it('asks before saving an implausible jump', async () => {
   expect(await screen.findByLabelText(/2 weigh-ins, from 70 kg to 79 kg/)).toBeOnTheScreen();
 });
 
-it('changes the target by one step when a check-in is accepted, and not for past days', async () => {
+test('changes the target by one step when a check-in is accepted, and not for past days', async () => {
   const daysAgo = Array.from({ length: 21 }, (_, index) => index + 1);
   const records = daysAgo.flatMap((day) => [createLoggedDay(day, 2800), createWeight(day, 70)]);
   const firstPeriod = { kcalTarget: 1651, proteinG: 112, fatG: 46, carbG: 197, waterMl: 2450 };
@@ -80,7 +80,7 @@ it('changes the target by one step when a check-in is accepted, and not for past
   expect(await screen.findByText('1,851')).toBeOnTheScreen();
 });
 
-it('counts a workout towards the week without raising the calorie target', async () => {
+test('counts a workout towards the week without raising the calorie target', async () => {
   await openProgress();
   await pressButton('Log workout');
   await pressButton('Save workout');
@@ -90,7 +90,7 @@ it('counts a workout towards the week without raising the calorie target', async
   expect(await screen.findByText('1,651')).toBeOnTheScreen();
 });
 
-it('celebrates a three-day streak once', async () => {
+test('celebrates a three-day streak once', async () => {
   const device = await openProgress({ records: [0, 1, 2].map((day) => createLoggedDay(day, 500)) });
   await screen.findByText('Taking root');
   await screen.findByRole('button', { name: /1 of 4 badges earned/ });
@@ -100,7 +100,7 @@ it('celebrates a three-day streak once', async () => {
   expect(screen.queryByText('New badge')).not.toBeOnTheScreen();
 });
 
-it('keeps a swapped and ticked habit after a restart', async () => {
+test('keeps a swapped and ticked habit after a restart', async () => {
   const device = await renderApp({ user: await createOnboardedMember(sharedBackend) });
   const firstText = (await screen.findByRole('checkbox')).props.accessibilityLabel as string;
   await pressButton(/^Why this habit/);

@@ -23,7 +23,7 @@ async function enableReminder(name: string, promptResult: 'granted' | 'denied') 
   return { device, push };
 }
 
-it('acceptance check 11: with permission denied, a banner explains the water reminder', async () => {
+test('acceptance check 11: with permission denied, a banner explains the water reminder', async () => {
   const { push } = await enableReminder('Water', 'denied');
 
   expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
@@ -31,7 +31,7 @@ it('acceptance check 11: with permission denied, a banner explains the water rem
   expect(push.pendingNotifications).toEqual([]);
 });
 
-it('shows a due reminder on Today when permission is denied', async () => {
+test('shows a due reminder on Today when permission is denied', async () => {
   await enableReminder('Water', 'denied');
   await screen.findByText('3 times a day');
   await pressButton('Back');
@@ -40,7 +40,7 @@ it('shows a due reminder on Today when permission is denied', async () => {
   expect(await screen.findByText('Time for some water')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['Workout', 'Save workout'],
   ['Dinner', 'Change meal, now Dinner'],
 ])('opens the screen of the %s reminder from its notification', async (name, expectedButton) => {
@@ -51,7 +51,7 @@ it.each([
   expect(await screen.findByRole('button', { name: expectedButton })).toBeOnTheScreen();
 });
 
-it('opens the steps screen when its notification launches the app', async () => {
+test('opens the steps screen when its notification launches the app', async () => {
   const { device, push } = await enableReminder('Steps', 'granted');
   await waitFor(() => expect(push.pendingNotifications).toHaveLength(1));
   push.launchTapData = push.pendingNotifications[0]?.data;
@@ -60,7 +60,7 @@ it('opens the steps screen when its notification launches the app', async () => 
   expect(await screen.findByRole('button', { name: 'Save steps' })).toBeOnTheScreen();
 });
 
-it('cancels reminders at sign-out', async () => {
+test('cancels reminders at sign-out', async () => {
   const { push } = await enableReminder('Water', 'granted');
   await waitFor(() => expect(push.pendingNotifications).toHaveLength(3));
   await pressButton('Back');

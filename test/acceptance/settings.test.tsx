@@ -23,7 +23,7 @@ async function submitSlowerPace() {
   await pressButton('Save');
 }
 
-it('reopens 233 lb and 5 ft 11 in with the same values', async () => {
+test('reopens 233 lb and 5 ft 11 in with the same values', async () => {
   await openSettings({ profile: { units: US_UNITS } });
   await pressButton(/Body and goal/);
   fireEvent.changeText(await screen.findByLabelText('Weight'), '233');
@@ -37,7 +37,7 @@ it('reopens 233 lb and 5 ft 11 in with the same values', async () => {
   expect(screen.getByLabelText('Inches')).toHaveDisplayValue('11');
 });
 
-it.each([
+test.each([
   ['Use these targets', '1,926'],
   ['Save and keep my current targets', '1,651'],
 ])('after "%s" the target is %s kcal', async (choice, expectedKcal) => {
@@ -48,7 +48,7 @@ it.each([
   expect(await screen.findByText(`Lose weight · ${expectedKcal} kcal a day`)).toBeOnTheScreen();
 });
 
-it('asks before discarding an edited form', async () => {
+test('asks before discarding an edited form', async () => {
   await openSettings();
   await pressButton(/Your profile/);
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Mira');
@@ -58,7 +58,7 @@ it('asks before discarding an edited form', async () => {
   expect(await screen.findByRole('button', { name: 'Your profile, Meera' })).toBeOnTheScreen();
 });
 
-it('warns about unsynced changes before signing out', async () => {
+test('warns about unsynced changes before signing out', async () => {
   const device = await openSettings();
   device.setOnline(false);
   await submitSlowerPace();
@@ -70,7 +70,7 @@ it('warns about unsynced changes before signing out', async () => {
   expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
 });
 
-it('counts an unsent chat message in the sign-out warning', async () => {
+test('counts an unsent chat message in the sign-out warning', async () => {
   const user = await createOnboardedMember(sharedBackend);
   const storage = new InMemoryKeyValueStorage();
   const outbox = [

@@ -20,7 +20,7 @@ async function denyStepPermission() {
   return device;
 }
 
-it('acceptance check 6: after a denial, 5,000 typed steps appear in the Progress chart', async () => {
+test('acceptance check 6: after a denial, 5,000 typed steps appear in the Progress chart', async () => {
   await denyStepPermission();
   await saveManualSteps('5,000');
   await screen.findByRole('button', { name: '5,000 of 8,000 steps. Reconnect' });
@@ -31,7 +31,7 @@ it('acceptance check 6: after a denial, 5,000 typed steps appear in the Progress
   expect(await screen.findByText(/: 5,000 steps$/)).toBeOnTheScreen();
 });
 
-it('lets a typed count be corrected downwards', async () => {
+test('lets a typed count be corrected downwards', async () => {
   await denyStepPermission();
   await saveManualSteps('50000');
   await pressButton(/^50,000 of 8,000 steps/);
@@ -40,7 +40,7 @@ it('lets a typed count be corrected downwards', async () => {
   expect(await screen.findByRole('button', { name: /^5,000 of 8,000 steps/ })).toBeOnTheScreen();
 });
 
-it('reads steps after Reconnect, and again when the app is opened', async () => {
+test('reads steps after Reconnect, and again when the app is opened', async () => {
   const device = await denyStepPermission();
   const { deviceSteps, clock } = device.services;
   const date = toLocalDate(clock.now());

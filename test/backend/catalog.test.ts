@@ -10,13 +10,13 @@ beforeAll(async () => {
 });
 afterAll(() => backend.close());
 
-it('refuses an anonymous caller', async () => {
+test('refuses an anonymous caller', async () => {
   await expect(backend.createCaller().catalog.getManifest()).rejects.toMatchObject({
     code: 'UNAUTHORIZED',
   });
 });
 
-it('serves the starter recipes and their ingredient table', async () => {
+test('serves the starter recipes and their ingredient table', async () => {
   const { version } = (await catalog.getManifest()).downloads.recipes;
   const text = await catalog.getFile({
     downloadName: 'recipes',
@@ -28,7 +28,7 @@ it('serves the starter recipes and their ingredient table', async () => {
   expect(ingredients.map(({ name }) => name)).toContain('Onions');
 });
 
-it('serves no file of another version or outside the download', async () => {
+test('serves no file of another version or outside the download', async () => {
   const { version, fileNames } = (await catalog.getManifest()).downloads.foods;
   const expectedError = { reason: 'catalog_file_not_found' };
   await expect(
@@ -39,7 +39,7 @@ it('serves no file of another version or outside the download', async () => {
   ).rejects.toMatchObject(expectedError);
 });
 
-it('returns a product for its barcode and null for an unknown one', async () => {
+test('returns a product for its barcode and null for an unknown one', async () => {
   expect(await catalog.lookupBarcode('00042563008123')).toMatchObject({
     name: 'Honey Almond Granola',
     nutrients: { kcal: 270 },
@@ -47,18 +47,18 @@ it('returns a product for its barcode and null for an unknown one', async () => 
   expect(await catalog.lookupBarcode('09999999999994')).toBeNull();
 });
 
-it("serves a listed chain's menu with its year", async () => {
+test("serves a listed chain's menu with its year", async () => {
   const chain = (await catalog.listChains()).find(({ name }) => name === "McDonald's")!;
   const menu = await catalog.getMenu(chain.id);
   expect(menu.chain.menuYear).toBe(2015);
   expect(menu.categories.flatMap(({ foods }) => foods)).toHaveLength(chain.itemCount);
 });
 
-it('refuses a chain that is not listed', async () => {
+test('refuses a chain that is not listed', async () => {
   await expect(catalog.getMenu('../chains')).rejects.toMatchObject({ reason: 'chain_not_found' });
 });
 
-it('searches restaurant and packaged foods', async () => {
+test('searches restaurant and packaged foods', async () => {
   expect((await catalog.search('big mac')).restaurantFoods[0]?.name).toBe('Big Mac');
   expect((await catalog.search('meadow granola')).packagedFoods[0]?.brand).toBe('Meadow Lane');
 });

@@ -40,14 +40,14 @@ describe.each([
   ['the owner', () => testEnvironment.authenticatedContext(OWNER_ID)],
   ['a moderator', () => testEnvironment.authenticatedContext('moderator', { role: 'moderator' })],
 ])('%s', (_callerName, createContext) => {
-  it.each(DOCUMENT_PATHS)('cannot read %s or list its collection', async (documentPath) => {
+  test.each(DOCUMENT_PATHS)('cannot read %s or list its collection', async (documentPath) => {
     const document = createContext().firestore().doc(documentPath);
 
     await assertFails(document.get());
     await assertFails(document.parent.get());
   });
 
-  it.each(DOCUMENT_PATHS)('cannot update or delete %s or add a sibling', async (documentPath) => {
+  test.each(DOCUMENT_PATHS)('cannot update or delete %s or add a sibling', async (documentPath) => {
     const document = createContext().firestore().doc(documentPath);
 
     await assertFails(document.update({ role: 'moderator' }));

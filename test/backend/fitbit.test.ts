@@ -35,7 +35,7 @@ afterEach(() => server.close());
 afterAll(() => backend.close());
 
 describe('authorization', () => {
-  it('is not offered without a configured client', async () => {
+  test('is not offered without a configured client', async () => {
     Object.assign(backend.services, { fitbit: undefined });
     expect(await fitbit.getStatus()).toBe('not_configured');
     await expect(fitbit.startAuthorization()).rejects.toMatchObject({
@@ -43,7 +43,7 @@ describe('authorization', () => {
     });
   });
 
-  it('connects with state and PKCE, and returns no token', async () => {
+  test('connects with state and PKCE, and returns no token', async () => {
     const url = await fitbit.startAuthorization();
     expect(url).toContain('code_challenge_method=S256');
     const result = await fitbit.completeAuthorization(server.grantConsent(url));
@@ -51,7 +51,7 @@ describe('authorization', () => {
     expect(JSON.stringify([url, await fitbit.readSteps(RANGE)])).not.toContain(REFRESH_TOKEN);
   });
 
-  it('refuses the state of another account', async () => {
+  test('refuses the state of another account', async () => {
     const response = server.grantConsent(await fitbit.startAuthorization());
     const otherFitbit = (await backend.createTestUser()).api.fitbit;
     await otherFitbit.startAuthorization();
@@ -60,7 +60,7 @@ describe('authorization', () => {
     });
   });
 
-  it('refuses a state that was already used', async () => {
+  test('refuses a state that was already used', async () => {
     const response = server.grantConsent(await fitbit.startAuthorization());
     await fitbit.completeAuthorization(response);
     await expect(fitbit.completeAuthorization(response)).rejects.toMatchObject({
@@ -68,7 +68,7 @@ describe('authorization', () => {
     });
   });
 
-  it('refuses a state after 15 minutes', async () => {
+  test('refuses a state after 15 minutes', async () => {
     const response = server.grantConsent(await fitbit.startAuthorization());
     backend.services.clock.advanceBy(16 * millisecondsInMinute);
     await expect(fitbit.completeAuthorization(response)).rejects.toMatchObject({
@@ -76,18 +76,18 @@ describe('authorization', () => {
     });
   });
 
-  it('reports an account without a Google Health profile, and stores nothing', async () => {
+  test('reports an account without a Google Health profile, and stores nothing', async () => {
     server.isLinked = false;
     expect(await connectFitbit()).toBe('account_not_linked');
     expect(await fitbit.getStatus()).toBe('disconnected');
   });
 
-  it('reports an unticked scope as denied', async () => {
+  test('reports an unticked scope as denied', async () => {
     server.isScopeGranted = false;
     expect(await connectFitbit()).toBe('denied');
   });
 
-  it('forwards only the code and the state to the app', () => {
+  test('forwards only the code and the state to the app', () => {
     expect(createFitbitReturnUrl({ code: '4/a&b', state: 's', scope: 'x' })).toBe(
       'sorrel://fitbit?code=4%2Fa%26b&state=s',
     );
@@ -103,39 +103,39 @@ describe('readSteps', () => {
 
   beforeEach(connectFitbit);
 
-  it('reads every page of an inclusive range and omits days without data', async () => {
+  test('reads every page of an inclusive range and omits days without data', async () => {
     expect(await fitbit.readSteps(RANGE)).toEqual(expectedResult);
   });
 
-  it('retries after 429', async () => {
+  test('retries after 429', async () => {
     server.throttledRequestCount = 2;
     expect(await fitbit.readSteps(RANGE)).toEqual(expectedResult);
   });
 
-  it('stays connected when 429 outlasts the retries', async () => {
+  test('stays connected when 429 outlasts the retries', async () => {
     server.throttledRequestCount = 4;
     await expect(fitbit.readSteps(RANGE)).rejects.toMatchObject({ reason: 'fitbit_unavailable' });
     expect(await fitbit.readSteps(RANGE)).toEqual(expectedResult);
   });
 
-  it('reports a revoked token as denied, and deletes it', async () => {
+  test('reports a revoked token as denied, and deletes it', async () => {
     server.isRevoked = true;
     expect(await fitbit.readSteps(RANGE)).toEqual({ status: 'denied' });
     expect(await fitbit.getStatus()).toBe('disconnected');
   });
 
-  it('does not use the token of another account', async () => {
+  test('does not use the token of another account', async () => {
     const { api } = await backend.createTestUser();
     expect(await api.fitbit.readSteps(RANGE)).toEqual({ status: 'denied' });
   });
 
-  it('refuses a range over 90 days', async () => {
+  test('refuses a range over 90 days', async () => {
     await expect(fitbit.readSteps({ ...RANGE, startDate: '2026-01-01' })).rejects.toMatchObject({
       code: 'BAD_REQUEST',
     });
   });
 
-  it('ends with a disconnect, which revokes the token', async () => {
+  test('ends with a disconnect, which revokes the token', async () => {
     await fitbit.disconnect();
     expect(server.isRevoked).toBe(true);
     expect(await fitbit.readSteps(RANGE)).toEqual({ status: 'denied' });

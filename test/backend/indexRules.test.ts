@@ -48,7 +48,7 @@ function isServed(clauses: string[], allDescendants = false) {
   return findServingIndexes(CONFIGURATION, getQueryShape(query)) !== undefined;
 }
 
-it.each([
+test.each([
   ['no filter', []],
   ['a range on one field', ['size GREATER_THAN', 'size DESCENDING']],
   ['equalities, by merging automatic indexes', ['name EQUAL', 'size IN']],
@@ -60,7 +60,7 @@ it.each([
   expect(isServed(clauses)).toBe(true);
 });
 
-it.each([
+test.each([
   ['an equality with a sort order and no index', ['name EQUAL', 'rating DESCENDING']],
   ['the opposite direction', ['country EQUAL', 'rating ASCENDING']],
   ['an inequality, which sorts ascending', ['country EQUAL', 'rating NOT_EQUAL']],
@@ -78,6 +78,6 @@ it.each([
   expect(isServed(clauses)).toBe(false);
 });
 
-it('serves a collection group only through an override', () => {
+test('serves a collection group only through an override', () => {
   expect([isServed(['code EQUAL'], true), isServed(['name EQUAL'], true)]).toEqual([true, false]);
 });

@@ -10,12 +10,12 @@ const backend = createTestBackend();
 afterAll(() => backend.close());
 
 describe('firestore.indexes.json', () => {
-  it('stays within the 200 composite indexes and 200 field overrides of a database', () => {
+  test('stays within the 200 composite indexes and 200 field overrides of a database', () => {
     expect(configuration.indexes.length).toBeLessThanOrEqual(200);
     expect(configuration.fieldOverrides.length).toBeLessThanOrEqual(200);
   });
 
-  it.each(['newest', 'most_liked'] as const)('serves every feed filter for %s', async (sort) => {
+  test.each(['newest', 'most_liked'] as const)('serves every feed filter for %s', async (sort) => {
     const { api } = await backend.createTestUser();
     const queries: StructuredQuery[] = [];
     const stopObserving = observeRpcs({

@@ -34,7 +34,7 @@ function showBarcodeToCamera(modules: string) {
   navigator.mediaDevices.getUserMedia = () => Promise.resolve(canvas.captureStream());
 }
 
-it('decodes a barcode from the camera image and logs its product', async () => {
+test('decodes a barcode from the camera image and logs its product', async () => {
   const page = await openApp(browser, { user: await createOnboardedMember(sharedBackend) });
   await page.evaluate(showBarcodeToCamera, GRANOLA_MODULES);
 

@@ -97,7 +97,7 @@ async function replyAndAssignPlan(page: Page) {
   await waitForText(page, 'Meera has the plan');
 }
 
-it(
+test(
   'goes from a coach application through purchase, chat and an assigned plan to a grocery list',
   async () => {
     const openAs = async (options?: Parameters<typeof createOnboardedMember>[1]) =>

@@ -63,7 +63,7 @@ async function expectDiary(page: Page, lunchTitle: string) {
   await expect(waterButton.waitFor()).resolves.toBeUndefined();
 }
 
-it('takes a new member from sign-up to the same diary on a second device', async () => {
+test('takes a new member from sign-up to the same diary on a second device', async () => {
   const email = `${randomUUID()}@example.com`;
   const page = await openApp(browser);
   await createAccount(page, email);

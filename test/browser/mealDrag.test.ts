@@ -29,7 +29,7 @@ async function readDishTitle(position: string) {
   return /: ([^,]+)/.exec(label ?? '')?.[1];
 }
 
-it('swaps two meals when one is held and dragged onto the other', async () => {
+test('swaps two meals when one is held and dragged onto the other', async () => {
   const breakfastTitle = await readDishTitle('Monday breakfast');
   const lunchTitle = await readDishTitle('Tuesday lunch');
 
@@ -43,7 +43,7 @@ it('swaps two meals when one is held and dragged onto the other', async () => {
   expect(await page.getByRole('button', { name: 'Replace' }).count()).toBe(0);
 });
 
-it('scrolls both ways to the last meal while a meal is held in the corner', async () => {
+test('scrolls both ways to the last meal while a meal is held in the corner', async () => {
   const breakfastTitle = await readDishTitle('Monday breakfast');
   const { width, height } = page.viewportSize()!;
 

@@ -21,7 +21,7 @@ async function expectVisibleWater(page: Page, total: string) {
   await expect(waterButton.waitFor()).resolves.toBeUndefined();
 }
 
-it('signs in with an e-mailed code and stays signed in after a reload', async () => {
+test('signs in with an e-mailed code and stays signed in after a reload', async () => {
   const { email } = await createOnboardedMember(sharedBackend);
   const page = await openApp(browser);
 
@@ -34,7 +34,7 @@ it('signs in with an e-mailed code and stays signed in after a reload', async ()
   await expectVisibleWater(page, '0 ml');
 });
 
-it('shows water that was logged offline on a second device after reconnecting', async () => {
+test('shows water that was logged offline on a second device after reconnecting', async () => {
   const user = await createOnboardedMember(sharedBackend);
   const firstPage = await openApp(browser, { user });
   await expectVisibleWater(firstPage, '0 ml');

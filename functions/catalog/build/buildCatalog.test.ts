@@ -76,19 +76,19 @@ beforeAll(async () => {
 }, BUILD_TIMEOUT_MS);
 
 describe('reference values', () => {
-  it('has 89 kcal in 100 g of banana', () => {
+  test('has 89 kcal in 100 g of banana', () => {
     expect(getSr28Food('09040').nutrientsPer100G.kcal).toBe(89);
     expect(searcher.search('banana', 1)[0]?.food.nutrients.kcal).toBe(89);
   });
 
-  it("takes the Big Mac from the chain's newest menu, without a weight", async () => {
+  test("takes the Big Mac from the chain's newest menu, without a weight", async () => {
     const { restaurantFoods } = await catalog.searchBrandedFoods('big mac');
     expect(restaurantFoods).toHaveLength(1);
     expect(restaurantFoods[0]?.nutrients).toEqual({ kcal: 540, protein: 25, fat: 28, carbs: 46 });
     expect(restaurantFoods[0]?.servingG).toBeUndefined();
   });
 
-  it('has 160 kcal in a 34 g serving of Oreo', async () => {
+  test('has 160 kcal in a 34 g serving of Oreo', async () => {
     const food = (await catalog.findProduct('00044000032029'))!;
     expect(food.servingG).toBe(34);
     expect(calculateNutrients(food, getDefaultAmount(food)).kcal).toBeCloseTo(160, 0);
@@ -96,7 +96,7 @@ describe('reference values', () => {
 });
 
 describe('output', () => {
-  it.each(['foods', 'restaurants', 'products'] as const)('has only loggable %s', (partName) => {
+  test.each(['foods', 'restaurants', 'products'] as const)('has only loggable %s', (partName) => {
     const invalidFoods = readdirSync(path.join(outputDirectory, manifest.directoryNames[partName]))
       .filter((fileName) => fileName.endsWith('.ndjson'))
       .flatMap((fileName) => readPartFile(partName, fileName).split('\n').map(decodeFoodRow))
@@ -104,25 +104,28 @@ describe('output', () => {
     expect(invalidFoods).toEqual([]);
   });
 
-  it('collapses near-duplicates and keeps other preparations', () => {
+  test('collapses near-duplicates and keeps other preparations', () => {
     const names = searcher.search('zarvel', 5).map(({ food }) => food.name);
     expect(names).toEqual(['Zarvel root, raw', 'Zarvel root, fried']);
   });
 
-  it('finds every barcode, at the edges of shards too', async () => {
+  test('finds every barcode, at the edges of shards too', async () => {
     const foods = await Promise.all(barcodes.map((barcode) => catalog.findProduct(barcode)));
     expect(foods.map((food) => food?.barcode)).toEqual(barcodes);
   });
 
-  it.each(['00000000000017', '00050000000005', '09999999999994'])('misses %s', async (barcode) => {
-    expect(await catalog.findProduct(barcode)).toBeNull();
-  });
+  test.each(['00000000000017', '00050000000005', '09999999999994'])(
+    'misses %s',
+    async (barcode) => {
+      expect(await catalog.findProduct(barcode)).toBeNull();
+    },
+  );
 
-  it('lists the package sizes of a product once in search', async () => {
+  test('lists the package sizes of a product once in search', async () => {
     expect((await catalog.searchBrandedFoods('crackers')).packagedFoods).toHaveLength(1);
   });
 
-  it('credits each source', () => {
+  test('credits each source', () => {
     expect(manifest.sources).toContainEqual(
       expect.objectContaining({ id: 'products', attribution: 'By barcode', foodCount: 601 }),
     );
@@ -130,7 +133,7 @@ describe('output', () => {
 });
 
 describe('generic match', () => {
-  it.each([
+  test.each([
     ['white rice', /^rice/i],
     ['grilled chicken breast', /^chicken breast/i],
     ['steamed broccoli', /^broccoli/i],
@@ -138,12 +141,12 @@ describe('generic match', () => {
     expect((await catalog.matchGenericFood(name))?.name).toMatch(expectedName);
   });
 
-  it.each(['mystery casserole', 'pe', 'green'])('declines "%s"', async (name) => {
+  test.each(['mystery casserole', 'pe', 'green'])('declines "%s"', async (name) => {
     expect(await catalog.matchGenericFood(name)).toBeNull();
   });
 });
 
-it('rebuilds only the part whose source changed', async () => {
+test('rebuilds only the part whose source changed', async () => {
   appendFileSync(
     path.join(sourceDirectory, 'menus/menu_items.csv'),
     '\n2,2018,A,Tea,Drinks,0,0,0,0',
@@ -157,14 +160,14 @@ it('rebuilds only the part whose source changed', async () => {
   expect(builtParts).toEqual(['restaurants']);
 });
 
-it('stops at an invalid source.json and names it', async () => {
+test('stops at an invalid source.json and names it', async () => {
   const invalidDirectory = createTemporaryDirectory({ 'table/source.json': '{"format":"xlsx"}' });
   await expect(
     buildCatalog({ sourceDirectory: invalidDirectory, outputDirectory }),
   ).rejects.toThrow(/table.source\.json/);
 });
 
-it(
+test(
   'stops at a source without rows',
   async () => {
     const emptyDirectory = createTemporaryDirectory({
@@ -178,7 +181,7 @@ it(
   BUILD_TIMEOUT_MS,
 );
 
-it('deploys the core tier only with the explicit flag', () => {
+test('deploys the core tier only with the explicit flag', () => {
   expect(() => assertDeployable('core', {})).toThrow('CATALOG_ALLOW_CORE=1');
   expect(() => assertDeployable('core', { CATALOG_ALLOW_CORE: '1' })).not.toThrow();
   expect(() => assertDeployable('extended', {})).not.toThrow();

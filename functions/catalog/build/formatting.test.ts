@@ -3,7 +3,7 @@ import { selectIllustration } from '@sorrel/domain';
 import { formatBrandedName, formatGenericName } from './displayNames';
 import { createPortions } from './portions';
 
-it.each([
+test.each([
   ['Fish, salmon, NFS', 'Salmon'],
   ['Fish, NFS', 'Fish'],
   ['Chicken, NS as to part, baked', 'Chicken, baked'],
@@ -14,7 +14,7 @@ it.each([
   expect(formatGenericName(name)).toBe(expectedName);
 });
 
-it.each([
+test.each([
   ['Original Beef Jerky, Original', 'Original Beef Jerky'],
   ['Greek Yogurt, Vanilla', 'Greek Yogurt, Vanilla'],
   ['BBQ CHICKEN PIZZA', 'BBQ Chicken Pizza'],
@@ -22,19 +22,19 @@ it.each([
   expect(formatBrandedName(name)).toBe(expectedName);
 });
 
-it('illustrates a food by its head noun, and else by its category', () => {
+test('illustrates a food by its head noun, and else by its category', () => {
   expect(selectIllustration('Chicken soup with rice')).toBe('steaming_bowl');
   expect(selectIllustration('Gjetost', 'Whey cheese')).toBe('cheese_wedge');
 });
 
-it('offers a serving of several units and the single unit', () => {
+test('offers a serving of several units and the single unit', () => {
   expect(createPortions({ description: '3 cookies', grams: 34 }, [])).toEqual([
     { label: 'serving (3 cookies)', grams: 34 },
     { label: 'cookie', grams: 11.3 },
   ]);
 });
 
-it('makes the measure that equals the serving the default, and omits survey aids', () => {
+test('makes the measure that equals the serving the default, and omits survey aids', () => {
   const measures = [
     { description: '1 cubic inch', grams: 17 },
     { description: '1 cup, NFS', grams: 140 },

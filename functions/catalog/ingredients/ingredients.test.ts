@@ -5,19 +5,19 @@ import { loadIngredients, resolveIngredients } from './loadIngredients';
 const table = loadIngredients();
 const ingredients = [...table.values()];
 
-it('has a valid snapshot for every ingredient', () => {
+test('has a valid snapshot for every ingredient', () => {
   expect(ingredients.filter(({ food }) => !ingredientFoodSchema.safeParse(food).success)).toEqual(
     [],
   );
 });
 
-it('has a distinct grocery name for every ingredient', () => {
+test('has a distinct grocery name for every ingredient', () => {
   const keys = ingredients.map(({ name }) => normalizeIngredientName(name));
   expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
 });
 
 // The names are an independent check of the tags, which every restriction relies on.
-it.each<[DietTag, RegExp]>([
+test.each<[DietTag, RegExp]>([
   ['beef', /beef|sirloin|flank|veal/i],
   ['pork', /pork|bacon|\bham\b|chorizo|\blard\b/i],
   ['lamb_or_goat', /lamb|goat meat/i],
@@ -45,7 +45,7 @@ it.each<[DietTag, RegExp]>([
   ).toEqual([]);
 });
 
-it.each<[key: string, tag: DietTag]>([
+test.each<[key: string, tag: DietTag]>([
   ['worcestershire', 'fish'],
   ['worcestershire', 'soy'],
   ['kimchi', 'shellfish'],
@@ -61,6 +61,6 @@ it.each<[key: string, tag: DietTag]>([
   expect(table.get(key)?.food.dietTags).toContain(tag);
 });
 
-it('names an unknown key', () => {
+test('names an unknown key', () => {
   expect(() => resolveIngredients({ onoin: 100 }, table)).toThrow('"onoin"');
 });

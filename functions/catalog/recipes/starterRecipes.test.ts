@@ -16,11 +16,11 @@ function listTitles(entries: Recipe[], predicate: (recipe: Recipe) => boolean): 
   return entries.filter(predicate).map(({ title }) => title);
 }
 
-it('has at least 240 dishes besides sides and snacks', () => {
+test('has at least 240 dishes besides sides and snacks', () => {
   expect(dishes.length).toBeGreaterThanOrEqual(240);
 });
 
-it.each(CUISINES)('covers a week of %s breakfasts, lunches and dinners', (cuisine) => {
+test.each(CUISINES)('covers a week of %s breakfasts, lunches and dinners', (cuisine) => {
   const cuisineDishes = dishes.filter((recipe) => recipe.cuisine === cuisine);
   const countDishes = (slot: Recipe['slots'][number]) =>
     cuisineDishes.filter(({ slots }) => slots.includes(slot)).length;
@@ -29,7 +29,7 @@ it.each(CUISINES)('covers a week of %s breakfasts, lunches and dinners', (cuisin
   expect(Math.min(countDishes('lunch'), countDishes('dinner'))).toBeGreaterThanOrEqual(9);
 });
 
-it.each(MEAL_SLOTS)('has a choice for %s under all restrictions at once', (slot) => {
+test.each(MEAL_SLOTS)('has a choice for %s under all restrictions at once', (slot) => {
   const titles = listTitles(
     recipes,
     ({ slots, ingredients }) => slots.includes(slot) && isSuitable(ingredients, RESTRICTIONS),
@@ -37,22 +37,22 @@ it.each(MEAL_SLOTS)('has a choice for %s under all restrictions at once', (slot)
   expect(titles.length).toBeGreaterThanOrEqual(slot === 'lunch' || slot === 'dinner' ? 9 : 3);
 });
 
-it('has unique ids', () => {
+test('has unique ids', () => {
   expect(new Set(recipes.map(({ id }) => id)).size).toBe(recipes.length);
 });
 
-it('refers only to sides that exist', () => {
+test('refers only to sides that exist', () => {
   const ids = new Set(recipes.map(({ id }) => id));
   expect(recipes.flatMap(({ sideIds = [] }) => sideIds).filter((id) => !ids.has(id))).toEqual([]);
 });
 
-it('has a cooked weight for every staple', () => {
+test('has a cooked weight for every staple', () => {
   expect(
     listTitles(recipes, ({ isStaple = false, cookedWeightG }) => isStaple && !cookedWeightG),
   ).toEqual([]);
 });
 
-it('has three to five steps in every recipe, and no step twice', () => {
+test('has three to five steps in every recipe, and no step twice', () => {
   const steps = recipes.flatMap((recipe) => recipe.steps);
   expect(
     listTitles(recipes, (recipe) => recipe.steps.length < 3 || recipe.steps.length > 5),
@@ -60,7 +60,7 @@ it('has three to five steps in every recipe, and no step twice', () => {
   expect(steps.filter((step, index) => steps.indexOf(step) !== index)).toEqual([]);
 });
 
-it('has between 180 and 700 kcal in a serving of every dish', () => {
+test('has between 180 and 700 kcal in a serving of every dish', () => {
   const titles = listTitles(dishes, (recipe) => {
     const { kcal } = calculateRecipeNutrients(recipe);
     return kcal < 180 || kcal > 700;

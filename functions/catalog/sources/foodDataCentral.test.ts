@@ -7,7 +7,7 @@ import { createTemporaryDirectory } from '../../../test/support/temporaryFiles';
 const DOWNLOAD_DIRECTORY = path.join(__dirname, '../../../test/fixtures/fooddata-central');
 
 describe('Branded foods', () => {
-  it('joins the newest row of a barcode with its name and nutrients', async () => {
+  test('joins the newest row of a barcode with its name and nutrients', async () => {
     const [cookies] = await readBrandedFoods(DOWNLOAD_DIRECTORY);
     expect(cookies).toMatchObject({
       name: 'GINGER COOKIES',
@@ -19,17 +19,17 @@ describe('Branded foods', () => {
     });
   });
 
-  it('reads a liquid whose barcode lacks its leading zero', async () => {
+  test('reads a liquid whose barcode lacks its leading zero', async () => {
     const [, cola] = await readBrandedFoods(DOWNLOAD_DIRECTORY);
     expect(cola).toMatchObject({ barcode: '00049000006346', brand: 'Brightwater', isLiquid: true });
   });
 
-  it('skips superseded rows, invalid barcodes and incomplete nutrients', async () => {
+  test('skips superseded rows, invalid barcodes and incomplete nutrients', async () => {
     const foods = await readBrandedFoods(DOWNLOAD_DIRECTORY);
     expect(foods.map(({ name }) => name)).toEqual(['GINGER COOKIES', 'COLA']);
   });
 
-  it('names a file that the download lacks', async () => {
+  test('names a file that the download lacks', async () => {
     await expect(readBrandedFoods(createTemporaryDirectory())).rejects.toThrow(
       'must contain branded_food.csv',
     );
@@ -37,7 +37,7 @@ describe('Branded foods', () => {
 });
 
 describe('Survey foods', () => {
-  it('reads legacy nutrient numbers, the category, portions and the default serving', async () => {
+  test('reads legacy nutrient numbers, the category, portions and the default serving', async () => {
     expect(await readSurveyFoods(DOWNLOAD_DIRECTORY)).toEqual([
       {
         sourceId: '41000001',

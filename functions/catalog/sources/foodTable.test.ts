@@ -11,17 +11,17 @@ function readFile(content: string | Buffer, fileName = 'foods.csv') {
   return readFoodTable(createTemporaryDirectory({ [fileName]: content }), true);
 }
 
-it('keeps identifiers as text and an empty cell as unknown', async () => {
+test('keeps identifiers as text and an empty cell as unknown', async () => {
   const [food] = await readFile(CLEAN_FILE);
   expect(food).toMatchObject({ sourceId: '007', name: 'Poire, pochée' });
   expect(food?.nutrientsPer100G).toEqual({ kcal: 57, protein: 0.4, fat: 0.1, carbs: 15.2 });
 });
 
-it('reads a gzip file', async () => {
+test('reads a gzip file', async () => {
   expect(await readFile(gzipSync(CLEAN_FILE), 'foods.csv.gz')).toEqual(await readFile(CLEAN_FILE));
 });
 
-it.each([
+test.each([
   ['a byte order mark and CRLF', `\ufeff${HEADER}\r\n${PEAR_ROW}\r\n`],
   ['mixed line ends', `${HEADER}\r\n${PEAR_ROW}\n`],
   ['empty rows', `${HEADER}\n\n  \n${PEAR_ROW}\n,,,,,,,,\n`],
@@ -31,7 +31,7 @@ it.each([
   expect(await readFile(content)).toEqual(await readFile(CLEAN_FILE));
 });
 
-it.each([
+test.each([
   ['8,Milk,00049000006346,g,"6,1",3,3,5,', 'energy_kcal must be a number with a decimal point'],
   ['8,Milk,00049000006346,g,,3,3,5,', 'energy_kcal must not be empty'],
   ['8,Milk,00049000006346,g,61,-3,3,5,', 'protein_g must not be negative'],
@@ -45,15 +45,15 @@ it.each([
   );
 });
 
-it('names the missing columns', async () => {
+test('names the missing columns', async () => {
   await expect(readFile(CLEAN_FILE.replace('fat_g', 'lipids'))).rejects.toThrow(/row 1: .* fat_g/);
 });
 
-it('rejects a file that is not UTF-8', async () => {
+test('rejects a file that is not UTF-8', async () => {
   await expect(readFile(Buffer.from(CLEAN_FILE, 'latin1'))).rejects.toThrow(/foods\.csv.*utf-8/);
 });
 
-it('rejects a truncated gzip file', async () => {
+test('rejects a truncated gzip file', async () => {
   const content = gzipSync(CLEAN_FILE).subarray(0, -12);
   await expect(readFile(content, 'foods.csv.gz')).rejects.toThrow(/foods\.csv\.gz.*end of file/);
 });

@@ -8,17 +8,17 @@ function readRows(...rows: string[]) {
   return readMenuStat(createTemporaryDirectory({ 'menu_items.csv': [HEADER, ...rows].join('\n') }));
 }
 
-it('reads numbers with a group separator', async () => {
+test('reads numbers with a group separator', async () => {
   const [item] = await readRows('1,2018,Diner,Feast,Entrees,,,"1,040",50,100,45,0');
   expect(item?.nutrientsPerServing.kcal).toBe(1040);
 });
 
-it('reads an id that a spreadsheet saved as a decimal', async () => {
+test('reads an id that a spreadsheet saved as a decimal', async () => {
   const [item] = await readRows('102.0,2018.0,Diner,Soup,Soup,,,100,2,15,5,0');
   expect(item).toMatchObject({ sourceId: '102', menuYear: 2018 });
 });
 
-it('keeps only the newest year, wherever its rows are', async () => {
+test('keeps only the newest year, wherever its rows are', async () => {
   const items = await readRows(
     '1,2016,Diner,Old soup,Soup,,,100,2,15,5,0',
     '2,2018,Diner,New soup,Soup,,,100,2,15,5,0',
@@ -27,7 +27,7 @@ it('keeps only the newest year, wherever its rows are', async () => {
   expect(items.map(({ name }) => name)).toEqual(['New soup']);
 });
 
-it('skips incomplete rows and macros far from the energy, but keeps alcohol', async () => {
+test('skips incomplete rows and macros far from the energy, but keeps alcohol', async () => {
   const items = await readRows(
     '1,2018,Diner,Unknown,Entrees,,,300,,20,10,0',
     '2,2018,Diner,Mistyped,Entrees,,,300,"1,078",20,10,0',
@@ -38,7 +38,7 @@ it('skips incomplete rows and macros far from the energy, but keeps alcohol', as
   expect(items.map(({ name }) => name)).toEqual(['Vodka']);
 });
 
-it('converts serving sizes and leaves an absent one unknown', async () => {
+test('converts serving sizes and leaves an absent one unknown', async () => {
   const [steak, tea, toast] = await readRows(
     '1,2018,Diner,Steak,Entrees,8,oz,400,20,0,50,0',
     '2,2018,Diner,Tea,Beverages,16,fl oz,0,0,0,0,0',
@@ -49,7 +49,7 @@ it('converts serving sizes and leaves an absent one unknown', async () => {
   expect(toast?.servingG).toBeUndefined();
 });
 
-it('repairs the spelling of chains and damaged characters', async () => {
+test('repairs the spelling of chains and damaged characters', async () => {
   const [item] = await readRows('1,2018,Dominos,Cake 31\ufffd Below,Desserts,,,100,2,15,5,0');
   expect(item).toMatchObject({ chainName: "Domino's", name: 'Cake 31° Below' });
 });

@@ -12,7 +12,7 @@ function createContext(user: object = {}) {
   return { auth, context: { auth, idToken: 'token' } as unknown as RequestContext };
 }
 
-it('refuses a session that began before its revocation', async () => {
+test('refuses a session that began before its revocation', async () => {
   const tokensValidAfterTime = new Date(SIGNED_IN_AT + 1000).toUTCString();
 
   await expect(verifyCaller(createContext({ tokensValidAfterTime }).context)).rejects.toMatchObject(
@@ -22,7 +22,7 @@ it('refuses a session that began before its revocation', async () => {
   );
 });
 
-it('accepts a session that began in the second of a revocation', async () => {
+test('accepts a session that began in the second of a revocation', async () => {
   const tokensValidAfterTime = new Date(SIGNED_IN_AT).toUTCString();
 
   expect(await verifyCaller(createContext({ tokensValidAfterTime }).context)).toMatchObject({
@@ -30,13 +30,13 @@ it('accepts a session that began in the second of a revocation', async () => {
   });
 });
 
-it('refuses a disabled account', async () => {
+test('refuses a disabled account', async () => {
   await expect(verifyCaller(createContext({ disabled: true }).context)).rejects.toMatchObject({
     reason: 'account_deleted',
   });
 });
 
-it('reads the account once for each request', async () => {
+test('reads the account once for each request', async () => {
   const { auth, context } = createContext();
 
   await Promise.all([verifyCaller(context), verifyCaller(context), verifyCaller({ ...context })]);

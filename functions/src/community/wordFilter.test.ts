@@ -5,7 +5,7 @@ import { loadStarterRecipes } from '../../catalog/recipes/loadStarterRecipes';
 import { findBlockedWord } from './wordFilter';
 
 describe('findBlockedWord', () => {
-  it.each([
+  test.each([
     'Shiitake and chicken breast stir-fry',
     'Toast the cumin in rapeseed oil',
     'Prick the potatoes all over',
@@ -19,7 +19,7 @@ describe('findBlockedWord', () => {
     expect(findBlockedWord([text])).toBeUndefined();
   });
 
-  it('accepts every food, dish and recipe text of the core catalog', () => {
+  test('accepts every food, dish and recipe text of the core catalog', () => {
     const ingredientTable = loadIngredients();
     const texts = [
       ...[...loadEverydayFoods(), ...loadDishes()].flatMap(({ food, synonyms }) => [
@@ -32,7 +32,7 @@ describe('findBlockedWord', () => {
     expect(texts.filter((text) => findBlockedWord([text]))).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['This tastes like SHIT.', 'SHIT'],
     ['what a sh1tty idea', 'sh1tty'],
     ['Fuuuucking awful', 'Fuuuucking'],

@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Button } from './Button';
 
-it('ignores presses until the promise of onPress has settled', async () => {
+test('ignores presses until the promise of onPress has settled', async () => {
   const onPress = jest.fn(() => Promise.resolve());
   render(<Button label="Save" onPress={onPress} />);
 

@@ -36,11 +36,11 @@ beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation();
 });
 
-it('reports a rendering error', () => {
+test('reports a rendering error', () => {
   expect(renderFailingScreen().errors).toEqual([renderError]);
 });
 
-it('renders the app again after Try again', async () => {
+test('renders the app again after Try again', async () => {
   renderFailingScreen();
   shouldThrow = false;
 

@@ -14,7 +14,7 @@ describe('NumberField', () => {
     return <NumberField label="Amount" value={value} onChange={setValue} />;
   }
 
-  it.each([
+  test.each([
     ['1,51', 1.51],
     ['', null],
     ['abc', NaN],
@@ -25,32 +25,32 @@ describe('NumberField', () => {
     expect(onChange).toHaveBeenCalledWith(expectedValue);
   });
 
-  it.each(['2,', '2.50', 'abc'])('keeps the text %j as typed', (text) => {
+  test.each(['2,', '2.50', 'abc'])('keeps the text %j as typed', (text) => {
     renderComponent(<AmountField />);
     fireEvent.changeText(screen.getByLabelText('Amount'), text);
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue(text);
   });
 
-  it('shows a value that is changed from outside', () => {
+  test('shows a value that is changed from outside', () => {
     renderComponent(<NumberField label="Amount" value={1} onChange={jest.fn()} />);
     screen.rerender(<NumberField label="Amount" value={1200} onChange={jest.fn()} />);
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1200');
   });
 });
 
-it('announces the error of a field to screen readers', () => {
+test('announces the error of a field to screen readers', () => {
   renderComponent(<NumberField label="Amount" value={0} error="Too small" onChange={jest.fn()} />);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Amount: Too small');
 });
 
-it('TimeField reports 8 pm as 20:00', async () => {
+test('TimeField reports 8 pm as 20:00', async () => {
   const onChange = jest.fn();
   renderComponent(<TimeField label="Time" value="08:00" onChange={onChange} />);
   await pickDateTime('Time', new Date(2024, 0, 15, 20, 0));
   expect(onChange).toHaveBeenCalledWith('20:00');
 });
 
-it('DateField reports the local calendar date of the picked instant', async () => {
+test('DateField reports the local calendar date of the picked instant', async () => {
   const onChange = jest.fn();
   renderComponent(<DateField label="Date" value="2027-04-01" onChange={onChange} />);
   await pickDateTime('Date', new Date(2027, 3, 20, 23, 30));

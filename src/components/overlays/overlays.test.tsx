@@ -28,7 +28,7 @@ function NoteEditor({ hasUnsavedChanges = false, onUndo = jest.fn() }) {
   );
 }
 
-it('hides the screen from assistive technology while a sheet is open', async () => {
+test('hides the screen from assistive technology while a sheet is open', async () => {
   renderComponent(<NoteEditor />);
   await pressButton('Edit');
 
@@ -36,7 +36,7 @@ it('hides the screen from assistive technology while a sheet is open', async () 
   expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
 });
 
-it('dismisses the keyboard of the screen when a sheet opens', async () => {
+test('dismisses the keyboard of the screen when a sheet opens', async () => {
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
   renderComponent(<NoteEditor />);
   await pressButton('Edit');
@@ -45,7 +45,7 @@ it('dismisses the keyboard of the screen when a sheet opens', async () => {
   expect(dismissKeyboard).toHaveBeenCalled();
 });
 
-it('unmounts the content of a closed sheet', async () => {
+test('unmounts the content of a closed sheet', async () => {
   renderComponent(<NoteEditor />);
   await pressButton('Edit');
   await pressButton('Close');
@@ -55,7 +55,7 @@ it('unmounts the content of a closed sheet', async () => {
   );
 });
 
-it('resets the content of a sheet that reopens during its closing animation', async () => {
+test('resets the content of a sheet that reopens during its closing animation', async () => {
   renderComponent(<NoteEditor />);
   await pressButton('Edit');
   fireEvent.changeText(await screen.findByLabelText('Text'), 'draft');
@@ -65,7 +65,7 @@ it('resets the content of a sheet that reopens during its closing animation', as
   expect(await screen.findByLabelText('Text')).toHaveDisplayValue('');
 });
 
-it('keeps a sheet with unsaved changes open after Keep editing', async () => {
+test('keeps a sheet with unsaved changes open after Keep editing', async () => {
   renderComponent(<NoteEditor hasUnsavedChanges />);
   await pressButton('Edit');
   await pressButton('Close');
@@ -74,7 +74,7 @@ it('keeps a sheet with unsaved changes open after Keep editing', async () => {
   expect(await screen.findByLabelText('Text')).toBeOnTheScreen();
 });
 
-it('offers Undo above an open sheet, once', async () => {
+test('offers Undo above an open sheet, once', async () => {
   const onUndo = jest.fn();
   renderComponent(<NoteEditor onUndo={onUndo} />);
   await pressButton('Edit');

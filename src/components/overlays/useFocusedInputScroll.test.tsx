@@ -21,10 +21,10 @@ function shrinkScrollView(inputTop: number) {
   return scrollTo;
 }
 
-it('scrolls a covered input to 44 points above the footer', () => {
+test('scrolls a covered input to 44 points above the footer', () => {
   expect(shrinkScrollView(400)).toHaveBeenCalledWith({ y: 294 });
 });
 
-it('does not scroll for an input that stays visible', () => {
+test('does not scroll for an input that stays visible', () => {
   expect(shrinkScrollView(100)).not.toHaveBeenCalled();
 });

@@ -1,6 +1,6 @@
 import { getEnergyConclusion } from './energyConclusion';
 
-it.each([
+test.each([
   [-0.4, -450, 'losing'],
   [0.3, 300, 'gaining'],
   [0, 40, 'steady'],

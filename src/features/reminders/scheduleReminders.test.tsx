@@ -31,14 +31,14 @@ async function scheduleAndListTypes() {
   return services.push.pendingNotifications.map(({ trigger }) => trigger.type);
 }
 
-it('skips a logged lunch today and repeats daily again tomorrow', async () => {
+test('skips a logged lunch today and repeats daily again tomorrow', async () => {
   await device.actions.saveRecord('foodEntry', createFoodEntry({ date: TODAY, slot: 'lunch' }));
   expect(await scheduleAndListTypes()).not.toContain('daily');
   services.clock.setTime(new Date('2027-01-15T08:00'));
   expect(await scheduleAndListTypes()).toEqual(['daily']);
 });
 
-it('schedules again only after the time zone changes', async () => {
+test('schedules again only after the time zone changes', async () => {
   await scheduleReminders(device.account, services);
   const send = jest.spyOn(services.push, 'send');
   await scheduleReminders(device.account, services);
@@ -50,18 +50,18 @@ it('schedules again only after the time zone changes', async () => {
   expect(send).toHaveBeenCalledTimes(1);
 });
 
-it("leaves other features' notifications pending", async () => {
+test("leaves other features' notifications pending", async () => {
   const trigger = { type: 'once', timestamp: 1 } as const;
   await services.push.send({ id: 'class:1', title: '', body: '', data: {}, trigger });
   expect(await scheduleAndListTypes()).toEqual(['once', 'daily']);
 });
 
-it('leaves nothing pending when a sign-out overlaps an update', async () => {
+test('leaves nothing pending when a sign-out overlaps an update', async () => {
   await Promise.all([scheduleReminders(device.account, services), cancelReminders(services)]);
   expect(services.push.pendingNotifications).toEqual([]);
 });
 
-it('reports a failure and recovers on the next update', async () => {
+test('reports a failure and recovers on the next update', async () => {
   jest.spyOn(services.push, 'send').mockRejectedValueOnce(new Error('scheduler is unavailable'));
   await scheduleReminders(device.account, services);
   expect(await readDeviceState(device.account, reminderDeliveryState)).toBe('failed');

@@ -39,31 +39,31 @@ async function readStatus() {
   return (await readDeviceState(device.account, stepConnectionsState)).health?.status;
 }
 
-it('reads no source that the member has not connected', async () => {
+test('reads no source that the member has not connected', async () => {
   await pullSteps(device.account, services);
   expect(services.deviceSteps.requestedRanges).toEqual([]);
 });
 
-it('takes the higher of two sources that recorded one walk', async () => {
+test('takes the higher of two sources that recorded one walk', async () => {
   services.fitbitSteps.days = [{ date: TODAY, steps: 6400 }];
   await connectSource();
   await connectSource(services.fitbitSteps);
   expect(await pullAndReadSteps()).toBe(6400);
 });
 
-it('does not ask to reconnect after a consent screen was only closed', async () => {
+test('does not ask to reconnect after a consent screen was only closed', async () => {
   services.deviceSteps.promptResult = 'cancelled';
   await connectSource();
   expect(await readStatus()).toBeUndefined();
 });
 
-it('never lowers a stored count', async () => {
+test('never lowers a stored count', async () => {
   await connectSource();
   services.deviceSteps.days = [{ date: TODAY, steps: 100 }];
   expect(await pullAndReadSteps()).toBe(6000);
 });
 
-it('fills in the days since the last pull after a restart', async () => {
+test('fills in the days since the last pull after a restart', async () => {
   await connectSource();
   services.clock.advanceBy(40 * millisecondsInDay);
   services.deviceSteps.days = [{ date: '2027-01-15', steps: 9000 }];
@@ -71,13 +71,13 @@ it('fills in the days since the last pull after a restart', async () => {
   expect(await pullAndReadSteps('2027-01-15')).toBe(9000);
 });
 
-it('reports a source that returns nothing as empty', async () => {
+test('reports a source that returns nothing as empty', async () => {
   services.deviceSteps.days = [];
   await connectSource();
   expect(await readStatus()).toBe('empty');
 });
 
-it('notices a permission that is withdrawn and then restored in Settings', async () => {
+test('notices a permission that is withdrawn and then restored in Settings', async () => {
   await connectSource();
   services.deviceSteps.isGranted = false;
   await pullSteps(device.account, services);
@@ -87,7 +87,7 @@ it('notices a permission that is withdrawn and then restored in Settings', async
   expect(await readStatus()).toBe('connected');
 });
 
-it('reads one source when the other fails', async () => {
+test('reads one source when the other fails', async () => {
   await connectSource();
   await connectSource(services.fitbitSteps);
   services.fitbitSteps.readSteps = () => Promise.reject(new Error('unreachable'));
@@ -95,14 +95,14 @@ it('reads one source when the other fails', async () => {
   expect(await pullAndReadSteps()).toBe(7000);
 });
 
-it('keeps the history but stops reading after a disconnect', async () => {
+test('keeps the history but stops reading after a disconnect', async () => {
   await connectSource();
   await disconnectStepSource(device.account, services.deviceSteps);
   Object.assign(services.deviceSteps, { isGranted: true, days: [{ date: TODAY, steps: 9000 }] });
   expect(await pullAndReadSteps()).toBe(6000);
 });
 
-it('resumes a source that another phone connected to the account', async () => {
+test('resumes a source that another phone connected to the account', async () => {
   Object.assign(services.fitbitSteps, {
     isConnectedToAccount: async () => true,
     isGranted: true,

@@ -1,21 +1,21 @@
 import { formatDate, formatFoodAmount, formatHeight, formatNumber, formatRelativeDate } from '.';
 
-it('formats a calendar date without shifting it', () => {
+test('formats a calendar date without shifting it', () => {
   expect(formatDate('2027-04-20')).toBe('April 20');
 });
 
-it('names the previous day across a daylight-saving change', () => {
+test('names the previous day across a daylight-saving change', () => {
   expect(formatRelativeDate('2027-03-14', '2027-03-15')).toBe('Yesterday');
 });
 
-it('never shows negative zero', () => {
+test('never shows negative zero', () => {
   expect(formatNumber(-0.04, 1)).toBe('0');
 });
 
-it('formats a height in feet and inches', () => {
+test('formats a height in feet and inches', () => {
   expect(formatHeight(180.34, 'ft_in')).toBe('5 ft 11 in');
 });
 
-it('shows the amount of a liquid in millilitres', () => {
+test('shows the amount of a liquid in millilitres', () => {
   expect(formatFoodAmount({ unit: 'g', quantity: 330 }, 'ml')).toBe('330 ml');
 });

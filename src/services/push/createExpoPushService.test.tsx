@@ -7,7 +7,7 @@ const push = createExpoPushService();
 
 beforeEach(() => jest.clearAllMocks());
 
-it.each([
+test.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
   [{ granted: false, canAskAgain: true }, 'undetermined'],
   [{ granted: false, canAskAgain: false }, 'denied'],
@@ -16,7 +16,7 @@ it.each([
   expect(await push.getPermission()).toBe(expectedPermission);
 });
 
-it('schedules 20:00 as a daily trigger on the Android channel', async () => {
+test('schedules 20:00 as a daily trigger on the Android channel', async () => {
   const trigger = { type: 'daily', hour: 20, minute: 0 } as const;
   await push.send({ id: 'reminder:water:0', title: 'Water', body: '', data: {}, trigger });
   expect(native.scheduleNotificationAsync.mock.lastCall?.[0]).toMatchObject({
@@ -25,14 +25,14 @@ it('schedules 20:00 as a daily trigger on the Android channel', async () => {
   });
 });
 
-it('cancels only the notifications with the prefix', async () => {
+test('cancels only the notifications with the prefix', async () => {
   const requests = [{ identifier: 'reminder:water:0' }, { identifier: 'class:1' }];
   native.getAllScheduledNotificationsAsync.mockResolvedValue(requests as never);
   await push.cancel('reminder:');
   expect(native.cancelScheduledNotificationAsync.mock.calls).toEqual([['reminder:water:0']]);
 });
 
-it('reports a notification in the open app unless it is hidden', async () => {
+test('reports a notification in the open app unless it is hidden', async () => {
   const service = createExpoPushService();
   const listener = jest.fn();
   service.subscribeToDeliveries(listener);

@@ -13,14 +13,14 @@ const source = createFitbitStepSource({
 
 beforeEach(() => jest.clearAllMocks());
 
-it('submits the code and state that the consent screen returns', async () => {
+test('submits the code and state that the consent screen returns', async () => {
   const url = 'sorrel://fitbit?code=4%2Fa&state=s';
   jest.mocked(openAuthSessionAsync).mockResolvedValue({ type: 'success', url });
   expect(await source.requestAccess()).toBe('granted');
   expect(completeAuthorization).toHaveBeenCalledWith({ code: '4/a', state: 's' });
 });
 
-it.each([
+test.each([
   [{ type: 'cancel' }, 'cancelled'],
   [{ type: 'success', url: 'sorrel://fitbit' }, 'denied'],
 ])('reports %j as %s', async (result, expectedAccess) => {

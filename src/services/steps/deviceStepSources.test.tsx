@@ -12,7 +12,7 @@ beforeEach(() => jest.clearAllMocks());
 describe('Health Connect', () => {
   const { getGrantedPermissions, aggregateGroupByPeriod } = jest.mocked(HealthConnect);
 
-  it("returns the platform's aggregate of a phone and a watch, for local days", async () => {
+  test("returns the platform's aggregate of a phone and a watch, for local days", async () => {
     getGrantedPermissions.mockResolvedValue([{ accessType: 'read', recordType: 'Steps' }]);
     const createGroup = (date: string, total: number) => ({
       startTime: `${date}T00:00`,
@@ -31,7 +31,7 @@ describe('Health Connect', () => {
     });
   });
 
-  it('reports a missing permission', async () => {
+  test('reports a missing permission', async () => {
     getGrantedPermissions.mockResolvedValue([]);
     expect(await healthConnectStepSource.readSteps(RANGE)).toEqual({ status: 'denied' });
   });
@@ -42,7 +42,7 @@ describe('HealthKit', () => {
     jest.mocked(HealthKit);
   const { shouldRequest, unnecessary } = HealthKit.AuthorizationRequestStatus;
 
-  it('returns whole daily totals within the range', async () => {
+  test('returns whole daily totals within the range', async () => {
     getRequestStatusForAuthorization.mockResolvedValue(unnecessary);
     const createDay = (date: string, quantity?: number) => ({
       startDate: new Date(`${date}T00:00`),
@@ -57,7 +57,7 @@ describe('HealthKit', () => {
     expect(await healthKitStepSource.readSteps(RANGE)).toEqual(EXPECTED_RESULT);
   });
 
-  it('does not query before authorization has been requested', async () => {
+  test('does not query before authorization has been requested', async () => {
     getRequestStatusForAuthorization.mockResolvedValue(shouldRequest);
     expect(await healthKitStepSource.readSteps(RANGE)).toEqual({ status: 'denied' });
     expect(queryStatisticsCollectionForQuantity).not.toHaveBeenCalled();

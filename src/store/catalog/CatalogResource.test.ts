@@ -58,7 +58,7 @@ beforeEach(() => {
   fileStorage = new InMemoryFileStorage();
 });
 
-it('reports the first download, then is ready', async () => {
+test('reports the first download, then is ready', async () => {
   const resource = createResource();
   const statuses = new Set([resource.getState().status]);
   resource.subscribe(() => statuses.add(resource.getState().status));
@@ -66,26 +66,26 @@ it('reports the first download, then is ready', async () => {
   expect([...statuses]).toEqual(['loading', 'downloading', 'ready']);
 });
 
-it('downloads each file once, across concurrent callers and restarts', async () => {
+test('downloads each file once, across concurrent callers and restarts', async () => {
   const resource = createResource();
   await Promise.all([resource.update(), resource.load(), resource.load()]);
   await createResource().update();
   expect(server.fetchedFiles).toEqual(['v1/first.json', 'v1/second.json']);
 });
 
-it('parses nothing until a screen loads it', async () => {
+test('parses nothing until a screen loads it', async () => {
   const resource = createResource();
   await resource.update();
   expect(resource.getState().value).toBeUndefined();
 });
 
-it('loads the stored version offline', async () => {
+test('loads the stored version offline', async () => {
   await loadResource();
   server.remainingRequestCount = 0;
   expect((await loadResource()).getState()).toMatchObject({ status: 'ready', value: ['v1', 'v1'] });
 });
 
-it('is offline after an interrupted first download, and resumes it', async () => {
+test('is offline after an interrupted first download, and resumes it', async () => {
   server.remainingRequestCount = 2;
   const resource = await loadResource();
   expect(resource.getState()).toMatchObject({ status: 'offline', value: undefined });
@@ -96,7 +96,7 @@ it('is offline after an interrupted first download, and resumes it', async () =>
   expect(server.fetchedFiles).toEqual(['v1/first.json', 'v1/second.json']);
 });
 
-it('keeps the whole old version when an update is interrupted', async () => {
+test('keeps the whole old version when an update is interrupted', async () => {
   const resource = await loadResource();
   server.version = 'v2';
   server.remainingRequestCount = 2;
@@ -105,7 +105,7 @@ it('keeps the whole old version when an update is interrupted', async () => {
   expect((await loadResource()).getState().value).toEqual(['v1', 'v1']);
 });
 
-it('switches to a new version and removes the old files', async () => {
+test('switches to a new version and removes the old files', async () => {
   const resource = await loadResource();
   server.version = 'v2';
   await resource.update();
@@ -113,19 +113,19 @@ it('switches to a new version and removes the old files', async () => {
   expect([...fileStorage.files.keys()].filter((path) => path.includes('foods/v1'))).toEqual([]);
 });
 
-it('downloads damaged files again', async () => {
+test('downloads damaged files again', async () => {
   await loadResource();
   const [firstPath = ''] = fileStorage.files.keys();
   fileStorage.files.set(firstPath, '"trunc');
   expect((await loadResource()).getState().value).toEqual(['v1', 'v1']);
 });
 
-it('fails when the storage is full', async () => {
+test('fails when the storage is full', async () => {
   fileStorage.writeText = () => Promise.reject(new Error('no space left on device'));
   expect((await loadResource()).getState().status).toBe('failed');
 });
 
-it('keeps its version when the server has a format that it cannot read', async () => {
+test('keeps its version when the server has a format that it cannot read', async () => {
   const resource = await loadResource();
   server.version = 'v2';
   server.formatVersion++;

@@ -8,7 +8,7 @@ import { ServicesContext } from '@/services/ServicesContext';
 import { createFakeServices } from '../../../dev/services/createFakeServices';
 import { useRefetchOnScreenFocus } from './useRefetchOnScreenFocus';
 
-it('refetches on focus only after minIntervalMs', () => {
+test('refetches on focus only after minIntervalMs', () => {
   const services = createFakeServices();
   const addListener = jest.fn((_event: string, _listener: () => void) => () => {});
   const navigation = { addListener } as unknown as ContextType<typeof NavigationContext>;

@@ -15,7 +15,7 @@ const HABIT: HabitFields = {
   swappedTemplateIds: [],
 };
 
-it.each([
+test.each([
   [HABIT_RECORD_IDS.suggestion, 0],
   [HABIT_RECORD_IDS.response, 1],
 ])('counts an unsynced habit %s as %i changes', async (id, expectedCount) => {

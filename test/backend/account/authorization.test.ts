@@ -87,7 +87,7 @@ function selectOwnerData(documents: DumpedDocument[]) {
   });
 }
 
-it('has exactly one row for each procedure', () => {
+test('has exactly one row for each procedure', () => {
   expect([...rowByPath.keys()].sort()).toEqual(Object.keys(procedures).sort());
 });
 
@@ -99,25 +99,25 @@ describe.each(Object.keys(procedures))('%s', (path) => {
     for (const name of CALLER_NAMES) results.set(name, await callAs(name, path, input));
   });
 
-  it('gives each caller the outcome of its row', () => {
+  test('gives each caller the outcome of its row', () => {
     const outcomes = [...results].map(([name, { outcome }]) => [name, outcome]);
 
     expect(Object.fromEntries(outcomes)).toEqual(rowByPath.get(path)?.[0]);
   });
 
-  it('writes nothing for a refused caller', () => {
+  test('writes nothing for a refused caller', () => {
     for (const { documents } of [...results.values()].filter(({ outcome }) => outcome !== 'ok')) {
       expect(omitRateLimits(documents)).toEqual(omitRateLimits(initialDocuments));
     }
   });
 
-  it("lets nobody else change the owner's data", () => {
+  test("lets nobody else change the owner's data", () => {
     for (const [, { documents }] of [...results].filter(([name]) => name !== 'owner')) {
       expect(selectOwnerData(documents)).toEqual(selectOwnerData(initialDocuments));
     }
   });
 
-  it("shows the owner's private data to nobody else", () => {
+  test("shows the owner's private data to nobody else", () => {
     const { message, ...secrets } = MEMBER_PRIVATE_TEXTS;
     for (const [name, { responseText }] of [...results].filter(([name]) => name !== 'owner')) {
       // The coach received the message and reported it to the moderators.

@@ -52,7 +52,7 @@ describe('a deletion request', () => {
   });
   afterEach(() => backend.close());
 
-  it('needs a recent sign-in', async () => {
+  test('needs a recent sign-in', async () => {
     backend.services.clock.advanceBy(6 * millisecondsInMinute);
 
     await expect(member.api.account.delete()).rejects.toMatchObject({
@@ -61,7 +61,7 @@ describe('a deletion request', () => {
     expect(await findTraces(member)).toEqual([]);
   });
 
-  it('stops sign-in at once', async () => {
+  test('stops sign-in at once', async () => {
     await member.api.account.delete();
 
     await expect(requestIdToken({ email: member.email, password: TEST_PASSWORD })).rejects.toThrow(
@@ -69,14 +69,14 @@ describe('a deletion request', () => {
     );
   });
 
-  it('removes public recipes at once', async () => {
+  test('removes public recipes at once', async () => {
     await publishTestRecipe(member);
     await member.api.account.delete();
 
     expect(await listFeedTitles(await backend.createTestUser())).toEqual([]);
   });
 
-  it('refuses a push whose token was verified before it', async () => {
+  test('refuses a push whose token was verified before it', async () => {
     await member.api.account.delete();
     await runDeletionPass(backend, member.uid);
     const record = { type: 'stepGoal', id: 'goal', updatedAt: 1, deviceId: 'phone', deletedAt: 1 };
@@ -86,7 +86,7 @@ describe('a deletion request', () => {
     });
   });
 
-  it('removes what a request in flight wrote after the first pass', async () => {
+  test('removes what a request in flight wrote after the first pass', async () => {
     await member.api.account.delete();
     await runDeletionPass(backend, member.uid);
     await runScheduledJobs(backend);
@@ -122,50 +122,50 @@ describe('deleting a member who used every feature, with the job interrupted onc
   });
   afterAll(() => backend.close());
 
-  it('starts with a document in every collection that the functions use', () => {
+  test('starts with a document in every collection that the functions use', () => {
     const collections = new Set(documentsBefore.map(({ name }) => name.split('/').at(-2)));
 
     expect(collections).toEqual(listCollectionsInSource());
   });
 
-  it.each(memberTexts)('starts with "%s" stored', (text) => {
+  test.each(memberTexts)('starts with "%s" stored', (text) => {
     expect(findDocuments(documentsBefore, [text])).not.toEqual([]);
   });
 
-  it('still has data of the member after the interrupted pass', () => {
+  test('still has data of the member after the interrupted pass', () => {
     expect(tracesAfterInterruption).toContainEqual(expect.stringContaining('/records/'));
   });
 
-  it('leaves nothing that refers to the member’s recipe, comment or case', async () => {
+  test('leaves nothing that refers to the member’s recipe, comment or case', async () => {
     const { recipeId, commentId, caseId } = fixture;
     const documents = await dumpFirestore(backend.firestore);
 
     expect(findDocuments(documents, [recipeId, commentId, caseId])).toEqual([]);
   });
 
-  it('leaves no id, address or content of the member in Firestore', async () => {
+  test('leaves no id, address or content of the member in Firestore', async () => {
     expect(await findTraces(fixture.member, memberTexts)).toEqual([]);
   });
 
-  it('deletes the Auth user', async () => {
+  test('deletes the Auth user', async () => {
     await expect(backend.auth.getUserByEmail(fixture.member.email)).rejects.toMatchObject({
       code: 'auth/user-not-found',
     });
   });
 
-  it('keeps the purchase transaction id, without any field', async () => {
+  test('keeps the purchase transaction id, without any field', async () => {
     const { docs } = await backend.firestore.collection('purchaseTransactions').get();
 
     expect(docs.map((snapshot) => snapshot.data())).toEqual([{}]);
   });
 
-  it('keeps the moderation decisions', async () => {
+  test('keeps the moderation decisions', async () => {
     const { items } = await fixture.moderator.api.moderation.listDecisions({});
 
     expect(items.map(({ action }) => action)).toContain('person_dismissed');
   });
 
-  it("corrects the counts of another member's recipe", async () => {
+  test("corrects the counts of another member's recipe", async () => {
     const { otherMember, otherRecipeId } = fixture;
 
     expect(await otherMember.api.community.getRecipe({ recipeId: otherRecipeId })).toMatchObject({
@@ -190,18 +190,18 @@ describe('deleting a coach, a moderator, an applicant and a suspended member', (
   });
   afterAll(() => backend.close());
 
-  it('leaves no id, address or content of the coach', async () => {
+  test('leaves no id, address or content of the coach', async () => {
     expect(await findTraces(fixture.coach, Object.values(COACH_TEXTS))).toEqual([]);
   });
 
-  it.each(['moderator', 'applicant', 'offender'] as const)(
+  test.each(['moderator', 'applicant', 'offender'] as const)(
     'leaves no id of the %s',
     async (name) => {
       expect(await findTraces(fixture[name])).toEqual([]);
     },
   );
 
-  it.each(['Your coach has left Sorrel', 'A class you saved is cancelled'])(
+  test.each(['Your coach has left Sorrel', 'A class you saved is cancelled'])(
     'tells the member "%s" once',
     async (title) => {
       const { items } = await fixture.member.api.notices.list({});
@@ -210,7 +210,7 @@ describe('deleting a coach, a moderator, an applicant and a suspended member', (
     },
   );
 
-  it("keeps the member's diary", async () => {
+  test("keeps the member's diary", async () => {
     const { records } = await fixture.member.api.sync.pull({ cursor: 0 });
 
     expect(records.map(({ type }) => type)).toContain('foodEntry');

@@ -24,7 +24,7 @@ async function isAccountActive() {
   return !(await backend.auth.getUser(member.uid)).disabled;
 }
 
-it('deletes the account when the mailed code is entered, however both are typed', async () => {
+test('deletes the account when the mailed code is entered, however both are typed', async () => {
   await submitForm({ email: ` ${member.email.toUpperCase()} ` });
   const html = await submitForm({
     email: member.email,
@@ -35,7 +35,7 @@ it('deletes the account when the mailed code is entered, however both are typed'
   expect(await isAccountActive()).toBe(false);
 });
 
-it('does not accept a sign-in code', async () => {
+test('does not accept a sign-in code', async () => {
   await member.api.signIn.requestCode({ email: member.email, purpose: 'sign_in' });
   const html = await submitForm({ email: member.email, code: readLastCode() });
 
@@ -43,7 +43,7 @@ it('does not accept a sign-in code', async () => {
   expect(await isAccountActive()).toBe(true);
 });
 
-it('keeps the account when the code is wrong', async () => {
+test('keeps the account when the code is wrong', async () => {
   await submitForm({ email: member.email });
   const code = readLastCode() === '000000' ? '000001' : '000000';
 
@@ -51,32 +51,32 @@ it('keeps the account when the code is wrong', async () => {
   expect(await isAccountActive()).toBe(true);
 });
 
-it('answers alike for an address with and without an account', async () => {
+test('answers alike for an address with and without an account', async () => {
   const email = createTestEmail();
   const memberHtml = await submitForm({ email: member.email });
 
   expect(await submitForm({ email })).toBe(memberHtml.replaceAll(member.email, email));
 });
 
-it('tells the owner of an address that it has no account', async () => {
+test('tells the owner of an address that it has no account', async () => {
   const email = createTestEmail();
   await submitForm({ email });
 
   expect(await submitForm({ email, code: readLastCode() })).toContain('There’s nothing to delete');
 });
 
-it('escapes the text that it shows again', async () => {
+test('escapes the text that it shows again', async () => {
   expect(await submitForm({ email: '"><b>bold' })).toContain('value="&quot;&gt;&lt;b&gt;bold"');
 });
 
-it.each([undefined, { email: ['a', 'b'] }, { email: 'a'.repeat(1000) }])(
+test.each([undefined, { email: ['a', 'b'] }, { email: 'a'.repeat(1000) }])(
   'asks for the address again after malformed body %#',
   async (body) => {
     expect(await submitForm(body)).toContain('Enter an address like');
   },
 );
 
-it('says so when mail cannot be sent', async () => {
+test('says so when mail cannot be sent', async () => {
   mailer.isAvailable = false;
 
   expect(await submitForm({ email: member.email })).toContain('We can’t send e-mail right now');

@@ -48,7 +48,7 @@ describe('with every feature used', () => {
     coachText = await exportText(fixture.coach);
   });
 
-  it.each([
+  test.each([
     ...Object.values(MEMBER_PUBLIC_TEXTS),
     MEMBER_PRIVATE_TEXTS.phone,
     MEMBER_PRIVATE_TEXTS.message,
@@ -59,39 +59,39 @@ describe('with every feature used', () => {
     expect(memberText).toContain(text);
   });
 
-  it('the member’s export fills every section that applies', () => {
+  test('the member’s export fills every section that applies', () => {
     const sections = Object.entries(JSON.parse(memberText) as ExportDocument);
     const emptySections = sections.filter(([, items]) => items.length === 0);
 
     expect(emptySections.map(([name]) => name)).toEqual(['suspensions', 'hostedClasses']);
   });
 
-  it.each([MEMBER_PRIVATE_TEXTS.pushToken, MEMBER_PRIVATE_TEXTS.refreshToken, COACH_TEXTS.note])(
+  test.each([MEMBER_PRIVATE_TEXTS.pushToken, MEMBER_PRIVATE_TEXTS.refreshToken, COACH_TEXTS.note])(
     'the member’s export omits "%s"',
     (text) => {
       expect(memberText).not.toContain(text);
     },
   );
 
-  it('the member’s export has no id of another account', () => {
+  test('the member’s export has no id of another account', () => {
     const { coach, otherMember, moderator, applicant, offender } = fixture;
     const uids = [coach, otherMember, moderator, applicant, offender].map(({ uid }) => uid);
 
     expect(uids.filter((uid) => memberText.includes(uid))).toEqual([]);
   });
 
-  it.each(Object.values(COACH_TEXTS))('the coach’s export has "%s"', (text) => {
+  test.each(Object.values(COACH_TEXTS))('the coach’s export has "%s"', (text) => {
     expect(coachText).toContain(text);
   });
 
-  it('the coach’s export has no id or private text of the member', () => {
+  test('the coach’s export has no id or private text of the member', () => {
     const texts = [fixture.member.uid, ...Object.values(MEMBER_PRIVATE_TEXTS)];
 
     expect(texts.filter((text) => coachText.includes(text))).toEqual([]);
   });
 });
 
-it('pages through the messages of several chats', async () => {
+test('pages through the messages of several chats', async () => {
   const member = await backend.createTestUser();
   const batch = backend.firestore.batch();
   for (const messageCount of [301, 0, 2]) {
@@ -117,13 +117,13 @@ describe('records', () => {
     await saveMemberRecords(backend, member.uid, [{ type: 'foodEntry', id: 'eggs', data }]);
   });
 
-  it('has 184 kcal for 120 g of eggs', async () => {
+  test('has 184 kcal for 120 g of eggs', async () => {
     expect((await exportDocument(member)).records).toMatchObject([
       { eatenNutrients: { kcal: expect.closeTo(184) as number } },
     ]);
   });
 
-  it('has an unsynced edit in place of the synced version', async () => {
+  test('has an unsynced edit in place of the synced version', async () => {
     const edit = { ...identity, updatedAt: Date.now() + 1, data: { ...data, slot: 'dinner' } };
 
     expect((await exportDocument(member, [edit])).records).toMatchObject([
@@ -131,7 +131,7 @@ describe('records', () => {
     ]);
   });
 
-  it('omits a record whose deletion has not synced', async () => {
+  test('omits a record whose deletion has not synced', async () => {
     const tombstone = { ...identity, updatedAt: Date.now() + 1, deletedAt: Date.now() + 1 };
 
     expect((await exportDocument(member, [tombstone])).records).toEqual([]);

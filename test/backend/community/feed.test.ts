@@ -33,7 +33,7 @@ const listCommentTexts = async (member: TestUser) =>
   (await member.api.community.listComments({ recipeId })).items.map(({ text }) => text);
 
 describe('the feed', () => {
-  it.each<[FeedFilter, string[]]>([
+  test.each<[FeedFilter, string[]]>([
     [{ sort: 'newest' }, ['Chicken', 'Chickpeas']],
     [{ sort: 'most_liked' }, ['Chickpeas', 'Chicken']],
     [{ sort: 'newest', cuisine: 'indian' }, ['Chicken']],
@@ -48,7 +48,7 @@ describe('the feed', () => {
     expect(items.map(({ recipe }) => recipe.title)).toEqual(expectedTitles);
   });
 
-  it('pages through recipes with equal like counts, each once', async () => {
+  test('pages through recipes with equal like counts, each once', async () => {
     for (let index = 0; index < FEED_PAGE_SIZE; index++) {
       await publishRecipe(backend, author.uid, { recipe: createPublishableRecipe() });
     }
@@ -60,7 +60,7 @@ describe('the feed', () => {
     expect(lastPage.nextCursor).toBeNull();
   });
 
-  it('has an index for each restriction in each order', () => {
+  test('has an index for each restriction in each order', () => {
     const indexNames = indexes.map(({ fields }) => fields.map((field) => field.fieldPath).join());
     const expectedNames = RESTRICTIONS.flatMap((restriction) => [
       `suitability.${restriction},publishedAt`,
@@ -71,18 +71,18 @@ describe('the feed', () => {
 });
 
 describe('likes', () => {
-  it('count fifty concurrent members as fifty', async () => {
+  test('count fifty concurrent members as fifty', async () => {
     const members = await Promise.all(Array.from({ length: 50 }, () => backend.createTestUser()));
     await Promise.all(members.map(({ api }) => api.community.setLike({ recipeId, isLiked: true })));
     expect(await readRecipe()).toMatchObject({ likeCount: 50, isLiked: false });
   }, 120_000);
 
-  it('count one member once', async () => {
+  test('count one member once', async () => {
     await Promise.all([1, 2].map(() => reader.api.community.setLike({ recipeId, isLiked: true })));
     expect(await readRecipe()).toMatchObject({ likeCount: 1, isLiked: true });
   });
 
-  it('are withdrawn once', async () => {
+  test('are withdrawn once', async () => {
     for (const isLiked of [true, false, false]) {
       await reader.api.community.setLike({ recipeId, isLiked });
     }
@@ -91,7 +91,7 @@ describe('likes', () => {
 });
 
 describe('a comment', () => {
-  it('is stored and announced once when its request is repeated', async () => {
+  test('is stored and announced once when its request is repeated', async () => {
     const draft = { recipeId, commentId: randomUUID(), text: '  Lovely  ' };
     await reader.api.community.addComment(draft);
     await reader.api.community.addComment(draft);
@@ -100,13 +100,13 @@ describe('a comment', () => {
     expect((await author.api.notices.list({})).items).toHaveLength(1);
   });
 
-  it('is refused with a blocked word', async () => {
+  test('is refused with a blocked word', async () => {
     const draft = { recipeId, commentId: randomUUID(), text: 'Tastes like shit' };
     expect(await reader.api.community.addComment(draft)).toEqual({ blockedWord: 'shit' });
     expect(await listCommentTexts(author)).toEqual([]);
   });
 
-  it('is deleted by its author, with its count and its notice', async () => {
+  test('is deleted by its author, with its count and its notice', async () => {
     const commentId = await addTestComment(reader, recipeId);
     await reader.api.community.deleteComment({ commentId });
     await reader.api.community.deleteComment({ commentId });
@@ -114,7 +114,7 @@ describe('a comment', () => {
     expect((await author.api.notices.list({})).items).toEqual([]);
   });
 
-  it('is neither deleted nor replaced by another member', async () => {
+  test('is neither deleted nor replaced by another member', async () => {
     const commentId = await addTestComment(reader, recipeId, 'Mine');
     const refusal = { reason: 'not_author' };
     await expect(author.api.community.deleteComment({ commentId })).rejects.toMatchObject(refusal);
@@ -126,7 +126,7 @@ describe('a comment', () => {
 });
 
 describe('a block', () => {
-  it('hides recipes in both directions until it is removed', async () => {
+  test('hides recipes in both directions until it is removed', async () => {
     await publishTestRecipe(reader, createPublishableRecipe({ title: 'Dal' }));
     await reader.api.blocks.add({ personId: author.uid });
     expect(await listFeedTitles(reader)).toEqual(['Dal']);
@@ -135,7 +135,7 @@ describe('a block', () => {
     expect(await listFeedTitles(reader)).toEqual(['Dal', 'Chickpeas']);
   });
 
-  it('hides existing comments and refuses new ones', async () => {
+  test('hides existing comments and refuses new ones', async () => {
     await addTestComment(reader, recipeId);
     await author.api.blocks.add({ personId: reader.uid });
     expect(await listCommentTexts(author)).toEqual([]);
@@ -144,13 +144,13 @@ describe('a block', () => {
     });
   });
 
-  it('is listed once, by display name', async () => {
+  test('is listed once, by display name', async () => {
     await reader.api.blocks.add({ personId: author.uid });
     await reader.api.blocks.add({ personId: author.uid });
     expect(await reader.api.blocks.list()).toEqual([{ id: author.uid, name: 'Noor' }]);
   });
 
-  it('needs another existing account', async () => {
+  test('needs another existing account', async () => {
     const blockPerson = (personId: string) => reader.api.blocks.add({ personId });
     await expect(blockPerson(reader.uid)).rejects.toMatchObject({ reason: 'own_account' });
     await expect(blockPerson('unknown')).rejects.toMatchObject({ reason: 'not_found' });

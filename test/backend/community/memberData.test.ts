@@ -59,7 +59,7 @@ beforeEach(async () => {
 });
 afterEach(() => backend.close());
 
-it('exports the posts, likes, reports and decisions of a member, and no id of another', async () => {
+test('exports the posts, likes, reports and decisions of a member, and no id of another', async () => {
   const data = await exportCommunityData(backend.firestore, member.uid);
   expect(data).toMatchObject({
     publishedRecipes: [{ recipe: { title: 'private title' } }],
@@ -72,7 +72,7 @@ it('exports the posts, likes, reports and decisions of a member, and no id of an
   expect(JSON.stringify(data)).not.toMatch(new RegExp(`${otherMember.uid}|${moderator.uid}`));
 });
 
-it('deletes every id and text of a member and keeps the decision', async () => {
+test('deletes every id and text of a member and keeps the decision', async () => {
   await deleteCommunityData(backend, member.uid);
   const snapshots = await Promise.all(
     COLLECTION_NAMES.map((name) => backend.firestore.collection(name).get()),
@@ -84,7 +84,7 @@ it('deletes every id and text of a member and keeps the decision', async () => {
   expect(decision).toMatchObject({ action: 'account_suspended', subjectName: undefined });
 });
 
-it('corrects counts and review status once, however often the deletion runs', async () => {
+test('corrects counts and review status once, however often the deletion runs', async () => {
   await deleteCommunityData(backend, member.uid);
   await deleteCommunityData(backend, member.uid);
   expect(await listFeedTitles(moderator)).toEqual(['Dal']);

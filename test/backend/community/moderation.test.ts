@@ -42,7 +42,7 @@ const listNoticeTitles = async (member: TestUser) =>
   (await member.api.notices.list({})).items.map(({ content }) => content.title);
 
 describe('the report threshold', () => {
-  it('is not reached by one account that reports three times', async () => {
+  test('is not reached by one account that reports three times', async () => {
     for (const reason of ['spam', 'copied', 'other'] as const) {
       await reader.api.reports.create({ target, reason });
     }
@@ -50,7 +50,7 @@ describe('the report threshold', () => {
     expect(await listCases()).toMatchObject([{ reports: [{ reason: 'spam' }], isHidden: false }]);
   });
 
-  it('is not reached by two accounts and the author', async () => {
+  test('is not reached by two accounts and the author', async () => {
     await reportAsNewMembers(backend, target, 2);
     await expect(author.api.reports.create({ target, reason: 'spam' })).rejects.toMatchObject({
       reason: 'own_account',
@@ -58,7 +58,7 @@ describe('the report threshold', () => {
     expect(await listFeedTitles(reader)).toEqual(['Chickpeas']);
   });
 
-  it('is reached by three concurrent accounts, and then only the author sees the recipe', async () => {
+  test('is reached by three concurrent accounts, and then only the author sees the recipe', async () => {
     await Promise.all([1, 2, 3].map(() => reportAsNewMembers(backend, target, 1)));
     expect(await listFeedTitles(reader)).toEqual([]);
     await expect(reader.api.community.getRecipe({ recipeId })).rejects.toMatchObject({
@@ -77,28 +77,28 @@ describe('a recipe under review', () => {
     reporters = await reportAsNewMembers(backend, target, 3);
   });
 
-  it('stays hidden when it is edited, unpublished and published again', async () => {
+  test('stays hidden when it is edited, unpublished and published again', async () => {
     await publishTestRecipe(author, { ...recipe, title: 'Edited' });
     await author.api.community.unpublish({ sourceRecipeId: recipe.id });
     await publishTestRecipe(author, { ...recipe, title: 'Again' });
     expect(await listFeedTitles(reader)).toEqual([]);
   });
 
-  it('tells an author who publishes it again that it is still under review', async () => {
+  test('tells an author who publishes it again that it is still under review', async () => {
     await author.api.community.unpublish({ sourceRecipeId: recipe.id });
     expect(await author.api.community.publish({ recipe })).toEqual({
       post: { id: recipeId, moderationStatus: 'under_review' },
     });
   });
 
-  it('cannot be published as a copy', async () => {
+  test('cannot be published as a copy', async () => {
     const copy = { ...recipe, id: randomUUID(), title: 'Another name' };
     await expect(publishTestRecipe(author, copy)).rejects.toMatchObject({
       reason: 'recipe_under_review',
     });
   });
 
-  it('is shown to the moderator as it was reported and as it is now', async () => {
+  test('is shown to the moderator as it was reported and as it is now', async () => {
     await publishTestRecipe(author, { ...recipe, title: 'Edited' });
     const [reportCase] = await listCases();
     expect(await moderator.api.moderation.getCase({ caseId: reportCase!.id })).toMatchObject({
@@ -107,7 +107,7 @@ describe('a recipe under review', () => {
     });
   });
 
-  it('is restored by a dismissal, which the same reports cannot undo', async () => {
+  test('is restored by a dismissal, which the same reports cannot undo', async () => {
     await decideFirstCase(moderator, { action: 'dismiss' });
     for (const { api } of reporters) await api.reports.create({ target, reason: 'spam' });
     expect(await listFeedTitles(reader)).toEqual(['Chickpeas']);
@@ -115,14 +115,14 @@ describe('a recipe under review', () => {
     expect(await listActions()).toEqual(['recipe_dismissed']);
   });
 
-  it('can be reported again when it changes after a dismissal', async () => {
+  test('can be reported again when it changes after a dismissal', async () => {
     await decideFirstCase(moderator, { action: 'dismiss' });
     await publishTestRecipe(author, { ...recipe, title: 'Edited' });
     for (const { api } of reporters) await api.reports.create({ target, reason: 'spam' });
     expect(await listFeedTitles(reader)).toEqual([]);
   });
 
-  it('is removed for good, and its author is told', async () => {
+  test('is removed for good, and its author is told', async () => {
     await decideFirstCase(moderator, { action: 'remove', reason: 'spam' });
     expect(await listNoticeTitles(author)).toContain('A moderator removed your recipe');
     expect(await author.api.community.listOwnRecipes()).toMatchObject([
@@ -133,7 +133,7 @@ describe('a recipe under review', () => {
     });
   });
 
-  it('is decided once by two concurrent moderators', async () => {
+  test('is decided once by two concurrent moderators', async () => {
     const [reportCase] = await listCases();
     const request = { caseId: reportCase!.id, versionCount: 1 };
     const results = await Promise.allSettled([
@@ -147,7 +147,7 @@ describe('a recipe under review', () => {
     expect(await listActions()).toHaveLength(1);
   });
 
-  it('is not decided without a version that was reported meanwhile', async () => {
+  test('is not decided without a version that was reported meanwhile', async () => {
     const [reportCase] = await listCases();
     await publishTestRecipe(author, { ...recipe, title: 'Edited' });
     await reader.api.reports.create({ target, reason: 'other' });
@@ -158,7 +158,7 @@ describe('a recipe under review', () => {
   });
 });
 
-it('keeps a reported photo until the decision, although the author removes it', async () => {
+test('keeps a reported photo until the decision, although the author removes it', async () => {
   await publishTestRecipe(author, recipe, await createTestPhoto());
   await reader.api.reports.create({ target, reason: 'inappropriate' });
   await publishTestRecipe(author, recipe, null);
@@ -168,7 +168,7 @@ it('keeps a reported photo until the decision, although the author removes it', 
   expect(await readPhoto(backend.firestore, photoId, 'full')).toBeUndefined();
 });
 
-it('removes a reported comment and corrects the count', async () => {
+test('removes a reported comment and corrects the count', async () => {
   const commentId = await addTestComment(reader, recipeId, 'Buy my pills');
   await author.api.reports.create({ target: { type: 'comment', id: commentId }, reason: 'spam' });
   expect(await listCases()).toMatchObject([{ versions: [{ paragraphs: ['Buy my pills'] }] }]);
@@ -177,7 +177,7 @@ it('removes a reported comment and corrects the count', async () => {
   expect(await listNoticeTitles(reader)).toEqual(['A moderator removed your comment']);
 });
 
-it('removes a chat message, which only a participant can report', async () => {
+test('removes a chat message, which only a participant can report', async () => {
   const coach = await createTestCoach(backend);
   const threadId = await buyPaidPlan(backend, reader, coach);
   const { id } = await coach.api.chat.send({
@@ -198,7 +198,7 @@ describe('a suspension', () => {
     await decideFirstCase(moderator, { action: 'suspend', reason: 'harassment' });
   };
 
-  it('stops posts and hides recipes until the account is reinstated', async () => {
+  test('stops posts and hides recipes until the account is reinstated', async () => {
     await suspendPerson(author.uid);
     await expect(publishTestRecipe(author)).rejects.toMatchObject({ reason: 'account_suspended' });
     expect(await listFeedTitles(reader)).toEqual([]);
@@ -208,12 +208,12 @@ describe('a suspension', () => {
     expect(await listActions()).toEqual(['account_reinstated', 'account_suspended']);
   });
 
-  it('takes a coach out of the directory', async () => {
+  test('takes a coach out of the directory', async () => {
     await suspendPerson((await createTestCoach(backend)).uid);
     expect((await reader.api.coaches.list({})).items).toEqual([]);
   });
 
-  it('does not apply to a moderator', async () => {
+  test('does not apply to a moderator', async () => {
     const otherModerator = await backend.createTestUser({ role: 'moderator' });
     await expect(suspendPerson(otherModerator.uid)).rejects.toMatchObject({
       reason: 'subject_is_moderator',
@@ -221,7 +221,7 @@ describe('a suspension', () => {
   });
 });
 
-it('lets no moderator decide a case about themselves', async () => {
+test('lets no moderator decide a case about themselves', async () => {
   await reportAsNewMembers(backend, { type: 'person', id: moderator.uid }, 1);
   await expect(decideFirstCase(moderator, { action: 'dismiss' })).rejects.toMatchObject({
     reason: 'own_case',

@@ -41,7 +41,7 @@ const forgeIngredient = ({ food, ...ingredient }: Ingredient): Ingredient => ({
 });
 
 describe('catalog values', () => {
-  it('replace the nutrients, diet tags and names that the client sent', async () => {
+  test('replace the nutrients, diet tags and names that the client sent', async () => {
     const ingredients = createCatalogIngredients({ chicken_breast: 300, onion: 110 });
     const published = await publishIngredients(ingredients.map(forgeIngredient));
     expect(published.recipe.ingredients).toEqual(ingredients);
@@ -49,14 +49,14 @@ describe('catalog values', () => {
     expect(published.hasAuthorNutrients).toBe(false);
   });
 
-  it('apply to a food that the author found by search', async () => {
+  test('apply to a food that the author found by search', async () => {
     const food = await backend.services.catalog.matchGenericFood('banana');
     const ingredient = createIngredient(food!, 200, []);
     const published = await publishIngredients([forgeIngredient(ingredient)]);
     expect(published.nutrients.kcal).toBeCloseTo(food!.nutrients.kcal);
   });
 
-  it('are absent for a custom food, which keeps its nutrients and meets no diet', async () => {
+  test('are absent for a custom food, which keeps its nutrients and meets no diet', async () => {
     const per100G = { kcal: 200, protein: 5, fat: 10, carbs: 20 };
     const food = { id: 'custom-sauce', per100G, dietTags: [] };
     const published = await publishIngredients([{ name: 'Sauce', grams: 200, food }]);
@@ -68,7 +68,7 @@ describe('catalog values', () => {
     expect(veganFeed.items).toEqual([]);
   });
 
-  it('are absent for impossible nutrients, which are not counted', async () => {
+  test('are absent for impossible nutrients, which are not counted', async () => {
     const food = { id: 'custom', per100G: { kcal: 100, protein: 500, fat: 0, carbs: 0 } };
     const published = await publishIngredients([{ name: 'Powder', grams: 100, food }]);
     expect(published.nutrients.protein).toBe(0);
@@ -76,7 +76,7 @@ describe('catalog values', () => {
 });
 
 describe('a photo', () => {
-  it('is stored without its metadata', async () => {
+  test('is stored without its metadata', async () => {
     const photo = await createTestPhoto();
     expect(Buffer.from(photo, 'base64').includes(EXIF_MARKER)).toBe(true);
     const { photoId } = await readRecipe(await publishTestRecipe(author, undefined, photo));
@@ -84,7 +84,7 @@ describe('a photo', () => {
     expect(storedPhoto!.includes(EXIF_MARKER)).toBe(false);
   });
 
-  it('stays through an edit and is deleted by unpublishing', async () => {
+  test('stays through an edit and is deleted by unpublishing', async () => {
     const recipe = createPublishableRecipe();
     const recipeId = await publishTestRecipe(author, recipe, await createTestPhoto());
     await publishTestRecipe(author, { ...recipe, title: 'Edited' });
@@ -94,7 +94,7 @@ describe('a photo', () => {
   });
 });
 
-it('updates a recipe in place and keeps its likes', async () => {
+test('updates a recipe in place and keeps its likes', async () => {
   const recipe = createPublishableRecipe();
   const recipeId = await publishTestRecipe(author, recipe);
   await reader.api.community.setLike({ recipeId, isLiked: true });
@@ -103,7 +103,7 @@ it('updates a recipe in place and keeps its likes', async () => {
   expect((await readRecipe(recipeId)).likeCount).toBe(1);
 });
 
-it('makes an unpublished recipe unavailable', async () => {
+test('makes an unpublished recipe unavailable', async () => {
   const recipe = createPublishableRecipe();
   const recipeId = await publishTestRecipe(author, recipe);
   await author.api.community.unpublish({ sourceRecipeId: recipe.id });
@@ -111,7 +111,7 @@ it('makes an unpublished recipe unavailable', async () => {
   await expect(readRecipe(recipeId)).rejects.toMatchObject({ reason: 'recipe_unavailable' });
 });
 
-it('lets no other member change or unpublish a recipe', async () => {
+test('lets no other member change or unpublish a recipe', async () => {
   const recipe = createPublishableRecipe({ title: 'Original' });
   const recipeId = await publishTestRecipe(author, recipe);
   await publishTestRecipe(reader, { ...recipe, title: 'Overwritten' });
@@ -119,13 +119,13 @@ it('lets no other member change or unpublish a recipe', async () => {
   expect((await readRecipe(recipeId)).recipe.title).toBe('Original');
 });
 
-it('shows the display name and no contact detail', async () => {
+test('shows the display name and no contact detail', async () => {
   const published = await readRecipe(await publishTestRecipe(author));
   expect(published.author).toEqual({ id: author.uid, name: 'Meera' });
   expect(JSON.stringify(published)).not.toMatch(/@|900123/);
 });
 
-it('renames the recipes and comments of a member who changes their display name', async () => {
+test('renames the recipes and comments of a member who changes their display name', async () => {
   const recipeId = await publishTestRecipe(author);
   await addTestComment(author, recipeId);
   const data = createSampleProfile('2027-01-01', { displayName: 'M.' });
@@ -140,7 +140,7 @@ it('renames the recipes and comments of a member who changes their display name'
   ]);
 });
 
-it.each(['meera@example.com', 'Call +44 7700 900123'])(
+test.each(['meera@example.com', 'Call +44 7700 900123'])(
   'withholds the display name "%s"',
   async (displayName) => {
     const member = await createOnboardedMember(backend, { profile: { displayName } });
@@ -148,18 +148,18 @@ it.each(['meera@example.com', 'Call +44 7700 900123'])(
   },
 );
 
-it('refuses a recipe with a blocked word and names the word', async () => {
+test('refuses a recipe with a blocked word and names the word', async () => {
   const recipe = createPublishableRecipe({ steps: ['Stir the shitty sauce.'] });
   expect(await author.api.community.publish({ recipe })).toEqual({ blockedWord: 'shitty' });
   expect(await listFeedTitles(reader)).toEqual([]);
 });
 
-it('requires a verified address', async () => {
+test('requires a verified address', async () => {
   const member = await backend.createTestUser({ isEmailVerified: false });
   await expect(publishTestRecipe(member)).rejects.toMatchObject({ reason: 'email_not_verified' });
 });
 
-it('limits the posts of one hour', async () => {
+test('limits the posts of one hour', async () => {
   const recipe = createPublishableRecipe();
   for (let index = 0; index < PUBLISH_RATE_LIMIT.maxCount; index++) {
     await publishTestRecipe(author, recipe);

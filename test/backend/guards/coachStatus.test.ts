@@ -25,7 +25,7 @@ async function createApplicantModerator() {
   return applicant;
 }
 
-it('does not list a coach again while their account is suspended', async () => {
+test('does not list a coach again while their account is suspended', async () => {
   const coach = await createTestCoach(backend);
   await suspendAccount(backend, moderator.uid, coach.uid, 'spam');
 
@@ -34,7 +34,7 @@ it('does not list a coach again while their account is suspended', async () => {
   ).rejects.toMatchObject({ reason: 'subject_is_suspended' });
 });
 
-it('does not let an applicant who became a moderator approve themselves', async () => {
+test('does not let an applicant who became a moderator approve themselves', async () => {
   const { uid, api } = await createApplicantModerator();
 
   await expect(api.coachReview.decide({ coachId: uid, decision: APPROVAL })).rejects.toMatchObject({
@@ -42,7 +42,7 @@ it('does not let an applicant who became a moderator approve themselves', async 
   });
 });
 
-it('keeps the role of a moderator whose earlier application is declined', async () => {
+test('keeps the role of a moderator whose earlier application is declined', async () => {
   const { uid, api } = await createApplicantModerator();
   const decision = { status: 'declined', reason: 'You moderate now' } as const;
 
@@ -51,7 +51,7 @@ it('keeps the role of a moderator whose earlier application is declined', async 
   expect(await api.accountStatus.get()).toMatchObject({ role: 'moderator' });
 });
 
-it("closes the clients' data to a coach whose suspension failed before the role changed", async () => {
+test("closes the clients' data to a coach whose suspension failed before the role changed", async () => {
   const [coach, member] = await Promise.all([createTestCoach(backend), backend.createTestUser()]);
   await buyPaidPlan(backend, member, coach);
   jest.spyOn(backend.auth, 'setCustomUserClaims').mockRejectedValueOnce(new Error('Auth is down'));
@@ -68,7 +68,7 @@ it("closes the clients' data to a coach whose suspension failed before the role 
   ).rejects.toMatchObject(refusal);
 });
 
-it("cancels a coach's classes when a suspension that failed after the role changed is repeated", async () => {
+test("cancels a coach's classes when a suspension that failed after the role changed is repeated", async () => {
   const coach = await createTestCoach(backend);
   const classId = await scheduleTestClass(
     coach,
@@ -87,7 +87,7 @@ it("cancels a coach's classes when a suspension that failed after the role chang
   expect(await moderator.api.classes.get({ classId })).toMatchObject({ status: 'cancelled' });
 });
 
-it('lists approved coaches for a moderator, the most recently approved first', async () => {
+test('lists approved coaches for a moderator, the most recently approved first', async () => {
   const earlierCoach = await createTestCoach(backend);
   clock.advanceBy(millisecondsInHour);
   const laterCoach = await createTestCoach(backend);

@@ -24,7 +24,7 @@ async function saveConcurrently(classIds: string[]) {
   return { outcomes: outcomes.sort(), classCount: (await coach.api.classHosting.list()).length };
 }
 
-it('creates one class from two copies of a request', async () => {
+test('creates one class from two copies of a request', async () => {
   const classId = randomUUID();
 
   expect(await saveConcurrently([classId, classId])).toEqual({
@@ -33,7 +33,7 @@ it('creates one class from two copies of a request', async () => {
   });
 });
 
-it('creates one of two overlapping classes', async () => {
+test('creates one of two overlapping classes', async () => {
   expect(await saveConcurrently([randomUUID(), randomUUID()])).toEqual({
     outcomes: ['class_overlaps', 'saved'],
     classCount: 1,

@@ -14,13 +14,13 @@ async function postToPull(body: string) {
   return { status: response.status, text: await response.text() };
 }
 
-it('refuses a body over the size limit with 413', async () => {
+test('refuses a body over the size limit with 413', async () => {
   const { status } = await postToPull(JSON.stringify({ cursor: 'x'.repeat(5_000_000) }));
 
   expect(status).toBe(413);
 });
 
-it.each([
+test.each([
   ['deep nesting', `${'['.repeat(1000)}${']'.repeat(1000)}`],
   ['a long array', JSON.stringify(Array(10_000).fill(0))],
 ])('refuses %s with 400 before validating it', async (_name, json) => {
@@ -30,7 +30,7 @@ it.each([
   });
 });
 
-it('does not repeat a large input in its refusal', async () => {
+test('does not repeat a large input in its refusal', async () => {
   const { status, text } = await postToPull(
     JSON.stringify({ cursor: 0, ['x'.repeat(100_000)]: 0 }),
   );

@@ -38,7 +38,7 @@ function listUnboundedPaths(schema: JsonSchema, path: string): string[] {
 const findUnboundedPaths = (schema: z.ZodType, path: string) =>
   listUnboundedPaths(z.toJSONSchema(schema, { io: 'input' }), path);
 
-it('bounds every string, array and record in the input of every procedure', () => {
+test('bounds every string, array and record in the input of every procedure', () => {
   const unboundedPaths = Object.entries(procedures).flatMap(([path, procedure]) =>
     (procedure._def.inputs as z.ZodType[]).flatMap((schema) => findUnboundedPaths(schema, path)),
   );
@@ -46,7 +46,7 @@ it('bounds every string, array and record in the input of every procedure', () =
   expect(unboundedPaths.sort()).toEqual(MEASURED_PATHS);
 });
 
-it.each([
+test.each([
   ['string', z.string()],
   ['pattern', z.string().regex(/^\w+$/)],
   ['array', z.array(z.boolean())],

@@ -5,7 +5,7 @@ const backend = createTestBackend();
 afterEach(() => jest.restoreAllMocks());
 afterAll(() => backend.close());
 
-it('refuses with server_timeout when Firestore does not respond', async () => {
+test('refuses with server_timeout when Firestore does not respond', async () => {
   const { idToken } = await backend.createTestUser();
   jest.spyOn(backend.firestore, 'getAll').mockReturnValue(new Promise(() => {}));
   const api = appRouter.createCaller({ ...backend, idToken, clientIp: undefined, timeoutMs: 50 });

@@ -72,7 +72,7 @@ function listVariants(value: unknown, replacement: string, depth = 0): unknown[]
   );
 }
 
-it('counts every mutation against a rate limit, unless it is listed with a reason', async () => {
+test('counts every mutation against a rate limit, unless it is listed with a reason', async () => {
   const exemptPaths = Object.values(UNLIMITED_MUTATIONS).flat();
   const unlimitedPaths: string[] = [];
   for (const [path, { input }] of requestByPath) {
@@ -89,15 +89,18 @@ it('counts every mutation against a rate limit, unless it is listed with a reaso
   expect(unlimitedPaths).toEqual([]);
 });
 
-it.each(INVALID_SEGMENTS)('never fails with a server error when a string is "%s"', async (text) => {
-  const failures: [string, unknown][] = [];
-  for (const [path, { input }] of requestByPath) {
-    const inputWithCursor = input instanceof Object ? { cursor: '1:id', ...input } : input;
-    for (const variant of listVariants(path.includes('.list') ? inputWithCursor : input, text)) {
-      const code = await callProcedure(path, variant);
-      if (code === 'INTERNAL_SERVER_ERROR') failures.push([path, variant]);
+test.each(INVALID_SEGMENTS)(
+  'never fails with a server error when a string is "%s"',
+  async (text) => {
+    const failures: [string, unknown][] = [];
+    for (const [path, { input }] of requestByPath) {
+      const inputWithCursor = input instanceof Object ? { cursor: '1:id', ...input } : input;
+      for (const variant of listVariants(path.includes('.list') ? inputWithCursor : input, text)) {
+        const code = await callProcedure(path, variant);
+        if (code === 'INTERNAL_SERVER_ERROR') failures.push([path, variant]);
+      }
     }
-  }
 
-  expect(failures).toEqual([]);
-});
+    expect(failures).toEqual([]);
+  },
+);

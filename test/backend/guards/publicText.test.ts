@@ -18,7 +18,7 @@ const FILTERED_TEXT = 'Fucking squats';
 const REFUSAL = { reason: 'blocked_word' };
 
 describe('the word filter', () => {
-  it("refuses a coach's new name", async () => {
+  test("refuses a coach's new name", async () => {
     const { api } = await createTestCoach(backend);
 
     await expect(
@@ -26,7 +26,7 @@ describe('the word filter', () => {
     ).rejects.toMatchObject(REFUSAL);
   });
 
-  it('keeps the name that a moderator approved', async () => {
+  test('keeps the name that a moderator approved', async () => {
     const { api } = await createTestCoach(backend, { name: 'Dick V.' });
 
     await api.coachAccount.updateProfile({
@@ -38,7 +38,7 @@ describe('the word filter', () => {
     expect(await api.coachAccount.get()).toMatchObject({ cuisines: ['korean'] });
   });
 
-  it.each(['title', 'description'])('refuses the %s of a class', async (field) => {
+  test.each(['title', 'description'])('refuses the %s of a class', async (field) => {
     const details = createClassInput(clock.now() + millisecondsInMinute, {
       [field]: FILTERED_TEXT,
     });
@@ -48,7 +48,7 @@ describe('the word filter', () => {
     );
   });
 
-  it('refuses a cue', async () => {
+  test('refuses a cue', async () => {
     const coach = await createTestCoach(backend);
     const classId = await scheduleTestClass(
       coach,
@@ -79,7 +79,7 @@ describe('the name on a comment', () => {
     };
   }
 
-  it('does not follow a rename during a suspension', async () => {
+  test('does not follow a rename during a suspension', async () => {
     const member = await backend.createTestUser();
     await pushDisplayName(member, 'Noor');
     const { readAuthorName } = await createComment(member);
@@ -90,7 +90,7 @@ describe('the name on a comment', () => {
     expect(await readAuthorName()).toBe('Noor');
   });
 
-  it('stops following renames at the rate limit, while the profile still syncs', async () => {
+  test('stops following renames at the rate limit, while the profile still syncs', async () => {
     const member = await backend.createTestUser();
     const { readAuthorName } = await createComment(member);
     for (let count = 1; count <= RENAME_RATE_LIMIT.maxCount; count += 1) {
@@ -103,7 +103,7 @@ describe('the name on a comment', () => {
     expect(await readAuthorName()).toBe(`Noor ${RENAME_RATE_LIMIT.maxCount}`);
   });
 
-  it("follows a coach's listed name", async () => {
+  test("follows a coach's listed name", async () => {
     const coach = await createTestCoach(backend);
     const { readAuthorName } = await createComment(coach);
 

@@ -1,12 +1,12 @@
 import { normalizeBarcode } from './barcode';
 
 describe('normalizeBarcode', () => {
-  it('gives one GTIN for the UPC-A and EAN-13 forms of a barcode', () => {
+  test('gives one GTIN for the UPC-A and EAN-13 forms of a barcode', () => {
     expect(normalizeBarcode('042563008123', 'upc_a')).toBe('00042563008123');
     expect(normalizeBarcode('0042563008123', 'ean13')).toBe('00042563008123');
   });
 
-  it.each([
+  test.each([
     ['04963406', '00049000006346'],
     ['04252614', '00042100005264'],
     ['01234531', '00012300000451'],
@@ -16,11 +16,11 @@ describe('normalizeBarcode', () => {
     expect(normalizeBarcode(barcodeText, 'upc_e')).toBe(expectedGtin);
   });
 
-  it('never expands an EAN-8, even one that is also a valid UPC-E', () => {
+  test('never expands an EAN-8, even one that is also a valid UPC-E', () => {
     expect(normalizeBarcode('01234565', 'ean8')).toBe('00000001234565');
   });
 
-  it.each([
+  test.each([
     [' 0 42563-00812 3 ', '00042563008123'],
     ['０４２５６３００８１２３', '00042563008123'],
     ['٠٤٢٥٦٣٠٠٨١٢٣', '00042563008123'],
@@ -30,7 +30,7 @@ describe('normalizeBarcode', () => {
     expect(normalizeBarcode(barcodeText)).toBe(expectedGtin);
   });
 
-  it.each(['042563008124', '12345', '', '000000000000', 'https://example.com/042563008123'])(
+  test.each(['042563008124', '12345', '', '000000000000', 'https://example.com/042563008123'])(
     'rejects "%s"',
     (barcodeText) => {
       expect(normalizeBarcode(barcodeText)).toBeNull();

@@ -24,18 +24,18 @@ function calculateError(days: EnergyBalanceDay[]) {
 }
 
 describe('estimateExpenditure', () => {
-  it('returns the formula without data', () => {
+  test('returns the formula without data', () => {
     expect(estimateExpenditure([], FORMULA_KCAL).kcal).toBe(FORMULA_KCAL);
   });
 
-  it('moves from the formula to the measured value as days accumulate', () => {
+  test('moves from the formula to the measured value as days accumulate', () => {
     const errors = [3, 14, 42].map((dayCount) => calculateError(createDays({ dayCount })));
     expect(errors[0]).toBeGreaterThan(280);
     expect(errors[1]).toBeLessThan(200);
     expect(errors[2]).toBeLessThan(30);
   });
 
-  it.each([
+  test.each([
     ['unlogged days', replaceEvery(3, { loggedKcal: 0, loggedSlotCount: 0 })],
     ['half-logged days', replaceEvery(3, { loggedKcal: 900, loggedSlotCount: 2 })],
     ['mostly half-logged days', replaceEvery(2, { loggedKcal: 700, loggedSlotCount: 1 })],
@@ -46,7 +46,7 @@ describe('estimateExpenditure', () => {
     expect(calculateError(days)).toBeLessThan(50);
   });
 
-  it('discounts the water that a new diet loses in its first week', () => {
+  test('discounts the water that a new diet loses in its first week', () => {
     const unloggedDays = listLocalDates('2026-12-11', 21).map((date) => ({
       date,
       loggedKcal: 0,
@@ -64,11 +64,11 @@ describe('estimateExpenditure', () => {
     expect(kcal - FORMULA_KCAL).toBeLessThan(150);
   });
 
-  it('treats one meal a day as complete when that is the usual pattern', () => {
+  test('treats one meal a day as complete when that is the usual pattern', () => {
     expect(calculateError(replaceEvery(1, { loggedSlotCount: 1 }))).toBeLessThan(30);
   });
 
-  it('keeps the formula when only a small breakfast is ever logged', () => {
+  test('keeps the formula when only a small breakfast is ever logged', () => {
     const days = replaceEvery(1, { loggedKcal: 350, loggedSlotCount: 1 });
     expect(estimateExpenditure(days, FORMULA_KCAL).kcal).toBe(FORMULA_KCAL);
   });
@@ -90,14 +90,14 @@ describe('createCheckIn', () => {
     return createCheckIn(days, { ...profile, ...changes }, kcalTarget, days.at(-1)?.date ?? '');
   }
 
-  it('proposes nothing with fewer than seven complete days', () => {
+  test('proposes nothing with fewer than seven complete days', () => {
     expect(runCheckIn(createDays({ dayCount: 7 }), 1600)).toMatchObject({
       outcome: 'insufficient_data',
       hasEnoughMeals: false,
     });
   });
 
-  it('proposes nothing when the last weigh-in is over two weeks old', () => {
+  test('proposes nothing when the last weigh-in is over two weeks old', () => {
     const days = createDays({}).map((day, index) =>
       index > 20 ? { ...day, weightKg: undefined } : day,
     );
@@ -107,7 +107,7 @@ describe('createCheckIn', () => {
     });
   });
 
-  it.each([
+  test.each([
     [1500, 1700],
     [2600, 2400],
   ])('moves a target of %i by at most 200 kcal', (currentKcal, expectedKcal) => {
@@ -117,25 +117,25 @@ describe('createCheckIn', () => {
     });
   });
 
-  it('never proposes less than 1,200 kcal', () => {
+  test('never proposes less than 1,200 kcal', () => {
     const days = createDays({ intakeKcal: 1400, expenditureKcal: 1500 });
     expect(runCheckIn(days, 1300)).toMatchObject({
       proposal: { targets: { kcalTarget: 1200 }, isFloorApplied: true },
     });
   });
 
-  it('leaves a target that already fits', () => {
+  test('leaves a target that already fits', () => {
     expect(runCheckIn(createDays({}), 1925).outcome).toBe('unchanged');
   });
 
-  it('offers a step towards maintenance at the goal weight', () => {
+  test('offers a step towards maintenance at the goal weight', () => {
     expect(runCheckIn(createDays({}), 1950, { targetWeightKg: 78 })).toMatchObject({
       outcome: 'goal_reached',
       proposal: { changeKcal: 200 },
     });
   });
 
-  it.each([
+  test.each([
     ['lose', 'adjust', 70.04, { goal: 'lose', weightKg: 70, targetWeightKg: 65 }],
     ['lose', 'goal_reached', 65.6, { goal: 'keep', weightKg: 65, targetWeightKg: 65 }],
     ['lose', 'goal_reached', 63, { goal: 'keep', weightKg: 63, targetWeightKg: 63 }],
@@ -159,12 +159,12 @@ describe('findNextCheckInDate', () => {
     expenditureKcal: 2100,
   } as const;
 
-  it('allows one answer a week', () => {
+  test('allows one answer a week', () => {
     expect(findNextCheckInDate(lastCheckIn, 'adjust', '2027-01-10')).toBe('2027-01-11');
     expect(findNextCheckInDate(lastCheckIn, 'adjust', '2027-01-11')).toBeUndefined();
   });
 
-  it('does not make the member wait to keep a reached goal', () => {
+  test('does not make the member wait to keep a reached goal', () => {
     expect(findNextCheckInDate(lastCheckIn, 'goal_reached', '2027-01-05')).toBeUndefined();
   });
 });

@@ -43,19 +43,19 @@ function updateItems(entries: GroceryEntry[], update: (item: GroceryItem) => Gro
 const checkItem = (item: GroceryItem) => setGroceryItemChecked(item, true);
 
 describe('generation', () => {
-  it('lists a one-onion recipe on seven days as one row of seven onions', () => {
+  test('lists a one-onion recipe on seven days as one row of seven onions', () => {
     expect(regenerateList(createPlan([onion], 7))).toMatchObject([
       { data: { name: 'Onions', amount: { quantity: 7, unit: 'piece' } } },
     ]);
   });
 
-  it('joins a typed name with the known ingredient', () => {
+  test('joins a typed name with the known ingredient', () => {
     expect(regenerateList(createPlan([{ name: 'onion', grams: 110 }, onion]))).toMatchObject([
       { data: { name: 'Onions', aisle: 'produce', amount: { quantity: 2, unit: 'piece' } } },
     ]);
   });
 
-  it('keeps names in other scripts apart', () => {
+  test('keeps names in other scripts apart', () => {
     const plan = createPlan([
       { name: '豆腐', grams: 100 },
       { name: 'पनीर', grams: 100 },
@@ -63,7 +63,7 @@ describe('generation', () => {
     expect(new Set(regenerateList(plan).map(({ id }) => id)).size).toBe(2);
   });
 
-  it('omits tap water', () => {
+  test('omits tap water', () => {
     const plan = createPlan([
       createTestIngredient('Ice', 50, { aisle: undefined }),
       { name: 'Tap Water', grams: 200 },
@@ -71,17 +71,17 @@ describe('generation', () => {
     expect(regenerateList(plan)).toEqual([]);
   });
 
-  it('gives an ingredient the same id on every phone', () => {
+  test('gives an ingredient the same id on every phone', () => {
     const [entry] = regenerateList(createPlan([onion]));
     expect(regenerateList(createPlan([rice, onion], 3))[1]?.id).toBe(entry?.id);
   });
 
-  it('groups items in aisle order', () => {
+  test('groups items in aisle order', () => {
     const groups = groupGroceryItems(regenerateList(createPlan([rice, onion])));
     expect(groups.map(({ aisle }) => aisle)).toEqual(['produce', 'grains_pulses']);
   });
 
-  it('covers the sum of every ingredient with less than one rounding step to spare', () => {
+  test('covers the sum of every ingredient with less than one rounding step to spare', () => {
     const names = ['Rice', 'Beans', 'Spinach'];
     const mealArbitrary = fc.record({
       amounts: fc.array(fc.tuple(fc.constantFrom(...names), fc.integer({ min: 1, max: 900 })), {
@@ -122,7 +122,7 @@ describe('generation', () => {
 describe('regeneration', () => {
   const initialEntries = regenerateList(createPlan([rice], 2));
 
-  it('writes nothing when the plan is unchanged', () => {
+  test('writes nothing when the plan is unchanged', () => {
     const entries = updateItems(initialEntries, checkItem);
     expect(generateGroceryList(createPlan([rice], 2), entries)).toEqual({
       entriesToSave: [],
@@ -130,7 +130,7 @@ describe('regeneration', () => {
     });
   });
 
-  it('keeps a tick and reports how much the amount grew', () => {
+  test('keeps a tick and reports how much the amount grew', () => {
     const entries = regenerateList(createPlan([rice], 5), updateItems(initialEntries, checkItem));
     expect(entries).toMatchObject([{ data: { isChecked: true, amount: { quantity: 500 } } }]);
     expect(entries.map(({ data }) => calculateAdditionalAmount(data))).toEqual([
@@ -138,7 +138,7 @@ describe('regeneration', () => {
     ]);
   });
 
-  it('reports growth beyond an amount that was typed in another unit', () => {
+  test('reports growth beyond an amount that was typed in another unit', () => {
     const checkedEntries = updateItems(initialEntries, (item) =>
       checkItem({ ...item, amount: { quantity: 0.5, unit: 'kg' } }),
     );
@@ -148,13 +148,13 @@ describe('regeneration', () => {
     ]);
   });
 
-  it('reports no growth after the item is unchecked', () => {
+  test('reports no growth after the item is unchecked', () => {
     const entries = regenerateList(createPlan([rice], 5), updateItems(initialEntries, checkItem));
     const items = entries.map(({ data }) => setGroceryItemChecked(data, false));
     expect(items.map(calculateAdditionalAmount)).toEqual([undefined]);
   });
 
-  it('keeps a manual item beside a generated item of the same name', () => {
+  test('keeps a manual item beside a generated item of the same name', () => {
     const data: GroceryItem = {
       date: TEST_WEEK_START,
       name: 'Rice',
@@ -165,7 +165,7 @@ describe('regeneration', () => {
     expect(entries).toMatchObject([{ id: 'manual', data }, { data: { aisle: 'grains_pulses' } }]);
   });
 
-  it('keeps an edited amount until the planned amount changes', () => {
+  test('keeps an edited amount until the planned amount changes', () => {
     const entries = updateItems(initialEntries, (item) => ({
       ...item,
       amount: { quantity: 1, unit: 'pack' },
@@ -177,7 +177,7 @@ describe('regeneration', () => {
     });
   });
 
-  it('removes an item that the plan no longer needs unless it is checked', () => {
+  test('removes an item that the plan no longer needs unless it is checked', () => {
     const checkedEntries = updateItems(initialEntries, checkItem);
     expect(regenerateList(createTestPlan([]), initialEntries)).toEqual([]);
     expect(regenerateList(createTestPlan([]), checkedEntries)).toEqual(checkedEntries);
@@ -191,17 +191,17 @@ describe('a deleted item', () => {
   const listVisibleNames = (listEntries: GroceryEntry[]) =>
     listEntries.filter(({ data }) => !data.isDismissed).map(({ data }) => data.name);
 
-  it.each([1, 2])('stays deleted when the plan needs it on %d of the 2 days', (dayCount) => {
+  test.each([1, 2])('stays deleted when the plan needs it on %d of the 2 days', (dayCount) => {
     const plan = createPlan([rice, onion], dayCount);
     expect(listVisibleNames(regenerateList(plan, entries))).toEqual(['Onions']);
   });
 
-  it('returns when the plan needs more of it', () => {
+  test('returns when the plan needs more of it', () => {
     const plan = createPlan([rice, onion], 3);
     expect(listVisibleNames(regenerateList(plan, entries))).toEqual(['Rice', 'Onions']);
   });
 
-  it('returns when every item was deleted', () => {
+  test('returns when every item was deleted', () => {
     const plan = createPlan([rice, onion], 2);
     const nextEntries = regenerateList(plan, updateItems(entries, dismissGroceryItem));
     expect(listVisibleNames(nextEntries)).toEqual(['Rice', 'Onions']);

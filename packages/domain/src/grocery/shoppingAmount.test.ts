@@ -9,7 +9,7 @@ import {
 
 const ONION_UNIT = { name: 'piece', grams: 110 } as const;
 
-it.each([
+test.each([
   [2, 5],
   [121, 130],
   [300.0000000001, 300],
@@ -19,7 +19,7 @@ it.each([
   expect(calculateShoppingAmount(grams)).toEqual({ quantity, unit: 'g' });
 });
 
-it.each([
+test.each([
   [5, 1],
   [115, 1],
   [150, 2],
@@ -27,7 +27,7 @@ it.each([
   expect(calculateShoppingAmount(grams, ONION_UNIT)).toEqual({ quantity, unit: 'piece' });
 });
 
-it.each<[number, GroceryUnit, UnitSystem, number, GroceryUnit]>([
+test.each<[number, GroceryUnit, UnitSystem, number, GroceryUnit]>([
   [1200, 'g', 'metric', 1.2, 'kg'],
   [950, 'ml', 'metric', 950, 'ml'],
   [7, 'tsp', 'metric', 3, 'tbsp'],
@@ -42,12 +42,12 @@ it.each<[number, GroceryUnit, UnitSystem, number, GroceryUnit]>([
   });
 });
 
-it('measures a recipe ingredient in quarters', () => {
+test('measures a recipe ingredient in quarters', () => {
   const ingredient = createTestIngredient('Onions', 160, { unit: ONION_UNIT });
   expect(calculateHouseholdAmount(ingredient, 'metric')).toEqual({ quantity: 1.5, unit: 'piece' });
 });
 
-it.each<[number, UnitSystem, number, GroceryUnit]>([
+test.each<[number, UnitSystem, number, GroceryUnit]>([
   [10, 'metric', 2, 'tsp'],
   [30, 'imperial', 2, 'tbsp'],
   [358, 'metric', 360, 'ml'],
@@ -57,7 +57,7 @@ it.each<[number, UnitSystem, number, GroceryUnit]>([
   expect(calculateHouseholdAmount(ingredient, unitSystem)).toEqual({ quantity, unit });
 });
 
-it('gives ounces for a weighed ingredient only in imperial', () => {
+test('gives ounces for a weighed ingredient only in imperial', () => {
   const ingredient = createTestIngredient('Rice', 170);
   expect(calculateHouseholdAmount(ingredient, 'imperial')).toEqual({ quantity: 6, unit: 'oz' });
   expect(calculateHouseholdAmount(ingredient, 'metric')).toBeUndefined();

@@ -37,7 +37,7 @@ function listEligibleIds(diet: HabitContext['diet']) {
 }
 
 describe('chooseHabit', () => {
-  it.each([
+  test.each([
     ['protein', { proteinG: 50 }, 50],
     ['fiber', { fiberG: 10 }, 10],
     ['water', { waterMl: 900 }, 900],
@@ -51,12 +51,12 @@ describe('chooseHabit', () => {
     });
   });
 
-  it('leaves unlogged days out of the averages', () => {
+  test('leaves unlogged days out of the averages', () => {
     const days = [onTrackDay, onTrackDay, {}, {}, {}, {}, {}];
     expect(chooseHabit(createContext({ days })).reason.status).toBe('on_track');
   });
 
-  it('repeats no habit within a week, even with every restriction and one dominant gap', () => {
+  test('repeats no habit within a week, even with every restriction and one dominant gap', () => {
     const ids = simulateDays({
       days: Array(7).fill({ ...onTrackDay, proteinG: 5 }),
       diet: { cuisines: [], restrictions: RESTRICTIONS },
@@ -64,12 +64,12 @@ describe('chooseHabit', () => {
     ids.forEach((id, index) => expect(ids.slice(index + 1, index + 8)).not.toContain(id));
   });
 
-  it.each(HABIT_KINDS)('favours %s habits when the member completes them', (kind) => {
+  test.each(HABIT_KINDS)('favours %s habits when the member completes them', (kind) => {
     const count = simulateDays({}, kind).filter((habit) => habit.kind === kind).length;
     expect(count).toBeGreaterThan(90 / 3);
   });
 
-  it('offers every kind within four weeks, and a kind with a gap more often', () => {
+  test('offers every kind within four weeks, and a kind with a gap more often', () => {
     const days = Array(7).fill({ ...onTrackDay, proteinG: 85, fiberG: 20 });
     const kinds = simulateDays({ days }).map(({ kind }) => kind);
     const countKind = (kind: HabitKind) => kinds.filter((other) => other === kind).length;
@@ -77,7 +77,7 @@ describe('chooseHabit', () => {
     expect(countKind('protein')).toBeGreaterThan(countKind('mindful') * 2);
   });
 
-  it('offers every other habit before a swapped one returns', () => {
+  test('offers every other habit before a swapped one returns', () => {
     const context = createContext();
     const eligibleIds = listEligibleIds(context.diet);
     const swappedIds: string[] = [];
@@ -88,16 +88,16 @@ describe('chooseHabit', () => {
 });
 
 describe('listEligibleHabits', () => {
-  it('has at least 40 habits for a member without a cuisine', () => {
+  test('has at least 40 habits for a member without a cuisine', () => {
     expect(listEligibleIds({ cuisines: [], restrictions: [] }).length).toBeGreaterThanOrEqual(40);
   });
 
-  it('offers a regional habit only with its cuisine', () => {
+  test('offers a regional habit only with its cuisine', () => {
     expect(listEligibleIds({ cuisines: ['indian'], restrictions: [] })).toContain('extraDal');
     expect(listEligibleIds({ cuisines: ['italian'], restrictions: [] })).not.toContain('extraDal');
   });
 
-  it.each(['yogurtSnack', 'boiledEgg', 'curdWithLunch', 'tunaSalad'])(
+  test.each(['yogurtSnack', 'boiledEgg', 'curdWithLunch', 'tunaSalad'])(
     'does not offer %s to a vegan',
     (id) => {
       expect(listEligibleIds({ cuisines: CUISINES, restrictions: ['vegan'] })).not.toContain(id);

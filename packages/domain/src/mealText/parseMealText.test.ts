@@ -57,7 +57,7 @@ function describeMeal(text: string, locale?: string): string {
 }
 
 describe('quantities', () => {
-  it.each([
+  test.each([
     ['two eggs', 'Egg 100'],
     ['half a dozen eggs', 'Egg 300'],
     ['1/2 cup rice', 'Rice, cooked 80'],
@@ -76,14 +76,14 @@ describe('quantities', () => {
     expect(describeMeal(text)).toBe(expectedMeal);
   });
 
-  it('reads an ambiguous separator by locale', () => {
+  test('reads an ambiguous separator by locale', () => {
     expect(describeMeal('1,200 g rice', 'en-US')).toBe('Rice, cooked 1200');
     expect(describeMeal('1,200 kg rice', 'de-DE')).toBe('Rice, cooked 1200');
   });
 });
 
 describe('units', () => {
-  it.each([
+  test.each([
     ['0.2 KG paneer', 'Paneer 200'],
     ['6 oz paneer', 'Paneer 170'],
     ['milk 250ml', 'Milk 258'],
@@ -108,7 +108,7 @@ describe('units', () => {
 });
 
 describe('items', () => {
-  it.each([
+  test.each([
     ['2 rotis, 150 g paneer', 'Roti 80 | Paneer 150'],
     ['I had an egg and cheese for lunch', 'Egg 50 | Cheese 28'],
     ['2 eggs 1 roti', 'Egg 100 | Roti 40'],
@@ -134,14 +134,14 @@ describe('items', () => {
     expect(describeMeal(text)).toBe(expectedMeal);
   });
 
-  it('reports whether an amount was typed', () => {
+  test('reports whether an amount was typed', () => {
     expect(parseMealText('banana, 2 eggs', searcher)).toMatchObject([
       { measure: undefined },
       { measure: { count: 2 } },
     ]);
   });
 
-  it('prefers the food that a word names to a recent dish that contains the word', () => {
+  test('prefers the food that a word names to a recent dish that contains the word', () => {
     const breast = createFood('Chicken breast, skinless', {});
     const index = buildSearchIndex([{ name: breast.name, synonyms: ['chicken'], boost: 0.5 }]);
     const memberSearcher = createMemberFoodSearcher(
@@ -151,7 +151,7 @@ describe('items', () => {
     expect(parseMealText('100 g chicken', memberSearcher)).toMatchObject([{ food: breast }]);
   });
 
-  it('counts servings of a food without a weight', () => {
+  test('counts servings of a food without a weight', () => {
     expect(parseMealText('2 big macs', searcher)).toMatchObject([
       { food: { name: 'Big Mac' }, amount: { unit: 'serving', quantity: 2 } },
     ]);
@@ -159,7 +159,7 @@ describe('items', () => {
 });
 
 describe('problems', () => {
-  it.each([
+  test.each([
     ['2 xqzvw, 1 egg', 'no_match | Egg 50'],
     ['9 kg rice', 'amount_out_of_range'],
     ['25 pizza', 'amount_out_of_range'],
@@ -174,7 +174,7 @@ describe('problems', () => {
 });
 
 describe('unknown names', () => {
-  it.each([
+  test.each([
     ['100g ben and jerrys', 'ben and jerrys', 100],
     ['2 big kings', 'big kings', 2],
     ['five guys', 'five guys', undefined],
@@ -191,7 +191,7 @@ describe('unknown names', () => {
     expect(items[0]?.measure?.count).toBe(expectedCount);
   });
 
-  it('does not read "big mac" as macaroni when no food has that name', () => {
+  test('does not read "big mac" as macaroni when no food has that name', () => {
     const macaroni = createFood('Macaroni', { cup: 140 });
     const index = buildSearchIndex([{ name: macaroni.name, boost: 0.5 }]);
     expect(

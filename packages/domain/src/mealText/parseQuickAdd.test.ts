@@ -1,7 +1,7 @@
 import { parseQuickAdd } from './parseQuickAdd';
 
 describe('parseQuickAdd', () => {
-  it.each([
+  test.each([
     ['450 kcal', 450],
     ['450CAL', 450],
     ['calories: 450', 450],
@@ -17,7 +17,7 @@ describe('parseQuickAdd', () => {
     });
   });
 
-  it.each([
+  test.each([
     '450 kcal 30p 12f 40c',
     '450 kcal, 30 g protein, 12 g of fat and 40 carbs',
     '450 kcal protein 30 fat 12 carbs 40',
@@ -29,7 +29,7 @@ describe('parseQuickAdd', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['Protein bar 200 kcal', 'Protein bar'],
     ['Protein bar 200 kcal 20g protein', 'Protein bar'],
     ['Lunch out - 450 kcal', 'Lunch out'],
@@ -38,14 +38,14 @@ describe('parseQuickAdd', () => {
     expect(parseQuickAdd(text)?.name).toBe(expectedName);
   });
 
-  it('adds up the energies of several foods', () => {
+  test('adds up the energies of several foods', () => {
     expect(parseQuickAdd('eggs 140 cal, toast 80 cal')).toEqual({
       name: 'eggs, toast',
       nutrients: { kcal: 220 },
     });
   });
 
-  it.each([
+  test.each([
     '450',
     '2 calzones',
     '0 kcal',

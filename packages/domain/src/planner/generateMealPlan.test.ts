@@ -60,21 +60,21 @@ describe('for any member', () => {
     )
     .map((member, seed) => ({ ...member, plan: generateWeek(member, seed) }));
 
-  it('fills 28 meals and breaks no restriction', () => {
+  test('fills 28 meals and breaks no restriction', () => {
     for (const { plan, restrictions } of samples) {
       expect(listMeals(plan)).toHaveLength(28);
       expect(listMeals(plan).flatMap((meal) => listMealWarnings(meal, restrictions))).toEqual([]);
     }
   });
 
-  it('keeps every day within 3% of the calorie target', () => {
+  test('keeps every day within 3% of the calorie target', () => {
     const errors = samples.map(({ plan, targets }) =>
       calculateMaxKcalError(plan, targets.kcalTarget),
     );
     expect(Math.max(...errors)).toBeLessThanOrEqual(0.03);
   });
 
-  it('limits sodium and fat on nine days in ten, with up to two restrictions', () => {
+  test('limits sodium and fat on nine days in ten, with up to two restrictions', () => {
     const days = samples
       .filter(({ restrictions }) => restrictions.length <= 2)
       .flatMap(({ plan }) => listPlanDays(plan).map((day) => day.nutrients));
@@ -84,14 +84,14 @@ describe('for any member', () => {
     expect(fatDays.length / days.length).toBeGreaterThan(0.9);
   });
 
-  it('plans at least seven different main dishes', () => {
+  test('plans at least seven different main dishes', () => {
     const counts = samples.map(
       ({ plan }) => new Set(listMainMeals(plan).map(({ recipe }) => recipe.id)).size,
     );
     expect(Math.min(...counts)).toBeGreaterThanOrEqual(7);
   });
 
-  it('serves dishes in quarters from 0.5 to 2.5', () => {
+  test('serves dishes in quarters from 0.5 to 2.5', () => {
     const servings = new Set(
       samples.flatMap(({ plan }) => listMeals(plan).map((meal) => meal.servings)),
     );
@@ -100,7 +100,7 @@ describe('for any member', () => {
     );
   });
 
-  it('serves only sides that belong with the dish, and staples in 10 g steps', () => {
+  test('serves only sides that belong with the dish, and staples in 10 g steps', () => {
     for (const { recipe, side } of samples.flatMap(({ plan }) => listMeals(plan))) {
       if (!side) continue;
       expect(recipe.sideIds).toContain(side.recipe.id);
@@ -108,7 +108,7 @@ describe('for any member', () => {
     }
   });
 
-  it('produces a valid record of less than 60,000 characters', () => {
+  test('produces a valid record of less than 60,000 characters', () => {
     for (const { plan } of samples) {
       expect(JSON.stringify(mealPlanSchema.parse(plan)).length).toBeLessThan(60_000);
     }
@@ -116,26 +116,26 @@ describe('for any member', () => {
 });
 
 describe('a generated week', () => {
-  it('is equal for an equal seed', () => {
+  test('is equal for an equal seed', () => {
     expect(generateWeek()).toEqual(week);
   });
 
-  it('takes most main meals from the chosen cuisines', () => {
+  test('takes most main meals from the chosen cuisines', () => {
     const meals = listMainMeals(week).filter(({ recipe }) =>
       context.cuisines.some((id) => id === recipe.cuisine),
     );
     expect(meals.length).toBeGreaterThanOrEqual(9);
   });
 
-  it('plans leftovers for five lunches', () => {
+  test('plans leftovers for five lunches', () => {
     expect(listLeftoverPositions(week).map(({ slot }) => slot)).toEqual(Array(5).fill('lunch'));
   });
 
-  it('reaches a usual protein target', () => {
+  test('reaches a usual protein target', () => {
     expect(findProteinShortfall(week, context.targets.proteinG)).toBeUndefined();
   });
 
-  it('reports a protein target that is out of reach', () => {
+  test('reports a protein target that is out of reach', () => {
     const plan = generateWeek({
       targets: { kcalTarget: 1200, proteinG: 150 },
       restrictions: ['vegan'],
@@ -143,7 +143,7 @@ describe('a generated week', () => {
     expect(findProteinShortfall(plan, 150)?.plannedProteinG).toBeLessThan(135);
   });
 
-  it('leaves slots empty when no recipe is suitable', () => {
+  test('leaves slots empty when no recipe is suitable', () => {
     const recipes = [
       createTestRecipe({
         ingredients: [createTestIngredient('Paste', 500, { dietTags: undefined })],
@@ -152,11 +152,11 @@ describe('a generated week', () => {
     expect(generateWeek({ recipes, restrictions: ['nut_free'] }).meals).toEqual([]);
   });
 
-  it('does not plan a recipe without steps', () => {
+  test('does not plan a recipe without steps', () => {
     expect(generateWeek({ recipes: [createTestRecipe({ steps: [] })] }).meals).toEqual([]);
   });
 
-  it("includes the member's own recipe in most weeks", () => {
+  test("includes the member's own recipe in most weeks", () => {
     const ingredients = [
       createTestIngredient('Lentils', 500, {
         per100G: { kcal: 110, protein: 7, fat: 3, carbs: 14 },
@@ -174,27 +174,27 @@ describe('a generated week', () => {
 });
 
 describe('regeneration', () => {
-  it('replaces most main dishes', () => {
+  test('replaces most main dishes', () => {
     const previousIds = week.recipes.map(({ id }) => id);
     const meals = listMainMeals(generateMealPlan(week, context, { seed: 2 }));
     expect(meals.filter(({ recipe }) => previousIds.includes(recipe.id)).length).toBeLessThan(4);
   });
 
-  it('keeps a locked meal and balances its day around it', () => {
+  test('keeps a locked meal and balances its day around it', () => {
     const lockedMeal = createTestMeal({ date: WEDNESDAY, servings: 1.75, isLocked: true });
     const plan = generateMealPlan(setMeal(week, lockedMeal), context, { seed: 2 });
     expect(findMeal(plan, lockedMeal)).toEqual(lockedMeal);
     expect(calculateMaxKcalError(plan)).toBeLessThan(0.03);
   });
 
-  it('still fills a day whose locked meal exceeds the target', () => {
+  test('still fills a day whose locked meal exceeds the target', () => {
     const lockedMeal = createTestMeal({ servings: 5, isLocked: true });
     expect(generateMealPlan(createTestPlan([lockedMeal]), context, { seed: 2 }).meals).toHaveLength(
       28,
     );
   });
 
-  it('changes only the requested day', () => {
+  test('changes only the requested day', () => {
     const plan = generateMealPlan(week, context, { seed: 2, dates: [WEDNESDAY] });
     const previousDays = listPlanDays(week).map((day) => JSON.stringify(day));
     const changedDays = listPlanDays(plan).filter(
@@ -213,22 +213,22 @@ describe('after the restrictions change', () => {
   const unsuitableMeal = listMeals(week).find(isUnsuitable)!;
   const plan = replaceInPlan(week);
 
-  it('replaces every unsuitable meal', () => {
+  test('replaces every unsuitable meal', () => {
     expect(findMeal(plan, unsuitableMeal)).not.toEqual(unsuitableMeal);
     expect(listMeals(plan).filter((meal) => !isUnsuitable(meal))).toHaveLength(28);
   });
 
-  it('keeps the suitable meals and their servings', () => {
+  test('keeps the suitable meals and their servings', () => {
     const suitableMeals = listMeals(week).filter((meal) => !isUnsuitable(meal));
     expect(listMeals(plan)).toEqual(expect.arrayContaining(suitableMeals));
   });
 
-  it('keeps the leftovers and the calorie target', () => {
+  test('keeps the leftovers and the calorie target', () => {
     expect(listLeftoverPositions(plan)).toEqual(listLeftoverPositions(week));
     expect(calculateMaxKcalError(plan)).toBeLessThan(0.03);
   });
 
-  it('keeps a locked meal', () => {
+  test('keeps a locked meal', () => {
     const lockedMeal = { ...unsuitableMeal, isLocked: true };
     expect(findMeal(replaceInPlan(setMeal(week, lockedMeal)), lockedMeal)).toEqual(lockedMeal);
   });
@@ -237,27 +237,27 @@ describe('after the restrictions change', () => {
 describe('replacing one meal', () => {
   const position = { date: WEDNESDAY, slot: 'dinner' } as const;
 
-  it('suggests distinct dishes that are not in the week yet', () => {
+  test('suggests distinct dishes that are not in the week yet', () => {
     const ids = suggestMeals(week, position, context, 8).map(({ recipe }) => recipe.id);
     expect(new Set(ids).size).toBe(8);
     expect(week.recipes.filter(({ id }) => ids.includes(id))).toEqual([]);
   });
 
-  it('sizes each suggestion for the day', () => {
+  test('sizes each suggestion for the day', () => {
     const errors = suggestMeals(week, position, context, 8).map((meal) =>
       calculateMaxKcalError(setMeal(week, meal)),
     );
     expect(Math.max(...errors)).toBeLessThan(0.05);
   });
 
-  it('suggests only suitable meals', () => {
+  test('suggests only suitable meals', () => {
     const restrictions = ['kosher', 'gluten_free'] as const;
     const meals = suggestMeals(week, position, { ...context, restrictions }, 200);
     expect(meals.length).toBeGreaterThan(8);
     expect(meals.flatMap((meal) => listMealWarnings(meal, restrictions))).toEqual([]);
   });
 
-  it('serves a chosen recipe with its first suitable side', () => {
+  test('serves a chosen recipe with its first suitable side', () => {
     const recipe = createTestRecipe({ sideIds: ['starter:roti', 'starter:basmati-rice'] });
     const meal = createMealFromRecipe(week, position, recipe, {
       ...context,

@@ -26,28 +26,28 @@ const rice = createTestRecipe({
 });
 
 describe('editing', () => {
-  it('swaps two meals with their servings', () => {
+  test('swaps two meals with their servings', () => {
     const plan = swapMeals(createTestPlan([stew, soup]), stew, soup);
     expect(findMeal(plan, stew)).toMatchObject({ recipe: soup.recipe, servings: 1.5 });
     expect(findMeal(plan, soup)).toMatchObject({ recipe: stew.recipe, servings: 1 });
   });
 
-  it('moves a meal to an empty position', () => {
+  test('moves a meal to an empty position', () => {
     const plan = swapMeals(createTestPlan([stew]), stew, soup);
     expect(listMeals(plan)).toEqual([{ ...stew, date: soup.date, slot: soup.slot }]);
   });
 
-  it('drops the snapshot of a removed meal', () => {
+  test('drops the snapshot of a removed meal', () => {
     expect(removeMeal(createTestPlan([stew, soup]), stew).recipes).toEqual([soup.recipe]);
   });
 
-  it('stores a repeated recipe once', () => {
+  test('stores a repeated recipe once', () => {
     expect(setMeal(createTestPlan([stew]), createTestMeal({ slot: 'lunch' })).recipes).toHaveLength(
       1,
     );
   });
 
-  it('keeps the earlier snapshot when an edited recipe is planned again', () => {
+  test('keeps the earlier snapshot when an edited recipe is planned again', () => {
     const recipe = createTestRecipe({ title: 'Richer stew' });
     const plan = setMeal(createTestPlan([stew]), { ...soup, recipe });
     expect(listMeals(plan).map((meal) => meal.recipe.title)).toEqual(['Stew', 'Richer stew']);
@@ -57,11 +57,11 @@ describe('editing', () => {
 describe('schema', () => {
   const plan = createTestPlan([stew, soup]);
 
-  it('accepts a plan', () => {
+  test('accepts a plan', () => {
     expect(mealPlanSchema.parse(plan)).toEqual(plan);
   });
 
-  it.each([
+  test.each([
     ['a missing snapshot', { ...plan, recipes: [] }],
     ['two meals at one position', createTestPlan([stew, stew])],
     ['a meal in another week', createTestPlan([{ ...stew, date: '2027-01-11' }])],
@@ -75,13 +75,13 @@ describe('schema', () => {
 describe('summary', () => {
   const fullDay = createTestPlan(MEAL_SLOTS.map((slot) => createTestMeal({ slot })));
 
-  it('totals each day for one person, sides included', () => {
+  test('totals each day for one person, sides included', () => {
     const plan = createTestPlan([{ ...stew, side: { recipe: rice, servings: 0.5 } }, soup], 3);
     const dailyKcal = listPlanDays(plan).map(({ nutrients }) => nutrients.kcal);
     expect(dailyKcal).toEqual([600, 0, 750, 0, 0, 0, 0]);
   });
 
-  it('logs a dish in servings and a staple in grams', () => {
+  test('logs a dish in servings and a staple in grams', () => {
     const foods = listMealFoods({ ...stew, side: { recipe: rice, servings: 120 / 170 } });
     expect(foods.map(({ amount }) => amount)).toEqual([
       { unit: 'serving', quantity: 1 },
@@ -89,7 +89,7 @@ describe('summary', () => {
     ]);
   });
 
-  it('reports protein below 90% of the target', () => {
+  test('reports protein below 90% of the target', () => {
     expect(findProteinShortfall(fullDay, 230)).toEqual({
       plannedProteinG: 200,
       targetProteinG: 230,
@@ -97,11 +97,11 @@ describe('summary', () => {
     expect(findProteinShortfall(fullDay, 220)).toBeUndefined();
   });
 
-  it('does not report protein for partly planned days', () => {
+  test('does not report protein for partly planned days', () => {
     expect(findProteinShortfall(createTestPlan([stew]), 230)).toBeUndefined();
   });
 
-  it('warns a kosher member about a meat dish with a dairy side', () => {
+  test('warns a kosher member about a meat dish with a dairy side', () => {
     const meal = createTestMeal({
       recipe: createTestRecipe({
         ingredients: [createTestIngredient('Lamb', 150, { dietTags: ['lamb_or_goat'] })],

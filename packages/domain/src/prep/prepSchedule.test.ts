@@ -17,7 +17,7 @@ function createDinnerPlan(fields: Partial<Recipe>, dayIndexes: number[], househo
   );
 }
 
-it('cooks one batch for the household on the day of the first meal', () => {
+test('cooks one batch for the household on the day of the first meal', () => {
   expect(createPrepSchedule(createDinnerPlan({ storage: 'fridge' }, [0, 3], 2))).toMatchObject([
     {
       date: '2027-01-04',
@@ -26,32 +26,32 @@ it('cooks one batch for the household on the day of the first meal', () => {
   ]);
 });
 
-it('cooks again instead of refrigerating for more than three days', () => {
+test('cooks again instead of refrigerating for more than three days', () => {
   const schedule = createPrepSchedule(createDinnerPlan({ storage: 'fridge' }, [0, 1, 4, 5]));
   expect(schedule.map(({ date }) => date)).toEqual(['2027-01-04', '2027-01-08']);
 });
 
-it('freezes only the portions that are eaten after the third day', () => {
+test('freezes only the portions that are eaten after the third day', () => {
   const [day] = createPrepSchedule(createDinnerPlan({ storage: 'freezer' }, [0, 3, 4]));
   expect(day?.batches[0]?.portions.map(({ isFrozen }) => isFrozen)).toEqual([false, false, true]);
 });
 
-it('does not batch a dish that does not keep', () => {
+test('does not batch a dish that does not keep', () => {
   expect(createPrepSchedule(createDinnerPlan({}, [0, 1]))).toEqual([]);
 });
 
-it('starts an overnight recipe on the day before', () => {
+test('starts an overnight recipe on the day before', () => {
   const schedule = createPrepSchedule(createDinnerPlan({ minutes: 480 }, [0]));
   expect(schedule.map(({ date }) => date)).toEqual(['2027-01-03']);
 });
 
-it('marks every meal of a batch but the first as leftovers', () => {
+test('marks every meal of a batch but the first as leftovers', () => {
   expect(listLeftoverPositions(createDinnerPlan({ storage: 'fridge' }, [0, 2, 6]))).toEqual([
     { date: '2027-01-06', slot: 'dinner' },
   ]);
 });
 
-it.each([
+test.each([
   ['2027-01-05', 4],
   ['2027-01-10', 2],
 ])('sizes the batch of the dinner on %s as %d household servings', (date, expectedServings) => {

@@ -22,7 +22,7 @@ const DRAFT: ProfileDraft = {
 describe('about section', () => {
   const schema = createAboutSectionSchema('2027-01-14');
 
-  it.each([
+  test.each([
     ['2009-01-14', true],
     ['2009-01-15', false],
     ['2030-01-01', false],
@@ -30,7 +30,7 @@ describe('about section', () => {
     expect(schema.safeParse({ ...DRAFT, birthDate }).success).toBe(isAccepted);
   });
 
-  it.each([
+  test.each([
     [' +1 (555) 010-0123 ', '+1 (555) 010-0123'],
     ['\u202a+44\u00a020 7946\u20110000\u202c', '+44 20 7946-0000'],
     ['٠١٢٣٤٥٦٧٨٩', '0123456789'],
@@ -39,7 +39,7 @@ describe('about section', () => {
     expect(schema.parse({ ...DRAFT, phone }).phone).toBe(expectedPhone);
   });
 
-  it.each([
+  test.each([
     { phone: 'call me' },
     { phone: '123' },
     { displayName: ' ' },
@@ -49,7 +49,7 @@ describe('about section', () => {
   });
 });
 
-it.each([{ heightCm: 99 }, { heightCm: 251 }, { weightKg: 29.9 }, { weightKg: 301 }])(
+test.each([{ heightCm: 99 }, { heightCm: 251 }, { weightKg: 29.9 }, { weightKg: 301 }])(
   'body section rejects %j',
   (overrides) => {
     expect(bodySectionSchema.safeParse({ ...DRAFT, ...overrides }).success).toBe(false);
@@ -57,7 +57,7 @@ it.each([{ heightCm: 99 }, { heightCm: 251 }, { weightKg: 29.9 }, { weightKg: 30
 );
 
 describe('goal section', () => {
-  it.each([
+  test.each([
     [{ targetWeightKg: 50.3 }, 'target_underweight'],
     [{ targetWeightKg: 70 }, 'target_not_lower'],
     [{ goal: 'gain', targetWeightKg: 70 }, 'target_not_higher'],
@@ -68,11 +68,11 @@ describe('goal section', () => {
     expect(error?.issues).toMatchObject([{ path: ['targetWeightKg'], message: expectedMessage }]);
   });
 
-  it('accepts a target just above BMI 18.5', () => {
+  test('accepts a target just above BMI 18.5', () => {
     expect(goalSectionSchema.safeParse({ ...DRAFT, targetWeightKg: 50.4 }).success).toBe(true);
   });
 
-  it('replaces the target with the current weight for keep', () => {
+  test('replaces the target with the current weight for keep', () => {
     const { targetWeightKg: _, ...draft } = DRAFT;
     expect(goalSectionSchema.parse({ ...draft, goal: 'keep' }).targetWeightKg).toBe(70);
   });

@@ -24,7 +24,7 @@ function explainTargets(overrides: Partial<TargetInputs>) {
 }
 
 describe('calculateDailyTargets', () => {
-  it('returns 1,651 kcal and its macros for the reference profile', () => {
+  test('returns 1,651 kcal and its macros for the reference profile', () => {
     expect(calculateDailyTargets(PROFILE, CURRENT_DATE)).toEqual({
       kcalTarget: 1651,
       proteinG: 112,
@@ -33,7 +33,7 @@ describe('calculateDailyTargets', () => {
     });
   });
 
-  it.each<[Partial<TargetInputs>, number]>([
+  test.each<[Partial<TargetInputs>, number]>([
     [{ weightKg: 65 }, 1574],
     [{ sex: 'male' }, 1909],
     [{ goal: 'keep' }, 2201],
@@ -46,7 +46,7 @@ describe('calculateDailyTargets', () => {
     expect(explainTargets(overrides).targets.kcalTarget).toBe(expectedKcal);
   });
 
-  it('lowers protein only as far as needed to leave 50 g of carbohydrate', () => {
+  test('lowers protein only as far as needed to leave 50 g of carbohydrate', () => {
     const { targets } = explainTargets({
       weightKg: 160,
       heightCm: 150,
@@ -57,7 +57,7 @@ describe('calculateDailyTargets', () => {
     expect(targets).toEqual({ kcalTarget: 1332, proteinG: 199, fatG: 37, carbG: 51 });
   });
 
-  it('keeps the floor, 50 g of carbohydrate and the energy balance for every valid profile', () => {
+  test('keeps the floor, 50 g of carbohydrate and the energy balance for every valid profile', () => {
     const profileArbitrary = fc.record({
       sex: fc.constantFrom('female', 'male'),
       birthDate: fc.integer({ min: 1907, max: 2008 }).map((year) => `${year}-01-01`),
@@ -80,7 +80,7 @@ describe('calculateDailyTargets', () => {
 });
 
 describe('explainDailyTargets', () => {
-  it('reports the requested rate above the floor', () => {
+  test('reports the requested rate above the floor', () => {
     expect(explainTargets({})).toMatchObject({
       bmrKcal: 1420.25,
       adjustmentKcal: -550,
@@ -89,7 +89,7 @@ describe('explainDailyTargets', () => {
     });
   });
 
-  it('reports the slower rate that the floor allows', () => {
+  test('reports the slower rate that the floor allows', () => {
     expect(explainTargets({ activity: 'sedentary', weeklyRateKg: 1 })).toMatchObject({
       targets: { kcalTarget: 1200 },
       isFloorApplied: true,
@@ -97,7 +97,7 @@ describe('explainDailyTargets', () => {
     });
   });
 
-  it('reports a rate of zero when expenditure is below the floor', () => {
+  test('reports a rate of zero when expenditure is below the floor', () => {
     const explanation = explainTargets({
       weightKg: 45,
       heightCm: 145,
@@ -108,16 +108,16 @@ describe('explainDailyTargets', () => {
   });
 });
 
-it('sets the water goal to 35 ml per kg', () => {
+test('sets the water goal to 35 ml per kg', () => {
   expect(calculateWaterGoalMl(70)).toBe(2450);
 });
 
 describe('projectGoalDate', () => {
-  it('adds the weeks that the remaining weight needs', () => {
+  test('adds the weeks that the remaining weight needs', () => {
     expect(projectGoalDate(-5, 0.5, CURRENT_DATE)).toBe('2027-03-25');
   });
 
-  it('returns null for a rate of zero', () => {
+  test('returns null for a rate of zero', () => {
     expect(projectGoalDate(-5, 0, CURRENT_DATE)).toBeNull();
   });
 });

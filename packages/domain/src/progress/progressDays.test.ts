@@ -27,7 +27,7 @@ function createStepDays(stepsByDate: Record<string, number>) {
   return listProgressDays(DATES, { totals: [], weights: [], stepDays });
 }
 
-it.each(['America/New_York', 'Pacific/Auckland'])(
+test.each(['America/New_York', 'Pacific/Auckland'])(
   'shows a weight of 20 April on 20 April in %s',
   (timeZone) => {
     const days = evaluateInTimeZone(
@@ -44,7 +44,7 @@ it.each(['America/New_York', 'Pacific/Auckland'])(
   },
 );
 
-it.each([
+test.each([
   ['America/New_York', '2027-03', 17],
   ['America/New_York', '2027-11', 10],
   ['Pacific/Auckland', '2027-04', 7],
@@ -57,17 +57,17 @@ it.each([
   expect(evaluateInTimeZone(timeZone, expression)).toEqual(expectedDates);
 });
 
-it('shows the highest step count of a date, not the sum', () => {
+test('shows the highest step count of a date, not the sum', () => {
   const stepDays = [6000, 7200, 5000].map((steps) => ({ date: '2027-01-01', steps }));
   expect(listProgressDays(DATES, { totals: [], weights: [], stepDays })[0]?.steps).toBe(7200);
 });
 
-it('leaves unlogged days and the unfinished day out of an average', () => {
+test('leaves unlogged days and the unfinished day out of an average', () => {
   const days = createStepDays({ '2027-01-01': 8000, '2027-01-03': 100 });
   expect(averageLoggedDays(days, ({ steps }) => steps, '2027-01-03')).toBe(8000);
 });
 
-it('averages the current day when it is the only one', () => {
+test('averages the current day when it is the only one', () => {
   const days = createStepDays({ '2027-01-03': 100 });
   expect(averageLoggedDays(days, ({ steps }) => steps, '2027-01-03')).toBe(100);
 });

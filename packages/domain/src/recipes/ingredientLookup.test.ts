@@ -18,14 +18,14 @@ function createFood(fields: Partial<Food>): Food {
   };
 }
 
-it.each(['tomato', 'Tomatoes, raw', ' FRESH  Tomatoes'])('gives "%s" the known tags', (name) => {
+test.each(['tomato', 'Tomatoes, raw', ' FRESH  Tomatoes'])('gives "%s" the known tags', (name) => {
   expect(createIngredient(createFood({ name }), 50, knownIngredients)).toMatchObject({
     name: 'Tomatoes',
     food: { dietTags: [], aisle: 'produce' },
   });
 });
 
-it.each<[string, Partial<Food>]>([
+test.each<[string, Partial<Food>]>([
   ['a partial name match', { name: 'Tomato soup' }],
   ['a packaged product with a known name', { source: 'barcode' }],
 ])('leaves the tags of %s unknown', (_, fields) => {
@@ -34,12 +34,12 @@ it.each<[string, Partial<Food>]>([
   expect(food?.dietTags).toBeUndefined();
 });
 
-it('converts nutrients per serving to nutrients per 100 g', () => {
+test('converts nutrients per serving to nutrients per 100 g', () => {
   const { food } = createIngredient(createFood({ servingG: 25 }), 50, knownIngredients);
   expect(food?.per100G.kcal).toBe(80);
 });
 
-it('does not count a food without a serving weight', () => {
+test('does not count a food without a serving weight', () => {
   const food = createFood({ name: 'Side salad', servingG: undefined });
   expect(createIngredient(food, 50, knownIngredients)).toEqual({ name: 'Side salad', grams: 50 });
 });

@@ -6,7 +6,7 @@ import { isSuitable, listRestrictionWarnings, listSuitableRestrictions } from '.
 const createTaggedIngredient = (tag: DietTag) =>
   createTestIngredient(tag, 100, { dietTags: [tag] });
 
-it.each<[DietTag, Restriction[]]>([
+test.each<[DietTag, Restriction[]]>([
   ['beef', ['vegetarian', 'vegan', 'pescatarian', 'jain', 'no_beef']],
   ['pork', ['vegetarian', 'vegan', 'pescatarian', 'halal', 'kosher', 'jain', 'no_pork']],
   ['lamb_or_goat', ['vegetarian', 'vegan', 'pescatarian', 'jain']],
@@ -38,19 +38,19 @@ it.each<[DietTag, Restriction[]]>([
   expect(violatedRestrictions).toEqual(expectedRestrictions);
 });
 
-it('reports meat with dairy as not kosher', () => {
+test('reports meat with dairy as not kosher', () => {
   const ingredients = [createTaggedIngredient('poultry'), createTaggedIngredient('dairy')];
   expect(listRestrictionWarnings(ingredients, ['kosher'])).toEqual([
     { restriction: 'kosher', reason: 'meat_with_dairy', ingredientNames: ['poultry', 'dairy'] },
   ]);
 });
 
-it('accepts fish with dairy as kosher', () => {
+test('accepts fish with dairy as kosher', () => {
   const ingredients = [createTaggedIngredient('fish'), createTaggedIngredient('dairy')];
   expect(isSuitable(ingredients, ['kosher'])).toBe(true);
 });
 
-it.each([
+test.each([
   ['free text', { name: 'Secret sauce', grams: 20 }],
   ['a food without tags', createTestIngredient('Secret sauce', 20, { dietTags: undefined })],
 ])('never reports %s as suitable', (_, ingredient) => {

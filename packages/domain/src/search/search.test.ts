@@ -37,7 +37,7 @@ function searchNames(query: string, searcher: FoodSearcher = catalogSearcher, li
 }
 
 describe('catalog search', () => {
-  it.each([
+  test.each([
     ['a prefix', 'blueb', 'Blueberries'],
     ['a prefix that is a stop word', 'red on', 'Red onion'],
     ['the singular', 'blueberry', 'Blueberries'],
@@ -57,23 +57,23 @@ describe('catalog search', () => {
     expect(searchNames(query)[0]).toBe(expectedName);
   });
 
-  it('lists a food once, however many of its synonyms match', () => {
+  test('lists a food once, however many of its synonyms match', () => {
     expect(searchNames('egg', catalogSearcher, 2)).toEqual(['Egg', 'Egg salad sandwich']);
   });
 
-  it('reports the synonym that matched, and leaves the name as it is', () => {
+  test('reports the synonym that matched, and leaves the name as it is', () => {
     expect(catalogSearcher.search('rocket', 1)).toMatchObject([
       { food: { name: 'Arugula' }, synonym: 'rocket' },
     ]);
   });
 
-  it('marks a match that ignores a word as partial', () => {
+  test('marks a match that ignores a word as partial', () => {
     expect(catalogSearcher.search('grandmother broccoli', 1)).toMatchObject([
       { food: { name: 'Broccoli' }, isPartial: true },
     ]);
   });
 
-  it.each(['', '  ', '?!', 'xqzvw', 'constructor'])('finds nothing for "%s"', (query) => {
+  test.each(['', '  ', '?!', 'xqzvw', 'constructor'])('finds nothing for "%s"', (query) => {
     expect(searchNames(query)).toEqual([]);
   });
 });
@@ -84,25 +84,25 @@ describe("search of the member's foods", () => {
     return createMemberFoodSearcher(memberFoods, catalogSearcher);
   }
 
-  it('ranks them before the catalog', () => {
+  test('ranks them before the catalog', () => {
     expect(searchNames('egg', createSearcher("Nan's egg curry"))[0]).toBe("Nan's egg curry");
   });
 
-  it('does not rank a resemblance before an exact catalog match', () => {
+  test('does not rank a resemblance before an exact catalog match', () => {
     expect(searchNames('kebab', createSearcher('Kebob spice mix'))[0]).toBe('Kebab');
   });
 
-  it('lists a recent catalog food once', () => {
+  test('lists a recent catalog food once', () => {
     const searcher = createMemberFoodSearcher([createFood('Kebab')], catalogSearcher);
     expect(searchNames('kebab', searcher)).toEqual(['Kebab']);
   });
 
-  it('works before the catalog has loaded', () => {
+  test('works before the catalog has loaded', () => {
     const searcher = createMemberFoodSearcher([createFood('Granola', 'custom')], undefined);
     expect(searchNames('gran', searcher)).toEqual(['Granola']);
   });
 
-  it.each([
+  test.each([
     ['борщ', 'Борщ украинский'],
     ['पनी', 'मटर पनीर'],
     ['寿司', 'サーモン寿司'],
@@ -117,11 +117,11 @@ describe("search of the member's foods", () => {
 describe('filterByName', () => {
   const chains = ['Burger King', "McDonald's", 'Taco Bell'];
 
-  it('returns every item for a blank query', () => {
+  test('returns every item for a blank query', () => {
     expect(filterByName(chains, ' ', String)).toEqual(chains);
   });
 
-  it('ignores apostrophes', () => {
+  test('ignores apostrophes', () => {
     expect(filterByName(chains, 'mcdonalds', String)).toEqual(["McDonald's"]);
   });
 });

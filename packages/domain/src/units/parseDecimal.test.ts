@@ -1,6 +1,6 @@
 import { parseDecimal } from './parseDecimal';
 
-it.each([
+test.each([
   ['1,51', 'en-US', 1.51],
   ['1,200', 'en-US', 1200],
   ['1.200', 'en-US', 1.2],
@@ -27,7 +27,7 @@ it.each([
   expect(parseDecimal(text, locale)).toBe(expectedValue);
 });
 
-it.each([
+test.each([
   '',
   ' ',
   '.',

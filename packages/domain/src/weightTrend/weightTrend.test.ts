@@ -15,18 +15,18 @@ const fallingReadings = createReadings(
 );
 
 describe('calculateWeightTrend', () => {
-  it('returns a single reading as its own trend, without a rate', () => {
+  test('returns a single reading as its own trend, without a rate', () => {
     const readings = createReadings([70]);
     expect(calculateWeightTrend(readings)).toEqual({ points: readings });
   });
 
-  it('follows a steady loss through daily noise without lagging', () => {
+  test('follows a steady loss through daily noise without lagging', () => {
     const { points, weeklyChangeKg } = calculateWeightTrend(fallingReadings);
     expect(points.at(-1)?.kg).toBeCloseTo(70, 0);
     expect(weeklyChangeKg).toBeCloseTo(-0.5, 1);
   });
 
-  it('ignores a mistyped weight', () => {
+  test('ignores a mistyped weight', () => {
     const { points } = calculateWeightTrend(createReadings([70, 70, 70, 70, 170]));
     expect(Math.max(...points.map(({ kg }) => kg))).toBeCloseTo(70);
   });
@@ -35,15 +35,15 @@ describe('calculateWeightTrend', () => {
 describe('findConflictingWeight', () => {
   const readings = createReadings([70]);
 
-  it('reports a jump of 7 kg in a day', () => {
+  test('reports a jump of 7 kg in a day', () => {
     expect(findConflictingWeight(readings, { date: '2027-01-02', kg: 77 })).toEqual(readings[0]);
   });
 
-  it('accepts the same change over three months', () => {
+  test('accepts the same change over three months', () => {
     expect(findConflictingWeight(readings, { date: '2027-04-01', kg: 77 })).toBeUndefined();
   });
 
-  it('does not compare a correction with the reading that it replaces', () => {
+  test('does not compare a correction with the reading that it replaces', () => {
     expect(findConflictingWeight(readings, { date: '2027-01-01', kg: 90 })).toBeUndefined();
   });
 });
@@ -51,34 +51,34 @@ describe('findConflictingWeight', () => {
 describe('goal progress', () => {
   const profile = { goal: 'lose', weightKg: 72, targetWeightKg: 65, weeklyRateKg: 1 } as const;
 
-  it('does not reach the goal through a mistyped weight', () => {
+  test('does not reach the goal through a mistyped weight', () => {
     expect(hasReachedGoalWeight(profile, createReadings([70, 70, 70, 60]))).toBe(false);
   });
 
-  it('reaches a gain goal from below', () => {
+  test('reaches a gain goal from below', () => {
     const gainProfile = { goal: 'gain', targetWeightKg: 65 } as const;
     expect(hasReachedGoalWeight(gainProfile, createReadings([64.5, 65]))).toBe(true);
   });
 
-  it('projects from the measured rate when there is one', () => {
+  test('projects from the measured rate when there is one', () => {
     expect(projectWeightGoal(profile, fallingReadings, '2027-01-29')).toMatchObject({
       basis: 'trend',
       date: expect.stringMatching(/^2027-04/),
     });
   });
 
-  it('stays reached after one heavier morning', () => {
+  test('stays reached after one heavier morning', () => {
     const readings = createReadings([65, 64.8, 64.7, 64.6, 64.5, 64.6, 65.3]);
     expect(hasReachedGoalWeight(profile, readings)).toBe(true);
   });
 
-  it('does not project from a rate that is two months old', () => {
+  test('does not project from a rate that is two months old', () => {
     expect(projectWeightGoal(profile, fallingReadings, '2027-03-29')).toMatchObject({
       basis: 'plan',
     });
   });
 
-  it('projects from the chosen rate without readings', () => {
+  test('projects from the chosen rate without readings', () => {
     expect(projectWeightGoal(profile, [], '2027-01-01')).toMatchObject({
       basis: 'plan',
       date: '2027-02-19',

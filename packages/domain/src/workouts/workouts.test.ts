@@ -1,6 +1,6 @@
 import { calculateWeeklyActivity } from './workouts';
 
-it('sums the minutes from Monday to Sunday', () => {
+test('sums the minutes from Monday to Sunday', () => {
   const workouts = ['2027-01-10', '2027-01-11', '2027-01-11', '2027-01-17', '2027-01-18'].map(
     (date) => ({ date, workoutType: 'yoga' as const, durationMinutes: 30 }),
   );

@@ -2,7 +2,7 @@ import { convertFormToRecipe, createFormValues } from './recipeForm';
 
 const source = { title: 'Chana masala', illustration: 'curry_rice' };
 
-it.each([
+test.each([
   ['a new recipe', 'Roast carrots', undefined, 'carrot'],
   ['an unchanged title', 'Chana masala', source, 'curry_rice'],
   ['a changed title', 'Roast carrots', source, 'carrot'],

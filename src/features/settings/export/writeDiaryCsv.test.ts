@@ -23,19 +23,19 @@ async function exportEntries(entries: FoodEntry[], startDate?: string) {
   return { output, rows };
 }
 
-it('exports 120 g of eggs at 184 kcal as 184 kcal', async () => {
+test('exports 120 g of eggs at 184 kcal as 184 kcal', async () => {
   const { rows } = await exportEntries([createEggEntry()]);
 
   expect(rows).toMatchObject([{ Food: 'Eggs', 'Weight (g)': '120', 'Energy (kcal)': '184' }]);
 });
 
-it.each(['=1+1', '+1', '-1', '@SUM(A1)'])('keeps a food named %s as text', async (name) => {
+test.each(['=1+1', '+1', '-1', '@SUM(A1)'])('keeps a food named %s as text', async (name) => {
   const { rows } = await exportEntries([createEggEntry({}, { name })]);
 
   expect(rows).toMatchObject([{ Food: `'${name}` }]);
 });
 
-it.each([
+test.each([
   ['Stew;=1+1', "Stew;'=1+1"],
   ['Stew\n"=1+1', `Stew\n'"=1+1`],
   ['Rice; half-cooked', 'Rice; half-cooked'],
@@ -45,20 +45,20 @@ it.each([
   expect(rows).toMatchObject([{ Food: expectedCell }]);
 });
 
-it('keeps accents, other scripts, commas, quotes and line breaks in one cell', async () => {
+test('keeps accents, other scripts, commas, quotes and line breaks in one cell', async () => {
   const name = 'Crème "brûlée",\nदाल';
   const { rows } = await exportEntries([createEggEntry({}, { name })]);
 
   expect(rows).toMatchObject([{ Food: name }]);
 });
 
-it('begins with the byte order mark that Excel needs', async () => {
+test('begins with the byte order mark that Excel needs', async () => {
   const { output } = await exportEntries([createEggEntry()]);
 
   expect(output.text.startsWith('\uFEFFDate,Meal,')).toBe(true);
 });
 
-it('leaves an unknown weight and nutrient empty', async () => {
+test('leaves an unknown weight and nutrient empty', async () => {
   const amount = { unit: 'serving', quantity: 1.5 } as const;
   const { rows } = await exportEntries([createEggEntry({ amount }, { servingG: undefined })]);
 
@@ -67,13 +67,13 @@ it('leaves an unknown weight and nutrient empty', async () => {
   ]);
 });
 
-it('lists a drink by volume', async () => {
+test('lists a drink by volume', async () => {
   const { rows } = await exportEntries([createEggEntry({}, { basis: 'ml' })]);
 
   expect(rows).toMatchObject([{ Unit: 'ml', 'Weight (g)': '', 'Volume (ml)': '120' }]);
 });
 
-it('orders the rows by date and meal, from the start date', async () => {
+test('orders the rows by date and meal, from the start date', async () => {
   const entries = [
     createEggEntry({ date: '2026-03-31', slot: 'breakfast' }),
     createEggEntry({ date: '2026-02-28', slot: 'dinner' }),
@@ -89,7 +89,7 @@ it('orders the rows by date and meal, from the start date', async () => {
   ]);
 });
 
-it('reports progress five times for each logged month', async () => {
+test('reports progress five times for each logged month', async () => {
   const entries = ['2022-01-01', '2026-12-31'].map((date) => createEggEntry({ date }));
 
   expect((await exportEntries(entries)).output.progressValues).toEqual([
@@ -97,7 +97,7 @@ it('reports progress five times for each logged month', async () => {
   ]);
 });
 
-it('formats without Buffer or any other global of Node, as on Hermes', () => {
+test('formats without Buffer or any other global of Node, as on Hermes', () => {
   const { outputFiles } = buildSync({
     entryPoints: [`${__dirname}/diaryCsv.ts`],
     bundle: true,
