@@ -37,7 +37,7 @@ export const cueTextSchema = z.string().trim().min(1).max(CLASS_LIMITS.cue.max);
 
 export type ClassStatus = 'scheduled' | 'live' | 'ended' | 'cancelled';
 
-/** A class as any member may see it, without its stream URL. */
+/** The fields of a class that every member may read, which exclude its stream URL. */
 export interface LiveClass extends Omit<ClassInput, 'streamUrl'> {
   id: string;
   coachId: string;
