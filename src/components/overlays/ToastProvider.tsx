@@ -15,12 +15,16 @@ const TOAST_DURATION_MS = 3500;
 const ACTION_TOAST_DURATION_MS = 7000;
 /** Clears the tab bar's add button and a one-button action bar. */
 const BOTTOM_CLEARANCE = 92;
+/** Clears an action bar that rests on the tab bar. */
+const TAB_FOOTER_CLEARANCE = BOTTOM_CLEARANCE + sizes.control + spacing.lg;
 
 interface Toast {
   message: string;
   /** Adds an Undo button. */
   onUndo?: () => unknown;
   action?: Action;
+  /** Raises the toast, so that it does not cover the footer of a tab screen. */
+  isAboveTabFooter?: boolean;
 }
 
 const ToastContext = createContext<((toast: Toast) => void) | null>(null);
@@ -37,10 +41,11 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const action = toast.onUndo ? { label: t('actions.undo'), onPress: toast.onUndo } : toast.action;
+  const clearance = toast.isAboveTabFooter ? TAB_FOOTER_CLEARANCE : BOTTOM_CLEARANCE;
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.container, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
+      style={[styles.container, { bottom: insets.bottom + clearance }]}
     >
       <Animated.View entering={FadeInDown} style={styles.toast}>
         <Text weight="medium" color="background" style={styles.message}>
