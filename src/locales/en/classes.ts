@@ -9,7 +9,7 @@ export const classes = {
   spotsLeft_one: '{{count}} spot left',
   spotsLeft_other: '{{count}} spots left',
   free: 'Free',
-  withPlan: 'With any plan',
+  withPlan: 'With a paid plan',
   doorsOpenIn: 'Doors open in {{minutes}} min',
   doorsOpen: 'Doors are open',
   actions: {
