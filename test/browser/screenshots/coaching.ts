@@ -7,10 +7,13 @@ import { createOnboardedMember } from '../../support/onboardedMember';
 import { pressButton, selectTab, waitForText } from '../support/pageActions';
 import type { ScenarioContext } from '../support/Scenario';
 
+/** With large text, the virtualised list renders only its first few coaches. */
+const FIRST_COACH_HEADLINE = 'family portions and festival weeks';
+
 async function openDirectory({ openApp }: ScenarioContext, user: { email: string }): Promise<Page> {
   const page = await openApp({ user });
   await selectTab(page, 'Connect');
-  await waitForText(page, 'Keep the jollof');
+  await waitForText(page, FIRST_COACH_HEADLINE);
   return page;
 }
 
@@ -23,7 +26,7 @@ export async function captureDirectory(context: ScenarioContext) {
   const { capture } = context;
   const page = await openDirectory(context, TEST_LOGINS.member);
   await chooseFilter(page, 'Role', 'Dietitian');
-  await waitForText(page, 'Keep the jollof');
+  await waitForText(page, FIRST_COACH_HEADLINE);
   await capture(page, 'directory');
   await chooseFilter(page, 'Cuisine', 'Italian');
   await waitForText(page, 'No coach matches');
@@ -37,6 +40,7 @@ export async function captureDirectory(context: ScenarioContext) {
 export async function capturePurchase(context: ScenarioContext) {
   const { capture, backend } = context;
   const page = await openDirectory(context, await createOnboardedMember(backend));
+  await chooseFilter(page, 'Role', 'Nutritionist');
   await pressButton(page, 'Layla H.');
   await waitForText(page, 'Hospitality matters');
   await capture(page, 'profile');
@@ -106,6 +110,7 @@ export async function captureEmptyStates(context: ScenarioContext) {
   await context.capture(page, 'chats-empty');
   await pressButton(page, 'Find a coach');
   await page.evaluate(() => (devServices.billing.listProducts = () => Promise.resolve([])));
+  await chooseFilter(page, 'Role', 'Nutritionist');
   await pressButton(page, 'Layla H.');
   await pressButton(page, /^Start/);
   await waitForText(page, 'can’t be bought');
