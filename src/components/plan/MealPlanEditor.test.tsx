@@ -158,10 +158,23 @@ test('regenerating a day keeps its locked meal', async () => {
   expect(screen.getByLabelText('Monday lunch: Soup, Locked')).toBeOnTheScreen();
 });
 
-test('a full day below the protein target shows the shortfall', () => {
+function renderUndersizedDay(isReadOnly?: boolean) {
   const meals = MEAL_SLOTS.map((slot) => createTestMeal({ slot, servings: 0.25 }));
-  renderComponent(<StatefulEditor initialPlan={createTestPlan(meals)} />);
+  renderComponent(<StatefulEditor initialPlan={createTestPlan(meals)} isReadOnly={isReadOnly} />);
+}
+
+test('a full day below the protein target shows the shortfall', () => {
+  renderUndersizedDay(true);
   expect(screen.getByText(/average 50 g of protein, short of the 100 g target/)).toBeOnTheScreen();
+});
+
+test('a full day far from the calorie target is replanned with one tap', async () => {
+  renderUndersizedDay();
+  expect(screen.getByText(/and the target is 2,000 kcal/)).toBeOnTheScreen();
+
+  await pressButton('Replan to fit');
+
+  expect(screen.getByLabelText(/^Friday dinner: /)).toBeOnTheScreen();
 });
 
 test('a read-only plan offers no edits', async () => {

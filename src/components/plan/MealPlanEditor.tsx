@@ -107,6 +107,14 @@ export function MealPlanEditor({
     );
   }
 
+  function regenerateRemainingDays(): void {
+    const dates = days.map(({ date }) => date).filter((date) => date >= currentDate);
+    commitChange(
+      generateMealPlan(plan, context, { seed: clock.now(), dates }),
+      t('changes.generated'),
+    );
+  }
+
   function replaceMarkedMeals(): void {
     commitChange(replaceUnsuitableMeals(plan, context, clock.now()), t('changes.replaced'));
   }
@@ -122,6 +130,8 @@ export function MealPlanEditor({
           <PlanNotices
             plan={plan}
             context={context}
+            currentDate={currentDate}
+            onRegenerateRemaining={canGenerate ? regenerateRemainingDays : undefined}
             onReplaceUnsuitable={canGenerate ? replaceMarkedMeals : undefined}
           />
         }

@@ -1,6 +1,8 @@
 import {
+  findOffTargetKcal,
   findProteinShortfall,
   listUnsuitableMeals,
+  type LocalDate,
   type MealPlan,
   type PlannerContext,
 } from '@sorrel/domain';
@@ -10,12 +12,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner, Column } from '@/components';
-import { formatGrams } from '@/locales/format';
+import { formatGrams, formatKcal } from '@/locales/format';
 import { spacing } from '@/theme';
 
 interface PlanNoticesProps {
   plan: MealPlan;
   context: PlannerContext;
+  currentDate: LocalDate;
+  /** Absent when the plan cannot be edited. */
+  onRegenerateRemaining: (() => void) | undefined;
   /** Absent when the plan cannot be edited. */
   onReplaceUnsuitable: (() => void) | undefined;
 }
@@ -23,20 +28,29 @@ interface PlanNoticesProps {
 export function PlanNotices({
   plan,
   context,
+  currentDate,
+  onRegenerateRemaining,
   onReplaceUnsuitable,
 }: PlanNoticesProps): ReactElement | null {
   const { t } = useTranslation('plan');
   const [isShortfallDismissed, setIsShortfallDismissed] = useState(false);
-  const shortfall = isShortfallDismissed
-    ? undefined
-    : findProteinShortfall(plan, context.targets.proteinG);
+  const [isOffTargetDismissed, setIsOffTargetDismissed] = useState(false);
+  const { kcalTarget } = context.targets;
+  const offTargetKcal =
+    onRegenerateRemaining && !isOffTargetDismissed
+      ? findOffTargetKcal(plan, kcalTarget, currentDate)
+      : undefined;
+  const shortfall =
+    isShortfallDismissed || offTargetKcal !== undefined
+      ? undefined
+      : findProteinShortfall(plan, context.targets.proteinG);
   const unsuitableMeals = useMemo(
     () => listUnsuitableMeals(plan, context.restrictions),
     [plan, context.restrictions],
   );
   const warningCount = unsuitableMeals.length;
   const unlockedCount = unsuitableMeals.filter(({ isLocked }) => !isLocked).length;
-  if (!shortfall && warningCount === 0) return null;
+  if (!shortfall && offTargetKcal === undefined && warningCount === 0) return null;
   return (
     <Column gap="sm" style={styles.notices}>
       {warningCount > 0 && (
@@ -52,6 +66,18 @@ export function PlanNotices({
                 }
               : undefined
           }
+        />
+      )}
+      {offTargetKcal !== undefined && (
+        <Banner
+          message={t('notices.offTarget', {
+            planned: formatKcal(offTargetKcal),
+            target: formatKcal(kcalTarget),
+          })}
+          action={
+            onRegenerateRemaining && { label: t('notices.replan'), onPress: onRegenerateRemaining }
+          }
+          onDismiss={() => setIsOffTargetDismissed(true)}
         />
       )}
       {shortfall && (

@@ -30,6 +30,8 @@ export const plan = {
   notices: {
     proteinShortfall:
       'These days average {{planned}} of protein, short of the {{target}} target. A protein-rich swap can help.',
+    offTarget: 'The days ahead average {{planned}}, and the target is {{target}}.',
+    replan: 'Replan to fit',
     restrictions_one: 'One meal may not suit the dietary restrictions.',
     restrictions_other: '{{count}} meals may not suit the dietary restrictions.',
     replace_one: 'Replace the marked meal',

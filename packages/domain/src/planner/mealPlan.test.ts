@@ -8,7 +8,12 @@ import { MEAL_SLOTS } from '../diet';
 import { findMeal, removeMeal, setMeal, swapMeals } from './editMealPlan';
 import { listMealFoods } from './meal';
 import { listMeals, mealPlanSchema } from './mealPlan';
-import { findProteinShortfall, listMealWarnings, listPlanDays } from './planSummary';
+import {
+  findOffTargetKcal,
+  findProteinShortfall,
+  listMealWarnings,
+  listPlanDays,
+} from './planSummary';
 
 const stew = createTestMeal();
 const soup = createTestMeal({
@@ -87,6 +92,17 @@ describe('summary', () => {
       { unit: 'serving', quantity: 1 },
       { unit: 'g', quantity: 120 },
     ]);
+  });
+
+  test('reports calories more than 10% from the target', () => {
+    const plannedKcal = Math.max(...listPlanDays(fullDay).map((day) => day.nutrients.kcal));
+    expect(findOffTargetKcal(fullDay, plannedKcal * 1.2, fullDay.date)).toBe(plannedKcal);
+    expect(findOffTargetKcal(fullDay, plannedKcal * 0.8, fullDay.date)).toBe(plannedKcal);
+    expect(findOffTargetKcal(fullDay, plannedKcal * 1.05, fullDay.date)).toBeUndefined();
+  });
+
+  test('does not report the calories of days before startDate', () => {
+    expect(findOffTargetKcal(fullDay, 10_000, '2099-01-01')).toBeUndefined();
   });
 
   test('reports protein below 90% of the target', () => {

@@ -7,6 +7,7 @@ import { listMeals, type MealPlan } from './mealPlan';
 
 /** The fraction of the protein target that counts as reaching it. */
 export const PROTEIN_REACHED_FRACTION = 0.9;
+const KCAL_TOLERANCE_FRACTION = 0.1;
 
 export interface PlanDay {
   date: LocalDate;
@@ -23,12 +24,29 @@ export function listPlanDays(plan: MealPlan): PlanDay[] {
   });
 }
 
+function listFullDays(plan: MealPlan): PlanDay[] {
+  return listPlanDays(plan).filter(({ meals }) => meals.length === MEAL_SLOTS.length);
+}
+
+/** Returns the mean kcal of the fully planned days from `startDate` on if it misses `kcalTarget`. */
+export function findOffTargetKcal(
+  plan: MealPlan,
+  kcalTarget: number,
+  startDate: LocalDate,
+): number | undefined {
+  const fullDays = listFullDays(plan).filter(({ date }) => date >= startDate);
+  if (fullDays.length === 0) return undefined;
+  const meanKcal = sumNutrients(fullDays.map((day) => day.nutrients)).kcal / fullDays.length;
+  const isOffTarget = Math.abs(meanKcal - kcalTarget) > kcalTarget * KCAL_TOLERANCE_FRACTION;
+  return isOffTarget ? Math.round(meanKcal) : undefined;
+}
+
 /** Returns the mean daily protein of the fully planned days if it misses `targetProteinG`. */
 export function findProteinShortfall(
   plan: MealPlan,
   targetProteinG: number,
 ): { plannedProteinG: number; targetProteinG: number } | undefined {
-  const fullDays = listPlanDays(plan).filter(({ meals }) => meals.length === MEAL_SLOTS.length);
+  const fullDays = listFullDays(plan);
   if (fullDays.length === 0) return undefined;
   const meanProteinG = sumNutrients(fullDays.map((day) => day.nutrients)).protein / fullDays.length;
   if (meanProteinG >= targetProteinG * PROTEIN_REACHED_FRACTION) return undefined;
