@@ -11,7 +11,6 @@ import { createStyles, radius, spacing } from '@/theme';
 import { formatMealTitle, formatPosition } from '../formatMeal';
 import { TILE_HEIGHT, TITLE_LINE_COUNT } from './gridGeometry';
 import type { PlanCell } from './planCells';
-import { DRAG_DELAY_MS } from './useMealDrag';
 
 interface MealCellProps {
   cell: PlanCell;
@@ -48,9 +47,6 @@ export function MealCell({ cell, isReadOnly, onPress }: MealCellProps): ReactEle
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={onPress}
-      // A long press starts a drag, and its release must not count as a press.
-      onLongPress={isReadOnly ? undefined : () => undefined}
-      delayLongPress={DRAG_DELAY_MS}
       style={styles.meal}
     >
       <View style={styles.picture}>

@@ -107,7 +107,9 @@ export function MealGrid({
                     <MealCell
                       cell={cell}
                       isReadOnly={isReadOnly}
-                      onPress={() => onPressCell(cell)}
+                      onPress={() => {
+                        if (!drag.isDragging()) onPressCell(cell);
+                      }}
                     />
                   </View>
                 </GestureDetector>

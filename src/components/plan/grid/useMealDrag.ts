@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -14,7 +14,7 @@ import {
 } from './gridGeometry';
 import type { ScrollAxis } from './useScrollAxis';
 
-export const DRAG_DELAY_MS = 250;
+const DRAG_DELAY_MS = 250;
 /** A meal that is lifted near an edge does not scroll the grid until it has moved this far. */
 const AUTO_SCROLL_MIN_DISTANCE = 16;
 
@@ -34,6 +34,8 @@ interface MealDrag {
   /** The centre of the dragged meal, relative to the visible area right of the day column. */
   center: SharedValue<Point>;
   createGesture: (cellIndex: number) => PanGesture;
+  /** True until the release that ends a drag has been dispatched, which is not a press. */
+  isDragging: () => boolean;
 }
 
 export function useMealDrag({
@@ -46,6 +48,7 @@ export function useMealDrag({
   const { offset: offsetX, scrollNearEdge: scrollHorizontally } = horizontalAxis;
   const { offset: offsetY, scrollNearEdge: scrollVertically } = verticalAxis;
   const [sourceIndex, setSourceIndex] = useState(NO_CELL);
+  const isDraggingRef = useRef(false);
   // Owns the drag on the UI thread, so that a second finger cannot start another one.
   const activeIndex = useSharedValue(NO_CELL);
   const targetIndex = useSharedValue(NO_CELL);
@@ -76,10 +79,12 @@ export function useMealDrag({
 
   function startDrag(cellIndex: number): void {
     playImpactHaptic();
+    isDraggingRef.current = true;
     setSourceIndex(cellIndex);
   }
 
   function finishDrag(cellIndex: number, dropIndex: number): void {
+    setTimeout(() => (isDraggingRef.current = false), 0);
     setSourceIndex(NO_CELL);
     if (dropIndex !== NO_CELL && dropIndex !== cellIndex) onDrop(cellIndex, dropIndex);
   }
@@ -111,5 +116,11 @@ export function useMealDrag({
       });
   }
 
-  return { sourceIndex, targetIndex, center, createGesture };
+  return {
+    sourceIndex,
+    targetIndex,
+    center,
+    createGesture,
+    isDragging: () => isDraggingRef.current,
+  };
 }
