@@ -117,7 +117,7 @@ export const account = {
       },
     },
     confirmTitle: 'Delete your account for good?',
-    confirmMessage: 'The account of {{email}} will be deleted. We can’t bring it back.',
+    confirmMessage: 'The account for {{email}} will be deleted. We can’t bring it back.',
     confirm: 'Delete my account',
     cancel: 'Keep my account',
     doneTitle: 'Your account is deleted',

@@ -10,7 +10,7 @@ export const capture = {
   barcode: {
     guidance: 'Hold the barcode inside the frame',
     lookingUp: 'Looking it up…',
-    deniedMessage: 'Allow it to scan packages in a second, or type the digits below.',
+    deniedMessage: 'Allow it to scan barcodes, or type the digits below.',
     digits: 'Or type the digits',
     digitsPlaceholder: 'The number under the bars',
     digitsError: 'Those digits don’t make a barcode. Check all 8, 12 or 13 of them.',

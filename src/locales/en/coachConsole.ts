@@ -14,7 +14,7 @@ export const coachConsole = {
     settingsTitle: 'Coach on Sorrel',
     settingsSubtitle: 'For nutrition, fitness and yoga professionals',
     introduction:
-      'Tell us about your work. A moderator reads every application, and members see it once you’re approved.',
+      'Tell us about your work. A moderator reads every application, and members see your profile once you’re approved.',
     submit: 'Send application',
     pendingTitle: 'We have your application',
     pendingMessage: 'A moderator is reviewing it. We’ll let you know as soon as they decide.',
@@ -34,7 +34,7 @@ export const coachConsole = {
     bio: 'Bio',
     bioHint: 'Who you help, and how you work',
     credentials: 'Credentials',
-    credentialsHint: 'One a line, with the issuer and any licence number',
+    credentialsHint: 'One per line, with the issuer and any license number',
     cuisines: 'Cuisines you know well',
     languages: 'Languages you coach in',
     specialties: 'Diets you specialise in (optional)',

@@ -52,7 +52,7 @@ export const coaching = {
     emptyMessage: 'Are you a dietitian, nutritionist, trainer or yoga instructor? Be the first.',
     apply: 'Apply to coach',
     noMatchTitle: 'No coach matches all of those',
-    noMatchMessage: 'Remove a filter to meet more of them.',
+    noMatchMessage: 'Remove a filter to see more coaches.',
     clearFilters: 'Clear filters',
   },
   profile: {
