@@ -82,7 +82,7 @@ export const plan = {
     moved: 'Moved to {{position}}',
     planned: 'Planned for {{position}}',
     removed: '{{title}} removed',
-    replaced: 'Replaced with meals that suit',
+    replaced: 'Replaced with suitable meals',
     cleared: 'Week cleared',
   },
   add: { title: 'Add to plan', hint: 'It replaces the meal that’s there' },

@@ -169,7 +169,7 @@ export const progress = {
     proposal: {
       adjust: 'Suggested target',
       unchanged: 'Your target still fits',
-      goal_reached: 'Ready to keep it?',
+      goal_reached: 'Ready to hold steady?',
       unit: 'kcal a day',
       more: 'kcal a day, {{kcal}} more than now',
       less: 'kcal a day, {{kcal}} less than now',
@@ -177,7 +177,7 @@ export const progress = {
       gain: 'It works towards gaining about {{rate}} a week.',
       keep: 'It works towards keeping your weight where it is.',
       atFloor: 'Your weight may hold steady at this target, and a little more movement can help.',
-      reached: 'You reached your goal weight. You can switch your goal to keeping it.',
+      reached: 'You reached your goal weight. You can now switch to keeping it steady.',
       stepLimited: 'We move your target by at most {{kcal}} at a time, and look again next week.',
       floor: 'We never suggest less than {{kcal}} a day.',
     },

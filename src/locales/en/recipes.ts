@@ -93,7 +93,7 @@ export const recipes = {
     addStep: 'Add a step',
     removeStep: 'Remove step {{number}}',
     planning: 'For your plans',
-    planningHint: 'Plans can choose this recipe once it has a step and a meal.',
+    planningHint: 'To use it in plans, add a step and pick the meals it suits.',
     cuisine: 'Cuisine',
     noCuisine: 'No particular cuisine',
     storage: 'Leftovers',
