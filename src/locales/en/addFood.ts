@@ -54,7 +54,7 @@ export const addFood = {
       unknown_weight: 'We don’t know its weight, so it isn’t counted. Tap to set it.',
     },
     quickAddOutOfRange: 'Enter between {{min}} and {{max}}, and up to {{maxMacro}} for each macro.',
-    tipTitle: 'Type it the way you’d say it',
+    tipTitle: 'Type it as you’d say it',
     tipMessage: 'One food, a whole meal or just the calories. Try one:',
     examples: {
       meal: '2 eggs and toast',
