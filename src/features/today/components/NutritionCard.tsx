@@ -77,7 +77,7 @@ export function NutritionCard({ date }: { date: LocalDate }): ReactElement {
             <Skeleton width={64} height={34} />
           ) : (
             <Text
-              variant="display"
+              variant={isCompact ? 'title' : 'display'}
               isTabular
               numberOfLines={1}
               adjustsFontSizeToFit
