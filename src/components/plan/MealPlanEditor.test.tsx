@@ -135,7 +135,7 @@ test('a searched recipe that breaks a restriction is planned with a warning', as
   fireEvent.changeText(await screen.findByLabelText('Search all recipes'), 'steak');
   await pressAndCloseSheet(/^Steak/);
   await pressButton('Friday dinner: Steak, Check your restrictions');
-  expect(await screen.findByText('Vegetarian: contains sirloin.')).toBeOnTheScreen();
+  expect(await screen.findByText('Doesn’t suit “Vegetarian”: contains sirloin.')).toBeOnTheScreen();
 });
 
 test('one tap replaces a meal that no longer suits the restrictions', async () => {

@@ -53,7 +53,7 @@ export const recipes = {
     deleted: 'Recipe deleted',
   },
   warnings: {
-    excluded_ingredient: '{{restriction}}: contains {{ingredients}}.',
+    excluded_ingredient: 'Doesn’t suit “{{restriction}}”: contains {{ingredients}}.',
     meat_with_dairy: '{{restriction}}: has meat and dairy together.',
     unverified: '{{restriction}}: we can’t check {{ingredients}}.',
   },

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Column, Icon, Row, Screen, Text } from '@/components';
+import { Button, Column, Icon, Row, Screen, Text, useIsCompact } from '@/components';
 import { AuthFailureBanner, EmailField, useRequestCode } from '@/components/auth';
 import { createStyles, spacing } from '@/theme';
 
@@ -15,6 +15,7 @@ import { useAuthForm } from '../hooks/useAuthForm';
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const navigation = useNavigation();
   const requestCode = useRequestCode('sign_in');
   const form = useAuthForm({
@@ -28,17 +29,22 @@ export function WelcomeScreen(): ReactElement {
 
   return (
     <Screen onBack={null}>
-      <FoodCollage />
+      {/* On a small screen the collage gives its height to a failure's message. */}
+      {!(isCompact && form.failure) && <FoodCollage />}
       <Row gap="md">
         <View style={styles.logo}>
           <Icon icon={Sprout} size={24} color="onPrimary" />
         </View>
         <Text variant="title">{t('common:appName')}</Text>
       </Row>
-      <Text variant="display" role="heading" style={styles.headline}>
+      <Text
+        variant={isCompact ? 'title' : 'display'}
+        role="heading"
+        style={!isCompact && styles.headline}
+      >
         {t('welcome.headline')}
       </Text>
-      <Text variant="input" color="textSecondary">
+      <Text variant={isCompact ? 'body' : 'input'} color="textSecondary">
         {t('welcome.introduction')}
       </Text>
       <Column style={styles.form}>

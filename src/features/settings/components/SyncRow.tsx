@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, ListRow } from '@/components';
 import { formatRelativeDate, formatTime } from '@/locales/format';
-import { useCurrentDate, useRecordActions, useSyncStatus } from '@/store';
+import { useCurrentDate, useRecordActions, useSyncStatus, useUnsyncedChangeCount } from '@/store';
 
 const APPEARANCE_BY_STATE = {
   storageError: { icon: CloudAlert, tone: 'warning' },
@@ -31,11 +31,11 @@ export function SyncRow(): ReactElement {
   const { syncNow } = useRecordActions();
   const currentDate = useCurrentDate();
   const status = useSyncStatus();
+  const unsyncedCount = useUnsyncedChangeCount();
   const state = getSyncState(status);
 
   function getSubtitle(): string | undefined {
-    const { pendingCount, failedCount, lastSyncedAt } = status;
-    const unsyncedCount = pendingCount + failedCount;
+    const { lastSyncedAt } = status;
     if (state === 'storageError') return t('sync.freeSpace');
     if (unsyncedCount > 0) return t('sync.unsynced', { count: unsyncedCount });
     if (lastSyncedAt === null) return undefined;

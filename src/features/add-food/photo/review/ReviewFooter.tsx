@@ -38,12 +38,20 @@ export function ReviewFooter({ review, onLogManually }: ReviewFooterProps): Reac
   }
   const needsConsent = stage === 'consent_required';
   const isRetryable = RETRYABLE_STAGES.includes(stage);
+  // Another attempt cannot succeed until the daily limit resets.
+  const isRetryPrimary = isRetryable && stage !== 'daily_limit';
   return (
     <Column gap="sm">
       {needsConsent && <Button label={t('analysis.allow')} onPress={requestConsent} />}
-      {isRetryable && <Button label={t('common:actions.retry')} onPress={review.retryAnalysis} />}
+      {isRetryable && (
+        <Button
+          variant={isRetryPrimary ? 'filled' : 'tinted'}
+          label={t('common:actions.retry')}
+          onPress={review.retryAnalysis}
+        />
+      )}
       <Button
-        variant={needsConsent || isRetryable ? 'tinted' : 'filled'}
+        variant={needsConsent || isRetryPrimary ? 'tinted' : 'filled'}
         label={t('analysis.logManually')}
         onPress={onLogManually}
       />
