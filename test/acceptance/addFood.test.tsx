@@ -52,7 +52,7 @@ test('one draft collects a typed meal and a menu item, and asks before it is los
 
   expect(await screen.findByText('3 foods logged to Lunch')).toBeOnTheScreen();
   expect(await screen.findAllByLabelText(/^Rice, cooked, 100 g, /)).toHaveLength(1);
-  expect(screen.getByLabelText(/^Banana, 1.5 × /)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Banana, 1.5 medium, /)).toBeOnTheScreen();
 });
 
 test('a food created offline is logged, and editing it leaves the diary as it was', async () => {
@@ -103,7 +103,7 @@ test('a favourite is offered with the amount at which it was marked', async () =
 
   await pressByLabel('Log Banana');
 
-  expect(await screen.findByLabelText(/^Banana, 2 × /)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Banana, 2 medium, /)).toBeOnTheScreen();
   expect(await screen.findByText('Banana logged to Lunch')).toBeOnTheScreen();
 });
 

@@ -42,7 +42,7 @@ test(`four standard tasks take at most ${MAX_ACTION_COUNT} actions`, async () =>
   await counter.pressByLabel('Add food');
   await counter.fillField('Search or type a meal', '3 idlis, 150 g paneer');
   await counter.pressByLabel('Log 2 foods');
-  await expectEntries(/^Idli, 3 × /);
+  await expectEntries(/^Idli, 3 idlis, /);
   await expectEntries(/^Paneer, 150 g, /);
 
   await counter.pressByLabel('Add food');
@@ -52,7 +52,7 @@ test(`four standard tasks take at most ${MAX_ACTION_COUNT} actions`, async () =>
   // Not counted: the task ended when its entries were saved, and the sheet stays open for more.
   fireEvent.press(screen.getByLabelText('Close'));
   await screen.findByText('Hello, Meera');
-  await expectEntries(/^Banana, 1 medium, /, /^Egg, 2 × /);
+  await expectEntries(/^Banana, 1 medium, /, /^Egg, 2 large, /);
 
   await counter.pressByLabel('Scan a barcode');
   await scanBarcode(GRANOLA_BARCODE);

@@ -5,7 +5,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { formatNumber, formatQuantity } from '@/locales/format';
+import {
+  formatNumber,
+  formatQuantity,
+  getMeasureName,
+  inflectPortionLabel,
+} from '@/locales/format';
 import { sizes } from '@/theme';
 
 import { Column, Row } from '../base/Stack';
@@ -54,7 +59,7 @@ export function PortionEditor({
 
   function formatUnit(measure: Measure): string {
     if (measure.unit === 'portion') return measure.portion.label;
-    if (measure.unit === 'serving') return t('serving');
+    if (measure.unit === 'serving') return t('common:amounts.serving');
     return t(`common:units.${measure.unit === 'g' ? weightUnit : 'oz'}`);
   }
 
@@ -69,6 +74,12 @@ export function PortionEditor({
       label: plainLabel,
       weight: formatQuantity(grams, weightUnit, 1),
     });
+  }
+
+  function formatSuffix({ measure, quantity }: AmountDraft): string {
+    const name = getMeasureName(formatUnit(measure));
+    const isCounted = measure.unit === 'portion' || measure.unit === 'serving';
+    return isCounted ? (inflectPortionLabel(name, quantity || 1) ?? name) : name;
   }
 
   function formatError(): string {
@@ -87,7 +98,7 @@ export function PortionEditor({
           autoFocus={autoFocus}
           value={draft.quantity}
           onChange={(quantity) => updateDraft({ ...draft, quantity })}
-          suffix={formatUnit(draft.measure).split(/[,(]/)[0]}
+          suffix={formatSuffix(draft)}
           error={amount ? undefined : formatError()}
           style={styles.field}
         />

@@ -73,8 +73,10 @@ export function changeMeasure(food: Food, draft: AmountDraft, measure: Measure):
   if (!amount && toAmount({ ...draft, measure })) return { ...draft, measure };
   const grams = (amount && calculateGrams(food, amount)) ?? REFERENCE_GRAMS;
   if (measure.unit === 'g') return { measure, quantity: roundToDigits(grams, 1) };
-  if (measure.unit === 'oz')
-    return { measure, quantity: roundToDigits(grams / GRAMS_PER_OUNCE, 2) };
+  if (measure.unit === 'oz') {
+    const ounces = grams / GRAMS_PER_OUNCE;
+    return { measure, quantity: roundToDigits(ounces, ounces < 1 ? 2 : 1) };
+  }
   return { measure, quantity: 1 };
 }
 

@@ -118,8 +118,7 @@ export const common = {
     min: 'min',
   },
   amounts: {
-    servings_one: '{{quantity}} serving',
-    servings_other: '{{quantity}} servings',
-    portions: '{{quantity}} × {{label}}',
+    serving: 'serving',
+    multiple: '× {{label}}',
   },
 } as const;

@@ -2,6 +2,5 @@ export const portion = {
   amount: 'Amount',
   unit: 'Unit',
   meal: 'Meal',
-  serving: 'serving',
   measureWithWeight: '{{label}} ({{weight}})',
 } as const;

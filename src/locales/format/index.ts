@@ -1,3 +1,4 @@
 export * from './dates';
 export * from './numbers';
+export * from './portionLabels';
 export * from './quantities';

@@ -12,13 +12,24 @@ import {
 import type { common } from '../en';
 import { i18n } from '../i18n';
 import { formatNumber } from './numbers';
+import { inflectPortionLabel } from './portionLabels';
+
+/** Keeps a number on the same line as its unit. */
+const NO_BREAK_SPACE = '\u00a0';
+/** A 16.9 fl oz bottle needs its fraction digit; a daily total does not. */
+const MAX_FRACTIONAL_FLUID_OUNCES = 20;
+
+export function joinQuantity(numberText: string, unitText: string): string {
+  return numberText + NO_BREAK_SPACE + unitText;
+}
 
 export function formatQuantity(
   value: number,
   unit: keyof typeof common.units,
   maximumFractionDigits = 0,
 ): string {
-  return `${formatNumber(value, maximumFractionDigits)} ${i18n.t(`units.${unit}`)}`;
+  const unitText = i18n.t(`units.${unit}`).replace(' ', NO_BREAK_SPACE);
+  return joinQuantity(formatNumber(value, maximumFractionDigits), unitText);
 }
 
 export function formatKcal(kcal: number): string {
@@ -39,7 +50,9 @@ export function formatWeight(
 }
 
 export function formatVolume(volumeMl: number, unit: VolumeUnit): string {
-  return formatQuantity(convertFromMl(volumeMl, unit), unit, unit === 'ml' ? 0 : 1);
+  const volume = convertFromMl(volumeMl, unit);
+  const hasFraction = unit === 'fl_oz' && volume < MAX_FRACTIONAL_FLUID_OUNCES;
+  return formatQuantity(volume, unit, hasFraction ? 1 : 0);
 }
 
 export function formatHeight(heightCm: number, unit: HeightUnit): string {
@@ -48,20 +61,22 @@ export function formatHeight(heightCm: number, unit: HeightUnit): string {
   return `${formatQuantity(feet, 'ft')} ${formatQuantity(inches, 'in', 1)}`;
 }
 
-/** Returns "150 g", "2 servings", "1 slice" or "2 × slice". Portion labels have no plural form. */
+function formatPortions(quantity: number, label: string): string {
+  const unitText = inflectPortionLabel(label, quantity) ?? i18n.t('amounts.multiple', { label });
+  return joinQuantity(formatNumber(quantity, 2), unitText);
+}
+
+/** Returns "150 g", "2 servings", "2 slices" or, without a plural form, "2 × can or bottle". */
 export function formatFoodAmount(amount: FoodAmount, basis?: Food['basis']): string {
-  const quantity = formatNumber(amount.quantity, 2);
   switch (amount.unit) {
     case 'g':
       return formatQuantity(amount.quantity, basis ?? 'g', 1);
     case 'oz':
-      return formatQuantity(amount.quantity, 'oz', 2);
+      return formatQuantity(amount.quantity, 'oz', amount.quantity < 10 ? 2 : 1);
     case 'serving':
-      return i18n.t('amounts.servings', { count: amount.quantity, quantity });
+      return formatPortions(amount.quantity, i18n.t('amounts.serving'));
     case 'portion':
-      return amount.quantity === 1
-        ? `${quantity} ${amount.portion.label}`
-        : i18n.t('amounts.portions', { quantity, label: amount.portion.label });
+      return formatPortions(amount.quantity, amount.portion.label);
   }
 }
 
