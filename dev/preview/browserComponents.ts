@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import { nativeComponents, type PlatformComponents } from '@/services/PlatformComponents';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserSwitch } from './BrowserSwitch';
 import { PhoneSafeAreaProvider } from './PhoneSafeAreaProvider';
 import { ScaledText } from './ScaledText';
 
@@ -12,5 +13,6 @@ export const browserComponents: PlatformComponents = {
   BottomSheetTextInput: TextInput,
   DateTimePicker: BrowserDateTimePicker,
   SafeAreaProvider: PhoneSafeAreaProvider,
+  Switch: BrowserSwitch,
   Text: ScaledText,
 };

@@ -64,6 +64,8 @@ export { useConfirm } from './overlays/ConfirmProvider';
 export { type MenuAction, MenuSheet } from './overlays/MenuSheet';
 export { OptionSheet } from './overlays/OptionSheet';
 export { Sheet } from './overlays/Sheet';
+export { SheetFooter } from './overlays/SheetFooter';
+export { useToastAnchor } from './overlays/toastAnchors';
 export { useToast } from './overlays/ToastProvider';
 export { useBackHandler } from './overlays/useBackHandler';
 export { useCloseAfterWrite } from './overlays/useCloseAfterWrite';

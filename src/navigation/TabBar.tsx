@@ -7,11 +7,11 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
 import Sun from 'lucide-react-native/icons/sun';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { type ReactElement, use } from 'react';
+import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, playImpactHaptic, Text, Touchable } from '@/components';
+import { Icon, playImpactHaptic, Text, Touchable, useToastAnchor } from '@/components';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
 import { useOpenAddFood } from './addFoodRequest';
@@ -61,6 +61,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { t } = useTranslation();
   const openAddFood = useOpenAddFood();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const [height, setHeight] = useState(0);
+  useToastAnchor(height, height);
 
   const tabButtons = state.routes.map((route, routeIndex) => (
     <TabButton
@@ -78,7 +80,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   // The container includes the overhang, because Android ignores touches outside a parent.
   return (
     <View
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      onLayout={({ nativeEvent: { layout } }) => {
+        setHeight(layout.height);
+        reportHeight?.(layout.height);
+      }}
       style={[
         styles.container,
         { paddingBottom: Math.max(insets.bottom - spacing.xs, spacing.sm) },

@@ -4,7 +4,14 @@ import DateTimePicker, {
   type IOSNativeProps,
 } from '@react-native-community/datetimepicker';
 import { type ComponentType, createContext, type Ref, use } from 'react';
-import { Text, type TextInput, type TextInputProps, type TextProps } from 'react-native';
+import {
+  Switch,
+  type SwitchProps,
+  Text,
+  type TextInput,
+  type TextInputProps,
+  type TextProps,
+} from 'react-native';
 import { SafeAreaProvider, type SafeAreaProviderProps } from 'react-native-safe-area-context';
 
 /** Components backed by native views. An entry point may replace them through `<App>`. */
@@ -12,6 +19,7 @@ export interface PlatformComponents {
   BottomSheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
   DateTimePicker: ComponentType<IOSNativeProps | AndroidNativeProps>;
   SafeAreaProvider: ComponentType<SafeAreaProviderProps>;
+  Switch: ComponentType<SwitchProps>;
   Text: ComponentType<TextProps>;
 }
 
@@ -20,6 +28,7 @@ export const nativeComponents: PlatformComponents = {
   BottomSheetTextInput: BottomSheetTextInput as PlatformComponents['BottomSheetTextInput'],
   DateTimePicker,
   SafeAreaProvider,
+  Switch,
   Text,
 };
 

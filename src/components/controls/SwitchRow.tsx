@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
 
+import { usePlatformComponents } from '@/services/PlatformComponents';
 import { useTheme } from '@/theme';
 
 import { ListRow, type ListRowProps } from '../content/ListRow';
@@ -18,6 +18,7 @@ export function SwitchRow({
   ...rowProps
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
+  const { Switch } = usePlatformComponents();
   return (
     <ListRow
       {...rowProps}

@@ -8,7 +8,7 @@ import { createStyles, spacing, typography, useTheme } from '@/theme';
 import { MAX_FONT_SCALE } from '../base/fontScale';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
-import { IsInSheetContext } from '../overlays/sheetStack';
+import { SheetIdContext } from '../overlays/sheetStack';
 import { Field, type FieldProps, useFieldBoxStyles } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -40,7 +40,7 @@ export function TextField({
   const boxStyles = useFieldBoxStyles();
   const { colors, scheme } = useTheme();
   const { BottomSheetTextInput } = usePlatformComponents();
-  const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = use(SheetIdContext) === undefined ? TextInput : BottomSheetTextInput;
   const [isFocused, setIsFocused] = useState(false);
   const minHeight = minLineCount * typography.input.lineHeight + 2 * spacing.md;
 

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/theme';
 
 import { MAX_PINNED_FONT_SCALE, MaxFontScaleContext } from '../base/fontScale';
 import { Column, Row } from '../base/Stack';
 import { Text } from '../base/Text';
+import { useIsCompact } from '../base/useIsCompact';
 import { IconButton } from '../buttons/IconButton';
 import { useIsInTab } from './useBottomInset';
 
@@ -36,17 +37,24 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isInTab = useIsInTab();
+  const isCompact = useIsCompact();
   const hasBackButton = !isInTab && onBack !== null;
   if (!hasBackButton && title === undefined && !headerLeading && !headerActions) return null;
 
+  // Between a back button and actions, a narrow screen has about 110 points for text.
+  const isCrowded = isCompact && !isInTab && Boolean(headerActions);
   const subtitleText = subtitle !== undefined && (
-    <Text variant="supporting" numberOfLines={1}>
+    <Text variant="supporting" numberOfLines={isInTab ? 1 : 2}>
       {subtitle}
     </Text>
   );
   return (
     <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
-      <Row gap="md" justify="space-between" style={styles.header}>
+      <Row
+        gap={isCompact ? 'sm' : 'md'}
+        justify="space-between"
+        style={[styles.header, isCrowded && styles.crowdedHeader]}
+      >
         {hasBackButton && (
           <IconButton
             icon={ArrowLeft}
@@ -62,18 +70,21 @@ export function ScreenHeader({
               variant={isInTab ? 'title' : 'heading'}
               role="heading"
               numberOfLines={isInTab ? 1 : 2}
+              adjustsFontSizeToFit={isInTab}
+              style={isCompact && (isInTab ? styles.compactTabTitle : styles.compactTitle)}
             >
               {title}
             </Text>
-            {!isInTab && subtitleText}
+            {!isInTab && !isCrowded && subtitleText}
           </Column>
         )}
         {headerActions && (
           <MaxFontScaleContext value={MAX_ACTION_FONT_SCALE}>
-            <Row>{headerActions}</Row>
+            <Row gap={isCompact ? 'xs' : 'sm'}>{headerActions}</Row>
           </MaxFontScaleContext>
         )}
       </Row>
+      {isCrowded && subtitleText && <View style={styles.subtitleRow}>{subtitleText}</View>}
     </MaxFontScaleContext>
   );
 }
@@ -84,4 +95,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },
+  crowdedHeader: { paddingHorizontal: spacing.md },
+  compactTitle: { fontSize: 16, lineHeight: 20 },
+  compactTabTitle: { fontSize: 21 },
+  subtitleRow: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 });

@@ -12,15 +12,15 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   const sheetStack = useMemo(() => ({ sheetIds, setSheetIds }), [sheetIds]);
   return (
     <ConfirmProvider>
-      <ToastProvider>
-        <SheetStackContext value={sheetStack}>
+      <SheetStackContext value={sheetStack}>
+        <ToastProvider>
           <PortalProvider>
             <View aria-hidden={sheetIds.length > 0} collapsable={false} style={styles.content}>
               {children}
             </View>
           </PortalProvider>
-        </SheetStackContext>
-      </ToastProvider>
+        </ToastProvider>
+      </SheetStackContext>
     </ConfirmProvider>
   );
 }

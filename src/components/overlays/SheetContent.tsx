@@ -2,7 +2,7 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '@/theme';
@@ -12,7 +12,13 @@ import { Column, Row } from '../base/Stack';
 import { Text } from '../base/Text';
 import { IconButton } from '../buttons/IconButton';
 import { ActionBar } from '../layout/ActionBar';
+import { SetSheetFooterContext } from './SheetFooter';
+import { SHEET_HANDLE_HEIGHT } from './sheetParts';
+import { useToastAnchor } from './toastAnchors';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
+
+/** A taller sheet leaves no room for a toast above it. */
+const MAX_SHORT_SHEET_HEIGHT_RATIO = 0.7;
 
 export interface SheetContentProps {
   isOpen: boolean;
@@ -20,6 +26,7 @@ export interface SheetContentProps {
   title: ReactNode;
   subtitle?: string;
   children: ReactNode;
+  /** Pinned to the bottom. Content that holds its own form state renders a `SheetFooter`. */
   footer?: ReactNode;
   /** Fills the screen. `children` then get no padding and bring their own sheet scrollable. */
   isFullHeight?: boolean;
@@ -37,7 +44,11 @@ function SheetLayout({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(Infinity);
   const scrollProps = useFocusedInputScroll(footer ? footerHeight : 0);
+  const isShort = contentHeight <= useWindowDimensions().height * MAX_SHORT_SHEET_HEIGHT_RATIO;
+  // A short sheet without a footer, such as a menu, ends in controls, so a toast clears all of it.
+  useToastAnchor(footer ? footerHeight : isShort ? contentHeight + SHEET_HANDLE_HEIGHT : 0);
 
   const header = (
     <View style={styles.header}>
@@ -76,6 +87,7 @@ function SheetLayout({
         {...scrollProps}
         keyboardShouldPersistTaps="handled"
         stickyHeaderIndices={[0]}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
         {header}
         <Column style={[styles.body, { paddingBottom }]}>{children}</Column>
@@ -93,8 +105,17 @@ function SheetLayout({
   );
 }
 
+function SheetFooterHost({ footer, ...contentProps }: SheetContentProps): ReactElement {
+  const [contentFooter, setContentFooter] = useState<ReactNode>(null);
+  return (
+    <SetSheetFooterContext value={setContentFooter}>
+      <SheetLayout {...contentProps} footer={contentFooter ?? footer} />
+    </SetSheetFooterContext>
+  );
+}
+
 /** Keeps its last content during the closing animation, when the owner has cleared its state. */
-export const SheetContent = memo(SheetLayout, (_, nextProps) => !nextProps.isOpen);
+export const SheetContent = memo(SheetFooterHost, (_, nextProps) => !nextProps.isOpen);
 
 const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },

@@ -9,7 +9,7 @@ import { spacing } from '@/theme';
 import { useAnnouncement } from '../base/announcements';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
-import { IsInSheetContext, SheetStackContext } from './sheetStack';
+import { SheetIdContext, SheetStackContext } from './sheetStack';
 import { useBackHandler } from './useBackHandler';
 import { useConfirmDiscard } from './useDiscardGuard';
 
@@ -28,8 +28,7 @@ export interface SheetSurfaceProps extends SheetContentProps {
 }
 
 /** Registers an open sheet and returns whether it is the topmost one. */
-function useIsTopSheet(isOpen: boolean): boolean {
-  const sheetId = useId();
+function useIsTopSheet(sheetId: string, isOpen: boolean): boolean {
   const { sheetIds, setSheetIds } = use(SheetStackContext);
 
   useEffect(() => {
@@ -50,7 +49,8 @@ export function SheetSurface({
   const { isOpen, isFullHeight, title } = contentProps;
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
-  const isTopSheet = useIsTopSheet(isOpen);
+  const sheetId = useId();
+  const isTopSheet = useIsTopSheet(sheetId, isOpen);
   const confirmDiscard = useConfirmDiscard();
   useAnnouncement(isOpen && typeof title === 'string' ? title : undefined);
 
@@ -102,9 +102,9 @@ export function SheetSurface({
         topInset={insets.top + spacing.md}
         onClose={requestClose}
       >
-        <IsInSheetContext value>
+        <SheetIdContext value={sheetId}>
           <SheetContent {...contentProps} onClose={requestClose} />
-        </IsInSheetContext>
+        </SheetIdContext>
       </BottomSheet>
     </View>
   );

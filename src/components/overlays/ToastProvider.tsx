@@ -10,21 +10,17 @@ import { createStyles, radius, sizes, spacing } from '@/theme';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import type { Action } from '../buttons/usePendingPress';
+import { SheetStackContext } from './sheetStack';
+import { findToastAnchor, SetToastAnchorsContext, type ToastAnchor } from './toastAnchors';
 
 const TOAST_DURATION_MS = 3500;
 const ACTION_TOAST_DURATION_MS = 7000;
-/** Clears the tab bar's add button and a one-button action bar. */
-const BOTTOM_CLEARANCE = 92;
-/** Clears an action bar that rests on the tab bar. */
-const TAB_FOOTER_CLEARANCE = BOTTOM_CLEARANCE + sizes.control + spacing.lg;
 
 interface Toast {
   message: string;
   /** Adds an Undo button. */
   onUndo?: () => unknown;
   action?: Action;
-  /** Raises the toast, so that it does not cover the footer of a tab screen. */
-  isAboveTabFooter?: boolean;
 }
 
 const ToastContext = createContext<((toast: Toast) => void) | null>(null);
@@ -36,16 +32,22 @@ export function useToast(): (toast: Toast) => void {
   return showToast;
 }
 
-function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): ReactElement {
+interface ToastViewProps {
+  toast: Toast;
+  anchors: ToastAnchor[];
+  onHide: () => void;
+}
+
+function ToastView({ toast, anchors, onHide }: ToastViewProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const action = toast.onUndo ? { label: t('actions.undo'), onPress: toast.onUndo } : toast.action;
-  const clearance = toast.isAboveTabFooter ? TAB_FOOTER_CLEARANCE : BOTTOM_CLEARANCE;
+  const anchor = findToastAnchor(anchors, use(SheetStackContext).sheetIds.at(-1), insets.bottom);
   return (
     <KeyboardStickyView
-      offset={{ opened: insets.bottom }}
-      style={[styles.container, { bottom: insets.bottom + clearance }]}
+      offset={{ opened: anchor.keyboardOverlap }}
+      style={[styles.container, { bottom: anchor.height + spacing.sm }]}
     >
       <Animated.View entering={FadeInDown} style={styles.toast}>
         <Text weight="medium" color="background" style={styles.message}>
@@ -71,6 +73,7 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [anchors, setAnchors] = useState<ToastAnchor[]>([]);
 
   useEffect(() => {
     if (!toast) return;
@@ -85,8 +88,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <ToastView toast={toast} onHide={() => setToast(null)} />}
+      <SetToastAnchorsContext value={setAnchors}>{children}</SetToastAnchorsContext>
+      {toast && <ToastView toast={toast} anchors={anchors} onHide={() => setToast(null)} />}
     </ToastContext>
   );
 }

@@ -7,6 +7,7 @@ import { pressButton } from '../../../test/support/screenActions';
 import { Button } from '../buttons/Button';
 import { TextField } from '../fields/TextField';
 import { Sheet } from './Sheet';
+import { SheetFooter } from './SheetFooter';
 import { useToast } from './ToastProvider';
 
 function NoteEditor({ hasUnsavedChanges = false, onUndo = jest.fn() }) {
@@ -83,4 +84,26 @@ test('offers Undo above an open sheet, once', async () => {
 
   expect(onUndo).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Deleted')).toBeNull();
+});
+
+test('renders a SheetFooter with the current state of the content', async () => {
+  function NoteForm() {
+    const [text, setText] = useState('');
+    return (
+      <>
+        <TextField label="Text" onChangeText={setText} />
+        <SheetFooter>
+          <Button label={`Save ${text}`} onPress={jest.fn()} />
+        </SheetFooter>
+      </>
+    );
+  }
+  renderComponent(
+    <Sheet isOpen onClose={jest.fn()} title="Note">
+      <NoteForm />
+    </Sheet>,
+  );
+  fireEvent.changeText(await screen.findByLabelText('Text'), 'draft');
+
+  expect(screen.getByRole('button', { name: 'Save draft' })).toBeOnTheScreen();
 });

@@ -8,6 +8,10 @@ import { View } from 'react-native';
 
 import { createStyles, radius } from '@/theme';
 
+const HANDLE_BAR_HEIGHT = 4;
+const HANDLE_MARGIN = 10;
+export const SHEET_HANDLE_HEIGHT = HANDLE_BAR_HEIGHT + 2 * HANDLE_MARGIN;
+
 // The library's own parts are three untranslated screen reader stops, two of them announced as
 // adjustable. These are silent; the sheet's Close button does their job.
 
@@ -47,8 +51,8 @@ const useStyles = createStyles(({ colors }) => ({
   handle: {
     alignSelf: 'center',
     width: 40,
-    height: 4,
-    marginVertical: 10,
+    height: HANDLE_BAR_HEIGHT,
+    marginVertical: HANDLE_MARGIN,
     borderRadius: radius.pill,
     backgroundColor: colors.borderStrong,
   },

@@ -11,4 +11,5 @@ export const SheetStackContext = createContext<SheetStack>({
   setSheetIds: () => undefined,
 });
 
-export const IsInSheetContext = createContext(false);
+/** The id of the enclosing sheet; `undefined` in a screen. */
+export const SheetIdContext = createContext<string | undefined>(undefined);

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/services/ServicesContext';
 import type { Undo } from '@/store';
 
-import { useIsInTab } from '../layout/useBottomInset';
 import { useToast } from '../overlays/ToastProvider';
 
 /** Wraps `savePlan`: shows `message` with Undo, or reports a plan above the record size limit. */
@@ -14,13 +13,12 @@ export function usePlanWriter(
   const { t } = useTranslation('plan');
   const { crashReporter } = useServices();
   const showToast = useToast();
-  const isAboveTabFooter = useIsInTab();
   return (plan, message) => {
     savePlan(plan).then(
-      (onUndo) => message !== undefined && showToast({ message, onUndo, isAboveTabFooter }),
+      (onUndo) => message !== undefined && showToast({ message, onUndo }),
       (error: unknown) => {
         crashReporter.recordError(error);
-        showToast({ message: t('saveFailed'), isAboveTabFooter });
+        showToast({ message: t('saveFailed') });
       },
     );
   };
