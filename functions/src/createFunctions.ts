@@ -5,7 +5,11 @@ import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler'
 
 import type { ServerContext } from './context';
 import { createServerContext } from './createServerContext';
-import { DELETION_COLLECTION, runDeletionPass } from './deletion/accountDeletion';
+import {
+  DELETION_COLLECTION,
+  DELETION_TIMEOUT_SECONDS,
+  runDeletionPass,
+} from './deletion/accountDeletion';
 import { serveDeletionPage } from './deletion/serveDeletionPage';
 import { createFitbitReturnUrl } from './fitbit/fitbitReturnUrl';
 import { createRouterHandler } from './http/createRouterHandler';
@@ -66,7 +70,7 @@ export function createFunctions(
     ),
     // An HTTP function cannot keep working after its response, so a trigger runs the first pass.
     startAccountDeletion: onDocumentCreated(
-      { document: DELETION_PATH, memory: '512MiB', timeoutSeconds: 540 },
+      { document: DELETION_PATH, memory: '512MiB', timeoutSeconds: DELETION_TIMEOUT_SECONDS },
       ({ params }) => runDeletionPass(getContext(), params.uid),
     ),
     scheduledJobs: onSchedule(

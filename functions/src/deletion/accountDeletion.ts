@@ -11,6 +11,8 @@ import { getUserReference } from '../shared/userDocument';
 import { deleteMemberData } from './deleteMemberData';
 
 export const DELETION_COLLECTION = 'accountDeletions';
+/** The maximum of an event-driven function. The next pass continues one that times out. */
+export const DELETION_TIMEOUT_SECONDS = 540;
 /** Exceeds the timeout of every HTTP function, so no request that began earlier can still write. */
 export const FINAL_PASS_DELAY_MS = 5 * millisecondsInMinute;
 const JOB_BATCH_SIZE = 100;
