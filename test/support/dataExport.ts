@@ -1,9 +1,14 @@
-import type { Food, FoodEntry } from '@sorrel/domain';
+import type { Food, FoodEntry, RecordEnvelope } from '@sorrel/domain';
 
 import type { DiaryCsvLabels } from '@/features/settings/export/diaryCsv';
 import type { ExportOutput } from '@/features/settings/export/ExportOutput';
+import { writeDataExport } from '@/features/settings/export/writeDataExport';
 import { account } from '@/locales/en/account';
 import { common } from '@/locales/en/common';
+
+import type { TestUser } from './backend';
+
+export type ExportDocument = Record<string, Record<string, unknown>[]>;
 
 export const CSV_LABELS: DiaryCsvLabels = { ...account.csv, slots: common.slots };
 
@@ -18,6 +23,27 @@ export class TextOutput implements ExportOutput {
   reportProgress = async (fraction: number): Promise<void> => {
     this.progressValues.push(fraction);
   };
+}
+
+export async function exportText(
+  { api }: TestUser,
+  unsyncedRecords: RecordEnvelope[] = [],
+): Promise<string> {
+  const output = new TextOutput();
+  const exportApi = {
+    startExport: () => api.account.startExport(),
+    getExportPage: api.account.getExportPage,
+    pullRecords: api.sync.pull,
+  };
+  await writeDataExport(exportApi, output, unsyncedRecords, Date.now());
+  return output.text;
+}
+
+export async function exportDocument(
+  user: TestUser,
+  unsyncedRecords?: RecordEnvelope[],
+): Promise<ExportDocument> {
+  return JSON.parse(await exportText(user, unsyncedRecords)) as ExportDocument;
 }
 
 /** Returns 120 g of eggs, which is two servings and 184 kcal. */

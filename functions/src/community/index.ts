@@ -1,3 +1,2 @@
 export { deleteCommunityData } from './deleteCommunityData';
-export { exportCommunityData } from './exportCommunityData';
 export { unpublishRecipes } from './publishRecipe';

@@ -7,6 +7,7 @@ import { queryOwnedPhotos } from '../photos/photoStore';
 import { queryPushTokens } from '../push/pushTokens';
 import { getPurchases } from '../subscriptions/mirrorEntitlement';
 import { readAssignedMealPlans, readMessages, readSubscriptions } from './coachingSections';
+import { COMMUNITY_READERS } from './communitySections';
 import { type ExportPageReader, readExportPage } from './exportPage';
 
 /** A photo is at most 400 KB as base64. */
@@ -14,6 +15,7 @@ const PHOTO_PAGE_SIZE = 3;
 
 /** Each reader lists its fields, so that no credential and no other account's id is exported. */
 export const READER_BY_SECTION: Record<ExportSection, ExportPageReader> = {
+  ...COMMUNITY_READERS,
   subscriptions: readSubscriptions,
   messages: readMessages,
   assignedMealPlans: readAssignedMealPlans,

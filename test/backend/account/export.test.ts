@@ -1,12 +1,14 @@
-import type { RecordEnvelope } from '@sorrel/domain';
-
-import { writeDataExport } from '@/features/settings/export/writeDataExport';
-
 import { saveMemberRecords } from '../../../dev/seed/sampleMember';
 import { getMessages } from '../../../functions/src/chat/chatMessages';
+import { getLikes } from '../../../functions/src/community/documents';
 import { createTestBackend, type TestUser } from '../../support/backend';
 import { buyPaidPlan, createTestCoach } from '../../support/coaching';
-import { createEggEntry, TextOutput } from '../../support/dataExport';
+import {
+  createEggEntry,
+  type ExportDocument,
+  exportDocument,
+  exportText,
+} from '../../support/dataExport';
 import {
   type ActiveMemberFixture,
   COACH_TEXTS,
@@ -17,25 +19,8 @@ import {
   MEMBER_REPORT_NOTE,
 } from './activeMember';
 
-type ExportDocument = Record<string, Record<string, unknown>[]>;
-
 const backend = createTestBackend();
 afterAll(() => backend.close());
-
-async function exportText({ api }: TestUser, unsyncedRecords: RecordEnvelope[] = []) {
-  const output = new TextOutput();
-  const exportApi = {
-    startExport: () => api.account.startExport(),
-    getExportPage: api.account.getExportPage,
-    pullRecords: api.sync.pull,
-  };
-  await writeDataExport(exportApi, output, unsyncedRecords, backend.services.clock.now());
-  return output.text;
-}
-
-async function exportDocument(user: TestUser, unsyncedRecords?: RecordEnvelope[]) {
-  return JSON.parse(await exportText(user, unsyncedRecords)) as ExportDocument;
-}
 
 describe('with every feature used', () => {
   let fixture: ActiveMemberFixture;
@@ -105,6 +90,18 @@ test('pages through the messages of several chats', async () => {
   await batch.commit();
 
   expect((await exportDocument(member)).messages).toHaveLength(303);
+});
+
+test('pages through the likes of a member', async () => {
+  const member = await backend.createTestUser();
+  const batch = backend.firestore.batch();
+  for (let likedAt = 1; likedAt <= 301; likedAt++) {
+    const like = { recipeId: `recipe-${likedAt}`, memberId: member.uid, likedAt };
+    batch.set(getLikes(backend.firestore).doc(), like);
+  }
+  await batch.commit();
+
+  expect((await exportDocument(member)).likes).toHaveLength(301);
 });
 
 describe('records', () => {

@@ -1,4 +1,4 @@
-import { deleteCommunityData, exportCommunityData } from '../../../functions/src/community';
+import { deleteCommunityData } from '../../../functions/src/community';
 import { createTestBackend, type TestBackend, type TestUser } from '../../support/backend';
 import {
   addTestComment,
@@ -7,6 +7,7 @@ import {
   publishTestRecipe,
   reportAsNewMembers,
 } from '../../support/community';
+import { exportDocument } from '../../support/dataExport';
 import { createOnboardedMember } from '../../support/onboardedMember';
 import { createTestPhoto, decideFirstCase } from './support';
 
@@ -60,7 +61,7 @@ beforeEach(async () => {
 afterEach(() => backend.close());
 
 test('exports the posts, likes, reports and decisions of a member, and no id of another', async () => {
-  const data = await exportCommunityData(backend.firestore, member.uid);
+  const data = await exportDocument(member);
   expect(data).toMatchObject({
     publishedRecipes: [{ recipe: { title: 'private title' } }],
     comments: [{ text: 'private comment' }],

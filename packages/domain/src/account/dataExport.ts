@@ -5,6 +5,11 @@ const cursorIdSchema = z.string().regex(/^(?!__|\.)[\w.:-]{1,200}$/);
 
 /** The parts of a data export that the server sends page by page, in the order of the file. */
 export const exportSectionSchema = z.enum([
+  'publishedRecipes',
+  'comments',
+  'likes',
+  'reports',
+  'moderationDecisions',
   'subscriptions',
   'messages',
   'assignedMealPlans',
