@@ -13,6 +13,7 @@ import {
 import { serveDeletionPage } from './deletion/serveDeletionPage';
 import { createFitbitReturnUrl } from './fitbit/fitbitReturnUrl';
 import { createRouterHandler } from './http/createRouterHandler';
+import { limitByClientIp } from './http/limitByClientIp';
 import { runScheduledJobs } from './jobs';
 import { servePhoto } from './photos/servePhoto';
 import { apiFunctionRouter, photoAnalysisFunctionRouter, signInFunctionRouter } from './router';
@@ -39,7 +40,7 @@ export function createFunctions(
 
   return {
     api: onRequest(
-      { cors: true, memory: '1GiB', timeoutSeconds: 60 },
+      { cors: true, memory: '1GiB', timeoutSeconds: 60, maxInstances: 30 },
       createRouterHandler({
         router: apiFunctionRouter,
         getContext,
@@ -59,14 +60,15 @@ export function createFunctions(
         maxBodyBytes: 3 * MEBIBYTE,
       }),
     ),
-    photos: onRequest({ cors: true, memory: '512MiB', timeoutSeconds: 20 }, (request, response) =>
-      servePhoto(getContext(), request, response),
+    photos: onRequest(
+      { cors: true, memory: '512MiB', timeoutSeconds: 20, maxInstances: 20 },
+      (request, response) => limitByClientIp('photo', servePhoto)(getContext(), request, response),
     ),
     fitbitRedirect: onRequest({ maxInstances: 2 }, (request, response) =>
       response.redirect(createFitbitReturnUrl(request.query)),
     ),
     deleteAccount: onRequest({ timeoutSeconds: 30, maxInstances: 2 }, (request, response) =>
-      serveDeletionPage(getContext(), request, response),
+      limitByClientIp('anonymous', serveDeletionPage)(getContext(), request, response),
     ),
     // An HTTP function cannot keep working after its response, so a trigger runs the first pass.
     startAccountDeletion: onDocumentCreated(

@@ -8,6 +8,7 @@ import { openCatalog } from './catalog/catalog';
 import { createFunctions } from './createFunctions';
 import { parseServerEnvironment } from './environment';
 import { createGoogleHealthClient } from './fitbit/createGoogleHealthClient';
+import { INSTANCE_LIMITS } from './instanceLimits';
 import { createSmtpMailer } from './mail/createSmtpMailer';
 import { createConfiguredAnalyzer } from './photoAnalysis/createConfiguredAnalyzer';
 import { createApnsSender } from './push/createApnsSender';
@@ -35,6 +36,7 @@ function createServices(): ServerServices {
       clientId && clientSecret && redirectUri
         ? createGoogleHealthClient({ clientId, clientSecret, redirectUri })
         : undefined,
+    instanceLimits: INSTANCE_LIMITS,
     mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
     photoAnalyzer: createConfiguredAnalyzer(variables),
     pushSenders: {

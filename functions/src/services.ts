@@ -1,5 +1,6 @@
 import type { Catalog } from './catalog/catalog';
 import type { FitbitClient } from './fitbit/FitbitClient';
+import type { InstanceLimits } from './instanceLimits';
 import type { Mailer } from './mail/Mailer';
 import type { MealPhotoAnalyzer } from './photoAnalysis/MealPhotoAnalyzer';
 import type { PushSenders } from './push/PushSender';
@@ -12,6 +13,7 @@ export interface ServerServices {
   entitlementVerifier: EntitlementVerifier;
   /** Absent when the deployment has no Google Health OAuth client. */
   fitbit?: FitbitClient;
+  instanceLimits: InstanceLimits;
   mailer: Mailer;
   /** Absent when the deployment has no vision endpoint. */
   photoAnalyzer?: MealPhotoAnalyzer;

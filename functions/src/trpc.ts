@@ -25,14 +25,22 @@ const trpc = initTRPC.context<RequestContext>().create({
 export const createRouter = trpc.router;
 export const mergeRouters = trpc.mergeRouters;
 
-export const publicProcedure = trpc.procedure.use(({ ctx, next }) =>
+const baseProcedure = trpc.procedure.use(({ ctx, next }) =>
   ctx.timeoutMs === undefined ? next() : applyTimeout(next(), ctx.timeoutMs),
 );
 
+export const publicProcedure = baseProcedure.use(async ({ ctx, next }) => {
+  await ctx.requestLimiters.anonymous.enforceLimit(ctx.clientIp);
+  return next();
+});
+
 /** Any signed-in account. A suspended member keeps their own diary, export and deletion. */
-export const memberProcedure = publicProcedure.use(async ({ ctx, next }) =>
-  next({ ctx: { caller: await verifyCaller(ctx) } }),
-);
+export const memberProcedure = baseProcedure.use(async ({ ctx, next }) => {
+  // The caller is verified first, so that a revoked session cannot use up the account's limit.
+  const caller = await verifyCaller(ctx);
+  await ctx.requestLimiters.account.enforceLimit(caller.uid);
+  return next({ ctx: { caller } });
+});
 
 /** A member who is not suspended: required for anything that reaches other people. */
 export const activeProcedure = memberProcedure.use(({ ctx, next }) => {

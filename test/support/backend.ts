@@ -1,6 +1,5 @@
 import type { Role } from '@sorrel/domain';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
 import { randomUUID } from 'node:crypto';
 
 import { DEMO_PROJECT_ID } from '../../dev/emulatorEnvironment';
@@ -49,11 +48,8 @@ export function createTestBackend(projectId?: string): TestBackend {
   // The Auth emulator signs in to its default project only; unique addresses isolate the tests.
   const authApp = initializeApp({ projectId: DEMO_PROJECT_ID }, `auth-${backendId}`);
   const services = createFakeServerServices();
-  const context = {
-    ...createServerContext(firestoreApp, services),
-    auth: getAuth(authApp),
-    services,
-  };
+  const { firestore } = createServerContext(firestoreApp, services);
+  const context = { ...createServerContext(authApp, services), firestore, services };
 
   const createCaller = (idToken?: string, clientIp?: string): ApiCaller =>
     // A function gives each call its own context, as each HTTP request has.

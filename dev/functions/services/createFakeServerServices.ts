@@ -1,4 +1,5 @@
 import { openCatalog } from '../../../functions/src/catalog/catalog';
+import type { InstanceLimits } from '../../../functions/src/instanceLimits';
 import { createJwsEntitlementVerifier } from '../../../functions/src/subscriptions/createJwsEntitlementVerifier';
 import { DEV_ENTITLEMENT_PUBLIC_KEY_PEM } from '../../billing/entitlementKeys';
 import { TEST_CATALOG_DIRECTORY } from '../../catalogEnvironment';
@@ -6,6 +7,14 @@ import { FakeClock } from '../../services/FakeClock';
 import { FakeMailer } from './FakeMailer';
 import { FakeMealPhotoAnalyzer } from './FakeMealPhotoAnalyzer';
 import { FakePushSender } from './FakePushSender';
+
+/** Tests and benchmarks replay hours of use in seconds, and all from one address. */
+const UNLIMITED: InstanceLimits = {
+  accountCallsPerMinute: Number.MAX_SAFE_INTEGER,
+  anonymousRequestsPerMinute: Number.MAX_SAFE_INTEGER,
+  photoRequestsPerMinute: Number.MAX_SAFE_INTEGER,
+  accountLookupIntervalMs: 0,
+};
 
 export type FakeServerServices = ReturnType<typeof createFakeServerServices>;
 
@@ -18,6 +27,7 @@ export function createFakeServerServices(catalogDirectory: string = TEST_CATALOG
     catalog: openCatalog(catalogDirectory),
     clock: new FakeClock(),
     entitlementVerifier: createJwsEntitlementVerifier(DEV_ENTITLEMENT_PUBLIC_KEY_PEM),
+    instanceLimits: UNLIMITED,
     mailer: new FakeMailer(),
     photoAnalyzer: new FakeMealPhotoAnalyzer(),
     pushSenders: { android: new FakePushSender(), ios: new FakePushSender() },

@@ -5,11 +5,10 @@ import { verifyCaller } from './caller';
 const SIGNED_IN_AT = Date.UTC(2027, 0, 1);
 
 function createContext(user: object = {}) {
-  const auth = {
-    verifyIdToken: async () => ({ uid: 'member', auth_time: SIGNED_IN_AT / 1000 }),
-    getUser: jest.fn(async () => ({ emailVerified: true, disabled: false, ...user })),
-  };
-  return { auth, context: { auth, idToken: 'token' } as unknown as RequestContext };
+  const auth = { verifyIdToken: async () => ({ uid: 'member', auth_time: SIGNED_IN_AT / 1000 }) };
+  const load = jest.fn(async (): Promise<object | undefined> => ({ emailVerified: true, ...user }));
+  const context = { auth, accountLoader: { load }, idToken: 'token' } as unknown as RequestContext;
+  return { load, context };
 }
 
 test('refuses a session that began before its revocation', async () => {
@@ -36,10 +35,17 @@ test('refuses a disabled account', async () => {
   });
 });
 
+test('refuses an account that no longer exists', async () => {
+  const { load, context } = createContext();
+  load.mockResolvedValue(undefined);
+
+  await expect(verifyCaller(context)).rejects.toMatchObject({ reason: 'account_deleted' });
+});
+
 test('reads the account once for each request', async () => {
-  const { auth, context } = createContext();
+  const { load, context } = createContext();
 
   await Promise.all([verifyCaller(context), verifyCaller(context), verifyCaller({ ...context })]);
 
-  expect(auth.getUser).toHaveBeenCalledTimes(2);
+  expect(load).toHaveBeenCalledTimes(2);
 });

@@ -28,15 +28,17 @@ function throwAuthRefusal(error: unknown): never {
   throw new ApiError('UNAUTHORIZED', reason, `ID token was rejected with ${error.code}`);
 }
 
-/** The SDK's `checkRevoked` option discards the account that it reads, which costs a second lookup. */
-async function readCaller({ auth, idToken }: RequestContext): Promise<Caller> {
+/** Checks revocation itself, because the SDK's `checkRevoked` option makes a lookup of its own. */
+async function readCaller({ auth, accountLoader, idToken }: RequestContext): Promise<Caller> {
   if (!idToken) {
     throw new ApiError('UNAUTHORIZED', 'invalid_token', 'Authorization header has no Bearer token');
   }
   const token = await auth.verifyIdToken(idToken).catch(throwAuthRefusal);
-  const user = await auth.getUser(token.uid).catch(throwAuthRefusal);
+  const user = await accountLoader.load(token.uid);
   const signedInAt = token.auth_time * 1000;
-  if (user.disabled) throw new ApiError('UNAUTHORIZED', 'account_deleted', 'user.disabled is true');
+  if (!user || user.disabled) {
+    throw new ApiError('UNAUTHORIZED', 'account_deleted', 'user is deleted or disabled');
+  }
   if (user.tokensValidAfterTime && signedInAt < Date.parse(user.tokensValidAfterTime)) {
     throw new ApiError('UNAUTHORIZED', 'token_revoked', 'auth_time precedes tokensValidAfterTime');
   }
@@ -45,7 +47,7 @@ async function readCaller({ auth, idToken }: RequestContext): Promise<Caller> {
 
 const callerByRequest = new WeakMap<RequestContext, Promise<Caller>>();
 
-/** The calls of one batch share a lookup, because Firebase Auth limits the lookups of a project. */
+/** The calls of one batch share the result. */
 export function verifyCaller(context: RequestContext): Promise<Caller> {
   const caller = callerByRequest.get(context) ?? readCaller(context);
   callerByRequest.set(context, caller);

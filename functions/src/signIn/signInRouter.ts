@@ -1,7 +1,7 @@
 import { codePurposeSchema, emailSchema, passwordSchema, signInCodeSchema } from '@sorrel/domain';
 import { z } from 'zod';
 
-import { documentIdSchema } from '../shared/documentId';
+import { uidSchema } from '../account/otherAccount';
 import { createRouter, memberProcedure, publicProcedure } from '../trpc';
 import { consumeCode, issueCode } from './signInCodes';
 import { createTokenForVerifiedEmail, isAccountDeleted } from './verifiedAccount';
@@ -27,8 +27,8 @@ export const signInRouter = createRouter({
 
   /** Public, because the device that asks has lost its session. */
   isAccountDeleted: publicProcedure
-    .input(z.object({ uid: documentIdSchema }))
-    .query(({ ctx, input }) => isAccountDeleted(ctx.auth, input.uid)),
+    .input(z.object({ uid: uidSchema }))
+    .query(({ ctx, input }) => isAccountDeleted(ctx.accountLoader, input.uid)),
 
   /** The caller holds both the session and the mailbox, so the password is kept. */
   verifyEmail: memberProcedure

@@ -1,6 +1,7 @@
 import { type Auth, FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
 import { randomBytes } from 'node:crypto';
 
+import type { AccountLoader } from '../account/accountLoader';
 import { ApiError } from '../shared/ApiError';
 
 function isUserNotFound(error: unknown): boolean {
@@ -8,13 +9,9 @@ function isUserNotFound(error: unknown): boolean {
 }
 
 /** Throws during an outage, because a device erases its data when this returns `true`. */
-export async function isAccountDeleted(auth: Auth, uid: string): Promise<boolean> {
-  try {
-    return (await auth.getUser(uid)).disabled;
-  } catch (error) {
-    if (!isUserNotFound(error)) throw error;
-    return true;
-  }
+export async function isAccountDeleted(loader: AccountLoader, uid: string): Promise<boolean> {
+  const user = await loader.load(uid);
+  return !user || user.disabled;
 }
 
 async function findOrCreateUser(auth: Auth, email: string): Promise<UserRecord> {
