@@ -14,6 +14,10 @@ async function writeFile(path: string, content: string | Blob): Promise<void> {
   await (await openCache()).put(`/${path}`, new Response(content));
 }
 
+async function appendToFile(path: string, content: BlobPart): Promise<void> {
+  await writeFile(path, new Blob([(await (await readFile(path))?.blob()) ?? '', content]));
+}
+
 async function listPaths(): Promise<string[]> {
   const requests = await (await openCache()).keys();
   return requests.map(({ url }) => decodeURIComponent(new URL(url).pathname.slice(1)));
@@ -33,10 +37,13 @@ export const browserFileStorage: FileStorage = {
     return btoa(Array.from(new Uint8Array(buffer), (byte) => String.fromCharCode(byte)).join(''));
   },
 
+  readBytes: async (path) => (await readFile(path))?.bytes() ?? null,
+
   writeText: writeFile,
 
-  appendText: async (path, text) =>
-    writeFile(path, new Blob([(await (await readFile(path))?.blob()) ?? '', text])),
+  appendText: appendToFile,
+
+  appendBytes: appendToFile,
 
   importFile: async (path, sourceUri) => writeFile(path, await (await fetch(sourceUri)).blob()),
 

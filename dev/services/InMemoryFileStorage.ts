@@ -4,7 +4,7 @@ import { listChildNames, listPathsAtOrUnder } from './filePaths';
 
 const DATA_URI_PREFIX = /^data:[^,]*;base64,/;
 
-/** Holds text files as text and imported files as the `data:` URI that they came from. */
+/** Holds text files as text and binary files as `data:` URIs. */
 export class InMemoryFileStorage implements FileStorage {
   readonly files = new Map<string, string>();
 
@@ -24,12 +24,23 @@ export class InMemoryFileStorage implements FileStorage {
     return this.files.get(path)?.replace(DATA_URI_PREFIX, '') ?? null;
   }
 
+  async readBytes(path: string): Promise<Uint8Array<ArrayBuffer> | null> {
+    const base64 = await this.readBase64(path);
+    return base64 === null ? null : Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
+  }
+
   async writeText(path: string, text: string): Promise<void> {
     this.files.set(path, text);
   }
 
   async appendText(path: string, text: string): Promise<void> {
     this.files.set(path, (this.files.get(path) ?? '') + text);
+  }
+
+  async appendBytes(path: string, bytes: Uint8Array): Promise<void> {
+    const binaryText = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
+    const previousText = atob((await this.readBase64(path)) ?? '');
+    this.files.set(path, `data:;base64,${btoa(previousText + binaryText)}`);
   }
 
   async importFile(path: string, sourceUri: string): Promise<void> {

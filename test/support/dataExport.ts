@@ -12,12 +12,17 @@ export type ExportDocument = Record<string, Record<string, unknown>[]>;
 
 export const CSV_LABELS: DiaryCsvLabels = { ...account.csv, slots: common.slots };
 
-export class TextOutput implements ExportOutput {
+export class MemoryOutput implements ExportOutput {
   text = '';
+  readonly chunks: Uint8Array[] = [];
   readonly progressValues: number[] = [];
 
   appendText = async (text: string): Promise<void> => {
     this.text += text;
+  };
+
+  appendBytes = async (bytes: Uint8Array): Promise<void> => {
+    this.chunks.push(bytes);
   };
 
   reportProgress = async (fraction: number): Promise<void> => {
@@ -29,7 +34,7 @@ export async function exportText(
   { api }: TestUser,
   unsyncedRecords: RecordEnvelope[] = [],
 ): Promise<string> {
-  const output = new TextOutput();
+  const output = new MemoryOutput();
   const exportApi = {
     startExport: () => api.account.startExport(),
     getExportPage: api.account.getExportPage,

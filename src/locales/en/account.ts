@@ -36,16 +36,22 @@ export const account = {
     contents: 'What to export',
     csv: {
       label: 'Food diary',
-      description: 'A spreadsheet with one row for each food. Good for a dietitian.',
+      description: 'A spreadsheet of your meals, good for a dietitian',
       footnote: 'A CSV file that opens in Excel, Numbers and Google Sheets.',
       fileName: 'sorrel-diary-{{date}}',
     },
     json: {
-      label: 'Everything',
-      description: 'Your profile, logs, plans, recipes, comments and messages.',
+      label: 'Account data',
+      description: 'Your profile, logs, plans, recipes and messages',
       footnote:
-        'A JSON file that also has the changes that haven’t synced yet. Photos that are kept only on this phone are not in it.',
+        'A JSON file of everything in your account, with the changes that haven’t synced yet. For the photos on this phone, choose Photos.',
       fileName: 'sorrel-data-{{date}}',
+    },
+    zip: {
+      label: 'Photos',
+      description: 'The meal and recipe photos on this phone',
+      footnote: 'A ZIP file. Each meal photo is named after its day and meal.',
+      fileName: 'sorrel-photos-{{date}}',
     },
     period: 'Period',
     days_one: '{{count}} day',
@@ -61,7 +67,8 @@ export const account = {
       failed:
         'We couldn’t finish the export. Check that this phone has free space, then try again.',
       incomplete: 'Your diary is still on its way to this phone. Connect, then try again.',
-      offline: 'Exporting everything needs a connection. The food diary works offline.',
+      no_photos: 'There are no meal or recipe photos on this phone.',
+      offline: 'Account data needs a connection. The food diary and photos work offline.',
       rate_limited: 'That’s a lot of exports. Please try again in an hour.',
     },
   },
@@ -92,7 +99,7 @@ export const account = {
     title: 'Delete account',
     introduction: 'This can’t be undone, so you may want a copy of your data first.',
     exportTitle: 'Export your data first',
-    exportSubtitle: 'Keep your diary and recipes',
+    exportSubtitle: 'Keep your diary, recipes and photos',
     consequencesTitle: 'What happens',
     consequences: {
       immediate: {

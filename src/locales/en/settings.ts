@@ -49,7 +49,7 @@ export const settings = {
     confirm: 'Sign out anyway',
     title: 'Sign out of Sorrel?',
     message:
-      'Your diary is safe in your account. Meal photos are kept only on this phone, and will be removed.',
+      'Your diary is safe in your account. Meal photos are only on this phone and will be removed, so export them first to keep them.',
     cancel: 'Stay signed in',
     failed: 'We couldn’t sign you out. Please try again.',
   },

@@ -30,6 +30,13 @@ test('an imported file is a copy of its source', async () => {
   expect(await files.readBase64('photos/ana/1.jpg')).toBe(btoa('photo'));
 });
 
+test('appended bytes read back unchanged', async () => {
+  await files.writeText('photos.zip', '');
+  await files.appendBytes('photos.zip', Uint8Array.of(0, 255));
+  await files.appendBytes('photos.zip', Uint8Array.of(128));
+  expect(await files.readBytes('photos.zip')).toEqual(Uint8Array.of(0, 255, 128));
+});
+
 test('the empty path lists the root', async () => {
   await files.writeText('photos/ana/1.jpg', 'photo');
   expect(await files.list('')).toEqual(['photos']);

@@ -50,9 +50,16 @@ export const expoFileStorage: FileStorage = {
     return file.exists ? file.base64() : null;
   },
 
+  async readBytes(path) {
+    const file = getFile(path);
+    return file.exists ? file.bytes() : null;
+  },
+
   writeText: (path, text) => replaceFile(path, (temporaryFile) => temporaryFile.write(text)),
 
   appendText: async (path, text) => getFile(path).write(text, { append: true }),
+
+  appendBytes: async (path, bytes) => getFile(path).write(bytes, { append: true }),
 
   importFile: (path, sourceUri) =>
     replaceFile(path, (temporaryFile) => new File(sourceUri).copy(temporaryFile)),

@@ -1,7 +1,7 @@
 export interface SharedFile {
   uri: string;
   name: string;
-  type: 'csv' | 'json';
+  type: 'csv' | 'json' | 'zip';
 }
 
 export interface FileSharing {

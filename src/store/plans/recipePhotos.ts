@@ -1,10 +1,11 @@
 import type { OwnRecipe } from '@sorrel/domain';
 
+import { getRecipePhotoDirectory } from '@/services/fileStorage/photoDirectories';
 import { useFileUri } from '@/services/fileStorage/useFileUri';
 import { useAccountId } from '@/store';
 
 export function getRecipePhotoPath(accountId: string, photoFileName: string): string {
-  return `recipePhotos/${accountId}/${photoFileName}`;
+  return `${getRecipePhotoDirectory(accountId)}/${photoFileName}`;
 }
 
 /** Returns `undefined` without a photo, and on a phone other than the one that has the file. */

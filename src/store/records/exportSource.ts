@@ -7,6 +7,7 @@ import type { MemberRecord } from './storedRecord';
 
 /** What an export reads from this device. */
 export interface ExportSource {
+  accountId: string;
   /** Syncs if possible, and resolves to whether the device has downloaded the whole history. */
   completeHistory: () => Promise<boolean>;
   /** In ascending order. */
@@ -16,8 +17,14 @@ export interface ExportSource {
   listUnsyncedRecords: () => RecordEnvelope[];
 }
 
-export function createExportSource({ store, actions, scheduler }: Account): ExportSource {
+export function createExportSource({
+  accountId,
+  store,
+  actions,
+  scheduler,
+}: Account): ExportSource {
   return {
+    accountId,
     async completeHistory() {
       await scheduler.sync();
       return store.getState().sync.hasPulledAll;

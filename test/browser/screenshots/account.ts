@@ -49,7 +49,7 @@ export async function captureExport(context: ScenarioContext) {
   await waitForText(page, 'Your file is ready');
   await context.capture(page, 'export-ready');
 
-  await page.getByRole('radio', { name: 'Everything' }).click();
+  await page.getByRole('radio', { name: 'Account data' }).click();
   await page.context().setOffline(true);
   await pressButton(page, /^Export$/);
   await waitForText(page, 'needs a connection');

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { getMealPhotoDirectory } from '@/services/fileStorage/photoDirectories';
 import { useAccountId } from '@/store';
 
 interface MealPhotoPaths {
@@ -10,7 +11,7 @@ interface MealPhotoPaths {
 export function useMealPhotoPaths(): MealPhotoPaths {
   const accountId = useAccountId();
   return useMemo(
-    () => ({ getPhotoPath: (fileName) => `photos/${accountId}/${fileName}` }),
+    () => ({ getPhotoPath: (fileName) => `${getMealPhotoDirectory(accountId)}/${fileName}` }),
     [accountId],
   );
 }

@@ -28,6 +28,10 @@ export function createFileOutput(
       assertNotAborted();
       await fileStorage.appendText(path, text);
     },
+    async appendBytes(bytes) {
+      assertNotAborted();
+      await fileStorage.appendBytes(path, bytes);
+    },
     async reportProgress(fraction) {
       assertNotAborted();
       onProgress(fraction);

@@ -5,7 +5,7 @@ import { runInNewContext } from 'node:vm';
 
 import { createExportSource } from '@/store/records/exportSource';
 
-import { createEggEntry, CSV_LABELS, TextOutput } from '../../../../test/support/dataExport';
+import { createEggEntry, CSV_LABELS, MemoryOutput } from '../../../../test/support/dataExport';
 import { InMemorySyncServer } from '../../../../test/support/sync/InMemorySyncServer';
 import { SimulatedDevice } from '../../../../test/support/sync/SimulatedDevice';
 import { writeDiaryCsv } from './writeDiaryCsv';
@@ -16,7 +16,7 @@ async function exportEntries(entries: FoodEntry[], startDate?: string) {
   // After a restart, old months are only in storage.
   await device.actions.syncNow();
   await device.launch();
-  const output = new TextOutput();
+  const output = new MemoryOutput();
   await writeDiaryCsv(createExportSource(device.account), output, CSV_LABELS, startDate);
   await device.account.close();
   const rows = parse<Record<string, string>>(output.text, { columns: true, bom: true });

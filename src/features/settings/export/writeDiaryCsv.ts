@@ -1,26 +1,10 @@
 import type { LocalDate } from '@sorrel/domain';
 
 import type { ExportSource } from '@/store/records/exportSource';
-import type { DateRange, Month } from '@/store/records/partitionKeys';
 
 import { type DiaryCsvLabels, formatCsvHeader, formatCsvRows } from './diaryCsv';
 import type { ExportOutput } from './ExportOutput';
-
-/** The first and last day of each stored segment of a month, so that each is read once. */
-const SEGMENT_DAYS = [
-  ['01', '07'],
-  ['08', '14'],
-  ['15', '21'],
-  ['22', '28'],
-  ['29', '31'],
-];
-
-function splitMonth(month: Month): DateRange[] {
-  return SEGMENT_DAYS.map(([firstDay, lastDay]) => ({
-    startDate: `${month}-${firstDay}`,
-    endDate: `${month}-${lastDay}`,
-  }));
-}
+import { listLoggedWeeks } from './listLoggedWeeks';
 
 /**
  * Writes one row for each food logged on or after `startDate`, a week at a time, and resolves to
@@ -32,10 +16,7 @@ export async function writeDiaryCsv(
   labels: DiaryCsvLabels,
   startDate: LocalDate = '',
 ): Promise<number> {
-  const ranges = source
-    .listLoggedMonths()
-    .flatMap(splitMonth)
-    .filter(({ endDate }) => endDate >= startDate);
+  const ranges = listLoggedWeeks(source).filter(({ endDate }) => endDate >= startDate);
   let rowCount = 0;
   await output.appendText(formatCsvHeader(labels));
   for (const [rangeIndex, range] of ranges.entries()) {

@@ -10,10 +10,12 @@ import { createExportSource } from '@/store/records/exportSource';
 import type { ExportOutput } from '../export/ExportOutput';
 import { writeDataExport } from '../export/writeDataExport';
 import { writeDiaryCsv } from '../export/writeDiaryCsv';
+import { writePhotoArchive } from '../export/writePhotoArchive';
 
 /** A CSV without `dayCount` covers the whole diary. */
-export type ExportRequest = { type: 'json' } | { type: 'csv'; dayCount?: number };
-export type ExportProblem = 'empty' | 'failed' | 'incomplete' | 'offline' | 'rate_limited';
+export type ExportRequest = { type: 'json' | 'zip' } | { type: 'csv'; dayCount?: number };
+export type ExportProblem =
+  'empty' | 'failed' | 'incomplete' | 'no_photos' | 'offline' | 'rate_limited';
 
 type ExportWriter = (
   request: ExportRequest,
@@ -23,7 +25,7 @@ type ExportWriter = (
 /** Returns a function that writes an export, and resolves to the problem that prevented it. */
 export function useExportWriter(): ExportWriter {
   const { t } = useTranslation(['account', 'common']);
-  const { api, clock } = useServices();
+  const { api, clock, fileStorage } = useServices();
   const source = createExportSource(useAccount());
   const currentDate = useCurrentDate();
 
@@ -55,6 +57,13 @@ export function useExportWriter(): ExportWriter {
     }
   }
 
-  return (request, output) =>
-    request.type === 'csv' ? writeCsv(output, request.dayCount) : writeJson(output);
+  async function writeZip(output: ExportOutput): ReturnType<ExportWriter> {
+    const photoCount = await writePhotoArchive(source, fileStorage, output);
+    return photoCount === 0 ? 'no_photos' : undefined;
+  }
+
+  return (request, output) => {
+    if (request.type === 'csv') return writeCsv(output, request.dayCount);
+    return request.type === 'json' ? writeJson(output) : writeZip(output);
+  };
 }

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
+import Images from 'lucide-react-native/icons/images';
 import Share from 'lucide-react-native/icons/share';
 import Table from 'lucide-react-native/icons/table';
 import { type ReactElement, useState } from 'react';
@@ -14,6 +15,7 @@ import type { ExportRequest } from '../hooks/useExportWriter';
 const FILE_TYPES = [
   { type: 'csv', icon: Table },
   { type: 'json', icon: Archive },
+  { type: 'zip', icon: Images },
 ] as const;
 const PERIODS = [7, 30, 90, 'all'] as const;
 
