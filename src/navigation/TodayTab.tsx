@@ -5,10 +5,11 @@ import { CaptureShortcuts } from '@/features/add-food/camera/CaptureShortcuts';
 import { CopyMenu } from '@/features/add-food/copy/CopyMenu';
 import { useMealPhotoPaths } from '@/features/add-food/photo/mealPhotoPaths';
 import { PendingPhotoCards } from '@/features/add-food/photo/pending/PendingPhotoCards';
+import { UsualShortcuts } from '@/features/add-food/usual/UsualShortcuts';
 import { NextClassCard } from '@/features/classes/components/NextClassCard';
 import { TodayCoachCard } from '@/features/coaching/components/TodayCoachCard';
 import { HabitCard } from '@/features/habits/components/HabitCard';
-import { UnreadNoticesCard } from '@/features/notices/components/UnreadNoticesCard';
+import { NoticesButton } from '@/features/notices/components/NoticesButton';
 import { PlannedMeal } from '@/features/plan/components/PlannedMeal';
 import { StreakBadge } from '@/features/progress/components/StreakBadge';
 import { DueReminderBanner } from '@/features/reminders/components/DueReminderBanner';
@@ -29,13 +30,17 @@ export function TodayTab(): ReactElement {
     <TodayScreen
       onAddFood={(slot) => openAddFood({ slot })}
       onOpenSettings={() => navigation.navigate('Settings')}
-      headerAccessory={<StreakBadge />}
+      headerAccessory={
+        <>
+          <StreakBadge />
+          <NoticesButton />
+        </>
+      }
       topCards={
         <>
           <RoleCard />
           <PendingPhotoCards />
           <DueReminderBanner onOpen={openTarget} />
-          <UnreadNoticesCard />
         </>
       }
       MealActions={CopyMenu}
@@ -44,6 +49,7 @@ export function TodayTab(): ReactElement {
       stepsCard={<StepsCard />}
       MealAccessory={PlannedMeal}
       habitCard={<HabitCard />}
+      usualFoods={<UsualShortcuts />}
       bottomCards={
         <>
           <NextClassCard />

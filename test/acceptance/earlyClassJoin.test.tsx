@@ -64,7 +64,7 @@ test('a saved spot has a reminder for when the doors open, until the class is ca
   act(() => push.emitDelivery({ screen: 'ClassDetail', params: { classId } }));
 
   await waitFor(() => expect(push.pendingNotifications).toEqual([]));
-  expect(await screen.findByText('1 new notification')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('1 new notification')).toBeOnTheScreen();
 });
 
 test('the page of a class shows that it ended while the member was in the room', async () => {

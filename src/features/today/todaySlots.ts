@@ -21,7 +21,7 @@ export interface MealListSlots {
 
 /** What other features add to Today. Each reads its date with `useSelectedDate`. */
 export interface TodaySlots extends MealListSlots {
-  /** Beside the avatar, such as the streak. */
+  /** Beside the avatar, such as the streak and the bell. */
   headerAccessory?: ReactNode;
   /** Above the calorie ring. */
   topCards?: ReactNode;
@@ -29,5 +29,7 @@ export interface TodaySlots extends MealListSlots {
   stepsCard?: ReactNode;
   /** Between the water card and the meals. */
   habitCard?: ReactNode;
+  /** Above the meals. */
+  usualFoods?: ReactNode;
   bottomCards?: ReactNode;
 }

@@ -72,6 +72,10 @@ export const addFood = {
     recent: 'Recent',
     log: 'Log {{name}}',
     logged: '{{name}} logged',
+    logToSlot: 'Log {{name}} to {{slot}}, {{details}}',
+    loggedToSlot: '{{name}} is in {{slot}}',
+    foodCount_one: '{{count}} food',
+    foodCount_other: '{{count}} foods',
     adjustHint: 'Adds its foods to your meal, so you can change the amounts',
   },
   favorites: {

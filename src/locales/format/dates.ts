@@ -6,6 +6,8 @@ import { i18n } from '../i18n';
 const DATE_STYLES = {
   /** Thursday 14 January */
   full: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Thursday 14 Jan */
+  withWeekday: { weekday: 'long', day: 'numeric', month: 'short' },
   /** 14 January */
   long: { day: 'numeric', month: 'long' },
   /** 14 January 2027 */

@@ -12,7 +12,7 @@ import {
 import type { common } from '../en';
 import { i18n } from '../i18n';
 import { formatNumber } from './numbers';
-import { inflectPortionLabel } from './portionLabels';
+import { getMeasureName, inflectPortionLabel } from './portionLabels';
 
 /** Keeps a number on the same line as its unit. */
 const NO_BREAK_SPACE = '\u00a0';
@@ -78,6 +78,13 @@ export function formatFoodAmount(amount: FoodAmount, basis?: Food['basis']): str
     case 'portion':
       return formatPortions(amount.quantity, amount.portion.label);
   }
+}
+
+/** Leaves out a portion's qualifier, to fit a chip: "1 serving" for "1 serving (1/2 cup)". */
+export function formatShortAmount(amount: FoodAmount, basis?: Food['basis']): string {
+  return amount.unit === 'portion'
+    ? formatPortions(amount.quantity, getMeasureName(amount.portion.label))
+    : formatFoodAmount(amount, basis);
 }
 
 /** Kilograms need two digits, because rates are set in steps of 0.25 kg. */

@@ -74,7 +74,7 @@ export async function captureCancellation({ openApp, capture, backend }: Scenari
   await user.api.classes.setRsvp({ classId, isGoing: true });
   await coach.api.classHosting.cancel({ classId });
   const page = await openApp({ user });
-  await page.getByText('1 new notification').click();
+  await page.getByLabel('1 new notification').click();
   await page.getByText('Desk stretch is cancelled').waitFor();
   await capture(page, 'notifications');
 

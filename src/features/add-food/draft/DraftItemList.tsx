@@ -21,7 +21,7 @@ import {
   useIsCompact,
 } from '@/components';
 import { AmountSheet, type DraftItem, FoodPickerSheet, type MealDraft } from '@/components/food';
-import { formatFoodAmount, formatKcal, formatQuantity } from '@/locales/format';
+import { formatShortAmount, formatKcal, formatQuantity } from '@/locales/format';
 
 interface DraftItemListProps {
   title?: string;
@@ -44,7 +44,7 @@ function DraftItemRow({ item, onEdit }: { item: DraftItem; onEdit: () => void })
   const { food, amount } = item;
   const isSingleQuickAdd = food.source === 'quick' && amount?.quantity === 1;
   const hasTypedMacros = food.source === 'quick' && listKnownMacros(food.nutrients).length > 0;
-  const amountText = amount ? formatFoodAmount(amount, food.basis) : t('draft.amountMissing');
+  const amountText = amount ? formatShortAmount(amount, food.basis) : t('draft.amountMissing');
   // A chip would leave the name a word a line, so the amount moves into the subtitle.
   const isCompact = useIsCompact();
   const subtitleParts = [isCompact && !isSingleQuickAdd && amountText, describeItem(item)];

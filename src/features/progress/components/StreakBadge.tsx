@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Touchable } from '@/components';
+import { Badge, Touchable, useIsCompact } from '@/components';
+import { formatNumber } from '@/locales/format';
 import { useStreakLength } from '@/store';
 import { sizes } from '@/theme';
 
@@ -13,6 +14,7 @@ export function StreakBadge(): ReactElement | null {
   const { t } = useTranslation('progress');
   const navigation = useNavigation();
   const count = useStreakLength();
+  const isCompact = useIsCompact();
   if (count === 0) return null;
   return (
     <Touchable
@@ -20,7 +22,11 @@ export function StreakBadge(): ReactElement | null {
       onPress={() => navigation.navigate('Badges')}
       style={styles.target}
     >
-      <Badge tone="accent" icon={Flame} label={t('streak.days', { count })} />
+      <Badge
+        tone="accent"
+        icon={Flame}
+        label={isCompact ? formatNumber(count) : t('streak.days', { count })}
+      />
     </Touchable>
   );
 }

@@ -19,7 +19,7 @@ export function DateHeading({ displayName }: { displayName: string }): ReactElem
 
   const isCompact = useIsCompact();
   const isToday = date === currentDate;
-  const dateText = formatDate(date, isCompact ? 'medium' : isToday ? 'full' : 'withYear');
+  const dateText = formatDate(date, isCompact ? 'medium' : isToday ? 'withWeekday' : 'withYear');
   const title = isToday
     ? t('greeting', { name: displayName.replace(/\s.*/, '') })
     : formatRelativeDate(date, currentDate, 'weekday');

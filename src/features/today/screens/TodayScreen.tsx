@@ -30,6 +30,7 @@ export function TodayScreen({
   topCards,
   stepsCard,
   habitCard,
+  usualFoods,
   bottomCards,
   ...mealListSlots
 }: TodayScreenProps): ReactElement {
@@ -62,6 +63,7 @@ export function TodayScreen({
         {stepsCard && <View style={halfCardStyle}>{stepsCard}</View>}
       </Row>
       {habitCard}
+      {usualFoods}
       <MealList date={date} onAddFood={onAddFood} {...mealListSlots} />
       {bottomCards}
     </Screen>

@@ -1,0 +1,22 @@
+import { createFoodEntry } from '../../../../test/support/sync/syncFixtures';
+import { copyEntries } from './copyEntries';
+
+const TARGET = { date: '2027-02-01' };
+
+test('a copied day keeps its slots and order', () => {
+  const entries = [
+    createFoodEntry({ slot: 'dinner', loggedAt: 2 }),
+    createFoodEntry({ slot: 'breakfast', loggedAt: 1 }),
+  ];
+
+  expect(copyEntries(entries, TARGET, 100)).toEqual([
+    createFoodEntry({ ...TARGET, slot: 'breakfast', loggedAt: 100 }),
+    createFoodEntry({ ...TARGET, slot: 'dinner', loggedAt: 101 }),
+  ]);
+});
+
+test('a copy has no photo', () => {
+  const [copy] = copyEntries([createFoodEntry({ photoFileName: 'dal.jpg' })], TARGET, 100);
+
+  expect(copy).toEqual(createFoodEntry({ ...TARGET, loggedAt: 100 }));
+});

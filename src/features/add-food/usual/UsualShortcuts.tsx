@@ -1,0 +1,90 @@
+import {
+  findUsualFoods,
+  findUsualMeals,
+  type FoodEntry,
+  getDefaultSlot,
+  isMealInProgress,
+  type LocalDate,
+  type MealSlot,
+} from '@sorrel/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SectionLabel } from '@/components';
+import { useLogMeal } from '@/components/food';
+import { useCurrentTime } from '@/services/clock/useCurrentTime';
+import { useCurrentDate, useRecordsOnDate, useSelectedDate } from '@/store';
+import { useMemberFoods } from '@/store/foods';
+import { spacing } from '@/theme';
+
+import { UsualTile } from './UsualTile';
+
+const MAX_MEAL_COUNT = 1;
+const MAX_FOOD_COUNT = 6;
+
+interface UsualTilesProps {
+  date: LocalDate;
+  slot: MealSlot;
+  slotEntries: readonly FoodEntry[];
+}
+
+function UsualTiles({ date, slot, slotEntries }: UsualTilesProps): ReactElement | null {
+  const { t } = useTranslation('addFood');
+  const logMeal = useLogMeal();
+  const { recentEntries } = useMemberFoods();
+  const choices = useMemo(() => {
+    const earlierEntries = recentEntries.filter((entry) => entry.date < date);
+    return [
+      ...findUsualMeals(earlierEntries, slot, date).slice(0, MAX_MEAL_COUNT),
+      ...findUsualFoods(earlierEntries, slot, date).slice(0, MAX_FOOD_COUNT),
+    ];
+  }, [recentEntries, slot, date]);
+  if (choices.length === 0) return null;
+
+  const loggedFoodIds = new Set(slotEntries.map(({ food }) => food.id));
+  return (
+    <>
+      <SectionLabel title={t(`usual.titles.${slot}`)} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.tiles}
+      >
+        {choices.map(({ key, servings }) => {
+          const items = servings.filter(({ food }) => !loggedFoodIds.has(food.id));
+          return (
+            <UsualTile
+              key={key}
+              servings={servings}
+              slot={slot}
+              isLogged={items.length === 0}
+              onLog={() => logMeal({ date, slot, items })}
+            />
+          );
+        })}
+      </ScrollView>
+    </>
+  );
+}
+
+/** At a mealtime, logs the member's usual foods from Today with one tap each. */
+export function UsualShortcuts(): ReactElement | null {
+  const now = useCurrentTime(millisecondsInMinute);
+  const date = useCurrentDate();
+  const isToday = useSelectedDate() === date;
+  const { records, isLoading } = useRecordsOnDate('foodEntry', date);
+  const slot = getDefaultSlot(now);
+  const slotEntries = records.map(({ data }) => data).filter((entry) => entry.slot === slot);
+  // Every other hour is the snack slot, and Today does not suggest eating between meals.
+  if (!isToday || isLoading || slot === 'snack' || !isMealInProgress(slotEntries, now)) return null;
+  // The key reads the history again: `useMemberFoods` leaves out entries logged since its mount.
+  return <UsualTiles key={`${date}:${slot}`} date={date} slot={slot} slotEntries={slotEntries} />;
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  tiles: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,74 @@
+import { type FoodServing, type MealSlot, sumServingNutrients } from '@sorrel/domain';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { Column, FoodTile, Icon, Text, Touchable } from '@/components';
+import { usePendingPress } from '@/components/buttons/usePendingPress';
+import { formatKcal, formatShortAmount } from '@/locales/format';
+import { createStyles, radius, spacing } from '@/theme';
+
+import { formatMealName } from '../formatMealName';
+
+const ILLUSTRATION_SIZE = 40;
+/** At the default text size. It leaves the next tile partly visible. */
+const MAX_TEXT_WIDTH = 140;
+
+interface UsualTileProps {
+  /** One food, or the foods of a meal. */
+  servings: readonly FoodServing[];
+  slot: MealSlot;
+  isLogged: boolean;
+  onLog: () => Promise<unknown>;
+}
+
+export function UsualTile({ servings, slot, isLogged, onLog }: UsualTileProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation(['addFood', 'common']);
+  const { fontScale } = useWindowDimensions();
+  const { handlePress } = usePendingPress(onLog);
+  const [firstServing] = servings;
+  const name = formatMealName(servings);
+  const amountText =
+    firstServing && servings.length === 1
+      ? formatShortAmount(firstServing.amount, firstServing.food.basis)
+      : t('usual.foodCount', { count: servings.length });
+  const details = `${amountText} · ${formatKcal(sumServingNutrients(servings).kcal)}`;
+  const labelValues = { name, details, slot: t(`common:slots.${slot}`) };
+  return (
+    <Touchable
+      aria-label={t(isLogged ? 'usual.loggedToSlot' : 'usual.logToSlot', labelValues)}
+      disabled={isLogged}
+      onPress={handlePress}
+      style={[styles.tile, isLogged && styles.logged]}
+    >
+      <FoodTile illustration={firstServing?.food.illustration} size={ILLUSTRATION_SIZE} />
+      <Column gap="none" style={{ maxWidth: MAX_TEXT_WIDTH * fontScale }}>
+        <Text variant="rowTitle" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="supporting" numberOfLines={1}>
+          {details}
+        </Text>
+      </Column>
+      <Icon icon={isLogged ? Check : Plus} color="primary" strokeWidth={2.25} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingRight: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.button + spacing.xs,
+    backgroundColor: colors.surface,
+  },
+  logged: { borderColor: colors.primaryTint, backgroundColor: colors.primaryTint },
+}));
