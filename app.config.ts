@@ -1,47 +1,17 @@
+// Expo compiles only this file; tsx compiles the TypeScript files that it imports.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withAppDelegate, withGradleProperties } from 'expo/config-plugins';
+
+import { withAccentColor } from './plugins/withAccentColor';
+import { withAsyncStorageSize } from './plugins/withAsyncStorageSize';
+import { withHealthConnectPolicy } from './plugins/withHealthConnectPolicy';
+import { withoutDocumentsBackup } from './plugins/withoutDocumentsBackup';
+import { legal } from './src/locales/en/legal';
+import { darkColors, lightColors } from './src/theme/colors';
 
 const APPLICATION_ID = process.env.SORREL_APPLICATION_ID || 'app.sorrel.mobile';
-const ASYNC_STORAGE_SIZE_MB = 1024;
-const BRAND_COLOR = '#3C6346';
 const CAMERA_PERMISSION = 'Sorrel uses the camera to photograph your meals and scan food barcodes.';
-
-/** Android's default limit of 6 MB is reached after a few years of logs. */
-const withAsyncStorageSize: ConfigPlugin = (config) =>
-  withGradleProperties(config, (gradleConfig) => {
-    const key = 'AsyncStorage_db_size_in_MB';
-    gradleConfig.modResults = [
-      ...gradleConfig.modResults.filter((item) => item.type !== 'property' || item.key !== key),
-      { type: 'property', key, value: String(ASYNC_STORAGE_SIZE_MB) },
-    ];
-    return gradleConfig;
-  });
-
-const START_REACT_NATIVE = '    let delegate = ReactNativeDelegate()';
-const EXCLUDE_DOCUMENTS_FROM_BACKUP = `    var documentsURL = URL.documentsDirectory
-    var backupValues = URLResourceValues()
-    backupValues.isExcludedFromBackup = true
-    try? documentsURL.setResourceValues(backupValues)
-`;
-
-/**
- * App Store guideline 5.1.3 forbids health data in iCloud, and Documents holds meal photos and
- * exports. expo-file-system has no API for this; AsyncStorage excludes its own directory.
- */
-const withoutDocumentsBackup: ConfigPlugin = (config) =>
-  withAppDelegate(config, (delegateConfig) => {
-    const { contents } = delegateConfig.modResults;
-    if (!contents.includes(START_REACT_NATIVE)) {
-      throw new Error(`AppDelegate.swift does not contain "${START_REACT_NATIVE.trim()}"`);
-    }
-    if (!contents.includes(EXCLUDE_DOCUMENTS_FROM_BACKUP)) {
-      delegateConfig.modResults.contents = contents.replace(
-        START_REACT_NATIVE,
-        `${EXCLUDE_DOCUMENTS_FROM_BACKUP}\n${START_REACT_NATIVE}`,
-      );
-    }
-    return delegateConfig;
-  });
 
 /** The data of docs/privacy.md, in Apple's categories. None is used for tracking. */
 const COLLECTED_DATA_TYPES = [
@@ -67,7 +37,7 @@ const REQUIRED_API_REASONS = {
   UserDefaults: ['CA92.1'],
 };
 
-const config: ExpoConfig = {
+let config: ExpoConfig = {
   name: 'Sorrel',
   slug: 'sorrel',
   scheme: 'sorrel',
@@ -99,7 +69,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
-      backgroundColor: BRAND_COLOR,
+      backgroundColor: lightColors.primary,
     },
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON || './google-services.json',
     // Android's automatic backup would copy the diary and the session to a cloud drive.
@@ -156,20 +126,28 @@ const config: ExpoConfig = {
     'expo-localization',
     [
       'expo-notifications',
-      { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
+      {
+        icon: './assets/notification-icon.png',
+        color: lightColors.primary,
+        defaultChannel: 'default',
+      },
     ],
     [
       'expo-splash-screen',
       {
         image: './assets/splash-icon.png',
         imageWidth: 120,
-        backgroundColor: '#F8F4EC',
-        dark: { backgroundColor: '#141814' },
+        backgroundColor: lightColors.background,
+        dark: { backgroundColor: darkColors.background },
       },
     ],
     'expo-web-browser',
-    'react-native-health-connect',
   ],
 };
 
-export default withoutDocumentsBackup(withAsyncStorageSize(config));
+config = withAccentColor(config, { light: lightColors.primary, dark: darkColors.primary });
+config = withAsyncStorageSize(config);
+config = withHealthConnectPolicy(config, legal.privacy);
+config = withoutDocumentsBackup(config);
+
+export default config;

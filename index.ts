@@ -6,7 +6,7 @@ import { registerRootComponent } from 'expo';
 import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import { createElement } from 'react';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { App } from '@/App';
 import { readEnvironment } from '@/environment';
@@ -38,6 +38,7 @@ const api = createApiClient(environment.functionsUrl, auth);
 
 const services: AppServices = {
   api,
+  appearance: Appearance,
   auth,
   billing: unavailableBilling,
   clock: systemClock,

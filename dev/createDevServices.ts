@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { createApiClient } from '@/services/api/createApiClient';
 import type { AppServices } from '@/services/AppServices';
@@ -24,6 +24,7 @@ import { createFakeServices } from './services/createFakeServices';
 /** Real adapters that need a phone but no custom native module. */
 function createPhoneServices(): Partial<AppServices> {
   return {
+    appearance: Appearance,
     fileSharing: expoFileSharing,
     fileStorage: expoFileStorage,
     push: createExpoPushService(),

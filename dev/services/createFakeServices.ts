@@ -1,5 +1,6 @@
 import { ObservableNetworkStatus } from '@/services/network/ObservableNetworkStatus';
 
+import { FakeAppearance } from './FakeAppearance';
 import { FakeBilling } from './FakeBilling';
 import { FakeClock } from './FakeClock';
 import { FakeCrashReporter } from './FakeCrashReporter';
@@ -17,6 +18,7 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 export function createFakeServices() {
   const clock = new FakeClock();
   return {
+    appearance: new FakeAppearance(),
     billing: new FakeBilling(clock),
     clock,
     crashReporter: new FakeCrashReporter(),

@@ -1,4 +1,5 @@
 import type { ApiClient } from './api/createApiClient';
+import type { NativeAppearance } from './appearance/NativeAppearance';
 import type { AuthService } from './auth/AuthService';
 import type { Billing } from './billing/Billing';
 import type { Clock } from './clock/Clock';
@@ -16,6 +17,7 @@ import type { KeyValueStorage } from './storage/KeyValueStorage';
 /** Every device and outside service that the app uses. An entry point supplies the adapters. */
 export interface AppServices {
   api: ApiClient;
+  appearance: NativeAppearance;
   auth: AuthService;
   billing: Billing;
   clock: Clock;

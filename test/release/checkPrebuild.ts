@@ -1,16 +1,26 @@
-import { deepStrictEqual, match, ok } from 'node:assert/strict';
+import { deepStrictEqual, match, ok, strictEqual } from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { AndroidConfig } from 'expo/config-plugins';
 
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../dev/runner/expoCli';
 import { CACHE_DIRECTORY, ROOT_DIRECTORY } from '../../dev/runner/paths';
 import { runCommand } from '../../dev/runner/runCommand';
 import { dependencies } from '../../package.json';
+import { legal } from '../../src/locales/en/legal';
 
 /** Prebuild edits `package.json` and replaces the native projects, so it runs in a copy. */
 const PROJECT_DIRECTORY = path.join(CACHE_DIRECTORY, 'prebuild');
-const INPUT_PATHS = ['app.config.ts', 'assets', 'package.json'];
+const INPUT_PATHS = [
+  'app.config.ts',
+  'assets',
+  'package.json',
+  'plugins',
+  'src/locales/en',
+  'src/theme/colors.ts',
+];
 const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
 /** Five years of logs take about 15 MB, and AsyncStorage's default limit is 6 MB. */
 const MIN_STORAGE_SIZE_MB = 100;
@@ -109,10 +119,48 @@ function checkBackupExclusions(): void {
   match(readOutput('ios/Sorrel/AppDelegate.swift'), /isExcludedFromBackup = true/);
 }
 
+function checkAccentColor(): void {
+  const resourceDirectory = 'android/app/src/main/res';
+  match(readOutput(`${resourceDirectory}/values/styles.xml`), /@color\/colorAccent/);
+  match(readOutput(`${resourceDirectory}/values/colors.xml`), /name="colorAccent"/);
+  match(readOutput(`${resourceDirectory}/values-night/colors.xml`), /name="colorAccent"/);
+}
+
+async function checkHealthConnectPolicy(): Promise<void> {
+  const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
+  const { activity: activities = [], 'activity-alias': aliases = [] } = getMainApplicationOrThrow(
+    await readAndroidManifestAsync(path.join(PROJECT_DIRECTORY, 'android/app', MANIFEST_PATH)),
+  );
+  const hasAction = (action: string) => (element: object) =>
+    JSON.stringify(element).includes(action);
+  deepStrictEqual(
+    [
+      ...activities
+        .filter(hasAction('ACTION_SHOW_PERMISSIONS_RATIONALE'))
+        .map(({ $ }) => $['android:name']),
+      ...aliases
+        .filter(hasAction('HEALTH_PERMISSIONS'))
+        .map(({ $ }) => $?.['android:targetActivity']),
+    ],
+    ['.PrivacyPolicyActivity', '.PrivacyPolicyActivity'],
+  );
+
+  const namespace =
+    /namespace ['"](.+)['"]/.exec(readOutput('android/app/build.gradle'))?.[1] ?? '';
+  const sourcePath = `android/app/src/main/java/${namespace.replaceAll('.', '/')}/PrivacyPolicyActivity.kt`;
+  strictEqual(readOutput(sourcePath).split('\n')[0], `package ${namespace}`);
+
+  const policyHtml = readOutput('android/app/src/main/assets/privacy-policy.html');
+  ok(policyHtml.includes(legal.privacy.summary), 'privacy-policy.html lacks legal.privacy.summary');
+  console.log('android: Health Connect opens the privacy policy');
+}
+
 runCommand(async () => {
   runPrebuild();
   checkStorageSize();
   checkAndroidPermissions();
   checkIosPermissions();
   checkBackupExclusions();
+  checkAccentColor();
+  await checkHealthConnectPolicy();
 });

@@ -9,6 +9,7 @@ import { useTheme } from '@/theme';
 import { Column } from '../base/Stack';
 import { Button } from '../buttons/Button';
 import { Sheet } from '../overlays/Sheet';
+import { SheetFooter } from '../overlays/SheetFooter';
 
 interface DateTimeDialogProps {
   isOpen: boolean;
@@ -72,13 +73,15 @@ function SpinnerPicker({
           onValueChange={(_, date) => setDraftValue(date)}
         />
       </Column>
-      <Button
-        label={t('actions.done')}
-        onPress={() => {
-          onClose();
-          onConfirm(draftValue);
-        }}
-      />
+      <SheetFooter>
+        <Button
+          label={t('actions.done')}
+          onPress={() => {
+            onClose();
+            onConfirm(draftValue);
+          }}
+        />
+      </SheetFooter>
     </>
   );
 }

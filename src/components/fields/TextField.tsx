@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, type ReactNode, type Ref, use, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { usePlatformComponents } from '@/services/PlatformComponents';
 import { createStyles, spacing, typography, useTheme } from '@/theme';
@@ -62,6 +62,8 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
+          // iOS takes the caret's colour from this prop; Android would draw an opaque highlight.
+          selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
           style={[styles.input, inputProps.multiline && [styles.multiline, { minHeight }]]}
           onFocus={(event) => {
             setIsFocused(true);
