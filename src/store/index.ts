@@ -5,6 +5,7 @@ export { AccountProvider } from './account/AccountProvider';
 export * from './calendar/calendarHooks';
 export { defineDeviceState } from './deviceState/deviceState';
 export { useDeviceState } from './deviceState/useDeviceState';
+export { useLatestRecords } from './records/latestRecords';
 export * from './records/progressHooks';
 export type { Undo, WriteOperation } from './records/recordActions';
 export * from './records/recordHooks';

@@ -1,8 +1,9 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/services/network/useIsOnline';
+import { AccountContext } from '@/store/account/AccountContext';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { Icon } from '../base/Icon';
@@ -12,12 +13,13 @@ import { Text } from '../base/Text';
 export function OfflineBanner(): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isSignedIn = use(AccountContext) !== null;
   if (useIsOnline()) return null;
   return (
     <Row justify="center" style={styles.banner}>
       <Icon icon={CloudOff} size={14} color="textSecondary" />
       <Text variant="caption" color="textSecondary" style={styles.message}>
-        {t('states.offline')}
+        {t(isSignedIn ? 'states.offline' : 'states.offlineTitle')}
       </Text>
     </Row>
   );

@@ -8,6 +8,7 @@ interface ScreenCardListProps<Item> {
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   emptyState?: ReactElement;
+  onEndReached?: () => void;
 }
 
 /** A virtualised counterpart of `ListGroup` for a screen that does not scroll: one card a section. */
@@ -16,6 +17,7 @@ export function ScreenCardList<Item>({
   getKey,
   renderItem,
   emptyState,
+  onEndReached,
 }: ScreenCardListProps<Item>): ReactElement {
   return (
     <ScreenList
@@ -24,6 +26,7 @@ export function ScreenCardList<Item>({
       renderItem={({ item: row }) => <CardRow position={row}>{renderItem(row.item)}</CardRow>}
       ItemSeparatorComponent={null}
       ListEmptyComponent={emptyState}
+      onEndReached={onEndReached}
       // Rows that move to the top must come into view.
       maintainVisibleContentPosition={{ disabled: true }}
     />

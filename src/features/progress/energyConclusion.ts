@@ -1,4 +1,4 @@
-import { getTrendDirection } from './weeklyChange';
+import { getTrendDirection } from './weightChange';
 
 const STEADY_LIMIT_KCAL = 100;
 

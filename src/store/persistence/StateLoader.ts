@@ -70,9 +70,13 @@ export class StateLoader {
     await this.loadPartitions(keys);
   }
 
+  listStoredPartitionKeys(prefix: string): Promise<PartitionKey[]> {
+    return this.retryRead(() => this.repository.listKeys(prefix));
+  }
+
   /** Loads every stored partition whose key begins with `prefix`. */
   private async loadStoredPartitions(prefix: string): Promise<void> {
-    await this.loadPartitions(await this.retryRead(() => this.repository.listKeys(prefix)));
+    await this.loadPartitions(await this.listStoredPartitionKeys(prefix));
   }
 
   loadPartitions(keys: readonly PartitionKey[]): Promise<void> {

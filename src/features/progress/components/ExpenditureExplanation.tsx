@@ -8,7 +8,7 @@ import { useProfile } from '@/store';
 
 import { getEnergyConclusion } from '../energyConclusion';
 import { roundEstimateKcal } from '../roundEstimateKcal';
-import { getTrendDirection } from '../weeklyChange';
+import { getTrendDirection } from '../weightChange';
 import { CardHeading } from './CardHeading';
 
 export function ExpenditureExplanation({ checkIn }: { checkIn: CheckIn }): ReactElement {

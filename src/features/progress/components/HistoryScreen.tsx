@@ -1,22 +1,55 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo } from 'react';
 
-import { Card, EmptyState, IconButton, Screen, ScreenList, SkeletonList } from '@/components';
+import {
+  type CardSection,
+  EmptyState,
+  IconButton,
+  Screen,
+  ScreenCardList,
+  SkeletonList,
+} from '@/components';
 import type { EmptyStateProps } from '@/components/feedback/EmptyState';
-import { type MemberRecord, useRecords } from '@/store';
-import { spacing } from '@/theme';
+import { formatDate } from '@/locales/format';
+import { type MemberRecord, useLatestRecords } from '@/store';
+import { getMonth, type Month } from '@/store/records/partitionKeys';
 
-interface HistoryScreenProps<Type extends 'weightEntry' | 'workoutEntry'> {
+const PAGE_SIZE = 40;
+
+type HistoryType = 'weightEntry' | 'workoutEntry';
+
+interface HistoryItem<Type extends HistoryType> {
+  record: MemberRecord<Type>;
+  /** Absent for the earliest record that is loaded. */
+  previousRecord?: MemberRecord<Type>;
+}
+
+interface HistoryScreenProps<Type extends HistoryType> {
   type: Type;
   title: string;
   addLabel: string;
   onAdd: () => void;
   emptyState: EmptyStateProps;
-  renderRow: (record: MemberRecord<Type>) => ReactElement;
+  renderRow: (item: HistoryItem<Type>) => ReactElement;
 }
 
-/** Lists every record of a type, newest first. */
-export function HistoryScreen<Type extends 'weightEntry' | 'workoutEntry'>({
+/** `records` are in ascending order; the sections and their items are newest first. */
+function groupByMonth<Type extends HistoryType>(
+  records: readonly MemberRecord<Type>[],
+): CardSection<HistoryItem<Type>>[] {
+  const itemsByMonth = new Map<Month, HistoryItem<Type>[]>();
+  records.forEach((record, index) => {
+    const month = getMonth(record.data.date);
+    const item = { record, previousRecord: records[index - 1] };
+    itemsByMonth.set(month, [item, ...(itemsByMonth.get(month) ?? [])]);
+  });
+  return [...itemsByMonth]
+    .reverse()
+    .map(([month, items]) => ({ title: formatDate(`${month}-01`, 'month'), items }));
+}
+
+/** Lists the records of a type by month, and loads earlier months as the list scrolls. */
+export function HistoryScreen<Type extends HistoryType>({
   type,
   title,
   addLabel,
@@ -24,25 +57,20 @@ export function HistoryScreen<Type extends 'weightEntry' | 'workoutEntry'>({
   emptyState,
   renderRow,
 }: HistoryScreenProps<Type>): ReactElement {
-  const { records, isLoading } = useRecords(type);
-  const newestFirst = useMemo(() => [...records].reverse(), [records]);
+  const { records, isLoading, loadMore } = useLatestRecords(type, PAGE_SIZE);
+  const sections = useMemo(() => groupByMonth(records), [records]);
   return (
     <Screen
       title={title}
       headerActions={<IconButton variant="tinted" icon={Plus} label={addLabel} onPress={onAdd} />}
       isScrollable={false}
     >
-      <ScreenList
-        data={newestFirst}
-        keyExtractor={({ id }) => id}
-        // A record added at the top must come into view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => (
-          <Card isFlush style={{ paddingHorizontal: spacing.lg }}>
-            {renderRow(item)}
-          </Card>
-        )}
-        ListEmptyComponent={
+      <ScreenCardList
+        sections={sections}
+        getKey={({ record }) => `${record.data.date}/${record.id}`}
+        renderItem={renderRow}
+        onEndReached={loadMore}
+        emptyState={
           isLoading ? (
             <SkeletonList />
           ) : (

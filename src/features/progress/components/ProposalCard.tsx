@@ -11,7 +11,7 @@ import { Card, Text } from '@/components';
 import { formatKcal, formatNumber, formatWeight } from '@/locales/format';
 import { useProfile } from '@/store';
 
-import { getTrendDirection } from '../weeklyChange';
+import { getTrendDirection } from '../weightChange';
 import { CardHeading } from './CardHeading';
 
 interface ProposalCardProps {

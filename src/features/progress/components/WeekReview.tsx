@@ -7,7 +7,7 @@ import { Card, Column, Row, Text } from '@/components';
 import { formatKcal, formatNumber } from '@/locales/format';
 import { useCurrentDate, useProfile } from '@/store';
 
-import { formatWeeklyChange } from '../weeklyChange';
+import { formatWeeklyChange } from '../weightChange';
 import { CardHeading } from './CardHeading';
 
 interface WeekReviewProps {

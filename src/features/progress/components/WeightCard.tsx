@@ -17,7 +17,7 @@ import { WeightChart } from '@/components/charts';
 import { formatNumber, formatWeight } from '@/locales/format';
 import { useCurrentDate, useProfile } from '@/store';
 
-import { formatWeeklyChange, getTrendDirection } from '../weeklyChange';
+import { formatWeeklyChange, getTrendDirection } from '../weightChange';
 import { CardHeading } from './CardHeading';
 
 const DIRECTION_ICONS = { losing: TrendingDown, steady: MoveRight, gaining: TrendingUp };

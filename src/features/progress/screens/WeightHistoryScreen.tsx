@@ -8,6 +8,7 @@ import { formatRelativeDate, formatWeight } from '@/locales/format';
 import { useCurrentDate, useProfile } from '@/store';
 
 import { HistoryScreen } from '../components/HistoryScreen';
+import { formatWeightChange } from '../weightChange';
 
 export function WeightHistoryScreen(): ReactElement {
   const { t } = useTranslation('progress');
@@ -25,10 +26,11 @@ export function WeightHistoryScreen(): ReactElement {
         title: t('weight.emptyTitle'),
         message: t('weight.emptyMessage'),
       }}
-      renderRow={({ data }) => (
+      renderRow={({ record: { data }, previousRecord }) => (
         <ListRow
           title={formatWeight(data.kg, unit, 2)}
-          value={formatRelativeDate(data.date, currentDate, 'withYear')}
+          subtitle={formatRelativeDate(data.date, currentDate)}
+          value={previousRecord && formatWeightChange(data.kg - previousRecord.data.kg, unit)}
           onPress={() => navigation.navigate('WeightEntry', { entry: data })}
         />
       )}

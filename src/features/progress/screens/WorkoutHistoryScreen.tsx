@@ -25,11 +25,11 @@ export function WorkoutHistoryScreen(): ReactElement {
         title: t('workouts.emptyTitle'),
         message: t('workouts.emptyMessage'),
       }}
-      renderRow={(record) => (
+      renderRow={({ record }) => (
         <ListRow
           icon={WORKOUT_ICONS[record.data.workoutType]}
           title={t(`workouts.types.${record.data.workoutType}`)}
-          subtitle={formatRelativeDate(record.data.date, currentDate, 'withYear')}
+          subtitle={formatRelativeDate(record.data.date, currentDate)}
           value={formatQuantity(record.data.durationMinutes, 'min')}
           onPress={() => navigation.navigate('WorkoutEntry', { record })}
         />

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen, SkeletonList } from '@/components';
 import { AboutFields, BodyFields, FoodFields, GoalFields } from '@/components/profile';
-import { useCurrentDate, useRecords } from '@/store';
+import { useCurrentDate, useLatestRecords } from '@/store';
 
 import { ProfileEditor } from '../components/ProfileEditor';
 
@@ -24,7 +24,7 @@ export function EditProfileScreen(): ReactElement {
 
 export function EditGoalScreen(): ReactElement {
   const { t } = useTranslation('settings');
-  const { records: weightEntries, isLoading } = useRecords('weightEntry');
+  const { records: weightEntries, isLoading } = useLatestRecords('weightEntry', 1);
   const latestWeightKg = weightEntries.at(-1)?.data.kg;
   if (isLoading) {
     return (
