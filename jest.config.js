@@ -6,6 +6,7 @@ const ESBUILD_TRANSFORMER = `${SUPPORT_DIRECTORY}/esbuildTransformer.js`;
 /** Packages that resolve to ES modules, which Jest cannot load without a transform. */
 const ES_MODULE_PACKAGES = [
   '@?firebase/',
+  '@noble/',
   '@reduxjs/',
   'csv-stringify/',
   'd3-',

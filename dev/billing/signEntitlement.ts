@@ -1,4 +1,5 @@
-import { p256 } from '@noble/curves/nist';
+import { p256 } from '@noble/curves/nist.js';
+import { hexToBytes } from '@noble/curves/utils.js';
 import { type Entitlement, ENTITLEMENT_ALGORITHM, ENTITLEMENT_AUDIENCE } from '@sorrel/domain';
 
 import { DEV_ENTITLEMENT_PRIVATE_KEY_HEX } from './entitlementKeys';
@@ -18,8 +19,6 @@ export function signEntitlement(
   ]
     .map((part) => encodeBase64Url(JSON.stringify(part)))
     .join('.');
-  const signature = p256
-    .sign(new TextEncoder().encode(signingInput), privateKeyHex, { prehash: true })
-    .toBytes('compact');
+  const signature = p256.sign(new TextEncoder().encode(signingInput), hexToBytes(privateKeyHex));
   return `${signingInput}.${encodeBase64Url(String.fromCharCode(...signature))}`;
 }
