@@ -1,4 +1,3 @@
-import { refreshClassReminders } from '@/features/classes/classReminders';
 import { cancelReminders, scheduleReminders } from '@/features/reminders/scheduleReminders';
 import { pullSteps } from '@/features/steps/pullSteps';
 import type { AppServices } from '@/services/AppServices';
@@ -28,7 +27,6 @@ export async function refreshInBackground(services: AppServices): Promise<void> 
     const isSignedIn = (await readSession(services.auth))?.uid === session.uid;
     if (!isSignedIn) return await cancelReminders(services);
     await scheduleReminders(account, services, { isBackground: true });
-    await refreshClassReminders(services);
   } finally {
     await lease.release();
   }

@@ -19,6 +19,6 @@ function createServices(): ServerServices {
   };
 }
 
-export const { api, deleteAccount, startAccountDeletion, signIn, photoAnalysis, photos } =
+export const { api, billing, deleteAccount, startAccountDeletion, signIn, photoAnalysis, photos } =
   createFunctions(createServices);
 export { classStream } from './classStream';

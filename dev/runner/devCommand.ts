@@ -7,6 +7,7 @@ import { parseArgs } from 'node:util';
 import { initializeApp } from 'firebase-admin/app';
 
 import { getCatalogOutputDirectory } from '../../functions/catalog/directories';
+import { sendClassReminders } from '../../functions/src/classes/sendClassReminders';
 import type { ServerContext } from '../../functions/src/context';
 import { createServerContext } from '../../functions/src/createServerContext';
 import { runScheduledJobs } from '../../functions/src/jobs';
@@ -59,7 +60,8 @@ E-mailed codes are printed here. Ctrl-C stops everything and keeps the data.
 
 /** The emulator never triggers scheduled functions. */
 function scheduleJobs(context: ServerContext): void {
-  const runJobs = (): void => void runScheduledJobs(context).catch(console.error);
+  const runJobs = (): void =>
+    void Promise.all([runScheduledJobs(context), sendClassReminders(context)]).catch(console.error);
   runJobs();
   setInterval(runJobs, JOB_INTERVAL_MS);
 }

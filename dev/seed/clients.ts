@@ -24,7 +24,6 @@ import { getCoachPlan, readCoach } from '../../functions/src/coaches/coachDocume
 import type { ServerContext } from '../../functions/src/context';
 import { mirrorEntitlement } from '../../functions/src/subscriptions/mirrorEntitlement';
 import { getSubscriptions } from '../../functions/src/subscriptions/subscriptionDocument';
-import { signEntitlement } from '../billing/signEntitlement';
 import { ensureAccount } from './accounts';
 import { FIRST_PLAN_ID, getSampleCoachUid } from './coaches';
 import { createMealRecords } from './sampleDiary';
@@ -142,7 +141,7 @@ async function createSubscription(
   const threadId = getThreadId(memberId, coachId);
   const plan = getCoachPlan(await readCoach(context.firestore, coachId), FIRST_PLAN_ID);
   const startedAt = now - sample.startedDaysAgo * millisecondsInDay;
-  const signedEntitlement = signEntitlement({
+  const entitlement = {
     transactionId: randomUUID(),
     memberId,
     coachId,
@@ -152,13 +151,8 @@ async function createSubscription(
     expiresAt: startedAt + plan.weeks * millisecondsInWeek,
     autoRenews: !sample.isCancelled,
     signedAt: startedAt,
-  });
-  await mirrorEntitlement(
-    setClock(context, startedAt),
-    memberId,
-    signedEntitlement,
-    !sample.isDiaryPrivate,
-  );
+  };
+  await mirrorEntitlement(setClock(context, startedAt), entitlement, !sample.isDiaryPrivate);
   for (const [hoursAgo, sender, text] of sample.messages ?? []) {
     const senderId = sender === 'member' ? memberId : coachId;
     const draft = {

@@ -3,6 +3,7 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 import { type HttpsFunction, onRequest } from 'firebase-functions/https';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
+import { sendClassReminders } from './classes/sendClassReminders';
 import type { ServerContext } from './context';
 import { createServerContext } from './createServerContext';
 import {
@@ -16,7 +17,12 @@ import { createRouterHandler } from './http/createRouterHandler';
 import { limitByClientIp } from './http/limitByClientIp';
 import { runScheduledJobs } from './jobs';
 import { servePhoto } from './photos/servePhoto';
-import { apiFunctionRouter, photoAnalysisFunctionRouter, signInFunctionRouter } from './router';
+import {
+  apiFunctionRouter,
+  billingFunctionRouter,
+  photoAnalysisFunctionRouter,
+  signInFunctionRouter,
+} from './router';
 import type { ServerServices } from './services';
 
 const DELETION_PATH = `${DELETION_COLLECTION}/{uid}` as const;
@@ -60,6 +66,14 @@ export function createFunctions(
         maxBodyBytes: 3 * MEBIBYTE,
       }),
     ),
+    billing: onRequest(
+      { memory: '512MiB', timeoutSeconds: 30, maxInstances: 4 },
+      createRouterHandler({
+        router: billingFunctionRouter,
+        getContext,
+        maxBodyBytes: 16 * KIBIBYTE,
+      }),
+    ),
     photos: onRequest(
       { cors: true, memory: '512MiB', timeoutSeconds: 20, maxInstances: 20 },
       (request, response) => limitByClientIp('photo', servePhoto)(getContext(), request, response),
@@ -74,6 +88,10 @@ export function createFunctions(
     startAccountDeletion: onDocumentCreated(
       { document: DELETION_PATH, memory: '512MiB', timeoutSeconds: DELETION_TIMEOUT_SECONDS },
       ({ params }) => runDeletionPass(getContext(), params.uid),
+    ),
+    classReminders: onSchedule(
+      { schedule: '* * * * *', memory: '512MiB', timeoutSeconds: 120 },
+      () => sendClassReminders(getContext()),
     ),
     scheduledJobs: onSchedule(
       { schedule: 'every 15 minutes', memory: '512MiB', timeoutSeconds: 540 },

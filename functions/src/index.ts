@@ -49,6 +49,8 @@ function createServices(): ServerServices {
 
 export const {
   api,
+  billing,
+  classReminders,
   deleteAccount,
   startAccountDeletion,
   fitbitRedirect,

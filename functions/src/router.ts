@@ -17,6 +17,7 @@ import { reportsRouter } from './moderation/reportsRouter';
 import { noticesRouter } from './notices/noticesRouter';
 import { fitbitRouter } from './fitbit/fitbitRouter';
 import { photoAnalysisRouter, photoConsentRouter } from './photoAnalysis/photoAnalysisRouter';
+import { billingRouter } from './subscriptions/billingRouter';
 import { subscriptionsRouter } from './subscriptions/subscriptionsRouter';
 import { syncRouter } from './sync/syncRouter';
 import { createRouter, mergeRouters } from './trpc';
@@ -51,9 +52,13 @@ export const signInFunctionRouter = createRouter({ signIn: signInRouter });
 /** The `photoAnalysis` function is separate because its requests wait for a model. */
 export const photoAnalysisFunctionRouter = createRouter({ photoAnalysis: photoAnalysisRouter });
 
+/** The `billing` function is separate because its caller is a server, which has no ID token. */
+export const billingFunctionRouter = createRouter({ billing: billingRouter });
+
 /** Every procedure. A path whose first segment names a function is served by it; others by `api`. */
 export const appRouter = mergeRouters(
   apiFunctionRouter,
+  billingFunctionRouter,
   photoAnalysisFunctionRouter,
   signInFunctionRouter,
 );

@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 
-import { useClassReminders } from '@/features/classes/hooks/useClassReminders';
 import { AddFoodSheet } from '@/features/add-food/AddFoodSheet';
 import { usePhotoQueue } from '@/features/add-food/photo/pending/usePhotoQueue';
 import { usePhotoFileCleanup } from '@/features/add-food/photo/usePhotoFileCleanup';
@@ -22,7 +21,6 @@ function MemberTasks(): null {
   useCatalogDownload();
   useEntitlementSync();
   useOutboxDelivery();
-  useClassReminders();
   usePhotoFileCleanup();
   usePhotoQueue();
   usePushRefresh();

@@ -92,6 +92,7 @@ export async function sendChatMessage(
       memberName,
       lastMessage: newMessage,
       lastActivityAt: at,
+      changedAt: at,
       readReceipts: { ...current.readReceipts, [getChatSide(current, senderId)]: { sequence, at } },
     });
     writeAttachment?.(transaction);
@@ -117,6 +118,7 @@ export function markThreadRead(
     };
     if (receipt.sequence <= current.readReceipts[side].sequence) return;
     transaction.update(getSubscriptions(firestore).doc(threadId), {
+      changedAt: receipt.at,
       readReceipts: { ...current.readReceipts, [side]: receipt },
     });
   });

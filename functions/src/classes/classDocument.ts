@@ -28,6 +28,8 @@ export interface ClassDocument extends ClassInput {
   changeCount: number;
   /** True from a move or cancellation until everyone in `rsvpUids` has been told. */
   hasPendingNotice: boolean;
+  /** The `startsAt` that the last reminder was for, so that a moved class gets another. */
+  remindedStartsAt?: number;
 }
 
 export function getClasses(firestore: Firestore): CollectionReference<ClassDocument> {

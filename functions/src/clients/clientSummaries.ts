@@ -1,12 +1,13 @@
 import {
-  calculateAttentionScore,
   type ClientSummary,
   getThreadId,
+  hasCoachingAccess,
   listAttentionReasons,
   type LocalDate,
+  sortClients,
   toLocalDate,
 } from '@sorrel/domain';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Query } from 'firebase-admin/firestore';
 
 import { getBlockedUids } from '../blocks/blockedMembers';
 import { assertCoachApproved, readCoach } from '../coaches/coachDocument';
@@ -14,11 +15,16 @@ import type { ServerContext } from '../context';
 import { getUserReference } from '../shared/userDocument';
 import {
   countUnreadMessages,
+  getSubscriptions,
+  MAX_ACTIVE_QUERY_COUNT,
   queryActiveSubscriptions,
   type SubscriptionDocument,
 } from '../subscriptions/subscriptionDocument';
 import { toSubscription } from '../subscriptions/subscriptionViews';
 import { type ActivitySummary, parseActivitySummary } from '../sync';
+
+/** A write becomes visible some time after its `changedAt`, when its transaction commits. */
+const COMMIT_MARGIN_MS = 10_000;
 
 /** Returns the activity of the members who share their diary, at one read for each. */
 export async function readSharedActivity(
@@ -52,25 +58,45 @@ export function toClientSummary(
     name: memberName,
     subscription: toSubscription(subscription, now),
     reasons: listAttentionReasons(input, today, now),
+    computedAt: now,
   };
 }
 
-/** Returns the coach's active clients, those who need attention most first. */
+function queryChangedSubscriptions(
+  firestore: Firestore,
+  coachId: string,
+  changedAfter: number,
+): Query<SubscriptionDocument> {
+  return getSubscriptions(firestore)
+    .where('coachId', '==', coachId)
+    .where('changedAt', '>', changedAfter - COMMIT_MARGIN_MS)
+    .orderBy('changedAt', 'desc')
+    .limit(MAX_ACTIVE_QUERY_COUNT);
+}
+
+/**
+ * Returns the coach's active clients. With `changedAfter`, returns only the clients whose chat or
+ * subscription has changed since, including any whose plan has ended.
+ */
 export async function listClients(
   { firestore, services }: ServerContext,
   coachId: string,
-  today: LocalDate,
+  { today, changedAfter }: { today: LocalDate; changedAfter?: number },
 ): Promise<ClientSummary[]> {
   assertCoachApproved(await readCoach(firestore, coachId));
   const now = services.clock.now();
-  const { docs } = await queryActiveSubscriptions(firestore, 'coachId', coachId, now).get();
-  const subscriptions = docs.map((snapshot) => snapshot.data());
-  const activityByMemberId = await readSharedActivity(firestore, subscriptions);
-  return subscriptions
-    .map((item) => toClientSummary(item, activityByMemberId.get(item.memberId), today, now))
-    .sort(
-      (left, right) =>
-        calculateAttentionScore(right.reasons) - calculateAttentionScore(left.reasons) ||
-        left.name.localeCompare(right.name),
-    );
+  const query =
+    changedAfter === undefined
+      ? queryActiveSubscriptions(firestore, 'coachId', coachId, now)
+      : queryChangedSubscriptions(firestore, coachId, changedAfter);
+  const subscriptions = (await query.get()).docs.map((snapshot) => snapshot.data());
+  const activityByMemberId = await readSharedActivity(
+    firestore,
+    subscriptions.filter((subscription) => hasCoachingAccess(subscription, now)),
+  );
+  return sortClients(
+    subscriptions.map((item) =>
+      toClientSummary(item, activityByMemberId.get(item.memberId), today, now),
+    ),
+  );
 }

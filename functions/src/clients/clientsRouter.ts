@@ -65,8 +65,8 @@ async function readClientDetail(
 export const clientsRouter = createRouter({
   /** `today` is the coach's local date. */
   list: coachProcedure
-    .input(z.object({ today: localDateSchema }))
-    .query(({ ctx, input }) => listClients(ctx, ctx.caller.uid, input.today)),
+    .input(z.object({ today: localDateSchema, changedAfter: z.int().nonnegative().optional() }))
+    .query(({ ctx, input }) => listClients(ctx, ctx.caller.uid, input)),
 
   get: coachProcedure
     .input(clientInputSchema.extend({ today: localDateSchema }))

@@ -6,9 +6,11 @@ import {
   findLowestPricedPlan,
   listDirectoryKeys,
 } from '@sorrel/domain';
-import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { CollectionReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 
 import { ApiError } from '../shared/ApiError';
+
+const LAST_CODE_POINT = '\u{10FFFF}';
 
 export interface StoredCoachPlan extends CoachPlan {
   /** When each earlier product stopped being sold. Its buyers keep renewing at their price. */
@@ -32,8 +34,20 @@ export function getCoaches(firestore: Firestore): CollectionReference<CoachDocum
   return firestore.collection('coaches') as CollectionReference<CoachDocument>;
 }
 
-export function toSearchName(name: string): string {
+function toSearchName(name: string): string {
   return name.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+}
+
+/** Narrows `coaches` to names that start with `namePrefix`, ignoring case and accents. */
+export function queryByNamePrefix(
+  coaches: Query<CoachDocument>,
+  namePrefix: string,
+): Query<CoachDocument> {
+  const prefix = toSearchName(namePrefix);
+  return coaches
+    .orderBy('searchName')
+    .startAt(prefix)
+    .endAt(prefix + LAST_CODE_POINT);
 }
 
 /** Adds the fields that queries filter and sort by. Every write of a coach passes through here. */

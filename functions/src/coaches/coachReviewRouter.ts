@@ -1,20 +1,19 @@
-import { COACH_LIMITS, coachDecisionSchema, coachStatusSchema } from '@sorrel/domain';
+import { coachDecisionSchema, coachStatusSchema, namePrefixSchema } from '@sorrel/domain';
 import { z } from 'zod';
 
 import { documentIdSchema } from '../shared/documentId';
 import { pageCursorSchema, readPage } from '../shared/paging';
 import { createRouter, moderatorProcedure } from '../trpc';
-import { type CoachDocument, getCoaches, toSearchName } from './coachDocument';
+import { type CoachDocument, getCoaches, queryByNamePrefix } from './coachDocument';
 import { applyCoachDecision } from './coachReview';
 import { toCoachAccount } from './coachViews';
 
 const PAGE_SIZE = 20;
 const MAX_PENDING_COUNT = 1000;
-const LAST_CODE_POINT = '\u{10FFFF}';
 
 const listInputSchema = z.object({
   status: coachStatusSchema,
-  namePrefix: z.string().trim().max(COACH_LIMITS.name.max).optional(),
+  namePrefix: namePrefixSchema.optional(),
   cursor: pageCursorSchema.optional(),
 });
 
@@ -23,12 +22,7 @@ export const coachReviewRouter = createRouter({
   list: moderatorProcedure.input(listInputSchema).query(async ({ ctx, input }) => {
     const coaches = getCoaches(ctx.firestore).where('status', '==', input.status);
     if (input.namePrefix) {
-      const prefix = toSearchName(input.namePrefix);
-      const matches = coaches
-        .orderBy('searchName')
-        .startAt(prefix)
-        .endAt(prefix + LAST_CODE_POINT);
-      const { docs } = await matches.limit(PAGE_SIZE).get();
+      const { docs } = await queryByNamePrefix(coaches, input.namePrefix).limit(PAGE_SIZE).get();
       return { items: docs.map((snapshot) => toCoachAccount(snapshot.data())), nextCursor: null };
     }
     const { items, nextCursor } = await readPage(coaches, {

@@ -1,4 +1,10 @@
-import { directoryFilterSchema, getDirectoryKey, getThreadId, ratingSchema } from '@sorrel/domain';
+import {
+  directoryFilterSchema,
+  getDirectoryKey,
+  getThreadId,
+  namePrefixSchema,
+  ratingSchema,
+} from '@sorrel/domain';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
@@ -14,6 +20,7 @@ import {
   assertCoachApproved,
   type CoachDocument,
   getCoaches,
+  queryByNamePrefix,
   readCoach,
 } from './coachDocument';
 import { toCoachDetail, toCoachSummary } from './coachViews';
@@ -44,19 +51,28 @@ function rateCoach(
 }
 
 export const coachesRouter = createRouter({
+  /** A search by `namePrefix` returns a single page, in the order of the names. */
   list: memberProcedure
-    .input(directoryFilterSchema.extend({ cursor: pageCursorSchema.optional() }))
+    .input(
+      directoryFilterSchema.extend({
+        namePrefix: namePrefixSchema.optional(),
+        cursor: pageCursorSchema.optional(),
+      }),
+    )
     .query(async ({ ctx, input }) => {
       const key = getDirectoryKey(input);
-      const { items, nextCursor } = await readPage(
-        getCoaches(ctx.firestore).where('directoryKeys', 'array-contains', key),
-        {
-          sortField: 'rankScore',
-          direction: 'desc',
-          pageSize: DIRECTORY_PAGE_SIZE,
-          cursor: input.cursor,
-        },
-      );
+      const coaches = getCoaches(ctx.firestore).where('directoryKeys', 'array-contains', key);
+      if (input.namePrefix) {
+        const matches = queryByNamePrefix(coaches, input.namePrefix);
+        const { docs } = await matches.limit(DIRECTORY_PAGE_SIZE).get();
+        return { items: docs.map((snapshot) => toCoachSummary(snapshot.data())), nextCursor: null };
+      }
+      const { items, nextCursor } = await readPage(coaches, {
+        sortField: 'rankScore',
+        direction: 'desc',
+        pageSize: DIRECTORY_PAGE_SIZE,
+        cursor: input.cursor,
+      });
       return {
         items: items.map((snapshot) => toCoachSummary(snapshot.data() as CoachDocument)),
         nextCursor,

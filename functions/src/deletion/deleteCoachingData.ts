@@ -3,7 +3,7 @@ import { hasCoachingAccess } from '@sorrel/domain';
 import type { ServerContext } from '../context';
 import { notifyMembers } from '../notices/notifyMembers';
 import { drainQuery } from '../shared/drainQuery';
-import { getPurchases } from '../subscriptions/mirrorEntitlement';
+import { getPurchases } from '../subscriptions/purchaseTransactions';
 import { getSubscriptions, type SubscriptionDocument } from '../subscriptions/subscriptionDocument';
 import { deleteSubcollections } from './deleteSubcollections';
 

@@ -5,7 +5,7 @@ import { getAttendees } from '../classes/classRoom';
 import { getNoticeCollection, type NoticeDocument } from '../notices/notifyMembers';
 import { queryOwnedPhotos } from '../photos/photoStore';
 import { queryPushTokens } from '../push/pushTokens';
-import { getPurchases } from '../subscriptions/mirrorEntitlement';
+import { getPurchases } from '../subscriptions/purchaseTransactions';
 import { readAssignedMealPlans, readMessages, readSubscriptions } from './coachingSections';
 import { COMMUNITY_READERS } from './communitySections';
 import { type ExportPageReader, readExportPage } from './exportPage';

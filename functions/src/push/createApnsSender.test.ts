@@ -49,6 +49,13 @@ test('posts the alert and its target to the device path', async () => {
   });
 });
 
+test('sets the expiration in epoch seconds', async () => {
+  const sender = createSender({ now: () => 1_800_000_000_000 });
+  await sender.sendPush('abc123', { ...content, timeToLiveMs: 60_000 });
+
+  expect(requests.at(-1)?.headers['apns-expiration']).toBe('1800000060');
+});
+
 test('signs the provider token with the key id and team id', async () => {
   await createSender().sendPush('abc123', content);
 

@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { importPKCS8, SignJWT } from 'jose';
 import { once } from 'node:events';
 import { type ClientHttp2Session, connect, type IncomingHttpHeaders } from 'node:http2';
@@ -53,7 +54,7 @@ export function createApnsSender(options: ApnsOptions, clock: { now(): number })
   }
 
   return {
-    async sendPush(token, { title, body, target }) {
+    async sendPush(token, { title, body, target, timeToLiveMs }) {
       const authorization = `bearer ${await getProviderToken()}`;
       const request = getSession().request(
         {
@@ -61,6 +62,9 @@ export function createApnsSender(options: ApnsOptions, clock: { now(): number })
           ':path': `/3/device/${token}`,
           'apns-topic': options.bundleId,
           'apns-push-type': 'alert',
+          ...(timeToLiveMs !== undefined && {
+            'apns-expiration': getUnixTime(clock.now() + timeToLiveMs),
+          }),
           authorization,
         },
         { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) },

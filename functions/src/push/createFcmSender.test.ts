@@ -35,6 +35,13 @@ test('sends the alert with its target in the format of expo-notifications', asyn
   });
 });
 
+test('sets the time to live in milliseconds', async () => {
+  send.mockResolvedValueOnce('message-id');
+  await createFcmSender(messaging).sendPush('token', { ...content, timeToLiveMs: 60_000 });
+
+  expect(send.mock.lastCall?.[0]).toMatchObject({ android: { ttl: 60_000 } });
+});
+
 test('reports a token that is no longer registered', async () => {
   send.mockRejectedValueOnce(
     createMessagingError(MessagingClientErrorCode.REGISTRATION_TOKEN_NOT_REGISTERED),

@@ -1,9 +1,10 @@
-import type { NoticeContent, PushToken } from '@sorrel/domain';
+import type { PushToken } from '@sorrel/domain';
 import type { DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { createHash } from 'node:crypto';
 
 import type { ServerContext } from '../context';
+import type { PushContent } from './PushSender';
 
 const MAX_DEVICE_COUNT = 10;
 
@@ -44,7 +45,7 @@ export async function unregisterPushToken(
 export async function pushToMember(
   { firestore, services }: ServerContext,
   uid: string,
-  content: NoticeContent,
+  content: PushContent,
 ): Promise<void> {
   try {
     const { docs } = await queryNewestTokens(firestore, uid).get();

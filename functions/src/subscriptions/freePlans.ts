@@ -37,7 +37,7 @@ export async function startFreePlan(
 }
 
 export function cancelFreePlan(
-  { firestore }: ServerContext,
+  { firestore, services }: ServerContext,
   memberId: string,
   coachId: string,
 ): Promise<void> {
@@ -47,6 +47,9 @@ export function cancelFreePlan(
     if (!isFreePlan(current)) {
       throw new ApiError('FORBIDDEN', 'managed_by_store', 'only the store cancels a paid plan');
     }
-    transaction.update(getSubscriptions(firestore).doc(threadId), { isCancelled: true });
+    transaction.update(getSubscriptions(firestore).doc(threadId), {
+      isCancelled: true,
+      changedAt: services.clock.now(),
+    });
   });
 }

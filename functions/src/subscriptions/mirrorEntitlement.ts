@@ -6,46 +6,30 @@ import {
   type PlanPrice,
 } from '@sorrel/domain';
 import { millisecondsInDay } from 'date-fns/constants';
-import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
 import { getCoachPlan, readCoach, type StoredCoachPlan } from '../coaches/coachDocument';
 import type { ServerContext } from '../context';
 import { ApiError } from '../shared/ApiError';
 import { announceNewClient, readMemberName } from './newClient';
+import { getPurchases, readPurchase } from './purchaseTransactions';
 import { getSubscriptions, type SubscriptionDocument } from './subscriptionDocument';
 import { applySubscriptionPeriod } from './subscriptionPeriod';
 
 /** Covers a price change while the store's payment sheet is open or awaits approval. */
 const PRICE_CHANGE_GRACE_MS = millisecondsInDay;
 
-/** Account deletion removes both fields and keeps the document, against replay. */
-interface PurchaseTransactionDocument {
-  memberId?: string;
-  coachId?: string;
-}
-
-export function getPurchases(
-  firestore: Firestore,
-): CollectionReference<PurchaseTransactionDocument> {
-  return firestore.collection('purchaseTransactions');
-}
-
 function createRefusal(reason: string, message: string): ApiError {
   return new ApiError('FORBIDDEN', reason, message);
 }
 
-async function verifyEntitlement(
+export async function verifyEntitlement(
   { services }: ServerContext,
-  memberId: string,
   signedEntitlement: string,
 ): Promise<Entitlement> {
   const entitlement = await services.entitlementVerifier.verify(signedEntitlement);
   if (!entitlement) throw createRefusal('entitlement_invalid', 'signature or payload is invalid');
-  if (entitlement.memberId !== memberId || entitlement.coachId === memberId) {
-    throw createRefusal('entitlement_other_member', 'entitlement was not issued for the caller');
-  }
-  if (entitlement.expiresAt <= services.clock.now()) {
-    throw createRefusal('entitlement_expired', `entitlement expired at ${entitlement.expiresAt}`);
+  if (entitlement.coachId === entitlement.memberId) {
+    throw createRefusal('entitlement_other_member', 'coachId must differ from memberId');
   }
   return entitlement;
 }
@@ -80,30 +64,31 @@ function isNewPurchase(
  */
 export async function mirrorEntitlement(
   context: ServerContext,
-  memberId: string,
-  signedEntitlement: string,
-  sharesDiary: boolean | undefined,
+  entitlement: Entitlement,
+  sharesDiary?: boolean,
 ): Promise<void> {
   const { firestore, services } = context;
-  const entitlement = await verifyEntitlement(context, memberId, signedEntitlement);
-  const { coachId, transactionId, autoRenews, signedAt } = entitlement;
+  const { memberId, coachId, transactionId, autoRenews, signedAt } = entitlement;
+  const now = services.clock.now();
+  if (entitlement.expiresAt <= now) {
+    throw createRefusal('entitlement_expired', `entitlement expired at ${entitlement.expiresAt}`);
+  }
   const storedPlan = getCoachPlan(await readCoach(firestore, coachId), entitlement.planId);
   const plan = { ...storedPlan, ...getPaidPrice(storedPlan, entitlement) };
   const memberName = await readMemberName(firestore, memberId);
   const threadId = getThreadId(memberId, coachId);
   const subscriptionReference = getSubscriptions(firestore).doc(threadId);
-  const purchaseReference = getPurchases(firestore).doc(transactionId);
-  const now = services.clock.now();
 
   const newSubscription = await firestore.runTransaction(async (transaction) => {
     const current = (await transaction.get(subscriptionReference)).data();
-    const purchaseSnapshot = await transaction.get(purchaseReference);
-    const purchase = purchaseSnapshot.data();
-    if (purchase && (purchase.memberId !== memberId || purchase.coachId !== coachId)) {
-      throw createRefusal('entitlement_replayed', `transaction ${transactionId} is already used`);
-    }
+    const purchase = await readPurchase(firestore, entitlement, transaction);
     if (current && signedAt < current.entitlementSignedAt) {
-      throw createRefusal('entitlement_replayed', `signedAt ${signedAt} is not the newest state`);
+      if (current.transactionId !== transactionId || sharesDiary === undefined) {
+        throw createRefusal('entitlement_replayed', `signedAt ${signedAt} is not the newest state`);
+      }
+      // The billing server delivered this purchase before the app did, without the diary choice.
+      transaction.update(subscriptionReference, { sharesDiary, changedAt: now });
+      return undefined;
     }
     // The member has since moved to another plan, which an ending purchase must not replace.
     const isSuperseded = current && current.expiresAt > entitlement.expiresAt && !autoRenews;
@@ -119,9 +104,10 @@ export async function mirrorEntitlement(
       ...applySubscriptionPeriod(current, period, now),
       paidUntil: Math.max(entitlement.expiresAt, current?.paidUntil ?? 0),
       entitlementSignedAt: signedAt,
+      transactionId,
     };
     transaction.set(subscriptionReference, updated);
-    transaction.set(purchaseReference, { memberId, coachId });
+    transaction.set(getPurchases(firestore).doc(transactionId), { memberId, coachId });
     return isNew ? updated : undefined;
   });
   if (newSubscription) await announceNewClient(context, newSubscription);

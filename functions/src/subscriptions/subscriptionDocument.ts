@@ -12,7 +12,7 @@ import type { CollectionReference, Firestore, Query, Transaction } from 'firebas
 import { ApiError } from '../shared/ApiError';
 
 /** A purchase that was already paid is honoured, so a practice can exceed `MAX_CLIENT_COUNT`. */
-const MAX_ACTIVE_QUERY_COUNT = 2 * MAX_CLIENT_COUNT;
+export const MAX_ACTIVE_QUERY_COUNT = 2 * MAX_CLIENT_COUNT;
 
 /**
  * One member's relationship with one coach, over every plan that they buy. It also holds the state
@@ -30,10 +30,14 @@ export interface SubscriptionDocument extends SubscriptionTerm, PlanPrice {
   paidUntil: number;
   /** `signedAt` of the newest mirrored entitlement, or 0. */
   entitlementSignedAt: number;
+  /** Of the newest mirrored entitlement. */
+  transactionId?: string;
   sharesDiary: boolean;
   rating?: number;
   lastMessage?: ChatMessage;
   lastActivityAt: number;
+  /** Set by every write that changes this client's row in the coach's list. */
+  changedAt?: number;
   readReceipts: Record<ChatSide, ReadReceipt>;
 }
 

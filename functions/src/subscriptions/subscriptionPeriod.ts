@@ -36,6 +36,7 @@ export function applySubscriptionPeriod(
     priceUsd: plan.priceUsd,
     startedAt: isContinued ? current.startedAt : now,
     lastActivityAt: isContinued ? current.lastActivityAt : now,
+    changedAt: now,
     sharesDiary: sharesDiary ?? current?.sharesDiary ?? false,
   };
 }

@@ -7,8 +7,9 @@ import { documentIdSchema } from '../shared/documentId';
 import { enforceMemberRateLimit } from '../shared/rateLimit';
 import { createRouter, memberProcedure, verifiedProcedure } from '../trpc';
 import { cancelFreePlan, startFreePlan } from './freePlans';
-import { mirrorEntitlement } from './mirrorEntitlement';
+import { mirrorEntitlement, verifyEntitlement } from './mirrorEntitlement';
 import { readPurchasablePlan } from './purchaseCheck';
+import { revokeEntitlement } from './revokeEntitlement';
 import { getSubscriptions, readParticipantSubscription } from './subscriptionDocument';
 import { readChatThreads } from './subscriptionViews';
 
@@ -54,7 +55,15 @@ export const subscriptionsRouter = createRouter({
     )
     .mutation(async ({ ctx, input }) => {
       await enforceMemberRateLimit(ctx, ctx.caller.uid, PURCHASE_RATE_LIMIT);
-      await mirrorEntitlement(ctx, ctx.caller.uid, input.signedEntitlement, input.sharesDiary);
+      const entitlement = await verifyEntitlement(ctx, input.signedEntitlement);
+      if (entitlement.memberId !== ctx.caller.uid) {
+        throw new ApiError('FORBIDDEN', 'entitlement_other_member', 'memberId is not caller.uid');
+      }
+      if (entitlement.revokedAt !== undefined) {
+        await revokeEntitlement(ctx, entitlement);
+        throw new ApiError('FORBIDDEN', 'entitlement_expired', 'entitlement has revokedAt');
+      }
+      await mirrorEntitlement(ctx, entitlement, input.sharesDiary);
     }),
 
   cancelFreePlan: memberProcedure
@@ -68,6 +77,6 @@ export const subscriptionsRouter = createRouter({
       await readParticipantSubscription(ctx.firestore, ctx.caller.uid, threadId);
       await getSubscriptions(ctx.firestore)
         .doc(threadId)
-        .update({ sharesDiary: input.sharesDiary });
+        .update({ sharesDiary: input.sharesDiary, changedAt: ctx.services.clock.now() });
     }),
 });

@@ -1,22 +1,14 @@
+import type { ClientSummary, LocalDate } from '@sorrel/domain';
+
 import { callProcedure, serverApi } from '@/store';
+import type { ThunkExtra } from '@/store/server/serverApi';
+
+import { fetchClients } from './fetchClients';
 
 /** The directory and the public profile show the coach's own edits too. */
 const PROFILE_TAGS = ['CoachAccount', 'Coach', 'Directory'] as const;
 
-export const {
-  useGetCoachAccountQuery,
-  useSubmitApplicationMutation,
-  useUpdateCoachProfileMutation,
-  useSetCoachPhotoMutation,
-  useSaveCoachPlanMutation,
-  useSetCoachPlanActiveMutation,
-  useListClientsQuery,
-  useGetClientQuery,
-  useGetClientDiaryDayQuery,
-  useSaveClientNoteMutation,
-  useGetClientMealPlanQuery,
-  useAssignMealPlanMutation,
-} = serverApi
+const coachConsoleApi = serverApi
   .enhanceEndpoints({
     addTagTypes: [...PROFILE_TAGS, 'Client', 'Clients', 'ClientMealPlan', 'Threads'],
   })
@@ -46,8 +38,16 @@ export const {
         ...callProcedure((api) => api.coachAccount.setPlanActive.mutate),
         invalidatesTags: PROFILE_TAGS,
       }),
-      listClients: build.query({
-        ...callProcedure((api) => api.clients.list.query),
+      listClients: build.query<ClientSummary[], { today: LocalDate }>({
+        queryFn({ today }, queryApi) {
+          const { clock } = queryApi.extra as ThunkExtra;
+          const cachedClients = selectCachedClients(queryApi.getState(), today);
+          const { queryFn } = callProcedure(
+            (api) => () =>
+              fetchClients(api.clients.list.query, { today, now: clock.now(), cachedClients }),
+          );
+          return queryFn(undefined, queryApi);
+        },
         providesTags: ['Clients'],
       }),
       // A client's data is dropped with its screen, because the member can revoke access.
@@ -74,3 +74,23 @@ export const {
       }),
     }),
   });
+
+function selectCachedClients(state: unknown, today: LocalDate): ClientSummary[] | undefined {
+  const selectResult = coachConsoleApi.endpoints.listClients.select({ today });
+  return selectResult(state as Parameters<typeof selectResult>[0]).data;
+}
+
+export const {
+  useGetCoachAccountQuery,
+  useSubmitApplicationMutation,
+  useUpdateCoachProfileMutation,
+  useSetCoachPhotoMutation,
+  useSaveCoachPlanMutation,
+  useSetCoachPlanActiveMutation,
+  useListClientsQuery,
+  useGetClientQuery,
+  useGetClientDiaryDayQuery,
+  useSaveClientNoteMutation,
+  useGetClientMealPlanQuery,
+  useAssignMealPlanMutation,
+} = coachConsoleApi;

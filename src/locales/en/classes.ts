@@ -41,10 +41,6 @@ export const classes = {
   },
   upcoming: 'Upcoming classes',
   nextClass: 'Your next class',
-  reminder: {
-    title: '{{title}} starts in {{minutes}} minutes',
-    body: 'Doors are open. Tap to join {{coachName}}.',
-  },
   room: {
     video: 'Live video',
     waitingTitle: 'You’re in',

@@ -67,7 +67,7 @@ export async function openAccount(
   const { cursor, hasPulledAll, isLossPossible, lastSyncedAt } = manifest;
 
   const date = toLocalDate(clock.now());
-  const store = createStore({ api, fileStorage }, date);
+  const store = createStore({ api, clock, fileStorage }, date);
   store.dispatch(
     syncSlice.actions.setProgress({ cursor, hasPulledAll, isLossPossible, lastSyncedAt }),
   );

@@ -2,10 +2,12 @@ import { type BaseQueryApi, createApi, fakeBaseQuery } from '@reduxjs/toolkit/qu
 
 import { type ApiFailure, getApiFailure } from '@/services/api/apiFailure';
 import type { ApiClient } from '@/services/api/createApiClient';
+import type { Clock } from '@/services/clock/Clock';
 import type { FileStorage } from '@/services/fileStorage/FileStorage';
 
 export interface ThunkExtra {
   api: ApiClient;
+  clock: Clock;
   fileStorage: FileStorage;
 }
 

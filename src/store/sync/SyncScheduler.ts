@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { type ApiFailure, getApiFailure } from '@/services/api/apiFailure';
+import { calculateBackoffMs } from '@/services/api/calculateBackoffMs';
 import type { NetworkStatus } from '@/services/network/NetworkStatus';
 
 import type { AppStore } from '../createStore';
@@ -10,7 +11,7 @@ import { type SyncPhase, syncSlice } from './syncSlice';
 /** Long enough to send a burst of taps as one request. */
 const WRITE_DEBOUNCE_MS = 400;
 const POLL_INTERVAL_MS = 5 * millisecondsInMinute;
-const INITIAL_RETRY_DELAY_MS = 2000;
+const BACKOFF = { initialMs: 2000, maxMs: POLL_INTERVAL_MS };
 
 /** Runs one sync at a time, and decides when the next one is due. */
 export class SyncScheduler {
@@ -72,7 +73,7 @@ export class SyncScheduler {
 
   /** Exponential backoff with jitter, so that devices do not return together after an outage. */
   private scheduleRetry(): void {
-    const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** this.failureCount, POLL_INTERVAL_MS);
+    const delayMs = calculateBackoffMs(this.failureCount, BACKOFF);
     this.failureCount += 1;
     this.schedule(delayMs * (0.5 + Math.random() / 2));
   }

@@ -87,6 +87,9 @@ export function createAuthorizationTable(
       getForClient: [OWNERS_COACH, { memberId, weekStart }],
       list: [MEMBERS, { weekStart }],
     },
+    billing: {
+      deliverEntitlement: [expectAnyone('entitlement_invalid'), { signedEntitlement: 'unsigned' }],
+    },
     blocks: {
       add: [MEMBERS, { personId: offender.uid }],
       list: [MEMBERS],

@@ -6,6 +6,7 @@ import {
   setMeal,
   toLocalDate,
 } from '@sorrel/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 
 import { createMealRecords } from '../../../dev/seed/sampleDiary';
@@ -173,4 +174,40 @@ test('an assigned plan is withheld after the subscription expires', async () => 
   await assignPlan();
   backend.services.clock.advanceBy(PLAN_LENGTH_MS);
   expect(await member.api.assignedPlans.list({ weekStart })).toEqual([]);
+});
+
+describe('a list with changedAfter', () => {
+  let threadId: string;
+  let changedAfter: number;
+  const listChanges = () => coach.api.clients.list({ today, changedAfter });
+
+  beforeEach(async () => {
+    threadId = await buyPaidPlan(backend, member, coach);
+    await member.api.chat.send({ threadId, messageId: randomUUID(), text: 'Hello' });
+    backend.services.clock.advanceBy(millisecondsInMinute);
+    changedAfter = backend.services.clock.now();
+  });
+
+  test('omits an unchanged client', async () => {
+    expect(await listChanges()).toEqual([]);
+  });
+
+  test.each([
+    ['a message', () => member.api.chat.send({ threadId, messageId: randomUUID(), text: 'Hi' })],
+    ['a read receipt', () => coach.api.chat.markRead({ threadId, sequence: 1 })],
+    [
+      'the end of diary sharing',
+      () => member.api.subscriptions.setDiarySharing({ coachId: coach.uid, sharesDiary: false }),
+    ],
+  ])('includes a client after %s', async (_, applyChange) => {
+    await applyChange();
+    expect(await listChanges()).toMatchObject([{ memberId }]);
+  });
+
+  test('discloses nothing from the diary of an expired client', async () => {
+    backend.services.clock.advanceBy(PLAN_LENGTH_MS);
+    await coach.api.chat.markRead({ threadId, sequence: 1 });
+    const reasons = (await listChanges()).flatMap((client) => client.reasons);
+    expect(reasons.map(({ type }) => type)).not.toContain('noLogs');
+  });
 });

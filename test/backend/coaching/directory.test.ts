@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 afterEach(() => backend.close());
 
-const listNames = async (filter: DirectoryFilter) =>
+const listNames = async (filter: DirectoryFilter & { namePrefix?: string }) =>
   (await member.api.coaches.list(filter)).items.map(({ name }) => name).sort();
 
 test('filters combine', async () => {
@@ -32,6 +32,14 @@ test('filters combine', async () => {
   expect(await listNames({ kind: 'dietitian', maxPriceUsd: 0 })).toEqual(['Anjali']);
   expect(await listNames({ cuisine: 'west_african', maxPriceUsd: 30 })).toEqual(['Tunde']);
   expect(await listNames({ cuisine: 'west_african', maxPriceUsd: 15 })).toEqual([]);
+});
+
+test('a name search ignores case and accents, and keeps the filters', async () => {
+  await createTestCoach(backend, { name: 'Lucía M.' });
+  await createTestCoach(backend, { name: 'Lucian P.', kind: 'yoga' });
+  await createTestCoach(backend, { name: 'Tunde' });
+
+  expect(await listNames({ namePrefix: ' LUCIA', kind: 'dietitian' })).toEqual(['Lucía M.']);
 });
 
 test('a coach without an active plan is not listed', async () => {

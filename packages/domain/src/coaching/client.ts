@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { LocalDate } from '../dates';
 import type { Cuisine, Restriction } from '../diet';
 import type { DailyTargets, Goal } from '../profile';
-import type { AttentionReason } from './attention';
+import { type AttentionReason, calculateAttentionScore } from './attention';
 import type { Subscription } from './subscription';
 
 export const MAX_CLIENT_NOTE_LENGTH = 5000;
@@ -15,6 +15,17 @@ export interface ClientSummary {
   name: string;
   subscription: Subscription;
   reasons: AttentionReason[];
+  /** When the server computed this summary, by its own clock. */
+  computedAt: number;
+}
+
+/** Those who need attention most come first. */
+export function sortClients(clients: readonly ClientSummary[]): ClientSummary[] {
+  return [...clients].sort(
+    (left, right) =>
+      calculateAttentionScore(right.reasons) - calculateAttentionScore(left.reasons) ||
+      left.name.localeCompare(right.name),
+  );
 }
 
 export interface SharedDiary {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { cuisineSchema } from '../diet';
-import { type CoachApplication, coachKindSchema, coachLanguageSchema } from './coach';
+import { COACH_LIMITS, type CoachApplication, coachKindSchema, coachLanguageSchema } from './coach';
 
 export const MAX_PRICE_FILTERS_USD = [0, 15, 30, 50] as const;
 
@@ -12,6 +12,8 @@ export const directoryFilterSchema = z.object({
   maxPriceUsd: z.literal(MAX_PRICE_FILTERS_USD).optional(),
 });
 export type DirectoryFilter = z.infer<typeof directoryFilterSchema>;
+
+export const namePrefixSchema = z.string().trim().max(COACH_LIMITS.name.max);
 
 export function getDirectoryKey(filter: DirectoryFilter): string {
   return [filter.kind, filter.cuisine, filter.language, filter.maxPriceUsd].join('|');

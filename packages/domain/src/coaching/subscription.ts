@@ -70,6 +70,8 @@ export const entitlementSchema = z.object({
   originalPurchaseAt: z.int(),
   expiresAt: z.int(),
   autoRenews: z.boolean(),
+  /** When the store refunded or revoked this transaction. */
+  revokedAt: z.int().optional(),
   /** Orders the states of one subscription. */
   signedAt: z.int(),
 });

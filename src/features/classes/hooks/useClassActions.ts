@@ -30,7 +30,7 @@ export function useClassActions(liveClass: LiveClass, now: number): ClassActions
   const isFull = !isHost && !liveClass.isGoing && countFreeSpots(liveClass) === 0;
 
   async function updateSpot(isGoing: boolean): Promise<void> {
-    // Asked first, so that the reminder can be scheduled as soon as the spot is saved.
+    // The reminder, and any notice of a change, arrives as a push.
     if (isGoing) await requestPermissionOnce(push);
     if (!(await reportFailure(setRsvp({ classId, isGoing })))) return;
     playImpactHaptic();

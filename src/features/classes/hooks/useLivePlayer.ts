@@ -2,10 +2,10 @@ import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { calculateBackoffMs } from '@/services/api/calculateBackoffMs';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 
-const INITIAL_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
+const BACKOFF = { initialMs: 1000, maxMs: 30_000 };
 const LOADING_TIMEOUT_MS = 10_000;
 
 /** `buffering` is a stall that is still shorter than the timeout, so the last frame stays visible. */
@@ -49,7 +49,7 @@ export function useLivePlayer(
       player.play();
       return undefined;
     }
-    const backoffMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
+    const backoffMs = calculateBackoffMs(retryCount, BACKOFF);
     const timer = setTimeout(
       () => retryStream(),
       status === 'error' ? backoffMs : Math.max(backoffMs, LOADING_TIMEOUT_MS),

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { calculateBackoffMs } from '@/services/api/calculateBackoffMs';
 import { useIsOnline } from '@/services/network/useIsOnline';
 import { getApiFailure, useDeviceState } from '@/store';
 
@@ -11,8 +12,7 @@ import {
   setFailureReason,
 } from '../chatOutbox';
 
-const FIRST_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
+const BACKOFF = { initialMs: 1000, maxMs: 30_000 };
 
 /** Sends the outbox in order, whichever screen is open. The server ignores a repeated message id. */
 export function useOutboxDelivery(): void {
@@ -26,7 +26,7 @@ export function useOutboxDelivery(): void {
     let isCurrent = true;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-    async function deliverMessage(message: OutboxMessage, retryDelayMs: number): Promise<void> {
+    async function deliverMessage(message: OutboxMessage, retryCount: number): Promise<void> {
       const { id, threadId, text } = message;
       const { error } = await sendMessage({ threadId, messageId: id, text });
       if (!isCurrent) return;
@@ -37,12 +37,12 @@ export function useOutboxDelivery(): void {
       } else if (failure.kind === 'final') {
         setOutbox((current) => setFailureReason(current, id, failure.reason ?? 'unknown'));
       } else {
-        const nextDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
-        retryTimer = setTimeout(() => void deliverMessage(message, nextDelayMs), retryDelayMs);
+        const delayMs = calculateBackoffMs(retryCount, BACKOFF);
+        retryTimer = setTimeout(() => void deliverMessage(message, retryCount + 1), delayMs);
       }
     }
 
-    void deliverMessage(nextMessage, FIRST_RETRY_DELAY_MS);
+    void deliverMessage(nextMessage, 0);
     return () => {
       isCurrent = false;
       clearTimeout(retryTimer);

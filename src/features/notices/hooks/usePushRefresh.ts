@@ -16,7 +16,7 @@ const TAGS_BY_SCREEN: Partial<Record<string, string[]>> = {
 
 const { invalidateTags } = serverApi.enhanceEndpoints<string>({}).util;
 
-/** Updates unread counts, roles and class reminders when a notification arrives in the open app. */
+/** Updates unread counts, roles and classes when a notification arrives in the open app. */
 export function usePushRefresh(): void {
   const { push } = useServices();
   const dispatch = useDispatch();
