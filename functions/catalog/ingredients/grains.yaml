@@ -78,3 +78,5 @@ grains_pulses:
   wheat_gluten: { name: Vital wheat gluten, sr28: '48052', tags: [gluten] }
   breadcrumbs: { name: Breadcrumbs, sr28: '18079', tags: [gluten, soy, dairy, egg] }
   soy_protein: { name: Soy protein powder, sr28: '14067', tags: [soy] }
+  # Closest SR28 row: whey protein powder, which is also about 80% protein.
+  pea_protein: { name: Pea protein powder, sr28: '14066' }

@@ -441,3 +441,141 @@ recipes:
       - Simmer the rinsed quinoa with the water, cinnamon and half the apple, grated, for 18 minutes, until soft and loose.
       - Beat in the hemp seeds and syrup.
       - Top with the remaining apple and the pumpkin seeds.
+
+  - id: lentil-sloppy-joe-bowls
+    title: Sloppy joe lentils
+    illustration: pot_of_food
+    slots: [lunch, dinner]
+    minutes: 40
+    servings: 4
+    storage: freezer
+    sideIds: [soft-polenta, lime-cabbage-slaw]
+    ingredients:
+      {
+        lentils: 380,
+        water: 1000,
+        green_pepper: 240,
+        tomato_paste: 130,
+        maple_syrup: 15,
+        vinegar: 20,
+        smoked_paprika: 6,
+        oil: 12,
+        salt: 4,
+      }
+    steps:
+      - Boil the lentils in the water for 22 minutes, until they hold their shape but crush easily.
+      - Soften the diced peppers in the oil, then fry the tomato paste and paprika with them for 2 minutes.
+      - Add the lentils with their liquid, the syrup, vinegar and salt, and bubble for 10 minutes, until thick and glossy.
+
+  - id: hoppin-john-with-collards
+    title: Hoppin’ John with collards
+    illustration: beans
+    slots: [lunch, dinner]
+    minutes: 60
+    servings: 4
+    storage: freezer
+    sideIds: [white-rice, green-salad]
+    ingredients:
+      {
+        dry_black_eyed_peas: 380,
+        water: 1400,
+        collards: 400,
+        celery: 120,
+        green_pepper: 120,
+        smoked_paprika: 5,
+        thyme: 2,
+        vinegar: 15,
+        oil: 14,
+        salt: 4,
+      }
+    steps:
+      - Sweat the chopped celery and pepper in the oil with the paprika and thyme for 6 minutes.
+      - Tip in the rinsed peas and the water and simmer, half covered, for 40 minutes.
+      - Stir in ribbons of collards and the salt, cook for 12 minutes more and sharpen with the vinegar.
+
+  - id: cajun-red-beans
+    title: Cajun red beans
+    illustration: beans
+    slots: [lunch, dinner]
+    minutes: 35
+    servings: 4
+    storage: freezer
+    sideIds: [brown-rice, steamed-broccoli]
+    ingredients:
+      {
+        kidney_beans: 1250,
+        water: 400,
+        celery: 160,
+        green_pepper: 240,
+        smoked_paprika: 6,
+        cayenne: 1,
+        thyme: 2,
+        bay_leaf: 0.4,
+        oil: 16,
+        salt: 1,
+      }
+    steps:
+      - Cook the diced celery and peppers in the oil over medium heat until they start to brown.
+      - Add the paprika, cayenne, thyme, bay, salt, drained beans and water and simmer for 20 minutes.
+      - Crush a third of the beans against the pot and stir until the gravy turns creamy.
+
+  - id: white-bean-and-corn-chowder
+    title: White bean and corn chowder
+    illustration: ear_of_corn
+    slots: [lunch, dinner]
+    minutes: 30
+    servings: 4
+    storage: freezer
+    sideIds: [green-salad, quinoa]
+    ingredients:
+      {
+        white_beans: 1000,
+        corn: 300,
+        celery: 120,
+        hemp_seeds: 80,
+        kale: 150,
+        water: 800,
+        thyme: 2,
+        black_pepper: 1,
+        olive_oil: 10,
+        salt: 2,
+      }
+    steps:
+      - Blend the hemp seeds with a quarter of the drained beans and all the water to a smooth cream.
+      - Soften the sliced celery with the thyme in the oil, then add the corn, the other beans and the cream.
+      - Simmer gently for 12 minutes, adding the torn kale, salt and pepper for the last 5.
+
+  - id: blueberry-pea-protein-smoothie
+    title: Blueberry and hemp smoothie
+    illustration: blueberries
+    slots: [breakfast]
+    minutes: 5
+    servings: 1
+    ingredients: { pea_protein: 30, blueberries: 120, banana: 118, hemp_seeds: 20, water: 280 }
+    steps:
+      - Blend the hemp seeds with the water for a minute, until it looks like milk.
+      - Add the banana, blueberries and pea protein.
+      - Blend again and drink it before it thickens.
+
+  - id: banana-millet-porridge
+    title: Banana and seed millet porridge
+    illustration: banana
+    slots: [breakfast]
+    minutes: 25
+    servings: 2
+    storage: fridge
+    ingredients:
+      {
+        millet: 130,
+        water: 600,
+        banana: 236,
+        pea_protein: 30,
+        pumpkin_seeds: 40,
+        dates: 48,
+        cinnamon: 2,
+        salt: 0.6,
+      }
+    steps:
+      - Simmer the millet, chopped dates, cinnamon and salt in the water for 20 minutes.
+      - Off the heat, beat in one mashed banana and the pea protein, loosening with a splash of water.
+      - Top with the other banana, sliced, and the pumpkin seeds.

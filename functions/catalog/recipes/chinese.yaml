@@ -433,3 +433,103 @@ recipes:
       - Boil the rinsed mung beans in the water for 15 minutes.
       - Add the millet and chopped dates and simmer for 25 minutes, until the beans split and the porridge is creamy.
       - Scatter with the pumpkin seeds.
+
+  - id: broad-beans-with-mustard-greens
+    title: Broad bean mash with mustard greens
+    illustration: leafy_green
+    slots: [lunch, dinner]
+    minutes: 55
+    servings: 4
+    storage: fridge
+    sideIds: [jasmine-rice, sesame-bok-choy]
+    ingredients:
+      {
+        dry_fava_beans: 400,
+        water: 1200,
+        mustard_greens: 400,
+        red_chili: 15,
+        white_pepper: 1,
+        rice_vinegar: 15,
+        sesame_oil: 8,
+        oil: 14,
+        salt: 4,
+      }
+    steps:
+      - Boil split, skinned fava beans in the water for 40 minutes and crush them roughly.
+      - Rub the minced greens with the salt, leave for 10 minutes and stir-fry them with the chili in the oil.
+      - Add the beans and turn them in the wok until sandy, then season with the pepper, vinegar and sesame oil.
+
+  - id: dry-fried-green-beans-with-lentils
+    title: Dry-fried green beans with lentils
+    illustration: pea_pod
+    slots: [lunch, dinner]
+    minutes: 40
+    servings: 4
+    storage: fridge
+    sideIds: [jasmine-rice, steamed-broccoli]
+    ingredients:
+      {
+        lentils: 360,
+        water: 900,
+        green_beans: 600,
+        sichuan_pepper: 2,
+        chili_flakes: 3,
+        five_spice: 2,
+        rice_vinegar: 15,
+        oil: 22,
+        salt: 4,
+      }
+    steps:
+      - Cook the lentils in the water for 20 minutes, drain them and let them steam dry.
+      - Sear the green beans in half the oil in a hot wok for 8 minutes, until wrinkled, and lift them out.
+      - Fry the spices and lentils in the rest of the oil until crisp at the edges, then return the beans with the salt and vinegar.
+
+  - id: yunnan-red-beans-with-cabbage
+    title: Yunnan sour red bean soup
+    illustration: steaming_bowl
+    slots: [lunch, dinner]
+    minutes: 25
+    servings: 4
+    storage: freezer
+    sideIds: [jasmine-rice, sesame-bok-choy]
+    ingredients:
+      {
+        kidney_beans: 1250,
+        napa_cabbage: 500,
+        tomato: 250,
+        water: 800,
+        star_anise: 1,
+        chili_flakes: 2,
+        rice_vinegar: 45,
+        oil: 18,
+        salt: 2,
+      }
+    steps:
+      - Scent the oil with the star anise and chili, then stir-fry the shredded cabbage and tomato wedges for 4 minutes.
+      - Add the drained beans, salt and water and boil briskly for 15 minutes, until the broth clouds.
+      - Sour it with the vinegar off the heat.
+
+  - id: chongqing-pea-noodles
+    title: Chongqing pea noodles
+    illustration: steaming_bowl
+    slots: [lunch, dinner]
+    minutes: 55
+    servings: 4
+    storage: fridge
+    ingredients:
+      {
+        split_peas: 340,
+        water: 1200,
+        rice_noodles: 140,
+        bok_choy: 500,
+        tahini: 40,
+        sichuan_pepper: 2,
+        chili_flakes: 4,
+        rice_vinegar: 30,
+        oil: 14,
+        salt: 5,
+      }
+    steps:
+      - Stew yellow split peas in the water for 40 minutes, to a loose, ladleable mash.
+      - Heat the oil, pour it over the chili and Sichuan pepper and stir in the tahini, vinegar and salt.
+      - Boil the noodles with the bok choy for the last minute, toss with the sauce and bury them under the peas.

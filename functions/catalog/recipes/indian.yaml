@@ -589,3 +589,83 @@ recipes:
       - Peel and chop the mango.
       - Blend with the yogurt, ice-cold water and cardamom for 40 seconds, until frothy.
       - Pour into a tall glass.
+
+  - id: moong-dal-with-spinach
+    title: Moong dal with spinach
+    illustration: pot_of_food
+    slots: [lunch, dinner]
+    minutes: 35
+    servings: 4
+    storage: freezer
+    sideIds: [basmati-rice, chopped-cucumber-and-tomato-salad]
+    ingredients:
+      {
+        moong_dal: 390,
+        water: 1400,
+        spinach: 450,
+        tomato: 250,
+        green_chili: 10,
+        cumin: 4,
+        turmeric: 2,
+        lemon_juice: 30,
+        oil: 14,
+        salt: 4,
+      }
+    steps:
+      - Boil the washed dal with the turmeric in the water for 22 minutes and whisk it smooth.
+      - Crackle the cumin in the oil, add the slit chilies and chopped tomatoes and cook to a pulp.
+      - Wilt the spinach in it, pour in the dal, add the salt and lemon and boil up once.
+
+  - id: punjabi-dry-urad-dal
+    title: Punjabi dry urad dal
+    illustration: curry_rice
+    slots: [lunch, dinner]
+    minutes: 40
+    servings: 4
+    storage: fridge
+    sideIds: [basmati-rice, chopped-cucumber-and-tomato-salad]
+    ingredients:
+      {
+        urad_dal: 400,
+        water: 1000,
+        tomato: 250,
+        green_pepper: 120,
+        cilantro: 20,
+        cumin: 4,
+        turmeric: 2,
+        garam_masala: 3,
+        ground_ginger: 2,
+        oil: 18,
+        salt: 4,
+      }
+    steps:
+      - Simmer split, skinned urad dal with the turmeric and salt in the water for 22 minutes, so the grains stay separate, and drain.
+      - Fry the cumin in the oil, then the diced pepper, tomatoes and ground ginger until the oil shows.
+      - Toss in the dal and garam masala, steam under a lid for 5 minutes and add the cilantro.
+
+  - id: lobia-masala
+    title: Lobia masala
+    illustration: beans
+    slots: [lunch, dinner]
+    minutes: 55
+    servings: 4
+    storage: freezer
+    sideIds: [basmati-rice, steamed-broccoli]
+    ingredients:
+      {
+        dry_black_eyed_peas: 400,
+        water: 1400,
+        canned_tomato: 400,
+        cilantro: 20,
+        cumin: 4,
+        coriander: 5,
+        turmeric: 2,
+        cayenne: 1,
+        garam_masala: 3,
+        oil: 18,
+        salt: 4,
+      }
+    steps:
+      - Cook the black-eyed peas in the water for 35 minutes, until soft.
+      - Bloom the cumin, coriander, turmeric and cayenne in the oil, add the tomatoes and fry for 8 minutes.
+      - Combine the two with the salt, simmer for 10 minutes and finish with the garam masala and cilantro.

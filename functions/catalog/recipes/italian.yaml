@@ -447,3 +447,98 @@ recipes:
       - Whisk the flour, water and salt and chill for at least 4 hours, then skim off the foam.
       - Heat the oil in an iron pan in a 240°C (465°F) oven and pour in the batter with the rosemary.
       - Bake for 20 minutes, until golden with crisp edges, and grind on the pepper.
+
+  - id: fave-e-cicoria
+    title: Fava purée with bitter greens
+    illustration: leafy_green
+    slots: [lunch, dinner]
+    minutes: 60
+    servings: 4
+    storage: fridge
+    sideIds: [chopped-cucumber-and-tomato-salad, soft-polenta]
+    ingredients:
+      {
+        dry_fava_beans: 400,
+        water: 1300,
+        mustard_greens: 600,
+        bay_leaf: 0.4,
+        chili_flakes: 1,
+        olive_oil: 24,
+        salt: 4,
+      }
+    steps:
+      - Cook split, skinned fava beans with the bay in the water for 45 minutes, skimming the foam.
+      - Remove the bay and beat the beans with the salt and half the oil to a soft purée.
+      - Blanch the greens for 4 minutes, toss them with the chili and the other half of the oil, and pile them on top.
+
+  - id: umbrian-lentils-with-fennel
+    title: Umbrian lentils with fennel
+    illustration: pot_of_food
+    slots: [lunch, dinner]
+    minutes: 45
+    servings: 4
+    storage: freezer
+    sideIds: [soft-polenta, steamed-broccoli]
+    ingredients:
+      {
+        lentils: 380,
+        water: 1100,
+        fennel: 230,
+        celery: 80,
+        tomato_paste: 50,
+        spinach: 250,
+        rosemary: 3,
+        olive_oil: 18,
+        salt: 4,
+      }
+    steps:
+      - Let the finely chopped fennel, celery and rosemary turn golden in the oil, about 8 minutes.
+      - Stir in the tomato paste, lentils and water and keep at a low bubble for 30 minutes.
+      - Season with the salt and fold the spinach through until it wilts.
+
+  - id: cannellini-all-uccelletto
+    title: Cannellini in tomato and rosemary
+    illustration: beans
+    slots: [lunch, dinner]
+    minutes: 25
+    servings: 4
+    storage: freezer
+    sideIds: [soft-polenta, green-salad]
+    ingredients:
+      {
+        white_beans: 1250,
+        canned_tomato: 400,
+        kale: 250,
+        rosemary: 4,
+        black_pepper: 1,
+        olive_oil: 22,
+        salt: 1,
+      }
+    steps:
+      - Warm the rosemary in the oil until it sizzles, then crush in the tomatoes and reduce for 8 minutes.
+      - Add the drained beans, shredded kale and salt and stew under a lid for 12 minutes.
+      - Take out the rosemary and grind the pepper over the beans.
+
+  - id: split-pea-minestra
+    title: Split pea and zucchini minestra
+    illustration: steaming_bowl
+    slots: [lunch, dinner]
+    minutes: 55
+    servings: 4
+    storage: freezer
+    sideIds: [green-salad, soft-polenta]
+    ingredients:
+      {
+        split_peas: 350,
+        water: 1600,
+        peas: 300,
+        zucchini: 400,
+        celery: 80,
+        basil: 20,
+        olive_oil: 20,
+        salt: 4,
+      }
+    steps:
+      - Soften the minced celery in half the oil, add the split peas and water and cook for 35 minutes.
+      - Drop in the diced zucchini, green peas and salt and cook for another 10.
+      - Pound the basil with the remaining oil and swirl it into the pot.

@@ -367,3 +367,105 @@ recipes:
       - Drop the frozen beans into boiling water.
       - Cook for 4 minutes, until bright and tender.
       - Drain and toss with the salt.
+
+  - id: lentil-dry-curry
+    title: Japanese dry curry with lentils
+    illustration: curry_rice
+    slots: [lunch, dinner]
+    minutes: 40
+    servings: 4
+    storage: freezer
+    sideIds: [short-grain-rice, steamed-broccoli]
+    ingredients:
+      {
+        lentils: 370,
+        water: 950,
+        green_pepper: 240,
+        peas: 200,
+        apple: 90,
+        tomato_paste: 50,
+        garam_masala: 6,
+        turmeric: 3,
+        cumin: 3,
+        oil: 16,
+        salt: 5,
+      }
+    steps:
+      - Fry the minced peppers in the oil for 4 minutes and toast the three spices with them.
+      - Add the grated apple, tomato paste, lentils and water and cook uncovered for 28 minutes.
+      - Stir in the peas and salt and keep stirring until a spoon leaves a dry trail.
+
+  - id: sesame-nabe-with-white-beans
+    title: Sesame hot pot with white beans
+    illustration: pot_of_food
+    slots: [lunch, dinner]
+    minutes: 25
+    servings: 4
+    storage: fridge
+    sideIds: [short-grain-rice, sesame-bok-choy]
+    ingredients:
+      {
+        white_beans: 1100,
+        napa_cabbage: 600,
+        spinach: 250,
+        tahini: 60,
+        dried_wakame: 8,
+        water: 900,
+        ground_ginger: 2,
+        rice_vinegar: 15,
+        salt: 3,
+      }
+    steps:
+      - Steep the wakame in the hot water for 5 minutes, then whisk a ladleful into the tahini, ginger and salt.
+      - Pack the cabbage and drained beans into the pot and simmer for 12 minutes.
+      - Stir in the sesame cream and vinegar, lay the spinach on top and heat for 2 minutes without boiling.
+
+  - id: chickpea-okonomiyaki
+    title: Chickpea flour okonomiyaki
+    illustration: pancakes
+    slots: [lunch, dinner]
+    minutes: 30
+    servings: 4
+    storage: fridge
+    sideIds: [steamed-broccoli, sesame-bok-choy]
+    ingredients:
+      {
+        chickpea_flour: 360,
+        water: 420,
+        cabbage: 600,
+        nori: 5,
+        baking_powder: 8,
+        tomato_paste: 50,
+        rice_vinegar: 20,
+        maple_syrup: 15,
+        oil: 20,
+        salt: 4,
+      }
+    steps:
+      - Whisk the flour, baking powder, salt and water, rest for 10 minutes and fold in the finely cut cabbage.
+      - Cook four thick cakes in the oil under a lid, 6 minutes a side, until set right through.
+      - Brush with the tomato paste loosened with the vinegar and syrup, and crumble the nori on top.
+
+  - id: adzuki-bowl-with-goma-ae
+    title: Adzuki beans with sesame spinach
+    illustration: bento_box
+    slots: [lunch, dinner]
+    minutes: 65
+    servings: 4
+    storage: fridge
+    sideIds: [short-grain-rice, steamed-broccoli]
+    ingredients:
+      {
+        adzuki_beans: 380,
+        water: 1400,
+        spinach: 600,
+        snow_peas: 200,
+        sesame_seeds: 45,
+        sugar: 8,
+        rice_vinegar: 15,
+        salt: 4,
+      }
+    steps:
+      - Simmer the adzuki beans in the water for 55 minutes, until tender, then drain and toss with half the salt.
+      - Blanch the snow peas and spinach for a minute, chill them in cold water and wring the spinach dry.
+      - Grind the toasted sesame with the sugar, vinegar and remaining salt, dress the greens and serve them beside the beans.

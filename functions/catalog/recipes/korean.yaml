@@ -449,3 +449,104 @@ recipes:
       - Stir the rinsed rice in the sesame oil for 2 minutes, until translucent.
       - Add the water and simmer for 22 minutes, stirring often.
       - Add the minced zucchini, crumbled tofu and salt, cook for 6 minutes and top with the crushed nori.
+
+  - id: lentil-bibimbap
+    title: Lentil bibimbap
+    illustration: bento_box
+    slots: [lunch, dinner]
+    minutes: 40
+    servings: 4
+    storage: fridge
+    sideIds: [short-grain-rice, brown-rice]
+    ingredients:
+      {
+        lentils: 340,
+        water: 850,
+        spinach: 400,
+        bean_sprouts: 300,
+        zucchini: 300,
+        gochugaru: 8,
+        rice_vinegar: 20,
+        maple_syrup: 15,
+        sesame_seeds: 12,
+        sesame_oil: 16,
+        salt: 5,
+      }
+    steps:
+      - Boil the lentils in the water for 22 minutes and drain them well.
+      - Blanch the sprouts, spinach and zucchini matchsticks in turn, and season each with a little of the salt and sesame oil.
+      - Mix the gochugaru, vinegar, syrup and the rest of the salt and oil, and coat the lentils in it.
+      - Arrange everything in separate heaps and sprinkle with the sesame.
+
+  - id: gochugaru-braised-beans
+    title: Gochugaru-braised kidney beans
+    illustration: beans
+    slots: [lunch, dinner]
+    minutes: 30
+    servings: 4
+    storage: freezer
+    sideIds: [short-grain-rice, sesame-bok-choy]
+    ingredients:
+      {
+        kidney_beans: 1200,
+        zucchini: 400,
+        green_chili: 20,
+        water: 350,
+        gochugaru: 10,
+        maple_syrup: 15,
+        sesame_seeds: 15,
+        sesame_oil: 14,
+        salt: 2,
+      }
+    steps:
+      - Stir the gochugaru into the warm sesame oil until the oil turns red.
+      - Add the drained beans, half-moons of zucchini, syrup, salt and water and braise for 18 minutes.
+      - When only a glaze is left, toss in the sliced chilies and sesame seeds.
+
+  - id: nokdu-juk
+    title: Nokdu-juk with spinach
+    illustration: bowl_with_spoon
+    slots: [breakfast, lunch, dinner]
+    minutes: 45
+    servings: 4
+    storage: freezer
+    sideIds: [sesame-bok-choy, steamed-broccoli]
+    ingredients:
+      {
+        moong_dal: 360,
+        short_grain_rice: 60,
+        water: 1900,
+        spinach: 300,
+        nori: 5,
+        sesame_oil: 14,
+        salt: 5,
+      }
+    steps:
+      - Turn the rinsed rice and split mung beans in the sesame oil for 2 minutes.
+      - Pour on the water and cook on low for 35 minutes, scraping the bottom as the porridge thickens.
+      - Stir in the chopped spinach and salt and serve with shreds of nori.
+
+  - id: napa-cabbage-and-white-bean-jjigae
+    title: Cabbage and white bean jjigae
+    illustration: pot_of_food
+    slots: [lunch, dinner]
+    minutes: 30
+    servings: 4
+    storage: freezer
+    sideIds: [short-grain-rice, steamed-broccoli]
+    ingredients:
+      {
+        white_beans: 1150,
+        napa_cabbage: 600,
+        bean_sprouts: 200,
+        hemp_seeds: 50,
+        water: 800,
+        gochugaru: 10,
+        rice_vinegar: 25,
+        sesame_oil: 12,
+        salt: 3,
+      }
+    steps:
+      - Fry the chopped cabbage with the gochugaru and salt in the sesame oil until limp and red.
+      - Blend the hemp seeds with half the drained beans and the water, and pour it over the cabbage.
+      - Add the whole beans and sprouts, bubble for 15 minutes and stir in the vinegar.

@@ -475,3 +475,102 @@ recipes:
       - Seed and cube the papaya and toss it with the lime juice.
       - Spoon the yogurt into bowls and add the papaya and sliced banana.
       - Scatter with the seeds and eat within 10 minutes, before the papaya thins the yogurt.
+
+  - id: menestra-de-lentejas
+    title: Ecuadorian lentil menestra
+    illustration: pot_of_food
+    slots: [lunch, dinner]
+    minutes: 45
+    servings: 4
+    storage: freezer
+    sideIds: [white-rice, chopped-cucumber-and-tomato-salad]
+    ingredients:
+      {
+        lentils: 400,
+        water: 1300,
+        green_pepper: 120,
+        tomato: 370,
+        cilantro: 30,
+        cumin: 4,
+        paprika: 4,
+        oregano: 1,
+        oil: 14,
+        salt: 4,
+      }
+    steps:
+      - Make a refrito by frying the minced pepper and tomatoes with the cumin, paprika and oregano in the oil.
+      - Add the lentils and water and cook for 32 minutes, until saucy.
+      - Mash a ladleful back into the pot and season with the salt and cilantro.
+
+  - id: feijao-with-collards
+    title: Brazilian black beans with collards
+    illustration: beans
+    slots: [lunch, dinner]
+    minutes: 30
+    servings: 4
+    storage: freezer
+    sideIds: [white-rice, green-salad]
+    ingredients:
+      {
+        black_beans: 1400,
+        collards: 400,
+        orange: 260,
+        water: 300,
+        smoked_paprika: 5,
+        cumin: 3,
+        bay_leaf: 0.4,
+        oil: 20,
+        salt: 1,
+      }
+    steps:
+      - Toast the paprika and cumin in half the oil, add the drained beans, bay and water and simmer for 18 minutes, crushing some.
+      - Roll up the collards, slice them hair-thin and flash-fry with the salt in the other half of the oil.
+      - Serve the beans and greens with slices of orange.
+
+  - id: peruvian-fava-and-quinoa-chupe
+    title: Andean fava and quinoa soup
+    illustration: steaming_bowl
+    slots: [lunch, dinner]
+    minutes: 55
+    servings: 4
+    storage: freezer
+    sideIds: [chopped-cucumber-and-tomato-salad, steamed-broccoli]
+    ingredients:
+      {
+        dry_fava_beans: 350,
+        quinoa: 70,
+        water: 1900,
+        pumpkin: 300,
+        spinach: 250,
+        red_chili: 15,
+        mint: 10,
+        oregano: 2,
+        oil: 14,
+        salt: 5,
+      }
+    steps:
+      - Fry the minced chili and oregano in the oil, add split, skinned fava beans and the water and boil for 25 minutes.
+      - Add the rinsed quinoa and chunks of pumpkin and cook for 18 minutes more.
+      - Stir in the spinach, mint and salt just before serving.
+
+  - id: black-bean-and-avocado-arepas
+    title: Arepas with black beans and avocado
+    illustration: flatbread
+    slots: [breakfast]
+    minutes: 25
+    servings: 2
+    ingredients:
+      {
+        arepa_flour: 130,
+        water: 200,
+        black_beans: 400,
+        avocado: 136,
+        pumpkin_seeds: 25,
+        cumin: 1,
+        oil: 8,
+        salt: 1.5,
+      }
+    steps:
+      - Knead the arepa flour with the water and salt, rest it for 5 minutes and pat out four discs.
+      - Griddle them in the oil for 7 minutes a side while the drained beans warm with the cumin.
+      - Split and stuff with the beans, sliced avocado and pumpkin seeds.

@@ -456,3 +456,101 @@ recipes:
       - Blister the tomatoes in the oil for 3 minutes.
       - Add the beans with a splash of their liquid, the oregano and salt and crush lightly for 3 minutes, until creamy.
       - Sharpen with the lemon juice and spoon over the toasted bread.
+
+  - id: santorini-fava-with-capers
+    title: Greek split pea purée with capers
+    illustration: olive
+    slots: [lunch, dinner]
+    minutes: 50
+    servings: 4
+    storage: fridge
+    sideIds: [chopped-cucumber-and-tomato-salad, steamed-broccoli]
+    ingredients:
+      {
+        split_peas: 400,
+        water: 1200,
+        cherry_tomato: 300,
+        capers: 30,
+        lemon_juice: 45,
+        oregano: 2,
+        olive_oil: 24,
+        salt: 3,
+      }
+    steps:
+      - Simmer yellow split peas in the water for 40 minutes, until they collapse and the pan is nearly dry.
+      - Blend them with the lemon juice, salt and half the oil.
+      - Blister the tomatoes and capers in the rest of the oil with the oregano and spoon them over the purée.
+
+  - id: black-eyed-peas-with-greens
+    title: Cypriot black-eyed peas with greens
+    illustration: leafy_green
+    slots: [lunch, dinner]
+    minutes: 50
+    servings: 4
+    storage: fridge
+    sideIds: [chopped-cucumber-and-tomato-salad, quinoa]
+    ingredients:
+      {
+        dry_black_eyed_peas: 380,
+        water: 1500,
+        spinach: 500,
+        zucchini: 300,
+        dill: 15,
+        lemon_juice: 60,
+        olive_oil: 24,
+        salt: 4,
+      }
+    steps:
+      - Boil the peas in the water with a spoonful of the lemon juice for 35 minutes.
+      - Add thick rounds of zucchini and the salt, and after 6 minutes press in the spinach.
+      - Drain loosely and dress while hot with the oil, dill and remaining lemon.
+
+  - id: lentils-with-roasted-peppers
+    title: Spanish lentils with roasted peppers
+    illustration: bell_pepper
+    slots: [lunch, dinner]
+    minutes: 40
+    servings: 4
+    storage: freezer
+    sideIds: [green-salad, brown-rice]
+    ingredients:
+      {
+        lentils: 390,
+        water: 1100,
+        red_pepper: 360,
+        tomato: 250,
+        parsley: 20,
+        smoked_paprika: 6,
+        bay_leaf: 0.4,
+        olive_oil: 18,
+        salt: 4,
+      }
+    steps:
+      - Roast the halved peppers and tomatoes at 230 °C (450 °F) for 25 minutes, until blackened at the edges.
+      - Meanwhile cook the lentils and bay in the water until just tender.
+      - Peel and chop the vegetables and add them with the salt and the paprika, briefly warmed in the oil.
+      - Simmer for 5 minutes and stir in the parsley.
+
+  - id: chickpea-scramble-with-spinach
+    title: Chickpea scramble with spinach
+    illustration: cooking
+    slots: [breakfast]
+    minutes: 15
+    servings: 2
+    storage: fridge
+    ingredients:
+      {
+        chickpea_flour: 160,
+        water: 260,
+        spinach: 200,
+        cherry_tomato: 200,
+        hemp_seeds: 30,
+        oregano: 1,
+        turmeric: 1,
+        olive_oil: 12,
+        salt: 2,
+      }
+    steps:
+      - Whisk the chickpea flour, turmeric, oregano, salt and water to a thin batter.
+      - Wilt the spinach and halved tomatoes in the oil and pour the batter over them.
+      - Let it set for 3 minutes, then break it up and keep turning for 6 more, until dry and cooked through. Add the hemp seeds.

@@ -472,3 +472,104 @@ recipes:
       - Blend the beans and their liquid with the jalapeño, cumin and salt.
       - Simmer in the oil for 5 minutes, until as thick as cream.
       - Warm each tortilla, dip it in the sauce and fold in quarters. Cover with the rest of the sauce, the avocado and cilantro.
+
+  - id: lentil-tinga
+    title: Smoky lentil tinga
+    illustration: taco
+    slots: [lunch, dinner]
+    minutes: 40
+    servings: 4
+    storage: freezer
+    sideIds: [warm-corn-tortillas, lime-cabbage-slaw]
+    ingredients:
+      {
+        lentils: 380,
+        water: 950,
+        tomato: 500,
+        ancho_chili: 17,
+        smoked_paprika: 4,
+        oregano: 2,
+        oil: 14,
+        salt: 4,
+      }
+    steps:
+      - Simmer the lentils in the water for 20 minutes, with the seeded ancho chili softening on top.
+      - Char the tomatoes in a dry pan and blend them with the chili, paprika, oregano and salt.
+      - Fry this sauce in the oil for 5 minutes, add the drained lentils and cook until it clings to them.
+
+  - id: white-beans-in-pipian-verde
+    title: White beans in pipián verde
+    illustration: pot_of_food
+    slots: [lunch, dinner]
+    minutes: 35
+    servings: 4
+    storage: freezer
+    sideIds: [warm-corn-tortillas, steamed-broccoli]
+    ingredients:
+      {
+        white_beans: 950,
+        pumpkin_seeds: 110,
+        tomatillo: 300,
+        jalapeno: 28,
+        spinach: 200,
+        zucchini: 300,
+        cilantro: 30,
+        water: 400,
+        cumin: 2,
+        salt: 2,
+      }
+    steps:
+      - Toast the pumpkin seeds with the cumin until they pop, and boil the tomatillos and jalapeños for 6 minutes.
+      - Blend all of that with the spinach, cilantro, salt and water.
+      - Simmer the diced zucchini and drained beans in the green sauce for 15 minutes, without letting it boil hard.
+
+  - id: sopa-de-habas
+    title: Sopa de habas
+    illustration: steaming_bowl
+    slots: [lunch, dinner]
+    minutes: 60
+    servings: 4
+    storage: freezer
+    sideIds: [warm-corn-tortillas, green-salad]
+    ingredients:
+      {
+        dry_fava_beans: 400,
+        water: 1700,
+        tomato: 370,
+        green_beans: 200,
+        cilantro: 20,
+        cumin: 3,
+        lime_juice: 30,
+        olive_oil: 16,
+        salt: 4,
+      }
+    steps:
+      - Boil split, skinned fava beans in the water for 40 minutes, until they begin to dissolve.
+      - Fry the grated tomatoes with the cumin in the oil until they darken to a paste.
+      - Scrape the paste into the soup with the chopped green beans and salt, and give it 10 more minutes.
+      - Finish each bowl with cilantro and lime.
+
+  - id: black-bean-calabacitas
+    title: Calabacitas with black beans
+    illustration: ear_of_corn
+    slots: [lunch, dinner]
+    minutes: 25
+    servings: 4
+    storage: fridge
+    sideIds: [warm-corn-tortillas, white-rice]
+    ingredients:
+      {
+        black_beans: 1100,
+        zucchini: 500,
+        corn: 200,
+        tomato: 250,
+        jalapeno: 28,
+        pumpkin_seeds: 70,
+        oregano: 2,
+        oil: 12,
+        salt: 2,
+      }
+    steps:
+      - Brown cubes of zucchini in the oil in a wide pan, then add the corn and sliced jalapeños.
+      - Add the chopped tomatoes, oregano, salt and drained beans, cover and cook for 10 minutes.
+      - Scatter with the pumpkin seeds, toasted in a dry pan.

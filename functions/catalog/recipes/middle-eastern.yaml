@@ -491,3 +491,78 @@ recipes:
       - Peel the carrots and cut them into sticks.
       - Spoon the hummus into a small bowl and dust with the paprika.
       - Serve the sticks alongside for dipping.
+
+  - id: bissara
+    title: Bissara with cumin and paprika
+    illustration: steaming_bowl
+    slots: [breakfast, lunch, dinner]
+    minutes: 55
+    servings: 4
+    storage: freezer
+    sideIds: [chopped-cucumber-and-tomato-salad, millet]
+    ingredients:
+      {
+        dry_fava_beans: 420,
+        water: 1600,
+        cumin: 5,
+        paprika: 4,
+        lemon_juice: 45,
+        parsley: 20,
+        olive_oil: 22,
+        salt: 4,
+      }
+    steps:
+      - Simmer split, skinned fava beans in the water for 45 minutes, until no firm piece is left.
+      - Purée with the salt, lemon juice and half the cumin, thinning it to a thick soup.
+      - Serve under the oil, paprika, parsley and the other half of the cumin.
+
+  - id: adas-bil-hamod
+    title: Lemony lentils with spinach
+    illustration: lemon
+    slots: [lunch, dinner]
+    minutes: 40
+    servings: 4
+    storage: freezer
+    sideIds: [basmati-rice, chopped-cucumber-and-tomato-salad]
+    ingredients:
+      {
+        lentils: 390,
+        water: 1500,
+        spinach: 450,
+        zucchini: 200,
+        cilantro: 40,
+        coriander: 4,
+        lemon_juice: 75,
+        olive_oil: 18,
+        salt: 4,
+      }
+    steps:
+      - Give the lentils 20 minutes in the boiling water, then add the cubed zucchini for 8 more.
+      - Sizzle the chopped cilantro and ground coriander in the oil for a minute.
+      - Pour that into the pot with the spinach, salt and lemon juice and cook until the leaves sink.
+
+  - id: fasolia-with-allspice
+    title: Fasolia with allspice
+    illustration: beans
+    slots: [lunch, dinner]
+    minutes: 30
+    servings: 4
+    storage: freezer
+    sideIds: [basmati-rice, green-salad]
+    ingredients:
+      {
+        white_beans: 1250,
+        tomato_paste: 90,
+        tomato: 250,
+        green_beans: 250,
+        water: 500,
+        allspice: 2,
+        cinnamon: 1,
+        cilantro: 20,
+        olive_oil: 18,
+        salt: 1,
+      }
+    steps:
+      - Fry the tomato paste, allspice and cinnamon in the oil until brick red.
+      - Add the chopped tomatoes, halved green beans, salt and water and cook for 12 minutes.
+      - Add the drained white beans, simmer for 10 minutes and top with the cilantro.

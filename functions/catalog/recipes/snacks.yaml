@@ -194,3 +194,42 @@ recipes:
       - Drain the beans, saving a little of their liquid.
       - Blend with the lemon juice, oil and cumin for 1 minute, loosening with the liquid until smooth.
       - Cut the peppers into wide strips for scooping.
+
+  - id: strawberry-pea-protein-shake
+    title: Strawberry protein shake
+    illustration: cup_with_straw
+    slots: [snack]
+    minutes: 3
+    servings: 1
+    ingredients: { pea_protein: 25, strawberries: 150, hemp_seeds: 8, water: 250 }
+    steps:
+      - Hull the strawberries and put them in a blender with the hemp seeds.
+      - Add cold water first and the pea protein last, so that it does not stick.
+      - Blend for 45 seconds.
+
+  - id: seed-and-apricot-trail-mix
+    title: Seed and apricot trail mix
+    illustration: sunflower
+    slots: [snack]
+    minutes: 10
+    servings: 4
+    storage: fridge
+    ingredients:
+      { pumpkin_seeds: 100, sunflower_seeds: 60, dried_apricots: 100, raisins: 50, cinnamon: 1 }
+    steps:
+      - Shake the seeds in a dry pan over medium heat for 5 minutes, until they smell toasted.
+      - Dust them with the cinnamon and cool on a plate.
+      - Mix with the raisins and snipped apricots and divide into four jars.
+
+  - id: cocoa-date-protein-bites
+    title: Cocoa and date protein bites
+    illustration: chocolate_bar
+    slots: [snack]
+    minutes: 15
+    servings: 4
+    storage: freezer
+    ingredients: { dates: 190, pea_protein: 70, tahini: 60, cocoa: 16, water: 45 }
+    steps:
+      - Pit the dates and process them with the tahini to a sticky paste.
+      - Pulse in the pea protein and cocoa, adding the water until the mixture holds when pinched.
+      - Roll into twelve balls, three to a serving, and chill.

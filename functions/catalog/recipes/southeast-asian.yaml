@@ -464,3 +464,111 @@ recipes:
       - Whisk the soy milk with the protein powder, then the chia, and whisk again after 5 minutes.
       - Chill for at least 4 hours, until spoonable.
       - Top with the diced mango and the coconut.
+
+  - id: lentil-larb
+    title: Lentil larb
+    illustration: green_salad
+    slots: [lunch, dinner]
+    minutes: 35
+    servings: 4
+    storage: fridge
+    sideIds: [jasmine-rice, lime-cabbage-slaw]
+    ingredients:
+      {
+        lentils: 390,
+        water: 1000,
+        lettuce: 300,
+        green_beans: 200,
+        lemongrass: 20,
+        mint: 25,
+        cilantro: 25,
+        jasmine_rice: 25,
+        lime_juice: 75,
+        chili_flakes: 3,
+        oil: 12,
+        salt: 5,
+      }
+    steps:
+      - Cook the lentils in the water for 20 minutes and drain. Toast the raw rice to a deep gold and pound it to a powder.
+      - Stir-fry the minced lemongrass, thinly sliced green beans and lentils in the oil for 4 minutes.
+      - Off the heat add the lime, chili, salt, rice powder and herbs, and scoop up with the lettuce.
+
+  - id: burmese-split-pea-soup
+    title: Burmese split pea soup
+    illustration: steaming_bowl
+    slots: [lunch, dinner]
+    minutes: 55
+    servings: 4
+    storage: freezer
+    sideIds: [jasmine-rice, sesame-bok-choy]
+    ingredients:
+      {
+        split_peas: 400,
+        water: 1700,
+        bottle_gourd: 400,
+        spinach: 250,
+        lemongrass: 20,
+        tamarind: 25,
+        turmeric: 2,
+        chili_flakes: 2,
+        oil: 14,
+        salt: 5,
+      }
+    steps:
+      - Boil yellow split peas with the bruised lemongrass and turmeric in the water for 35 minutes.
+      - Add the cubed gourd, tamarind and salt and cook for 12 minutes, then stir in the spinach.
+      - Sizzle the chili in the oil and float it on the soup.
+
+  - id: lemongrass-red-lentil-curry
+    title: Lemongrass and red lentil curry
+    illustration: curry_rice
+    slots: [lunch, dinner]
+    minutes: 30
+    servings: 4
+    storage: freezer
+    sideIds: [jasmine-rice, steamed-broccoli]
+    ingredients:
+      {
+        red_lentils: 370,
+        water: 1100,
+        coconut_milk: 150,
+        broccoli: 400,
+        lemongrass: 40,
+        red_chili: 20,
+        basil: 15,
+        turmeric: 2,
+        coriander: 4,
+        lime_juice: 30,
+        salt: 5,
+      }
+    steps:
+      - Pound the tender lemongrass with the chilies, turmeric and coriander and fry the paste in a third of the coconut milk.
+      - Add the lentils and water and simmer for 14 minutes.
+      - Add small broccoli florets, the salt and the rest of the coconut milk, cook for 5 minutes and finish with the basil and lime.
+
+  - id: sayur-asem-with-red-beans
+    title: Sayur asem with red beans
+    illustration: pot_of_food
+    slots: [lunch, dinner]
+    minutes: 30
+    servings: 4
+    storage: fridge
+    sideIds: [jasmine-rice, sesame-bok-choy]
+    ingredients:
+      {
+        kidney_beans: 1200,
+        green_beans: 300,
+        cabbage: 300,
+        corn: 150,
+        tomato: 120,
+        red_chili: 20,
+        tamarind: 40,
+        brown_sugar: 10,
+        bay_leaf: 0.4,
+        water: 1200,
+        salt: 3,
+      }
+    steps:
+      - Blend the chilies with the tomato and boil the paste in the water with the bay and tamarind for 5 minutes.
+      - Add the corn, cut green beans and drained kidney beans and cook for 10 minutes.
+      - Add squares of cabbage for the last 5, then balance the sourness with the sugar and salt.

@@ -457,3 +457,100 @@ recipes:
       - Fry the tomato paste and cayenne in the oil for 2 minutes, until dark.
       - Add the peas with half their liquid and simmer for 8 minutes, until thick. Add the vinegar.
       - Spoon into the split bread just before eating.
+
+  - id: gbegiri-with-greens
+    title: Gbegiri with greens
+    illustration: steaming_bowl
+    slots: [lunch, dinner]
+    minutes: 60
+    servings: 4
+    storage: freezer
+    sideIds: [white-rice, steamed-broccoli]
+    ingredients:
+      {
+        dry_black_eyed_peas: 400,
+        water: 1700,
+        spinach: 450,
+        scotch_bonnet: 6,
+        smoked_paprika: 3,
+        palm_oil: 18,
+        salt: 5,
+      }
+    steps:
+      - Boil peeled black-eyed peas in the water for 45 minutes, until they fall apart.
+      - Blend them with the seeded scotch bonnet and return the soup to the pot.
+      - Add the palm oil, paprika and salt, simmer for 8 minutes and serve with the spinach, steamed and chopped.
+
+  - id: adalu
+    title: Adalu, beans and corn
+    illustration: ear_of_corn
+    slots: [lunch, dinner]
+    minutes: 60
+    servings: 4
+    storage: freezer
+    sideIds: [baked-plantain, green-salad]
+    ingredients:
+      {
+        dry_black_eyed_peas: 380,
+        water: 1400,
+        corn: 250,
+        red_pepper: 240,
+        spinach: 200,
+        scotch_bonnet: 6,
+        palm_oil: 20,
+        salt: 5,
+      }
+    steps:
+      - Simmer the beans in the water for 40 minutes, until little liquid is left.
+      - Blend the peppers with the seeded scotch bonnet and add them with the corn, palm oil and salt.
+      - Cook on low for 15 minutes, stirring so that it turns creamy, and fold in the spinach.
+
+  - id: egusi-with-white-beans
+    title: Egusi stew with white beans
+    illustration: leafy_green
+    slots: [lunch, dinner]
+    minutes: 35
+    servings: 4
+    storage: freezer
+    sideIds: [white-rice, steamed-broccoli]
+    ingredients:
+      {
+        white_beans: 900,
+        egusi: 110,
+        spinach: 500,
+        tomato: 250,
+        red_pepper: 120,
+        scotch_bonnet: 6,
+        water: 400,
+        palm_oil: 10,
+        salt: 3,
+      }
+    steps:
+      - Purée the tomatoes, pepper and seeded scotch bonnet and fry in the palm oil for 8 minutes.
+      - Wet the ground egusi to a paste, drop it in by the spoonful, add the water and leave covered for 12 minutes.
+      - Fold in the drained beans, spinach and salt and heat through for 5 minutes.
+
+  - id: lentil-and-okra-pepper-stew
+    title: Lentil and okra pepper stew
+    illustration: hot_pepper
+    slots: [lunch, dinner]
+    minutes: 40
+    servings: 4
+    storage: freezer
+    sideIds: [millet, green-salad]
+    ingredients:
+      {
+        lentils: 380,
+        water: 1200,
+        okra: 400,
+        canned_tomato: 400,
+        scotch_bonnet: 6,
+        thyme: 2,
+        ground_ginger: 3,
+        palm_oil: 14,
+        salt: 4,
+      }
+    steps:
+      - Fry the tomatoes with the thyme and ginger in the palm oil until they lose their raw smell.
+      - Add the lentils, water and the whole, pricked scotch bonnet and simmer for 25 minutes.
+      - Add the sliced okra and salt, cook for 7 minutes and fish out the chili.

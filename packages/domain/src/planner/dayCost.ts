@@ -7,15 +7,18 @@ import type { MealGroup } from './mealGroups';
 
 /** On the same scale as the costs in `recipeCost.ts`. Each applies to a fraction of a day's goal. */
 const COSTS = {
-  perSquaredProteinShortfall: 90,
-  perProteinExcess: 1.5,
+  perSquaredProteinShortfall: 140,
+  perProteinExcess: 0.8,
   perSquaredFatDeviation: 9,
   perSquaredSodiumExcess: 8,
+  perFiberExcess: 2,
 } as const;
 
 const MAX_PROTEIN_GOAL_FRACTION = 1.2;
 /** The adult limit of the Dietary Guidelines for Americans, which does not grow with energy. */
 const SODIUM_LIMIT_MG = 2300;
+/** The same guidelines recommend 14 g per 1,000 kcal; far above that, a day is mostly pulses. */
+const FIBER_LIMIT_G_PER_KCAL = 0.018;
 
 /** A dish and the positions that it fills. */
 export interface Selection {
@@ -25,7 +28,9 @@ export interface Selection {
   fixedNutrients?: Nutrients;
 }
 
-type DayGoals = Required<Pick<Nutrients, 'kcal' | 'protein' | 'fat' | 'carbs' | 'sodiumMg'>>;
+type DayGoals = Required<
+  Pick<Nutrients, 'kcal' | 'protein' | 'fat' | 'carbs' | 'sodiumMg' | 'fiber'>
+>;
 
 /** Carbohydrate has no cost of its own: it is the energy that protein and fat leave. */
 function calculateDayGoals(targets: PlannerContext['targets']): DayGoals {
@@ -35,6 +40,7 @@ function calculateDayGoals(targets: PlannerContext['targets']): DayGoals {
     fat: (targets.kcalTarget * FAT_ENERGY_RATIO) / KCAL_PER_GRAM.fat,
     carbs: 0,
     sodiumMg: SODIUM_LIMIT_MG,
+    fiber: targets.kcalTarget * FIBER_LIMIT_G_PER_KCAL,
   };
 }
 
@@ -71,7 +77,7 @@ function calculateProteinCost(goalFraction: number): number {
 
 /**
  * Returns a function that calculates how far a candidate for `position` takes its day from the
- * protein, fat and sodium goals.
+ * protein, fat, sodium and fibre goals.
  */
 export function createDayCostFunction(
   position: MealPosition,
@@ -82,14 +88,16 @@ export function createDayCostFunction(
   const other = estimateOtherNutrients(position, selections, goals);
   const slotKcal = SLOT_ENERGY_FRACTIONS[position.slot] * goals.kcal;
   return (candidate) => {
-    const { protein, fat, sodiumMg = 0 } = candidate.nutrients;
+    const { protein, fat, sodiumMg = 0, fiber = 0 } = candidate.nutrients;
     const scale = calculateScale(candidate, slotKcal);
     const fatFraction = (other.fat + fat * scale) / goals.fat;
     const sodiumFraction = ((other.sodiumMg ?? 0) + sodiumMg * scale) / goals.sodiumMg;
+    const fiberFraction = ((other.fiber ?? 0) + fiber * scale) / goals.fiber;
     return (
       calculateProteinCost((other.protein + protein * scale) / goals.protein) +
       COSTS.perSquaredFatDeviation * (fatFraction - 1) ** 2 +
-      COSTS.perSquaredSodiumExcess * Math.max(0, sodiumFraction - 1) ** 2
+      COSTS.perSquaredSodiumExcess * Math.max(0, sodiumFraction - 1) ** 2 +
+      COSTS.perFiberExcess * Math.max(0, fiberFraction - 1)
     );
   };
 }

@@ -4,7 +4,7 @@ import type { MealGroup } from './mealGroups';
 
 /** Costs are relative; a lower total is a better choice. */
 const COSTS = {
-  otherCuisineMainMeal: 2.2,
+  otherCuisineMainMeal: 3,
   otherCuisineLightMeal: 1,
   favorite: -1.4,
   leftoversDoNotKeep: 4,

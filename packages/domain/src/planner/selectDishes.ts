@@ -77,7 +77,7 @@ export function selectDishes(
     candidates.map(({ recipe }) => [recipe, getRandomValue() * MAX_RANDOM_COST]),
   );
   const replacedIds = new Set(replacedMeals.map(({ recipe }) => recipe.id));
-  const listOptions = (group: MealGroup): RankedCandidate[] =>
+  const rankCandidates = (group: MealGroup): RankedCandidate[] =>
     candidates
       .filter(({ recipe }) => recipe.slots.includes(group[0].slot))
       .map((candidate) => ({
@@ -89,7 +89,16 @@ export function selectDishes(
       }))
       .sort((first, second) => first.cost - second.cost);
 
-  const optionsByGroup = new Map(groups.map((group) => [group, listOptions(group)]));
+  // A ranking depends only on the group's first slot and its length, which many groups share.
+  const rankingsByKey = new Map<string, RankedCandidate[]>();
+  const optionsByGroup = new Map(
+    groups.map((group) => {
+      const key = `${group[0].slot} ${group.length}`;
+      const ranking = rankingsByKey.get(key) ?? rankCandidates(group);
+      rankingsByKey.set(key, ranking);
+      return [group, ranking];
+    }),
+  );
   const keptSelections = keptMeals.map(convertMealToSelection);
   const selections = new Map<MealGroup, Selection>();
   for (let passIndex = 0; passIndex < PASS_COUNT; passIndex++) {
