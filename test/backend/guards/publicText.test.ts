@@ -27,11 +27,11 @@ describe('the word filter', () => {
   });
 
   test('keeps the name that a moderator approved', async () => {
-    const { api } = await createTestCoach(backend, { name: 'Dick V.' });
+    const { api } = await createTestCoach(backend, { name: 'Luc Bastard' });
 
     await api.coachAccount.updateProfile({
       ...TEST_APPLICATION,
-      name: 'Dick V.',
+      name: 'Luc Bastard',
       cuisines: ['korean'],
     });
 
