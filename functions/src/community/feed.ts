@@ -16,6 +16,7 @@ import {
   readVisibleRecipe,
   type RecipeDocument,
 } from './documents';
+import { subtractHiddenComments } from './hiddenComments';
 import { readLikedRecipeIds } from './likes';
 
 const FIELD_BY_SORT = { newest: 'publishedAt', most_liked: 'likeCount' } satisfies Record<
@@ -93,12 +94,10 @@ export async function readFeedPage(
     uid,
     snapshots.map(({ id }) => id),
   );
-  return {
-    items: snapshots.map((snapshot) =>
-      toPublishedRecipe(snapshot.id, snapshot.data() as RecipeDocument, uid, likedIds),
-    ),
-    nextCursor,
-  };
+  const recipes = snapshots.map((snapshot) =>
+    toPublishedRecipe(snapshot.id, snapshot.data() as RecipeDocument, uid, likedIds),
+  );
+  return { items: await subtractHiddenComments(firestore, uid, recipes), nextCursor };
 }
 
 export async function readPublishedRecipe(
@@ -110,7 +109,9 @@ export async function readPublishedRecipe(
     readVisibleRecipe(firestore, uid, recipeId),
     readLikedRecipeIds(firestore, uid, [recipeId]),
   ]);
-  return toPublishedRecipe(recipeId, document, uid, likedIds);
+  const recipe = toPublishedRecipe(recipeId, document, uid, likedIds);
+  const [visibleRecipe = recipe] = await subtractHiddenComments(firestore, uid, [recipe]);
+  return visibleRecipe;
 }
 
 /** Returns the author's published recipes, hidden and removed ones included, the last updated first. */
@@ -121,7 +122,8 @@ export async function readOwnRecipes(
   const { docs } = await queryPublishedRecipes(firestore, uid)
     .limit(MAX_PUBLISHED_RECIPE_COUNT)
     .get();
-  return docs
+  const summaries = docs
     .map((snapshot) => toOwnRecipeSummary(snapshot.id, snapshot.data()))
     .sort((first, second) => second.updatedAt - first.updatedAt);
+  return subtractHiddenComments(firestore, uid, summaries);
 }

@@ -36,7 +36,7 @@ export const communityApi = safetyApi
       }),
       listOwnRecipes: build.query({
         ...callProcedure((api) => api.community.listOwnRecipes.query),
-        providesTags: ['OwnRecipes'],
+        providesTags: ['OwnRecipes', 'Blocks'],
       }),
       publishRecipe: build.mutation({
         ...callProcedure((api) => api.community.publish.mutate),
@@ -66,11 +66,11 @@ export const communityApi = safetyApi
       addComment: build.mutation({
         ...callProcedure((api) => api.community.addComment.mutate),
         invalidatesTags: (result) =>
-          result && 'post' in result ? ['Comments', 'PublishedRecipe'] : [],
+          result && 'post' in result ? ['Comments', 'PublishedRecipe', 'OwnRecipes'] : [],
       }),
       deleteComment: build.mutation({
         ...callProcedure((api) => api.community.deleteComment.mutate),
-        invalidatesTags: ['Comments', 'PublishedRecipe'],
+        invalidatesTags: ['Comments', 'PublishedRecipe', 'OwnRecipes'],
       }),
     }),
   });

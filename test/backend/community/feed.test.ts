@@ -2,6 +2,7 @@ import { FEED_PAGE_SIZE, type FeedFilter, RESTRICTIONS } from '@sorrel/domain';
 import { randomUUID } from 'node:crypto';
 
 import { indexes } from '../../../firestore.indexes.json';
+import { blockMember } from '../../../functions/src/blocks/blockList';
 import { publishRecipe } from '../../../functions/src/community/publishRecipe';
 import { createTestBackend, type TestBackend, type TestUser } from '../../support/backend';
 import {
@@ -142,6 +143,25 @@ describe('a block', () => {
     await expect(addTestComment(reader, recipeId)).rejects.toMatchObject({
       reason: 'recipe_unavailable',
     });
+  });
+
+  test.each(['reader', 'commenter'])('by the %s is left out of comment counts', async (blocker) => {
+    const commenter = await backend.createTestUser();
+    await addTestComment(commenter, recipeId);
+    await addTestComment(author, recipeId);
+    if (blocker === 'reader') await reader.api.blocks.add({ personId: commenter.uid });
+    else await commenter.api.blocks.add({ personId: reader.uid });
+    const { items } = await reader.api.community.listFeed({ sort: 'newest' });
+    expect([await readRecipe(), ...items].map(({ commentCount }) => commentCount)).toEqual([1, 1]);
+  });
+
+  test("is left out of the author's own comment counts, with more blocks than one query holds", async () => {
+    await addTestComment(reader, recipeId);
+    for (let index = 0; index < 30; index++) {
+      await blockMember(backend.firestore, author.uid, `member-${index}`);
+    }
+    await author.api.blocks.add({ personId: reader.uid });
+    expect(await author.api.community.listOwnRecipes()).toMatchObject([{ commentCount: 0 }]);
   });
 
   test('is listed once, by display name', async () => {
