@@ -90,6 +90,31 @@ test('one tap logs a usual food with its last portion, and Undo removes it', asy
   expect(await screen.findByLabelText('Log Rice, cooked')).toBeOnTheScreen();
 });
 
+test('a typed meal is kept when a usual food is added to it', async () => {
+  await launchAtLunchtime([{ type: 'foodEntry', data: createFoodEntry({ date: YESTERDAY }) }]);
+  await pressByLabel('Add food');
+  await fillField('Search or type a meal', '2 rotis, 150 g paneer');
+  await screen.findByLabelText('Log 2 foods');
+
+  await pressByLabel(/^Rice, cooked, /);
+  await pressByLabel('Add to meal');
+
+  expect(await screen.findByLabelText('Log 3 foods')).toBeOnTheScreen();
+});
+
+test('opening a menu item that is in the draft changes its amount', async () => {
+  await launchAtLunchtime();
+  await openMenu();
+  await pressByLabel('Add Big Mac');
+
+  await pressByLabel(/^Big Mac, 1 /);
+  await fillField('Amount', '2');
+  await pressByLabel('Update');
+  await pressByLabel('Log 1 food');
+
+  expect(await screen.findByLabelText(/^Big Mac, 2 servings, /)).toBeOnTheScreen();
+});
+
 test('a favourite is offered with the amount at which it was marked', async () => {
   await launchAtLunchtime();
   await pressByLabel('Add food');

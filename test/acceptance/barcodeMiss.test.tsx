@@ -64,7 +64,7 @@ test('with the camera denied, typed digits find the product', async () => {
   await openScanner();
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 
-  fireEvent.changeText(screen.getByLabelText('Or type the digits'), '0 42563 00812 3');
+  fireEvent.changeText(screen.getByLabelText('Barcode digits'), '0 42563 00812 3');
   await pressButton('Look up');
 
   expect(await screen.findByText('Honey Almond Granola')).toBeOnTheScreen();

@@ -2,9 +2,10 @@ import type { FoodAmount, FoodServing } from '@sorrel/domain';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '../base/Stack';
+import { Row } from '../base/Stack';
 import { Button } from '../buttons/Button';
 import { Sheet } from '../overlays/Sheet';
+import { SheetFooter } from '../overlays/SheetFooter';
 import { describeFoodOrigin } from './describeFood';
 import { PortionEditor } from './PortionEditor';
 
@@ -41,18 +42,20 @@ function AmountForm({
   }
 
   return (
-    <Column gap="lg">
+    <>
       <PortionEditor food={item.food} initialAmount={item.amount} onChange={setAmount} />
-      <Row>
-        {renderActions?.(amount)}
-        <Button
-          label={confirmLabel}
-          isDisabled={!amount}
-          onPress={confirmOnce}
-          style={styles.fill}
-        />
-      </Row>
-    </Column>
+      <SheetFooter>
+        <Row>
+          {renderActions?.(amount)}
+          <Button
+            label={confirmLabel}
+            isDisabled={!amount}
+            onPress={confirmOnce}
+            style={styles.fill}
+          />
+        </Row>
+      </SheetFooter>
+    </>
   );
 }
 

@@ -11,7 +11,7 @@ import { Column, Row } from '../base/Stack';
 import { Text } from '../base/Text';
 
 const TILES = [
-  { nutrient: 'kcal', color: 'primary', tint: 'primaryTint' },
+  { nutrient: 'kcal', color: 'textSecondary', tint: 'inset' },
   { nutrient: 'protein', color: 'protein', tint: 'proteinTint' },
   { nutrient: 'carbs', color: 'carbs', tint: 'carbsTint' },
   { nutrient: 'fat', color: 'fat', tint: 'fatTint' },

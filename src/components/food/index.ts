@@ -1,6 +1,7 @@
 export type * from './addFoodTab';
 export { AmountSheet } from './AmountSheet';
 export { CatalogNotice } from './CatalogNotice';
+export { FavoriteButton } from './FavoriteButton';
 export { FoodPickerSheet } from './FoodPickerSheet';
 export { FoodRow } from './FoodRow';
 export { FoodSearchPane, type FoodSearchResult } from './FoodSearchPane';

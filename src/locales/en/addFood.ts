@@ -78,11 +78,7 @@ export const addFood = {
     foodCount_other: '{{count}} foods',
     adjustHint: 'Adds its foods to your meal, so you can change the amounts',
   },
-  favorites: {
-    title: 'Favourites',
-    add: 'Add to favourites',
-    remove: 'Remove from favourites',
-  },
+  favorites: 'Favourites',
   more: 'More ways to add',
   quickAdd: {
     title: 'Quick add',
@@ -131,8 +127,7 @@ export const addFood = {
     noChainsTitle: 'No restaurant by that name',
     noChainsMessage: 'Search for the dish instead, and we’ll use a typical recipe.',
     searchDish: 'Search for a dish',
-    noItemsTitle: 'Nothing matches',
-    noItemsMessage: 'The rest of the menu is still here.',
+    noItems: 'Nothing matches at {{name}}.',
     clearFilters: 'Show the whole menu',
   },
   copy: {

@@ -10,9 +10,9 @@ export const capture = {
   barcode: {
     guidance: 'Hold the barcode inside the frame',
     lookingUp: 'Looking it up…',
-    deniedMessage: 'Allow it to scan barcodes, or type the digits below.',
-    digits: 'Or type the digits',
-    digitsPlaceholder: 'The number under the bars',
+    deniedMessage: 'Allow it to scan, or type the digits.',
+    digits: 'Barcode digits',
+    digitsPlaceholder: 'Type the number under the bars',
     digitsError: 'Those digits don’t make a barcode. Check all 8, 12 or 13 of them.',
     lookUp: 'Look up',
     scanInstead: 'Scan instead',
@@ -63,7 +63,12 @@ export const capture = {
     settingsUnavailable: 'Not available in this version of Sorrel',
   },
   pending: {
-    title: '{{slot}} photo',
+    titles: {
+      breakfast: 'Breakfast photo',
+      lunch: 'Lunch photo',
+      dinner: 'Dinner photo',
+      snack: 'Snack photo',
+    },
     captureTime: '{{date}}, {{time}}',
     analyzing: 'Looking at your meal…',
     ready: 'Ready to check',

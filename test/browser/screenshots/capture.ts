@@ -53,7 +53,7 @@ function refuseAnalysis(route: Route, reason: string): Promise<void> {
 }
 
 async function lookUpDigits(page: Page, digits: string): Promise<void> {
-  await page.getByLabel('Or type the digits').fill(digits);
+  await page.getByLabel('Barcode digits').fill(digits);
   await pressExactButton(page, 'Look up');
 }
 

@@ -16,6 +16,7 @@ import {
   ListGroup,
   ListRow,
   playImpactHaptic,
+  SheetFooter,
   SkeletonList,
   SlotPicker,
   useToast,
@@ -102,12 +103,14 @@ export function CopyForm({ origin, scope, direction, onDone }: CopyFormProps): R
         <SlotPicker value={choice.slot} onChange={(slot) => setChoice({ ...choice, slot })} />
       )}
       {renderPreview()}
-      <Button
-        label={firstEntry ? t('copy.confirm', { count: entries.length }) : t('copy.confirmEmpty')}
-        isDisabled={isSameLocation || !firstEntry}
-        isLoading={isCopying}
-        onPress={saveCopies}
-      />
+      <SheetFooter>
+        <Button
+          label={firstEntry ? t('copy.confirm', { count: entries.length }) : t('copy.confirmEmpty')}
+          isDisabled={isSameLocation || !firstEntry}
+          isLoading={isCopying}
+          onPress={saveCopies}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -5,16 +5,17 @@ import {
   type RestaurantMenu,
 } from '@sorrel/domain';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import SearchX from 'lucide-react-native/icons/search-x';
 import Target from 'lucide-react-native/icons/target';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 
 import {
+  Banner,
   Chip,
   Column,
-  EmptyState,
+  FilterBar,
   IconButton,
   QueryPlaceholder,
   Row,
@@ -30,7 +31,7 @@ import { AddableFoodRow } from '../components/AddableFoodRow';
 import { CardList } from '../components/CardList';
 import { FoodDetailsSheet } from '../components/FoodDetailsSheet';
 import type { TypedMealDraft } from '../draft/useMealDraft';
-import { useServingActions } from '../hooks/useServingActions';
+import { useServingActions } from '../draft/useServingActions';
 import { filterMenu } from './filterMenu';
 import { formatChainSummary } from './formatChain';
 
@@ -57,6 +58,8 @@ export function ChainMenu({ chain, draft, onBack }: ChainMenuProps): ReactElemen
     () => filterMenu(categories, allFoods, { query, categoryName, maxKcal }),
     [categories, allFoods, query, categoryName, maxKcal],
   );
+  const isFilteredOut =
+    menuQuery.data !== undefined && sections.every(({ items }) => items.length === 0);
   useBackHandler(true, onBack);
 
   function clearFilters(): void {
@@ -77,13 +80,7 @@ export function ChainMenu({ chain, draft, onBack }: ChainMenuProps): ReactElemen
           style={styles.field}
         />
       </Row>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.filters}
-        contentContainerStyle={styles.filterContent}
-      >
+      <FilterBar>
         <Chip
           role="checkbox"
           icon={Target}
@@ -107,17 +104,19 @@ export function ChainMenu({ chain, draft, onBack }: ChainMenuProps): ReactElemen
               onPress={() => setCategoryName(name === categoryName ? undefined : name)}
             />
           ))}
-      </ScrollView>
+      </FilterBar>
       <CardList
         key={categoryName}
         sections={sections}
         header={
-          <Column gap="none" style={styles.heading}>
-            <Text variant="heading" role="heading">
-              {chain.name}
-            </Text>
-            <Text variant="supporting">{formatChainSummary(chain)}</Text>
-          </Column>
+          isFilteredOut ? undefined : (
+            <Column gap="none" style={styles.heading}>
+              <Text variant="heading" role="heading">
+                {chain.name}
+              </Text>
+              <Text variant="supporting">{formatChainSummary(chain)}</Text>
+            </Column>
+          )
         }
         renderItem={(food) => (
           <AddableFoodRow
@@ -127,11 +126,10 @@ export function ChainMenu({ chain, draft, onBack }: ChainMenuProps): ReactElemen
           />
         )}
         emptyState={
-          menuQuery.data ? (
-            <EmptyState
-              illustration="fork_and_knife_with_plate"
-              title={t('restaurants.noItemsTitle')}
-              message={t('restaurants.noItemsMessage')}
+          isFilteredOut ? (
+            <Banner
+              icon={SearchX}
+              message={t('restaurants.noItems', { name: chain.name })}
               action={{ label: t('restaurants.clearFilters'), onPress: clearFilters }}
             />
           ) : (
@@ -148,13 +146,7 @@ export function ChainMenu({ chain, draft, onBack }: ChainMenuProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: spacing.gutter },
+  toolbar: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   field: { flex: 1 },
   heading: { paddingVertical: spacing.sm },
-  filters: { flexGrow: 0, flexShrink: 0 },
-  filterContent: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
-  },
 });

@@ -11,7 +11,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormTextField, Sheet } from '@/components';
+import { Button, FormTextField, Sheet, SheetFooter } from '@/components';
 import type { MealDraft } from '@/components/food';
 import { useAfterSheetOpens } from '@/components/overlays/useAfterSheetOpens';
 
@@ -59,7 +59,9 @@ function QuickAddForm({
         placeholder={t('quickAdd.namePlaceholder')}
         maxLength={MAX_FOOD_NAME_LENGTH}
       />
-      <Button label={submitLabel} isDisabled={isDisabled} onPress={handleSubmit(onSubmit)} />
+      <SheetFooter>
+        <Button label={submitLabel} isDisabled={isDisabled} onPress={handleSubmit(onSubmit)} />
+      </SheetFooter>
     </>
   );
 }

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { CatalogNotice, SheetScrollView } from '@/components/food';
 import { useMemberFoods } from '@/store/foods';
 
-import type { ServingActions } from '../components/AddableFoodRow';
+import { FoodDetailsSheet } from '../components/FoodDetailsSheet';
 import { CustomFoodSheet } from '../custom-foods/CustomFoodSheet';
 import { DraftItemList } from '../draft/DraftItemList';
 import type { TypedMealDraft } from '../draft/useMealDraft';
+import { useServingActions } from '../draft/useServingActions';
 import { MoreActions } from './MoreActions';
 import { SearchResults } from './SearchResults';
 import { Suggestions } from './Suggestions';
@@ -17,14 +18,12 @@ import { useTextSearch } from './useTextSearch';
 interface SearchContentProps {
   text: string;
   draft: TypedMealDraft;
-  actions: ServingActions;
   onChangeText: (text: string) => void;
 }
 
 export const SearchContent = memo(function SearchContent({
   text,
   draft,
-  actions,
   onChangeText,
 }: SearchContentProps): ReactElement {
   const { t } = useTranslation('addFood');
@@ -32,6 +31,9 @@ export const SearchContent = memo(function SearchContent({
   const search = useTextSearch(text, memberFoods, draft);
   const [newFoodName, setNewFoodName] = useState<string | null>(null);
   const isSearching = search.query !== '';
+  // A search result replaces the text that found it. A suggestion joins a typed meal.
+  const { actions, details } = useServingActions(draft, () => isSearching && onChangeText(''));
+  const isCatalogBlocked = ['offline', 'failed'].includes(search.catalog.status);
 
   return (
     <>
@@ -50,7 +52,7 @@ export const SearchContent = memo(function SearchContent({
               memberFoods={memberFoods}
               draft={draft}
               actions={actions}
-              onTryExample={text === '' ? onChangeText : undefined}
+              onTryExample={text === '' && !isCatalogBlocked ? onChangeText : undefined}
             />
             {/* Below the suggestions, so that they do not move when the download ends. */}
             <CatalogNotice {...search.catalog} />
@@ -63,6 +65,7 @@ export const SearchContent = memo(function SearchContent({
           </>
         )}
       </SheetScrollView>
+      <FoodDetailsSheet {...details} />
       <CustomFoodSheet
         isOpen={newFoodName !== null}
         onClose={() => setNewFoodName(null)}

@@ -107,7 +107,7 @@ export function Suggestions({
           ))}
         </ListGroup>
       )}
-      <ServingGroup title={t('favorites.title')} servings={memberFoods.favorites} {...rowProps} />
+      <ServingGroup title={t('favorites')} servings={memberFoods.favorites} {...rowProps} />
       <ServingGroup title={t('usual.recent')} servings={recentServings} {...rowProps} />
     </>
   );

@@ -29,7 +29,7 @@ function getBadgeKey(stage: PhotoStage): keyof typeof BADGES {
 }
 
 function PendingPhotoRow({ photo }: { photo: PendingPhoto }): ReactElement {
-  const { t } = useTranslation(['capture', 'common']);
+  const { t } = useTranslation('capture');
   const navigation = useNavigation();
   const { fileName, date, slot, capturedAt } = photo;
   const dateText = formatRelativeDate(date, useCurrentDate());
@@ -38,7 +38,7 @@ function PendingPhotoRow({ photo }: { photo: PendingPhoto }): ReactElement {
   return (
     <ListRow
       leading={<FoodTile photoUri={photoUri} size={THUMBNAIL_SIZE} />}
-      title={t('pending.title', { slot: t(`common:slots.${slot}`) })}
+      title={t(`pending.titles.${slot}`)}
       subtitle={
         toLocalDate(capturedAt) === date
           ? t('pending.captureTime', { date: dateText, time: formatTime(capturedAt) })

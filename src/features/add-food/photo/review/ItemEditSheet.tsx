@@ -12,7 +12,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, FormTextField, Row, Sheet } from '@/components';
+import { Button, Column, FormTextField, Row, Sheet, SheetFooter } from '@/components';
 import { formatFoodAmount } from '@/locales/format';
 
 import { NutrientFields } from '../../components/NutrientFields';
@@ -77,10 +77,12 @@ function ItemForm({
           style={styles.action}
         />
       </Row>
-      <Button
-        label={t('common:actions.save')}
-        onPress={handleSubmit((fields) => onSave(applyItemFields(item, fields)))}
-      />
+      <SheetFooter>
+        <Button
+          label={t('common:actions.save')}
+          onPress={handleSubmit((fields) => onSave(applyItemFields(item, fields)))}
+        />
+      </SheetFooter>
     </Column>
   );
 }

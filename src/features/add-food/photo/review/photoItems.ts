@@ -13,7 +13,7 @@ import {
   scaleNutrients,
   toPhotoFood,
   toTypedNutrients,
-  TYPED_MACRO_LIMITS,
+  typedMacroSchema,
 } from '@sorrel/domain';
 import { z } from 'zod';
 
@@ -22,15 +22,14 @@ import type { DraftItem } from '@/components/food';
 import type { PhotoItem } from '../pending/pendingPhoto';
 
 const NUTRIENT_NAMES = ['kcal', 'protein', 'carbs', 'fat'] as const;
-const macroSchema = z.number().min(TYPED_MACRO_LIMITS.min).max(TYPED_MACRO_LIMITS.max).nullable();
 
 /** An item's name, and its nutrients for the amount on the plate. A blank macro is unknown. */
 export const itemFieldsSchema = z.object({
   name: foodSchema.shape.name,
   kcal: customFoodFieldsSchema.shape.kcal,
-  protein: macroSchema,
-  carbs: macroSchema,
-  fat: macroSchema,
+  protein: typedMacroSchema,
+  carbs: typedMacroSchema,
+  fat: typedMacroSchema,
 });
 export type ItemFields = z.infer<typeof itemFieldsSchema>;
 
