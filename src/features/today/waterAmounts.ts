@@ -17,12 +17,8 @@ export const PRESET_WATER_AMOUNTS: Record<VolumeUnit, readonly number[]> = {
   fl_oz: [4, 12, 16, 24],
 };
 
-export function toWaterMl(volume: number, unit: VolumeUnit): number {
-  return Math.round(convertToMl(volume, unit));
-}
-
 export function isValidWaterVolume(volume: number | null, unit: VolumeUnit): volume is number {
-  return volume !== null && waterEntrySchema.shape.ml.safeParse(toWaterMl(volume, unit)).success;
+  return volume !== null && waterEntrySchema.shape.ml.safeParse(convertToMl(volume, unit)).success;
 }
 
 export function getWaterLimits(unit: VolumeUnit): { min: number; max: number } {

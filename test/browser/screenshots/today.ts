@@ -1,6 +1,6 @@
-import { toLocalDate } from '@sorrel/domain';
+import { addLocalDays, toLocalDate } from '@sorrel/domain';
 
-import { createMealRecords } from '../../../dev/seed/sampleDiary';
+import { createMealRecords, createSampleDiary } from '../../../dev/seed/sampleDiary';
 import { TEST_LOGINS } from '../../../dev/seed/testLogins';
 import { createOnboardedMember } from '../../support/onboardedMember';
 import type { ScenarioContext } from '../support/Scenario';
@@ -25,6 +25,22 @@ export async function captureLoggedDay({ openApp, capture }: ScenarioContext): P
   await page.getByRole('button', { name: /Add another amount/ }).click();
   await page.getByRole('button', { name: 'Add water', exact: true }).click();
   await capture(page, 'water');
+}
+
+export async function captureUsualFoods(context: ScenarioContext): Promise<void> {
+  const yesterday = addLocalDays(toLocalDate(context.backend.services.clock.now()), -1);
+  const records = createSampleDiary(yesterday, 7);
+  const page = await context.openApp({
+    user: await createOnboardedMember(context.backend, { records }),
+    configure: () => devServices.clock.setTime(new Date(new Date().setHours(8, 30))),
+  });
+  const logButtons = page.getByRole('button', { name: /^Log .* to Breakfast/ });
+  await logButtons.first().scrollIntoViewIfNeeded();
+  await context.capture(page, 'usual-foods');
+
+  await logButtons.nth(1).click();
+  await page.getByText(/^Breakfast · /).waitFor();
+  await context.capture(page, 'usual-food-logged');
 }
 
 export async function capturePastDay({ openApp, capture }: ScenarioContext): Promise<void> {

@@ -4,7 +4,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, DateField, PortionEditor, Row, SlotPicker } from '@/components';
+import {
+  Button,
+  Column,
+  DateField,
+  IconButton,
+  PortionEditor,
+  Row,
+  SheetFooter,
+  SlotPicker,
+} from '@/components';
+import { FavoriteButton } from '@/components/food';
 
 export type EntryChanges = Pick<FoodEntry, 'amount' | 'slot' | 'date'>;
 type EntryDraft = Omit<EntryChanges, 'amount'> & { amount: FoodAmount | null };
@@ -12,8 +22,6 @@ type EntryDraft = Omit<EntryChanges, 'amount'> & { amount: FoodAmount | null };
 interface EntryFormProps {
   entry: FoodEntry;
   maxDate: LocalDate;
-  /** False while the sheet closes, when a second tap would replace the Undo of the first. */
-  isOpen: boolean;
   onEdit: () => void;
   onSave: (changes: EntryChanges) => Promise<void>;
   onDelete: () => Promise<void>;
@@ -22,7 +30,6 @@ interface EntryFormProps {
 export function EntryForm({
   entry,
   maxDate,
-  isOpen,
   onEdit,
   onSave,
   onDelete,
@@ -37,7 +44,7 @@ export function EntryForm({
   }
 
   return (
-    <Column gap="lg" pointerEvents={isOpen ? 'auto' : 'none'}>
+    <Column gap="lg">
       <PortionEditor
         food={entry.food}
         initialAmount={entry.amount}
@@ -51,20 +58,18 @@ export function EntryForm({
         maxDate={maxDate}
         onChange={(nextDate) => updateDraft({ date: nextDate })}
       />
-      <Row align="stretch">
-        <Button
-          variant="neutral"
-          icon={Trash}
-          label={t('common:actions.delete')}
-          onPress={onDelete}
-        />
-        <Button
-          label={t('entry.save')}
-          isDisabled={amount === null}
-          onPress={() => amount && onSave({ amount, slot, date })}
-          style={styles.save}
-        />
-      </Row>
+      <SheetFooter>
+        <Row>
+          <IconButton icon={Trash} label={t('common:actions.delete')} onPress={onDelete} />
+          <FavoriteButton food={entry.food} amount={amount ?? entry.amount} />
+          <Button
+            label={t('entry.save')}
+            isDisabled={amount === null}
+            onPress={() => amount && onSave({ amount, slot, date })}
+            style={styles.save}
+          />
+        </Row>
+      </SheetFooter>
     </Column>
   );
 }

@@ -5,10 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Column, Text, Touchable, useIsCompact } from '@/components';
+import { Badge, Column, FoodTile, Text, Touchable, useIsCompact } from '@/components';
 import { formatFoodAmount, formatKcal } from '@/locales/format';
 import { type MemberRecord, useIsSyncDelayed } from '@/store';
 import { sizes, spacing } from '@/theme';
+
+const ILLUSTRATION_SIZE = 32;
 
 interface EntryRowProps {
   entry: MemberRecord<'foodEntry'>;
@@ -32,8 +34,13 @@ export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
       aria-label={syncText ? `${label}, ${syncText}` : label}
       accessibilityHint={t('entry.hint')}
       onPress={onPress}
-      style={[styles.row, !isCompact && styles.indented]}
+      style={styles.row}
     >
+      <FoodTile
+        illustration={food.illustration}
+        size={ILLUSTRATION_SIZE}
+        style={!isCompact && styles.indented}
+      />
       <Column flex={1} gap="none">
         <Text weight="medium" numberOfLines={2}>
           {food.name}
@@ -64,9 +71,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
   },
-  // Aligns with the title of the meal's row.
-  indented: { paddingLeft: sizes.tile + spacing.md },
+  // Centers the illustration below the meal's tile.
+  indented: { marginHorizontal: (sizes.tile - ILLUSTRATION_SIZE) / 2 },
   badge: { marginTop: spacing.xs },
 });

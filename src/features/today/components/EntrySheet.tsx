@@ -59,7 +59,6 @@ export function EntrySheet({ entry, isOpen, onClose }: EntrySheetProps): ReactEl
       <EntryForm
         entry={entry.data}
         maxDate={currentDate}
-        isOpen={isOpen}
         onEdit={() => setIsDirty(true)}
         onSave={saveEntry}
         onDelete={deleteEntry}

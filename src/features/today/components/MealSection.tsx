@@ -14,7 +14,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FoodTile, IconButton, IconTile, ListRow } from '@/components';
+import { FoodTile, IconButton, IconTile, ListRow, Row, useIsCompact } from '@/components';
 import { formatKcal, formatNumber } from '@/locales/format';
 import { useFileUri } from '@/services/fileStorage/useFileUri';
 import type { MemberRecord } from '@/store';
@@ -23,7 +23,12 @@ import { sizes, spacing } from '@/theme';
 import type { MealListSlots } from '../todaySlots';
 import { EntryRow } from './EntryRow';
 
-const SLOT_ICONS = { breakfast: Sunrise, lunch: Sun, dinner: Moon, snack: Apple };
+const SLOT_TILES = {
+  breakfast: { icon: Sunrise, tone: 'accent' },
+  lunch: { icon: Sun, tone: 'fat' },
+  dinner: { icon: Moon, tone: 'protein' },
+  snack: { icon: Apple, tone: 'primary' },
+} as const;
 
 interface MealSectionProps extends Omit<MealListSlots, 'mealShortcuts'> {
   date: LocalDate;
@@ -45,8 +50,9 @@ export function MealSection({
 }: MealSectionProps): ReactElement {
   const { t } = useTranslation(['today', 'common']);
   const slotName = t(`common:slots.${slot}`);
-  const [firstEntry] = entries;
-  const slotProps = { date, slot, hasEntries: firstEntry !== undefined };
+  const isCompact = useIsCompact();
+  const hasEntries = entries.length > 0;
+  const slotProps = { date, slot, hasEntries };
   const nutrients = sumKnownNutrients(entries.map(({ data }) => calculateEntryNutrients(data)));
   const macroText = listKnownMacros(nutrients)
     .map(({ macro, grams }) => `${t(`common:macroInitials.${macro}`)} ${formatNumber(grams)}`)
@@ -54,24 +60,26 @@ export function MealSection({
   const photoFileName = entries.find(({ data }) => data.photoFileName)?.data.photoFileName;
   const photoUri = useFileUri(photoFileName && getPhotoPath?.(photoFileName));
 
-  const headerProps = firstEntry
-    ? {
-        title: t('meals.slotTitle', { slot: slotName, kcal: formatKcal(nutrients.kcal) }),
-        subtitle: macroText || undefined,
-        leading: <FoodTile illustration={firstEntry.data.food.illustration} photoUri={photoUri} />,
-      }
-    : {
-        title: slotName,
-        subtitle: t('meals.emptySlot'),
-        leading: <IconTile icon={SLOT_ICONS[slot]} tone="neutral" size={sizes.tile} />,
-      };
+  const { icon, tone } = SLOT_TILES[slot];
+  const tile = photoUri ? (
+    <FoodTile photoUri={photoUri} />
+  ) : (
+    <IconTile icon={icon} tone={hasEntries ? tone : 'neutral'} size={sizes.tile} />
+  );
 
   return (
-    <View style={firstEntry && styles.withEntries}>
+    <View style={hasEntries && styles.withEntries}>
       <ListRow
-        {...headerProps}
+        // Beside two buttons, a tile would leave a narrow screen one word a line.
+        leading={!isCompact && tile}
+        title={
+          hasEntries
+            ? t('meals.slotTitle', { slot: slotName, kcal: formatKcal(nutrients.kcal) })
+            : slotName
+        }
+        subtitle={hasEntries ? macroText : t('meals.emptySlot')}
         trailing={
-          <>
+          <Row gap="none">
             {MealActions && <MealActions {...slotProps} />}
             <IconButton
               variant="tinted"
@@ -79,7 +87,7 @@ export function MealSection({
               label={t('meals.addTo', { slot: slotName })}
               onPress={onAddFood}
             />
-          </>
+          </Row>
         }
       />
       {entries.map((entry) => (

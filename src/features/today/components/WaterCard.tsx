@@ -9,7 +9,7 @@ import { formatNumber, formatQuantity, formatVolume } from '@/locales/format';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
 import { useWaterLog } from '../hooks/useWaterLog';
-import { QUICK_WATER_AMOUNTS, toWaterMl } from '../waterAmounts';
+import { QUICK_WATER_AMOUNTS } from '../waterAmounts';
 import { WaterForm } from './WaterForm';
 
 export function WaterCard({ date }: { date: LocalDate }): ReactElement {
@@ -47,7 +47,7 @@ export function WaterCard({ date }: { date: LocalDate }): ReactElement {
       </Touchable>
       <Touchable
         aria-label={t('water.quickAdd', { amount: formatQuantity(quickAmount, unit) })}
-        onPress={() => void addWater(toWaterMl(quickAmount, unit))}
+        onPress={() => void addWater(quickAmount)}
         style={styles.quickAdd}
       >
         <View style={styles.pill}>

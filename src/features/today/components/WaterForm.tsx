@@ -12,16 +12,12 @@ import {
   ListRow,
   NumberField,
   Row,
+  SheetFooter,
 } from '@/components';
 import { formatNumber, formatQuantity, formatTime, formatVolume } from '@/locales/format';
 
 import type { WaterLog } from '../hooks/useWaterLog';
-import {
-  getWaterLimits,
-  isValidWaterVolume,
-  PRESET_WATER_AMOUNTS,
-  toWaterMl,
-} from '../waterAmounts';
+import { getWaterLimits, isValidWaterVolume, PRESET_WATER_AMOUNTS } from '../waterAmounts';
 
 interface WaterFormProps {
   waterLog: WaterLog;
@@ -40,7 +36,7 @@ export function WaterForm({ waterLog, onAdded }: WaterFormProps): ReactElement {
     if (hasAdded.current) return;
     hasAdded.current = true;
     onAdded();
-    void addWater(toWaterMl(addedVolume, unit));
+    void addWater(addedVolume);
   }
 
   function submitVolume(): void {
@@ -74,7 +70,9 @@ export function WaterForm({ waterLog, onAdded }: WaterFormProps): ReactElement {
         onSubmitEditing={submitVolume}
         error={isSubmitted && !isValidWaterVolume(volume, unit) ? rangeText : undefined}
       />
-      <Button label={t('water.add')} onPress={submitVolume} />
+      <SheetFooter>
+        <Button label={t('water.add')} onPress={submitVolume} />
+      </SheetFooter>
       {entries.length > 0 && (
         <ListGroup title={t('water.logged')}>
           {[...entries].reverse().map((entry) => {

@@ -1,4 +1,4 @@
-import type { LocalDate, VolumeUnit } from '@sorrel/domain';
+import { convertToMl, type LocalDate, type VolumeUnit } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 
 import { playImpactHaptic, useToast } from '@/components';
@@ -17,7 +17,8 @@ export interface WaterLog {
   totalMl: number;
   goalMl: number;
   unit: VolumeUnit;
-  addWater: (ml: number) => Promise<void>;
+  /** `volume` is in `unit`. */
+  addWater: (volume: number) => Promise<void>;
   removeEntry: (entry: MemberRecord<'waterEntry'>) => Promise<void>;
 }
 
@@ -34,7 +35,8 @@ export function useWaterLog(date: LocalDate): WaterLog {
     totalMl: entries.reduce((totalMl, entry) => totalMl + entry.data.ml, 0),
     goalMl: useTargets(date).waterMl,
     unit,
-    async addWater(ml) {
+    async addWater(volume) {
+      const ml = convertToMl(volume, unit);
       playImpactHaptic();
       const onUndo = await actions.saveRecord('waterEntry', { date, ml, loggedAt: clock.now() });
       showToast({ message: t('water.added', { amount: formatVolume(ml, unit) }), onUndo });
