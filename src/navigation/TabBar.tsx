@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, playImpactHaptic, Text, Touchable, useToastAnchor } from '@/components';
+import { useCheckIn } from '@/features/progress/hooks/useCheckIn';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
 import { useOpenAddFood } from './addFoodRequest';
@@ -31,17 +32,28 @@ type TabName = keyof typeof TABS;
 interface TabButtonProps {
   name: TabName;
   isSelected: boolean;
+  /** Describes what awaits the member in the tab, which then shows a dot. */
+  notice?: string;
   onPress: () => void;
 }
 
-function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement {
+function TabButton({ name, isSelected, notice, onPress }: TabButtonProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { icon, labelKey } = TABS[name];
   const color = isSelected ? 'primary' : 'textSecondary';
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
-      <Icon icon={icon} size={24} color={color} strokeWidth={isSelected ? 2.1 : undefined} />
+    <Touchable
+      role="tab"
+      accessibilityHint={notice}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View>
+        <Icon icon={icon} size={24} color={color} strokeWidth={isSelected ? 2.1 : undefined} />
+        {notice !== undefined && <View style={styles.dot} />}
+      </View>
       <Text
         variant="caption"
         weight={isSelected ? 'semibold' : 'medium'}
@@ -58,8 +70,9 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'progress']);
   const openAddFood = useOpenAddFood();
+  const isCheckInDue = useCheckIn()?.isDue;
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const [height, setHeight] = useState(0);
   useToastAnchor(height, height);
@@ -69,6 +82,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       key={route.key}
       name={route.name as TabName}
       isSelected={routeIndex === state.index}
+      notice={route.name === 'Progress' && isCheckInDue ? t('progress:checkIn.ready') : undefined}
       onPress={() => {
         navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
         navigation.navigate(route.name, route.params);
@@ -130,6 +144,15 @@ const useStyles = createStyles(({ colors }) => ({
   },
   side: { flex: 1, flexDirection: 'row', marginTop: ADD_BUTTON_OVERHANG },
   tab: { flex: 1, alignItems: 'center', gap: 2, minHeight: sizes.control, paddingTop: 10 },
+  dot: {
+    position: 'absolute',
+    top: -2,
+    right: -4,
+    width: 8,
+    height: 8,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
   label: { fontSize: 11 },
   addButton: {
     width: ADD_BUTTON_SIZE,

@@ -9,7 +9,7 @@ import type { AuthFailureKey } from './useAuthRequest';
 interface AuthFailureBannerProps {
   failure: AuthFailureKey | undefined;
   /** Offered when the connection is the cause. */
-  onRetry: () => void;
+  onRetry?: () => void;
 }
 
 export function AuthFailureBanner({
@@ -25,7 +25,7 @@ export function AuthFailureBanner({
     <Banner
       icon={failure === 'slow' ? Clock : CloudOff}
       message={message}
-      action={{ label: t('common:actions.retry'), onPress: onRetry }}
+      action={onRetry && { label: t('common:actions.retry'), onPress: onRetry }}
     />
   );
 }

@@ -33,7 +33,10 @@ export function CodeField<Values extends { code: string }>({
   const activeIndex = isFocused ? Math.min(code.length, SIGN_IN_CODE_LENGTH - 1) : undefined;
 
   function handleChangeText(text: string): void {
-    const nextCode = normalizeSignInCode(text).slice(0, SIGN_IN_CODE_LENGTH);
+    const digits = normalizeSignInCode(text);
+    // A whole code that is pasted or autofilled arrives after the digits that the field has.
+    const isCodeAppended = digits.length === code.length + SIGN_IN_CODE_LENGTH;
+    const nextCode = digits.slice(isCodeAppended ? code.length : 0).slice(0, SIGN_IN_CODE_LENGTH);
     onChange(nextCode);
     if (nextCode.length === SIGN_IN_CODE_LENGTH && nextCode !== code) onComplete();
   }

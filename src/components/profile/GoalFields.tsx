@@ -1,6 +1,5 @@
 import {
   calculateMinTargetWeightKg,
-  convertFromKg,
   findGoalIssue,
   type Goal,
   goalSchema,
@@ -12,16 +11,18 @@ import MoveRight from 'lucide-react-native/icons/move-right';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
-import { Controller, useController, useFormState, useWatch } from 'react-hook-form';
+import { Controller, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { formatQuantity, formatWeeklyRate, formatWeight } from '@/locales/format';
+import { formatWeeklyRate, formatWeight } from '@/locales/format';
 
 import { Column } from '../base/Stack';
+import { useIsCompact } from '../base/useIsCompact';
 import { OptionCards } from '../controls/OptionCards';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { Banner } from '../feedback/Banner';
 import { Field } from '../fields/Field';
+import { formatMinTargetWeight } from './formatMinTargetWeight';
 import type { ProfileFieldsProps } from './useProfileForm';
 import { WeightField } from './WeightField';
 
@@ -43,29 +44,17 @@ function TargetFields({ control, goal, onKeepWeight }: TargetFieldsProps): React
     control,
     name: ['units', 'heightCm', 'weightKg', 'targetWeightKg'],
   });
-  const { errors } = useFormState({ control, name: 'targetWeightKg' });
-  const minWeightKg = calculateMinTargetWeightKg(heightCm);
-  // Rounded up, so that the displayed minimum is itself accepted.
-  const minWeight = Math.ceil(convertFromKg(minWeightKg, units.weight) * 10 + 0.05) / 10;
   const weightTexts = {
     weight: formatWeight(weightKg || 0, units.weight),
-    minWeight: formatQuantity(minWeight, units.weight, 1),
+    minWeight: formatMinTargetWeight(heightCm, units.weight),
   };
   const issue = targetWeightKg ? findGoalIssue({ goal, heightCm, weightKg, targetWeightKg }) : null;
-  const isTargetDeclined = errors.targetWeightKg !== undefined && issue === 'target_underweight';
-  const hasNoWeightToLose = goal === 'lose' && weightKg > 0 && weightKg <= minWeightKg;
+  const hasNoWeightToLose =
+    goal === 'lose' && weightKg > 0 && weightKg <= calculateMinTargetWeightKg(heightCm);
 
   return (
     <>
-      <WeightField
-        control={control}
-        name="targetWeightKg"
-        label={t('targetWeight.label')}
-        hint={t('targetWeight.hint', weightTexts)}
-        errorMessage={issue ? t(`targetWeight.${issue}`, weightTexts) : undefined}
-        unit={units.weight}
-      />
-      {(isTargetDeclined || hasNoWeightToLose) && (
+      {hasNoWeightToLose && (
         <Banner
           tone="primary"
           icon={Heart}
@@ -74,6 +63,14 @@ function TargetFields({ control, goal, onKeepWeight }: TargetFieldsProps): React
           action={{ label: t('underweight.action'), onPress: onKeepWeight }}
         />
       )}
+      <WeightField
+        control={control}
+        name="targetWeightKg"
+        label={t('targetWeight.label')}
+        hint={t('targetWeight.hint', weightTexts)}
+        errorMessage={issue ? t(`targetWeight.${issue}`, weightTexts) : undefined}
+        unit={units.weight}
+      />
       <Controller
         control={control}
         name="weeklyRateKg"
@@ -98,6 +95,7 @@ function TargetFields({ control, goal, onKeepWeight }: TargetFieldsProps): React
 
 export function GoalFields({ control }: ProfileFieldsProps): ReactElement {
   const { t } = useTranslation('profile');
+  const isCompact = useIsCompact();
   // The target's validity depends on the goal, so a new goal revalidates it.
   const { field, fieldState } = useController({
     control,
@@ -108,11 +106,17 @@ export function GoalFields({ control }: ProfileFieldsProps): ReactElement {
   const goalOptions = goalSchema.options.map((option) => ({
     value: option,
     icon: GOAL_ICONS[option],
-    ...t(`goal.${option}`, { returnObjects: true }),
+    label: t(`goal.${option}.label`),
+    // A small screen needs the height to show the target weight.
+    description: isCompact ? undefined : t(`goal.${option}.description`),
   }));
   return (
     <Column gap="lg">
-      <Field label={t('goal.label')} error={fieldState.error && t('goal.error')}>
+      <Field
+        label={t('goal.label')}
+        isLabelHidden={isCompact}
+        error={fieldState.error && t('goal.error')}
+      >
         <OptionCards
           accessibilityLabel={t('goal.label')}
           options={goalOptions}

@@ -124,7 +124,7 @@ export const account = {
       },
     },
     confirmTitle: 'Delete your account for good?',
-    confirmMessage: 'The account for {{email}} will be deleted. We can’t bring it back.',
+    confirmMessage: 'We can’t bring back the account for {{email}}.',
     confirm: 'Delete my account',
     cancel: 'Keep my account',
     doneTitle: 'Your account is deleted',

@@ -46,6 +46,7 @@ export const profile = {
     message:
       'Below {{minWeight}} is under the healthy range for your height, so we don’t plan for it. We’d love to help you eat well at the weight you are.',
     action: 'Keep my weight instead',
+    changeTarget: 'Change my target',
   },
   rate: { label: 'Weekly pace', hint: 'A gentler pace is easier to keep.' },
   cuisines: { label: 'Cuisines you love' },

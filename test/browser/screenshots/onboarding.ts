@@ -31,6 +31,8 @@ export async function captureSteps({ openApp, capture, backend }: ScenarioContex
   await page.getByLabel('Target weight').fill('45');
   await pressExactButton(page, 'Continue');
   await capture(page, 'goal-declined');
+  await pressExactButton(page, 'Change my target');
+  await capture(page, 'goal-error');
   await page.getByLabel('Target weight').fill('65');
   await capture(page, 'goal');
   await pressExactButton(page, 'Continue');

@@ -13,6 +13,7 @@ import {
   playImpactHaptic,
   Row,
   Sheet,
+  SheetFooter,
   Text,
   Touchable,
   useChangeAnnouncement,
@@ -84,14 +85,22 @@ export function HabitCard(): ReactElement | null {
           </Text>
           <Text>{formatHabitReason(habit, units.volume)}</Text>
         </Card>
-        <Button
-          variant={habit.done ? 'neutral' : 'filled'}
-          label={t(habit.done ? 'markNotDone' : 'markDone')}
-          onPress={toggleDone}
-        />
-        {isToday && !habit.done && (
-          <Button variant="plain" icon={Shuffle} label={t('swap')} onPress={swapHabit} />
-        )}
+        <SheetFooter>
+          <Button
+            variant={habit.done ? 'neutral' : 'filled'}
+            label={t(habit.done ? 'markNotDone' : 'markDone')}
+            onPress={toggleDone}
+          />
+          {isToday && !habit.done && (
+            <Button
+              variant="plain"
+              size="small"
+              icon={Shuffle}
+              label={t('swap')}
+              onPress={swapHabit}
+            />
+          )}
+        </SheetFooter>
       </Sheet>
     </Card>
   );

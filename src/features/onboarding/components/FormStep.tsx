@@ -15,6 +15,7 @@ import {
   BodyFields,
   FoodFields,
   GoalFields,
+  useKeepWeightOffer,
   useProfileForm,
 } from '@/components/profile';
 import { useCurrentDate } from '@/store';
@@ -51,6 +52,7 @@ export function FormStep({
   const showToast = useToast();
   const { createSchema, fieldGroups } = STEP_FORMS[step];
   const form = useProfileForm(createSchema(useCurrentDate()), draft);
+  const offerKeepWeight = useKeepWeightOffer(form);
   useEffect(
     // The form mutates its values, and the store freezes what it receives.
     () =>
@@ -61,11 +63,12 @@ export function FormStep({
     [form, onChange],
   );
 
-  /** The checkbox takes no focus, and on a small phone its error is scrolled out of view. */
-  function reportMissingConsent(errors: FieldErrors<ProfileDraft>): void {
+  async function explainErrors(errors: FieldErrors<ProfileDraft>): Promise<void> {
+    // The checkbox takes no focus, and on a small phone its error is scrolled out of view.
     if (errors.termsAcceptedAt && Object.keys(errors).length === 1) {
       showToast({ message: t('onboarding:terms.reminder') });
     }
+    await offerKeepWeight(errors);
   }
 
   return (
@@ -75,7 +78,7 @@ export function FormStep({
       footer={
         <Button
           label={t('actions.continue')}
-          onPress={form.handleSubmit(onContinue, reportMissingConsent)}
+          onPress={form.handleSubmit(onContinue, explainErrors)}
         />
       }
     >

@@ -18,7 +18,7 @@ export function CheckInCard(): ReactElement | null {
   if (!state) return null;
 
   const { outcome, estimate } = state.checkIn;
-  const isDue = outcome !== 'insufficient_data' && !state.nextDate;
+  const { isDue } = state;
   const action = t(isDue ? 'checkIn.review' : 'checkIn.view');
   const estimateText = t('checkIn.estimate', {
     kcal: formatKcal(roundEstimateKcal(estimate.kcal)),

@@ -9,7 +9,7 @@ import { ListGroup, ListRow } from '@/components';
 import { formatDate, formatRelativeDate, formatWeight } from '@/locales/format';
 import { useCurrentDate, useProfile } from '@/store';
 
-/** The projected goal date, and the way to the list of weigh-ins. */
+/** The projected goal date and the latest weigh-in. They open the goal editor and the history. */
 export function GoalRows({ readings }: { readings: readonly WeightReading[] }): ReactElement {
   const { t } = useTranslation('progress');
   const navigation = useNavigation();
@@ -40,7 +40,7 @@ export function GoalRows({ readings }: { readings: readonly WeightReading[] }): 
 
   return (
     <ListGroup>
-      <ListRow icon={Flag} {...describeGoal()} />
+      <ListRow icon={Flag} {...describeGoal()} onPress={() => navigation.navigate('EditGoal')} />
       <ListRow
         icon={Weight}
         tone="neutral"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Row, Text } from '@/components';
 import { BarChart } from '@/components/charts';
-import { formatGrams, formatNumber } from '@/locales/format';
+import { formatGrams } from '@/locales/format';
 import { useCurrentDate, useTargets } from '@/store';
 
 import { CardHeading } from './CardHeading';
@@ -30,7 +30,7 @@ export function MacrosCard({ days }: { days: readonly ProgressDay[] }): ReactEle
                 {t(`common:nutrients.${macro}`)}
               </Text>
               <Text variant="heading" weight="bold" isTabular>
-                {formatNumber(getAverage(macro))}
+                {formatGrams(getAverage(macro))}
               </Text>
               <Text variant="supporting">
                 {t('macros.target', { grams: formatGrams(targetGrams[macro]) })}

@@ -4,10 +4,10 @@ import {
   MIN_KCAL_TARGET,
   type TargetProposal,
 } from '@sorrel/domain';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Text } from '@/components';
+import { Card, NutrientTiles, Text } from '@/components';
 import { formatKcal, formatNumber, formatWeight } from '@/locales/format';
 import { useProfile } from '@/store';
 
@@ -18,18 +18,13 @@ interface ProposalCardProps {
   outcome: Exclude<CheckIn['outcome'], 'insufficient_data'>;
   proposal: TargetProposal;
   kcalTarget: number;
-  children: ReactNode;
 }
 
-export function ProposalCard({
-  outcome,
-  proposal,
-  kcalTarget,
-  children,
-}: ProposalCardProps): ReactElement {
+export function ProposalCard({ outcome, proposal, kcalTarget }: ProposalCardProps): ReactElement {
   const { t } = useTranslation('progress');
   const { goal, units } = useProfile();
   const changeKcal = outcome === 'unchanged' ? 0 : proposal.changeKcal;
+  const { proteinG, carbG, fatG } = proposal.targets;
   const changeKey = changeKcal > 0 ? 'checkIn.proposal.more' : 'checkIn.proposal.less';
   const rate = formatWeight(proposal.effectiveWeeklyRateKg, units.weight, 2);
   // The floor can leave no deficit, and "losing about 0 kg a week" would explain nothing.
@@ -43,7 +38,7 @@ export function ProposalCard({
     proposal.isFloorApplied && t('checkIn.proposal.floor', { kcal: formatKcal(MIN_KCAL_TARGET) }),
   ];
   return (
-    <Card tone="primary">
+    <Card tone={changeKcal === 0 ? 'primary' : undefined}>
       <CardHeading
         isProminent
         label={t(`checkIn.proposal.${outcome}`)}
@@ -55,7 +50,12 @@ export function ProposalCard({
         }
       />
       <Text>{sentences.filter(Boolean).join(' ')}</Text>
-      {children}
+      {changeKcal !== 0 && (
+        <NutrientTiles
+          showsKcal={false}
+          nutrients={{ kcal: kcalTarget + changeKcal, protein: proteinG, carbs: carbG, fat: fatG }}
+        />
+      )}
     </Card>
   );
 }

@@ -28,8 +28,10 @@ export interface CheckInState {
   /** The seven days before the current date. */
   weekDays: ProgressDay[];
   kcalTarget: number;
-  /** Absent when a check-in is due. */
+  /** Present for a week after the member's last decision. */
   nextDate?: LocalDate;
+  /** Whether a result awaits the member's decision. */
+  isDue: boolean;
   saveDecision: (decision: 'accepted' | 'declined') => Promise<void>;
 }
 
@@ -64,15 +66,14 @@ export function useCheckIn(): CheckInState | undefined {
   }
 
   if (isLoading || storedCheckIns.isLoading) return undefined;
+  const lastCheckIn = storedCheckIns.records.at(-1)?.data;
+  const nextDate = findNextCheckInDate(lastCheckIn, checkIn.outcome, currentDate);
   return {
     checkIn,
     weekDays: days.slice(-DAYS_PER_WEEK - 1, -1),
     kcalTarget,
-    nextDate: findNextCheckInDate(
-      storedCheckIns.records.at(-1)?.data,
-      checkIn.outcome,
-      currentDate,
-    ),
+    nextDate,
+    isDue: checkIn.outcome !== 'insufficient_data' && !nextDate,
     saveDecision,
   };
 }

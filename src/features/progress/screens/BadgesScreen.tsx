@@ -11,6 +11,7 @@ import {
   ListGroup,
   ListRow,
   ProgressBar,
+  Row,
   Screen,
   Text,
 } from '@/components';
@@ -19,6 +20,7 @@ import { useRecords, useStreakLength } from '@/store';
 import { spacing } from '@/theme';
 
 import { BadgeMedal } from '../components/BadgeMedal';
+import { StreakWeek } from '../components/StreakWeek';
 
 const STREAK_ARTWORK_SIZE = 72;
 
@@ -38,6 +40,7 @@ export function BadgesScreen(): ReactElement {
             {t('streak.explanation')}
           </Text>
         </Column>
+        <StreakWeek />
       </Card>
       <ListGroup title={t('badges.listTitle')}>
         {BADGE_CODES.map((code) => {
@@ -58,12 +61,17 @@ export function BadgesScreen(): ReactElement {
                 </Text>
               )}
               {!badge && code !== 'goal_weight' && (
-                <ProgressBar
-                  color="accent"
-                  progress={streakDays / BADGE_STREAK_DAYS[code]}
-                  label={goal}
-                  style={styles.progress}
-                />
+                <Row>
+                  <ProgressBar
+                    color="accent"
+                    progress={streakDays / BADGE_STREAK_DAYS[code]}
+                    label={goal}
+                    style={styles.progress}
+                  />
+                  <Text variant="supporting" isTabular>
+                    {t('badges.progress', { count: streakDays, total: BADGE_STREAK_DAYS[code] })}
+                  </Text>
+                </Row>
               )}
             </ListRow>
           );
@@ -75,5 +83,5 @@ export function BadgesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   streak: { paddingVertical: spacing.sm },
-  progress: { marginTop: spacing.xs },
+  progress: { flex: 1 },
 });

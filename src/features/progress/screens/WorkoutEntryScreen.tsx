@@ -1,29 +1,29 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { WORKOUT_MINUTES_LIMITS, WORKOUT_TYPES, workoutFieldsSchema } from '@sorrel/domain';
+import { WORKOUT_MINUTES_LIMITS, workoutFieldsSchema } from '@sorrel/domain';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
   Card,
-  Chip,
   DateField,
   FormNumberField,
   IconButton,
-  Row,
   Screen,
-  SectionLabel,
+  SegmentedControl,
   Text,
   useCloseAfterWrite,
 } from '@/components';
+import { formatQuantity } from '@/locales/format';
 import { type MemberRecord, useCurrentDate, useRecordActions } from '@/store';
 
-import { WORKOUT_ICONS } from '../workoutIcons';
+import { WorkoutTypePicker } from '../components/WorkoutTypePicker';
 
 const DEFAULT_WORKOUT = { workoutType: 'walking', durationMinutes: 30 } as const;
+const COMMON_DURATIONS_MINUTES = [15, 30, 45, 60];
 
 export function WorkoutEntryScreen({
   route,
@@ -32,7 +32,7 @@ export function WorkoutEntryScreen({
   const record = route.params?.record;
   const currentDate = useCurrentDate();
   const { saveRecord, updateRecord, deleteRecord } = useRecordActions();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setValue } = useForm({
     resolver: zodResolver(workoutFieldsSchema),
     defaultValues: record?.data ?? { ...DEFAULT_WORKOUT, date: currentDate },
   });
@@ -41,6 +41,7 @@ export function WorkoutEntryScreen({
     name: 'workoutType',
   }).field;
   const { value: date, onChange: setDate } = useController({ control, name: 'date' }).field;
+  const durationMinutes = useWatch({ control, name: 'durationMinutes' });
   const closeForm = useCloseAfterWrite(formState.isDirty);
 
   const submit = handleSubmit(async (workout) => {
@@ -64,19 +65,7 @@ export function WorkoutEntryScreen({
       }
       footer={<Button label={t('workouts.save')} onPress={submit} />}
     >
-      <SectionLabel title={t('workouts.type')} />
-      <Row wrap role="radiogroup">
-        {WORKOUT_TYPES.map((workoutType) => (
-          <Chip
-            key={workoutType}
-            role="radio"
-            icon={WORKOUT_ICONS[workoutType]}
-            label={t(`workouts.types.${workoutType}`)}
-            isSelected={workoutType === selectedType}
-            onPress={() => setType(workoutType)}
-          />
-        ))}
-      </Row>
+      <WorkoutTypePicker value={selectedType} onChange={setType} />
       <Card>
         <FormNumberField
           control={control}
@@ -85,6 +74,18 @@ export function WorkoutEntryScreen({
           label={t('workouts.duration')}
           suffix={t('common:units.min')}
           limits={WORKOUT_MINUTES_LIMITS}
+        />
+        <SegmentedControl
+          role="radio"
+          accessibilityLabel={t('workouts.commonDurations')}
+          options={COMMON_DURATIONS_MINUTES.map((minutes) => ({
+            value: minutes,
+            label: formatQuantity(minutes, 'min'),
+          }))}
+          value={durationMinutes}
+          onChange={(minutes) =>
+            setValue('durationMinutes', minutes, { shouldDirty: true, shouldValidate: true })
+          }
         />
         <DateField
           label={t('workouts.date')}

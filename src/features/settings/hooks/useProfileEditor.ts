@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { playImpactHaptic, useDiscardGuard, useToast } from '@/components';
-import { useProfileForm } from '@/components/profile';
+import { useKeepWeightOffer, useProfileForm } from '@/components/profile';
 import { useCurrentDate, useProfile, useRecordActions } from '@/store';
 
 const TARGET_INPUT_KEYS = [
@@ -46,6 +46,7 @@ export function useProfileEditor(
   const storedProfile = useProfile();
   const defaultValues = { phone: '', ...storedProfile, ...initialValues };
   const form = useProfileForm(schema, defaultValues);
+  const offerKeepWeight = useKeepWeightOffer(form);
   const { allowRemoval } = useDiscardGuard(form.formState.isDirty);
   const [pendingProfile, setPendingProfile] = useState<ProfileFields | null>(null);
 
@@ -74,7 +75,7 @@ export function useProfileEditor(
 
   return {
     control: form.control,
-    submitForm: form.handleSubmit(submitValues),
+    submitForm: form.handleSubmit(submitValues, offerKeepWeight),
     pendingProfile,
     cancelPendingProfile: () => setPendingProfile(null),
     saveProfile,

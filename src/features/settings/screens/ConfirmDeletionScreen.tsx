@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Column, EmptyState, Screen } from '@/components';
+import { Banner, Button, Column, IconTile, Screen, Text, useIsCompact } from '@/components';
 import { AuthFailureBanner } from '@/components/auth';
 import { useSession } from '@/services/auth/useSession';
 
@@ -11,10 +11,12 @@ import { useAccountDeletion } from '../hooks/useAccountDeletion';
 
 /** `DeleteAccount` and this screen, which replaced `ConfirmIdentity`. */
 const FLOW_SCREEN_COUNT = 2;
+const ARTWORK_SIZE = 64;
 
 export function ConfirmDeletionScreen(): ReactElement {
   const { t } = useTranslation(['account', 'auth']);
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const email = useSession()?.email ?? '';
   const { deleteAccount, isPending, failure } = useAccountDeletion();
 
@@ -25,7 +27,7 @@ export function ConfirmDeletionScreen(): ReactElement {
   return (
     <Screen
       footer={
-        <Column gap="sm">
+        <Column gap="xs">
           <Button
             variant="danger"
             label={t('deletion.confirm')}
@@ -34,6 +36,7 @@ export function ConfirmDeletionScreen(): ReactElement {
           />
           <Button
             variant="plain"
+            size="small"
             label={t('deletion.cancel')}
             isDisabled={isPending}
             onPress={() => navigation.dispatch(StackActions.pop(FLOW_SCREEN_COUNT))}
@@ -41,20 +44,21 @@ export function ConfirmDeletionScreen(): ReactElement {
         </Column>
       }
     >
+      <Column gap="sm">
+        {!isCompact && <IconTile icon={Trash} tone="danger" size={ARTWORK_SIZE} />}
+        <Text variant={isCompact ? 'title' : 'display'} role="heading">
+          {t('deletion.confirmTitle')}
+        </Text>
+        <Text color="textSecondary">{t('deletion.confirmMessage', { email })}</Text>
+      </Column>
       {failure === 'recent_sign_in_required' ? (
         <Banner
           message={t(`auth:failures.${failure}`)}
           action={{ label: t('identity.title'), onPress: confirmIdentity }}
         />
       ) : (
-        <AuthFailureBanner failure={failure} onRetry={deleteAccount} />
+        <AuthFailureBanner failure={failure} />
       )}
-      <EmptyState
-        icon={Trash}
-        tone="danger"
-        title={t('deletion.confirmTitle')}
-        message={t('deletion.confirmMessage', { email })}
-      />
     </Screen>
   );
 }

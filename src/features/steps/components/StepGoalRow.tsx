@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormNumberField, ListRow, Sheet } from '@/components';
+import { Button, FormNumberField, ListRow, Sheet, SheetFooter } from '@/components';
 import { formatNumber } from '@/locales/format';
 import { useRecordActions, useStepGoal } from '@/store';
 
@@ -32,7 +32,9 @@ function StepGoalForm({ onSaved }: { onSaved: () => void }): ReactElement {
         hint={t('goal.hint')}
         limits={STEP_GOAL_LIMITS}
       />
-      <Button label={t('goal.save')} onPress={saveGoal} />
+      <SheetFooter>
+        <Button label={t('goal.save')} onPress={saveGoal} />
+      </SheetFooter>
     </>
   );
 }
