@@ -41,20 +41,24 @@ test('a reply appears in the open chat, without a push banner, and is marked rea
   await waitFor(async () => expect((await readChat()).thread.peerReadReceipt.sequence).toBe(1));
 });
 
-test('a draft and a message written offline survive a restart, and the message is sent once', async () => {
-  const { device, readChat } = await launchAsSubscriber();
+test('a chat opens offline after a restart, and the message written there is sent once', async () => {
+  const { coach, device, threadId, readChat } = await launchAsSubscriber();
+  await coach.api.chat.send({ threadId, messageId: randomUUID(), text: 'Welcome!' });
+  await screen.findByLabelText(/Welcome!$/);
   device.setOnline(false);
   await sendMessage('Hello from the train');
   await screen.findByText('Will send when you’re online');
   await userEvent.paste(screen.getByLabelText('Message'), 'Half a thought');
 
   await device.launch();
-  device.setOnline(true);
   await simulatePress('button', /Anjali R\./);
-
-  expect(await screen.findByText(/^Sent /)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/Welcome!$/)).toBeOnTheScreen();
   expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+
+  device.setOnline(true);
+  expect(await screen.findByText(/^Sent /)).toBeOnTheScreen();
   expect((await readChat()).messages).toMatchObject([
+    { content: { text: 'Welcome!' } },
     { content: { text: 'Hello from the train' } },
   ]);
 });

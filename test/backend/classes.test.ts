@@ -6,7 +6,7 @@ import { getClasses } from '../../functions/src/classes/classDocument';
 import { runScheduledJobs } from '../../functions/src/jobs';
 import { createTestBackend, type TestUser } from '../support/backend';
 import { createClassInput, scheduleTestClass } from '../support/classes';
-import { buyPaidPlan, createTestCoach } from '../support/coaching';
+import { buyPaidPlan, createTestCoach, TEST_APPLICATION } from '../support/coaching';
 
 const backend = createTestBackend();
 const { clock } = backend.services;
@@ -213,6 +213,13 @@ describe('hosting', () => {
     await runScheduledJobs(backend);
 
     expect(await listNoticeTitles(member)).toEqual(['Desk stretch is cancelled']);
+  });
+
+  test('a class shows the new name of its coach', async () => {
+    const { classId, member, coach } = await createClassWithMember();
+    await coach.api.coachAccount.updateProfile({ ...TEST_APPLICATION, name: 'Anjali Rao' });
+
+    expect(await member.api.classes.get({ classId })).toMatchObject({ coachName: 'Anjali Rao' });
   });
 
   test('suspending a coach cancels their classes', async () => {

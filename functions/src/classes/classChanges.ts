@@ -74,3 +74,15 @@ export async function endOverdueClasses({ firestore, services }: ServerContext):
     await updateClass(firestore, id, (document) => ({ status: getClassStatus(document, now) }));
   }
 }
+
+/** Each class holds a copy of its coach's name, so that the schedule reads no coach. */
+export async function updateClassCoachName(
+  { firestore }: ServerContext,
+  coachId: string,
+  coachName: string,
+): Promise<void> {
+  const openClasses = queryOpenClasses(firestore).where('coachId', '==', coachId);
+  const { docs } = await openClasses.orderBy('startsAt').limit(JOB_BATCH_SIZE).get();
+  const outdatedDocs = docs.filter((snapshot) => snapshot.data().coachName !== coachName);
+  await Promise.all(outdatedDocs.map(({ ref }) => ref.update({ coachName })));
+}

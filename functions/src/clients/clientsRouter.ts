@@ -56,6 +56,7 @@ async function readClientDetail(
     note: (note.get('text') as string | undefined) ?? '',
     diary: activity && {
       lastLoggedDate: activity.lastLoggedDate ?? undefined,
+      days: activity.recentDays.map(({ date, kcal }) => ({ date, kcal })),
       weights: weightRecords.map(({ data }) => data),
       targetWeightKg: profile?.targetWeightKg,
     },

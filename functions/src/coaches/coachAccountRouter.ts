@@ -8,6 +8,7 @@ import {
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
+import { updateClassCoachName } from '../classes/classChanges';
 import { updateAuthorName } from '../community/updateAuthorName';
 import type { ServerContext } from '../context';
 import { getPhotoReference, savePhoto } from '../photos/photoStore';
@@ -80,6 +81,7 @@ export const coachAccountRouter = createRouter({
       return input;
     });
     await updateAuthorName(ctx, ctx.caller.uid);
+    await updateClassCoachName(ctx, ctx.caller.uid, input.name);
   }),
 
   /** A `null` photo removes the current one. */

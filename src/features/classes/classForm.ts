@@ -3,6 +3,7 @@ import {
   type ClassInput,
   classInputSchema,
   combineDateAndTime,
+  DAYS_PER_WEEK,
   localDateSchema,
   toLocalDate,
   toTimeOfDay,
@@ -51,4 +52,10 @@ export function createNewClassValues(now: number, streamUrl = ''): ClassFormValu
     workoutType: 'none',
     streamUrl,
   };
+}
+
+/** Adds calendar days, so that the local time of day survives a daylight-saving change. */
+export function createRepeatedClassValues(template: ClassInput): ClassFormValues {
+  const values = toClassFormValues(template);
+  return { ...values, date: addLocalDays(values.date, DAYS_PER_WEEK) };
 }

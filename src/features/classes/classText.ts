@@ -1,6 +1,7 @@
 import { countFreeSpots, getJoinOpensAt, type LiveClass } from '@sorrel/domain';
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { formatQuantity } from '@/locales/format';
 import { i18n } from '@/locales/i18n';
 
 /** From this long before its doors open, a class shows a countdown and its Join button. */
@@ -24,7 +25,8 @@ export function formatHostLine({ workoutType, coachName }: LiveClass): string {
 /** Returns the one fact that matters most when choosing a class. */
 function formatAvailability(liveClass: LiveClass): string {
   const freeSpotCount = countFreeSpots(liveClass);
-  if (!liveClass.isGoing && freeSpotCount && freeSpotCount <= FEW_SPOTS_COUNT) {
+  if (liveClass.isGoing) return formatQuantity(liveClass.durationMin, 'min');
+  if (freeSpotCount && freeSpotCount <= FEW_SPOTS_COUNT) {
     return i18n.t('classes:spotsLeft', { count: freeSpotCount });
   }
   return i18n.t(liveClass.isFree ? 'classes:free' : 'classes:withPlan');

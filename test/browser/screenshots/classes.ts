@@ -107,6 +107,14 @@ export async function captureHosting({ openApp, capture, backend }: ScenarioCont
   await page.getByRole('button', { name: 'Save class' }).click();
   await page.getByRole('button', { name: 'Host: Desk stretch' }).waitFor();
   await capture(page, 'hosting');
+  await page.getByText('Cook-along: rajma').click();
+  await page.getByRole('button', { name: 'Repeat next week' }).waitFor();
+  await capture(page, 'host-detail');
+  await page.getByRole('button', { name: 'Repeat next week' }).click();
+  await page.getByRole('button', { name: 'Save class' }).click();
+  await page.getByRole('button', { name: 'Save class' }).waitFor({ state: 'hidden' });
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByText('Cook-along: rajma').nth(1).waitFor();
 
   await page.getByRole('button', { name: 'Host: Desk stretch' }).click();
   await page.getByText('Ready when you are').waitFor();

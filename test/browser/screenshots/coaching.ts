@@ -37,6 +37,18 @@ export async function captureDirectory(context: ScenarioContext) {
   await capture(page, 'directory-offline');
 }
 
+export async function captureNameSearch(context: ScenarioContext) {
+  const page = await openDirectory(context, TEST_LOGINS.member);
+  await pressButton(page, 'Search by name');
+  await page.getByRole('textbox', { name: 'Search by name' }).fill('lucia');
+  await page.getByText(FIRST_COACH_HEADLINE).waitFor({ state: 'hidden' });
+  await waitForText(page, 'Lucía');
+  await context.capture(page, 'directory-search');
+  await page.getByRole('textbox', { name: 'Search by name' }).fill('zzz');
+  await waitForText(page, 'No coach found');
+  await context.capture(page, 'directory-search-no-match');
+}
+
 export async function capturePurchase(context: ScenarioContext) {
   const { capture, backend } = context;
   const page = await openDirectory(context, await createOnboardedMember(backend));

@@ -54,7 +54,7 @@ export async function captureMember({ openApp, capture, backend }: ScenarioConte
   await waitForText(page, 'Cancel plan');
   await capture(page, 'subscriptions');
   await pressButton(page, 'Everyday balance');
-  await waitForText(page, 'Credentials reviewed');
+  await waitForText(page, 'No ratings yet');
   await capture(page, 'profile');
   await page.getByText(CLASS_TITLE).scrollIntoViewIfNeeded();
   await capture(page, 'profile-classes');

@@ -7,6 +7,7 @@ type Listener = (event?: unknown) => void;
 export class FakeVideoPlayer {
   status: VideoPlayerStatus = 'loading';
   playing = false;
+  muted = false;
   reloadCount = 0;
   private readonly subscriptions = new Set<{ eventName: string; listener: Listener }>();
 
@@ -39,6 +40,11 @@ export class FakeVideoPlayer {
 }
 
 export const expoVideoMock = {
-  useVideoPlayer: (): FakeVideoPlayer => useState(() => new FakeVideoPlayer())[0],
+  useVideoPlayer: (_source: unknown, setUp?: (player: FakeVideoPlayer) => void): FakeVideoPlayer =>
+    useState(() => {
+      const player = new FakeVideoPlayer();
+      setUp?.(player);
+      return player;
+    })[0],
   VideoView: 'VideoView',
 };

@@ -1,49 +1,53 @@
 import { z } from 'zod';
 
-import type { LocalDate } from '../dates';
-import type { CoachSummary } from './coach';
-import type { CoachPlan } from './coachPlan';
-import type { Subscription } from './subscription';
+import { localDateSchema } from '../dates';
+import { coachKindSchema } from './coach';
+import { coachPlanSchema } from './coachPlan';
+import { subscriptionSchema } from './subscription';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 
 export const messageTextSchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
 
-export type ChatContent =
-  { type: 'text'; text: string } | { type: 'mealPlan'; weekStart: LocalDate; averageKcal: number };
-
-export interface ChatMessage {
+export const chatMessageSchema = z.object({
   /** Chosen by the sender, which makes a retry idempotent. */
-  id: string;
-  senderId: string;
+  id: z.string(),
+  senderId: z.string(),
   /** Counts from 1 within a thread, without gaps; it is the paging and polling cursor. */
-  sequence: number;
-  at: number;
-  content: ChatContent;
-}
+  sequence: z.number(),
+  at: z.number(),
+  content: z.discriminatedUnion('type', [
+    z.object({ type: z.literal('text'), text: z.string() }),
+    z.object({ type: z.literal('mealPlan'), weekStart: localDateSchema, averageKcal: z.number() }),
+  ]),
+});
+export type ChatMessage = z.infer<typeof chatMessageSchema>;
+export type ChatContent = ChatMessage['content'];
 
-export type ChatSide = 'member' | 'coach';
-
-export interface ReadReceipt {
-  /** The last message that was read, or 0. */
-  sequence: number;
-  at: number;
-}
+const participantSchema = z.object({ id: z.string(), name: z.string() });
 
 /** A subscription and its chat, as one of the two participants sees them. */
-export interface ChatThread {
-  id: string;
-  side: ChatSide;
-  member: { id: string; name: string };
-  coach: Pick<CoachSummary, 'id' | 'name' | 'kind' | 'photoId'> & { isAvailable: boolean };
-  subscription: Subscription;
+export const chatThreadSchema = z.object({
+  id: z.string(),
+  side: z.enum(['member', 'coach']),
+  member: participantSchema,
+  coach: participantSchema.extend({
+    kind: coachKindSchema,
+    photoId: z.string().optional(),
+    isAvailable: z.boolean(),
+  }),
+  subscription: subscriptionSchema,
   /** The subscribed plan at its current price; absent once it is retired. */
-  renewalPlan?: CoachPlan;
-  ownRating?: number;
-  lastMessage?: ChatMessage;
-  unreadCount: number;
-  peerReadReceipt: ReadReceipt;
-}
+  renewalPlan: coachPlanSchema.optional(),
+  ownRating: z.number().optional(),
+  lastMessage: chatMessageSchema.optional(),
+  unreadCount: z.number(),
+  /** `sequence` is the last message that was read, or 0. */
+  peerReadReceipt: z.object({ sequence: z.number(), at: z.number() }),
+});
+export type ChatThread = z.infer<typeof chatThreadSchema>;
+export type ChatSide = ChatThread['side'];
+export type ReadReceipt = ChatThread['peerReadReceipt'];
 
 /** A member and a coach have one subscription and one chat thread, which share this id. */
 export function getThreadId(memberId: string, coachId: string): string {

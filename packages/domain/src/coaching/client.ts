@@ -30,6 +30,8 @@ export function sortClients(clients: readonly ClientSummary[]): ClientSummary[] 
 
 export interface SharedDiary {
   lastLoggedDate?: LocalDate;
+  /** The logged days of the last weeks, oldest first. */
+  days: { date: LocalDate; kcal: number }[];
   weights: { date: LocalDate; kg: number }[];
   targetWeightKg?: number;
 }

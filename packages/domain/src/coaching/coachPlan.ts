@@ -24,11 +24,12 @@ export const coachPlanInputSchema = z.object({
 export type CoachPlanInput = z.infer<typeof coachPlanInputSchema>;
 export type PlanPrice = Pick<CoachPlanInput, 'weeks' | 'priceUsd'>;
 
-export interface CoachPlan extends CoachPlanInput {
-  id: string;
+export const coachPlanSchema = coachPlanInputSchema.extend({
+  id: z.string(),
   /** A retired plan is not sold, but its subscriptions continue. */
-  active: boolean;
-}
+  active: z.boolean(),
+});
+export type CoachPlan = z.infer<typeof coachPlanSchema>;
 
 export function isFreePlan({ priceUsd }: PlanPrice): boolean {
   return priceUsd === 0;

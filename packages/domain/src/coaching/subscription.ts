@@ -1,32 +1,32 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-import type { PlanPrice } from './coachPlan';
+import { coachPlanInputSchema } from './coachPlan';
 
 /** Active subscriptions of one coach, and of one member. */
 export const MAX_CLIENT_COUNT = 150;
 export const MAX_COACH_COUNT = 10;
 
-export type SubscriptionStatus = 'active' | 'cancelled' | 'expired';
-
 /** A plan that does not renew itself is "ending", and can be renewed, in its last days. */
 const RENEWAL_WINDOW_DAYS = 7;
 
-export interface SubscriptionTerm {
-  expiresAt: number;
-  /** False for a free plan, and for a paid plan after its cancellation. */
-  autoRenews: boolean;
-  isCancelled: boolean;
-}
-
-export interface Subscription extends SubscriptionTerm, PlanPrice {
-  planId: string;
-  planTitle: string;
-  /** By the server's clock, when the response was created. */
-  status: SubscriptionStatus;
-  startedAt: number;
-  sharesDiary: boolean;
-}
+export const subscriptionSchema = coachPlanInputSchema
+  .pick({ weeks: true, priceUsd: true })
+  .extend({
+    planId: z.string(),
+    planTitle: z.string(),
+    /** By the server's clock, when the response was created. */
+    status: z.enum(['active', 'cancelled', 'expired']),
+    startedAt: z.number(),
+    expiresAt: z.number(),
+    /** False for a free plan, and for a paid plan after its cancellation. */
+    autoRenews: z.boolean(),
+    isCancelled: z.boolean(),
+    sharesDiary: z.boolean(),
+  });
+export type Subscription = z.infer<typeof subscriptionSchema>;
+export type SubscriptionStatus = Subscription['status'];
+export type SubscriptionTerm = Pick<Subscription, 'expiresAt' | 'autoRenews' | 'isCancelled'>;
 
 /** The status is derived from the clock, so no scheduled job has to expire a subscription. */
 export function getSubscriptionStatus(term: SubscriptionTerm, now: number): SubscriptionStatus {

@@ -4,12 +4,11 @@ import {
   MIN_BRANDED_QUERY_LENGTH,
 } from '@sorrel/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useState } from 'react';
 
+import { useDebouncedValue } from '@/components/base/useDebouncedValue';
 import { useIsOnline } from '@/services/network/useIsOnline';
 import { useBrandedSearchQuery } from '@/store/catalog';
 
-const DEBOUNCE_MS = 300;
 const NO_RESULTS: BrandedSearchResults = { restaurantFoods: [], packagedFoods: [] };
 
 export interface BrandedSearch extends BrandedSearchResults {
@@ -20,11 +19,7 @@ export interface BrandedSearch extends BrandedSearchResults {
 /** Searches restaurant and packaged foods on the server, once typing has paused. */
 export function useBrandedSearch(query: string): BrandedSearch {
   const isOnline = useIsOnline();
-  const [debouncedQuery, setDebouncedQuery] = useState('');
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_MS);
-    return () => clearTimeout(timeoutId);
-  }, [query]);
+  const debouncedQuery = useDebouncedValue(query);
 
   const isSearchable =
     query.length >= MIN_BRANDED_QUERY_LENGTH && query.length <= MAX_SEARCH_QUERY_LENGTH;

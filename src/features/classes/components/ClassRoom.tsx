@@ -6,13 +6,14 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, EmptyState, Row, Screen } from '@/components';
+import { Badge, Banner, Button, EmptyState, Row, Screen } from '@/components';
 import { formatTime } from '@/locales/format';
 import { useAccountId } from '@/store';
 
 import { formatHostLine } from '../classText';
 import { useClassTime } from '../hooks/useClassTime';
 import { useClassWorkout } from '../hooks/useClassWorkout';
+import { ClassProgress } from './ClassProgress';
 import { LiveStage, WaitingStage } from './ClassStage';
 import { CueList } from './CueList';
 import { EndClassButton, HostFooter } from './HostControls';
@@ -29,8 +30,9 @@ export function ClassRoom({ liveClass, cues, streamUrl, isStale }: ClassRoomProp
   const { t } = useTranslation('classes');
   const navigation = useNavigation();
   const isHost = useAccountId() === liveClass.coachId;
-  const workoutOffer = useClassWorkout(liveClass, useClassTime(), isHost);
-  const { id, title, status, coachName, startsAt, attendeeCount = 0 } = liveClass;
+  const now = useClassTime();
+  const workoutOffer = useClassWorkout(liveClass, now, isHost);
+  const { id, title, description, status, coachName, startsAt, attendeeCount = 0 } = liveClass;
   const header = { title, subtitle: formatHostLine(liveClass) };
 
   if (!isClassOpen(status)) {
@@ -79,11 +81,15 @@ export function ClassRoom({ liveClass, cues, streamUrl, isStale }: ClassRoomProp
       ) : (
         <WaitingStage {...waitingText} />
       )}
+      {status === 'live' && <ClassProgress liveClass={liveClass} now={now} />}
       <Row wrap>
         {status === 'live' && <Badge tone="accent" icon={Radio} label={t('liveNow')} />}
         <Badge tone="neutral" icon={Users} label={t('attendeeCount', { count: attendeeCount })} />
         {isStale && <Badge tone="warning" label={t('room.reconnecting')} />}
       </Row>
+      {status === 'scheduled' && !isHost && description !== '' && (
+        <Banner tone="primary" title={t('room.preparation')} message={description} />
+      )}
       <CueList cues={cues} isHost={isHost} />
     </Screen>
   );

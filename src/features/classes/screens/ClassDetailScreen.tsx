@@ -3,6 +3,7 @@ import { getClassStatus, isClassOpen, type LiveClass } from '@sorrel/domain';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -71,6 +72,14 @@ function ClassDetail({ liveClass }: { liveClass: LiveClass }): ReactElement {
       {liveClass.description !== '' && <Text>{liveClass.description}</Text>}
       <ClassFacts liveClass={{ ...liveClass, status }} />
       {isOpen && showsJoin && !isHost && !isFull && spotButton}
+      {isOpen && isHost && (
+        <Button
+          variant="tinted"
+          icon={Repeat}
+          label={t('hosting.repeat')}
+          onPress={() => navigation.navigate('ClassEditor', { templateId: liveClass.id })}
+        />
+      )}
     </Screen>
   );
 }

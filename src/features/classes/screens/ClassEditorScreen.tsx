@@ -26,6 +26,7 @@ import {
   classFormSchema,
   type ClassFormValues,
   createNewClassValues,
+  createRepeatedClassValues,
   toClassFormValues,
   toClassInput,
 } from '../classForm';
@@ -91,7 +92,7 @@ function ClassEditor({ title, classId, liveClass, defaultValues }: ClassEditorPr
 
 export function ClassEditorScreen({
   route,
-}: StaticScreenProps<{ classId?: string }>): ReactElement {
+}: StaticScreenProps<{ classId?: string; templateId?: string }>): ReactElement {
   const { t } = useTranslation('classes');
   const { clock } = useServices();
   const [classId] = useState(() => route.params.classId ?? createUuid());
@@ -105,15 +106,16 @@ export function ClassEditorScreen({
     );
   }
   const liveClass = query.data.find(({ id }) => id === route.params.classId);
-  const defaultValues = liveClass
-    ? toClassFormValues(liveClass)
+  const template = query.data.find(({ id }) => id === route.params.templateId);
+  const newValues = template
+    ? createRepeatedClassValues(template)
     : createNewClassValues(clock.now(), query.data.at(-1)?.streamUrl);
   return (
     <ClassEditor
       title={title}
       classId={classId}
       liveClass={liveClass}
-      defaultValues={defaultValues}
+      defaultValues={liveClass ? toClassFormValues(liveClass) : newValues}
     />
   );
 }

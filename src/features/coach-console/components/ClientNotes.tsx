@@ -42,6 +42,7 @@ export function ClientNotes({
         multiline
         minLineCount={4}
         label={t('client.notes')}
+        placeholder={t('client.notesPlaceholder')}
         hint={t('client.notesHint')}
         maxLength={MAX_CLIENT_NOTE_LENGTH}
         value={text}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ClientSummary, filterByName } from '@sorrel/domain';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import {
   Banner,
   type CardSection,
   EmptyState,
+  IconButton,
   ListRow,
   QueryPlaceholder,
   ScreenBody,
@@ -26,7 +28,7 @@ const MIN_SEARCHABLE_COUNT = 8;
 function ClientRow({ client }: { client: ClientSummary }): ReactElement {
   const navigation = useNavigation();
   const { t } = useTranslation('coachConsole');
-  const { memberId, name, reasons, subscription } = client;
+  const { memberId, threadId, name, reasons, subscription } = client;
 
   function getSubtitle(): string | undefined {
     if (!subscription.sharesDiary) return t('clients.diaryPrivate');
@@ -39,6 +41,16 @@ function ClientRow({ client }: { client: ClientSummary }): ReactElement {
       title={name}
       subtitle={getSubtitle()}
       onPress={() => navigation.navigate('Client', { memberId })}
+      trailing={
+        reasons.some(({ type }) => type === 'unread') && (
+          <IconButton
+            variant="tinted"
+            icon={MessageCircle}
+            label={t('clients.reply', { name })}
+            onPress={() => navigation.navigate('Chat', { threadId })}
+          />
+        )
+      }
     >
       <AttentionBadges reasons={reasons} />
     </ListRow>

@@ -8,11 +8,20 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, EmptyState, ListGroup, ListRow, ScreenBody } from '@/components';
 import { formatListPrice } from '@/components/coaching';
 
+import { useClients } from '../hooks/useClients';
+
 export function PlansPane({ plans }: { plans: CoachPlan[] }): ReactElement {
   const { t } = useTranslation(['coachConsole', 'coaching']);
   const navigation = useNavigation();
+  const clients = useClients().data;
   const offeredPlans = plans.filter(({ active }) => active);
   const retiredPlans = plans.filter(({ active }) => !active);
+
+  function formatPlanSummary(plan: CoachPlan): string {
+    const price = t('coaching:price.forWeeks', { price: formatListPrice(plan), weeks: plan.weeks });
+    const count = clients?.filter(({ subscription }) => subscription.planId === plan.id).length;
+    return count ? `${price} · ${t('plans.clientCount', { count })}` : price;
+  }
 
   const renderPlan = (plan: CoachPlan): ReactElement => (
     <ListRow
@@ -20,7 +29,7 @@ export function PlansPane({ plans }: { plans: CoachPlan[] }): ReactElement {
       icon={ClipboardList}
       tone={plan.active ? 'primary' : 'neutral'}
       title={plan.title}
-      subtitle={t('coaching:price.forWeeks', { price: formatListPrice(plan), weeks: plan.weeks })}
+      subtitle={formatPlanSummary(plan)}
       onPress={() => navigation.navigate('CoachPlanEditor', { plan })}
     />
   );

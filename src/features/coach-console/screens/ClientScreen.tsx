@@ -14,6 +14,7 @@ import { spacing } from '@/theme';
 import { useGetClientQuery } from '../coachConsoleApi';
 import { AttentionBadges } from '../components/AttentionBadges';
 import { ClientDiary } from '../components/ClientDiary';
+import { ClientIntake } from '../components/ClientIntake';
 import { ClientNotes } from '../components/ClientNotes';
 import { ClientOverview } from '../components/ClientOverview';
 import { ClientWeight } from '../components/ClientWeight';
@@ -64,6 +65,7 @@ export function ClientScreen({ route }: StaticScreenProps<{ memberId: string }>)
       <ClientOverview client={client} />
       {diary ? (
         <>
+          <ClientIntake diary={diary} kcalTarget={client.targets?.kcalTarget} />
           <ClientWeight diary={diary} />
           <ClientDiary memberId={memberId} lastLoggedDate={diary.lastLoggedDate} />
         </>

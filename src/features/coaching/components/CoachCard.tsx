@@ -39,7 +39,7 @@ export function CoachCard({ coach, formatPrice }: CoachCardProps): ReactElement 
           <Badge tone="accent" label={t('directory.isNew')} />
         ) : (
           <Row gap="xs">
-            <Icon icon={Star} size={15} color="fat" />
+            <Icon icon={Star} size={15} color="fatFill" isFilled />
             <Text
               variant="rowTitle"
               aria-label={t('directory.rating', { rating: formatRating(rating) })}

@@ -1,10 +1,11 @@
 import { CommonActions, type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { type DirectoryFilter, getDirectoryKey } from '@sorrel/domain';
 import UserSearch from 'lucide-react-native/icons/user-search';
-import { type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList } from '@/components';
+import { useDebouncedValue } from '@/components/base/useDebouncedValue';
 import { useStorePrices } from '@/components/coaching';
 
 import { useListCoachesInfiniteQuery } from '../coachingApi';
@@ -20,8 +21,10 @@ export function CoachDirectory(): ReactElement {
   const filter = useRoute<DirectoryRoute>().params?.coachFilter ?? {};
   const setFilter = (coachFilter: DirectoryFilter): void =>
     navigation.dispatch(CommonActions.setParams({ coachFilter }));
+  const [searchText, setSearchText] = useState<string>();
+  const namePrefix = useDebouncedValue(searchText?.trim() || undefined);
   // Refetching on focus would reload every page that the member has scrolled through.
-  const query = useListCoachesInfiniteQuery(filter, { refetchOnFocus: false });
+  const query = useListCoachesInfiniteQuery({ ...filter, namePrefix }, { refetchOnFocus: false });
   const { formatPrice } = useStorePrices();
 
   const emptyState = Object.values(filter).some((value) => value !== undefined) ? (
@@ -43,11 +46,26 @@ export function CoachDirectory(): ReactElement {
   );
   return (
     <>
-      <DirectoryFilters filter={filter} onChange={setFilter} />
+      <DirectoryFilters
+        filter={filter}
+        onChange={setFilter}
+        searchText={searchText}
+        onSearchTextChange={setSearchText}
+      />
       <PagedList
-        key={getDirectoryKey(filter)}
+        key={`${getDirectoryKey(filter)}|${namePrefix}`}
         query={query}
-        emptyState={emptyState}
+        emptyState={
+          namePrefix ? (
+            <EmptyState
+              icon={UserSearch}
+              title={t('directory.noNameTitle')}
+              message={t('directory.noNameMessage')}
+            />
+          ) : (
+            emptyState
+          )
+        }
         renderItem={({ item }) => <CoachCard coach={item} formatPrice={formatPrice} />}
       />
     </>

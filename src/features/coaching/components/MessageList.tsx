@@ -1,10 +1,9 @@
 import { type ChatThread, isThreadOpen } from '@sorrel/domain';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { Button, Column, EmptyState, ScreenBody, Text, useFailureToast } from '@/components';
+import { Button, Column, Text, useFailureToast } from '@/components';
 import { SafetyMenu } from '@/components/safety';
 import { formatRelativeDate } from '@/locales/format';
 import { useCurrentDate } from '@/store';
@@ -13,30 +12,12 @@ import { spacing } from '@/theme';
 import type { ChatRow } from '../chatRows';
 import type { Chat } from '../hooks/useChat';
 import { getThreadPeer } from '../threadPeer';
+import { EmptyChat } from './EmptyChat';
 import { StoredMessage } from './StoredMessage';
 import { UnsentMessage } from './UnsentMessage';
 
 /** A new message scrolls into view unless the reader has scrolled further back than this. */
 const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
-
-function EmptyChat({ thread }: { thread: ChatThread }): ReactElement {
-  const { t } = useTranslation('coaching');
-  const isMember = thread.side === 'member';
-  return (
-    <ScreenBody>
-      <EmptyState
-        icon={MessagesSquare}
-        title={t('chat.emptyTitle', { name: getThreadPeer(thread).name })}
-        message={t(isMember ? 'chat.emptyMember' : 'chat.emptyCoach')}
-      />
-      {isMember && (
-        <Text variant="supporting" align="center">
-          {t('chat.notForEmergencies')}
-        </Text>
-      )}
-    </ScreenBody>
-  );
-}
 
 export function MessageList({
   chat,

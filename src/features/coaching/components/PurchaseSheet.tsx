@@ -14,6 +14,7 @@ import {
   ListGroup,
   Row,
   Sheet,
+  SheetFooter,
   SwitchRow,
   Text,
 } from '@/components';
@@ -93,7 +94,9 @@ function PurchaseForm({
       <>
         <PlanSummary plan={plan} price={terms.price} />
         <Banner message={t('failures:reasons.purchase_unavailable')} />
-        <Button label={t('purchase.findFree')} onPress={findFreeCoach} />
+        <SheetFooter>
+          <Button label={t('purchase.findFree')} onPress={findFreeCoach} />
+        </SheetFooter>
       </>
     );
   }
@@ -109,11 +112,16 @@ function PurchaseForm({
           onChange={onSharesDiaryChange}
         />
       </ListGroup>
-      <FailureBanner error={failure} />
-      <Button label={isInterrupted ? t('purchase.finish') : startLabel} onPress={submitPurchase} />
-      <Text variant="supporting" align="center">
-        {isFree ? t('purchase.freeTerms', terms) : t('purchase.renewalTerms', terms)}
-      </Text>
+      <SheetFooter>
+        <FailureBanner error={failure} />
+        <Button
+          label={isInterrupted ? t('purchase.finish') : startLabel}
+          onPress={submitPurchase}
+        />
+        <Text variant="supporting" align="center">
+          {isFree ? t('purchase.freeTerms', terms) : t('purchase.renewalTerms', terms)}
+        </Text>
+      </SheetFooter>
       <Row justify="center" gap="none" wrap>
         <Button
           variant="plain"

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, Row, Text } from '@/components';
+import { Badge, Card, Column, Row, Text } from '@/components';
 import { CoachAvatar } from '@/components/coaching';
 import { formatRelativeDate, formatTime } from '@/locales/format';
 import { useCurrentDate } from '@/store';
@@ -53,6 +53,11 @@ export function ThreadCard({ thread }: { thread: ChatThread }): ReactElement {
             </Text>
             <UnreadBadge count={unreadCount} />
           </Row>
+          {thread.subscription.status === 'expired' && (
+            <Row>
+              <Badge tone="neutral" label={t('chats.planEnded')} />
+            </Row>
+          )}
         </Column>
       </Row>
     </Card>

@@ -1,15 +1,18 @@
-import { isThreadOpen } from '@sorrel/domain';
+import { type ChatThread, isThreadOpen } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, SectionLabel } from '@/components';
 
+import { useCachedThreads } from '../hooks/useChatCache';
 import { useSubscriptions } from '../hooks/useSubscriptions';
 import { ThreadCard } from './ThreadCard';
 
-export function TodayCoachCard(): ReactElement | null {
+function CoachThreads(props: { threads: readonly ChatThread[] }): ReactElement | null {
   const { t } = useTranslation('coaching');
-  const threads = (useSubscriptions().data ?? []).filter(isThreadOpen);
+  const threads = props.threads.filter(
+    (thread) => thread.side === 'member' && isThreadOpen(thread),
+  );
   if (threads.length === 0) return null;
   return (
     <Column>
@@ -19,4 +22,15 @@ export function TodayCoachCard(): ReactElement | null {
       ))}
     </Column>
   );
+}
+
+/** A component of its own, so that a start with a connection does not load the cache. */
+function CachedCoachThreads(): ReactElement {
+  return <CoachThreads threads={useCachedThreads()} />;
+}
+
+export function TodayCoachCard(): ReactElement | null {
+  const { data, error } = useSubscriptions();
+  if (data) return <CoachThreads threads={data} />;
+  return error ? <CachedCoachThreads /> : null;
 }

@@ -7,6 +7,7 @@ import { getApiFailure, useDeviceState } from '@/store';
 import { chatApi } from '../chatApi';
 import { chatOutbox } from '../chatOutbox';
 import { type ChatRow, listChatRows } from '../chatRows';
+import { useCachedChat } from './useChatCache';
 
 /** With a round trip, a new message appears within three seconds. */
 const POLL_INTERVAL_MS = 1500;
@@ -42,11 +43,12 @@ export function useChat(threadId: string): Chat {
     );
   const { kind, code } = getApiFailure(error);
   const isRefused = kind === 'final' && code !== 'UNAUTHORIZED';
+  const history = useCachedChat(threadId, data, isRefused);
   const polledSequence = data?.polledSequence;
   const { refetch } = chatApi.endpoints.pollChat.useQuerySubscription(
     { threadId, afterSequence: polledSequence },
     {
-      pollingInterval: isFocused && data && !isRefused ? POLL_INTERVAL_MS : 0,
+      pollingInterval: isFocused && history && !isRefused ? POLL_INTERVAL_MS : 0,
       skipPollingIfUnfocused: true,
       refetchOnMountOrArgChange: true,
     },
@@ -61,7 +63,7 @@ export function useChat(threadId: string): Chat {
     void markThreadRead({ threadId, sequence: polledSequence });
   }, [isFocused, unreadSeenAt, polledSequence, threadId, markThreadRead]);
 
-  const messages = data?.messages;
+  const messages = history?.messages;
   const rows = useMemo(
     () =>
       listChatRows(
@@ -71,9 +73,10 @@ export function useChat(threadId: string): Chat {
     [messages, outbox, threadId],
   );
 
-  const beforeSequence = messages?.[0]?.sequence ?? 1;
+  // An earlier page is merged into the polled chat, so the cached copy cannot load one.
+  const beforeSequence = data?.messages[0]?.sequence ?? 1;
   return {
-    thread: data?.thread,
+    thread: history?.thread,
     rows,
     query: { isError, isFetching, error, refetch },
     isRefused,

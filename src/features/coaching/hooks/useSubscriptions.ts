@@ -6,6 +6,7 @@ import { useListSubscriptionsQuery } from '../coachingApi';
 
 interface SubscriptionsQuery {
   data?: ChatThread[];
+  error?: unknown;
   isError: boolean;
   isFetching: boolean;
   refetch: () => unknown;

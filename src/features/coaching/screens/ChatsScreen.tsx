@@ -7,17 +7,21 @@ import { useRefetchOnScreenFocus } from '@/store';
 
 import { useListThreadsInfiniteQuery } from '../coachingApi';
 import { ThreadCard } from '../components/ThreadCard';
+import { useCachedThreads } from '../hooks/useChatCache';
 import { useFindCoachAction } from '../hooks/useFindCoachAction';
 
 export function ChatsScreen(): ReactElement {
   const { t } = useTranslation('coaching');
   const query = useListThreadsInfiniteQuery({}, { refetchOnMountOrArgChange: true });
   useRefetchOnScreenFocus(query.refetch);
+  const cachedThreads = useCachedThreads();
+  const cachedData = cachedThreads.length > 0 ? { pages: [{ items: cachedThreads }] } : undefined;
+  const currentData = query.currentData ?? (query.error ? cachedData : undefined);
   const findCoachAction = useFindCoachAction();
   return (
     <Screen title={t('chats.title')} isScrollable={false}>
       <PagedList
-        query={query}
+        query={{ ...query, currentData }}
         renderItem={({ item }) => <ThreadCard thread={item} />}
         emptyState={
           <EmptyState

@@ -1,64 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { type CoachDetail, findLowestPricedPlan } from '@sorrel/domain';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { findLowestPricedPlan } from '@sorrel/domain';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Star from 'lucide-react-native/icons/star';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Badge,
-  Button,
-  Column,
-  EmptyState,
-  QueryPlaceholder,
-  Row,
-  Screen,
-  Text,
-} from '@/components';
-import { CoachAvatar, CoachBackground, useStorePrices } from '@/components/coaching';
+import { Button, EmptyState, QueryPlaceholder, Screen } from '@/components';
+import { CoachBackground, useStorePrices } from '@/components/coaching';
 import { getApiFailure } from '@/store';
 
 import { useGetCoachQuery } from '../coachingApi';
+import { CoachHero } from '../components/CoachHero';
 import { CoachMenu } from '../components/CoachMenu';
 import { CoachPlans } from '../components/CoachPlans';
 import { PurchaseSheet } from '../components/PurchaseSheet';
 import { RatingCard } from '../components/RatingCard';
-import { formatRating } from '../formatRating';
 import { useFindCoachAction } from '../hooks/useFindCoachAction';
 import { useSubscriptions } from '../hooks/useSubscriptions';
-
-function CoachIntroduction({ coach }: { coach: CoachDetail }): ReactElement {
-  const { t } = useTranslation('coaching');
-  const { rating, ratingCount: count } = coach;
-  return (
-    <Column align="center">
-      <CoachAvatar coach={coach} size={88} />
-      <Column gap="none">
-        <Text variant="title" role="heading" align="center">
-          {coach.name}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {t(`kinds.${coach.kind}`)}
-        </Text>
-      </Column>
-      <Row wrap justify="center">
-        {rating === undefined ? (
-          <Badge tone="accent" label={t('directory.isNew')} />
-        ) : (
-          <Badge
-            tone="fat"
-            icon={Star}
-            label={t('profile.ratingCount', { rating: formatRating(rating), count })}
-          />
-        )}
-        <Badge icon={BadgeCheck} label={t('directory.verified')} />
-      </Row>
-      <Text align="center">{coach.headline}</Text>
-    </Column>
-  );
-}
 
 interface CoachProfileScreenProps {
   coachId: string;
@@ -120,10 +78,11 @@ export function CoachProfileScreen({
   return (
     <Screen
       key={coachId}
+      title={t('profile.title')}
       headerActions={<CoachMenu coach={coach} hasCoachingPlan={hasCoachingPlan} />}
       footer={renderMainAction()}
     >
-      <CoachIntroduction coach={coach} />
+      <CoachHero coach={coach} />
       <CoachBackground coach={coach} />
       <CoachPlans coach={coach} subscription={thread?.subscription} onChoose={setSelectedPlanId} />
       {classesSection}
