@@ -28,6 +28,26 @@ test('a member shares a recipe with its photo', async () => {
   ]);
 });
 
+test('a refusal to share a recipe ends when the recipe is edited', async () => {
+  const recipe = createPublishableRecipe({ title: createUniqueTitle(), steps: ['Stir the shit.'] });
+  const user = await createOnboardedMember(sharedBackend, {
+    records: [{ type: 'ownRecipe', id: recipe.id, data: recipe }],
+  });
+  await renderApp({ user });
+  await openFeed();
+  await simulatePress('button', 'Share a recipe');
+  await simulatePress('button', new RegExp(`^${recipe.title}`));
+  await simulatePress('button', 'Share recipe');
+  await screen.findByText(/We can’t post “shit”/);
+
+  await userEvent.press(screen.getAllByRole('button', { name: 'Edit recipe' })[0]!);
+  await userEvent.paste(await screen.findByLabelText('Step 1'), 'Stir well.');
+  await simulatePress('button', 'Save recipe');
+
+  await screen.findByRole('button', { name: 'Share recipe' });
+  expect(screen.queryByText(/We can’t post/)).not.toBeOnTheScreen();
+});
+
 test('a like shows at once', async () => {
   const { author, title, recipeId } = await publishUniqueRecipe();
   await renderApp({ user: await createOnboardedMember(sharedBackend) });

@@ -27,8 +27,8 @@ test('the third report hides a recipe and queues it, and a dismissal restores it
   const caseCard = await screen.findByRole('button', { name: new RegExp(title) });
   expect(caseCard).toHaveTextContent(/3 reports.*Hidden from the feed/);
   await userEvent.press(caseCard);
-  await simulatePress('button', 'Dismiss and restore');
+  await simulatePress('button', 'Restore');
 
-  await screen.findByText('Dismissed');
+  await screen.findByText('Reports dismissed, recipe restored');
   expect((await reporter.api.community.getRecipe({ recipeId })).moderationStatus).toBe('clear');
 });

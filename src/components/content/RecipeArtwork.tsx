@@ -11,11 +11,11 @@ import { getIllustration } from './illustrations';
 const MIN_PICTURED_GRAMS = 20;
 const UNPICTURED_ILLUSTRATIONS = ['droplet', 'pouring_liquid', 'salt', 'jar', 'steaming_bowl'];
 
-/** In percent of the artwork, for the ingredients in descending order of weight. */
+/** In percent of the artwork, by descending weight. The top right corner is free for a button. */
 const INGREDIENT_POSITIONS: ImageStyle[] = [
   { left: '7%', top: '11%', width: '15%', transform: [{ rotate: '-14deg' }] },
   { right: '6%', bottom: '10%', width: '15%', transform: [{ rotate: '10deg' }] },
-  { right: '11%', top: '13%', width: '11%', transform: [{ rotate: '18deg' }] },
+  { right: '17%', top: '9%', width: '11%', transform: [{ rotate: '18deg' }] },
   { left: '12%', bottom: '12%', width: '11%', transform: [{ rotate: '-6deg' }] },
 ];
 

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { getApiFailure } from '@/services/api/apiFailure';
+
 import { ErrorState } from './ErrorState';
+import { formatFailure } from './formatFailure';
 import { SkeletonList } from './Skeleton';
 
 interface QueryPlaceholderProps {
-  query: { isError: boolean; isFetching: boolean; refetch: () => unknown };
+  query: { error?: unknown; isError: boolean; isFetching: boolean; refetch: () => unknown };
   rowCount?: number;
   skeleton?: ReactElement;
 }
@@ -15,6 +18,10 @@ export function QueryPlaceholder({
   rowCount,
   skeleton,
 }: QueryPlaceholderProps): ReactElement {
-  if (query.isError && !query.isFetching) return <ErrorState onRetry={query.refetch} />;
+  if (query.isError && !query.isFetching) {
+    const isRateLimited = getApiFailure(query.error).reason === 'rate_limited';
+    const message = isRateLimited ? formatFailure(query.error) : undefined;
+    return <ErrorState message={message} onRetry={query.refetch} />;
+  }
   return skeleton ?? <SkeletonList rowCount={rowCount} />;
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Text } from '../base/Text';
 import { CardRow, type CardSection, listCardRows } from '../content/CardRow';
 import { ScreenList } from './ScreenList';
 
@@ -8,6 +9,7 @@ interface ScreenCardListProps<Item> {
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   emptyState?: ReactElement;
+  footnote?: string;
   onEndReached?: () => void;
 }
 
@@ -17,6 +19,7 @@ export function ScreenCardList<Item>({
   getKey,
   renderItem,
   emptyState,
+  footnote,
   onEndReached,
 }: ScreenCardListProps<Item>): ReactElement {
   return (
@@ -26,6 +29,7 @@ export function ScreenCardList<Item>({
       renderItem={({ item: row }) => <CardRow position={row}>{renderItem(row.item)}</CardRow>}
       ItemSeparatorComponent={null}
       ListEmptyComponent={emptyState}
+      ListFooterComponent={footnote ? <Text variant="supporting">{footnote}</Text> : null}
       onEndReached={onEndReached}
       // Rows that move to the top must come into view.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -8,6 +8,7 @@ import { Text } from '../base/Text';
 import { Button } from '../buttons/Button';
 import { FailureBanner } from '../feedback/FailureBanner';
 import { TextField } from '../fields/TextField';
+import { SheetFooter } from '../overlays/SheetFooter';
 import { ReasonPicker } from './ReasonPicker';
 
 interface ReportFormProps {
@@ -30,6 +31,9 @@ export function ReportForm({ target, onNoteChange, onSent }: ReportFormProps): R
 
   return (
     <>
+      {target.type === 'message' && (
+        <Text variant="supporting">{t('report.messageDisclosure')}</Text>
+      )}
       <ReasonPicker value={reason} onChange={setReason} />
       <TextField
         multiline
@@ -42,11 +46,10 @@ export function ReportForm({ target, onNoteChange, onSent }: ReportFormProps): R
           onNoteChange(text);
         }}
       />
-      {target.type === 'message' && (
-        <Text variant="supporting">{t('report.messageDisclosure')}</Text>
-      )}
-      <FailureBanner error={error} />
-      <Button label={t('report.send')} isDisabled={!reason} onPress={sendReport} />
+      <SheetFooter>
+        <FailureBanner error={error} />
+        <Button label={t('report.send')} isDisabled={!reason} onPress={sendReport} />
+      </SheetFooter>
     </>
   );
 }

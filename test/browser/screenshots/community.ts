@@ -28,6 +28,7 @@ export async function captureFeed(context: ScenarioContext): Promise<void> {
   const { capture } = context;
   const page = await openFeed(context, await createOnboardedMember(context.backend));
   await pressButton(page, 'Like, 48 likes');
+  await pressButton(page, 'Save Weeknight shakshuka');
   await capture(page, 'feed');
   await pressButton(page, 'Like, 49 likes');
 
@@ -76,6 +77,17 @@ export async function captureEmptyFeed({ openApp, capture }: ScenarioContext): P
   await selectTab(page, 'Community');
   await waitForText(page, 'No recipes here yet');
   await capture(page, 'empty');
+}
+
+export async function captureRateLimitedFeed({ openApp, capture }: ScenarioContext): Promise<void> {
+  const page = await openApp({ user: TEST_LOGINS.member });
+  const data = { code: 'TOO_MANY_REQUESTS', httpStatus: 429, reason: 'rate_limited' };
+  const json = [{ error: { message: 'refused', code: -32029, data } }];
+  await page.route(/\/community\.listFeed\?/, (route) => route.fulfill({ status: 429, json }));
+  await selectTab(page, 'Connect');
+  await selectTab(page, 'Community');
+  await waitForText(page, /^That was a lot at once/);
+  await capture(page, 'rate-limited');
 }
 
 export async function captureOfflineFeed(context: ScenarioContext): Promise<void> {

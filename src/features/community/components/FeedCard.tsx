@@ -22,6 +22,7 @@ import { sizes, spacing } from '@/theme';
 
 import type { RecipeScreenName } from '../hooks/useOpenRecipe';
 import { RecipeReactions } from './RecipeReactions';
+import { SaveToggle } from './SaveToggle';
 
 const AVATAR_SIZE = 28;
 
@@ -36,10 +37,13 @@ export const FeedCard = memo(function FeedCard({
   onOpen,
   onMenuPress,
 }: FeedCardProps): ReactElement {
-  const { t } = useTranslation('community');
+  const { t } = useTranslation(['community', 'common']);
   const { photoHost } = useServices();
   const { id, author, recipe, photoId, nutrients } = published;
-  const duration = recipe.minutes === undefined ? [] : [formatQuantity(recipe.minutes, 'min')];
+  const facts = [
+    recipe.cuisine && t(`common:cuisines.${recipe.cuisine}`),
+    recipe.minutes && formatQuantity(recipe.minutes, 'min'),
+  ].filter(Boolean);
   const openRecipe = (): void => onOpen(published, 'CommunityRecipe');
   return (
     <Card isFlush>
@@ -53,9 +57,12 @@ export const FeedCard = memo(function FeedCard({
       <Column gap="xs" style={styles.body}>
         <Row gap="none" align="flex-start">
           <Touchable onPress={openRecipe} style={styles.summary}>
-            <Text variant="heading" numberOfLines={2}>
-              {recipe.title}
-            </Text>
+            <View>
+              <Text variant="heading" numberOfLines={2}>
+                {recipe.title}
+              </Text>
+              {facts.length > 0 && <Text variant="supporting">{facts.join(' · ')}</Text>}
+            </View>
             <MacroChips nutrients={nutrients} showsKcal />
           </Touchable>
           <View style={styles.menu}>
@@ -70,7 +77,7 @@ export const FeedCard = memo(function FeedCard({
         <Row>
           <Avatar name={author.name} size={AVATAR_SIZE} />
           <Text color="textSecondary" numberOfLines={1} style={styles.byline}>
-            {[author.name, ...duration].join(' · ')}
+            {author.name}
           </Text>
           {/* The list recycles cards, and a pending like belongs to one recipe. */}
           <RecipeReactions
@@ -80,6 +87,7 @@ export const FeedCard = memo(function FeedCard({
           />
         </Row>
       </Column>
+      {published.sourceRecipeId === undefined && <SaveToggle recipe={recipe} />}
     </Card>
   );
 });

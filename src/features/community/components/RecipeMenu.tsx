@@ -1,7 +1,6 @@
 import type { PublishedRecipe } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 
-import { useSaveRecipeAction } from '@/components/recipes';
 import { SafetyMenu } from '@/components/safety';
 
 import { useAuthorActions } from '../hooks/useAuthorActions';
@@ -16,7 +15,6 @@ interface RecipeMenuProps {
 
 export function RecipeMenu({ published, onClose, onUnavailable }: RecipeMenuProps): ReactElement {
   const authorActions = useAuthorActions(published, onUnavailable);
-  const saveAction = useSaveRecipeAction(published?.recipe);
   return (
     <SafetyMenu
       isOpen={published !== undefined}
@@ -24,7 +22,7 @@ export function RecipeMenu({ published, onClose, onUnavailable }: RecipeMenuProp
       title={published?.recipe.title ?? ''}
       person={published?.author}
       post={published && { type: 'recipe', id: published.id }}
-      actions={authorActions.length > 0 ? authorActions : [saveAction]}
+      actions={authorActions}
       onBlocked={onUnavailable}
     />
   );

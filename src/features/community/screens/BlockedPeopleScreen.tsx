@@ -7,54 +7,59 @@ import {
   Avatar,
   Button,
   EmptyState,
-  ListGroup,
   ListRow,
   QueryPlaceholder,
   Screen,
+  ScreenCardList,
 } from '@/components';
 import { useBlockActions } from '@/components/safety';
 import { useListBlockedPeopleQuery } from '@/store/server/safetyApi';
 
-function BlockedPeople({ people }: { people: Person[] }): ReactElement {
+function BlockedPersonRow({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation(['community', 'safety']);
   const { unblockPerson } = useBlockActions();
-  if (people.length === 0) {
-    return (
-      <EmptyState
-        icon={HeartHandshake}
-        title={t('blocked.emptyTitle')}
-        message={t('blocked.emptyMessage')}
-      />
-    );
-  }
   return (
-    <ListGroup footnote={t('blocked.explanation')}>
-      {people.map((person) => (
-        <ListRow
+    <ListRow
+      title={person.name}
+      leading={<Avatar name={person.name} />}
+      trailing={
+        <Button
+          // The list recycles rows, and a pending request belongs to one person.
           key={person.id}
-          title={person.name}
-          leading={<Avatar name={person.name} />}
-          trailing={
-            <Button
-              variant="neutral"
-              size="small"
-              label={t('blocked.unblock')}
-              accessibilityLabel={t('safety:block.undoAction', { name: person.name })}
-              onPress={() => unblockPerson(person)}
-            />
-          }
+          variant="neutral"
+          size="small"
+          label={t('blocked.unblock')}
+          accessibilityLabel={t('safety:block.undoAction', { name: person.name })}
+          onPress={() => unblockPerson(person)}
         />
-      ))}
-    </ListGroup>
+      }
+    />
   );
 }
 
 export function BlockedPeopleScreen(): ReactElement {
   const { t } = useTranslation('community');
   const query = useListBlockedPeopleQuery(undefined, { refetchOnMountOrArgChange: true });
+  const people = query.data ?? [];
   return (
-    <Screen title={t('blocked.title')}>
-      {query.data ? <BlockedPeople people={query.data} /> : <QueryPlaceholder query={query} />}
+    <Screen title={t('blocked.title')} isScrollable={false}>
+      <ScreenCardList
+        sections={[{ items: people }]}
+        getKey={({ id }) => id}
+        renderItem={(person) => <BlockedPersonRow person={person} />}
+        footnote={people.length > 0 ? t('blocked.explanation') : undefined}
+        emptyState={
+          query.data ? (
+            <EmptyState
+              icon={HeartHandshake}
+              title={t('blocked.emptyTitle')}
+              message={t('blocked.emptyMessage')}
+            />
+          ) : (
+            <QueryPlaceholder query={query} />
+          )
+        }
+      />
     </Screen>
   );
 }

@@ -80,21 +80,25 @@ function ShareRecipe({ recipe }: { recipe: OwnRecipe }): ReactElement {
   const keptPhotoId = recipe.photoFileName && summary?.photoId;
   const photoUri = localPhotoUri ?? (keptPhotoId && photoHost.getPhotoUri(keptPhotoId, 'full'));
   const isPublishable = publishableRecipeSchema.safeParse(recipe).success;
+  const editAction = {
+    label: t('publish.edit'),
+    onPress: () => navigation.navigate('RecipeEditor', { recipe }),
+  };
   return (
     <Screen
       title={t(summary ? 'publish.updateTitle' : 'publish.title')}
-      headerActions={
-        <IconButton
-          icon={Pencil}
-          label={t('publish.edit')}
-          onPress={() => navigation.navigate('RecipeEditor', { recipe })}
-        />
-      }
+      headerActions={<IconButton icon={Pencil} {...editAction} />}
       footer={
         <>
-          {!isPublishable && <Banner tone="warning" message={t('publish.needsStep')} />}
+          {!isPublishable && (
+            <Banner tone="warning" message={t('publish.needsStep')} action={editAction} />
+          )}
           {blockedWord !== undefined && (
-            <Banner tone="warning" message={t('safety:blockedWord', { word: blockedWord })} />
+            <Banner
+              tone="warning"
+              message={t('safety:blockedWord', { word: blockedWord })}
+              action={editAction}
+            />
           )}
           <FailureBanner error={error} />
           <Button
@@ -125,7 +129,8 @@ export function ShareRecipeScreen({
   const { t } = useTranslation('community');
   const { records, isLoading } = useRecords('ownRecipe');
   const record = records.find(({ id }) => id === route.params.recipeId);
-  if (record) return <ShareRecipe recipe={record.data} />;
+  // The key clears the refusal of an earlier version after an edit.
+  if (record) return <ShareRecipe key={record.updatedAt} recipe={record.data} />;
   return (
     <Screen title={t('publish.title')}>
       {!isLoading && (

@@ -23,7 +23,8 @@ export function CaseActions({ reportCase }: { reportCase: ReportCase }): ReactEl
     const result = await decideCase({ caseId, versionCount: versions.length, decision });
     setIsUpholding(false);
     if (result.error) return;
-    showToast({ message: t(`decision.done.${decision.action}`, { name }) });
+    const outcome = isHidden && decision.action === 'dismiss' ? 'restore' : decision.action;
+    showToast({ message: t(`decision.done.${outcome}`, { name }) });
     if (navigation.isFocused()) navigation.goBack();
   }
 
@@ -39,7 +40,7 @@ export function CaseActions({ reportCase }: { reportCase: ReportCase }): ReactEl
           style={styles.button}
         />
         <Button
-          label={t(isHidden ? 'case.dismissAndRestore' : 'case.dismiss')}
+          label={t(isHidden ? 'case.restore' : 'case.dismiss')}
           onPress={() => submitDecision({ action: 'dismiss' })}
           style={styles.button}
         />
@@ -56,4 +57,4 @@ export function CaseActions({ reportCase }: { reportCase: ReportCase }): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ button: { flex: 1 } });

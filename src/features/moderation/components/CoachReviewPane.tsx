@@ -8,13 +8,14 @@ import {
 import Inbox from 'lucide-react-native/icons/inbox';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   Card,
   Chip,
   Column,
   EmptyState,
+  FilterBar,
   ListRow,
   PagedList,
   SearchField,
@@ -64,12 +65,7 @@ export function CoachReviewPane(): ReactElement {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-      >
+      <FilterBar>
         {COACH_STATUSES.map((option) => (
           <Chip
             key={option}
@@ -79,7 +75,7 @@ export function CoachReviewPane(): ReactElement {
             onPress={() => setStatus(option)}
           />
         ))}
-      </ScrollView>
+      </FilterBar>
       <Column style={styles.search}>
         <SearchField
           label={t('coaches.search')}
@@ -103,8 +99,6 @@ export function CoachReviewPane(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  search: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.md },
   card: { paddingVertical: spacing.xs },
 });

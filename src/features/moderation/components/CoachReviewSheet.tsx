@@ -7,18 +7,35 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, FailureBanner, Sheet, Text, TextField, useToast } from '@/components';
+import {
+  Banner,
+  Button,
+  FailureBanner,
+  Sheet,
+  SheetFooter,
+  Text,
+  TextField,
+  useToast,
+} from '@/components';
 import { CoachBackground } from '@/components/coaching';
 
 import { useDecideCoachMutation } from '../coachReviewApi';
 
 interface ReasonFormProps {
   status: 'declined' | 'suspended';
+  error: unknown;
+  onTextChange: (text: string) => void;
   onSubmit: (decision: CoachDecision) => Promise<void>;
   onCancel: () => void;
 }
 
-function ReasonForm({ status, onSubmit, onCancel }: ReasonFormProps): ReactElement {
+function ReasonForm({
+  status,
+  error,
+  onTextChange,
+  onSubmit,
+  onCancel,
+}: ReasonFormProps): ReactElement {
   const { t } = useTranslation(['moderation', 'common']);
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -41,21 +58,27 @@ function ReasonForm({ status, onSubmit, onCancel }: ReasonFormProps): ReactEleme
         }
         maxLength={COACH_LIMITS.decisionReason.max}
         value={text}
-        onChangeText={setText}
+        onChangeText={(newText) => {
+          setText(newText);
+          onTextChange(newText);
+        }}
       />
-      <Button variant="danger" label={t(`coaches.confirm.${status}`)} onPress={submitReason} />
-      <Button variant="plain" label={t('common:actions.back')} onPress={onCancel} />
+      <SheetFooter>
+        <FailureBanner error={error} />
+        <Button variant="danger" label={t(`coaches.confirm.${status}`)} onPress={submitReason} />
+        <Button variant="plain" label={t('common:actions.back')} onPress={onCancel} />
+      </SheetFooter>
     </>
   );
 }
 
-function CoachReview({
-  coach,
-  onClose,
-}: {
+interface CoachReviewProps {
   coach: CoachAccount;
+  onReasonChange: (text: string) => void;
   onClose: () => void;
-}): ReactElement {
+}
+
+function CoachReview({ coach, onReasonChange, onClose }: CoachReviewProps): ReactElement {
   const { t } = useTranslation('moderation');
   const showToast = useToast();
   const [decideCoach, { error }] = useDecideCoachMutation();
@@ -72,14 +95,16 @@ function CoachReview({
 
   if (isRefusing) {
     return (
-      <>
-        <FailureBanner error={error} />
-        <ReasonForm
-          status={isPending ? 'declined' : 'suspended'}
-          onSubmit={submitDecision}
-          onCancel={() => setIsRefusing(false)}
-        />
-      </>
+      <ReasonForm
+        error={error}
+        onTextChange={onReasonChange}
+        status={isPending ? 'declined' : 'suspended'}
+        onSubmit={submitDecision}
+        onCancel={() => {
+          onReasonChange('');
+          setIsRefusing(false);
+        }}
+      />
     );
   }
   return (
@@ -89,19 +114,24 @@ function CoachReview({
       )}
       <Text weight="medium">{coach.headline}</Text>
       <CoachBackground coach={coach} />
-      <FailureBanner error={error} />
-      {(isPending || status === 'suspended') && (
-        <Button
-          label={t(isPending ? 'coaches.approve' : 'coaches.reinstate')}
-          onPress={() => submitDecision({ status: 'approved' })}
-        />
-      )}
-      {(isPending || status === 'approved') && (
-        <Button
-          variant="danger"
-          label={t(isPending ? 'coaches.decline' : 'coaches.suspend')}
-          onPress={() => setIsRefusing(true)}
-        />
+      {status !== 'declined' && (
+        <SheetFooter>
+          {' '}
+          <FailureBanner error={error} />
+          {(isPending || status === 'suspended') && (
+            <Button
+              label={t(isPending ? 'coaches.approve' : 'coaches.reinstate')}
+              onPress={() => submitDecision({ status: 'approved' })}
+            />
+          )}
+          {(isPending || status === 'approved') && (
+            <Button
+              variant="danger"
+              label={t(isPending ? 'coaches.decline' : 'coaches.suspend')}
+              onPress={() => setIsRefusing(true)}
+            />
+          )}
+        </SheetFooter>
       )}
     </>
   );
@@ -115,14 +145,28 @@ interface CoachReviewSheetProps {
 
 export function CoachReviewSheet({ coach, onClose }: CoachReviewSheetProps): ReactElement {
   const { t } = useTranslation('coaching');
+  const [hasReason, setHasReason] = useState(false);
+
+  function closeSheet(): void {
+    setHasReason(false);
+    onClose();
+  }
+
   return (
     <Sheet
       isOpen={coach !== undefined}
-      onClose={onClose}
+      onClose={closeSheet}
+      hasUnsavedChanges={hasReason}
       title={coach?.name}
       subtitle={coach && t(`kinds.${coach.kind}`)}
     >
-      {coach && <CoachReview coach={coach} onClose={onClose} />}
+      {coach && (
+        <CoachReview
+          coach={coach}
+          onReasonChange={(text) => setHasReason(text.trim() !== '')}
+          onClose={closeSheet}
+        />
+      )}
     </Sheet>
   );
 }

@@ -34,6 +34,7 @@ function CaseCard({ reportCase }: { reportCase: ReportCase }): ReactElement {
   const currentDate = useCurrentDate();
   const { id, targetType, subject, versions, reports, openedAt, isHidden } = reportCase;
   const date = formatRelativeDate(toLocalDate(openedAt), currentDate, 'short');
+  const reasons = countReportReasons(reports).map(({ reason }) => t(`safety:reasons.${reason}`));
   return (
     <Card onPress={() => navigation.navigate('ReportCase', { caseId: id })}>
       <Row gap="md" align="flex-start">
@@ -47,13 +48,15 @@ function CaseCard({ reportCase }: { reportCase: ReportCase }): ReactElement {
           </Text>
         </Column>
       </Row>
-      <Row gap="xs" wrap>
-        <Badge tone="accent" label={t('count', { count: reports.length })} />
-        {isHidden && <Badge tone="warning" icon={EyeOff} label={t('hidden')} />}
-        {countReportReasons(reports).map(({ reason }) => (
-          <Badge key={reason} tone="neutral" label={t(`safety:reasons.${reason}`)} />
-        ))}
-      </Row>
+      <Column gap="sm">
+        <Row gap="xs" wrap>
+          <Badge tone="accent" label={t('count', { count: reports.length })} />
+          {isHidden && <Badge tone="warning" icon={EyeOff} label={t('hidden')} />}
+        </Row>
+        <Text variant="supporting" color="text">
+          {reasons.join(' · ')}
+        </Text>
+      </Column>
     </Card>
   );
 }

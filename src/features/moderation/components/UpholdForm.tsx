@@ -2,7 +2,7 @@ import { type CaseDecision, countReportReasons, type ReportCase } from '@sorrel/
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListGroup, SwitchRow, Text } from '@/components';
+import { Button, ListGroup, SheetFooter, SwitchRow, Text } from '@/components';
 import { ReasonPicker } from '@/components/safety';
 
 interface UpholdFormProps {
@@ -33,11 +33,13 @@ export function UpholdForm({ reportCase, onSubmit }: UpholdFormProps): ReactElem
           />
         </ListGroup>
       )}
-      <Button
-        variant="danger"
-        label={isPerson ? t('decision.suspend') : removalLabel}
-        onPress={() => onSubmit({ action: isSuspension ? 'suspend' : 'remove', reason })}
-      />
+      <SheetFooter>
+        <Button
+          variant="danger"
+          label={isPerson ? t('decision.suspend') : removalLabel}
+          onPress={() => onSubmit({ action: isSuspension ? 'suspend' : 'remove', reason })}
+        />
+      </SheetFooter>
     </>
   );
 }
