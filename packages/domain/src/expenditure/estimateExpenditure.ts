@@ -4,11 +4,12 @@ import { calculateMean, clampNumber } from '../statistics';
 import { removeWeightOutliers, type WeightReading } from '../weightTrend';
 import { selectCompleteDays, type LoggedIntake } from './completeDays';
 import {
-  createDiagonalMatrix,
-  predictState,
-  updateState,
-  type GaussianState,
-} from './kalmanFilter';
+  type EnergyBalanceModel,
+  type FilterDay,
+  filterEnergyBalance,
+  type NormalDistribution,
+  type WaterModel,
+} from './filterEnergyBalance';
 
 /** `loggedKcal` and `loggedSlotCount` are 0 on an unlogged day. */
 export interface EnergyBalanceDay extends LoggedIntake {
@@ -29,18 +30,21 @@ export interface ExpenditureEstimate {
   outlierCount: number;
 }
 
-const KG_PER_KCAL = 1 / KCAL_PER_KG;
-
-// Standard deviations of the model. Fractions are of expenditure, intake or body weight.
+// Standard deviations. Fractions are of expenditure or of the average intake.
 const FORMULA_ERROR_FRACTION = 0.13;
 const EXPENDITURE_DRIFT_KCAL = 5;
+const SCALE_ERROR_KG = 0.15;
 const LOGGING_ERROR_FRACTION = 0.07;
 const DAILY_INTAKE_VARIATION_FRACTION = 0.18;
-const WATER_FRACTION = 0.005;
-const SCALE_ERROR_KG = 0.15;
-const UNKNOWN_WEIGHT_KG = 50;
-/** The fraction of a day's water weight that remains on the next day. */
-const WATER_RETENTION = 0.5;
+/** Days that go unlogged can differ systematically from logged ones: parties, travel, illness. */
+const IMPUTATION_ERROR_FRACTION = 0.08;
+
+/** Members differ in how far and how long their water weight swings. Their weights decide. */
+const WATER_MODELS: (WaterModel & { priorProbability: number })[] = [
+  { deviationFraction: 0.005, retention: 0.5, priorProbability: 0.8 },
+  { deviationFraction: 0.0075, retention: 0.7, priorProbability: 0.1 },
+  { deviationFraction: 0.011, retention: 0.85, priorProbability: 0.1 },
+];
 
 /**
  * A change of diet shifts glycogen and gut contents by a kilogram or two, which says nothing about
@@ -52,10 +56,6 @@ const DIET_CHANGE_FRACTION_PER_DAY = 0.004;
 
 const MIN_FRACTION_OF_FORMULA = 0.55;
 const MAX_FRACTION_OF_FORMULA = 1.7;
-
-// The state vector is [tissue kg, water kg, expenditure kcal, usual intake kcal].
-const EXPENDITURE_INDEX = 2;
-const SCALE_COEFFICIENTS = [1, 1, 0, 0];
 
 export function listWeightReadings(
   days: readonly Pick<EnergyBalanceDay, 'date' | 'weightKg'>[],
@@ -69,38 +69,31 @@ function listDietChangeDates(days: readonly EnergyBalanceDay[]): LocalDate[] {
   return days.slice(startIndex, startIndex + DIET_CHANGE_DAYS).map(({ date }) => date);
 }
 
-/** `intakeKcal` is absent on an unlogged or partial day, which counts as a usual day. */
-function advanceOneDay(
-  state: GaussianState,
-  intakeKcal: number | undefined,
-  usualIntakeKcal: number,
-  variances: { water: number; dietChange: number },
-): GaussianState {
-  const isKnown = intakeKcal !== undefined;
-  const intakeErrorKcal =
-    usualIntakeKcal * (isKnown ? LOGGING_ERROR_FRACTION : DAILY_INTAKE_VARIATION_FRACTION);
-  return predictState(
-    state,
-    [
-      [1, 0, -KG_PER_KCAL, isKnown ? 0 : KG_PER_KCAL],
-      [0, WATER_RETENTION, 0, 0],
-      [0, 0, 1, 0],
-      [0, 0, 0, 1],
-    ],
-    [(intakeKcal ?? 0) * KG_PER_KCAL, 0, 0, 0],
-    [
-      (intakeErrorKcal * KG_PER_KCAL) ** 2 + variances.dietChange,
-      variances.water * (1 - WATER_RETENTION ** 2),
-      EXPENDITURE_DRIFT_KCAL ** 2,
+/** Runs the filter with each water model, and weights the results by how well each model fits. */
+function averageOverWaterModels(
+  days: readonly FilterDay[],
+  model: Omit<EnergyBalanceModel, 'water'>,
+): NormalDistribution {
+  const results = WATER_MODELS.map((water) => {
+    const { logLikelihood, ...posterior } = filterEnergyBalance(days, { ...model, water });
+    return { ...posterior, logWeight: logLikelihood + Math.log(water.priorProbability) };
+  });
+  const maxLogWeight = Math.max(...results.map(({ logWeight }) => logWeight));
+  const sumWeighted = (getValue: (result: NormalDistribution) => number): number =>
+    results.reduce(
+      (sum, result) => sum + Math.exp(result.logWeight - maxLogWeight) * getValue(result),
       0,
-    ],
-  );
+    );
+  const totalWeight = sumWeighted(() => 1);
+  const mean = sumWeighted((result) => result.mean) / totalWeight;
+  const variance =
+    sumWeighted((result) => result.deviation ** 2 + (result.mean - mean) ** 2) / totalWeight;
+  return { mean, deviation: Math.sqrt(variance) };
 }
 
 /**
- * Estimates daily energy expenditure with a Kalman filter over the energy balance: tissue changes
- * by (intake − expenditure) / 7,700 kg a day, and the scale reads tissue plus water. `formulaKcal`
- * is the prior. `days` must be consecutive dates, oldest first.
+ * Estimates daily energy expenditure from the energy balance, with `formulaKcal` as the prior.
+ * `days` must be consecutive dates, oldest first.
  */
 export function estimateExpenditure(
   days: readonly EnergyBalanceDay[],
@@ -125,33 +118,39 @@ export function estimateExpenditure(
 
   const intakeByDate = new Map(completeDays.map((day) => [day.date, day.loggedKcal]));
   const weightByDate = new Map(validReadings.map(({ date, kg }) => [date, kg]));
-  const waterVariance = (firstReading.kg * WATER_FRACTION) ** 2;
-  const dietChangeVariance = (firstReading.kg * DIET_CHANGE_FRACTION_PER_DAY) ** 2;
   const dietChangeDates = listDietChangeDates(days);
-  let state: GaussianState = {
-    mean: [firstReading.kg, 0, formulaKcal, averageIntakeKcal],
-    covariance: createDiagonalMatrix([
-      UNKNOWN_WEIGHT_KG ** 2,
-      waterVariance,
-      formulaErrorKcal ** 2,
-      (averageIntakeKcal * DAILY_INTAKE_VARIATION_FRACTION) ** 2 / completeDays.length,
-    ]),
-  };
-  for (const { date } of days) {
-    const weightKg = weightByDate.get(date);
-    // A weigh-in is taken to precede that day's meals.
-    if (weightKg) state = updateState(state, SCALE_COEFFICIENTS, weightKg, SCALE_ERROR_KG ** 2);
-    state = advanceOneDay(state, intakeByDate.get(date), averageIntakeKcal, {
-      water: waterVariance,
-      dietChange: dietChangeDates.includes(date) ? dietChangeVariance : 0,
-    });
-  }
+  const dietChangeKcal = firstReading.kg * DIET_CHANGE_FRACTION_PER_DAY * KCAL_PER_KG;
+  const filterDays = days.map(({ date }): FilterDay => {
+    const isIntakeImputed = !intakeByDate.has(date);
+    const errorFraction = isIntakeImputed
+      ? DAILY_INTAKE_VARIATION_FRACTION
+      : LOGGING_ERROR_FRACTION;
+    const deviation = Math.hypot(
+      averageIntakeKcal * errorFraction,
+      dietChangeDates.includes(date) ? dietChangeKcal : 0,
+    );
+    return {
+      weightKg: weightByDate.get(date),
+      intakeKcal: { mean: intakeByDate.get(date) ?? averageIntakeKcal, deviation },
+      isIntakeImputed,
+    };
+  });
+  const imputationErrorFraction = Math.hypot(
+    IMPUTATION_ERROR_FRACTION,
+    DAILY_INTAKE_VARIATION_FRACTION / Math.sqrt(completeDays.length),
+  );
+  const { mean, deviation } = averageOverWaterModels(filterDays, {
+    weightKg: firstReading.kg,
+    expenditureKcal: { mean: formulaKcal, deviation: formulaErrorKcal },
+    driftKcal: EXPENDITURE_DRIFT_KCAL,
+    scaleErrorKg: SCALE_ERROR_KG,
+    imputationErrorKcal: averageIntakeKcal * imputationErrorFraction,
+  });
 
   const kcal = clampNumber(
-    state.mean[EXPENDITURE_INDEX] ?? formulaKcal,
+    mean,
     formulaKcal * MIN_FRACTION_OF_FORMULA,
     formulaKcal * MAX_FRACTION_OF_FORMULA,
   );
-  const variance = state.covariance[EXPENDITURE_INDEX]?.[EXPENDITURE_INDEX] ?? 0;
-  return { ...summary, kcal: Math.round(kcal), uncertaintyKcal: Math.sqrt(variance) };
+  return { ...summary, kcal: Math.round(kcal), uncertaintyKcal: deviation };
 }

@@ -64,6 +64,26 @@ describe('estimateExpenditure', () => {
     expect(kcal - FORMULA_KCAL).toBeLessThan(150);
   });
 
+  function addWaterSwings(amplitudeKg: number) {
+    return createDays({}).map((day, index) => ({
+      ...day,
+      weightKg: (day.weightKg ?? 0) + amplitudeKg * Math.sin((2 * Math.PI * index) / 28),
+    }));
+  }
+
+  test('states a larger uncertainty for a member whose water weight swings for weeks', () => {
+    const steady = estimateExpenditure(addWaterSwings(0), FORMULA_KCAL);
+    const swinging = estimateExpenditure(addWaterSwings(1.5), FORMULA_KCAL);
+    expect(swinging.uncertaintyKcal).toBeGreaterThan(1.3 * steady.uncertaintyKcal);
+  });
+
+  test('states a larger uncertainty when many days are unlogged', () => {
+    const logged = estimateExpenditure(createDays({}), FORMULA_KCAL);
+    const unloggedDays = replaceEvery(2, { loggedKcal: 0, loggedSlotCount: 0 });
+    const { uncertaintyKcal } = estimateExpenditure(unloggedDays, FORMULA_KCAL);
+    expect(uncertaintyKcal).toBeGreaterThan(1.5 * logged.uncertaintyKcal);
+  });
+
   test('treats one meal a day as complete when that is the usual pattern', () => {
     expect(calculateError(replaceEvery(1, { loggedSlotCount: 1 }))).toBeLessThan(30);
   });

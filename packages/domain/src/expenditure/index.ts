@@ -1,2 +1,3 @@
 export * from './estimateExpenditure';
 export * from './checkIn';
+export { type FilterDay, filterEnergyBalance } from './filterEnergyBalance';

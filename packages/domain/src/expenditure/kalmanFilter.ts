@@ -5,6 +5,8 @@ type Matrix = readonly Vector[];
 export interface GaussianState {
   mean: Vector;
   covariance: Matrix;
+  /** Of the measurements so far, up to a constant that depends only on their count. */
+  logLikelihood: number;
 }
 
 function multiplyVectors(first: Vector, second: Vector): number {
@@ -20,15 +22,19 @@ function multiplyByTranspose(first: Matrix, second: Matrix): Matrix {
   return first.map((row) => second.map((column) => multiplyVectors(row, column)));
 }
 
-export function createDiagonalMatrix(diagonal: Vector): Matrix {
+function createDiagonalMatrix(diagonal: Vector): Matrix {
   return diagonal.map((value, rowIndex) =>
     diagonal.map((_, columnIndex) => (rowIndex === columnIndex ? value : 0)),
   );
 }
 
+export function createIndependentState(mean: Vector, variances: Vector): GaussianState {
+  return { mean, covariance: createDiagonalMatrix(variances), logLikelihood: 0 };
+}
+
 /** Advances the state by x' = `transition`·x + `input`, with independent `noiseVariances`. */
 export function predictState(
-  { mean, covariance }: GaussianState,
+  { mean, covariance, logLikelihood }: GaussianState,
   transition: Matrix,
   input: Vector,
   noiseVariances: Vector,
@@ -40,12 +46,13 @@ export function predictState(
   return {
     mean: addScaledVector(transitionedMean, input, 1),
     covariance: propagated.map((row, index) => addScaledVector(row, noise[index] ?? [], 1)),
+    logLikelihood,
   };
 }
 
 /** Conditions the state on `value`, a measurement of `coefficients`·x with `noiseVariance`. */
 export function updateState(
-  { mean, covariance }: GaussianState,
+  { mean, covariance, logLikelihood }: GaussianState,
   coefficients: Vector,
   value: number,
   noiseVariance: number,
@@ -58,5 +65,7 @@ export function updateState(
     covariance: covariance.map((row, index) =>
       addScaledVector(row, crossCovariance, -(crossCovariance[index] ?? 0) / innovationVariance),
     ),
+    logLikelihood:
+      logLikelihood - (innovation ** 2 / innovationVariance + Math.log(innovationVariance)) / 2,
   };
 }
