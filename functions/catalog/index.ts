@@ -23,7 +23,8 @@ async function runBuild(): Promise<void> {
 
   if (flags.release) assertDeployable(manifest.tier, process.env);
   const foodCount = manifest.sources.reduce((sum, source) => sum + source.foodCount, 0);
-  console.log(`Catalog (${manifest.tier}, ${foodCount} foods) is up to date in ${outputDirectory}`);
+  const sourceIds = manifest.sources.map(({ id }) => id).join(', ');
+  console.log(`Catalog of ${foodCount} foods (${sourceIds}) is up to date in ${outputDirectory}`);
 }
 
 runBuild().catch((error: Error) => {
