@@ -74,8 +74,6 @@ export const addFood = {
     logged: '{{name}} logged',
     logToSlot: 'Log {{name}} to {{slot}}, {{details}}',
     loggedToSlot: '{{name}} is in {{slot}}',
-    foodCount_one: '{{count}} food',
-    foodCount_other: '{{count}} foods',
     adjustHint: 'Adds its foods to your meal, so you can change the amounts',
   },
   favorites: 'Favourites',

@@ -8,7 +8,7 @@ export const capture = {
     unavailableMessage: 'Another app may be using it.',
   },
   barcode: {
-    guidance: 'Hold the barcode inside the frame',
+    guidance: 'Point at the barcode',
     lookingUp: 'Looking it up…',
     deniedMessage: 'Allow it to scan, or type the digits.',
     digits: 'Barcode digits',
@@ -129,7 +129,7 @@ export const capture = {
   },
   review: {
     title: 'Check your meal',
-    waitingTitle: 'Your meal',
+    shortTitle: 'Your meal',
     changeSlot: 'Meal: {{slot}}. Change',
     estimated: 'Estimated from your photo',
     sample: 'Sample result, not from your photo',

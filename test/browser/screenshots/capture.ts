@@ -95,7 +95,7 @@ export async function capturePhotoFlow({
 
   await pressExactButton(page, 'Allow photo estimates');
   await pressExactButton(page, 'Allow');
-  await page.getByText('Check your meal').waitFor();
+  await page.getByRole('button', { name: /^Log \d foods? to/ }).waitFor();
   await capture(page, 'review');
   await pressExactButton(page, /^Edit Ginger/);
   await page.getByText('Edit food').waitFor();
@@ -148,7 +148,7 @@ export async function capturePhotoProblems({
     .first()
     .click();
   await pressExactButton(page, 'Add to meal');
-  await page.getByText('Check your meal').waitFor();
+  await page.getByRole('button', { name: /^Log \d foods? to/ }).waitFor();
   await capture(page, 'manual');
   await pressExactButton(page, 'Back');
 
@@ -177,7 +177,7 @@ export async function captureBarcode({
 }: ScenarioContext): Promise<void> {
   const page = await openApp({ user: await createOnboardedMember(backend) });
   await pressExactButton(page, 'Scan a barcode');
-  await page.getByText('Hold the barcode inside the frame').waitFor();
+  await page.getByText('Point at the barcode').waitFor();
   await capture(page, 'scanner');
   await lookUpDigits(page, '042563008124');
   await capture(page, 'invalid-digits');

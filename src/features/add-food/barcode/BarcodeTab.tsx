@@ -52,20 +52,20 @@ export function BarcodeTab({ draft }: AddFoodTabProps): ReactElement {
         </>
       ) : (
         <>
-          {/* Without the viewfinder, the field is above the keyboard on a small phone. */}
-          {!isTyping && (
-            <BarcodeScanner
-              isLookingUp={state.status === 'loading'}
-              isPaused={isFormOpen}
-              onScan={(barcode) => void lookUpBarcode(barcode)}
-            />
-          )}
           {state.status !== 'idle' && state.status !== 'loading' && (
             <LookupProblemCard
               problem={state.status}
               digits={state.barcode.digits}
               onRetry={() => lookUpBarcode(state.barcode)}
               onCreateFood={() => setIsFormOpen(true)}
+            />
+          )}
+          {/* Without the viewfinder, the field is above the keyboard on a small phone. */}
+          {!isTyping && (
+            <BarcodeScanner
+              isLookingUp={state.status === 'loading'}
+              isPaused={isFormOpen}
+              onScan={(barcode) => void lookUpBarcode(barcode)}
             />
           )}
           <BarcodeDigitsForm onSubmit={lookUpBarcode} onFocus={() => setIsTyping(true)} />

@@ -5,16 +5,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { Column, FoodTile, Icon, Text, Touchable } from '@/components';
+import { Column, FoodTile, Icon, Row, Text, Touchable } from '@/components';
 import { usePendingPress } from '@/components/buttons/usePendingPress';
 import { formatKcal, formatShortAmount } from '@/locales/format';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { formatMealName } from '../formatMealName';
 
-const ILLUSTRATION_SIZE = 40;
-/** At the default text size. It leaves the next tile partly visible. */
-const MAX_TEXT_WIDTH = 140;
+const ILLUSTRATION_SIZE = 36;
+/** At the default text size. */
+const TILE_WIDTH = { min: 96, max: 156 };
 
 interface UsualTileProps {
   /** One food, or the foods of a meal. */
@@ -31,40 +31,39 @@ export function UsualTile({ servings, slot, isLogged, onLog }: UsualTileProps): 
   const { handlePress } = usePendingPress(onLog);
   const [firstServing] = servings;
   const name = formatMealName(servings);
-  const amountText =
+  const details =
     firstServing && servings.length === 1
       ? formatShortAmount(firstServing.amount, firstServing.food.basis)
-      : t('usual.foodCount', { count: servings.length });
-  const details = `${amountText} · ${formatKcal(sumServingNutrients(servings).kcal)}`;
+      : formatKcal(sumServingNutrients(servings).kcal);
   const labelValues = { name, details, slot: t(`common:slots.${slot}`) };
   return (
     <Touchable
       aria-label={t(isLogged ? 'usual.loggedToSlot' : 'usual.logToSlot', labelValues)}
       disabled={isLogged}
       onPress={handlePress}
-      style={[styles.tile, isLogged && styles.logged]}
+      style={[styles.tile, isLogged && styles.logged, { maxWidth: TILE_WIDTH.max * fontScale }]}
     >
-      <FoodTile illustration={firstServing?.food.illustration} size={ILLUSTRATION_SIZE} />
-      <Column gap="none" style={{ maxWidth: MAX_TEXT_WIDTH * fontScale }}>
-        <Text variant="rowTitle" numberOfLines={1}>
+      <Row justify="space-between">
+        <FoodTile illustration={firstServing?.food.illustration} size={ILLUSTRATION_SIZE} />
+        <Icon icon={isLogged ? Check : Plus} color="primary" />
+      </Row>
+      <Column gap="none">
+        <Text variant="supporting" weight="semibold" color="text" numberOfLines={1}>
           {name}
         </Text>
         <Text variant="supporting" numberOfLines={1}>
           {details}
         </Text>
       </Column>
-      <Icon icon={isLogged ? Check : Plus} color="primary" strokeWidth={2.25} />
     </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   tile: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.sm,
-    paddingRight: spacing.md,
+    gap: 6,
+    minWidth: TILE_WIDTH.min,
+    padding: 10,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.button + spacing.xs,

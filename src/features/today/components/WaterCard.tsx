@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Icon, ProgressBar, Row, Sheet, Text, Touchable } from '@/components';
+import { Card, Icon, ProgressBar, Row, Sheet, Text, Touchable, useIsCompact } from '@/components';
 import { formatNumber, formatQuantity, formatVolume } from '@/locales/format';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
@@ -15,6 +15,7 @@ import { WaterForm } from './WaterForm';
 export function WaterCard({ date }: { date: LocalDate }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('today');
+  const isCompact = useIsCompact();
   const waterLog = useWaterLog(date);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { totalMl, goalMl, unit, addWater } = waterLog;
@@ -30,7 +31,7 @@ export function WaterCard({ date }: { date: LocalDate }): ReactElement {
         style={styles.content}
       >
         <Row style={styles.titleRow}>
-          <Icon icon={Droplet} size={18} color="water" />
+          {!isCompact && <Icon icon={Droplet} size={18} color="water" />}
           <Text variant="rowTitle">{t('water.title')}</Text>
         </Row>
         <Row gap="xs" align="baseline" wrap>
@@ -82,7 +83,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   pill: {
     alignItems: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     paddingVertical: 6,
     borderRadius: radius.pill,
     backgroundColor: colors.waterTint,

@@ -5,19 +5,18 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  Chip,
   Column,
   IconButton,
   ListGroup,
   ListRow,
   NumberField,
-  Row,
   SheetFooter,
 } from '@/components';
 import { formatNumber, formatQuantity, formatTime, formatVolume } from '@/locales/format';
 
 import type { WaterLog } from '../hooks/useWaterLog';
-import { getWaterLimits, isValidWaterVolume, PRESET_WATER_AMOUNTS } from '../waterAmounts';
+import { getWaterLimits, isValidWaterVolume } from '../waterAmounts';
+import { WaterPresets } from './WaterPresets';
 
 interface WaterFormProps {
   waterLog: WaterLog;
@@ -52,16 +51,7 @@ export function WaterForm({ waterLog, onAdded }: WaterFormProps): ReactElement {
 
   return (
     <Column gap="lg">
-      <Row wrap>
-        {PRESET_WATER_AMOUNTS[unit].map((preset) => (
-          <Chip
-            key={preset}
-            label={formatQuantity(preset, unit)}
-            accessibilityLabel={t('water.quickAdd', { amount: formatQuantity(preset, unit) })}
-            onPress={() => addVolume(preset)}
-          />
-        ))}
-      </Row>
+      <WaterPresets unit={unit} onSelect={addVolume} />
       <NumberField
         label={t('water.customAmount')}
         suffix={t(`common:units.${unit}`)}

@@ -15,7 +15,7 @@ import { WeekStrip } from '../components/WeekStrip';
 import type { TodaySlots } from '../todaySlots';
 
 /** Below this width at the default text size, the water and steps cards are stacked. */
-const MIN_HALF_CARD_WIDTH = 152;
+const MIN_HALF_CARD_WIDTH = 132;
 
 interface TodayScreenProps extends TodaySlots {
   onAddFood: (slot?: MealSlot) => void;

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Row, Text } from '@/components';
+import { Icon, Row, Text, useIsCompact } from '@/components';
 import { useFileUri } from '@/services/fileStorage/useFileUri';
 import { createStyles, radius, spacing } from '@/theme';
 
@@ -25,9 +25,10 @@ export function PhotoHero({
   const styles = useStyles();
   const { t } = useTranslation('capture');
   const uri = useFileUri(useMealPhotoPaths().getPhotoPath(fileName));
+  const isCompact = useIsCompact();
   const isSample = estimateKind === 'sample';
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, isCompact && styles.compactHero]}>
       {uri && (
         <Image
           source={{ uri }}
@@ -63,6 +64,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.inset,
   },
+  compactHero: { height: 128 },
   scrim: { justifyContent: 'center', padding: spacing.lg, backgroundColor: colors.mediaScrim },
   origin: {
     maxWidth: '100%',

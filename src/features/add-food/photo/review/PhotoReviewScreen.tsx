@@ -12,6 +12,7 @@ import {
   OptionSheet,
   Screen,
   SkeletonList,
+  useIsCompact,
   useSlotOptions,
 } from '@/components';
 import { FoodPickerSheet, FoodRow } from '@/components/food';
@@ -30,6 +31,7 @@ function PhotoReviewContent({ photo }: { photo: PendingPhoto }): ReactElement {
   const { t } = useTranslation(['capture', 'addFood', 'common']);
   const slotOptions = useSlotOptions();
   const currentDate = useCurrentDate();
+  const isCompact = useIsCompact();
   const review = usePhotoReview(photo);
   const [openSheet, setOpenSheet] = useState<'slot' | 'food'>();
   const { stage } = review;
@@ -41,7 +43,7 @@ function PhotoReviewContent({ photo }: { photo: PendingPhoto }): ReactElement {
 
   return (
     <Screen
-      title={t(stage === 'ready' ? 'review.title' : 'review.waitingTitle')}
+      title={t(stage === 'ready' && !isCompact ? 'review.title' : 'review.shortTitle')}
       subtitle={
         photo.date === currentDate ? undefined : formatRelativeDate(photo.date, currentDate)
       }
