@@ -18,6 +18,7 @@ import { stepScreens } from '@/features/steps/screens';
 
 import { CoachConsoleRoute } from './CoachConsoleRoute';
 import { CoachProfileRoute } from './CoachProfileRoute';
+import { ignoreStaleGoBack } from './ignoreStaleGoBack';
 import { MainTabs } from './MainTabs';
 import { MemberShell } from './MemberShell';
 import { NoticesRoute } from './NoticesRoute';
@@ -29,6 +30,7 @@ import { SettingsRoute } from './SettingsRoute';
 /** The first screen of the first active group is the initial route. */
 export const RootStack = createNativeStackNavigator({
   layout: ({ children }) => <OverlayProvider>{children}</OverlayProvider>,
+  UNSTABLE_router: ignoreStaleGoBack,
   // iOS 26 would go back on a swipe anywhere, such as a drag along a chart.
   screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   groups: {

@@ -6,6 +6,7 @@ import { createStyles, radius, sizes, spacing } from '@/theme';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+import { useIsCompact } from '../base/useIsCompact';
 
 interface ChipProps {
   label: string;
@@ -27,6 +28,7 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable
@@ -34,7 +36,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       {...(role === 'button' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isCompact && styles.compact, isSelected && styles.selected]}
     >
       {icon && <Icon icon={icon} size={16} color={color} />}
       <Text weight="medium" color={color} numberOfLines={1} style={styles.label}>
@@ -50,6 +52,8 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
@@ -58,6 +62,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  compact: { paddingHorizontal: spacing.md },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: { flexShrink: 1, fontSize: 14 },
 }));

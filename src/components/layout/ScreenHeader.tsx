@@ -41,7 +41,7 @@ export function ScreenHeader({
   const hasBackButton = !isInTab && onBack !== null;
   if (!hasBackButton && title === undefined && !headerLeading && !headerActions) return null;
 
-  // Between a back button and actions, a narrow screen has about 110 points for text.
+  // Between a back button and actions, a narrow screen has about 130 points for text.
   const isCrowded = isCompact && !isInTab && Boolean(headerActions);
   const subtitleText = subtitle !== undefined && (
     <Text variant="supporting" numberOfLines={isInTab ? 1 : 2}>
@@ -50,17 +50,16 @@ export function ScreenHeader({
   );
   return (
     <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
-      <Row
-        gap={isCompact ? 'sm' : 'md'}
-        justify="space-between"
-        style={[styles.header, isCrowded && styles.crowdedHeader]}
-      >
+      <Row gap={isCompact ? 'sm' : 'md'} justify="space-between" style={styles.header}>
         {hasBackButton && (
-          <IconButton
-            icon={ArrowLeft}
-            label={t('actions.back')}
-            onPress={onBack ?? (() => navigation.goBack())}
-          />
+          <View style={isCompact && styles.compactBack}>
+            <IconButton
+              variant={isCompact ? 'plain' : 'neutral'}
+              icon={ArrowLeft}
+              label={t('actions.back')}
+              onPress={onBack ?? (() => navigation.goBack())}
+            />
+          </View>
         )}
         {headerLeading}
         {title !== undefined && (
@@ -95,7 +94,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },
-  crowdedHeader: { paddingHorizontal: spacing.md },
+  // Without its circle, the arrow takes only the width of its icon from the title.
+  compactBack: { marginHorizontal: -spacing.md },
   compactTitle: { fontSize: 16, lineHeight: 20 },
   compactTabTitle: { fontSize: 21 },
   subtitleRow: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
