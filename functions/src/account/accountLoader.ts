@@ -12,7 +12,10 @@ export type AccountLoader = DataLoader<string, UserRecord | undefined>;
  * lookups are at least `intervalMs` apart. Nothing is cached: a lookup starts after each of its
  * callers has asked, so it sees every earlier revocation, suspension and change of role.
  */
-export function createAccountLoader(auth: Auth, intervalMs: number): AccountLoader {
+export function createAccountLoader(
+  auth: Pick<Auth, 'getUsers'>,
+  intervalMs: number,
+): AccountLoader {
   let nextLookupAt = 0;
 
   function scheduleLookup(startLookup: () => void): void {

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { indexes } from '../../../firestore.indexes.json';
 import { blockMember } from '../../../functions/src/blocks/blockList';
 import { publishRecipe } from '../../../functions/src/community/publishRecipe';
-import { createTestBackend, type TestBackend, type TestUser } from '../../support/backend';
+import type { TestBackend, TestUser } from '../../support/backend';
 import {
   addTestComment,
   createCatalogIngredients,
@@ -12,7 +12,7 @@ import {
   listFeedTitles,
   publishTestRecipe,
 } from '../../support/community';
-import { createOnboardedMember } from '../../support/onboardedMember';
+import { createCommunityFixture } from './support';
 
 let backend: TestBackend;
 let author: TestUser;
@@ -20,12 +20,7 @@ let reader: TestUser;
 let recipeId: string;
 
 beforeEach(async () => {
-  backend = createTestBackend();
-  [author, reader] = await Promise.all([
-    createOnboardedMember(backend, { profile: { displayName: 'Noor' } }),
-    createOnboardedMember(backend),
-  ]);
-  recipeId = await publishTestRecipe(author, createPublishableRecipe({ title: 'Chickpeas' }));
+  ({ backend, author, reader, recipeId } = await createCommunityFixture());
 });
 afterEach(() => backend.close());
 

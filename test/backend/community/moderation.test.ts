@@ -2,7 +2,7 @@ import type { Recipe, ReportTarget } from '@sorrel/domain';
 import { randomUUID } from 'node:crypto';
 
 import { readPhoto } from '../../../functions/src/photos/photoStore';
-import { createTestBackend, type TestBackend, type TestUser } from '../../support/backend';
+import type { TestBackend, TestUser } from '../../support/backend';
 import { buyPaidPlan, createTestCoach } from '../../support/coaching';
 import {
   addTestComment,
@@ -11,8 +11,7 @@ import {
   publishTestRecipe,
   reportAsNewMembers,
 } from '../../support/community';
-import { createOnboardedMember } from '../../support/onboardedMember';
-import { createTestPhoto, decideFirstCase } from './support';
+import { createCommunityFixture, createTestPhoto, decideFirstCase } from './support';
 
 let backend: TestBackend;
 let author: TestUser;
@@ -23,14 +22,8 @@ let recipeId: string;
 let target: ReportTarget;
 
 beforeEach(async () => {
-  backend = createTestBackend();
-  [author, reader, moderator] = await Promise.all([
-    createOnboardedMember(backend, { profile: { displayName: 'Noor' } }),
-    backend.createTestUser(),
-    createOnboardedMember(backend, { role: 'moderator' }),
-  ]);
-  recipe = createPublishableRecipe({ title: 'Chickpeas' });
-  recipeId = await publishTestRecipe(author, recipe);
+  ({ backend, author, reader, recipe, recipeId } = await createCommunityFixture());
+  moderator = await backend.createTestUser({ role: 'moderator' });
   target = { type: 'recipe', id: recipeId };
 });
 afterEach(() => backend.close());

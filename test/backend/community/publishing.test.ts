@@ -1,12 +1,6 @@
-import {
-  calculateRecipeNutrients,
-  createIngredient,
-  type Ingredient,
-  PROFILE_RECORD_ID,
-} from '@sorrel/domain';
+import { calculateRecipeNutrients, createIngredient, type Ingredient } from '@sorrel/domain';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { createSampleProfile, toSeedEnvelope } from '../../../dev/seed/sampleMember';
 import { PUBLISH_RATE_LIMIT } from '../../../functions/src/community/communityRouter';
 import { readPhoto } from '../../../functions/src/photos/photoStore';
 import { createTestBackend, type TestBackend, type TestUser } from '../../support/backend';
@@ -18,7 +12,7 @@ import {
   publishTestRecipe,
 } from '../../support/community';
 import { createOnboardedMember } from '../../support/onboardedMember';
-import { createTestPhoto, EXIF_MARKER } from './support';
+import { createTestPhoto, EXIF_MARKER, pushDisplayName } from './support';
 
 let backend: TestBackend;
 let author: TestUser;
@@ -128,11 +122,7 @@ test('shows the display name and no contact detail', async () => {
 test('renames the recipes and comments of a member who changes their display name', async () => {
   const recipeId = await publishTestRecipe(author);
   await addTestComment(author, recipeId);
-  const data = createSampleProfile('2027-01-01', { displayName: 'M.' });
-  const record = { type: 'profile', id: PROFILE_RECORD_ID, data } as const;
-  await author.api.sync.push({
-    records: [toSeedEnvelope(record, backend.services.clock.now() + 1)],
-  });
+  await pushDisplayName(backend, author, 'M.');
   const { items: comments } = await reader.api.community.listComments({ recipeId });
   expect([await readRecipe(recipeId), ...comments].map((post) => post.author.name)).toEqual([
     'M.',

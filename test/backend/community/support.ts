@@ -1,7 +1,36 @@
-import type { CaseDecision } from '@sorrel/domain';
+import { type CaseDecision, PROFILE_RECORD_ID, type Recipe } from '@sorrel/domain';
 import sharp from 'sharp';
 
-import type { TestUser } from '../../support/backend';
+import { createSampleProfile, toSeedEnvelope } from '../../../dev/seed/sampleMember';
+import { createTestBackend, type TestBackend, type TestUser } from '../../support/backend';
+import { createPublishableRecipe, publishTestRecipe } from '../../support/community';
+import { createOnboardedMember } from '../../support/onboardedMember';
+
+interface CommunityFixture {
+  backend: TestBackend;
+  author: TestUser;
+  reader: TestUser;
+  recipe: Recipe;
+  recipeId: string;
+}
+
+/** Creates a backend whose feed holds only "Chickpeas" by Noor. */
+export async function createCommunityFixture(): Promise<CommunityFixture> {
+  const backend = createTestBackend();
+  const [author, reader] = await Promise.all([
+    createOnboardedMember(backend, { profile: { displayName: 'Noor' } }),
+    backend.createTestUser(),
+  ]);
+  const recipe = createPublishableRecipe({ title: 'Chickpeas' });
+  return { backend, author, reader, recipe, recipeId: await publishTestRecipe(author, recipe) };
+}
+
+export function pushDisplayName({ services }: TestBackend, { api }: TestUser, displayName: string) {
+  services.clock.advanceBy(1);
+  const data = createSampleProfile('2027-01-01', { displayName });
+  const record = { type: 'profile', id: PROFILE_RECORD_ID, data } as const;
+  return api.sync.push({ records: [toSeedEnvelope(record, services.clock.now())] });
+}
 
 export const EXIF_MARKER = 'home-address';
 

@@ -1,14 +1,13 @@
-import { PROFILE_RECORD_ID } from '@sorrel/domain';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 
-import { createSampleProfile, toSeedEnvelope } from '../../../dev/seed/sampleMember';
 import { updateAccountClaims } from '../../../functions/src/account/accountStatus';
 import { RENAME_RATE_LIMIT } from '../../../functions/src/community/updateAuthorName';
 import { createTestBackend, type TestUser } from '../../support/backend';
 import { createClassInput, scheduleTestClass } from '../../support/classes';
 import { createTestCoach, TEST_APPLICATION } from '../../support/coaching';
 import { addTestComment, publishTestRecipe } from '../../support/community';
+import { pushDisplayName } from '../community/support';
 
 const backend = createTestBackend();
 const { clock } = backend.services;
@@ -62,13 +61,6 @@ describe('the word filter', () => {
 });
 
 describe('the name on a comment', () => {
-  function pushDisplayName({ api }: TestUser, displayName: string) {
-    clock.advanceBy(1);
-    const data = createSampleProfile('2027-01-01', { displayName });
-    const record = toSeedEnvelope({ type: 'profile', id: PROFILE_RECORD_ID, data }, clock.now());
-    return api.sync.push({ records: [record] });
-  }
-
   async function createComment(commenter: TestUser) {
     const author = await backend.createTestUser();
     const recipeId = await publishTestRecipe(author);
@@ -81,11 +73,11 @@ describe('the name on a comment', () => {
 
   test('does not follow a rename during a suspension', async () => {
     const member = await backend.createTestUser();
-    await pushDisplayName(member, 'Noor');
+    await pushDisplayName(backend, member, 'Noor');
     const { readAuthorName } = await createComment(member);
     await updateAccountClaims(backend.auth, member.uid, { isSuspended: true });
 
-    await pushDisplayName(member, 'Buy my tea');
+    await pushDisplayName(backend, member, 'Buy my tea');
 
     expect(await readAuthorName()).toBe('Noor');
   });
@@ -94,10 +86,10 @@ describe('the name on a comment', () => {
     const member = await backend.createTestUser();
     const { readAuthorName } = await createComment(member);
     for (let count = 1; count <= RENAME_RATE_LIMIT.maxCount; count += 1) {
-      await pushDisplayName(member, `Noor ${count}`);
+      await pushDisplayName(backend, member, `Noor ${count}`);
     }
 
-    const { results } = await pushDisplayName(member, 'Noor again');
+    const { results } = await pushDisplayName(backend, member, 'Noor again');
 
     expect(results).toEqual([{ status: 'accepted' }]);
     expect(await readAuthorName()).toBe(`Noor ${RENAME_RATE_LIMIT.maxCount}`);
