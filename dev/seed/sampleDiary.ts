@@ -75,7 +75,7 @@ export function createMealRecords(date: LocalDate, slot: MealSlot): SeedRecord[]
     const loggedAt = getTime(date, SLOT_HOURS[slot]) + index;
     return food.portions.slice(0, 1).map((portion) => ({
       type: 'foodEntry',
-      id: `${slot}-${index}`,
+      id: `${date}-${slot}-${index}`,
       data: { date, slot, food, amount: { unit: 'portion', quantity, portion }, loggedAt },
     }));
   });

@@ -8,6 +8,7 @@ import {
 } from '../../dev/seed/sampleMember';
 import { getUserReference } from '../../functions/src/shared/userDocument';
 import { parseActivitySummary, readMemberRecords } from '../../functions/src/sync';
+import { MAX_ACCOUNT_RECORDS_LENGTH } from '../../functions/src/sync/pushRecords';
 import { createTestBackend, type TestUser } from '../support/backend';
 import { createFoodEntry } from '../support/sync/syncFixtures';
 
@@ -133,12 +134,46 @@ describe('push', () => {
     await expect(pushRecords(user, ...records)).rejects.toMatchObject({ code: 'BAD_REQUEST' });
   });
 
+  test('a record that is pushed on a second date leaves its first', async () => {
+    const user = await backend.createTestUser();
+    await pushRecords(user, createLunch('a', '2026-03-01', 1000));
+    await pushRecords(user, createLunch('a', '2026-04-01', 2000));
+    const records = await readMemberRecords(backend.firestore, user.uid, 'foodEntry');
+    expect(records).toMatchObject([{ data: { date: '2026-04-01' } }]);
+  });
+
+  test('a stale move does not restore a deleted record', async () => {
+    const user = await backend.createTestUser();
+    await pushRecords(user, { ...createTombstone(createLunch('a')), isDeletedOnAllDates: true });
+    expect(await pushRecords(user, createLunch('a', '2026-03-01'))).toEqual(['superseded']);
+  });
+
   test('concurrent pushes of one account get distinct sequence numbers', async () => {
     const user = await backend.createTestUser();
     const responses = await Promise.all(
       ['a', 'b', 'c'].map((id) => user.api.sync.push({ records: [createLunch(id)] })),
     );
     expect(responses.map(({ cursor }) => cursor).sort()).toEqual([1, 2, 3]);
+  });
+});
+
+describe('storage quota', () => {
+  /** Returns a member whose lunch "a" has brought the account to its limit. */
+  async function createUserAtQuota() {
+    const user = await backend.createTestUser();
+    const recordsLength = MAX_ACCOUNT_RECORDS_LENGTH - 1;
+    await getUserReference(backend.firestore, user.uid).set({ recordsLength });
+    await pushRecords(user, createLunch('a'));
+    return user;
+  }
+
+  test('a full account rejects a new record', async () => {
+    expect(await pushRecords(await createUserAtQuota(), createLunch('b'))).toEqual(['rejected']);
+  });
+
+  test('a full account accepts a deletion', async () => {
+    const user = await createUserAtQuota();
+    expect(await pushRecords(user, createTombstone(createLunch('a')))).toEqual(['accepted']);
   });
 });
 

@@ -10,6 +10,8 @@ import {
 import type { DocumentData } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import type { RecordChange } from './mergePushedRecords';
+
 const RECENT_DAY_COUNT = 35;
 /** Bounds the summary when a device with a wrong calendar logs far ahead. */
 const MAX_FUTURE_DAY_COUNT = 31;
@@ -25,11 +27,6 @@ const activitySummarySchema = z.object({
  * The lists are in ascending order of date and cover 35 days before the member's last push.
  */
 export type ActivitySummary = z.infer<typeof activitySummarySchema>;
-
-export interface RecordChange {
-  previous: RecordEnvelope | undefined;
-  next: RecordEnvelope;
-}
 
 export function parseActivitySummary(userDocument: DocumentData | undefined): ActivitySummary {
   const { data } = activitySummarySchema.safeParse(userDocument?.activity);

@@ -1,53 +1,49 @@
 import {
   getRecordKey,
-  isNewerVersion,
-  MAX_CLOCK_SKEW_MS,
+  type PushedRecord,
   type PushResponse,
-  type PushResult,
   type RecordEnvelope,
   toLocalDate,
 } from '@sorrel/domain';
+import type { CollectionReference, Query } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../context';
 import { ApiError } from '../shared/ApiError';
 import { getUserReference } from '../shared/userDocument';
-import { parseActivitySummary, type RecordChange, updateActivitySummary } from './activitySummary';
+import { parseActivitySummary, updateActivitySummary } from './activitySummary';
+import { getStoredLength, isAuthoritativeForId, mergePushedRecords } from './mergePushedRecords';
 import { getRecordCollection, toRecordDocument, toRecordEnvelope } from './recordDocuments';
-import { validateRecord } from './validateRecord';
 
-/** Applies the merge rule to `records` in order. `currentRecords` is updated as they are accepted. */
-export function mergePushedRecords(
+/** Limit of the summed JSON length of an account's records: more than sixty years of logs. */
+export const MAX_ACCOUNT_RECORDS_LENGTH = 200_000_000;
+/** Firestore's limit for an `in` filter. */
+const MAX_IDS_PER_QUERY = 30;
+const MAX_DOCUMENTS_PER_QUERY = 1000;
+
+/** Returns the queries for the versions that the movable ones of `records` have on any date. */
+function createMovableRecordQueries(
+  collection: CollectionReference,
   records: readonly RecordEnvelope[],
-  currentRecords: Map<string, RecordEnvelope>,
-  serverTime: number,
-): { results: PushResult[]; changes: RecordChange[] } {
-  const changes: RecordChange[] = [];
-  const results = records.map((record): PushResult => {
-    const key = getRecordKey(record);
-    const current = currentRecords.get(key);
-    if (current && !isNewerVersion(record, current)) return { status: 'superseded', current };
-    const next = validateRecord(record);
-    if (!next) return { status: 'rejected' };
-    // Lowering the timestamp here would give each retry of the same push a newer version.
-    if (next.updatedAt > serverTime + MAX_CLOCK_SKEW_MS) {
-      return { status: 'future_timestamp', current };
-    }
-    currentRecords.set(key, next);
-    changes.push({ previous: current, next });
-    return { status: 'accepted' };
-  });
-  return { results, changes };
+): Query[] {
+  const ids = [...new Set(records.filter(isAuthoritativeForId).map(({ id }) => id))];
+  const queries: Query[] = [];
+  for (let startIndex = 0; startIndex < ids.length; startIndex += MAX_IDS_PER_QUERY) {
+    const queryIds = ids.slice(startIndex, startIndex + MAX_IDS_PER_QUERY);
+    queries.push(collection.where('id', 'in', queryIds).limit(MAX_DOCUMENTS_PER_QUERY));
+  }
+  return queries;
 }
 
 /** Stores the newer of `records` under `users/{uid}`. Repeating a push writes nothing. */
 export function pushRecords(
   { firestore, services }: ServerContext,
   uid: string,
-  records: readonly RecordEnvelope[],
+  records: readonly PushedRecord[],
 ): Promise<PushResponse> {
   const userReference = getUserReference(firestore, uid);
   const collection = getRecordCollection(firestore, uid);
   const references = [...new Set(records.map(getRecordKey))].map((key) => collection.doc(key));
+  const queries = createMovableRecordQueries(collection, records);
 
   return firestore.runTransaction(async (transaction) => {
     const [user, ...snapshots] = await transaction.getAll(userReference, ...references);
@@ -55,23 +51,36 @@ export function pushRecords(
     if (user?.get('deletedAt') !== undefined) {
       throw new ApiError('UNAUTHORIZED', 'account_deleted', 'user document has deletedAt');
     }
-    const currentRecords = new Map(
-      snapshots.filter(({ exists }) => exists).map((item) => [item.id, toRecordEnvelope(item)]),
+    const queryResults = await Promise.all(queries.map((query) => transaction.get(query)));
+    const storedRecords = new Map(
+      [...snapshots, ...queryResults.flatMap(({ docs }) => docs)]
+        .filter(({ exists }) => exists)
+        .map((snapshot) => [snapshot.id, toRecordEnvelope(snapshot)]),
     );
     const serverTime = services.clock.now();
-    const { results, changes } = mergePushedRecords(records, currentRecords, serverTime);
+    const previousLength = (user?.get('recordsLength') as number | undefined) ?? 0;
+    const { results, changes, hasUnreportedChange } = mergePushedRecords(records, storedRecords, {
+      serverTime,
+      isQuotaExceeded: previousLength >= MAX_ACCOUNT_RECORDS_LENGTH,
+    });
 
-    const previousCursor = (user?.get('recordSequence') as number | undefined) ?? 0;
-    const cursor = previousCursor + changes.length;
+    const previousSequence = (user?.get('recordSequence') as number | undefined) ?? 0;
+    const cursor = previousSequence + changes.length;
     changes.forEach(({ next }, index) => {
-      const document = toRecordDocument(next, previousCursor + index + 1);
+      const document = toRecordDocument(next, previousSequence + index + 1);
       transaction.set(collection.doc(getRecordKey(next)), document);
     });
     if (changes.length > 0) {
       const summary = parseActivitySummary(user?.data());
       const activity = updateActivitySummary(summary, changes, toLocalDate(serverTime));
-      transaction.set(userReference, { recordSequence: cursor, activity }, { merge: true });
+      const recordsLength = changes.reduce(
+        (length, { previous, next }) => length + getStoredLength(next) - getStoredLength(previous),
+        previousLength,
+      );
+      const fields = { recordSequence: cursor, recordsLength, activity };
+      transaction.set(userReference, fields, { merge: true });
     }
+    const previousCursor = hasUnreportedChange ? cursor : previousSequence;
     return { results, previousCursor, cursor, serverTime };
   });
 }

@@ -27,8 +27,8 @@ export function getRecordDocument(snapshot: DocumentSnapshot): RecordDocument {
 }
 
 export function toRecordEnvelope(snapshot: DocumentSnapshot): RecordEnvelope {
-  const { type, id, date, updatedAt, deviceId, deletedAt, dataJson } = getRecordDocument(snapshot);
+  const { sequence: _sequence, dataJson, ...envelope } = getRecordDocument(snapshot);
   const data =
     dataJson === undefined ? undefined : (JSON.parse(dataJson) as Record<string, unknown>);
-  return { type, id, date, updatedAt, deviceId, deletedAt, data };
+  return { ...envelope, data };
 }

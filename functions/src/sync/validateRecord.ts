@@ -11,7 +11,8 @@ export function validateRecord(record: RecordEnvelope): RecordEnvelope | null {
   const { type, date, deletedAt } = record;
   if (!isRecordType(type) || isDatedRecordType(type) !== (date !== undefined)) return null;
   if (!record.data) return deletedAt === undefined ? null : record;
-  if (deletedAt !== undefined || record.data.date !== date) return null;
+  if (deletedAt !== undefined || record.isDeletedOnAllDates) return null;
+  if (record.data.date !== date) return null;
   if (JSON.stringify(record.data).length > MAX_RECORD_DATA_LENGTH) return null;
 
   const { data } = parseRecordData(type, record.data);

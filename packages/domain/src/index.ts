@@ -13,6 +13,7 @@ export * from './grocery';
 export * from './habits';
 export * from './logging';
 export * from './mealText';
+export * from './merge';
 export * from './moderation';
 export * from './notices';
 export * from './photos';

@@ -44,6 +44,7 @@ function createManifest(): Manifest {
     hasPulledAll: false,
     isLossPossible: false,
     lastSyncedAt: null,
+    clockLagMs: 0,
     openPartitionKeys: [],
     journal: [],
     loggedDayMasks: {},
@@ -64,12 +65,18 @@ export async function openAccount(
     });
   const manifest = storedManifest ?? createManifest();
   const { deviceId, loggedDayMasks, recentTargetPeriods } = manifest;
-  const { cursor, hasPulledAll, isLossPossible, lastSyncedAt } = manifest;
+  const { cursor, hasPulledAll, isLossPossible, lastSyncedAt, clockLagMs } = manifest;
 
   const date = toLocalDate(clock.now());
   const store = createStore({ api, clock, fileStorage }, date);
   store.dispatch(
-    syncSlice.actions.setProgress({ cursor, hasPulledAll, isLossPossible, lastSyncedAt }),
+    syncSlice.actions.setProgress({
+      cursor,
+      hasPulledAll,
+      isLossPossible,
+      lastSyncedAt,
+      clockLagMs,
+    }),
   );
   store.dispatch(recordsSlice.actions.setStartUpIndex({ loggedDayMasks, recentTargetPeriods }));
 

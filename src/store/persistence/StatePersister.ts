@@ -114,13 +114,14 @@ export class StatePersister {
     const unsyncedKeys = Object.entries(partitions)
       .filter(([, partition]) => listUnsyncedRecords(partition).length > 0)
       .map(([key]) => key);
-    const { cursor, hasPulledAll, isLossPossible, lastSyncedAt } = sync;
+    const { cursor, hasPulledAll, isLossPossible, lastSyncedAt, clockLagMs } = sync;
     const openPartitionKeys = [...unloadedKeys, ...unsyncedKeys];
     return {
       cursor,
       hasPulledAll,
       isLossPossible,
       lastSyncedAt,
+      clockLagMs,
       openPartitionKeys,
       journal: this.savedManifest.journal.filter(
         (record) => !(getPartitionKey(record) in partitions),

@@ -18,6 +18,7 @@ export const manifestSchema = z.object({
   cursor: z.int(),
   hasPulledAll: z.boolean(),
   lastSyncedAt: z.number().nullable(),
+  clockLagMs: z.number().default(0),
   /** The partitions that have unsynced records, or whose totals may be out of date. */
   openPartitionKeys: z.array(z.string()),
   /** Unsynced records that are being written to several partitions. */

@@ -1,10 +1,9 @@
 import {
   calculateWaterGoalMl,
   type DailyTargets,
-  getNextUpdatedAt,
-  getRecordKey,
   type LocalDate,
   MAX_RECORD_DATA_LENGTH,
+  type MovableRecordType,
   parseRecordData,
   PROFILE_RECORD_ID,
   type ProfileFields,
@@ -20,10 +19,11 @@ import type { Clock } from '@/services/clock/Clock';
 
 import type { AppStore } from '../createStore';
 import type { StateLoader } from '../persistence/StateLoader';
+import { createRecordVersions, type RecordChange } from './createRecordVersions';
 import { type DateRange, getPartitionKey } from './partitionKeys';
 import { putRecords } from './putRecords';
 import { selectRecords, selectStoredRecord } from './recordSelectors';
-import { type MemberRecord, type StoredRecord, toMemberRecord } from './storedRecord';
+import type { MemberRecord } from './storedRecord';
 
 /** Creates or replaces a record. Without `id` it gets a time-ordered UUID. */
 type SaveOperation = { [Type in RecordType]: SaveOperationOf<Type> }[RecordType];
@@ -46,7 +46,7 @@ export interface RecordActions {
     id?: string,
   ) => Promise<Undo>;
   /** A changed `date` moves the record, because the date is part of its identity. */
-  updateRecord: <Type extends RecordType>(
+  updateRecord: <Type extends MovableRecordType>(
     record: MemberRecord<Type>,
     changes: Partial<RecordData<Type>>,
   ) => Promise<Undo>;
@@ -58,9 +58,6 @@ export interface RecordActions {
     range?: DateRange,
   ) => Promise<MemberRecord<Type>[]>;
 }
-
-/** The new content of a record; `data` is absent for a deletion. */
-type RecordChange = RecordIdentity & Pick<StoredRecord, 'data'>;
 
 function toSaveChange({
   type,
@@ -87,15 +84,6 @@ function toRemoveChange({ type, id, date }: RecordIdentity): RecordChange {
   return { type, id: recordIdSchema.parse(id), date };
 }
 
-/** Returns the fields that a later release added to `record`, which an edit must not drop. */
-function getUnknownFields(record: StoredRecord | undefined): StoredRecord['data'] {
-  const knownData = record && toMemberRecord(record)?.data;
-  if (!knownData) return {};
-  return Object.fromEntries(
-    Object.entries(record.data ?? {}).filter(([field]) => !(field in knownData)),
-  );
-}
-
 interface RecordActionDependencies {
   store: AppStore;
   loader: StateLoader;
@@ -112,27 +100,13 @@ export function createRecordActions({
   deviceId,
   onWrite,
 }: RecordActionDependencies): RecordActions {
-  function createVersion({ data, ...identity }: RecordChange): StoredRecord {
-    const previous = selectStoredRecord(store.getState(), identity);
-    const updatedAt = getNextUpdatedAt(clock.now(), previous?.updatedAt);
-    return {
-      ...identity,
-      ...(data ? { data: { ...getUnknownFields(previous), ...data } } : { deletedAt: updatedAt }),
-      updatedAt,
-      deviceId,
-      syncState: 'pending',
-      baseUpdatedAt:
-        previous?.syncState === 'synced' ? previous.updatedAt : previous?.baseUpdatedAt,
-    };
-  }
-
   async function applyChanges(changes: readonly RecordChange[]): Promise<Undo> {
     await loader.loadPartitions(changes.map(getPartitionKey));
     const inverseChanges = changes.map((change) => ({
       ...change,
       data: selectStoredRecord(store.getState(), change)?.data,
     }));
-    putRecords(store, changes.map(createVersion));
+    putRecords(store, createRecordVersions(store.getState(), changes, deviceId, clock.now()));
     onWrite();
     return async () => {
       await applyChanges(inverseChanges);
@@ -163,12 +137,10 @@ export function createRecordActions({
     deleteRecord: (record) => writeRecords([{ remove: record }]),
 
     async updateRecord(record, changes) {
-      const { type, id, date } = record;
+      const { type, id } = record;
       const change = toSaveChange({ type, id, data: { ...record.data, ...changes } });
-      if (getRecordKey(change) === getRecordKey(record)) return applyChanges([change]);
-      // An id that is the date, as for a weight, follows the date.
-      const movedId = id === date ? (change.date ?? id) : id;
-      return applyChanges([{ ...change, id: movedId }, toRemoveChange(record)]);
+      const isMoved = change.date !== record.date;
+      return applyChanges(isMoved ? [change, toRemoveChange(record)] : [change]);
     },
 
     async saveProfile(profile, targets) {

@@ -1,4 +1,5 @@
 import {
+  isMergeableRecordType,
   isRecordType,
   parseRecordData,
   type RecordData,
@@ -6,6 +7,9 @@ import {
   type RecordType,
 } from '@sorrel/domain';
 import { z } from 'zod';
+
+/** In UTF-16 code units. With `MAX_RECORD_DATA_LENGTH` it keeps a stored value under 1 MB. */
+const MAX_BASE_DATA_LENGTH = 100_000;
 
 const syncStateSchema = z.enum(['pending', 'synced', 'failed']);
 export type SyncState = z.infer<typeof syncStateSchema>;
@@ -15,6 +19,8 @@ export const storedRecordSchema = recordEnvelopeSchema.extend({
   syncState: syncStateSchema,
   /** `updatedAt` of the last synced version that an unsynced record replaces. */
   baseUpdatedAt: z.int().optional(),
+  /** `data` of that version, for a type whose concurrent edits are merged. */
+  baseData: recordEnvelopeSchema.shape.data,
 });
 export type StoredRecord = z.infer<typeof storedRecordSchema>;
 
@@ -51,6 +57,25 @@ export const toMemberRecord = memoizeByIdentity((record: StoredRecord): MemberRe
   const { data } = parseRecordData(type, record.data);
   return data ? { type, id, date, data, updatedAt, syncState } : null;
 });
+
+/** Returns the fields that a later release added to `record`, which an edit must not drop. */
+export function getUnknownFields(record: StoredRecord | undefined): StoredRecord['data'] {
+  const knownData = record && toMemberRecord(record)?.data;
+  if (!knownData) return {};
+  return Object.fromEntries(
+    Object.entries(record.data ?? {}).filter(([field]) => !(field in knownData)),
+  );
+}
+
+/** Returns the last synced version that an edit of `record` replaces. */
+export function toRecordBase(
+  record: StoredRecord,
+): Pick<StoredRecord, 'baseUpdatedAt' | 'baseData'> {
+  const { type, syncState, updatedAt, data, baseUpdatedAt, baseData } = record;
+  if (syncState !== 'synced') return { baseUpdatedAt, baseData };
+  const isDataKept = isMergeableRecordType(type) && getJsonLength(record) <= MAX_BASE_DATA_LENGTH;
+  return { baseUpdatedAt: updatedAt, baseData: isDataKept ? data : undefined };
+}
 
 const listSortedRecords = memoizeByIdentity((partition: Partition) =>
   Object.entries(partition)

@@ -1,9 +1,11 @@
 import {
+  isMergeableRecordType,
   limitBatchLength,
   MAX_CLOCK_SKEW_MS,
   MAX_PUSH_RECORD_COUNT,
   type PullRequest,
   type PullResponse,
+  type PushedRecord,
   type PushRequest,
   type PushResponse,
   recordEnvelopeSchema,
@@ -18,12 +20,21 @@ import { getPartitionKey } from '../records/partitionKeys';
 import { putRecords } from '../records/putRecords';
 import { selectStoredRecord, selectUnsyncedRecords } from '../records/recordSelectors';
 import { getJsonLength, type StoredRecord } from '../records/storedRecord';
-import { type ClockReading, mergeServerRecord, resolvePushResult } from './resolvePushResult';
+import { mergeServerRecord } from './mergeServerRecord';
+import { type ClockReading, resolvePushResult } from './resolvePushResult';
 import { syncSlice } from './syncSlice';
 
 export interface SyncTransport {
   push: (request: PushRequest) => Promise<PushResponse>;
   pull: (request: PullRequest) => Promise<PullResponse>;
+}
+
+/** A write of a mergeable type is conditional, so that this device gets to merge a conflict. */
+function toPushedRecord(record: StoredRecord): PushedRecord {
+  const envelope = recordEnvelopeSchema.parse(record);
+  return isMergeableRecordType(record.type)
+    ? { ...envelope, baseUpdatedAt: record.baseUpdatedAt ?? 0 }
+    : envelope;
 }
 
 /** Exchanges records with the server. Any request can be lost or repeated without harm. */
@@ -74,15 +85,16 @@ export class SyncEngine {
     // A version that the server holds but a restart forgot could be issued again for other data.
     await this.persister.flush();
     if (this.isStopped) return false;
-    const records = batch.map((record) => recordEnvelopeSchema.parse(record));
+    const records = batch.map(toPushedRecord);
     const { results, previousCursor, cursor, serverTime } = await this.transport.push({ records });
     const clockReading = this.compareClocks(serverTime);
     const state = this.store.getState();
     const resolvedRecords = batch.flatMap((record, index) => {
       const result = results[index];
-      // A record that was edited during the request stays pending.
-      const isUnchanged = selectStoredRecord(state, record) === record;
-      return result && isUnchanged ? resolvePushResult(record, result, clockReading) : [];
+      const local = selectStoredRecord(state, record);
+      if (result && local === record) return resolvePushResult(record, result, clockReading);
+      // A record that was edited during the request stays pending, as an edit of the pushed version.
+      return result?.status === 'accepted' ? (mergeServerRecord(local, record) ?? []) : [];
     });
     putRecords(this.store, resolvedRecords);
     // The edit of a version that is at the skew limit is acceptable only after time has passed.

@@ -25,6 +25,14 @@ const stepArbitrary = fc.record({
   command: fc.oneof(
     fc.record({ name: fc.constant('create'), date: fc.constantFrom(...DATES) }),
     { weight: 2, arbitrary: fc.record({ name: fc.constant('edit'), recordIndex: fc.nat(3) }) },
+    {
+      weight: 2,
+      arbitrary: fc.record({
+        name: fc.constant('move'),
+        recordIndex: fc.nat(3),
+        date: fc.constantFrom(...DATES),
+      }),
+    },
     fc.record({ name: fc.constant('delete'), recordIndex: fc.nat(3) }),
     {
       weight: 4,
@@ -71,9 +79,10 @@ async function runSteps(steps: Step[]) {
       if (!record) continue;
       replacedVersions.add(record.data.loggedAt);
       if (command.name === 'delete') deletedIds.add(record.id);
+      const date = command.name === 'move' ? command.date : record.data.date;
       await (command.name === 'delete'
         ? device.actions.deleteRecord(record)
-        : device.actions.updateRecord(record, { loggedAt: stepIndex }));
+        : device.actions.updateRecord(record, { date, loggedAt: stepIndex }));
     }
   }
 
@@ -82,7 +91,7 @@ async function runSteps(steps: Step[]) {
   return { devices, createdIds, deletedIds, replacedVersions };
 }
 
-test('three devices converge through dropped messages, skewed clocks and restarts', async () => {
+test('three devices converge through moves, dropped messages, skewed clocks and restarts', async () => {
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: 20, maxLength: 80, size: 'max' });
   await fc.assert(
     fc.asyncProperty(stepsArbitrary, async (steps) => {

@@ -1,20 +1,11 @@
-import { isNewerVersion, type PushResult, type RecordEnvelope } from '@sorrel/domain';
+import type { PushResult, RecordEnvelope } from '@sorrel/domain';
 
 import type { StoredRecord } from '../records/storedRecord';
+import { resolveSupersededRecord } from './mergeServerRecord';
 
 export interface ClockReading {
   deviceTime: number;
   serverTime: number;
-}
-
-/** Returns the record to store for a version from the server, or `null` to keep `local`. */
-export function mergeServerRecord(
-  local: StoredRecord | undefined,
-  serverRecord: RecordEnvelope,
-): StoredRecord | null {
-  return local && isNewerVersion(local, serverRecord)
-    ? null
-    : { ...serverRecord, syncState: 'synced' };
 }
 
 /**
@@ -43,9 +34,9 @@ export function resolvePushResult(
 ): StoredRecord {
   switch (result.status) {
     case 'accepted':
-      return { ...record, syncState: 'synced', baseUpdatedAt: undefined };
+      return { ...record, syncState: 'synced', baseUpdatedAt: undefined, baseData: undefined };
     case 'superseded':
-      return { ...result.current, syncState: 'synced' };
+      return resolveSupersededRecord(record, result.current);
     case 'future_timestamp':
       return correctTimestamp(record, result.current, clockReading);
     case 'rejected':

@@ -85,6 +85,21 @@ test('an offline edit from a clock that is a year ahead loses to a later deletio
   expect(await phone.actions.readRecords('foodEntry')).toEqual([]);
 });
 
+test('an offline edit from a clock that is a year behind wins against an earlier edit', async () => {
+  const { phone, tablet, clock } = await createFixtureWithLunch();
+  phone.clockSkewMs = -365 * millisecondsInDay;
+  await phone.actions.syncNow();
+  await phone.launch();
+  clock.advanceBy(millisecondsInDay);
+  await tablet.actions.saveRecord('foodEntry', createFoodEntry({ slot: 'snack' }), LUNCH.id);
+  clock.advanceBy(millisecondsInDay);
+  await phone.actions.saveRecord('foodEntry', createFoodEntry({ slot: 'dinner' }), LUNCH.id);
+  await syncInOrder(tablet, phone);
+  expect(await phone.actions.readRecords('foodEntry')).toMatchObject([
+    { data: { slot: 'dinner' } },
+  ]);
+});
+
 test('a sync ends when the edited version is exactly at the clock skew limit', async () => {
   const { phone, tablet } = await createSyncFixture();
   phone.clockSkewMs = MAX_CLOCK_SKEW_MS;

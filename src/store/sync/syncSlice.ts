@@ -11,6 +11,8 @@ interface SyncProgress {
   /** Whether a partition with unsynced records was corrupt, until the member dismisses the notice. */
   isLossPossible: boolean;
   lastSyncedAt: number | null;
+  /** How far the device clock was behind the server's at the last response. Writes add it. */
+  clockLagMs: number;
 }
 
 interface SyncState extends SyncProgress {
@@ -26,6 +28,7 @@ const initialState: SyncState = {
   hasPulledAll: false,
   isLossPossible: false,
   lastSyncedAt: null,
+  clockLagMs: 0,
   phase: 'idle',
   isDelayed: false,
   isClockWrong: false,
@@ -41,6 +44,7 @@ export const syncSlice = createSlice({
     }),
     resetCursor: (state) => ({ ...state, cursor: 0, hasPulledAll: false }),
     setClockError(state, { payload: errorMs }: PayloadAction<number>) {
+      state.clockLagMs = Math.max(0, -errorMs);
       state.isClockWrong = Math.abs(errorMs) > millisecondsInDay;
     },
     setPhase(state, { payload }: PayloadAction<SyncPhase>) {

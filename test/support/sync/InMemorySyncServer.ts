@@ -11,7 +11,7 @@ import {
 import type { Clock } from '@/services/clock/Clock';
 import type { SyncTransport } from '@/store/sync/SyncEngine';
 
-import { mergePushedRecords } from '../../../functions/src/sync/pushRecords';
+import { mergePushedRecords } from '../../../functions/src/sync/mergePushedRecords';
 
 /** One account on the server: the production merge logic, with a map in place of Firestore. */
 export class InMemorySyncServer implements SyncTransport {
@@ -35,10 +35,16 @@ export class InMemorySyncServer implements SyncTransport {
 
   async push(request: PushRequest): Promise<PushResponse> {
     const { records } = pushRequestSchema.parse(request);
-    const previousCursor = this.lastSequence;
+    const previousSequence = this.lastSequence;
     const serverTime = this.clock.now();
-    const { results, changes } = mergePushedRecords(records, this.records, serverTime);
+    const ids = new Set(records.map(({ id }) => id));
+    const storedRecords = new Map([...this.records].filter(([, { id }]) => ids.has(id)));
+    const { results, changes, hasUnreportedChange } = mergePushedRecords(records, storedRecords, {
+      serverTime,
+      isQuotaExceeded: false,
+    });
     changes.forEach(({ next }) => this.insertRecord(next));
+    const previousCursor = hasUnreportedChange ? this.lastSequence : previousSequence;
     return { results, previousCursor, cursor: this.lastSequence, serverTime };
   }
 

@@ -1,3 +1,4 @@
 export * from './generateGroceryList';
 export * from './groceryItem';
+export * from './mergeGroceryItems';
 export * from './shoppingAmount';

@@ -3,5 +3,6 @@ export * from './editMealPlan';
 export * from './generateMealPlan';
 export * from './meal';
 export * from './mealPlan';
+export * from './mergeMealPlans';
 export * from './planSummary';
 export * from './suggestMeals';

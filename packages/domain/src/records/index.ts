@@ -1,3 +1,4 @@
+export * from './mergeRecordData';
 export * from './recordEnvelope';
 export * from './recordSchemas';
 export * from './syncProtocol';

@@ -25,6 +25,8 @@ export const recordEnvelopeSchema = z.object({
   deviceId: z.string().min(1).max(64),
   /** Present on a tombstone, which has no `data`. */
   deletedAt: z.int().nonnegative().optional(),
+  /** Marks the deletion of a movable record, as opposed to the tombstone that a move leaves. */
+  isDeletedOnAllDates: z.literal(true).optional(),
   data: z.record(z.string(), z.unknown()).optional(),
 });
 export type RecordEnvelope = z.infer<typeof recordEnvelopeSchema>;

@@ -60,6 +60,13 @@ export function isDatedRecordType(type: RecordType): type is DatedRecordType {
   return 'date' in recordSchemas[type].shape;
 }
 
+/** A record of these types keeps its id when its date changes, and exists on only one date. */
+export type MovableRecordType = 'foodEntry' | 'workoutEntry';
+
+export function isMovableRecordType(type: string): type is MovableRecordType {
+  return type === 'foodEntry' || type === 'workoutEntry';
+}
+
 export function parseRecordData<Type extends RecordType>(
   type: Type,
   data: unknown,

@@ -10,14 +10,23 @@ export const MAX_SYNC_BATCH_LENGTH = 1_000_000;
 export const MAX_CLOCK_SKEW_MS = 5 * millisecondsInMinute;
 export const PULL_PAGE_SIZE = 500;
 
+const pushedRecordSchema = recordEnvelopeSchema.strict().extend({
+  /**
+   * Makes the write conditional: `updatedAt` of the version that it was made on, or 0 for none.
+   * If another device has stored a different version, the result is `superseded`.
+   */
+  baseUpdatedAt: z.int().nonnegative().optional(),
+});
+export type PushedRecord = z.infer<typeof pushedRecordSchema>;
+
 export const pushRequestSchema = z.strictObject({
-  records: z.array(recordEnvelopeSchema.strict()).min(1).max(MAX_PUSH_RECORD_COUNT),
+  records: z.array(pushedRecordSchema).min(1).max(MAX_PUSH_RECORD_COUNT),
 });
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 
 export type PushResult =
   | { status: 'accepted' }
-  /** The server holds `current`, which is the same version or a newer one. */
+  /** The server holds `current`, which is the same version, a newer one or not the base. */
   | { status: 'superseded'; current: RecordEnvelope }
   /** `updatedAt` exceeds the clock skew limit. The device corrects it and pushes again. */
   | { status: 'future_timestamp'; current?: RecordEnvelope }
@@ -26,7 +35,7 @@ export type PushResult =
 export interface PushResponse {
   /** One result for each pushed record, in order. */
   results: PushResult[];
-  /** The account's sequence number before this push. A device at that cursor has nothing to pull. */
+  /** A device at this cursor has nothing to pull, and continues from `cursor`. */
   previousCursor: number;
   cursor: number;
   serverTime: number;
