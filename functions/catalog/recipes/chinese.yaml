@@ -533,3 +533,55 @@ recipes:
       - Stew yellow split peas in the water for 40 minutes, to a loose, ladleable mash.
       - Heat the oil, pour it over the chili and Sichuan pepper and stir in the tahini, vinegar and salt.
       - Boil the noodles with the bok choy for the last minute, toss with the sauce and bury them under the peas.
+
+  - id: tomato-and-white-bean-stir-fry
+    title: Tomato and white bean stir-fry
+    illustration: tomato
+    slots: [lunch, dinner]
+    minutes: 20
+    servings: 4
+    storage: fridge
+    sideIds: [jasmine-rice, sesame-bok-choy]
+    ingredients:
+      {
+        white_beans: 1200,
+        tomato: 600,
+        snow_peas: 250,
+        sugar: 8,
+        white_pepper: 1,
+        cornstarch: 8,
+        water: 100,
+        sesame_oil: 6,
+        oil: 14,
+        salt: 2,
+      }
+    steps:
+      - Stir-fry the tomato wedges with the sugar and salt in the oil until they slump into a sauce.
+      - Add the drained beans and snow peas and toss over high heat for 4 minutes.
+      - Thicken with the cornstarch stirred into the water, and finish with the pepper and sesame oil.
+
+  - id: xinjiang-cumin-lentils
+    title: Xinjiang cumin lentils with peppers
+    illustration: hot_pepper
+    slots: [lunch, dinner]
+    minutes: 35
+    servings: 4
+    storage: freezer
+    sideIds: [jasmine-rice, steamed-broccoli]
+    ingredients:
+      {
+        lentils: 390,
+        water: 1000,
+        green_pepper: 240,
+        celery: 160,
+        cilantro: 30,
+        cumin: 12,
+        chili_flakes: 4,
+        sichuan_pepper: 1,
+        oil: 20,
+        salt: 4,
+      }
+    steps:
+      - Boil the lentils in the water for 20 minutes and drain. Toast the cumin and Sichuan pepper and crush them coarsely.
+      - Sear strips of pepper and celery in the oil in a very hot wok for 2 minutes.
+      - Add the lentils, crushed spices, chili and salt, toss until dry and fragrant and fold in the cilantro.

@@ -554,3 +554,53 @@ recipes:
       - Whisk the chickpea flour, turmeric, oregano, salt and water to a thin batter.
       - Wilt the spinach and halved tomatoes in the oil and pour the batter over them.
       - Let it set for 3 minutes, then break it up and keep turning for 6 more, until dry and cooked through. Add the hemp seeds.
+
+  - id: gigantes-with-dill
+    title: Baked beans with tomato and dill
+    illustration: beans
+    slots: [lunch, dinner]
+    minutes: 50
+    servings: 4
+    storage: freezer
+    sideIds: [green-salad, steamed-broccoli]
+    ingredients:
+      {
+        white_beans: 1250,
+        canned_tomato: 400,
+        celery: 120,
+        spinach: 250,
+        dill: 15,
+        oregano: 2,
+        water: 200,
+        olive_oil: 22,
+        salt: 1,
+      }
+    steps:
+      - Cook the sliced celery in half the oil for 5 minutes, then add the tomatoes, oregano, water and salt.
+      - Stir in the drained beans and spinach, spread in a baking dish and drizzle with the rest of the oil.
+      - Bake at 190 °C (375 °F) for 35 minutes, until the top beans are crisp, and scatter with the dill.
+
+  - id: warm-lentil-salad-with-zucchini
+    title: Warm lentils with zucchini and mint
+    illustration: green_salad
+    slots: [lunch, dinner]
+    minutes: 30
+    servings: 4
+    storage: fridge
+    sideIds: [quinoa, chopped-cucumber-and-tomato-salad]
+    ingredients:
+      {
+        lentils: 380,
+        water: 1000,
+        zucchini: 500,
+        arugula: 120,
+        mint: 15,
+        capers: 25,
+        lemon_juice: 60,
+        olive_oil: 24,
+        salt: 3,
+      }
+    steps:
+      - Simmer the lentils in the water for 22 minutes, while slabs of zucchini char on a griddle.
+      - Shake the lemon juice, oil, chopped capers and salt in a jar and pour it over the drained, hot lentils.
+      - Toss with the chopped zucchini, adding the arugula and mint as you serve each portion.
