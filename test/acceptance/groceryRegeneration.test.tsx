@@ -61,6 +61,7 @@ test('regenerating keeps two ticks and sums the quantities of seven days', async
   expect(await findItem('Rice, 1.4 kg, 700 g more', true)).toBeOnTheScreen();
   expect(await findItem('Tomatoes, 2.8 kg', false)).toBeOnTheScreen();
   expect(screen.getAllByRole('checkbox')).toHaveLength(3);
+  expect(screen.getByLabelText('2 of 3 in the basket, 2 to top up')).toBeOnTheScreen();
 });
 
 test('added, edited and deleted items are shared as text', async () => {
@@ -85,7 +86,7 @@ test('added, edited and deleted items are shared as text', async () => {
 
   await waitFor(() => expect(shareSpy).toHaveBeenCalledTimes(1));
   expect(shareSpy.mock.calls[0]?.[0].message).toMatch(
-    /^Groceries, .+\n\nFruit and vegetables\n☐ Onions, 7\n☑ Tomatoes, 1.5 kg\n\nOther\n☐ Kitchen roll$/,
+    /^Groceries, .+\n\nFruit and vegetables\n☐ Onions, 7\n☑ Tomatoes, 1.5\skg\n\nOther\n☐ Kitchen roll$/,
   );
   expect(screen.queryByText('Update the list')).not.toBeOnTheScreen();
 });

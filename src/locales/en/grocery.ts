@@ -10,6 +10,7 @@ export const grocery = {
   update: 'Update the list',
   progress: '{{checkedCount}} of {{itemCount}} in the basket',
   complete: 'Everything’s in the basket',
+  increased: '{{count}} to top up',
   more: '{{amount}} more',
   manual: 'Added by you',
   editLabel: 'Edit {{name}}',
@@ -33,6 +34,8 @@ export const grocery = {
     quantity: 'Amount',
     unit: 'Unit',
     aisle: 'Aisle',
+    usedIn: 'For {{titles}}',
+    addAnother: 'Add another',
     nameError: 'Name the item',
   },
   aisles: {

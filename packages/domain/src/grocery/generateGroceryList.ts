@@ -1,6 +1,6 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 
-import { listMealIngredients, listMeals, type MealPlan } from '../planner';
+import { listMealComponents, listMealIngredients, listMeals, type MealPlan } from '../planner';
 import { type Aisle, type IngredientFood, normalizeIngredientName } from '../recipes';
 import { type GroceryItem, isManualGroceryItem } from './groceryItem';
 import { calculateShoppingAmount, type ShoppingAmount } from './shoppingAmount';
@@ -23,6 +23,10 @@ interface IngredientTotal {
   grams: number;
   aisle: Aisle;
   unit: IngredientFood['unit'];
+}
+
+function createItemId(plan: MealPlan, nameKey: string): string {
+  return createNameBasedUuid(`${plan.date} ${nameKey}`, GROCERY_ID_NAMESPACE);
 }
 
 /** Every ingredient has grams, so "onion" typed by hand joins "Onions" and takes its unit. */
@@ -62,7 +66,7 @@ export function generateGroceryList<Entry extends GroceryEntry>(
   const isListEmpty = currentEntries.every(({ data }) => data.isDismissed);
   const entriesToSave: GroceryEntry[] = [];
   for (const [key, { name, grams, aisle, unit }] of sumIngredients(plan)) {
-    const id = createNameBasedUuid(`${plan.date} ${key}`, GROCERY_ID_NAMESPACE);
+    const id = createItemId(plan, key);
     const amount = calculateShoppingAmount(grams, unit);
     const item: GroceryItem = unmatchedById.get(id)?.data ?? {
       date: plan.date,
@@ -80,4 +84,22 @@ export function generateGroceryList<Entry extends GroceryEntry>(
     ({ data }) => !isManualGroceryItem(data) && !data.isChecked,
   );
   return { entriesToSave, entriesToRemove };
+}
+
+/** Returns the titles of the planned dishes and sides that use the item, even a renamed one. */
+export function listItemRecipeTitles(plan: MealPlan, itemId: string): string[] {
+  const recipes = new Set(
+    listMeals(plan)
+      .flatMap(listMealComponents)
+      .map(({ recipe }) => recipe),
+  );
+  const nameKey = [...sumIngredients(plan).keys()].find(
+    (key) => createItemId(plan, key) === itemId,
+  );
+  const titles = [...recipes]
+    .filter(({ ingredients }) =>
+      ingredients.some(({ name }) => normalizeIngredientName(name) === nameKey),
+    )
+    .map(({ title }) => title);
+  return [...new Set(titles)];
 }

@@ -1,3 +1,4 @@
+export * from './aisleLookup';
 export * from './generateGroceryList';
 export * from './groceryItem';
 export * from './mergeGroceryItems';

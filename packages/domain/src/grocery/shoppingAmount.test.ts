@@ -62,3 +62,11 @@ test('gives ounces for a weighed ingredient only in imperial', () => {
   expect(calculateHouseholdAmount(ingredient, 'imperial')).toEqual({ quantity: 6, unit: 'oz' });
   expect(calculateHouseholdAmount(ingredient, 'metric')).toBeUndefined();
 });
+
+test.each<[number, number, GroceryUnit]>([
+  [480, 17, 'oz'],
+  [957, 2, 'lb'],
+])('measures %d g in imperial as %d %s', (grams, quantity, unit) => {
+  const ingredient = createTestIngredient('Flour', grams);
+  expect(calculateHouseholdAmount(ingredient, 'imperial')).toEqual({ quantity, unit });
+});

@@ -33,6 +33,9 @@ const MILLILITERS_PER_TEASPOON = 5;
 const MILLILITERS_PER_CUP = 240;
 /** Four tablespoons. */
 const MAX_SPOON_MILLILITERS = 60;
+const MIN_OUNCES_AS_POUNDS = 2 * OUNCES_PER_POUND;
+/** From this quantity on, a quarter of a unit is too small to measure. */
+const MIN_WHOLE_QUANTITY = 8;
 /** 7.1 onions are bought as 7; 7.2 as 8. */
 const COUNT_TOLERANCE = 0.15;
 const FLOATING_POINT_TOLERANCE = 1e-9;
@@ -121,11 +124,20 @@ function convertToKitchenUnit(
   }
   if (unitSystem === 'metric') return { quantity, unit };
   if (unit === 'ml') return { quantity: quantity / MILLILITERS_PER_CUP, unit: 'cup' };
-  return unit === 'g' ? { quantity: quantity / GRAMS_PER_OUNCE, unit: 'oz' } : { quantity, unit };
+  if (unit !== 'g') return { quantity, unit };
+  const ounces = quantity / GRAMS_PER_OUNCE;
+  return ounces < MIN_OUNCES_AS_POUNDS
+    ? { quantity: ounces, unit: 'oz' }
+    : { quantity: ounces / OUNCES_PER_POUND, unit: 'lb' };
+}
+
+function getKitchenStep({ quantity, unit }: ShoppingAmount): number {
+  if (unit === 'ml') return MILLILITERS_PER_TEASPOON;
+  return quantity < MIN_WHOLE_QUANTITY ? 0.25 : 1;
 }
 
 /**
- * Returns the household measure of a recipe ingredient to the nearest quarter (1.5 onions), or
+ * Returns the household measure of a recipe ingredient, rounded as a cook would (1.5 onions), or
  * `undefined` when it is weighed in grams or less than a quarter of a unit.
  */
 export function calculateHouseholdAmount(
@@ -134,7 +146,7 @@ export function calculateHouseholdAmount(
 ): ShoppingAmount | undefined {
   const amount = { quantity: grams / (food?.unit?.grams ?? 1), unit: food?.unit?.name ?? 'g' };
   const { quantity, unit } = convertToKitchenUnit(amount, unitSystem);
-  const step = unit === 'ml' ? MILLILITERS_PER_TEASPOON : 0.25;
+  const step = getKitchenStep({ quantity, unit });
   const roundedQuantity = Math.round(quantity / step) * step;
   return unit !== 'g' && roundedQuantity > 0 ? { quantity: roundedQuantity, unit } : undefined;
 }

@@ -41,12 +41,12 @@ export const GroceryItemRow = memo(function GroceryItemRow({
   const item = record.data;
   const amountText = formatItemAmount(item, unitSystem);
   const additionalText = formatAdditionalAmount(item, unitSystem);
+  const isComplete = item.isChecked && additionalText === undefined;
 
   function toggleItem(): void {
     playSelectionHaptic();
     // A press on an item that needs more confirms that the rest is in the basket too.
-    const isChecked = !item.isChecked || additionalText !== undefined;
-    void actions.saveRecord('groceryItem', setGroceryItemChecked(item, isChecked), record.id);
+    void actions.saveRecord('groceryItem', setGroceryItemChecked(item, !isComplete), record.id);
   }
 
   return (
@@ -63,8 +63,8 @@ export const GroceryItemRow = memo(function GroceryItemRow({
           <Row wrap gap="xs" justify="space-between" style={styles.name}>
             <Text
               weight="medium"
-              color={item.isChecked ? 'textSecondary' : 'text'}
-              style={[styles.shrink, item.isChecked && styles.checked]}
+              color={isComplete ? 'textSecondary' : 'text'}
+              style={[styles.shrink, isComplete && styles.checked]}
             >
               {item.name}
             </Text>

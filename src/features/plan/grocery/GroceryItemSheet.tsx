@@ -1,192 +1,48 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  AISLES,
-  dismissGroceryItem,
-  GROCERY_UNITS,
-  type GroceryItem,
-  groceryItemSchema,
-  isManualGroceryItem,
-  type LocalDate,
-  MAX_FOOD_NAME_LENGTH,
-  MAX_GROCERY_QUANTITY,
-  setGroceryItemChecked,
-  shoppingAmountSchema,
-} from '@sorrel/domain';
-import { type ReactElement, useEffect, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { listItemRecipeTitles, type MealPlan } from '@sorrel/domain';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import type { z } from 'zod';
 
-import {
-  Button,
-  FormNumberField,
-  FormTextField,
-  Row,
-  SelectField,
-  Sheet,
-  useToast,
-} from '@/components';
-import { useAfterSheetOpens } from '@/components/overlays/useAfterSheetOpens';
-import { formatShoppingUnit, useUnitSystem } from '@/components/recipes';
-import { useRecordActions } from '@/store';
+import { Sheet, Text } from '@/components';
 
-import { getDisplayAmount } from './formatGroceries';
+import { GroceryItemForm } from './GroceryItemForm';
 import type { GroceryRecord } from './useGroceryList';
 
-const QUANTITY_LIMITS = { min: 0.01, max: MAX_GROCERY_QUANTITY };
-
-const itemFormSchema = groceryItemSchema.pick({ name: true, aisle: true }).extend({
-  quantity: shoppingAmountSchema.shape.quantity.nullable(),
-  unit: shoppingAmountSchema.shape.unit,
-});
-
-interface GroceryItemFormProps {
-  weekStart: LocalDate;
+interface GroceryItemSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  plan: MealPlan;
   /** Absent for a new item. */
   record: GroceryRecord | undefined;
-  onClose: () => void;
-  onDirtyChange: (isDirty: boolean) => void;
-}
-
-function GroceryItemForm({
-  weekStart,
-  record,
-  onClose,
-  onDirtyChange,
-}: GroceryItemFormProps): ReactElement {
-  const { t } = useTranslation(['grocery', 'common']);
-  const actions = useRecordActions();
-  const showToast = useToast();
-  const item: GroceryItem = record?.data ?? {
-    date: weekStart,
-    name: '',
-    aisle: 'other',
-    isChecked: false,
-  };
-  const shownAmount = getDisplayAmount(item, useUnitSystem());
-  const { control, handleSubmit, formState, setFocus } = useForm({
-    resolver: zodResolver(itemFormSchema),
-    defaultValues: {
-      name: item.name,
-      aisle: item.aisle,
-      quantity: shownAmount?.quantity ?? null,
-      unit: shownAmount?.unit ?? 'piece',
-    },
-  });
-  useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
-
-  useAfterSheetOpens(() => !record && setFocus('name'));
-
-  async function saveItem({
-    name,
-    aisle,
-    quantity,
-    unit,
-  }: z.output<typeof itemFormSchema>): Promise<void> {
-    // The shown amount is converted and rounded, so an untouched one keeps the stored value.
-    const isAmountUnchanged = quantity === shownAmount?.quantity && unit === shownAmount.unit;
-    const amount = quantity === null ? undefined : { quantity, unit };
-    const nextItem = isAmountUnchanged
-      ? item
-      : setGroceryItemChecked({ ...item, amount }, item.isChecked);
-    const onUndo = await actions.saveRecord(
-      'groceryItem',
-      { ...nextItem, name, aisle },
-      record?.id,
-    );
-    if (!record) showToast({ message: t('added', { name }), onUndo });
-    onClose();
-  }
-
-  async function deleteItem(deletedRecord: GroceryRecord): Promise<void> {
-    const onUndo = await (isManualGroceryItem(item)
-      ? actions.deleteRecord(deletedRecord)
-      : actions.saveRecord('groceryItem', dismissGroceryItem(item), deletedRecord.id));
-    showToast({ message: t('deleted', { name: item.name }), onUndo });
-    onClose();
-  }
-
-  return (
-    <>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('form.name')}
-        errorMessage={t('form.nameError')}
-        maxLength={MAX_FOOD_NAME_LENGTH}
-      />
-      <Row align="flex-start" gap="md">
-        <FormNumberField
-          control={control}
-          name="quantity"
-          label={t('form.quantity')}
-          limits={QUANTITY_LIMITS}
-          style={styles.fill}
-        />
-        <Controller
-          control={control}
-          name="unit"
-          render={({ field }) => (
-            <SelectField
-              label={t('form.unit')}
-              options={GROCERY_UNITS.map((unit) => ({
-                value: unit,
-                label: formatShoppingUnit(unit, 2),
-              }))}
-              value={field.value}
-              onChange={field.onChange}
-              style={styles.fill}
-            />
-          )}
-        />
-      </Row>
-      <Controller
-        control={control}
-        name="aisle"
-        render={({ field }) => (
-          <SelectField
-            label={t('form.aisle')}
-            options={AISLES.map((aisle) => ({ value: aisle, label: t(`aisles.${aisle}`) }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <Row>
-        {record && (
-          <Button
-            variant="danger"
-            label={t('common:actions.delete')}
-            onPress={() => deleteItem(record)}
-          />
-        )}
-        <Button
-          label={t(record ? 'common:actions.save' : 'common:actions.add')}
-          onPress={handleSubmit(saveItem)}
-          style={styles.fill}
-        />
-      </Row>
-    </>
-  );
 }
 
 export function GroceryItemSheet({
   isOpen,
-  ...formProps
-}: Omit<GroceryItemFormProps, 'onDirtyChange'> & { isOpen: boolean }): ReactElement {
+  onClose,
+  plan,
+  record,
+}: GroceryItemSheetProps): ReactElement {
   const { t } = useTranslation('grocery');
   const [isDirty, setIsDirty] = useState(false);
+  const recipeTitles = useMemo(
+    () => (record ? listItemRecipeTitles(plan, record.id) : []),
+    [plan, record],
+  );
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={formProps.onClose}
+      onClose={onClose}
       hasUnsavedChanges={isDirty}
-      title={t(formProps.record ? 'form.editTitle' : 'add')}
+      title={t(record ? 'form.editTitle' : 'add')}
     >
-      <GroceryItemForm {...formProps} onDirtyChange={setIsDirty} />
+      {recipeTitles.length > 0 && (
+        <Text variant="supporting">{t('form.usedIn', { titles: recipeTitles.join(' · ') })}</Text>
+      )}
+      <GroceryItemForm
+        weekStart={plan.date}
+        record={record}
+        onClose={onClose}
+        onDirtyChange={setIsDirty}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,4 +1,4 @@
-import { generateGroceryList } from '@sorrel/domain';
+import { generateGroceryList, setGroceryItemChecked } from '@sorrel/domain';
 
 import {
   createTestIngredient,
@@ -7,7 +7,7 @@ import {
   createTestRecipe,
   TEST_WEEK_START,
 } from '../../../../test/support/recipeFixtures';
-import { listGroceryRows } from './groceryRows';
+import { countBasketItems, listGroceryRows } from './groceryRows';
 
 const ingredients = [
   createTestIngredient('Cumin', 5, { aisle: 'spices' }),
@@ -41,4 +41,20 @@ test('a spice that was added by hand is never collapsed', () => {
     isChecked: false,
   } as const;
   expect(listLabels([{ id: 'saffron', data }], false)).toEqual(['Saffron']);
+});
+
+test('a checked item whose amount grew counts as checked and as increased', () => {
+  const grownEntries = entries.map(({ data }) => ({
+    data: { ...setGroceryItemChecked(data, true), amount: { quantity: 500, unit: 'g' as const } },
+  }));
+  expect(countBasketItems(grownEntries)).toEqual({
+    itemCount: 1,
+    checkedCount: 1,
+    increasedCount: 1,
+  });
+});
+
+test('pantry staples are counted when the list has nothing else', () => {
+  const spiceEntries = entries.filter(({ data }) => data.aisle === 'spices');
+  expect(countBasketItems(spiceEntries)).toMatchObject({ itemCount: 1, checkedCount: 0 });
 });

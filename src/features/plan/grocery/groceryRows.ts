@@ -1,5 +1,6 @@
 import {
   type Aisle,
+  calculateAdditionalAmount,
   groupGroceryItems,
   type GroceryItem,
   isManualGroceryItem,
@@ -13,8 +14,25 @@ export type GroceryListRow<Entry> =
   | { kind: 'item'; key: string; entry: Entry; isFirst: boolean; isLast: boolean }
   | { kind: 'pantry'; key: string; itemCount: number; checkedCount: number };
 
-export function isPantryItem(item: GroceryItem): boolean {
+function isPantryItem(item: GroceryItem): boolean {
   return PANTRY_AISLES.includes(item.aisle) && !isManualGroceryItem(item);
+}
+
+/** Pantry items are counted only in a list that has no others. */
+export function countBasketItems(entries: readonly { data: GroceryItem }[]): {
+  itemCount: number;
+  checkedCount: number;
+  /** The checked items whose amount has grown since they were checked. */
+  increasedCount: number;
+} {
+  const allItems = entries.map(({ data }) => data);
+  const shopItems = allItems.filter((item) => !isPantryItem(item));
+  const items = shopItems.length > 0 ? shopItems : allItems;
+  return {
+    itemCount: items.length,
+    checkedCount: items.filter(({ isChecked }) => isChecked).length,
+    increasedCount: items.filter(calculateAdditionalAmount).length,
+  };
 }
 
 function listAisleRows<Entry extends { id: string; data: GroceryItem }>(
