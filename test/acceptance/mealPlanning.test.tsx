@@ -14,7 +14,8 @@ async function addIngredient(query: string, resultName: RegExp, grams: string) {
   await pressWhenEnabled('Add an ingredient');
   fireEvent.changeText(await screen.findByLabelText('Search ingredients'), query);
   await pressWhenEnabled(resultName);
-  fireEvent.changeText(await screen.findByLabelText('Amount'), grams);
+  await pressWhenEnabled('g', 'radio');
+  fireEvent.changeText(screen.getByLabelText('Amount'), grams);
   await pressWhenEnabled('Add');
 }
 
@@ -107,10 +108,10 @@ test('a recipe is written with a photo and an uncounted ingredient, then planned
   expect(screen.getByText('1,125 g')).toBeOnTheScreen();
 
   await pressWhenEnabled('Add to plan');
-  await pressWhenEnabled(/^Friday dinner/);
+  await pressWhenEnabled(/^Sunday dinner/);
   await pressWhenEnabled('Back');
   await pressWhenEnabled('Back');
-  expect(await screen.findByLabelText('Friday dinner: Onion soup, Locked')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Sunday dinner: Onion soup, Locked')).toBeOnTheScreen();
 });
 
 test('a saved recipe is logged from the Recipes tab of Add Food', async () => {

@@ -19,6 +19,11 @@ const INGREDIENT_POSITIONS: ImageStyle[] = [
   { left: '12%', bottom: '12%', width: '11%', transform: [{ rotate: '-6deg' }] },
 ];
 
+const COMPACT_INGREDIENT_POSITIONS: ImageStyle[] = [
+  { left: '6%', top: '10%', width: '17%', transform: [{ rotate: '-14deg' }] },
+  { right: '5%', bottom: '8%', width: '17%', transform: [{ rotate: '10deg' }] },
+];
+
 type PicturedRecipe = Pick<Recipe, 'title' | 'illustration' | 'ingredients'>;
 
 function selectIllustrations({
@@ -38,27 +43,33 @@ interface RecipeArtworkProps {
   recipe: PicturedRecipe;
   /** Covers the illustrations once it has loaded. */
   photoUri?: string;
+  /** Taller, with a larger plate and two ingredients, for a card in a grid. */
+  isCompact?: boolean;
 }
 
 /** The photo of a recipe, or else its illustration on a plate among its main ingredients. */
-export function RecipeArtwork({ recipe, photoUri }: RecipeArtworkProps): ReactElement {
+export function RecipeArtwork({ recipe, photoUri, isCompact }: RecipeArtworkProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [dishId, ...ingredientIds] = useMemo(() => selectIllustrations(recipe), [recipe]);
   const [dishSource, tone] = getIllustration(dishId);
   const tint = colors[TONES[tone].tint];
+  const positions = isCompact ? COMPACT_INGREDIENT_POSITIONS : INGREDIENT_POSITIONS;
   return (
-    <View aria-hidden style={[styles.artwork, { backgroundColor: tint }]}>
-      <View style={styles.plate}>
+    <View
+      aria-hidden
+      style={[styles.artwork, isCompact && styles.compactArtwork, { backgroundColor: tint }]}
+    >
+      <View style={[styles.plate, isCompact && styles.compactPlate]}>
         <View style={[styles.well, { borderColor: tint }]}>
           <Image source={dishSource} style={styles.dish} />
         </View>
       </View>
-      {ingredientIds.slice(0, INGREDIENT_POSITIONS.length).map((id, index) => (
+      {ingredientIds.slice(0, positions.length).map((id, index) => (
         <Image
           key={index}
           source={getIllustration(id)[0]}
-          style={[styles.ingredient, INGREDIENT_POSITIONS[index]]}
+          style={[styles.ingredient, positions[index]]}
         />
       ))}
       {photoUri !== undefined && (
@@ -84,6 +95,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 6px 16px -6px ${colors.shadow}`,
   },
+  compactArtwork: { aspectRatio: 1.35 },
+  compactPlate: { width: '54%' },
   well: {
     width: '84%',
     aspectRatio: 1,

@@ -29,6 +29,7 @@ import { DaySheet } from './sheets/DaySheet';
 import { MealSheet } from './sheets/MealSheet';
 import { MoveSheet } from './sheets/MoveSheet';
 import { ReplaceSheet } from './sheets/ReplaceSheet';
+import { usePlanGenerator } from './usePlanGenerator';
 
 type OpenSheet =
   { name: 'meal' | 'replace' | 'move'; position: MealPosition } | { name: 'day'; date: LocalDate };
@@ -55,6 +56,7 @@ export function MealPlanEditor({
 }: MealPlanEditorProps): ReactElement {
   const { t } = useTranslation('plan');
   const { clock } = useServices();
+  const generateFrom = usePlanGenerator(plan, context, onChange);
   const [sheet, setSheet] = useState<OpenSheet>();
   const days = useMemo(() => listPlanDays(plan), [plan]);
   const cells = useMemo(
@@ -107,14 +109,6 @@ export function MealPlanEditor({
     );
   }
 
-  function regenerateRemainingDays(): void {
-    const dates = days.map(({ date }) => date).filter((date) => date >= currentDate);
-    commitChange(
-      generateMealPlan(plan, context, { seed: clock.now(), dates }),
-      t('changes.generated'),
-    );
-  }
-
   function replaceMarkedMeals(): void {
     commitChange(replaceUnsuitableMeals(plan, context, clock.now()), t('changes.replaced'));
   }
@@ -122,6 +116,8 @@ export function MealPlanEditor({
   return (
     <>
       <MealGrid
+        // Each week starts with its own scroll offset and notices.
+        key={plan.date}
         days={days}
         cells={cells}
         currentDate={currentDate}
@@ -131,7 +127,7 @@ export function MealPlanEditor({
             plan={plan}
             context={context}
             currentDate={currentDate}
-            onRegenerateRemaining={canGenerate ? regenerateRemainingDays : undefined}
+            onRegenerateRemaining={canGenerate ? () => generateFrom(currentDate) : undefined}
             onReplaceUnsuitable={canGenerate ? replaceMarkedMeals : undefined}
           />
         }

@@ -1,6 +1,7 @@
 import {
   findOffTargetKcal,
   findProteinShortfall,
+  isAtServingLimit,
   listUnsuitableMeals,
   type LocalDate,
   type MealPlan,
@@ -40,6 +41,10 @@ export function PlanNotices({
     onRegenerateRemaining && !isOffTargetDismissed
       ? findOffTargetKcal(plan, kcalTarget, currentDate)
       : undefined;
+  const isKcalUnreachable =
+    offTargetKcal !== undefined &&
+    offTargetKcal < kcalTarget &&
+    isAtServingLimit(plan, currentDate);
   const shortfall =
     isShortfallDismissed || offTargetKcal !== undefined
       ? undefined
@@ -70,12 +75,14 @@ export function PlanNotices({
       )}
       {offTargetKcal !== undefined && (
         <Banner
-          message={t('notices.offTarget', {
+          message={t(isKcalUnreachable ? 'notices.kcalUnreachable' : 'notices.offTarget', {
             planned: formatKcal(offTargetKcal),
             target: formatKcal(kcalTarget),
           })}
           action={
-            onRegenerateRemaining && { label: t('notices.replan'), onPress: onRegenerateRemaining }
+            onRegenerateRemaining && !isKcalUnreachable
+              ? { label: t('notices.replan'), onPress: onRegenerateRemaining }
+              : undefined
           }
           onDismiss={() => setIsOffTargetDismissed(true)}
         />

@@ -10,9 +10,9 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { playImpactHaptic, SegmentedControl, SkeletonList } from '@/components';
+import { Banner, playImpactHaptic, SegmentedControl, SkeletonList } from '@/components';
 import { useCurrentDate } from '@/store';
-import { usePlannerContext, useWeekPlan } from '@/store/plans';
+import { useFollowedPlan, usePlannerContext, useWeekPlan } from '@/store/plans';
 
 import { formatPosition } from '../plan/formatMeal';
 import { PositionPicker } from '../plan/sheets/PositionPicker';
@@ -25,11 +25,14 @@ interface AddToPlanFormProps {
 
 export function AddToPlanForm({ recipe, onDone }: AddToPlanFormProps): ReactElement {
   const { t } = useTranslation('plan');
-  const currentWeekStart = getWeekStart(useCurrentDate());
+  const currentDate = useCurrentDate();
+  const currentWeekStart = getWeekStart(currentDate);
   const [weekStart, setWeekStart] = useState(currentWeekStart);
   const { plan, isLoading, savePlan } = useWeekPlan(weekStart);
   const writePlan = usePlanWriter(savePlan);
   const context = usePlannerContext();
+  const { assignedPlans, coachId } = useFollowedPlan(weekStart);
+  const coachName = assignedPlans.find((assigned) => assigned.coachId === coachId)?.coachName;
 
   function planRecipe(position: MealPosition): void {
     // The member chose this meal, so regenerating the week must not replace it.
@@ -49,12 +52,14 @@ export function AddToPlanForm({ recipe, onDone }: AddToPlanFormProps): ReactElem
         value={weekStart}
         onChange={setWeekStart}
       />
+      {coachName !== undefined && <Banner message={t('add.followsCoach', { name: coachName })} />}
       {isLoading ? (
         <SkeletonList rowCount={DAYS_PER_WEEK} />
       ) : (
         <PositionPicker
           plan={plan}
           initialSlot={recipe.slots.at(-1) ?? 'dinner'}
+          isExcluded={({ date }) => date < currentDate}
           onPick={planRecipe}
         />
       )}

@@ -2,7 +2,7 @@ import { convertRecipeToFood, type FoodAmount, getDefaultSlot, type Recipe } fro
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, PortionEditor, SlotPicker } from '@/components';
+import { Button, PortionEditor, SheetFooter, SlotPicker } from '@/components';
 import { useLogMeal } from '@/components/food';
 import { useServices } from '@/services/ServicesContext';
 import { useCurrentDate } from '@/store';
@@ -16,7 +16,7 @@ interface LogRecipeFormProps {
 
 /** Logs a snapshot of `recipe` to today's diary. */
 export function LogRecipeForm({ recipe, onDone }: LogRecipeFormProps): ReactElement {
-  const { t } = useTranslation(['recipes', 'common']);
+  const { t } = useTranslation(['recipes', 'plan']);
   const { clock } = useServices();
   const date = useCurrentDate();
   const logMeal = useLogMeal();
@@ -32,11 +32,13 @@ export function LogRecipeForm({ recipe, onDone }: LogRecipeFormProps): ReactElem
     <>
       <PortionEditor food={food} initialAmount={ONE_SERVING} onChange={setAmount} />
       <SlotPicker value={slot} onChange={setSlot} />
-      <Button
-        label={t('detail.logTo', { slot: t(`common:slots.${slot}`) })}
-        isDisabled={!amount}
-        onPress={logRecipe}
-      />
+      <SheetFooter>
+        <Button
+          label={t('detail.logTo', { slot: t(`plan:slotNames.${slot}`) })}
+          isDisabled={!amount}
+          onPress={logRecipe}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -46,9 +46,11 @@ function IngredientLine({ ingredient }: { ingredient: Ingredient }): ReactElemen
         <Text style={styles.shrink}>{ingredient.name}</Text>
         {!ingredient.food && <Badge tone="neutral" label={t('detail.notCounted')} />}
       </Row>
-      <Text color="textSecondary" align="right" isTabular style={styles.amount}>
-        {householdAmount && <Text weight="medium">{formatShoppingAmount(householdAmount)}</Text>}
-        {householdAmount ? ` (${gramsText})` : gramsText}
+      <Text color="textSecondary" align="right" style={styles.amount}>
+        <Text weight="medium">
+          {householdAmount ? formatShoppingAmount(householdAmount) : gramsText}
+        </Text>
+        {householdAmount && householdAmount.unit !== 'ml' && ` (${gramsText})`}
       </Text>
     </Row>
   );

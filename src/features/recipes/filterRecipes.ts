@@ -1,11 +1,11 @@
 import {
   compareText,
   type Cuisine,
-  filterByName,
   isSuitable,
   type MealSlot,
   type Recipe,
   type Restriction,
+  searchRecipes,
 } from '@sorrel/domain';
 
 export const QUICK_RECIPE_MINUTES = 20;
@@ -17,20 +17,6 @@ export interface RecipeFilters {
   isQuick?: boolean;
   /** Every listed recipe must suit these. */
   restrictions?: readonly Restriction[];
-}
-
-/** Returns title matches, the best first, followed by recipes with a matching ingredient. */
-function searchRecipes<Item extends Recipe>(recipes: readonly Item[], query: string): Item[] {
-  const ingredientNames = new Set(
-    recipes.flatMap(({ ingredients }) => ingredients.map(({ name }) => name)),
-  );
-  const matchingNames = new Set(filterByName([...ingredientNames], query, (name) => name));
-  const ingredientMatches = recipes.filter(({ ingredients }) =>
-    ingredients.some(({ name }) => matchingNames.has(name)),
-  );
-  return [
-    ...new Set([...filterByName(recipes, query, ({ title }) => title), ...ingredientMatches]),
-  ];
 }
 
 export function filterRecipes<Item extends Recipe>(

@@ -29,8 +29,10 @@ export const plan = {
   },
   notices: {
     proteinShortfall:
-      'These days average {{planned}} of protein, short of the {{target}} target. A protein-rich swap can help.',
+      'These days average {{planned}} of protein toward the {{target}} target. A shake or a swap can bring them closer.',
     offTarget: 'The days ahead average {{planned}}, and the target is {{target}}.',
+    kcalUnreachable:
+      'The days ahead average {{planned}} toward the {{target}} target. That’s as far as these meals stretch, so add snacks as you like.',
     replan: 'Replan to fit',
     restrictions_one: 'One meal may not suit the dietary restrictions.',
     restrictions_other: '{{count}} meals may not suit the dietary restrictions.',
@@ -54,7 +56,7 @@ export const plan = {
     suggestions: 'Fits this day',
     results: 'Recipes',
     summary: '{{servings}} · {{kcal}} · {{protein}} protein',
-    noMatch: 'Try searching for a dish or an ingredient in its name.',
+    noMatch: 'Try another dish, or an ingredient.',
   },
   move: {
     title: 'Move {{title}}',
@@ -78,6 +80,8 @@ export const plan = {
   },
   changes: {
     generated: 'Your week is ready',
+    generatedMixed:
+      'Your week is ready. To fit the targets and diet, it borrows from other cuisines.',
     dayGenerated: '{{day}} has new meals',
     moved: 'Moved to {{position}}',
     planned: 'Planned for {{position}}',
@@ -85,15 +89,20 @@ export const plan = {
     replaced: 'Replaced with suitable meals',
     cleared: 'Week cleared',
   },
-  add: { title: 'Add to plan', hint: 'It replaces the meal that’s there' },
+  add: {
+    title: 'Add to plan',
+    hint: 'It replaces the meal that’s there',
+    followsCoach: 'You’re following {{name}}’s plan that week. This goes in your own plan.',
+  },
   prep: {
     emptyTitle: 'Nothing to cook ahead',
     emptyMessage: 'When a dish covers more than one meal, it shows here with the day to cook it.',
     openMeals: 'See meals',
-    summary_one: 'Cook one batch ahead.',
-    summary_other: 'Cook {{count}} batches ahead.',
-    household_one: 'Amounts are for one person.',
-    household_other: 'Amounts are for {{count}} people.',
+    summary_one: 'One batch to cook ahead',
+    summary_other: '{{count}} batches for {{mealCount}} meals',
+    showEarlier: 'Show earlier days',
+    household_one: 'Amounts are for one person',
+    household_other: 'Amounts are for {{count}} people',
     amount_one: '{{amount}} for one meal',
     amount_other: '{{amount}} for {{count}} meals',
     frozen: '{{position}} · freeze',

@@ -53,9 +53,11 @@ export const recipes = {
     deleted: 'Recipe deleted',
   },
   warnings: {
-    excluded_ingredient: 'Doesn’t suit “{{restriction}}”: contains {{ingredients}}.',
-    meat_with_dairy: '{{restriction}}: has meat and dairy together.',
-    unverified: '{{restriction}}: we can’t check {{ingredients}}.',
+    excluded_ingredient: 'Doesn’t suit “{{restriction}}”, because it has {{ingredients}}.',
+    meat_with_dairy: 'This has both meat and dairy, which a kosher meal keeps apart.',
+    unverified_one: 'We don’t know what’s in {{ingredients}}, so check its label first.',
+    unverified_other: 'We don’t know what’s in {{ingredients}}, so check their labels first.',
+    pair: '{{first}} and {{last}}',
   },
   editor: {
     newTitle: 'New recipe',

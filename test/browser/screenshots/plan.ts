@@ -4,6 +4,7 @@ import type { Page } from 'playwright-core';
 import { TEST_LOGINS } from '../../../dev/seed/testLogins';
 import { loadStarterRecipes } from '../../../functions/catalog/recipes/loadStarterRecipes';
 import { createOnboardedMember } from '../../support/onboardedMember';
+import { fillSheetField } from '../support/fillSheetField';
 import { liftMeal, locateMeal, moveToMeal } from '../support/mealDrag';
 import { pressButton, selectTab, waitForText } from '../support/pageActions';
 import type { ScenarioContext } from '../support/Scenario';
@@ -11,7 +12,7 @@ import type { ScenarioContext } from '../support/Scenario';
 async function generateWeek(page: Page): Promise<void> {
   await selectTab(page, 'Plan');
   await pressButton(page, 'Plan my week');
-  await waitForText(page, 'Your week is ready');
+  await waitForText(page, /^Your week is ready/);
   await page.getByText('Your week is ready').waitFor({ state: 'hidden' });
 }
 
@@ -47,6 +48,25 @@ export async function captureDrag({ openApp, capture }: ScenarioContext): Promis
   await capture(page, 'dragging', { isDragging: true });
 }
 
+export async function captureMidweek({
+  backend,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const page = await openApp({
+    user: await createOnboardedMember(backend),
+    configure: () => {
+      const thursday = new Date(devServices.clock.now());
+      thursday.setDate(thursday.getDate() + ((11 - thursday.getDay()) % 7));
+      devServices.clock.setTime(thursday.getTime());
+    },
+  });
+  await generateWeek(page);
+  await capture(page, 'midweek');
+  await selectTab(page, 'Prep');
+  await capture(page, 'midweek-prep');
+}
+
 export async function captureMissingRecipes({
   backend,
   openApp,
@@ -80,13 +100,13 @@ export async function captureNotices({
   capture,
 }: ScenarioContext): Promise<void> {
   const user = await createOnboardedMember(backend, {
-    profile: { restrictions: ['vegan', 'soy_free', 'gluten_free'], weightKg: 95 },
+    profile: { restrictions: ['vegan', 'soy_free', 'gluten_free'], weightKg: 120 },
   });
   const page = await openApp({ user });
   await generateWeek(page);
   await pressButton(page, /^Monday breakfast:/);
   await pressButton(page, 'Replace');
-  await page.getByLabel('Search all recipes').fill('paneer');
+  await fillSheetField(page.getByLabel('Search all recipes'), 'paneer');
   await pressButton(page, /Check your restrictions/);
   await capture(page, 'notices');
   await pressButton(page, /^Monday breakfast:/);
@@ -109,6 +129,12 @@ export async function captureGroceries({
   await pressButton(page, 'Generate grocery list');
   for (const index of [1, 2]) await page.getByRole('checkbox').nth(index).click();
   await capture(page, 'grocery');
+  await page
+    .getByRole('button', { name: /^Edit / })
+    .nth(4)
+    .click();
+  await capture(page, 'grocery-edit');
+  await pressButton(page, 'Close');
   await selectTab(page, 'Meals');
   await pressButton(page, 'Week options');
   await pressButton(page, 'Increase household size');
@@ -119,10 +145,12 @@ export async function captureGroceries({
   await capture(page, 'grocery-more');
   await page.getByText(/^List updated/).waitFor({ state: 'hidden' });
   await pressButton(page, 'Add an item');
-  // Focusing a field of a sheet that is still rising scrolls the browser's page; a click waits.
-  await page.getByLabel('Item', { exact: true }).click();
-  await page.getByLabel('Item', { exact: true }).fill('Kitchen roll');
+  await fillSheetField(page.getByLabel('Item', { exact: true }), 'Oat milk');
   await capture(page, 'grocery-add');
+  await pressButton(page, 'Add another');
+  await waitForText(page, 'Oat milk added');
+  await capture(page, 'grocery-add-another');
+  await page.getByLabel('Item', { exact: true }).fill('Kitchen roll');
   await pressButton(page, /^Add$/);
   await waitForText(page, 'Kitchen roll added');
   await page.getByText('Kitchen roll added').waitFor({ state: 'hidden' });

@@ -19,6 +19,8 @@ export async function moveToMeal(
 
 /** Holds the mouse button on a meal until its drag has started. */
 export async function liftMeal(page: Page, position: string): Promise<void> {
+  // The grid opens at the current day, which can be any day of the week.
+  await locateMeal(page, position).evaluate((node) => node.scrollIntoView({ block: 'center' }));
   await moveToMeal(page, position);
   await page.mouse.down();
   await page.getByTestId('dragged-meal').waitFor();

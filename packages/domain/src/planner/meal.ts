@@ -34,6 +34,10 @@ export function isSamePosition(first: MealPosition, second: MealPosition): boole
   return first.date === second.date && first.slot === second.slot;
 }
 
+export function isMainMeal({ slot }: MealPosition): boolean {
+  return slot === 'lunch' || slot === 'dinner';
+}
+
 export function compareMealPositions(first: MealPosition, second: MealPosition): number {
   if (first.date !== second.date) return first.date < second.date ? -1 : 1;
   return MEAL_SLOTS.indexOf(first.slot) - MEAL_SLOTS.indexOf(second.slot);

@@ -2,12 +2,20 @@ import { DAYS_PER_WEEK, listLocalDates, type LocalDate } from '../dates';
 import { MEAL_SLOTS, type Restriction } from '../diet';
 import { type Nutrients, sumNutrients } from '../foods';
 import { listRestrictionWarnings, type RestrictionWarning } from '../recipes';
-import { calculateMealNutrients, listMealIngredients, type Meal } from './meal';
+import type { PlannerContext } from './candidates';
+import {
+  calculateMealNutrients,
+  isMainMeal,
+  listMealIngredients,
+  type Meal,
+  PLANNED_SERVINGS,
+} from './meal';
 import { listMeals, type MealPlan } from './mealPlan';
 
 /** The fraction of the protein target that counts as reaching it. */
 export const PROTEIN_REACHED_FRACTION = 0.9;
 const KCAL_TOLERANCE_FRACTION = 0.1;
+const MIN_CHOSEN_CUISINE_FRACTION = 0.6;
 
 export interface PlanDay {
   date: LocalDate;
@@ -39,6 +47,33 @@ export function findOffTargetKcal(
   const meanKcal = sumNutrients(fullDays.map((day) => day.nutrients)).kcal / fullDays.length;
   const isOffTarget = Math.abs(meanKcal - kcalTarget) > kcalTarget * KCAL_TOLERANCE_FRACTION;
   return isOffTarget ? Math.round(meanKcal) : undefined;
+}
+
+/** Returns whether every meal from `startDate` on is locked or has the largest planned servings. */
+export function isAtServingLimit(plan: MealPlan, startDate: LocalDate): boolean {
+  return listMeals(plan).every(
+    ({ date, isLocked, servings }) =>
+      date < startDate || isLocked === true || servings >= PLANNED_SERVINGS.max,
+  );
+}
+
+/**
+ * Returns whether too few lunches and dinners from `startDate` on are from the chosen cuisines. A
+ * locked meal or a favourite is the member's own choice, whatever its cuisine.
+ */
+export function hasCuisineShortfall(
+  plan: MealPlan,
+  { cuisines, favoriteRecipeIds = [] }: Pick<PlannerContext, 'cuisines' | 'favoriteRecipeIds'>,
+  startDate: LocalDate,
+): boolean {
+  const mainMeals = listMeals(plan).filter((meal) => meal.date >= startDate && isMainMeal(meal));
+  const chosenMeals = mainMeals.filter(
+    ({ recipe, isLocked }) =>
+      isLocked === true ||
+      favoriteRecipeIds.includes(recipe.id) ||
+      cuisines.some((cuisine) => cuisine === recipe.cuisine),
+  );
+  return cuisines.length > 0 && chosenMeals.length < mainMeals.length * MIN_CHOSEN_CUISINE_FRACTION;
 }
 
 /** Returns the mean daily protein of the fully planned days if it misses `targetProteinG`. */

@@ -1,5 +1,6 @@
 import { SLOT_ENERGY_FRACTIONS } from './budgets';
 import type { Candidate, PlannerContext } from './candidates';
+import { isMainMeal } from './meal';
 import type { MealGroup } from './mealGroups';
 
 /** Costs are relative; a lower total is a better choice. */
@@ -18,10 +19,6 @@ const PREFERRED_SERVINGS = { min: 0.7, max: 1.9 } as const;
 const PREFERRED_MAX_MINUTES = { breakfast: 20, lunch: 30, dinner: 50, snack: 15 } as const;
 /** Longer recipes mostly soak, chill or simmer unattended. */
 const MAX_ACTIVE_MINUTES = 70;
-
-export function isMainMeal([{ slot }]: MealGroup): boolean {
-  return slot === 'lunch' || slot === 'dinner';
-}
 
 function calculatePreferenceCost(
   { recipe }: Candidate,
@@ -42,7 +39,7 @@ export function calculateRecipeCost(
 ): number {
   const { recipe, nutrients } = candidate;
   const { slot } = group[0];
-  const isMain = isMainMeal(group);
+  const isMain = isMainMeal(group[0]);
 
   const servings = (context.targets.kcalTarget * SLOT_ENERGY_FRACTIONS[slot]) / nutrients.kcal;
   const excessServings = Math.max(

@@ -1,8 +1,8 @@
 import type { LocalDate } from '../dates';
 import type { Candidate, PlannerContext } from './candidates';
 import { createDayCostFunction, type Selection } from './dayCost';
+import { isMainMeal } from './meal';
 import type { MealGroup } from './mealGroups';
-import { isMainMeal } from './recipeCost';
 
 /** On the same scale as the costs in `recipeCost.ts`. */
 const COSTS = {
@@ -34,7 +34,7 @@ export function createWeekCostFunction(
   const recipeCosts = new Map<string, number>();
   const sourceCosts = new Map<string, number>();
   const cuisineCosts = new Map<string, number>();
-  const sameSourceCost = isMainMeal(group)
+  const sameSourceCost = isMainMeal(group[0])
     ? COSTS.sameProteinSourceInMainMeals
     : COSTS.sameProteinSourceInLightMeals;
   for (const other of selections) {
@@ -44,7 +44,7 @@ export function createWeekCostFunction(
     addCost(recipeCosts, side?.id, COSTS.sameSidePerMeal * other.group.length);
     addCost(recipeCosts, side?.id, COSTS.sameSideInDay * sharedDayCount);
     addCost(sourceCosts, proteinSource, COSTS.sameProteinSourceInDay * sharedDayCount);
-    if (isMainMeal(other.group) === isMainMeal(group)) {
+    if (isMainMeal(other.group[0]) === isMainMeal(group[0])) {
       addCost(sourceCosts, proteinSource, sameSourceCost);
       addCost(cuisineCosts, recipe.cuisine, COSTS.sameCuisineInWeek);
     }

@@ -1,5 +1,6 @@
 import { addLocalDays, countDaysBetween, type LocalDate } from '../dates';
 import {
+  isMainMeal,
   isSamePosition,
   listMealComponents,
   listMeals,
@@ -77,7 +78,7 @@ export function createPrepSchedule(plan: MealPlan): PrepDay[] {
 export function listLeftoverPositions(plan: MealPlan): MealPosition[] {
   const batches = listCookingBatches(plan);
   return listMeals(plan)
-    .filter(({ slot }) => slot === 'lunch' || slot === 'dinner')
+    .filter(isMainMeal)
     .filter((meal) =>
       batches.some(
         ({ recipe, portions }) =>

@@ -3,4 +3,5 @@ export * from './ingredientLookup';
 export * from './memberRecipes';
 export * from './recipe';
 export * from './recipeNutrients';
+export * from './searchRecipes';
 export * from './suitability';

@@ -1,7 +1,7 @@
 import type { LocalDate, MealPosition, PlanDay } from '@sorrel/domain';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
@@ -63,6 +63,17 @@ export function MealGrid({
   const draggedMeal = cells[drag.sourceIndex]?.meal;
   const isScrollEnabled = drag.sourceIndex === NO_CELL;
   const cellSize = { width: metrics.columnWidth, height: metrics.rowHeight };
+  const hasMeasuredHeader = useRef(false);
+
+  /** The grid opens at the current day, unless that would hide a notice in the header. */
+  function measureHeader({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setHeaderHeight(layout.height);
+    const currentIndex = days.findIndex(({ date }) => date === currentDate);
+    if (!hasMeasuredHeader.current && layout.height === 0 && currentIndex > 0) {
+      verticalAxis.jumpTo(currentIndex * metrics.rowHeight);
+    }
+    hasMeasuredHeader.current = true;
+  }
 
   return (
     <View style={styles.fill}>
@@ -72,10 +83,7 @@ export function MealGrid({
         stickyHeaderIndices={STICKY_HEADER_INDICES}
         contentContainerStyle={{ paddingBottom: bottomInset + spacing.md }}
       >
-        <View
-          style={styles.gutters}
-          onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
-        >
+        <View style={styles.gutters} onLayout={measureHeader}>
           {header}
         </View>
         <SlotHeader

@@ -14,6 +14,8 @@ export interface ScrollAxis {
   offset: SharedValue<number>;
   /** A worklet that scrolls for one frame while `position` is near an edge of the viewport. */
   scrollNearEdge: (position: number, elapsedMs: number) => void;
+  /** Scrolls without an animation. */
+  jumpTo: (position: number) => void;
   scrollViewProps: ScrollViewProps & { ref: AnimatedRef<Animated.ScrollView> };
 }
 
@@ -41,6 +43,7 @@ export function useScrollAxis(axis: 'x' | 'y'): ScrollAxis {
   return {
     offset,
     scrollNearEdge,
+    jumpTo: (position) => ref.current?.scrollTo({ [axis]: position, animated: false }),
     scrollViewProps: {
       ref,
       horizontal: isHorizontal,

@@ -1,4 +1,4 @@
-import type { Meal, MealPlan, MealPosition } from '@sorrel/domain';
+import { isSamePosition, type Meal, type MealPlan, type MealPosition } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,7 +28,7 @@ export function MoveSheet({ meal, plan, onClose, onMove }: MoveSheetProps): Reac
         <PositionPicker
           plan={plan}
           initialSlot={meal.slot}
-          excludedPosition={meal}
+          isExcluded={(position) => isSamePosition(position, meal)}
           onPick={(destination) => onMove(meal, destination)}
         />
       )}

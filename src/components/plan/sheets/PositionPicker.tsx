@@ -1,10 +1,4 @@
-import {
-  isSamePosition,
-  listPlanDays,
-  type MealPlan,
-  type MealPosition,
-  type MealSlot,
-} from '@sorrel/domain';
+import { listPlanDays, type MealPlan, type MealPosition, type MealSlot } from '@sorrel/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +13,7 @@ const TILE_SIZE = 40;
 interface PositionPickerProps {
   plan: MealPlan;
   initialSlot: MealSlot;
-  excludedPosition?: MealPosition;
+  isExcluded: (position: MealPosition) => boolean;
   onPick: (position: MealPosition) => void;
 }
 
@@ -27,7 +21,7 @@ interface PositionPickerProps {
 export function PositionPicker({
   plan,
   initialSlot,
-  excludedPosition,
+  isExcluded,
   onPick,
 }: PositionPickerProps): ReactElement {
   const { t } = useTranslation('plan');
@@ -38,7 +32,7 @@ export function PositionPicker({
       <ListGroup>
         {listPlanDays(plan).map(({ date, meals }) => {
           const position = { date, slot };
-          if (excludedPosition && isSamePosition(position, excludedPosition)) return null;
+          if (isExcluded(position)) return null;
           const recipe = meals.find((meal) => meal.slot === slot)?.recipe;
           const subtitle = recipe?.title ?? t('move.open');
           return (

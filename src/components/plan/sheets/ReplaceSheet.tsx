@@ -1,13 +1,13 @@
 import {
   calculateMealNutrients,
   createMealFromRecipe,
-  filterByName,
   listMealWarnings,
   MAX_SEARCH_QUERY_LENGTH,
   type Meal,
   type MealPlan,
   type MealPosition,
   type PlannerContext,
+  searchRecipes,
   suggestMeals,
 } from '@sorrel/domain';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -42,7 +42,7 @@ function MealChoices({ position, plan, context, onChoose }: MealChoicesProps): R
   const meals = useMemo(
     () =>
       isSearching
-        ? filterByName(context.recipes, query, ({ title }) => title)
+        ? searchRecipes(context.recipes, query)
             .slice(0, RESULT_COUNT)
             .map((recipe) => createMealFromRecipe(plan, position, recipe, context))
         : suggestMeals(plan, position, context, RESULT_COUNT),

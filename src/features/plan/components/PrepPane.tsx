@@ -6,15 +6,20 @@ import {
   MAX_REFRIGERATED_DAYS,
   type MealPlan,
 } from '@sorrel/domain';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Snowflake from 'lucide-react-native/icons/snowflake';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
   Badge,
+  Button,
+  Card,
+  Column,
   EmptyState,
   FoodTile,
+  Icon,
   ListGroup,
   ListRow,
   Row,
@@ -74,9 +79,16 @@ export function PrepPane({ plan, onOpenMeals }: PrepPaneProps): ReactElement {
   const { t } = useTranslation('plan');
   const currentDate = useCurrentDate();
   const prepDays = useMemo(() => createPrepSchedule(plan), [plan]);
-  const batchCount = prepDays.flatMap(({ batches }) => batches).length;
+  const [isEarlierShown, setIsEarlierShown] = useState(false);
+  const batches = prepDays.flatMap((day) => day.batches);
+  // A dish and its side are two batches for one meal.
+  const mealCount = new Set(
+    batches.flatMap(({ portions }) => portions.map(({ date, slot }) => `${date} ${slot}`)),
+  ).size;
+  const upcomingDays = prepDays.filter(({ date }) => date >= currentDate);
+  const shownDays = isEarlierShown || upcomingDays.length === 0 ? prepDays : upcomingDays;
 
-  if (batchCount === 0) {
+  if (batches.length === 0) {
     return (
       <ScreenBody>
         <EmptyState
@@ -91,13 +103,28 @@ export function PrepPane({ plan, onOpenMeals }: PrepPaneProps): ReactElement {
   return (
     <ScreenBody>
       <UnsuitableMealsBanner plan={plan} onOpenMeals={onOpenMeals} />
-      <Text variant="supporting">
-        {t('prep.summary', { count: batchCount })}{' '}
-        {t('prep.household', { count: plan.householdSize })}
-      </Text>
-      {prepDays.map(({ date, batches }) => (
-        <ListGroup key={date} title={formatRelativeDate(date, currentDate, 'full')}>
-          {batches.map((batch, batchIndex) => (
+      <Card tone="primary">
+        <Row gap="md">
+          <Icon icon={CookingPot} size={28} color="primary" />
+          <Column flex={1} gap="none">
+            <Text variant="rowTitle">
+              {t('prep.summary', { count: batches.length, mealCount })}
+            </Text>
+            <Text variant="supporting">{t('prep.household', { count: plan.householdSize })}</Text>
+          </Column>
+        </Row>
+      </Card>
+      {shownDays.length < prepDays.length && (
+        <Button
+          variant="plain"
+          size="small"
+          label={t('prep.showEarlier')}
+          onPress={() => setIsEarlierShown(true)}
+        />
+      )}
+      {shownDays.map((day) => (
+        <ListGroup key={day.date} title={formatRelativeDate(day.date, currentDate, 'full')}>
+          {day.batches.map((batch, batchIndex) => (
             <BatchRow key={batchIndex} batch={batch} />
           ))}
         </ListGroup>

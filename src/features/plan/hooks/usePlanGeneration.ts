@@ -1,8 +1,6 @@
-import { generateMealPlan, listPlanDays, type MealPlan, type PlannerContext } from '@sorrel/domain';
-import { useTranslation } from 'react-i18next';
+import { getWeekStart, type MealPlan, type PlannerContext } from '@sorrel/domain';
 
-import { playImpactHaptic } from '@/components';
-import { useServices } from '@/services/ServicesContext';
+import { usePlanGenerator } from '@/components/plan';
 import { useCurrentDate } from '@/store';
 
 export interface PlanGeneration {
@@ -16,20 +14,11 @@ export function usePlanGeneration(
   context: PlannerContext,
   onChange: (plan: MealPlan, message: string) => void,
 ): PlanGeneration {
-  const { t } = useTranslation('plan');
-  const { clock } = useServices();
   const currentDate = useCurrentDate();
-  const weekDates = listPlanDays(plan).map(({ date }) => date);
-  const currentIndex = weekDates.indexOf(currentDate);
-
-  function generateFrom(dayIndex: number): void {
-    const options = { seed: clock.now(), dates: weekDates.slice(dayIndex) };
-    onChange(generateMealPlan(plan, context, options), t('changes.generated'));
-    playImpactHaptic();
-  }
-
+  const generateFrom = usePlanGenerator(plan, context, onChange);
+  const isMidweek = getWeekStart(currentDate) === plan.date && currentDate > plan.date;
   return {
-    generateWeek: () => generateFrom(0),
-    generateRemainingDays: currentIndex > 0 ? () => generateFrom(currentIndex) : undefined,
+    generateWeek: () => generateFrom(plan.date),
+    generateRemainingDays: isMidweek ? () => generateFrom(currentDate) : undefined,
   };
 }

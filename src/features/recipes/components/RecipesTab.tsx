@@ -72,9 +72,17 @@ export function RecipesTab({ draft }: AddFoodTabProps): ReactElement {
     ({ servings }) => servings.length > 0,
   );
 
+  function findAddedItem({ food }: FoodServing): (typeof draft.items)[number] | undefined {
+    return draft.items.find((item) => item.food.id === food.id);
+  }
+
+  function applyDraftAmount(serving: FoodServing): FoodServing {
+    return { ...serving, amount: findAddedItem(serving)?.amount ?? serving.amount };
+  }
+
   function renderToggle(serving: FoodServing): ReactElement {
-    const { name, id } = serving.food;
-    const addedItem = draft.items.find(({ food }) => food.id === id);
+    const { name } = serving.food;
+    const addedItem = findAddedItem(serving);
     return (
       <IconButton
         variant={addedItem ? 'filled' : 'tinted'}
@@ -90,7 +98,7 @@ export function RecipesTab({ draft }: AddFoodTabProps): ReactElement {
   }
 
   function confirmAmount(serving: FoodServing): void {
-    const addedItem = draft.items.find(({ food }) => food.id === serving.food.id);
+    const addedItem = findAddedItem(serving);
     if (addedItem) draft.updateItem(addedItem.id, { amount: serving.amount });
     else draft.addItem(serving);
   }
@@ -106,7 +114,7 @@ export function RecipesTab({ draft }: AddFoodTabProps): ReactElement {
       <RecipeDownloadBanner status={status} retryDownload={retryDownload} />
       {sections.map(({ title, servings }) => (
         <ListGroup key={title} title={title}>
-          {servings.map((serving) => (
+          {servings.map(applyDraftAmount).map((serving) => (
             <FoodRow
               key={serving.food.id}
               {...serving}

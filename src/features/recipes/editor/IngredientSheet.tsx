@@ -1,9 +1,5 @@
 import {
   calculateRecipeNutrients,
-  DIET_TAGS,
-  type DietTag,
-  type Food,
-  GRAMS_PER_OUNCE,
   type Ingredient,
   INGREDIENT_GRAMS_LIMITS,
   ingredientSchema,
@@ -12,25 +8,21 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Chip,
-  ChipGroup,
-  Field,
-  NumberField,
-  NutrientTiles,
-  Row,
-  Sheet,
-} from '@/components';
-import { formatShoppingUnit } from '@/components/recipes';
+import { Button, Chip, NumberField, NutrientTiles, Row, Sheet, SheetFooter } from '@/components';
 import { formatGrams, formatNumber } from '@/locales/format';
 
-const NO_TAG = 'none';
+import { DietTagField } from './DietTagField';
+import {
+  formatMeasure,
+  listMeasures,
+  type Measure,
+  selectInitialMeasure,
+} from './ingredientMeasures';
 
 export interface IngredientSelection {
   ingredient: Ingredient;
   /** Household measures of the food that the ingredient was created from. */
-  portions?: Food['portions'];
+  portions?: Measure[];
 }
 
 interface IngredientFormProps {
@@ -45,59 +37,16 @@ interface IngredientSheetProps extends Omit<IngredientFormProps, 'selection'> {
   onClose: () => void;
 }
 
-type Measure = Food['portions'][number];
-
-function listMeasures({ ingredient, portions = [] }: IngredientSelection): [Measure, ...Measure[]] {
-  const unit = ingredient.food?.unit;
-  const shoppingMeasures =
-    unit && unit.name !== 'g'
-      ? [{ label: formatShoppingUnit(unit.name, 1), grams: unit.grams }]
-      : [];
-  return [
-    { label: formatShoppingUnit('g', 1), grams: 1 },
-    { label: formatShoppingUnit('oz', 1), grams: GRAMS_PER_OUNCE },
-    ...shoppingMeasures,
-    ...portions,
-  ];
-}
-
-/** `undefined` means unknown contents; an empty list means that no tag applies. */
-function DietTagField({
-  tags,
-  onChange,
-}: {
-  tags: DietTag[] | undefined;
-  onChange: (tags: DietTag[] | undefined) => void;
-}): ReactElement {
-  const { t } = useTranslation('recipes');
-  const hasNoTag = tags?.length === 0;
-
-  function changeValues(values: (DietTag | typeof NO_TAG)[]): void {
-    if (values.length === 0) onChange(undefined);
-    else if (!hasNoTag && values.includes(NO_TAG)) onChange([]);
-    else onChange(values.filter((value) => value !== NO_TAG));
-  }
-
-  return (
-    <Field label={t('editor.contents')} hint={t('editor.contentsHint')}>
-      <ChipGroup<DietTag | typeof NO_TAG>
-        options={[
-          { value: NO_TAG, label: t('editor.noTags') },
-          ...DIET_TAGS.map((tag) => ({ value: tag, label: t(`dietTags.${tag}`) })),
-        ]}
-        values={hasNoTag ? [NO_TAG] : (tags ?? [])}
-        onChange={changeValues}
-      />
-    </Field>
-  );
-}
-
 function IngredientForm({ selection, confirmLabel, onConfirm }: IngredientFormProps): ReactElement {
   const { t } = useTranslation(['recipes', 'common']);
   const { name, food } = selection.ingredient;
-  const [measures] = useState(() => listMeasures(selection));
-  const [measure, setMeasure] = useState(measures[0]);
-  const [quantity, setQuantity] = useState<number | null>(selection.ingredient.grams);
+  const [measures] = useState(() => listMeasures(selection.ingredient, selection.portions));
+  const [measure, setMeasure] = useState(() =>
+    selectInitialMeasure(measures, selection.ingredient),
+  );
+  const [quantity, setQuantity] = useState<number | null>(
+    selection.ingredient.grams / measure.grams,
+  );
   const [dietTags, setDietTags] = useState(food?.dietTags);
   const [isTagFieldOpen, setIsTagFieldOpen] = useState(false);
   const grams = roundToDigits((quantity ?? 0) * measure.grams, 1);
@@ -136,7 +85,7 @@ function IngredientForm({ selection, confirmLabel, onConfirm }: IngredientFormPr
         label={t('editor.amount')}
         value={quantity}
         onChange={setQuantity}
-        suffix={measure.label.split(/[,(]/)[0]}
+        suffix={formatMeasure(measure, quantity)}
         error={ingredient ? undefined : formatError()}
       />
       <Row wrap role="radiogroup">
@@ -161,11 +110,13 @@ function IngredientForm({ selection, confirmLabel, onConfirm }: IngredientFormPr
             onPress={() => setIsTagFieldOpen(true)}
           />
         ))}
-      <Button
-        label={confirmLabel}
-        isDisabled={!ingredient}
-        onPress={() => ingredient && onConfirm(ingredient)}
-      />
+      <SheetFooter>
+        <Button
+          label={confirmLabel}
+          isDisabled={!ingredient}
+          onPress={() => ingredient && onConfirm(ingredient)}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -4,14 +4,11 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
-  Card,
   EmptyState,
   IconButton,
   Screen,
-  ScreenList,
   SearchField,
   SegmentedControl,
   SkeletonList,
@@ -19,15 +16,13 @@ import {
 import { isDownloadBlocked, RecipeDownloadBanner } from '@/components/recipes';
 import { useProfile } from '@/store';
 import { useRecipeLibrary } from '@/store/plans';
-import { spacing } from '@/theme';
 
 import { RecipeFilterBar } from '../components/RecipeFilterBar';
-import { RecipeRow } from '../components/RecipeRow';
+import { RecipeGrid } from '../components/RecipeGrid';
 import { filterRecipes, type RecipeFilters } from '../filterRecipes';
 import { useRankedRecipes } from '../hooks/useRankedRecipes';
 
 const COLLECTION_IDS = ['all', 'saved', 'own'] as const;
-const TILE_SIZE = 64;
 
 export function RecipesScreen(): ReactElement {
   const { t } = useTranslation('recipes');
@@ -113,30 +108,18 @@ export function RecipesScreen(): ReactElement {
       isScrollable={false}
     >
       <RecipeFilterBar filters={filters} onChange={setFilters} />
-      <ScreenList
+      <RecipeGrid
         // A new result starts at its first row.
         key={JSON.stringify([collectionId, deferredFilters])}
-        data={recipes}
-        keyExtractor={({ id }) => id}
-        keyboardDismissMode="on-drag"
-        ListHeaderComponent={
+        recipes={recipes}
+        savedRecipes={savedRecipes}
+        header={
           collectionId === 'all' ? (
             <RecipeDownloadBanner status={status} retryDownload={retryDownload} />
           ) : null
         }
-        ListEmptyComponent={renderEmptyState()}
-        renderItem={({ item: recipe }) => (
-          <Card isFlush style={styles.card}>
-            <RecipeRow
-              recipe={recipe}
-              tileSize={TILE_SIZE}
-              onPress={() => navigation.navigate('Recipe', { recipe })}
-            />
-          </Card>
-        )}
+        emptyState={renderEmptyState()}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingHorizontal: spacing.md, paddingVertical: 2 } });
