@@ -15,6 +15,8 @@ import { useIsInTab } from './useBottomInset';
 
 /** Larger buttons would leave no room for the title. */
 const MAX_ACTION_FONT_SCALE = 1.15;
+/** What fits between the back button and the actions of a narrow screen. */
+const MAX_CROWDED_SUBTITLE_LENGTH = 18;
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -41,8 +43,8 @@ export function ScreenHeader({
   const hasBackButton = !isInTab && onBack !== null;
   if (!hasBackButton && title === undefined && !headerLeading && !headerActions) return null;
 
-  // Between a back button and actions, a narrow screen has about 130 points for text.
-  const isCrowded = isCompact && !isInTab && Boolean(headerActions);
+  const isCrowded = isCompact && !isInTab && Boolean(headerActions ?? headerLeading);
+  const hasSubtitleRow = isCrowded && (subtitle?.length ?? 0) > MAX_CROWDED_SUBTITLE_LENGTH;
   const subtitleText = subtitle !== undefined && (
     <Text variant="supporting" numberOfLines={isInTab ? 1 : 2}>
       {subtitle}
@@ -74,7 +76,7 @@ export function ScreenHeader({
             >
               {title}
             </Text>
-            {!isInTab && !isCrowded && subtitleText}
+            {!isInTab && !hasSubtitleRow && subtitleText}
           </Column>
         )}
         {headerActions && (
@@ -83,7 +85,7 @@ export function ScreenHeader({
           </MaxFontScaleContext>
         )}
       </Row>
-      {isCrowded && subtitleText && <View style={styles.subtitleRow}>{subtitleText}</View>}
+      {hasSubtitleRow && <View style={styles.subtitleRow}>{subtitleText}</View>}
     </MaxFontScaleContext>
   );
 }

@@ -1,6 +1,6 @@
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,9 +50,12 @@ function ToastView({ toast, anchors, onHide }: ToastViewProps): ReactElement {
       style={[styles.container, { bottom: anchor.height + spacing.sm }]}
     >
       <Animated.View entering={FadeInDown} style={styles.toast}>
-        <Text weight="medium" color="background" style={styles.message}>
-          {toast.message}
-        </Text>
+        {/* A tap uncovers the content below. A screen reader needs no such control. */}
+        <Pressable accessible={false} onPress={onHide} style={styles.message}>
+          <Text weight="medium" color="background">
+            {toast.message}
+          </Text>
+        </Pressable>
         {action && (
           <Touchable
             style={styles.action}

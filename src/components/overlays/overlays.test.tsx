@@ -107,3 +107,12 @@ test('renders a SheetFooter with the current state of the content', async () => 
 
   expect(screen.getByRole('button', { name: 'Save draft' })).toBeOnTheScreen();
 });
+
+test('hides a toast when its message is tapped', async () => {
+  renderComponent(<NoteEditor />);
+  await pressButton('Edit');
+  await pressButton('Delete');
+  fireEvent.press(screen.getByText('Deleted'));
+
+  expect(screen.queryByText('Deleted')).toBeNull();
+});
