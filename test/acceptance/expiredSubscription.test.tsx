@@ -97,7 +97,7 @@ test('the profile of a past coach offers to renew, and renewing returns to the s
   await openExpiredChat();
   await simulatePress('button', 'More options');
   await simulatePress('button', 'View profile');
-  await screen.findByText('Credentials reviewed');
+  await screen.findByText('No ratings yet');
   await simulatePress('button', RENEW_LABEL);
   await simulatePress('button', SUBSCRIBE_LABEL);
   await waitForEditableInput();

@@ -25,7 +25,7 @@ export async function startFreePlan(
 
   const subscription = await firestore.runTransaction(async (transaction) => {
     const current = (await transaction.get(reference)).data();
-    assertCanStartPlan(current, now);
+    assertCanStartPlan(plan, current, now);
     const expiresAt = Math.max(now, current?.expiresAt ?? 0) + plan.weeks * millisecondsInWeek;
     const term = { expiresAt, autoRenews: false, isCancelled: false };
     const period = { memberId, coachId, memberName, plan, term, sharesDiary };

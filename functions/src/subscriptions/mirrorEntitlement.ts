@@ -94,9 +94,11 @@ export async function mirrorEntitlement(
     const isSuperseded = current && current.expiresAt > entitlement.expiresAt && !autoRenews;
     if (purchase && isSuperseded) return undefined;
 
-    const expiresAt = Math.max(entitlement.expiresAt, current?.expiresAt ?? 0);
-    const term = { expiresAt, autoRenews, isCancelled: !autoRenews };
     const isNew = isNewPurchase(entitlement, current);
+    // A purchase replaces what is left of a free plan, so that `expiresAt` is the renewal date.
+    const earliestExpiresAt = (isNew ? current?.paidUntil : current?.expiresAt) ?? 0;
+    const expiresAt = Math.max(entitlement.expiresAt, earliestExpiresAt);
+    const term = { expiresAt, autoRenews, isCancelled: !autoRenews };
     // An interrupted purchase loses the member's answer, which may have been to stop sharing.
     const diaryChoice = sharesDiary ?? (isNew ? false : undefined);
     const period = { memberId, coachId, memberName, plan, term, sharesDiary: diaryChoice };

@@ -1,9 +1,9 @@
 import { getThreadId } from '@sorrel/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { createHash } from 'node:crypto';
 
 import type { ServerContext } from '../context';
 import { notifyMembers } from '../notices/notifyMembers';
+import { hashParts } from '../shared/hashParts';
 import { readMemberProfile } from '../sync';
 import type { SubscriptionDocument } from './subscriptionDocument';
 
@@ -18,9 +18,8 @@ export function announceNewClient(
   context: ServerContext,
   { memberId, coachId, memberName, startedAt }: SubscriptionDocument,
 ): Promise<void> {
-  const eventHash = createHash('sha256').update(`${memberId}:${startedAt}`).digest('hex');
   return notifyMembers(context, [coachId], {
-    id: `new-client-${eventHash}`,
+    id: `new-client-${hashParts(memberId, String(startedAt))}`,
     sourceUid: memberId,
     content: {
       category: 'coaching',

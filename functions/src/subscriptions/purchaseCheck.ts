@@ -1,4 +1,10 @@
-import { canStartPlan, getThreadId, MAX_CLIENT_COUNT, MAX_COACH_COUNT } from '@sorrel/domain';
+import {
+  canStartPlan,
+  getThreadId,
+  MAX_CLIENT_COUNT,
+  MAX_COACH_COUNT,
+  type PlanPrice,
+} from '@sorrel/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { isBlockedBetween } from '../blocks/blockedMembers';
@@ -31,8 +37,12 @@ export async function assertNotBlocked(
   throw new ApiError('FORBIDDEN', 'blocked', 'one participant has blocked the other');
 }
 
-export function assertCanStartPlan(current: SubscriptionDocument | undefined, now: number): void {
-  if (canStartPlan(current, now)) return;
+export function assertCanStartPlan(
+  plan: PlanPrice,
+  current: SubscriptionDocument | undefined,
+  now: number,
+): void {
+  if (canStartPlan(plan, current, now)) return;
   throw new ApiError('CONFLICT', 'already_subscribed', 'caller has a plan with this coach');
 }
 
@@ -69,7 +79,7 @@ export async function readPurchasablePlan(
   if (!plan.active)
     throw new ApiError('NOT_FOUND', 'plan_unavailable', `plan ${planId} is retired`);
   const now = services.clock.now();
-  assertCanStartPlan(current.data(), now);
+  assertCanStartPlan(plan, current.data(), now);
 
   const isRenewal = (current.data()?.expiresAt ?? 0) > now;
   if (!isRenewal && clientCount >= MAX_CLIENT_COUNT) {

@@ -1,3 +1,4 @@
+import { getProductId } from '@sorrel/domain';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { getUserReference } from '../../../functions/src/shared/userDocument';
@@ -5,6 +6,8 @@ import { createTestBackend, type TestUser } from '../../support/backend';
 import {
   buyPaidPlan,
   createTestCoach,
+  FREE_PLAN,
+  PAID_PLAN,
   PLAN_LENGTH_MS,
   type TestCoach,
 } from '../../support/coaching';
@@ -36,6 +39,24 @@ test('renewing in the last week keeps the remaining days', async () => {
   backend.services.clock.setTime(expiresAt - 2 * millisecondsInDay);
   await startPlan();
   expect((await readSubscription())?.expiresAt).toBe(expiresAt + PLAN_LENGTH_MS);
+});
+
+test('a paid plan replaces a longer free one, and renews on its own date', async () => {
+  const plan = { ...FREE_PLAN, weeks: 12 } as const;
+  await coach.api.coachAccount.savePlan({ planId: coach.freePlanId, plan });
+  await startPlan();
+  const selection = { coachId: coach.uid, planId: coach.paidPlanId };
+  await member.api.subscriptions.checkPurchase({
+    ...selection,
+    productId: getProductId(PAID_PLAN),
+  });
+  await buyPaidPlan(backend, member, coach);
+
+  const subscription = await readSubscription();
+  expect(subscription?.planId).toBe(coach.paidPlanId);
+  expect(subscription?.expiresAt).toBeLessThanOrEqual(
+    backend.services.clock.now() + PLAN_LENGTH_MS,
+  );
 });
 
 test('a paid plan cannot be started as a free one', async () => {

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { coachPlanInputSchema } from './coachPlan';
+import { coachPlanInputSchema, isFreePlan, type PlanPrice } from './coachPlan';
 
 /** Active subscriptions of one coach, and of one member. */
 export const MAX_CLIENT_COUNT = 150;
@@ -47,9 +47,17 @@ export function isTermEnding(term: SubscriptionTerm, now: number): boolean {
   return !term.autoRenews && countRemainingDays(term, now) <= RENEWAL_WINDOW_DAYS;
 }
 
-/** A member has one plan with a coach at a time, and never pays for two at once. */
-export function canStartPlan(term: SubscriptionTerm | undefined, now: number): boolean {
-  return term === undefined || !hasCoachingAccess(term, now) || isTermEnding(term, now);
+/**
+ * A member has one plan with a coach at a time, and never pays for two at once. A paid plan can
+ * replace a free one at any time.
+ */
+export function canStartPlan(
+  plan: PlanPrice,
+  current: (SubscriptionTerm & PlanPrice) | undefined,
+  now: number,
+): boolean {
+  if (current === undefined || (isFreePlan(current) && !isFreePlan(plan))) return true;
+  return !hasCoachingAccess(current, now) || isTermEnding(current, now);
 }
 
 export const ENTITLEMENT_AUDIENCE = 'sorrel-coaching';

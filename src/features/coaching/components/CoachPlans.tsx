@@ -16,7 +16,6 @@ export function CoachPlans({ coach, subscription, onChoose }: CoachPlansProps): 
   const { t } = useTranslation('coaching');
   const { clock } = useServices();
   const { formatPrice } = useStorePrices();
-  const canChoose = canStartPlan(subscription, clock.now());
   const current = subscription?.status === 'expired' ? undefined : subscription;
 
   return (
@@ -36,7 +35,7 @@ export function CoachPlans({ coach, subscription, onChoose }: CoachPlansProps): 
           {current?.planId === plan.id && (
             <Badge label={`${t('profile.currentPlan')} · ${formatTerm(current)}`} />
           )}
-          {canChoose && (
+          {canStartPlan(plan, subscription, clock.now()) && (
             <Button
               variant="tinted"
               size="small"
