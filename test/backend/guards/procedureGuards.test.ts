@@ -32,6 +32,7 @@ const UNLIMITED_MUTATIONS = {
     'signIn.verifyCode',
     'signIn.verifyEmail',
   ],
+  'is counted once its signature is verified': ['billing.deliverEntitlement'],
   'writes at most once in 30 seconds': ['classes.enterRoom'],
   'needs the moderator role': ['coachReview.decide', 'moderation.decide', 'moderation.reinstate'],
 };
@@ -72,7 +73,7 @@ function listVariants(value: unknown, replacement: string, depth = 0): unknown[]
   );
 }
 
-test('counts every mutation against a rate limit, unless it is listed with a reason', async () => {
+test('counts every mutation against a rate limit of its own, unless it is listed with a reason', async () => {
   const exemptPaths = Object.values(UNLIMITED_MUTATIONS).flat();
   const unlimitedPaths: string[] = [];
   for (const [path, { input }] of requestByPath) {
