@@ -44,6 +44,7 @@ const PROJECT_DIRECTORY = resolve(__dirname, '../../..');
 const CODE_DIRECTORIES = [
   'functions/catalog/build',
   'functions/catalog/sources',
+  'functions/src/catalog',
   'packages/domain/src/catalog',
   'packages/domain/src/search',
 ];

@@ -1,15 +1,15 @@
-import {
-  type CatalogSource,
-  GENERIC_ROWS_PER_SHARD,
-  REFERENCE_GRAMS,
-  selectIllustration,
-} from '@sorrel/domain';
+import { type CatalogSource, REFERENCE_GRAMS, selectIllustration } from '@sorrel/domain';
 
 import type { ContentFood } from '../contentFood';
 import { loadDishes } from '../dishes/loadDishes';
 import { loadEverydayFoods } from '../everyday-foods/loadEverydayFoods';
 import type { Source, TableFood } from '../sources/sourceTypes';
-import { type CatalogPart, createTableFiles, type IndexedFood } from './catalogPart';
+import {
+  type CatalogPart,
+  createTableFiles,
+  GENERIC_TABLE_FORMAT,
+  type IndexedFood,
+} from './catalogPart';
 import { collapseDuplicates } from './collapseDuplicates';
 import { formatGenericName } from './displayNames';
 import { createPortions } from './portions';
@@ -91,5 +91,5 @@ export async function buildFoods(tables: readonly Source<TableFood>[]): Promise<
     ...indexContentFoods(dishes, DISH_BOOSTS),
     ...collapseDuplicates([...everydayFoods, ...dishes], tableFoods.flat().sort(compareTableFoods)),
   ];
-  return { files: createTableFiles(rows, GENERIC_ROWS_PER_SHARD), sources };
+  return { files: createTableFiles(rows, GENERIC_TABLE_FORMAT), sources };
 }

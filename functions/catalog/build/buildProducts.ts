@@ -9,7 +9,12 @@ import {
 
 import { BRANDED_ROWS_PER_SHARD, SHARD_BARCODES_FILE_NAME } from '../../src/catalog/layout';
 import type { Source, TableFood } from '../sources/sourceTypes';
-import { type CatalogPart, createTableFiles, type IndexedFood } from './catalogPart';
+import {
+  BRANDED_TABLE_FORMAT,
+  type CatalogPart,
+  createTableFiles,
+  type IndexedFood,
+} from './catalogPart';
 import { convertUpperCaseWords, formatBrandedName } from './displayNames';
 import { createPortions } from './portions';
 
@@ -86,7 +91,7 @@ export async function buildProducts(tables: readonly Source<TableFood>[]): Promi
 
   const barcodes = [...foodsByBarcode.keys()].sort();
   const foods = barcodes.flatMap((barcode) => foodsByBarcode.get(barcode) ?? []);
-  const files = createTableFiles(indexProducts(foods), BRANDED_ROWS_PER_SHARD);
+  const files = createTableFiles(indexProducts(foods), BRANDED_TABLE_FORMAT);
   const shardBarcodes = barcodes.filter((_, index) => index % BRANDED_ROWS_PER_SHARD === 0);
   files.set(SHARD_BARCODES_FILE_NAME, JSON.stringify(shardBarcodes));
   return { files, sources };

@@ -6,13 +6,14 @@ import {
   tokenize,
 } from '@sorrel/domain';
 
-import {
-  BRANDED_ROWS_PER_SHARD,
-  CHAINS_FILE_NAME,
-  getMenuFileName,
-} from '../../src/catalog/layout';
+import { CHAINS_FILE_NAME, getMenuFileName } from '../../src/catalog/layout';
 import type { MenuItem, Source } from '../sources/sourceTypes';
-import { type CatalogPart, createTableFiles, type IndexedFood } from './catalogPart';
+import {
+  BRANDED_TABLE_FORMAT,
+  type CatalogPart,
+  createTableFiles,
+  type IndexedFood,
+} from './catalogPart';
 import { formatBrandedName } from './displayNames';
 import { createPortions } from './portions';
 
@@ -104,7 +105,7 @@ export async function buildRestaurants(tables: readonly Source<MenuItem>[]): Pro
   const menus = [...chains]
     .map(([chainId, chainItems]) => createMenu(chainId, chainItems))
     .sort((first, second) => first.chain.name.localeCompare(second.chain.name, 'en'));
-  const files = createTableFiles(menus.flatMap(indexMenu), BRANDED_ROWS_PER_SHARD);
+  const files = createTableFiles(menus.flatMap(indexMenu), BRANDED_TABLE_FORMAT);
   files.set(CHAINS_FILE_NAME, JSON.stringify(menus.map(({ chain }) => chain)));
   for (const menu of menus) files.set(getMenuFileName(menu.chain.id), JSON.stringify(menu));
 

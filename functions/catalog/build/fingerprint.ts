@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 const HASH_LENGTH = 12;
 
-export function hashValues(values: Iterable<string | Buffer>): string {
+export function hashValues(values: Iterable<string | Uint8Array>): string {
   const hash = createHash('sha256');
   for (const value of values) hash.update(value).update('\0');
   return hash.digest('hex').slice(0, HASH_LENGTH);

@@ -1,15 +1,14 @@
 import {
   decodeFoodRow,
   type Food,
+  findCompleteHits,
   getShardFileName,
-  queryIndex,
-  SEARCH_INDEX_FILE_NAME,
   type SearchHit,
-  type SearchIndex,
 } from '@sorrel/domain';
 
 import { BRANDED_ROWS_PER_SHARD } from './layout';
 import { memoizeAsync } from './memoizeAsync';
+import { INDEX_HEADER_FILE_NAME, INDEX_INTEGERS_FILE_NAME, unpackSearchIndex } from './packedIndex';
 
 interface BrandedTable {
   readShard(shardIndex: number): Promise<string[]>;
@@ -18,13 +17,14 @@ interface BrandedTable {
 }
 
 /** Restaurant or packaged foods. Only the search index stays in memory, once it has been used. */
-export function openBrandedTable(readFile: (fileName: string) => Promise<string>): BrandedTable {
-  const getIndex = memoizeAsync(
-    async () => JSON.parse(await readFile(SEARCH_INDEX_FILE_NAME)) as SearchIndex,
-  );
+export function openBrandedTable(readFile: (fileName: string) => Promise<Buffer>): BrandedTable {
+  const getIndex = memoizeAsync(async () => {
+    const header = await readFile(INDEX_HEADER_FILE_NAME);
+    return unpackSearchIndex(header.toString(), await readFile(INDEX_INTEGERS_FILE_NAME));
+  });
 
   async function readShard(shardIndex: number): Promise<string[]> {
-    return (await readFile(getShardFileName(shardIndex))).split('\n');
+    return (await readFile(getShardFileName(shardIndex))).toString().split('\n');
   }
 
   async function readFood(rowIndex: number): Promise<Food> {
@@ -34,7 +34,7 @@ export function openBrandedTable(readFile: (fileName: string) => Promise<string>
 
   return {
     readShard,
-    search: async (query, limit) => queryIndex(await getIndex(), query, limit),
+    search: async (query, limit) => findCompleteHits(await getIndex(), query, limit),
     readFoods: (hits) => Promise.all(hits.map((hit) => readFood(hit.documentIndex))),
   };
 }

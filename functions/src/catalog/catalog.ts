@@ -59,13 +59,17 @@ export function openCatalog(directory: string): Catalog {
       JSON.parse(await readFile(join(directory, MANIFEST_FILE_NAME), 'utf8')) as StoredManifest,
   );
 
-  async function readPartFile(partName: CatalogPartName, fileName: string): Promise<string> {
+  async function readPartBytes(partName: CatalogPartName, fileName: string): Promise<Buffer> {
     const { directoryNames } = await getStoredManifest();
-    return readFile(join(directory, directoryNames[partName], fileName), 'utf8');
+    return readFile(join(directory, directoryNames[partName], fileName));
   }
 
-  const restaurants = openBrandedTable((fileName) => readPartFile('restaurants', fileName));
-  const products = openBrandedTable((fileName) => readPartFile('products', fileName));
+  async function readPartFile(partName: CatalogPartName, fileName: string): Promise<string> {
+    return (await readPartBytes(partName, fileName)).toString();
+  }
+
+  const restaurants = openBrandedTable((fileName) => readPartBytes('restaurants', fileName));
+  const products = openBrandedTable((fileName) => readPartBytes('products', fileName));
   const listChains = memoizeAsync(
     async () =>
       JSON.parse(await readPartFile('restaurants', CHAINS_FILE_NAME)) as RestaurantChain[],
@@ -129,8 +133,8 @@ export function openCatalog(directory: string): Catalog {
         products.search(query, BRANDED_RESULT_COUNT),
       ]);
       const bestScore = Math.max(restaurantHits[0]?.score ?? 0, productHits[0]?.score ?? 0);
-      const isRelevant = ({ score, isPartial }: SearchHit): boolean =>
-        !isPartial && score >= bestScore - MAX_BRANDED_SCORE_GAP;
+      const isRelevant = ({ score }: SearchHit): boolean =>
+        score >= bestScore - MAX_BRANDED_SCORE_GAP;
       const [restaurantFoods, packagedFoods] = await Promise.all([
         restaurants.readFoods(restaurantHits.filter(isRelevant)),
         products.readFoods(productHits.filter(isRelevant)),

@@ -48,7 +48,7 @@ function addPrefixMatches({ terms }: SearchIndex, token: string, matches: TermMa
   const [start, end] = findPrefixRange(terms, token);
   for (let termIndex = start; termIndex < end; termIndex++) {
     const typedShare = token.length / terms[termIndex]!.length;
-    matches.set(termIndex, PREFIX_BASE_QUALITY + PREFIX_LENGTH_QUALITY * typedShare);
+    addMatch(matches, termIndex, PREFIX_BASE_QUALITY + PREFIX_LENGTH_QUALITY * typedShare);
   }
 }
 
@@ -101,24 +101,26 @@ function isRare(index: SearchIndex, matches: TermMatches): boolean {
   return true;
 }
 
-/** Finds the terms that `token` equals, starts, is another word for, or misspells. */
-export function matchTerms(index: SearchIndex, token: string): TermMatches {
+/** Finds the terms that `token` equals or is another word for. */
+export function matchWholeWord(index: SearchIndex, token: string): TermMatches {
   const matches: TermMatches = new Map();
   const stem = stemToken(token);
-  addPrefixMatches(index, token, matches);
   // A single Latin letter is the start of a word, not the "C" of "vitamin C".
   if (!/^[a-z]$/.test(token)) addMatch(matches, findTermIndex(index, stem), 1);
   for (const term of getEquivalentTerms(stem)) {
     addMatch(matches, findTermIndex(index, term), EQUIVALENT_QUALITY);
   }
+  return matches;
+}
+
+/** Finds the terms that `token` equals, starts, is another word for, or misspells. */
+export function matchTerms(index: SearchIndex, token: string): TermMatches {
+  const matches = matchWholeWord(index, token);
+  addPrefixMatches(index, token, matches);
   if (token.length >= MIN_TYPO_LENGTH && !/\d/.test(token) && isRare(index, matches)) {
+    const stem = stemToken(token);
     addTypoMatches(index, stem, matches);
     addFirstLetterTypoMatches(index, stem, matches);
   }
   return matches;
-}
-
-/** Keeps the terms that the token equals or is another word for. */
-export function selectWholeWordMatches(matches: TermMatches): TermMatches {
-  return new Map([...matches].filter(([, quality]) => quality >= EQUIVALENT_QUALITY));
 }

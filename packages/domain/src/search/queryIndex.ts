@@ -1,4 +1,4 @@
-import { findTermIndex, matchTerms, selectWholeWordMatches, type TermMatches } from './matchTerms';
+import { findTermIndex, matchTerms, matchWholeWord, type TermMatches } from './matchTerms';
 import { scoreEntries } from './scoreEntries';
 import { BOOST_SCALE, type SearchIndex } from './searchIndex';
 import { isStopWord, stemToken, tokenize } from './tokenize';
@@ -96,8 +96,8 @@ function findCandidateHits(
   return hits;
 }
 
-/** Returns the `limit` best documents for `query`, best first. */
-export function queryIndex(index: SearchIndex, query: string, limit: number): SearchHit[] {
+/** Returns the `limit` best documents that match every word of `query`, best first. */
+export function findCompleteHits(index: SearchIndex, query: string, limit: number): SearchHit[] {
   const tokens = parseQuery(query);
   if (tokens.length === 0) return [];
   const tokenMatches = tokens.map((token) => matchTerms(index, token));
@@ -109,14 +109,23 @@ export function queryIndex(index: SearchIndex, query: string, limit: number): Se
     );
     hits.push(...findCandidateHits(index, matches, RESPACED_FACTOR, limit));
   }
-
-  if (hits.length === 0 && tokens.length > 1 && tokens.length <= MAX_PARTIAL_TOKEN_COUNT) {
-    // A guess at the remaining words as well would turn "ben and jerry's" into "benachin".
-    const wholeWordMatches = tokenMatches.map(selectWholeWordMatches);
-    for (const ignoredMatches of wholeWordMatches) {
-      const matches = wholeWordMatches.filter((other) => other !== ignoredMatches);
-      hits.push(...findCandidateHits(index, matches, PARTIAL_FACTOR, limit));
-    }
-  }
   return selectBestHits(hits, limit);
+}
+
+function findPartialHits(index: SearchIndex, query: string, limit: number): SearchHit[] {
+  const tokens = parseQuery(query);
+  if (tokens.length < 2 || tokens.length > MAX_PARTIAL_TOKEN_COUNT) return [];
+  // A guess at the remaining words as well would turn "ben and jerry's" into "benachin".
+  const tokenMatches = tokens.map((token) => matchWholeWord(index, token));
+  const hits = tokenMatches.flatMap((ignoredMatches) => {
+    const matches = tokenMatches.filter((other) => other !== ignoredMatches);
+    return findCandidateHits(index, matches, PARTIAL_FACTOR, limit);
+  });
+  return selectBestHits(hits, limit);
+}
+
+/** Returns the `limit` best documents for `query`. Ignores one word if nothing matches them all. */
+export function queryIndex(index: SearchIndex, query: string, limit: number): SearchHit[] {
+  const hits = findCompleteHits(index, query, limit);
+  return hits.length > 0 ? hits : findPartialHits(index, query, limit);
 }

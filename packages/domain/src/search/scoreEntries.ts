@@ -63,6 +63,7 @@ export function scoreEntries(
   tokenMatches: readonly TermMatches[],
 ): { entryIndexes: number[]; scores: Float32Array } {
   let [scores, previousScores] = getBuffers(index);
+  if (tokenMatches.some((matches) => matches.size === 0)) return { entryIndexes: [], scores };
   scores.fill(INITIAL_SCORE);
   let entryIndexes: number[] = [];
   for (const [position, matches] of tokenMatches.entries()) {

@@ -21,11 +21,11 @@ export interface SearchIndex {
   /** Sorted, so that the terms with one prefix are adjacent. */
   terms: string[];
   /** Per term: `entryIndexDelta << POSTING_SHIFT | HEAD_NOUN_FLAG | weight`. */
-  postings: number[][];
+  postings: ArrayLike<number>[];
   /** Per entry: the index of its document. */
-  documentIndexes: number[];
+  documentIndexes: ArrayLike<number>;
   /** Per entry: the boost multiplied by `BOOST_SCALE`. */
-  boosts: number[];
+  boosts: ArrayLike<number>;
   /** By entry index: the synonyms that have a word which their document's name lacks. */
   synonyms: Record<number, string>;
 }
