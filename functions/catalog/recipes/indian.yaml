@@ -669,3 +669,31 @@ recipes:
       - Cook the black-eyed peas in the water for 35 minutes, until soft.
       - Bloom the cumin, coriander, turmeric and cayenne in the oil, add the tomatoes and fry for 8 minutes.
       - Combine the two with the salt, simmer for 10 minutes and finish with the garam masala and cilantro.
+
+  - id: chickpeas-in-roasted-coconut
+    title: Chickpeas in roasted coconut gravy
+    illustration: coconut
+    slots: [lunch, dinner]
+    minutes: 35
+    servings: 4
+    storage: freezer
+    sideIds: [basmati-rice, chopped-cucumber-and-tomato-salad]
+    ingredients:
+      {
+        chickpeas: 1000,
+        desiccated_coconut: 45,
+        tomato: 250,
+        spinach: 250,
+        water: 450,
+        coriander: 7,
+        fennel_seeds: 3,
+        mustard_seeds: 3,
+        turmeric: 2,
+        cayenne: 1,
+        coconut_oil: 10,
+        salt: 2,
+      }
+    steps:
+      - Stir the coconut, coriander and fennel in a dry pan until deep brown, then grind with the tomatoes.
+      - Pop the mustard seeds in the oil, add the paste, turmeric and cayenne and fry for 4 minutes.
+      - Add the drained chickpeas, water and salt, simmer for 15 minutes and wilt in the spinach.

@@ -566,3 +566,29 @@ recipes:
       - Fry the tomato paste, allspice and cinnamon in the oil until brick red.
       - Add the chopped tomatoes, halved green beans, salt and water and cook for 12 minutes.
       - Add the drained white beans, simmer for 10 minutes and top with the cilantro.
+
+  - id: rummaniyeh
+    title: Lentils with eggplant and pomegranate
+    illustration: eggplant
+    slots: [lunch, dinner]
+    minutes: 50
+    servings: 4
+    storage: freezer
+    sideIds: [chopped-cucumber-and-tomato-salad, basmati-rice]
+    ingredients:
+      {
+        lentils: 320,
+        water: 1100,
+        eggplant: 460,
+        pomegranate: 140,
+        tahini: 60,
+        cumin: 5,
+        lemon_juice: 45,
+        parsley: 20,
+        olive_oil: 20,
+        salt: 4,
+      }
+    steps:
+      - Start the lentils in the water, add the peeled, cubed eggplant after 10 minutes and cook for 25 more.
+      - Whisk the tahini with the lemon juice, cumin and salt and stir it in, crushing the eggplant as you go.
+      - Spread on plates and cover with the oil, pomegranate seeds and parsley.
