@@ -1,9 +1,10 @@
 import { mergeGroceryItems } from '../grocery';
 import type { ConcurrentEdits } from '../merge';
 import { mergeMealPlans } from '../planner';
+import { mergeProfiles } from '../profile';
 import { parseRecordData, type RecordData } from './recordSchemas';
 
-type MergeableRecordType = 'groceryItem' | 'mealPlan';
+type MergeableRecordType = 'groceryItem' | 'mealPlan' | 'profile';
 
 /** The types whose parts a member edits separately. For any other, the later record wins whole. */
 const mergeFunctions: {
@@ -11,6 +12,7 @@ const mergeFunctions: {
 } = {
   groceryItem: mergeGroceryItems,
   mealPlan: mergeMealPlans,
+  profile: mergeProfiles,
 };
 
 export function isMergeableRecordType(type: string): type is MergeableRecordType {
