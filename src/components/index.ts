@@ -70,4 +70,5 @@ export { useToast } from './overlays/ToastProvider';
 export { useBackHandler } from './overlays/useBackHandler';
 export { useCloseAfterWrite } from './overlays/useCloseAfterWrite';
 export { useDiscardGuard } from './overlays/useDiscardGuard';
+export { useSubmitOnce } from './overlays/useSubmitOnce';
 export { useIsCompact } from './base/useIsCompact';

@@ -1,11 +1,12 @@
 import type { FoodAmount, FoodServing } from '@sorrel/domain';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '../base/Stack';
 import { Button } from '../buttons/Button';
 import { Sheet } from '../overlays/Sheet';
 import { SheetFooter } from '../overlays/SheetFooter';
+import { useSubmitOnce } from '../overlays/useSubmitOnce';
 import { describeFoodOrigin } from './describeFood';
 import { PortionEditor } from './PortionEditor';
 
@@ -33,14 +34,7 @@ function AmountForm({
   renderActions,
 }: AmountFormProps): ReactElement {
   const [amount, setAmount] = useState<FoodAmount | null>(item.amount);
-  const isConfirmedRef = useRef(false);
-
-  function confirmOnce(): void {
-    if (!amount || isConfirmedRef.current) return;
-    isConfirmedRef.current = true;
-    onConfirm(amount);
-  }
-
+  const submitOnce = useSubmitOnce();
   return (
     <>
       <PortionEditor food={item.food} initialAmount={item.amount} onChange={setAmount} />
@@ -50,7 +44,7 @@ function AmountForm({
           <Button
             label={confirmLabel}
             isDisabled={!amount}
-            onPress={confirmOnce}
+            onPress={() => amount && submitOnce(() => onConfirm(amount))}
             style={styles.fill}
           />
         </Row>

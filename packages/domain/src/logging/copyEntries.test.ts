@@ -1,5 +1,5 @@
 import { createFoodEntry } from '../../../../test/support/sync/syncFixtures';
-import { copyEntries } from './copyEntries';
+import { copyEntries, getDefaultCopyLocation } from './copyEntries';
 
 const TARGET = { date: '2027-02-01' };
 
@@ -20,3 +20,17 @@ test('a copy has no photo', () => {
 
   expect(copy).toEqual(createFoodEntry({ ...TARGET, loggedAt: 100 }));
 });
+
+test.each([
+  ['meal', 'to', '2027-02-01', { date: '2027-02-01', slot: 'dinner' }],
+  ['meal', 'to', '2027-01-20', { date: '2027-02-01', slot: 'lunch' }],
+  ['meal', 'from', '2027-02-01', { date: '2027-01-31', slot: 'lunch' }],
+  ['day', 'to', '2027-02-01', { date: '2027-01-31', slot: 'lunch' }],
+] as const)(
+  'copying a %s "%s" at lunch on %s defaults to %j',
+  (scope, direction, date, expected) => {
+    const origin = { date, slot: 'lunch' } as const;
+
+    expect(getDefaultCopyLocation(origin, { scope, direction }, '2027-02-01')).toEqual(expected);
+  },
+);

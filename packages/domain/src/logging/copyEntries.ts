@@ -1,6 +1,29 @@
-import type { LocalDate } from '../dates';
+import { addLocalDays, type LocalDate } from '../dates';
 import type { FoodEntry } from '../diary';
-import type { MealSlot } from '../diet';
+import { MEAL_SLOTS, type MealSlot } from '../diet';
+
+export interface MealLocation {
+  date: LocalDate;
+  slot: MealSlot;
+}
+
+export interface CopyMode {
+  scope: 'meal' | 'day';
+  /** Whether the member chooses where the copy goes to, or where it comes from. */
+  direction: 'to' | 'from';
+}
+
+/** Returns the likeliest other end of a copy that starts at `origin`. It is never a future date. */
+export function getDefaultCopyLocation(
+  origin: MealLocation,
+  { scope, direction }: CopyMode,
+  currentDate: LocalDate,
+): MealLocation {
+  if (direction === 'to' && origin.date !== currentDate) return { ...origin, date: currentDate };
+  const nextSlot = MEAL_SLOTS[MEAL_SLOTS.indexOf(origin.slot) + 1];
+  if (direction === 'to' && scope === 'meal' && nextSlot) return { ...origin, slot: nextSlot };
+  return { ...origin, date: addLocalDays(origin.date, -1) };
+}
 
 /** Without a `slot`, each entry keeps its own. */
 export interface CopyTarget {

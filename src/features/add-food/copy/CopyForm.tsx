@@ -1,8 +1,8 @@
 import {
-  addLocalDays,
   copyEntries,
-  type LocalDate,
-  type MealSlot,
+  type CopyMode,
+  getDefaultCopyLocation,
+  type MealLocation,
   sumServingNutrients,
 } from '@sorrel/domain';
 import { type ReactElement, useState } from 'react';
@@ -27,17 +27,9 @@ import { useCurrentDate, useRecordActions, useRecordsOnDate } from '@/store';
 
 import { formatMealName } from '../formatMealName';
 
-interface MealLocation {
-  date: LocalDate;
-  slot: MealSlot;
-}
-
-interface CopyFormProps {
+interface CopyFormProps extends CopyMode {
   /** The meal whose menu was opened. */
   origin: MealLocation;
-  scope: 'meal' | 'day';
-  /** Whether the member chooses where the copy goes to, or where it comes from. */
-  direction: 'to' | 'from';
   onDone: () => void;
 }
 
@@ -47,11 +39,9 @@ export function CopyForm({ origin, scope, direction, onDone }: CopyFormProps): R
   const actions = useRecordActions();
   const showToast = useToast();
   const currentDate = useCurrentDate();
-  const isCopyToToday = direction === 'to' && origin.date !== currentDate;
-  const [choice, setChoice] = useState({
-    ...origin,
-    date: isCopyToToday ? currentDate : addLocalDays(origin.date, -1),
-  });
+  const [choice, setChoice] = useState(() =>
+    getDefaultCopyLocation(origin, { scope, direction }, currentDate),
+  );
   const [isCopying, setIsCopying] = useState(false);
   const [source, target] = direction === 'to' ? [origin, choice] : [choice, origin];
   const isWholeDay = scope === 'day';

@@ -24,6 +24,7 @@ import {
   FormTextField,
   Row,
   SegmentedControl,
+  useSubmitOnce,
 } from '@/components';
 import { SheetScrollView } from '@/components/food';
 
@@ -51,6 +52,7 @@ export function CustomFoodForm({
     defaultValues: { ...BLANK_FIELDS, ...initialValues },
   });
   const { field: reference } = useController({ control, name: 'reference' });
+  const submitOnce = useSubmitOnce();
   const isPerServing = reference.value === 'serving';
   const { isDirty, isSubmitSuccessful } = formState;
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
@@ -116,7 +118,7 @@ export function CustomFoodForm({
               variant="neutral"
               icon={Trash}
               label={t('common:actions.delete')}
-              onPress={onDelete}
+              onPress={() => submitOnce(onDelete)}
             />
           )}
           <Button

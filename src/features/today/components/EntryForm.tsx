@@ -13,6 +13,7 @@ import {
   Row,
   SheetFooter,
   SlotPicker,
+  useSubmitOnce,
 } from '@/components';
 import { FavoriteButton } from '@/components/food';
 
@@ -36,6 +37,7 @@ export function EntryForm({
 }: EntryFormProps): ReactElement {
   const { t } = useTranslation(['today', 'common']);
   const [draft, setDraft] = useState<EntryDraft>(entry);
+  const submitOnce = useSubmitOnce();
   const { amount, slot, date } = draft;
 
   function updateDraft(changes: Partial<EntryDraft>): void {
@@ -60,12 +62,16 @@ export function EntryForm({
       />
       <SheetFooter>
         <Row>
-          <IconButton icon={Trash} label={t('common:actions.delete')} onPress={onDelete} />
+          <IconButton
+            icon={Trash}
+            label={t('common:actions.delete')}
+            onPress={() => submitOnce(onDelete)}
+          />
           <FavoriteButton food={entry.food} amount={amount ?? entry.amount} />
           <Button
             label={t('entry.save')}
             isDisabled={amount === null}
-            onPress={() => amount && onSave({ amount, slot, date })}
+            onPress={() => amount && submitOnce(() => onSave({ amount, slot, date }))}
             style={styles.save}
           />
         </Row>

@@ -1,6 +1,6 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -11,6 +11,7 @@ import {
   ListRow,
   NumberField,
   SheetFooter,
+  useSubmitOnce,
 } from '@/components';
 import { formatNumber, formatQuantity, formatTime, formatVolume } from '@/locales/format';
 
@@ -28,14 +29,13 @@ export function WaterForm({ waterLog, onAdded }: WaterFormProps): ReactElement {
   const { entries, unit, addWater, removeEntry } = waterLog;
   const [volume, setVolume] = useState<number | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  // The form stays pressable while its sheet closes.
-  const hasAdded = useRef(false);
+  const submitOnce = useSubmitOnce();
 
   function addVolume(addedVolume: number): void {
-    if (hasAdded.current) return;
-    hasAdded.current = true;
-    onAdded();
-    void addWater(addedVolume);
+    submitOnce(() => {
+      onAdded();
+      return addWater(addedVolume);
+    });
   }
 
   function submitVolume(): void {
