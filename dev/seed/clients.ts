@@ -211,19 +211,17 @@ function assignNextWeek(context: ServerContext, currentDate: LocalDate): Promise
 export async function seedClients(context: ServerContext): Promise<void> {
   const { member, coach } = TEST_LOGINS;
   const currentDate = toLocalDate(context.services.clock.now());
-  await Promise.all(
-    CLIENTS.map(async (client, index) => {
-      const uid = `demo-client-${index}`;
-      if (await hasSubscription(context, uid, coach.uid)) return;
-      await ensureAccount(context.auth, {
-        uid,
-        email: `client${index}@example.com`,
-        role: 'member',
-      });
-      await saveMemberRecords(context, uid, createClientRecords(client, currentDate));
-      await createSubscription(context, uid, coach.uid, client);
-    }),
-  );
+  for (const [index, client] of CLIENTS.entries()) {
+    const uid = `demo-client-${index}`;
+    if (await hasSubscription(context, uid, coach.uid)) continue;
+    await ensureAccount(context.auth, {
+      uid,
+      email: `client${index}@example.com`,
+      role: 'member',
+    });
+    await saveMemberRecords(context, uid, createClientRecords(client, currentDate));
+    await createSubscription(context, uid, coach.uid, client);
+  }
 
   const formerCoachId = getSampleCoachUid('tunde');
   if (await hasSubscription(context, member.uid, formerCoachId)) return;
