@@ -36,21 +36,22 @@ export const account = {
     contents: 'What to export',
     csv: {
       label: 'Food diary',
-      description: 'A spreadsheet of your meals, good for a dietitian',
-      footnote: 'A CSV file that opens in Excel, Numbers and Google Sheets.',
+      description: 'A spreadsheet for a dietitian',
+      footnote:
+        'A CSV file with one row for each food. It opens in Excel, Numbers and Google Sheets.',
       fileName: 'sorrel-diary-{{date}}',
     },
     json: {
       label: 'Account data',
-      description: 'Your profile, logs, plans, recipes and messages',
+      description: 'Profile, logs, plans and chats',
       footnote:
         'A JSON file of everything in your account, with the changes that haven’t synced yet. For the photos on this phone, choose Photos.',
       fileName: 'sorrel-data-{{date}}',
     },
     zip: {
       label: 'Photos',
-      description: 'The meal and recipe photos on this phone',
-      footnote: 'A ZIP file. Each meal photo is named after its day and meal.',
+      description: 'Your meals and recipes',
+      footnote: 'A ZIP file of the photos on this phone. Meal photos are named by day and meal.',
       fileName: 'sorrel-photos-{{date}}',
     },
     period: 'Period',

@@ -166,6 +166,7 @@ export const progress = {
       meals: 'Full days of meals',
       weights: 'Weigh-ins',
       weightsHint: 'Spread over a week or more, with a recent one',
+      spanHint: 'We need one from {{date}} or later, so they span a week',
       count: '{{count}} of {{required}}',
       oneMore: 'One more',
       done: 'Done',

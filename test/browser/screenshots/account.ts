@@ -68,6 +68,10 @@ export async function captureEmptyExport(context: ScenarioContext) {
   await pressButton(page, /^Export$/);
   await waitForText(page, 'no food in your diary');
   await context.capture(page, 'export-empty');
+  await page.getByRole('radio', { name: 'Photos' }).click();
+  await pressButton(page, /^Export$/);
+  await waitForText(page, 'no meal or recipe photos');
+  await context.capture(page, 'export-no-photos');
 }
 
 export async function capturePasswordChange(context: ScenarioContext) {

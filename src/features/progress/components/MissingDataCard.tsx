@@ -1,9 +1,11 @@
-import { type CheckIn, MIN_COMPLETE_DAY_COUNT, MIN_WEIGH_IN_COUNT } from '@sorrel/domain';
+import { MIN_COMPLETE_DAY_COUNT, MIN_WEIGH_IN_COUNT } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Column, ProgressBar, Row, Text } from '@/components';
-import { formatKcal } from '@/locales/format';
+import { formatDate, formatKcal } from '@/locales/format';
+
+import type { CheckInState } from '../hooks/useCheckIn';
 
 interface RequirementProps {
   label: string;
@@ -33,12 +35,11 @@ function Requirement({ label, count, requiredCount, isMet, hint }: RequirementPr
   );
 }
 
-interface MissingDataCardProps {
-  checkIn: CheckIn;
-  kcalTarget: number;
-}
-
-export function MissingDataCard({ checkIn, kcalTarget }: MissingDataCardProps): ReactElement {
+export function MissingDataCard({
+  checkIn,
+  kcalTarget,
+  weighInSpanDate,
+}: CheckInState): ReactElement {
   const { t } = useTranslation('progress');
   return (
     <Card>
@@ -59,7 +60,11 @@ export function MissingDataCard({ checkIn, kcalTarget }: MissingDataCardProps): 
         count={checkIn.estimate.weighInCount}
         requiredCount={MIN_WEIGH_IN_COUNT}
         isMet={checkIn.hasEnoughWeights}
-        hint={t('checkIn.insufficient.weightsHint')}
+        hint={
+          weighInSpanDate
+            ? t('checkIn.insufficient.spanHint', { date: formatDate(weighInSpanDate) })
+            : t('checkIn.insufficient.weightsHint')
+        }
       />
     </Card>
   );

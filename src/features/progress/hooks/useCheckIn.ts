@@ -1,4 +1,5 @@
 import {
+  addLocalDays,
   applyProposalToProfile,
   CHECK_IN_WINDOW_DAYS,
   type CheckIn,
@@ -10,7 +11,7 @@ import {
   type ProgressDay,
   toEnergyBalanceDay,
 } from '@sorrel/domain';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import {
   useCurrentDate,
@@ -28,6 +29,8 @@ export interface CheckInState {
   /** The seven days before the current date. */
   weekDays: ProgressDay[];
   kcalTarget: number;
+  /** Present while the first weigh-in is under a week old: the date on which it will be. */
+  weighInSpanDate?: LocalDate;
   /** Present for a week after the member's last decision. */
   nextDate?: LocalDate;
   /** Whether a result awaits the member's decision. */
@@ -41,7 +44,8 @@ export function useCheckIn(): CheckInState | undefined {
   const profile = useProfile();
   const { kcalTarget } = useTargets(currentDate);
   const { saveProfile, saveRecord } = useRecordActions();
-  const { days, isLoading } = useProgressDays(currentDate, CHECK_IN_WINDOW_DAYS);
+  // The tab bar uses this hook, so the estimate must not delay the render of a logged meal.
+  const { days, isLoading } = useDeferredValue(useProgressDays(currentDate, CHECK_IN_WINDOW_DAYS));
   const storedCheckIns = useRecordsInRange(
     'checkIn',
     getRangeStart(currentDate, DAYS_PER_WEEK),
@@ -68,10 +72,13 @@ export function useCheckIn(): CheckInState | undefined {
   if (isLoading || storedCheckIns.isLoading) return undefined;
   const lastCheckIn = storedCheckIns.records.at(-1)?.data;
   const nextDate = findNextCheckInDate(lastCheckIn, checkIn.outcome, currentDate);
+  const firstWeighInDate = days.find(({ weightKg }) => weightKg !== undefined)?.date;
+  const spanDate = firstWeighInDate && addLocalDays(firstWeighInDate, DAYS_PER_WEEK);
   return {
     checkIn,
     weekDays: days.slice(-DAYS_PER_WEEK - 1, -1),
     kcalTarget,
+    weighInSpanDate: spanDate && spanDate > currentDate ? spanDate : undefined,
     nextDate,
     isDue: checkIn.outcome !== 'insufficient_data' && !nextDate,
     saveDecision,

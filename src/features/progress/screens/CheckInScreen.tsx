@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Screen, SkeletonList } from '@/components';
 import { formatDate } from '@/locales/format';
+import { useCurrentDate, useRecordsOnDate } from '@/store';
 
 import { CheckInActions } from '../components/CheckInActions';
 import { ExpenditureExplanation } from '../components/ExpenditureExplanation';
@@ -15,6 +16,7 @@ import { useCheckIn } from '../hooks/useCheckIn';
 export function CheckInScreen(): ReactElement {
   const { t } = useTranslation('progress');
   const state = useCheckIn();
+  const hasWeighedToday = useRecordsOnDate('weightEntry', useCurrentDate()).records.length > 0;
   if (!state) {
     return (
       <Screen title={t('checkIn.title')}>
@@ -24,9 +26,12 @@ export function CheckInScreen(): ReactElement {
   }
 
   const { checkIn, kcalTarget, nextDate, weekDays, isDue } = state;
-  const hasAction = isDue || (!nextDate && !checkIn.hasEnoughWeights);
+  const needsWeighIn = !nextDate && !checkIn.hasEnoughWeights && !hasWeighedToday;
   return (
-    <Screen title={t('checkIn.title')} footer={hasAction && <CheckInActions {...state} />}>
+    <Screen
+      title={t('checkIn.title')}
+      footer={(isDue || needsWeighIn) && <CheckInActions {...state} />}
+    >
       {nextDate && (
         <Banner
           tone="primary"
@@ -35,7 +40,7 @@ export function CheckInScreen(): ReactElement {
         />
       )}
       {checkIn.outcome === 'insufficient_data' ? (
-        <MissingDataCard checkIn={checkIn} kcalTarget={kcalTarget} />
+        <MissingDataCard {...state} />
       ) : (
         !nextDate && (
           <ProposalCard

@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { PROGRESS_RANGE_DAYS, type ProgressRangeDays } from '@sorrel/domain';
+import {
+  DAYS_PER_WEEK,
+  PROGRESS_RANGE_DAYS,
+  type ProgressDay,
+  type ProgressRangeDays,
+} from '@sorrel/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,15 +26,27 @@ import { useWeightReadings } from '../hooks/useWeightReadings';
 const LONGEST_RANGE_DAYS = Math.max(...PROGRESS_RANGE_DAYS);
 const SKELETON_HEIGHTS = [250, 70, 130, 180];
 
-function ProgressCards({ dayCount }: { dayCount: ProgressRangeDays }): ReactElement {
+interface ProgressCardsProps {
+  allDays: readonly ProgressDay[];
+  /** Absent while `allDays` are loading. */
+  dayCount: ProgressRangeDays | undefined;
+}
+
+/** A member's first days would fill only the edge of a longer chart. */
+function getDefaultDayCount(days: readonly ProgressDay[]): ProgressRangeDays {
+  const hasEarlierLog = days
+    .slice(0, -DAYS_PER_WEEK)
+    .some(({ total, weightKg }) => total ?? weightKg);
+  return hasEarlierLog ? 30 : 7;
+}
+
+function ProgressCards({ allDays, dayCount }: ProgressCardsProps): ReactElement {
   const { t } = useTranslation();
-  // Loading the longest range once lets the range control switch without a skeleton.
-  const progress = useProgressDays(useCurrentDate(), LONGEST_RANGE_DAYS);
   const { readings, isLoading } = useWeightReadings();
-  const days = useMemo(() => progress.days.slice(-dayCount), [progress.days, dayCount]);
+  const days = useMemo(() => (dayCount ? allDays.slice(-dayCount) : []), [allDays, dayCount]);
   const dates = useMemo(() => days.map(({ date }) => date), [days]);
 
-  if (progress.isLoading || isLoading) {
+  if (dayCount === undefined || isLoading) {
     return (
       <Column accessible aria-busy aria-label={t('states.loading')}>
         {SKELETON_HEIGHTS.map((height) => (
@@ -55,7 +72,10 @@ function ProgressCards({ dayCount }: { dayCount: ProgressRangeDays }): ReactElem
 export function ProgressScreen(): ReactElement {
   const { t } = useTranslation('progress');
   const navigation = useNavigation();
-  const [dayCount, setDayCount] = useState<ProgressRangeDays>(30);
+  // Loading the longest range once lets the range control switch without a skeleton.
+  const { days, isLoading } = useProgressDays(useCurrentDate(), LONGEST_RANGE_DAYS);
+  const [selectedDayCount, setSelectedDayCount] = useState<ProgressRangeDays>();
+  const dayCount = isLoading ? undefined : (selectedDayCount ?? getDefaultDayCount(days));
   return (
     <Screen
       title={t('title')}
@@ -76,11 +96,11 @@ export function ProgressScreen(): ReactElement {
             label: t('range', { count }),
           }))}
           value={dayCount}
-          onChange={setDayCount}
+          onChange={setSelectedDayCount}
         />
       }
     >
-      <ProgressCards dayCount={dayCount} />
+      <ProgressCards allDays={days} dayCount={dayCount} />
     </Screen>
   );
 }

@@ -60,7 +60,11 @@ export function useExport(): ExportControls {
     const output = createFileOutput(fileStorage, path, signal, (fraction) =>
       setState({ status: 'running', percent: Math.floor(100 * fraction) }),
     );
-    const problem = await writeExport(request, output);
+    const problem = await writeExport(request, output).catch(async (error: unknown) => {
+      // A partial photo archive can hold the space that the diary needs.
+      await fileStorage.remove(path);
+      throw error;
+    });
     if (problem) return { status: 'stopped', problem };
     return { status: 'ready', file: { uri: await fileStorage.getUri(path), name, type } };
   }
