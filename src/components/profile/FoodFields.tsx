@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { createStyles, spacing } from '@/theme';
 
+import { useIsLargeText } from '../base/fontScale';
 import { Column, Row } from '../base/Stack';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
@@ -33,6 +34,7 @@ const CUISINE_ILLUSTRATIONS: Record<Cuisine, IllustrationId> = {
 
 export function FoodFields({ control }: ProfileFieldsProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { t } = useTranslation(['profile', 'common']);
   const { value: cuisines = [], onChange: setCuisines } = useController({
     control,
@@ -45,6 +47,16 @@ export function FoodFields({ control }: ProfileFieldsProps): ReactElement {
 
   return (
     <Column>
+      {/* First, so that nobody continues without having seen the allergies. */}
+      <SectionLabel title={t('restrictions.label')} />
+      <ChipGroup
+        options={RESTRICTIONS.map((restriction) => ({
+          value: restriction,
+          label: t(`common:restrictions.${restriction}`),
+        }))}
+        values={restrictions}
+        onChange={setRestrictions}
+      />
       <SectionLabel title={t('cuisines.label')} />
       <Row wrap align="stretch">
         {CUISINES.map((cuisine) => {
@@ -55,7 +67,7 @@ export function FoodFields({ control }: ProfileFieldsProps): ReactElement {
               role="checkbox"
               aria-checked={isSelected}
               onPress={() => setCuisines(toggleValue(cuisines, cuisine))}
-              style={[styles.cuisine, isSelected && styles.selected]}
+              style={[styles.cuisine, isLargeText && styles.wide, isSelected && styles.selected]}
             >
               <FoodTile
                 illustration={CUISINE_ILLUSTRATIONS[cuisine]}
@@ -74,15 +86,6 @@ export function FoodFields({ control }: ProfileFieldsProps): ReactElement {
           );
         })}
       </Row>
-      <SectionLabel title={t('restrictions.label')} />
-      <ChipGroup
-        options={RESTRICTIONS.map((restriction) => ({
-          value: restriction,
-          label: t(`common:restrictions.${restriction}`),
-        }))}
-        values={restrictions}
-        onChange={setRestrictions}
-      />
     </Column>
   );
 }
@@ -100,6 +103,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  wide: { flexBasis: '45%' },
   selected: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
   tile: { width: '100%' },
   checkMark: { position: 'absolute', top: spacing.sm, right: spacing.sm },

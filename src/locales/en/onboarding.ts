@@ -5,7 +5,7 @@ export const onboarding = {
   goal: { title: 'What’s your goal?', message: 'Any of these is a good place to start.' },
   food: {
     title: 'Food you love',
-    message: 'We’ll plan around your kitchen. Pick as many as you like, or none.',
+    message: 'Pick what you avoid and the cuisines you love, or none at all.',
   },
   targets: {
     title: 'Your starting point',

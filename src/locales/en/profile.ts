@@ -50,7 +50,7 @@ export const profile = {
   },
   rate: { label: 'Weekly pace', hint: 'A gentler pace is easier to keep.' },
   cuisines: { label: 'Cuisines you love' },
-  restrictions: { label: 'How you eat' },
+  restrictions: { label: 'Diets and allergies' },
   targets: {
     kcalADay: 'kcal a day',
     ringLabel: '{{kcal}} a day',

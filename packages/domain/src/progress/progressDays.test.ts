@@ -2,7 +2,8 @@ import { execFileSync } from 'node:child_process';
 
 import { buildSync } from 'esbuild';
 
-import { averageLoggedDays, listProgressDays } from './progressDays';
+import { listLocalDates } from '../dates';
+import { averageLoggedDays, getDefaultRangeDays, listProgressDays } from './progressDays';
 
 const DATES = ['2027-01-01', '2027-01-02', '2027-01-03'];
 
@@ -70,4 +71,15 @@ test('leaves unlogged days and the unfinished day out of an average', () => {
 test('averages the current day when it is the only one', () => {
   const days = createStepDays({ '2027-01-03': 100 });
   expect(averageLoggedDays(days, ({ steps }) => steps, '2027-01-03')).toBe(100);
+});
+
+test.each([
+  ['2027-01-04', 7],
+  ['2027-01-03', 30],
+])('with a first weigh-in on %s, the default range on 10 January is %d days', (date, expected) => {
+  const logs = { totals: [], weights: [{ date, kg: 70 }], stepDays: [] };
+
+  expect(getDefaultRangeDays(listProgressDays(listLocalDates('2027-01-01', 10), logs))).toBe(
+    expected,
+  );
 });

@@ -45,6 +45,11 @@ export function listProgressDays(
   }));
 }
 
+/** Returns 7 until a meal or weight is older, because a few days fill only the edge of 30. */
+export function getDefaultRangeDays(days: readonly ProgressDay[]): ProgressRangeDays {
+  return days.slice(0, -7).some(({ total, weightKg }) => total ?? weightKg) ? 30 : 7;
+}
+
 export function toEnergyBalanceDay({ date, total, weightKg }: ProgressDay): EnergyBalanceDay {
   return { date, weightKg, loggedKcal: total?.kcal ?? 0, loggedSlotCount: total?.slotCount ?? 0 };
 }

@@ -30,7 +30,7 @@ export function WelcomeScreen(): ReactElement {
   return (
     <Screen onBack={null}>
       {/* On a small screen the collage gives its height to a failure's message. */}
-      {!(isCompact && form.failure) && <FoodCollage />}
+      {isCompact && form.failure ? <View /> : <FoodCollage />}
       <Row gap="md">
         <View style={styles.logo}>
           <Icon icon={Sprout} size={24} color="onPrimary" />

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Column, Icon, Row, Text } from '@/components';
+import { Button, Card, Column, Icon, Row, Text, useIsCompact } from '@/components';
+import { useIsLargeText } from '@/components/base/fontScale';
 import { formatKcal } from '@/locales/format';
 import { spacing } from '@/theme';
 
@@ -14,6 +15,8 @@ import { roundEstimateKcal } from '../roundEstimateKcal';
 export function CheckInCard(): ReactElement | null {
   const { t } = useTranslation('progress');
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
   const state = useCheckIn();
   if (!state) return null;
 
@@ -31,9 +34,9 @@ export function CheckInCard(): ReactElement | null {
   };
   return (
     <Card tone="primary" style={styles.card}>
-      <Row>
-        <Icon icon={Sparkles} color="primary" />
-        <Column flex={1} gap="none">
+      <Row wrap={isLargeText}>
+        {!isCompact && <Icon icon={Sparkles} color="primary" />}
+        <Column flex={1} gap="none" style={isLargeText && styles.fullWidth}>
           <Text variant="rowTitle">{t('checkIn.title')}</Text>
           <Text variant="supporting">{subtitles[outcome]}</Text>
         </Column>
@@ -49,4 +52,7 @@ export function CheckInCard(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  fullWidth: { minWidth: '100%' },
+});

@@ -1,6 +1,7 @@
 import { averageLoggedDays, MACROS, type ProgressDay } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card, Column, Row, Text } from '@/components';
 import { BarChart } from '@/components/charts';
@@ -23,9 +24,9 @@ export function MacrosCard({ days }: { days: readonly ProgressDay[] }): ReactEle
     <Card>
       <CardHeading label={t('macros.label')} />
       {days.some(({ total }) => total) && (
-        <Row align="flex-start">
+        <Row align="flex-start" wrap>
           {MACROS.map((macro) => (
-            <Column key={macro} flex={1} gap="none" accessible>
+            <Column key={macro} gap="none" accessible style={styles.macro}>
               <Text variant="supporting" weight="semibold" color={macro}>
                 {t(`common:nutrients.${macro}`)}
               </Text>
@@ -59,3 +60,5 @@ export function MacrosCard({ days }: { days: readonly ProgressDay[] }): ReactEle
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ macro: { flexGrow: 1, minWidth: '30%' } });

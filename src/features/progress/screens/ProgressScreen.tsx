@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  DAYS_PER_WEEK,
+  getDefaultRangeDays,
   PROGRESS_RANGE_DAYS,
   type ProgressDay,
   type ProgressRangeDays,
@@ -30,14 +30,6 @@ interface ProgressCardsProps {
   allDays: readonly ProgressDay[];
   /** Absent while `allDays` are loading. */
   dayCount: ProgressRangeDays | undefined;
-}
-
-/** A member's first days would fill only the edge of a longer chart. */
-function getDefaultDayCount(days: readonly ProgressDay[]): ProgressRangeDays {
-  const hasEarlierLog = days
-    .slice(0, -DAYS_PER_WEEK)
-    .some(({ total, weightKg }) => total ?? weightKg);
-  return hasEarlierLog ? 30 : 7;
 }
 
 function ProgressCards({ allDays, dayCount }: ProgressCardsProps): ReactElement {
@@ -75,7 +67,7 @@ export function ProgressScreen(): ReactElement {
   // Loading the longest range once lets the range control switch without a skeleton.
   const { days, isLoading } = useProgressDays(useCurrentDate(), LONGEST_RANGE_DAYS);
   const [selectedDayCount, setSelectedDayCount] = useState<ProgressRangeDays>();
-  const dayCount = isLoading ? undefined : (selectedDayCount ?? getDefaultDayCount(days));
+  const dayCount = isLoading ? undefined : (selectedDayCount ?? getDefaultRangeDays(days));
   return (
     <Screen
       title={t('title')}

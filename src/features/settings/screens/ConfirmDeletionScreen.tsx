@@ -27,7 +27,15 @@ export function ConfirmDeletionScreen(): ReactElement {
   return (
     <Screen
       footer={
-        <Column gap="xs">
+        <>
+          {failure === 'recent_sign_in_required' ? (
+            <Banner
+              message={t(`auth:failures.${failure}`)}
+              action={{ label: t('identity.title'), onPress: confirmIdentity }}
+            />
+          ) : (
+            <AuthFailureBanner failure={failure} />
+          )}
           <Button
             variant="danger"
             label={t('deletion.confirm')}
@@ -41,7 +49,7 @@ export function ConfirmDeletionScreen(): ReactElement {
             isDisabled={isPending}
             onPress={() => navigation.dispatch(StackActions.pop(FLOW_SCREEN_COUNT))}
           />
-        </Column>
+        </>
       }
     >
       <Column gap="sm">
@@ -51,14 +59,6 @@ export function ConfirmDeletionScreen(): ReactElement {
         </Text>
         <Text color="textSecondary">{t('deletion.confirmMessage', { email })}</Text>
       </Column>
-      {failure === 'recent_sign_in_required' ? (
-        <Banner
-          message={t(`auth:failures.${failure}`)}
-          action={{ label: t('identity.title'), onPress: confirmIdentity }}
-        />
-      ) : (
-        <AuthFailureBanner failure={failure} />
-      )}
     </Screen>
   );
 }

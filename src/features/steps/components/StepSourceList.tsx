@@ -3,18 +3,20 @@ import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, ListGroup, ListRow, SkeletonList } from '@/components';
+import { Banner, Button, ListGroup, ListRow, SkeletonList, useIsCompact } from '@/components';
 
 import type { StepSourceItem } from '../hooks/useStepSources';
 
 function StepSourceRow({ source, status, connect, disconnect }: StepSourceItem): ReactElement {
   const { t } = useTranslation('steps');
   const name = t(`sources.names.${source.id}`);
+  const isCompact = useIsCompact();
+  const icon = source.id === 'fitbit' ? Watch : HeartPulse;
   const isConnectable = status === 'disconnected';
   const action = t(isConnectable ? 'connect' : 'disconnect');
   return (
     <ListRow
-      icon={source.id === 'fitbit' ? Watch : HeartPulse}
+      icon={isCompact ? undefined : icon}
       tone="accent"
       title={name}
       subtitle={t(
