@@ -1,5 +1,6 @@
 export { playImpactHaptic, playSelectionHaptic } from './base/haptics';
 export { useAnnouncement, useChangeAnnouncement } from './base/announcements';
+export { useIsLargeText } from './base/fontScale';
 export { Icon } from './base/Icon';
 export { Column, Row } from './base/Stack';
 export { Text } from './base/Text';

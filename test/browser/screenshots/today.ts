@@ -29,13 +29,13 @@ export async function captureLoggedDay({ openApp, capture }: ScenarioContext): P
 
 export async function captureUsualFoods(context: ScenarioContext): Promise<void> {
   const yesterday = addLocalDays(toLocalDate(context.backend.services.clock.now()), -1);
-  const records = createSampleDiary(yesterday, 2);
+  const records = createSampleDiary(yesterday, 1);
   const page = await context.openApp({
     user: await createOnboardedMember(context.backend, { records }),
     configure: () => devServices.clock.setTime(new Date(new Date().setHours(8, 30))),
   });
   const logButtons = page.getByRole('button', { name: /^Log .* to Breakfast/ });
-  await logButtons.first().scrollIntoViewIfNeeded();
+  await logButtons.first().evaluate((node) => node.scrollIntoView({ block: 'center' }));
   await context.capture(page, 'usual-foods');
 
   await logButtons.nth(1).click();

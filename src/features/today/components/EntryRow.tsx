@@ -5,7 +5,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Column, FoodTile, Text, Touchable, useIsCompact } from '@/components';
+import {
+  Badge,
+  Column,
+  FoodTile,
+  Text,
+  Touchable,
+  useIsCompact,
+  useIsLargeText,
+} from '@/components';
 import { formatFoodAmount, formatKcal } from '@/locales/format';
 import { type MemberRecord, useIsSyncDelayed } from '@/store';
 import { sizes, spacing } from '@/theme';
@@ -14,14 +22,17 @@ const ILLUSTRATION_SIZE = 32;
 
 interface EntryRowProps {
   entry: MemberRecord<'foodEntry'>;
+  /** The entry's photo, which stands in for a food without an illustration. */
+  photoUri?: string;
   onPress: () => void;
 }
 
-export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
+export function EntryRow({ entry, photoUri, onPress }: EntryRowProps): ReactElement {
   const { t } = useTranslation('today');
   // While sync works, an entry is pending for a moment only, and a badge would flicker.
   const isWaiting = useIsSyncDelayed() && entry.syncState === 'pending';
   const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
   const isFailed = entry.syncState === 'failed';
   const { food } = entry.data;
   const amount = formatFoodAmount(entry.data.amount, food.basis);
@@ -36,11 +47,14 @@ export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
       onPress={onPress}
       style={styles.row}
     >
-      <FoodTile
-        illustration={food.illustration}
-        size={ILLUSTRATION_SIZE}
-        style={!isCompact && styles.indented}
-      />
+      {!isLargeText && (
+        <FoodTile
+          illustration={food.illustration}
+          photoUri={food.illustration === undefined ? photoUri : undefined}
+          size={ILLUSTRATION_SIZE}
+          style={!isCompact && styles.indented}
+        />
+      )}
       <Column flex={1} gap="none">
         <Text weight="medium" numberOfLines={2}>
           {food.name}

@@ -91,7 +91,12 @@ export function MealSection({
         }
       />
       {entries.map((entry) => (
-        <EntryRow key={entry.id} entry={entry} onPress={() => onEditEntry(entry)} />
+        <EntryRow
+          key={entry.id}
+          entry={entry}
+          photoUri={entry.data.photoFileName === photoFileName ? photoUri : undefined}
+          onPress={() => onEditEntry(entry)}
+        />
       ))}
       {MealAccessory && <MealAccessory {...slotProps} />}
     </View>
