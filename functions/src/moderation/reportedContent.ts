@@ -7,6 +7,8 @@ import { getComments, getRecipes, type RecipeDocument } from '../community/docum
 import { readPublicName } from '../community/publicName';
 import { ApiError } from '../shared/ApiError';
 
+const REPORTED_COMMENT_COUNT = 5;
+
 interface ReportedContent {
   subjectId: string;
   content: ContentSnapshot;
@@ -17,14 +19,24 @@ export function createRecipeSnapshot({ recipe, photoId }: RecipeDocument): Conte
   return { title: recipe.title, paragraphs: [ingredientNames, ...recipe.steps], photoId };
 }
 
-/** A coach's profile is public; of any other account only the name is. */
+async function readLatestComments(firestore: Firestore, uid: string): Promise<string[]> {
+  const { docs } = await getComments(firestore)
+    .where('authorId', '==', uid)
+    .orderBy('createdAt', 'desc')
+    .limit(REPORTED_COMMENT_COUNT)
+    .get();
+  return docs.map((snapshot) => `Commented: “${snapshot.data().text}”`);
+}
+
+/** Copies what is public of a person: their name or coach profile, and their latest comments. */
 async function createPersonSnapshot(firestore: Firestore, uid: string): Promise<ContentSnapshot> {
   const coach = (await getCoaches(firestore).doc(uid).get()).data();
+  const comments = await readLatestComments(firestore, uid);
   if (coach?.status !== 'approved') {
-    return { title: await readPublicName(firestore, uid), paragraphs: [] };
+    return { title: await readPublicName(firestore, uid), paragraphs: comments };
   }
   const { name, headline, bio, credentials, photoId } = coach;
-  return { title: name, paragraphs: [headline, bio, credentials], photoId };
+  return { title: name, paragraphs: [headline, bio, credentials, ...comments], photoId };
 }
 
 async function findReportedContent(

@@ -14,8 +14,8 @@ const UNPICTURED_ILLUSTRATIONS = ['droplet', 'pouring_liquid', 'salt', 'jar', 's
 /** In percent of the artwork, by descending weight. The top right corner is free for a button. */
 const INGREDIENT_POSITIONS: ImageStyle[] = [
   { left: '7%', top: '11%', width: '15%', transform: [{ rotate: '-14deg' }] },
-  { right: '6%', bottom: '10%', width: '15%', transform: [{ rotate: '10deg' }] },
-  { right: '17%', top: '9%', width: '11%', transform: [{ rotate: '18deg' }] },
+  { right: '13%', bottom: '5%', width: '15%', transform: [{ rotate: '10deg' }] },
+  { right: '4%', top: '40%', width: '11%', transform: [{ rotate: '18deg' }] },
   { left: '12%', bottom: '12%', width: '11%', transform: [{ rotate: '-6deg' }] },
 ];
 
@@ -36,7 +36,8 @@ function selectIllustrations({
     .sort((first, second) => second.grams - first.grams)
     .flatMap(({ name }) => selectIllustration(name.replace(/ juice$/, '')) ?? [])
     .filter((id) => !UNPICTURED_ILLUSTRATIONS.includes(id));
-  return [...new Set([illustration ?? selectIllustration(title), ...ingredientIllustrations])];
+  const dishIllustration = illustration ?? selectIllustration(title) ?? ingredientIllustrations[0];
+  return [...new Set([dishIllustration, ...ingredientIllustrations])];
 }
 
 interface RecipeArtworkProps {

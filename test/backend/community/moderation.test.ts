@@ -170,6 +170,16 @@ test('removes a reported comment and corrects the count', async () => {
   expect(await listNoticeTitles(reader)).toEqual(['A moderator removed your comment']);
 });
 
+test('shows the latest comments of a reported person, the newest first', async () => {
+  await addTestComment(author, recipeId, 'First');
+  backend.services.clock.advanceBy(1);
+  await addTestComment(author, recipeId, 'Second');
+  await reader.api.reports.create({ target: { type: 'person', id: author.uid }, reason: 'spam' });
+  expect((await listCases())[0]?.versions).toMatchObject([
+    { title: 'Noor', paragraphs: ['Commented: “Second”', 'Commented: “First”'] },
+  ]);
+});
+
 test('removes a chat message, which only a participant can report', async () => {
   const coach = await createTestCoach(backend);
   const threadId = await buyPaidPlan(backend, reader, coach);

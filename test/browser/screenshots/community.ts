@@ -28,9 +28,10 @@ export async function captureFeed(context: ScenarioContext): Promise<void> {
   const { capture } = context;
   const page = await openFeed(context, await createOnboardedMember(context.backend));
   await pressButton(page, 'Like, 48 likes');
-  await pressButton(page, 'Save Weeknight shakshuka');
   await capture(page, 'feed');
   await pressButton(page, 'Like, 49 likes');
+  await pressButton(page, 'Save Weeknight shakshuka');
+  await capture(page, 'feed-saved');
 
   await pressButton(page, 'More options for Weeknight shakshuka');
   await capture(page, 'recipe-menu');

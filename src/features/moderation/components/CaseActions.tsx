@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, FailureBanner, Row, Sheet, useToast } from '@/components';
+import { getApiFailure } from '@/store';
 
 import { useDecideCaseMutation } from '../reportsApi';
 import { UpholdForm } from './UpholdForm';
@@ -21,7 +22,8 @@ export function CaseActions({ reportCase }: { reportCase: ReportCase }): ReactEl
 
   async function submitDecision(decision: CaseDecision): Promise<void> {
     const result = await decideCase({ caseId, versionCount: versions.length, decision });
-    setIsUpholding(false);
+    // The form keeps its choices for a retry. A final refusal needs another look at the case.
+    if (!result.error || getApiFailure(result.error).kind === 'final') setIsUpholding(false);
     if (result.error) return;
     const outcome = isHidden && decision.action === 'dismiss' ? 'restore' : decision.action;
     showToast({ message: t(`decision.done.${outcome}`, { name }) });
@@ -51,7 +53,7 @@ export function CaseActions({ reportCase }: { reportCase: ReportCase }): ReactEl
         title={t(isPerson ? 'decision.suspendTitle' : 'decision.removeTitle', { name })}
         subtitle={t('decision.subtitle', { name })}
       >
-        <UpholdForm reportCase={reportCase} onSubmit={submitDecision} />
+        <UpholdForm reportCase={reportCase} error={error} onSubmit={submitDecision} />
       </Sheet>
     </>
   );

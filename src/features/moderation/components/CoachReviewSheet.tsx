@@ -6,11 +6,13 @@ import {
 } from '@sorrel/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Banner,
   Button,
   FailureBanner,
+  Row,
   Sheet,
   SheetFooter,
   Text,
@@ -118,19 +120,23 @@ function CoachReview({ coach, onReasonChange, onClose }: CoachReviewProps): Reac
         <SheetFooter>
           {' '}
           <FailureBanner error={error} />
-          {(isPending || status === 'suspended') && (
-            <Button
-              label={t(isPending ? 'coaches.approve' : 'coaches.reinstate')}
-              onPress={() => submitDecision({ status: 'approved' })}
-            />
-          )}
-          {(isPending || status === 'approved') && (
-            <Button
-              variant="danger"
-              label={t(isPending ? 'coaches.decline' : 'coaches.suspend')}
-              onPress={() => setIsRefusing(true)}
-            />
-          )}
+          <Row align="stretch">
+            {status !== 'suspended' && (
+              <Button
+                variant="danger"
+                label={t(isPending ? 'coaches.decline' : 'coaches.suspend')}
+                onPress={() => setIsRefusing(true)}
+                style={styles.button}
+              />
+            )}
+            {status !== 'approved' && (
+              <Button
+                label={t(isPending ? 'coaches.approve' : 'coaches.reinstate')}
+                onPress={() => submitDecision({ status: 'approved' })}
+                style={styles.button}
+              />
+            )}
+          </Row>
         </SheetFooter>
       )}
     </>
@@ -170,3 +176,5 @@ export function CoachReviewSheet({ coach, onClose }: CoachReviewSheetProps): Rea
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ button: { flex: 1 } });

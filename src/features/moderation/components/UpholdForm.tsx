@@ -2,16 +2,17 @@ import { type CaseDecision, countReportReasons, type ReportCase } from '@sorrel/
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListGroup, SheetFooter, SwitchRow, Text } from '@/components';
+import { Button, FailureBanner, ListGroup, SheetFooter, SwitchRow, Text } from '@/components';
 import { ReasonPicker } from '@/components/safety';
 
 interface UpholdFormProps {
   reportCase: ReportCase;
+  error: unknown;
   onSubmit: (decision: CaseDecision) => Promise<void>;
 }
 
 /** Asks for the reason of a removal or a suspension. A person can only be suspended. */
-export function UpholdForm({ reportCase, onSubmit }: UpholdFormProps): ReactElement {
+export function UpholdForm({ reportCase, error, onSubmit }: UpholdFormProps): ReactElement {
   const { t } = useTranslation('reports');
   const { targetType, subject, reports } = reportCase;
   const isPerson = targetType === 'person';
@@ -34,6 +35,7 @@ export function UpholdForm({ reportCase, onSubmit }: UpholdFormProps): ReactElem
         </ListGroup>
       )}
       <SheetFooter>
+        <FailureBanner error={error} />
         <Button
           variant="danger"
           label={isPerson ? t('decision.suspend') : removalLabel}
