@@ -35,7 +35,7 @@ dishes:
     ingredients: { tea: 210, milk: 30 }
   - id: masala-chai
     name: Masala chai
-    synonyms: [chai, chai tea, karak, indian tea]
+    synonyms: [chai, chai tea, karak, indian tea, चाय]
     portions: { teacup: 150, cup: 243, mug: 300 }
     illustration: teacup
     cookedWeightG: 150
@@ -109,7 +109,7 @@ dishes:
     ingredients: { espresso: 70, condensed_milk: 38, water: 90 }
   - id: bubble-tea
     name: Bubble tea
-    synonyms: [boba, pearl milk tea]
+    synonyms: [boba, pearl milk tea, 奶茶]
     portions: { medium: 480, large: 680, cup: 250 }
     illustration: bubble_tea
     cookedWeightG: 480
@@ -161,14 +161,14 @@ dishes:
     ingredients: { yogurt: 140, mango: 90, sugar: 14, water: 25 }
   - id: sweet-lassi
     name: Sweet lassi
-    synonyms: [lassi]
+    synonyms: [lassi, लस्सी]
     portions: { glass: 260, cup: 250 }
     illustration: glass_of_milk
     cookedWeightG: 260
     ingredients: { yogurt: 185, sugar: 20, water: 55 }
   - id: chaas
     name: Chaas
-    synonyms: [ayran, salted lassi, doogh, mattha]
+    synonyms: [ayran, salted lassi, doogh, mattha, छाछ]
     portions: { glass: 250, cup: 243 }
     illustration: glass_of_milk
     cookedWeightG: 250

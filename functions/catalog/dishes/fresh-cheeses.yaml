@@ -1,7 +1,7 @@
 dishes:
   - id: paneer
     name: Paneer
-    synonyms: [indian cottage cheese, panir, chhena]
+    synonyms: [indian cottage cheese, panir, chhena, पनीर]
     portions: { serving: 50, cube: 12, cup: 140 }
     illustration: cheese_wedge
     cookedWeightG: 100
@@ -15,7 +15,7 @@ dishes:
     ingredients: { queso_blanco: 104, salt: 1 }
   - id: labneh
     name: Labneh
-    synonyms: [labne]
+    synonyms: [labne, لبنة]
     portions: { tbsp: 15, serving: 50 }
     illustration: bowl_with_spoon
     cookedWeightG: 100
@@ -34,7 +34,7 @@ dishes:
     ingredients: { cream: 125 }
   - id: quark
     name: Quark
-    synonyms: [tvorog, fromage blanc]
+    synonyms: [tvorog, fromage blanc, творог]
     portions: { pot: 150, tbsp: 15, cup: 240 }
     illustration: bowl_with_spoon
     cookedWeightG: 100

@@ -2,7 +2,7 @@ cuisine: indian
 dishes:
   - id: dal
     name: Dal
-    synonyms: [dal tadka, daal, dhal, dal fry, toor dal, lentil curry]
+    synonyms: [dal tadka, daal, dhal, dal fry, toor dal, lentil curry, दाल]
     portions: { katori: 150, bowl: 250, cup: 240 }
     illustration: curry_rice
     cookedWeightG: 150
@@ -20,7 +20,7 @@ dishes:
       }
   - id: chicken-curry
     name: Chicken curry
-    synonyms: [murgh curry, chicken masala, curry]
+    synonyms: [murgh curry, chicken masala, curry, चिकन करी]
     portions: { bowl: 250, katori: 150, cup: 240 }
     illustration: curry_rice
     cookedWeightG: 250
@@ -37,7 +37,7 @@ dishes:
       }
   - id: chicken-biryani
     name: Chicken biryani
-    synonyms: [biryani, biriyani, murgh biryani]
+    synonyms: [biryani, biriyani, murgh biryani, बिरयानी, برياني]
     portions: { plate: 350, cup: 180, katori: 130 }
     illustration: curry_rice
     cookedWeightG: 350
@@ -56,7 +56,7 @@ dishes:
       }
   - id: butter-chicken
     name: Butter chicken
-    synonyms: [murgh makhani, chicken makhani]
+    synonyms: [murgh makhani, chicken makhani, बटर चिकन]
     portions: { bowl: 250, katori: 150, cup: 240 }
     illustration: curry_rice
     cookedWeightG: 250
@@ -91,28 +91,28 @@ dishes:
       }
   - id: dosa
     name: Dosa
-    synonyms: [plain dosa, dosai, sada dosa, thosai]
+    synonyms: [plain dosa, dosai, sada dosa, thosai, डोसा, தோசை]
     portions: { dosa: 80 }
     illustration: flatbread
     cookedWeightG: 80
     ingredients: { white_rice: 27, urad_dal: 9, oil: 4, water: 45, salt: 0.6 }
   - id: idli
     name: Idli
-    synonyms: [idly]
+    synonyms: [idly, इडली, இட்லி]
     portions: { idli: 40 }
     illustration: rice_ball
     cookedWeightG: 40
     ingredients: { white_rice: 11, urad_dal: 4, water: 30, salt: 0.3 }
   - id: samosa
     name: Samosa
-    synonyms: [aloo samosa, singara, vegetable samosa]
+    synonyms: [aloo samosa, singara, vegetable samosa, समोसा, سمبوسة]
     portions: { samosa: 70, small samosa: 30 }
     illustration: dumpling
     cookedWeightG: 70
     ingredients: { flour: 20, potato: 38, peas: 5, oil: 12, cumin: 0.5, salt: 0.5 }
   - id: rajma
     name: Rajma
-    synonyms: [rajma masala, kidney bean curry]
+    synonyms: [rajma masala, kidney bean curry, राजमा]
     portions: { katori: 150, bowl: 250, cup: 240 }
     illustration: curry_rice
     cookedWeightG: 150
@@ -129,7 +129,7 @@ dishes:
       }
   - id: chana-masala
     name: Chana masala
-    synonyms: [chole, chickpea curry, chhole]
+    synonyms: [chole, chickpea curry, chhole, छोले]
     portions: { katori: 150, bowl: 250, cup: 240 }
     illustration: curry_rice
     cookedWeightG: 150
@@ -146,7 +146,7 @@ dishes:
       }
   - id: palak-paneer
     name: Palak paneer
-    synonyms: [saag paneer]
+    synonyms: [saag paneer, पालक पनीर]
     portions: { katori: 150, bowl: 250, cup: 240 }
     illustration: curry_rice
     cookedWeightG: 150
@@ -187,7 +187,7 @@ dishes:
       }
   - id: sambar
     name: Sambar
-    synonyms: [sambhar]
+    synonyms: [sambhar, सांभर, சாம்பார்]
     portions: { katori: 150, bowl: 250, cup: 240 }
     illustration: pot_of_food
     cookedWeightG: 150
@@ -206,7 +206,7 @@ dishes:
       }
   - id: poha
     name: Poha
-    synonyms: [kanda poha, aval upma, flattened rice]
+    synonyms: [kanda poha, aval upma, flattened rice, पोहा]
     portions: { plate: 180, katori: 110, cup: 140 }
     illustration: cooked_rice
     cookedWeightG: 180
@@ -214,7 +214,7 @@ dishes:
       { poha: 50, onion: 30, potato: 25, peanuts: 8, oil: 8, turmeric: 0.5, water: 75, salt: 1.1 }
   - id: upma
     name: Upma
-    synonyms: [rava upma, uppittu]
+    synonyms: [rava upma, uppittu, उपमा]
     portions: { bowl: 200, katori: 140, cup: 200 }
     illustration: bowl_with_spoon
     cookedWeightG: 200
@@ -231,14 +231,14 @@ dishes:
       }
   - id: aloo-paratha
     name: Aloo paratha
-    synonyms: [potato paratha]
+    synonyms: [potato paratha, आलू पराठा]
     portions: { paratha: 120 }
     illustration: flatbread
     cookedWeightG: 120
     ingredients: { whole_wheat_flour: 42, potato: 55, ghee: 9, cumin: 0.5, water: 25, salt: 0.9 }
   - id: dal-makhani
     name: Dal makhani
-    synonyms: [maa ki dal, black dal]
+    synonyms: [maa ki dal, black dal, दाल मखनी]
     portions: { katori: 150, bowl: 250, cup: 240 }
     illustration: curry_rice
     cookedWeightG: 150
@@ -255,7 +255,7 @@ dishes:
       }
   - id: aloo-gobi
     name: Aloo gobi
-    synonyms: [potato and cauliflower curry]
+    synonyms: [potato and cauliflower curry, आलू गोभी]
     portions: { katori: 150, bowl: 250, cup: 170 }
     illustration: curry_rice
     cookedWeightG: 150
@@ -263,7 +263,7 @@ dishes:
       { potato: 70, cauliflower: 85, onion: 20, tomato: 20, oil: 8, turmeric: 0.5, salt: 1.1 }
   - id: khichdi
     name: Khichdi
-    synonyms: [khichri, kitchari, khichuri]
+    synonyms: [khichri, kitchari, khichuri, खिचड़ी]
     portions: { bowl: 250, katori: 150, cup: 230 }
     illustration: curry_rice
     cookedWeightG: 250
@@ -307,7 +307,7 @@ dishes:
       }
   - id: vegetable-pulao
     name: Vegetable pulao
-    synonyms: [pulao, pulav, pilau rice, matar pulao]
+    synonyms: [pulao, pulav, pilau rice, matar pulao, पुलाव]
     portions: { bowl: 200, cup: 165, katori: 125 }
     illustration: cooked_rice
     cookedWeightG: 200
@@ -361,7 +361,7 @@ dishes:
       { red_lentils: 30, tomato: 20, onion: 15, oil: 4, turmeric: 0.5, water: 90, salt: 1.1 }
   - id: kadhi
     name: Kadhi
-    synonyms: [kadhi pakora]
+    synonyms: [kadhi pakora, कढ़ी]
     portions: { katori: 150, bowl: 250 }
     illustration: curry_rice
     cookedWeightG: 150
@@ -411,7 +411,7 @@ dishes:
     ingredients: { egg: 80, onion: 50, tomato: 55, oil: 10, garam_masala: 2, salt: 1.2 }
   - id: bhindi-masala
     name: Bhindi masala
-    synonyms: [bhindi sabzi, okra curry]
+    synonyms: [bhindi sabzi, okra curry, भिंडी]
     portions: { katori: 120, cup: 150 }
     illustration: curry_rice
     cookedWeightG: 120
@@ -425,7 +425,7 @@ dishes:
     ingredients: { eggplant: 170, onion: 35, tomato: 35, oil: 8, garlic: 3, salt: 1.1 }
   - id: mixed-vegetable-curry
     name: Mixed vegetable curry
-    synonyms: [sabzi, sabji, vegetable curry, mix veg]
+    synonyms: [sabzi, sabji, vegetable curry, mix veg, सब्ज़ी, सब्जी]
     portions: { katori: 150, bowl: 250, cup: 200 }
     illustration: curry_rice
     cookedWeightG: 150
@@ -586,14 +586,14 @@ dishes:
       { ground_lamb: 28, lamb: 32, onion: 10, chickpea_flour: 3, garam_masala: 1, salt: 0.3 }
   - id: puri
     name: Puri
-    synonyms: [poori, luchi]
+    synonyms: [poori, luchi, पूरी]
     portions: { puri: 25 }
     illustration: flatbread
     cookedWeightG: 25
     ingredients: { whole_wheat_flour: 16, oil: 5, water: 5, salt: 0.2 }
   - id: bhatura
     name: Bhatura
-    synonyms: [bhature]
+    synonyms: [bhature, भटूरा]
     portions: { bhatura: 75 }
     illustration: flatbread
     cookedWeightG: 75
@@ -659,7 +659,7 @@ dishes:
       }
   - id: dhokla
     name: Dhokla
-    synonyms: [khaman]
+    synonyms: [khaman, ढोकला]
     portions: { piece: 35, plate: 140 }
     illustration: shortcake
     cookedWeightG: 35
@@ -673,7 +673,7 @@ dishes:
     ingredients: { chickpea_flour: 28, onion: 12, tomato: 10, oil: 4, water: 20, salt: 0.5 }
   - id: pakora
     name: Pakora
-    synonyms: [bhaji, onion bhaji, bhajiya, pakoda]
+    synonyms: [bhaji, onion bhaji, bhajiya, pakoda, पकौड़ा]
     portions: { piece: 25, plate: 125 }
     illustration: falafel
     cookedWeightG: 25
@@ -686,6 +686,7 @@ dishes:
     ingredients: { potato: 58, cornstarch: 3, oil: 5, salt: 0.5 }
   - id: pav-bhaji
     name: Pav bhaji
+    synonyms: [पाव भाजी]
     portions: { plate with 2 rolls: 330 }
     illustration: shallow_pan_of_food
     cookedWeightG: 330
@@ -709,7 +710,7 @@ dishes:
     ingredients: { burger_bun: 42, potato: 60, chickpea_flour: 13, oil: 10, salt: 0.4 }
   - id: pani-puri
     name: Pani puri
-    synonyms: [golgappa, puchka]
+    synonyms: [golgappa, puchka, पानी पूरी]
     portions: { plate of 6: 180, piece: 30 }
     illustration: falafel
     cookedWeightG: 180
@@ -759,7 +760,7 @@ dishes:
       { flour: 55, ground_chicken: 70, cabbage: 20, onion: 20, oil: 3, water: 25, salt: 1.3 }
   - id: raita
     name: Raita
-    synonyms: [cucumber raita]
+    synonyms: [cucumber raita, रायता]
     portions: { katori: 100, tbsp: 15 }
     illustration: bowl_with_spoon
     cookedWeightG: 100
@@ -780,26 +781,28 @@ dishes:
     ingredients: { mint: 4, cilantro: 6, lemon_juice: 2, green_chili: 1, water: 5, salt: 0.1 }
   - id: gulab-jamun
     name: Gulab jamun
+    synonyms: [गुलाब जामुन]
     portions: { piece: 45 }
     illustration: dango
     cookedWeightG: 45
     ingredients: { milk_powder: 8, flour: 3, ghee: 4, sugar: 17, water: 15 }
   - id: kheer
     name: Kheer
-    synonyms: [payasam, payesh]
+    synonyms: [payasam, payesh, खीर]
     portions: { katori: 150 }
     illustration: custard
     cookedWeightG: 150
     ingredients: { whole_milk: 200, white_rice: 11, sugar: 16, cashews: 3 }
   - id: jalebi
     name: Jalebi
+    synonyms: [जलेबी]
     portions: { piece: 30 }
     illustration: pretzel
     cookedWeightG: 30
     ingredients: { flour: 8, ghee: 4.5, sugar: 13, water: 5 }
   - id: besan-laddu
     name: Besan laddu
-    synonyms: [ladoo, laddoo]
+    synonyms: [ladoo, laddoo, लड्डू]
     portions: { piece: 35 }
     illustration: dango
     cookedWeightG: 35

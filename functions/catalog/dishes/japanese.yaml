@@ -2,7 +2,7 @@ cuisine: japanese
 dishes:
   - id: salmon-nigiri
     name: Salmon nigiri
-    synonyms: [sushi, nigiri]
+    synonyms: [sushi, nigiri, 寿司, すし]
     portions: { piece: 35 }
     illustration: sushi
     cookedWeightG: 35
@@ -53,20 +53,21 @@ dishes:
       }
   - id: sashimi
     name: Sashimi
+    synonyms: [刺身]
     portions: { serving of 6: 90, piece: 15 }
     illustration: sushi
     cookedWeightG: 90
     ingredients: { salmon: 45, tuna_steak: 45 }
   - id: miso-soup
     name: Miso soup
-    synonyms: [misoshiru]
+    synonyms: [misoshiru, 味噌汁]
     portions: { bowl: 200, cup: 240 }
     illustration: bowl_with_spoon
     cookedWeightG: 200
     ingredients: { dashi: 60, miso: 13, soft_tofu: 28, wakame: 5, scallion: 3, water: 105 }
   - id: shoyu-ramen
     name: Shoyu ramen
-    synonyms: [ramen]
+    synonyms: [ramen, ラーメン, 拉面]
     portions: { bowl: 650 }
     illustration: steaming_bowl
     cookedWeightG: 650
@@ -99,13 +100,14 @@ dishes:
       }
   - id: udon-soup
     name: Udon soup
-    synonyms: [udon, kake udon]
+    synonyms: [udon, kake udon, うどん]
     portions: { bowl: 550 }
     illustration: steaming_bowl
     cookedWeightG: 550
     ingredients: { wheat_noodles: 82, dashi: 120, soy_sauce: 20, sugar: 5, scallion: 8, water: 360 }
   - id: yakisoba
     name: Yakisoba
+    synonyms: [焼きそば]
     portions: { plate: 320 }
     illustration: steaming_bowl
     cookedWeightG: 320
@@ -126,7 +128,7 @@ dishes:
     ingredients: { salmon: 150, teriyaki_sauce: 22, sugar: 3 }
   - id: japanese-curry-rice
     name: Japanese curry rice
-    synonyms: [kare raisu, curry rice]
+    synonyms: [kare raisu, curry rice, カレー]
     portions: { plate: 480 }
     illustration: curry_rice
     cookedWeightG: 480
@@ -172,14 +174,14 @@ dishes:
       }
   - id: tonkatsu
     name: Tonkatsu
-    synonyms: [pork cutlet]
+    synonyms: [pork cutlet, とんかつ]
     portions: { cutlet: 150 }
     illustration: cut_of_meat
     cookedWeightG: 150
     ingredients: { pork_chop: 130, breadcrumbs: 20, egg: 12, flour: 8, oil: 19, salt: 0.6 }
   - id: gyudon
     name: Gyudon
-    synonyms: [beef bowl]
+    synonyms: [beef bowl, 牛丼]
     portions: { bowl: 400 }
     illustration: cooked_rice
     cookedWeightG: 400
@@ -195,6 +197,7 @@ dishes:
       }
   - id: oyakodon
     name: Oyakodon
+    synonyms: [親子丼]
     portions: { bowl: 430 }
     illustration: cooked_rice
     cookedWeightG: 430
@@ -211,7 +214,7 @@ dishes:
       }
   - id: onigiri
     name: Onigiri
-    synonyms: [rice ball]
+    synonyms: [rice ball, おにぎり]
     portions: { piece: 110 }
     illustration: rice_ball
     cookedWeightG: 110
@@ -225,26 +228,28 @@ dishes:
     ingredients: { wonton_wrappers: 45, ground_pork: 55, cabbage: 48, oil: 8, soy_sauce: 4 }
   - id: karaage
     name: Karaage
-    synonyms: [japanese fried chicken]
+    synonyms: [japanese fried chicken, 唐揚げ]
     portions: { serving: 140, piece: 28 }
     illustration: poultry_leg
     cookedWeightG: 140
     ingredients: { chicken_with_skin: 85, chicken_thigh: 75, cornstarch: 14, oil: 8, soy_sauce: 9 }
   - id: shrimp-tempura
     name: Shrimp tempura
-    synonyms: [tempura]
+    synonyms: [tempura, 天ぷら]
     portions: { piece: 30 }
     illustration: fried_shrimp
     cookedWeightG: 30
     ingredients: { shrimp: 20, flour: 5, egg: 2, oil: 4, salt: 0.2 }
   - id: yakitori
     name: Yakitori
+    synonyms: [焼き鳥]
     portions: { skewer: 40 }
     illustration: oden
     cookedWeightG: 40
     ingredients: { chicken_thigh: 46, teriyaki_sauce: 6, scallion: 6 }
   - id: okonomiyaki
     name: Okonomiyaki
+    synonyms: [お好み焼き]
     portions: { piece: 300 }
     illustration: pancakes
     cookedWeightG: 300
@@ -262,6 +267,7 @@ dishes:
       }
   - id: takoyaki
     name: Takoyaki
+    synonyms: [たこ焼き]
     portions: { serving of 6: 180, piece: 30 }
     illustration: dango
     cookedWeightG: 180
@@ -278,12 +284,14 @@ dishes:
       }
   - id: tamagoyaki
     name: Tamagoyaki
+    synonyms: [卵焼き]
     portions: { serving: 100, slice: 25 }
     illustration: egg
     cookedWeightG: 100
     ingredients: { egg: 92, sugar: 6, soy_sauce: 3, oil: 4, salt: 0.2 }
   - id: nikujaga
     name: Nikujaga
+    synonyms: [肉じゃが]
     portions: { bowl: 280 }
     illustration: pot_of_food
     cookedWeightG: 280
@@ -300,7 +308,7 @@ dishes:
       }
   - id: daifuku-mochi
     name: Daifuku mochi
-    synonyms: [mochi, daifuku]
+    synonyms: [mochi, daifuku, 大福]
     portions: { piece: 55 }
     illustration: dango
     cookedWeightG: 55

@@ -2,6 +2,7 @@ cuisine: korean
 dishes:
   - id: bibimbap
     name: Bibimbap
+    synonyms: [비빔밥]
     portions: { bowl: 480 }
     illustration: shallow_pan_of_food
     cookedWeightG: 480
@@ -20,14 +21,14 @@ dishes:
       }
   - id: bulgogi
     name: Bulgogi
-    synonyms: [korean barbecue beef]
+    synonyms: [korean barbecue beef, 불고기]
     portions: { serving: 180 }
     illustration: cut_of_meat
     cookedWeightG: 180
     ingredients: { flank_steak: 175, onion: 35, pear: 18, soy_sauce: 17, sugar: 9, sesame_oil: 6 }
   - id: kimchi-jjigae
     name: Kimchi jjigae
-    synonyms: [kimchi stew]
+    synonyms: [kimchi stew, 김치찌개]
     portions: { bowl: 400 }
     illustration: pot_of_food
     cookedWeightG: 400
@@ -35,7 +36,7 @@ dishes:
       { kimchi: 130, pork_belly: 35, tofu: 60, onion: 25, gochugaru: 3, water: 180, salt: 0.7 }
   - id: kimchi-fried-rice
     name: Kimchi fried rice
-    synonyms: [kimchi bokkeumbap]
+    synonyms: [kimchi bokkeumbap, 김치볶음밥]
     portions: { plate: 340, cup: 170 }
     illustration: cooked_rice
     cookedWeightG: 340
@@ -52,7 +53,7 @@ dishes:
       }
   - id: tteokbokki
     name: Tteokbokki
-    synonyms: [topokki, spicy rice cakes]
+    synonyms: [topokki, spicy rice cakes, 떡볶이]
     portions: { bowl: 270 }
     illustration: oden
     cookedWeightG: 270
@@ -60,6 +61,7 @@ dishes:
       { rice_flour: 85, surimi: 35, gochujang: 26, sugar: 9, scallion: 10, water: 125, salt: 0.9 }
   - id: japchae
     name: Japchae
+    synonyms: [잡채]
     portions: { plate: 200, cup: 160 }
     illustration: steaming_bowl
     cookedWeightG: 200
@@ -77,7 +79,7 @@ dishes:
       }
   - id: gimbap
     name: Gimbap
-    synonyms: [kimbap]
+    synonyms: [kimbap, 김밥]
     portions: { roll: 250, piece: 25 }
     illustration: sushi
     cookedWeightG: 250
@@ -96,7 +98,7 @@ dishes:
       }
   - id: korean-fried-chicken
     name: Korean fried chicken
-    synonyms: [yangnyeom chicken]
+    synonyms: [yangnyeom chicken, 치킨]
     portions: { serving: 200, piece: 45 }
     illustration: poultry_leg
     cookedWeightG: 200
@@ -112,7 +114,7 @@ dishes:
       }
   - id: sundubu-jjigae
     name: Sundubu jjigae
-    synonyms: [soft tofu stew]
+    synonyms: [soft tofu stew, 순두부찌개]
     portions: { bowl: 420 }
     illustration: pot_of_food
     cookedWeightG: 420
@@ -129,27 +131,28 @@ dishes:
       }
   - id: doenjang-jjigae
     name: Doenjang jjigae
-    synonyms: [soybean paste stew]
+    synonyms: [soybean paste stew, 된장찌개]
     portions: { bowl: 350 }
     illustration: pot_of_food
     cookedWeightG: 350
     ingredients: { doenjang: 28, tofu: 65, zucchini: 50, potato: 40, onion: 25, water: 170 }
   - id: samgyeopsal
     name: Samgyeopsal
-    synonyms: [grilled pork belly]
+    synonyms: [grilled pork belly, 삼겹살]
     portions: { serving: 110, slice: 15 }
     illustration: bacon
     cookedWeightG: 110
     ingredients: { pork_belly: 75, pork_shoulder: 70, salt: 0.7 }
   - id: galbi
     name: Galbi
-    synonyms: [kalbi, korean short ribs]
+    synonyms: [kalbi, korean short ribs, 갈비]
     portions: { serving: 160 }
     illustration: meat_on_bone
     cookedWeightG: 160
     ingredients: { short_ribs: 185, soy_sauce: 18, sugar: 11, pear: 15, sesame_oil: 4 }
   - id: dakgalbi
     name: Dakgalbi
+    synonyms: [닭갈비]
     portions: { plate: 300 }
     illustration: shallow_pan_of_food
     cookedWeightG: 300
@@ -157,7 +160,7 @@ dishes:
       { chicken_thigh: 160, cabbage: 80, sweet_potato: 45, gochujang: 26, oil: 9, salt: 0.7 }
   - id: jeyuk-bokkeum
     name: Jeyuk bokkeum
-    synonyms: [spicy pork]
+    synonyms: [spicy pork, 제육볶음]
     portions: { plate: 200 }
     illustration: shallow_pan_of_food
     cookedWeightG: 200
@@ -165,14 +168,14 @@ dishes:
       { pork_shoulder: 160, onion: 50, gochujang: 22, sugar: 5, sesame_oil: 6, salt: 0.3 }
   - id: pajeon
     name: Pajeon
-    synonyms: [haemul pajeon, korean pancake]
+    synonyms: [haemul pajeon, korean pancake, 파전]
     portions: { pancake: 200, wedge: 35 }
     illustration: pancakes
     cookedWeightG: 200
     ingredients: { flour: 55, scallion: 50, squid: 35, egg: 25, oil: 17, water: 35, salt: 1.4 }
   - id: naengmyeon
     name: Naengmyeon
-    synonyms: [cold noodles]
+    synonyms: [cold noodles, 냉면]
     portions: { bowl: 600 }
     illustration: steaming_bowl
     cookedWeightG: 600
@@ -180,7 +183,7 @@ dishes:
       { soba: 95, beef_broth: 280, flank_steak: 30, egg: 25, cucumber: 30, sugar: 9, water: 180 }
   - id: jajangmyeon
     name: Jajangmyeon
-    synonyms: [jjajangmyeon, zhajiangmian]
+    synonyms: [jjajangmyeon, zhajiangmian, 짜장면]
     portions: { bowl: 500 }
     illustration: steaming_bowl
     cookedWeightG: 500
@@ -196,7 +199,7 @@ dishes:
       }
   - id: samgyetang
     name: Samgyetang
-    synonyms: [ginseng chicken soup]
+    synonyms: [ginseng chicken soup, 삼계탕]
     portions: { bowl: 700 }
     illustration: pot_of_food
     cookedWeightG: 700
@@ -204,14 +207,14 @@ dishes:
       { chicken_with_skin: 250, sticky_rice: 38, garlic: 12, dates: 8, water: 450, salt: 3.8 }
   - id: miyeok-guk
     name: Miyeok guk
-    synonyms: [seaweed soup]
+    synonyms: [seaweed soup, 미역국]
     portions: { bowl: 320 }
     illustration: bowl_with_spoon
     cookedWeightG: 320
     ingredients: { wakame: 55, beef_sirloin: 32, sesame_oil: 4, soy_sauce: 7, water: 250 }
   - id: mandu
     name: Mandu
-    synonyms: [korean dumplings]
+    synonyms: [korean dumplings, 만두]
     portions: { piece: 35 }
     illustration: dumpling
     cookedWeightG: 35

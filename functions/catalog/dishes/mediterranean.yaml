@@ -10,14 +10,14 @@ dishes:
       { tomato: 100, cucumber: 80, feta: 40, onion: 20, olives: 16, olive_oil: 14, salt: 0.4 }
   - id: tzatziki
     name: Tzatziki
-    synonyms: [cacık]
+    synonyms: [cacık, τζατζίκι]
     portions: { serving: 60, tbsp: 15 }
     illustration: cucumber
     cookedWeightG: 60
     ingredients: { strained_yogurt: 44, cucumber: 18, olive_oil: 2, garlic: 1, salt: 0.4 }
   - id: gyro
     name: Gyro
-    synonyms: [gyro wrap]
+    synonyms: [gyro wrap, γύρος]
     portions: { wrap: 300 }
     illustration: stuffed_flatbread
     cookedWeightG: 300
@@ -33,13 +33,14 @@ dishes:
       }
   - id: chicken-souvlaki
     name: Chicken souvlaki
-    synonyms: [souvlaki, chicken skewer]
+    synonyms: [souvlaki, chicken skewer, σουβλάκι]
     portions: { skewer: 85 }
     illustration: oden
     cookedWeightG: 85
     ingredients: { chicken_breast: 110, olive_oil: 4, lemon_juice: 5, oregano: 0.3, salt: 0.5 }
   - id: moussaka
     name: Moussaka
+    synonyms: [μουσακάς]
     portions: { piece: 300 }
     illustration: shallow_pan_of_food
     cookedWeightG: 300
@@ -57,7 +58,7 @@ dishes:
       }
   - id: spanakopita
     name: Spanakopita
-    synonyms: [spinach pie]
+    synonyms: [spinach pie, σπανακόπιτα]
     portions: { piece: 120 }
     illustration: pie
     cookedWeightG: 120

@@ -2,7 +2,7 @@ cuisine: middle_eastern
 dishes:
   - id: chicken-shawarma-wrap
     name: Chicken shawarma wrap
-    synonyms: [shawarma, shawerma]
+    synonyms: [shawarma, shawerma, شاورما]
     portions: { wrap: 290 }
     illustration: stuffed_flatbread
     cookedWeightG: 290
@@ -44,7 +44,7 @@ dishes:
       }
   - id: shakshuka
     name: Shakshuka
-    synonyms: [shakshouka, menemen]
+    synonyms: [shakshouka, menemen, شكشوكة]
     portions: { serving: 300 }
     illustration: shallow_pan_of_food
     cookedWeightG: 300
@@ -60,7 +60,7 @@ dishes:
       }
   - id: tabbouleh
     name: Tabbouleh
-    synonyms: [tabouli]
+    synonyms: [tabouli, تبولة]
     portions: { bowl: 150, cup: 160 }
     illustration: green_salad
     cookedWeightG: 150
@@ -77,6 +77,7 @@ dishes:
       }
   - id: fattoush
     name: Fattoush
+    synonyms: [فتوش]
     portions: { bowl: 200 }
     illustration: green_salad
     cookedWeightG: 200
@@ -93,49 +94,49 @@ dishes:
       }
   - id: baba-ganoush
     name: Baba ganoush
-    synonyms: [mutabal, moutabal]
+    synonyms: [mutabal, moutabal, بابا غنوج]
     portions: { serving: 60, tbsp: 15 }
     illustration: eggplant
     cookedWeightG: 60
     ingredients: { eggplant: 75, tahini: 7, olive_oil: 2, lemon_juice: 4, salt: 0.4 }
   - id: kofta
     name: Kofta
-    synonyms: [kofte, kafta, kabab koobideh]
+    synonyms: [kofte, kafta, kabab koobideh, كفتة]
     portions: { skewer: 70 }
     illustration: oden
     cookedWeightG: 70
     ingredients: { ground_lamb: 40, ground_beef: 42, onion: 14, parsley: 3, salt: 0.4 }
   - id: shish-tawook
     name: Shish tawook
-    synonyms: [chicken kebab, joojeh kabab, chicken shish]
+    synonyms: [chicken kebab, joojeh kabab, chicken shish, شيش طاووق]
     portions: { skewer: 120 }
     illustration: oden
     cookedWeightG: 120
     ingredients: { chicken_breast: 150, yogurt: 18, olive_oil: 6, garlic: 3, salt: 0.7 }
   - id: shish-kebab
     name: Shish kebab
-    synonyms: [lamb kebab, lamb skewer]
+    synonyms: [lamb kebab, lamb skewer, كباب, шашлык]
     portions: { skewer: 110 }
     illustration: oden
     cookedWeightG: 110
     ingredients: { lamb: 150, olive_oil: 5, onion: 12, salt: 0.6 }
   - id: ful-medames
     name: Ful medames
-    synonyms: [foul, ful mudammas]
+    synonyms: [foul, ful mudammas, فول]
     portions: { bowl: 250, cup: 240 }
     illustration: beans
     cookedWeightG: 250
     ingredients: { fava_beans: 220, olive_oil: 13, tomato: 20, lemon_juice: 10 }
   - id: mujaddara
     name: Mujaddara
-    synonyms: [mujadara, mejadra]
+    synonyms: [mujadara, mejadra, مجدرة]
     portions: { bowl: 250, cup: 190 }
     illustration: cooked_rice
     cookedWeightG: 250
     ingredients: { lentils: 42, white_rice: 36, onion: 70, olive_oil: 14, water: 110, salt: 1.5 }
   - id: koshari
     name: Koshari
-    synonyms: [kushari]
+    synonyms: [kushari, كشري]
     portions: { bowl: 380 }
     illustration: cooked_rice
     cookedWeightG: 380
@@ -153,14 +154,14 @@ dishes:
       }
   - id: kibbeh
     name: Kibbeh
-    synonyms: [kubba]
+    synonyms: [kubba, كبة]
     portions: { piece: 55 }
     illustration: falafel
     cookedWeightG: 55
     ingredients: { ground_beef: 30, bulgur: 11, onion: 8, pine_nuts: 2, oil: 4, salt: 0.4 }
   - id: manakish
     name: Manakish
-    synonyms: [manoushe, za'atar flatbread]
+    synonyms: [manoushe, za'atar flatbread, مناقيش]
     portions: { piece: 115 }
     illustration: flatbread
     cookedWeightG: 115
@@ -175,7 +176,7 @@ dishes:
     ingredients: { flour: 52, ground_lamb: 42, tomato: 28, onion: 18, red_pepper: 12, salt: 0.9 }
   - id: kabsa
     name: Kabsa
-    synonyms: [machboos, mandi]
+    synonyms: [machboos, mandi, كبسة]
     portions: { plate: 400, cup: 185 }
     illustration: curry_rice
     cookedWeightG: 400
@@ -192,7 +193,7 @@ dishes:
       }
   - id: maqluba
     name: Maqluba
-    synonyms: [maqlooba]
+    synonyms: [maqlooba, مقلوبة]
     portions: { plate: 400 }
     illustration: shallow_pan_of_food
     cookedWeightG: 400
@@ -208,6 +209,7 @@ dishes:
       }
   - id: mansaf
     name: Mansaf
+    synonyms: [منسف]
     portions: { plate: 450 }
     illustration: meat_on_bone
     cookedWeightG: 450
@@ -215,7 +217,7 @@ dishes:
       { white_rice: 80, lamb: 140, yogurt: 130, ghee: 12, almonds: 9, water: 115, salt: 3.1 }
   - id: molokhia
     name: Molokhia
-    synonyms: [mulukhiyah]
+    synonyms: [mulukhiyah, ملوخية]
     portions: { bowl: 250 }
     illustration: bowl_with_spoon
     cookedWeightG: 250
@@ -272,14 +274,14 @@ dishes:
     ingredients: { flour: 62, sesame_seeds: 12, sugar: 4, oil: 2, water: 30, salt: 0.8 }
   - id: baklava
     name: Baklava
-    synonyms: [baklawa]
+    synonyms: [baklawa, بقلاوة]
     portions: { piece: 40 }
     illustration: pie
     cookedWeightG: 40
     ingredients: { phyllo: 11, walnuts: 6, pistachios: 4, butter: 6.5, sugar: 11 }
   - id: knafeh
     name: Knafeh
-    synonyms: [kunafa, künefe]
+    synonyms: [kunafa, künefe, كنافة]
     portions: { piece: 120 }
     illustration: pie
     cookedWeightG: 120

@@ -2,7 +2,7 @@ cuisine: southeast_asian
 dishes:
   - id: pad-thai
     name: Pad thai
-    synonyms: [phad thai]
+    synonyms: [phad thai, ผัดไทย]
     portions: { plate: 350, cup: 175 }
     illustration: steaming_bowl
     cookedWeightG: 350
@@ -100,7 +100,7 @@ dishes:
       }
   - id: tom-yum
     name: Tom yum
-    synonyms: [tom yum goong]
+    synonyms: [tom yum goong, ต้มยำ]
     portions: { bowl: 350, cup: 245 }
     illustration: bowl_with_spoon
     cookedWeightG: 350
@@ -132,7 +132,7 @@ dishes:
       }
   - id: pad-kra-pao
     name: Pad kra pao
-    synonyms: [thai basil chicken, pad krapow]
+    synonyms: [thai basil chicken, pad krapow, ผัดกะเพรา]
     portions: { serving: 170 }
     illustration: shallow_pan_of_food
     cookedWeightG: 170
@@ -157,7 +157,7 @@ dishes:
       }
   - id: green-papaya-salad
     name: Green papaya salad
-    synonyms: [som tam]
+    synonyms: [som tam, ส้มตำ]
     portions: { plate: 180 }
     illustration: green_salad
     cookedWeightG: 180

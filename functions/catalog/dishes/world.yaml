@@ -95,7 +95,7 @@ dishes:
     ingredients: { oats: 35, raisins: 8, almonds: 4, sunflower_seeds: 3 }
   - id: crepe
     name: Crêpe
-    synonyms: [blini, thin pancake]
+    synonyms: [blini, thin pancake, блины]
     portions: { crêpe: 60 }
     illustration: pancakes
     cookedWeightG: 60
@@ -186,7 +186,7 @@ dishes:
       { beef_sirloin: 130, mushroom: 65, onion: 32, sour_cream: 48, butter: 9, flour: 5, salt: 1.5 }
   - id: borscht
     name: Borscht
-    synonyms: [borsch, barszcz]
+    synonyms: [borsch, barszcz, борщ]
     portions: { bowl: 350, cup: 245 }
     illustration: bowl_with_spoon
     cookedWeightG: 350
@@ -204,7 +204,7 @@ dishes:
       }
   - id: pierogi
     name: Pierogi
-    synonyms: [varenyky]
+    synonyms: [varenyky, вареники]
     portions: { piece: 38 }
     illustration: dumpling
     cookedWeightG: 38
@@ -212,6 +212,7 @@ dishes:
       { flour: 11, potato: 15, cottage_cheese: 5, butter: 1.5, onion: 3, water: 5, salt: 0.2 }
   - id: pelmeni
     name: Pelmeni
+    synonyms: [пельмени]
     portions: { plate: 200, piece: 12 }
     illustration: dumpling
     cookedWeightG: 200
@@ -219,7 +220,7 @@ dishes:
       { flour: 58, ground_pork: 45, ground_beef: 40, egg: 10, onion: 18, water: 45, salt: 1.4 }
   - id: cabbage-rolls
     name: Cabbage rolls
-    synonyms: [gołąbki, golubtsy, sarmale]
+    synonyms: [gołąbki, golubtsy, sarmale, голубцы]
     portions: { roll: 140 }
     illustration: leafy_green
     cookedWeightG: 140
@@ -252,13 +253,14 @@ dishes:
       }
   - id: plov
     name: Plov
-    synonyms: [osh, pilaf]
+    synonyms: [osh, pilaf, плов]
     portions: { plate: 320, cup: 185 }
     illustration: cooked_rice
     cookedWeightG: 320
     ingredients: { white_rice: 78, lamb: 80, carrot: 65, onion: 30, oil: 21, water: 70, salt: 1.7 }
   - id: khachapuri
     name: Khachapuri
+    synonyms: [хачапури]
     portions: { piece: 280 }
     illustration: flatbread
     cookedWeightG: 280

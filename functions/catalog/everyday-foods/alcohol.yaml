@@ -1,7 +1,7 @@
 - id: beer
   name: Beer
   sr28: '14003'
-  synonyms: [lager, cerveza, ale]
+  synonyms: [lager, cerveza, ale, stout, guinness, heineken, budweiser, corona, pilsner]
   portions: { can: 356, bottle: 356, pint: 475, UK pint: 570, cup: 237 }
   illustration: beer_mug
 - id: red-wine
@@ -19,6 +19,7 @@
 - id: light-beer
   name: Light beer
   sr28: '14006'
+  synonyms: [bud light, coors light]
   portions: { can: 354, bottle: 354, pint: 473, cup: 236 }
   illustration: beer_mug
 - id: strong-beer

@@ -1,7 +1,7 @@
 - id: bread-white
   name: Bread, white
   sr28: '18069'
-  synonyms: [bread, white bread, sandwich bread, pan blanco]
+  synonyms: [bread, white bread, sandwich bread, pan blanco, ब्रेड, 面包, パン, 빵, خبز, хлеб]
   portions: { slice: 29, thick slice: 40 }
   illustration: bread
 - id: toast-white
@@ -30,7 +30,7 @@
 - id: roti
   name: Roti
   sr28: '28306'
-  synonyms: [chapati, chapatti, phulka]
+  synonyms: [chapati, chapatti, phulka, रोटी, चपाती]
   portions: { roti: 40, large roti: 68 }
   illustration: flatbread
 - id: toast-whole-wheat
@@ -103,13 +103,13 @@
 - id: naan
   name: Naan
   sr28: '28307'
-  synonyms: [naan bread, nan]
+  synonyms: [naan bread, nan, नान]
   portions: { naan: 90, half: 45 }
   illustration: flatbread
 - id: paratha
   name: Paratha
   sr28: '28286'
-  synonyms: [parantha, plain paratha]
+  synonyms: [parantha, plain paratha, पराठा]
   portions: { paratha: 79 }
   illustration: flatbread
 - id: corn-tortilla

@@ -1,7 +1,7 @@
 - id: olive-oil
   name: Olive oil
   sr28: '04053'
-  synonyms: [oil, extra virgin olive oil, aceite de oliva]
+  synonyms: [oil, extra virgin olive oil, aceite de oliva, evoo]
   portions: { tbsp: 13.5, tsp: 4.5, cup: 216 }
   illustration: olive
 - id: sugar
@@ -254,6 +254,12 @@
   sr28: '02010'
   synonyms: [dalchini, canela]
   portions: { tsp: 2.6 }
+  illustration: herb
+- id: turmeric
+  name: Turmeric
+  sr28: '02043'
+  synonyms: [haldi]
+  portions: { tsp: 3 }
   illustration: herb
 - id: salt
   name: Salt

@@ -1,13 +1,28 @@
 - id: egg
   name: Egg
   sr28: '01129'
-  synonyms: [boiled egg, hard-boiled egg, anda, huevo]
+  synonyms: [boiled egg, hard-boiled egg, anda, huevo, अंडा, 鸡蛋, 卵, 계란, بيض, яйцо]
   portions: { large: 50, medium: 44, small: 38, 'cup, chopped': 136 }
   illustration: egg
 - id: milk-whole
   name: Milk, whole
   sr28: '01077'
-  synonyms: [milk, full-fat milk, full cream milk, doodh, leche]
+  synonyms:
+    [
+      milk,
+      full-fat milk,
+      full cream milk,
+      doodh,
+      leche,
+      दूध,
+      牛奶,
+      牛乳,
+      우유,
+      حليب,
+      молоко,
+      3.5% milk,
+      3.25% milk,
+    ]
   portions: { cup: 244, glass: 250, splash: 30, tbsp: 15 }
   illustration: glass_of_milk
 - id: cheddar-cheese
@@ -19,7 +34,7 @@
 - id: yogurt-plain
   name: Yogurt, plain
   sr28: '01116'
-  synonyms: [yogurt, yoghurt, natural yogurt, curd, dahi, yogur]
+  synonyms: [yogurt, yoghurt, natural yogurt, curd, dahi, yogur, दही, 酸奶, زبادي, йогурт]
   portions: { cup: 245, pot: 170, katori: 150, tbsp: 15 }
   illustration: bowl_with_spoon
 - id: butter
@@ -37,7 +52,7 @@
 - id: milk-2
   name: Milk, 2%
   sr28: '01079'
-  synonyms: [semi-skimmed milk, reduced-fat milk, toned milk]
+  synonyms: [semi-skimmed milk, reduced-fat milk, toned milk, 1.5% milk, 1.8% milk]
   portions: { cup: 244, glass: 250, splash: 30, tbsp: 15 }
   illustration: glass_of_milk
 - id: scrambled-eggs
@@ -49,7 +64,7 @@
 - id: milk-skim
   name: Milk, skim
   sr28: '01085'
-  synonyms: [skimmed milk, nonfat milk, fat-free milk]
+  synonyms: [skimmed milk, nonfat milk, fat-free milk, 0% milk, 0.1% milk]
   portions: { cup: 245, glass: 250, splash: 30, tbsp: 15 }
   illustration: glass_of_milk
 - id: fried-egg
@@ -94,7 +109,7 @@
 - id: soy-milk
   name: Soy milk
   sr28: '16139'
-  synonyms: [soya milk, soymilk]
+  synonyms: [soya milk, soymilk, 豆浆]
   portions: { cup: 243, glass: 250, splash: 30 }
   illustration: glass_of_milk
 - id: rice-milk
@@ -110,6 +125,7 @@
 - id: kefir
   name: Kefir
   sr28: '01289'
+  synonyms: [кефир]
   portions: { cup: 243, glass: 250 }
   illustration: glass_of_milk
 - id: buttermilk
@@ -265,7 +281,7 @@
 - id: ghee
   name: Ghee
   sr28: '01003'
-  synonyms: [clarified butter]
+  synonyms: [clarified butter, घी]
   portions: { tsp: 4.3, tbsp: 12.8 }
   illustration: butter
 - id: margarine
@@ -293,7 +309,7 @@
 - id: sour-cream
   name: Sour cream
   sr28: '01056'
-  synonyms: [soured cream]
+  synonyms: [soured cream, сметана]
   portions: { tbsp: 12, cup: 230 }
   illustration: glass_of_milk
 - id: whipped-cream

@@ -1,19 +1,20 @@
 - id: coffee-black
   name: Coffee, black
   sr28: '14209'
-  synonyms: [coffee, filter coffee, drip coffee, americano, café]
+  synonyms:
+    [coffee, filter coffee, drip coffee, americano, café, कॉफी, 咖啡, コーヒー, 커피, قهوة, кофе]
   portions: { cup: 237, mug: 350 }
   illustration: hot_beverage
 - id: tea-black
   name: Tea, black
   sr28: '14355'
-  synonyms: [tea, té]
+  synonyms: [tea, té, 红茶, شاي, чай]
   portions: { cup: 237, mug: 350 }
   illustration: teacup
 - id: water
   name: Water
   sr28: '14411'
-  synonyms: [agua, pani, tap water]
+  synonyms: [agua, pani, tap water, पानी, 水, 물, ماء, вода]
   portions: { glass: 250, cup: 237, bottle: 500 }
   illustration: droplet
 - id: orange-juice
@@ -25,7 +26,7 @@
 - id: cola
   name: Cola
   sr28: '14148'
-  synonyms: [coke, soda, soft drink, fizzy drink, pop, refresco]
+  synonyms: [coke, soda, soft drink, fizzy drink, pop, refresco, pepsi, coca-cola, dr pepper]
   portions: { can: 370, glass: 260, bottle: 520, cup: 246 }
   illustration: cup_with_straw
 - id: espresso
@@ -132,7 +133,7 @@
 - id: diet-cola
   name: Diet cola
   sr28: '14416'
-  synonyms: [diet coke, coke zero, diet soda]
+  synonyms: [diet coke, coke zero, diet soda, diet pepsi, pepsi max]
   portions: { can: 355, glass: 250, bottle: 500, cup: 237 }
   illustration: cup_with_straw
 - id: lemon-lime-soda

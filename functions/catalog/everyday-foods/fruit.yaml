@@ -1,13 +1,13 @@
 - id: banana
   name: Banana
   sr28: '09040'
-  synonyms: [kela, banane, plátano]
+  synonyms: [kela, banane, plátano, केला, 香蕉, バナナ, 바나나, موز, банан]
   portions: { medium: 118, small: 101, large: 136, 'cup, sliced': 150 }
   illustration: banana
 - id: apple
   name: Apple
   sr28: '09003'
-  synonyms: [manzana, seb, pomme]
+  synonyms: [manzana, seb, pomme, सेब, 苹果, りんご, 사과, تفاح, яблоко]
   portions: { medium: 182, small: 149, large: 223, 'cup, sliced': 109 }
   illustration: red_apple
 - id: orange
@@ -44,7 +44,7 @@
   name: Watermelon
   sr28: '09326'
   synonyms: [sandía, tarbooz]
-  portions: { 'cup, diced': 152, wedge: 286 }
+  portions: { 'cup, diced': 152, wedge: 286, whole: 4518 }
   illustration: watermelon
 - id: mango
   name: Mango
@@ -56,7 +56,7 @@
   name: Pineapple
   sr28: '09266'
   synonyms: [piña, ananas]
-  portions: { 'cup, diced': 165, slice: 84 }
+  portions: { 'cup, diced': 165, slice: 84, whole: 905 }
   illustration: pineapple
 - id: mandarin
   name: Mandarin
@@ -127,12 +127,12 @@
   name: Cantaloupe
   sr28: '09181'
   synonyms: [melon, rockmelon, muskmelon, kharbuja]
-  portions: { 'cup, diced': 156, wedge: 69 }
+  portions: { 'cup, diced': 156, wedge: 69, whole: 552 }
   illustration: melon
 - id: honeydew-melon
   name: Honeydew melon
   sr28: '09184'
-  portions: { 'cup, diced': 170, wedge: 125 }
+  portions: { 'cup, diced': 170, wedge: 125, whole: 1000 }
   illustration: melon
 - id: grapefruit
   name: Grapefruit
@@ -220,7 +220,7 @@
 - id: dates
   name: Dates
   sr28: '09087'
-  synonyms: [khajur, dátiles]
+  synonyms: [khajur, dátiles, تمر]
   portions: { date: 7, cup: 147 }
   illustration: chestnut
 - id: medjool-dates

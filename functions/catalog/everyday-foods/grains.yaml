@@ -1,7 +1,23 @@
 - id: rice-cooked
   name: Rice, cooked
   sr28: '20045'
-  synonyms: [rice, white rice, steamed rice, boiled rice, basmati rice, jasmine rice, chawal, arroz]
+  synonyms:
+    [
+      rice,
+      white rice,
+      steamed rice,
+      boiled rice,
+      basmati rice,
+      jasmine rice,
+      chawal,
+      arroz,
+      चावल,
+      米饭,
+      ご飯,
+      밥,
+      أرز,
+      рис,
+    ]
   portions: { cup: 158, bowl: 200, katori: 120, tbsp: 12 }
   illustration: cooked_rice
 - id: pasta-cooked
@@ -84,13 +100,13 @@
 - id: soba-noodles-cooked
   name: Soba noodles, cooked
   sr28: '20115'
-  synonyms: [soba, buckwheat noodles]
+  synonyms: [soba, buckwheat noodles, そば]
   portions: { cup: 114, bowl: 200 }
   illustration: steaming_bowl
 - id: instant-noodles-dry
   name: Instant noodles, dry
   sr28: '06583'
-  synonyms: [instant ramen, ramen noodles, maggi, indomie]
+  synonyms: [instant ramen, ramen noodles, maggi, indomie, 라면, 方便面]
   portions: { packet: 85 }
   illustration: steaming_bowl
 - id: instant-oatmeal-flavored-dry
@@ -164,7 +180,7 @@
 - id: buckwheat-cooked
   name: Buckwheat, cooked
   sr28: '20010'
-  synonyms: [kasha, grechka]
+  synonyms: [kasha, grechka, гречка]
   portions: { cup: 168 }
   illustration: cooked_rice
 - id: puffed-rice
@@ -184,4 +200,10 @@
   sr28: '20080'
   synonyms: [atta, wholemeal flour]
   portions: { cup: 120, tbsp: 8 }
+  illustration: sheaf_of_rice
+- id: chickpea-flour
+  name: Chickpea flour
+  sr28: '16157'
+  synonyms: [besan, gram flour]
+  portions: { cup: 92, tbsp: 6 }
   illustration: sheaf_of_rice

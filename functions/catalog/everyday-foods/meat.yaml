@@ -1,7 +1,20 @@
 - id: chicken-breast-cooked
   name: Chicken breast, cooked
   sr28: '05064'
-  synonyms: [chicken, chicken breast, roast chicken breast, pollo, murgh]
+  synonyms:
+    [
+      chicken,
+      chicken breast,
+      roast chicken breast,
+      pollo,
+      murgh,
+      चिकन,
+      鸡肉,
+      鶏肉,
+      닭고기,
+      دجاج,
+      курица,
+    ]
   portions: { breast: 172, serving: 85, 'cup, chopped': 140 }
   illustration: poultry_leg
 - id: beef-cooked

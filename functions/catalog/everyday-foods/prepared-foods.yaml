@@ -2,7 +2,7 @@
   name: Pizza, cheese
   sr28: '21299'
   synonyms: [pizza]
-  portions: { slice: 107, whole 14-inch: 856 }
+  portions: { slice: 107, whole (12-inch): 629, small (10-inch): 437, large (14-inch): 856 }
   illustration: pizza
 - id: hamburger
   name: Hamburger
@@ -19,18 +19,18 @@
 - id: pizza-pepperoni
   name: Pizza, pepperoni
   sr28: '21302'
-  portions: { slice: 111, whole 14-inch: 888 }
+  portions: { slice: 111, whole (12-inch): 652, small (10-inch): 453, large (14-inch): 888 }
   illustration: pizza
 - id: pizza-meat-and-vegetable
   name: Pizza, meat and vegetable
   sr28: '21304'
   synonyms: [supreme pizza]
-  portions: { slice: 136 }
+  portions: { slice: 136, whole (12-inch): 799, small (10-inch): 555, large (14-inch): 1088 }
   illustration: pizza
 - id: pizza-thin-crust
   name: Pizza, thin crust
   sr28: '21301'
-  portions: { slice: 76 }
+  portions: { slice: 76, whole (12-inch): 447, small (10-inch): 310, large (14-inch): 608 }
   illustration: pizza
 - id: cheeseburger
   name: Cheeseburger
@@ -258,7 +258,7 @@
 - id: fried-rice
   name: Fried rice
   sr28: '36602'
-  synonyms: [egg fried rice, vegetable fried rice]
+  synonyms: [egg fried rice, vegetable fried rice, 炒饭, チャーハン, 볶음밥]
   portions: { cup: 137, plate: 300 }
   illustration: cooked_rice
 - id: vegetable-lo-mein
@@ -270,7 +270,7 @@
 - id: kung-pao-chicken
   name: Kung pao chicken
   sr28: '36619'
-  synonyms: [gong bao chicken]
+  synonyms: [gong bao chicken, 宫保鸡丁]
   portions: { serving: 250, cup: 162 }
   illustration: takeout_box
 - id: general-tsos-chicken
@@ -370,6 +370,7 @@
 - id: wonton-soup
   name: Wonton soup
   sr28: '27002'
+  synonyms: [馄饨]
   portions: { bowl: 350, cup: 223 }
   illustration: bowl_with_spoon
 - id: hot-and-sour-soup

@@ -83,25 +83,25 @@
 - id: edamame
   name: Edamame
   sr28: '11212'
-  synonyms: [soybeans, soya beans]
+  synonyms: [soybeans, soya beans, 枝豆]
   portions: { cup: 155, handful: 40 }
   illustration: pea_pod
 - id: hummus
   name: Hummus
   sr28: '16158'
-  synonyms: [houmous, hommus]
+  synonyms: [houmous, hommus, حمص]
   portions: { tbsp: 15, serving: 60, cup: 246 }
   illustration: bowl_with_spoon
 - id: falafel
   name: Falafel
   sr28: '16138'
-  synonyms: [taameya]
+  synonyms: [taameya, فلافل]
   portions: { piece: 17, serving: 85 }
   illustration: falafel
 - id: tofu-firm
   name: Tofu, firm
   sr28: '16426'
-  synonyms: [tofu, bean curd, doufu]
+  synonyms: [tofu, bean curd, doufu, 豆腐, 두부]
   portions: { serving: 85, 'cup, diced': 252, block: 350 }
   illustration: beans
 - id: tofu-soft
@@ -125,6 +125,7 @@
 - id: natto
   name: Natto
   sr28: '16113'
+  synonyms: [納豆]
   portions: { pack: 45, cup: 175 }
   illustration: beans
 - id: veggie-burger-patty

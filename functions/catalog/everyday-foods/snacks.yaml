@@ -1,13 +1,21 @@
 - id: potato-chips
   name: Potato chips
   sr28: '19411'
-  synonyms: [crisps, salt and vinegar crisps, cheese and onion crisps, papas fritas de bolsa]
+  synonyms:
+    [
+      crisps,
+      salt and vinegar crisps,
+      cheese and onion crisps,
+      papas fritas de bolsa,
+      lays,
+      pringles,
+    ]
   portions: { small bag: 28, handful: 15, chip: 2 }
   illustration: potato
 - id: tortilla-chips
   name: Tortilla chips
   sr28: '19056'
-  synonyms: [corn chips, totopos]
+  synonyms: [corn chips, totopos, doritos]
   portions: { serving: 28, chip: 2.5 }
   illustration: ear_of_corn
 - id: popcorn
@@ -99,6 +107,7 @@
 - id: cheese-puffs
   name: Cheese puffs
   sr28: '19008'
+  synonyms: [cheetos, wotsits]
   portions: { small bag: 28 }
   illustration: popcorn
 - id: plantain-chips

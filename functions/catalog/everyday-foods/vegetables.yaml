@@ -1,7 +1,7 @@
 - id: potato-boiled
   name: Potato, boiled
   sr28: '11365'
-  synonyms: [potato, potatoes, aloo, papa, patata, new potatoes]
+  synonyms: [potato, potatoes, aloo, papa, patata, new potatoes, आलू, 土豆, 감자, بطاطس, картошка]
   portions: { medium: 136, small: 90, large: 250, cup: 156 }
   illustration: potato
 - id: tomato
@@ -218,13 +218,13 @@
   name: Cauliflower, raw
   sr28: '11135'
   synonyms: [cauliflower rice]
-  portions: { 'cup, chopped': 107, floret: 13 }
+  portions: { 'cup, chopped': 107, floret: 13, whole: 588 }
   illustration: broccoli
 - id: cabbage
   name: Cabbage
   sr28: '11109'
   synonyms: [patta gobi, repollo]
-  portions: { cup: 70, leaf: 23 }
+  portions: { cup: 70, leaf: 23, whole: 908 }
   illustration: leafy_green
 - id: cabbage-cooked
   name: Cabbage, cooked
@@ -417,7 +417,7 @@
 - id: kimchi
   name: Kimchi
   sr28: '11118'
-  synonyms: [kimchee]
+  synonyms: [kimchee, 김치]
   portions: { side dish: 40, cup: 150, tbsp: 15 }
   illustration: leafy_green
 - id: sauerkraut

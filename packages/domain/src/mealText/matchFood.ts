@@ -1,5 +1,12 @@
 import { calculateGrams, getDefaultAmount } from '../foods';
-import { containsEveryTerm, extractTerms, type FoodMatch, type FoodSearcher } from '../search';
+import {
+  containsEveryTerm,
+  extractTerms,
+  type FoodMatch,
+  type FoodSearcher,
+  tokenize,
+} from '../search';
+import { findWholePortion } from './selectPortion';
 import { findUnit } from './units';
 
 /** The member's foods come first in a result list, so the best match can be far down. */
@@ -16,7 +23,7 @@ const CONJUNCTION_PATTERN = /\b(and|with|on|n)\b|&/i;
 const MIN_SEPARATE_FOOD_GRAMS = 25;
 /** Words that do not change the energy of a food, and can be dropped when no name has them. */
 const DESCRIPTORS = new Set(
-  'baked boiled boneless chilled chopped cold cooked cubed diced fresh frozen grated green grilled hot mashed melted peeled plain poached raw red ripe roast roasted shredded skinless sliced steamed toasted warm'.split(
+  'baked boiled boneless chilled chopped cold cooked cubed diced fresh frozen grated green grilled hot mashed melted peeled plain poached raw red ripe roast roasted shredded skinless sliced steamed toasted warm whole'.split(
     ' ',
   ),
 );
@@ -63,14 +70,33 @@ export function isFoodName(searcher: FoodSearcher, words: readonly string[]): bo
   return candidates.some((part) => extractTerms(part).join('') === terms.join(''));
 }
 
+/** In "ham and cheese sandwich" the last word governs both parts. */
+function hasSharedHeadNoun(words: readonly string[]): boolean {
+  return words.includes('and') && words.indexOf('and') < words.length - 2;
+}
+
+/** True when the name has the words around the only conjunction, as "Pie, steak and kidney" does. */
+function containsConjoinedPair({ food, synonym }: FoodMatch, words: readonly string[]): boolean {
+  if (words.filter((word) => CONJUNCTION_PATTERN.test(word)).length > 1) return false;
+  const index = words.indexOf('and');
+  const pair = tokenize(words.slice(index - 1, index + 2).join(' ')).join(' ');
+  const names = `${food.name}, ${synonym ?? ''}`.replace(/&/g, ' and ');
+  return tokenize(names).join(' ').includes(pair);
+}
+
+/** True when some food has every word, although its name may be too long to count as a match. */
+export function hasCompleteMatch(searcher: FoodSearcher, words: readonly string[]): boolean {
+  return findBestMatch(searcher, words)?.isPartial === false;
+}
+
 /** True when `words` with their conjunction name one food, as "macaroni and cheese" does. */
 export function isCompoundFoodName(searcher: FoodSearcher, words: readonly string[]): boolean {
   const match = matchWords(searcher, words);
   if (!match) return false;
+  const sharesHeadNoun = hasSharedHeadNoun(words);
+  if (sharesHeadNoun && containsConjoinedPair(match, words)) return true;
   const terms = extractTerms(words.join(' '));
   const nameTerms = extractTerms(match.food.name);
-  // In "ham and cheese sandwich" the last word governs both parts, whatever the food is called.
-  const sharesHeadNoun = words.includes('and') && words.indexOf('and') < words.length - 2;
   if (!CONJUNCTION_PATTERN.test(match.food.name)) {
     return (
       sharesHeadNoun && match.score >= MIN_COMMON_NAME_SCORE && hasSameLastTerm(terms, nameTerms)
@@ -84,6 +110,15 @@ export function isCompoundFoodName(searcher: FoodSearcher, words: readonly strin
 
 function hasSameLastTerm(terms: readonly string[], nameTerms: readonly string[]): boolean {
   return terms[terms.length - 1] === nameTerms[nameTerms.length - 1];
+}
+
+/** True for "whole pizza", where "whole" is an amount, and false for "whole milk". */
+export function isWholeItem(
+  searcher: FoodSearcher,
+  [word, ...nameWords]: readonly string[],
+): boolean {
+  const food = word === 'whole' ? matchFood(searcher, nameWords)?.food : undefined;
+  return food !== undefined && findWholePortion(food) !== undefined;
 }
 
 export function isCommonFoodName(searcher: FoodSearcher, words: readonly string[]): boolean {

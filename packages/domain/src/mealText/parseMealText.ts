@@ -1,9 +1,11 @@
 import type { Food, FoodAmount } from '../foods';
 import type { FoodSearcher } from '../search';
 import {
+  hasCompleteMatch,
   isCommonFoodName,
   isCompoundFoodName,
   isFoodName,
+  isWholeItem,
   matchFood,
   splitFoodNames,
 } from './matchFood';
@@ -47,9 +49,11 @@ function readMeasureAt(
   startIndex: number,
   { searcher, locale }: ParseContext,
 ): TypedMeasure {
-  return readMeasure(words, startIndex, locale, (index) =>
-    isFoodName(searcher, words.slice(index)),
-  );
+  return readMeasure(words, startIndex, locale, (index) => {
+    // The name of "half and half 2 tbsp" ends at its amount.
+    const amountIndex = words.findIndex((word, other) => other > index + 1 && isNumeral(word));
+    return isFoodName(searcher, words.slice(index, amountIndex < 0 ? undefined : amountIndex));
+  });
 }
 
 function isUnknownName(words: readonly string[], context: ParseContext): boolean {
@@ -72,8 +76,12 @@ function countJoinedPhrases(phrases: readonly Phrase[], context: ParseContext): 
     const spansPhrases = followingPhrases.every(({ words }) => nameWords.includes(words[0] ?? ''));
     if (!spansPhrases) continue;
     if (isCompoundFoodName(context.searcher, nameWords)) return count;
+    const areUnknown = phrases.slice(0, count).map(({ words }) => isUnknownName(words, context));
     // Parts that mean nothing alone are one unknown name, such as "ben and jerry's".
-    if (phrases.slice(0, count).every(({ words }) => isUnknownName(words, context))) return count;
+    if (areUnknown.every(Boolean)) return count;
+    // The last part of "cookies and cream ice cream" has a meaning only after the first.
+    const endsOnFragment = areUnknown.at(-1) && (followingPhrases.at(-1)?.words.length ?? 0) > 1;
+    if (endsOnFragment && hasCompleteMatch(context.searcher, nameWords)) return count;
   }
   return 1;
 }
@@ -130,9 +138,13 @@ function splitMeasuredNames(words: readonly string[], context: ParseContext): Me
   return [item, ...splitMeasuredNames(words.slice(itemEndIndex), context)];
 }
 
-/** Drops "no sugar", and reads the unit of "2 pizza slices", unless they belong to the name. */
+/** Takes "no sugar", "whole" and the unit of "2 pizza slices" out of a name that lacks them. */
 function trimName(item: MeasuredName, searcher: FoodSearcher): MeasuredName {
   const { nameWords, measure } = item;
+  if (!measure.unit && isWholeItem(searcher, nameWords)) {
+    const count = measure.count ?? 1;
+    return { ...item, nameWords: nameWords.slice(1), measure: { ...measure, count } };
+  }
   const negationIndex = nameWords.findIndex((word) => NEGATIONS.includes(word));
   const unit = nameWords.length > 1 ? findUnit(nameWords[nameWords.length - 1]) : undefined;
   const hasTrailingUnit = !measure.unit && unit?.kind === 'piece';

@@ -11,6 +11,18 @@ export interface TypedMeasure {
   endIndex: number;
 }
 
+/** True at the "bottle" of "500 ml bottle coke", but not at the "pot" of "200 g pot roast". */
+function isContainerAt(
+  words: readonly string[],
+  index: number,
+  isFoodName: (index: number) => boolean,
+): boolean {
+  const unit = findUnit(words[index]);
+  const nextWord = words[index + 1];
+  if (!unit || nextWord === undefined) return false;
+  return nextWord === 'of' || (unit.kind === 'container' && !isFoodName(index));
+}
+
 /**
  * Reads "2 large bowls of" or "a 330 ml can of" at `startIndex`. `isFoodName(index)` is true when
  * the words from `index` name a food, which protects "pot roast" and "three bean salad".
@@ -52,8 +64,7 @@ export function readMeasure(
       measure.count = (measure.count ?? 1) + minorQuantity.value / OUNCES_PER_POUND;
       measure.endIndex = minorQuantity.endIndex + 1;
     }
-    const hasContainer = findUnit(words[measure.endIndex]) && words[measure.endIndex + 1] === 'of';
-    if (isExactUnit(unit) && hasContainer) measure.endIndex++;
+    if (isExactUnit(unit) && isContainerAt(words, measure.endIndex, isFoodName)) measure.endIndex++;
   }
 
   if (measure.endIndex > startIndex && words[measure.endIndex] === 'of') measure.endIndex++;

@@ -1,5 +1,7 @@
 import {
+  calculateGrams,
   type Food,
+  FOOD_GRAMS_LIMITS,
   type FoodAmount,
   foodAmountSchema,
   getDefaultAmount,
@@ -53,7 +55,9 @@ export function resolveAmount(food: Food, measure: TypedMeasure): FoodAmount | A
   const needsWeight = isExactUnit(measure.unit) || measure.unit?.kind === 'measure';
   if (needsWeight && food.servingG === undefined) return 'unknown_weight';
   const amount = convertMeasure(food, measure);
-  if (!amount) return 'amount_out_of_range';
+  if (!amount || (calculateGrams(food, amount) ?? 0) > FOOD_GRAMS_LIMITS.max) {
+    return 'amount_out_of_range';
+  }
   // The 100 g of a food table is a reference quantity, not the weight of "1 Mars bar".
   if (amount.unit === 'serving' && food.source === 'generic' && food.servingG !== undefined)
     return 'unknown_weight';

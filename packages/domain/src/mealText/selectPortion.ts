@@ -23,6 +23,10 @@ function findFirstPortion(food: Food, labels: readonly string[]): Portion | unde
   return labels.map((label) => findPortion(food, label)).find(Boolean);
 }
 
+export function findWholePortion(food: Food): Portion | undefined {
+  return food.portions.find(({ label }) => label.startsWith('whole'));
+}
+
 /** Returns grams per millilitre, or `undefined` when no portion of `food` is a known volume. */
 export function findDensity(food: Food): number | undefined {
   if (food.basis === 'ml') return 1;
@@ -40,14 +44,15 @@ export function isBulkPortion(portion: Portion): boolean {
   return unit !== undefined && (unit.kind !== 'piece' || unit.name === 'handful');
 }
 
-/** Returns what a bare count refers to: "10 almonds" are nuts, although the default is a handful. */
+/**
+ * Returns what a bare count refers to: "10 almonds" are nuts, although the default is a handful,
+ * and "2 pizzas" are whole, although the default is a slice.
+ */
 function selectCountedPortion(food: Food, count: number): Portion | undefined {
   const [defaultPortion] = food.portions;
-  const wholePortion = food.portions.find(({ label }) => label.startsWith('whole'));
-  const isDefaultPart = /^(slice|half|wedge)/.test(defaultPortion?.label ?? '');
-  if (wholePortion && isDefaultPart && (count < 1 || defaultPortion?.label === 'half')) {
-    return wholePortion;
-  }
+  const wholePortion = findWholePortion(food);
+  const isDefaultPart = /^(slice|half|wedge|piece|spear)/.test(defaultPortion?.label ?? '');
+  if (wholePortion && isDefaultPart) return wholePortion;
   if (!defaultPortion || !isBulkPortion(defaultPortion)) return defaultPortion;
   // "2 sugars" are teaspoons, although sugar also has a cube.
   return findItemPortion(food, count > 1 && defaultPortion.label !== 'tsp') ?? defaultPortion;
@@ -68,7 +73,10 @@ function selectUnitPortion(food: Food, unit: Unit): Portion | undefined {
   if (portion) return portion;
   if (unit.size === undefined) {
     const [defaultPortion] = food.portions;
-    const needsItem = unit.kind === 'piece' && defaultPortion && isBulkPortion(defaultPortion);
+    const isBulk = defaultPortion !== undefined && isBulkPortion(defaultPortion);
+    // A pack of cookies holds an unknown number of them.
+    if (unit.name === 'bag' && !isBulk) return undefined;
+    const needsItem = unit.kind === 'piece' && isBulk;
     return (needsItem ? findItemPortion(food, true) : undefined) ?? defaultPortion;
   }
   const density = unit.kind === 'piece' ? 1 : (findDensity(food) ?? LOOSE_FOOD_DENSITY);

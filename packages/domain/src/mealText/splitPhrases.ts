@@ -1,5 +1,6 @@
+import { isFoodEmoji, replaceFoodEmoji } from '../search';
 import { isNumberWord, isNumeral } from './readQuantity';
-import { findUnit } from './units';
+import { findSize, findUnit } from './units';
 import { splitWords } from './words';
 
 /** The words of one food, and the conjunction that may join it to the previous phrase. */
@@ -22,10 +23,24 @@ const QUALIFIERS = new Set(
   ),
 );
 
+function isAmountWord(word: string): boolean {
+  return isNumeral(word) || isNumberWord(word) || findUnit(word) !== undefined;
+}
+
+/** An emoji names the food of "2 🍌" and "🍌🍌", and only decorates that of "latte ☕". */
+function resolveEmoji(words: readonly string[]): string[] {
+  const plainWords = words.filter((word) => !isFoodEmoji(word));
+  const hasName = plainWords.some(
+    (word) => !isAmountWord(word) && !findSize(word) && word !== 'of' && word !== 'x',
+  );
+  if (hasName) return plainWords;
+  const isRepetition = words.length > 1 && new Set(words).size === 1;
+  const text = isRepetition ? `${words.length} ${words[0]}` : words.join(' ');
+  return splitWords(replaceFoodEmoji(text));
+}
+
 /** True for the "and" of "one and a half", "a cup and a half of" and "a hundred and fifty". */
 function continuesQuantity(phraseWords: readonly string[], nextWords: readonly string[]): boolean {
-  const isAmountWord = (word: string): boolean =>
-    isNumeral(word) || isNumberWord(word) || findUnit(word) !== undefined;
   const [nextWord] = nextWords;
   return (
     phraseWords.length > 0 &&
@@ -64,7 +79,10 @@ export function splitPhrases(text: string): Phrase[] {
   });
 
   const mergedPhrases: Phrase[] = [];
-  for (const current of phrases.filter((candidate) => candidate.words.length > 0)) {
+  for (const { conjunction, words: typedWords } of phrases) {
+    if (typedWords.length === 0) continue;
+    const hasEmoji = typedWords.some(isFoodEmoji);
+    const current = { conjunction, words: hasEmoji ? resolveEmoji(typedWords) : typedWords };
     const previous = mergedPhrases[mergedPhrases.length - 1];
     if (previous && !current.conjunction && isQualifier(current)) {
       previous.words.push(...current.words);

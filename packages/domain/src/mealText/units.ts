@@ -18,14 +18,14 @@ const ML_PER_CUP = 8 * ML_PER_FLUID_OUNCE;
 
 /** Each unit with its other spellings. Plurals are derived. */
 const UNITS: [Unit, spellings?: string][] = [
-  [{ name: 'g', kind: 'weight', size: 1 }, 'gr gm grm gram gramme'],
-  [{ name: 'kg', kind: 'weight', size: 1000 }, 'kilo kilogram'],
+  [{ name: 'g', kind: 'weight', size: 1 }, 'gr gm grm gram gramme г гр 克 グラム ग्राम غرام جرام'],
+  [{ name: 'kg', kind: 'weight', size: 1000 }, 'kilo kilogram кг'],
   [{ name: 'oz', kind: 'weight', size: GRAMS_PER_OUNCE }, 'ounce'],
   [{ name: 'lb', kind: 'weight', size: OUNCES_PER_POUND * GRAMS_PER_OUNCE }, 'pound'],
-  [{ name: 'ml', kind: 'volume', size: 1 }, 'millilitre milliliter cc'],
+  [{ name: 'ml', kind: 'volume', size: 1 }, 'millilitre milliliter cc мл 毫升 مل'],
   [{ name: 'cl', kind: 'volume', size: 10 }],
   [{ name: 'dl', kind: 'volume', size: 100 }, 'decilitre deciliter'],
-  [{ name: 'l', kind: 'volume', size: 1000 }, 'litre liter ltr'],
+  [{ name: 'l', kind: 'volume', size: 1000 }, 'litre liter ltr л'],
   [{ name: 'fl oz', kind: 'volume', size: ML_PER_FLUID_OUNCE }, 'floz'],
   [{ name: 'quart', kind: 'volume', size: 4 * ML_PER_CUP }, 'qt'],
   [{ name: 'cup', kind: 'measure', size: ML_PER_CUP }, 'c'],

@@ -1,5 +1,6 @@
 export { compareText } from './compareText';
 export * from './filterByName';
+export * from './foodEmoji';
 export * from './foodSearcher';
 export * from './queryIndex';
 export { buildSearchIndex, type SearchDocument, type SearchIndex } from './searchIndex';

@@ -1,3 +1,4 @@
+import { replaceFoodEmoji } from './foodEmoji';
 import { findTermIndex, matchTerms, matchWholeWord, type TermMatches } from './matchTerms';
 import { scoreEntries } from './scoreEntries';
 import { BOOST_SCALE, type SearchIndex } from './searchIndex';
@@ -24,7 +25,9 @@ const RESPACED_FACTOR = 0.97;
 const PARTIAL_FACTOR = 0.7;
 
 function parseQuery(query: string): string[] {
-  const tokens = tokenize(query.slice(0, MAX_SEARCH_QUERY_LENGTH));
+  const text = query.slice(0, MAX_SEARCH_QUERY_LENGTH);
+  // Beside a word an emoji is decoration: "latte ☕".
+  const tokens = tokenize(/\p{L}/u.test(text) ? text : replaceFoodEmoji(text));
   // A short final stop word may be a prefix: "red on" while the member types "red onion".
   const isPrefix = (token: string, position: number): boolean =>
     position === tokens.length - 1 && (token.length <= 2 || position === 0);

@@ -50,6 +50,8 @@ describe('catalog search', () => {
     ['another word order', 'breast chicken', 'Chicken breast, cooked'],
     ['a British name', 'grilled courgette', 'Zucchini, grilled'],
     ['an Indian name', 'chana', 'Chickpeas'],
+    ['an emoji', '🥦', 'Broccoli'],
+    ['a word beside an emoji', 'ham ☕️', 'Ham'],
     ['a missing space', 'icecream', 'Ice cream'],
     ['an extra space', 'chick peas', 'Chickpeas'],
     ['the head noun of a reversible name', 'milk chocolate', 'Milk chocolate'],

@@ -1,5 +1,5 @@
-/** Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel marks and apostrophes. */
-const IGNORED_CHARACTERS = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u0652]|['’`´]/g;
+/** Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel marks, emoji style, apostrophes. */
+const IGNORED_CHARACTERS = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u0652]|\ufe0f|['’`´]/g;
 /** Thai, kana, Han and Hangul compounds have no spaces, so each character is a token. */
 const UNSPACED_CHARACTERS = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff\uac00-\ud7a3]/g;
 const TOKEN_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
