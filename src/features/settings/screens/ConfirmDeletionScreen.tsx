@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Column, IconTile, Screen, Text, useIsCompact } from '@/components';
 import { AuthFailureBanner } from '@/components/auth';
 import { useSession } from '@/services/auth/useSession';
+import { spacing } from '@/theme';
 
 import { useAccountDeletion } from '../hooks/useAccountDeletion';
 
@@ -52,7 +53,7 @@ export function ConfirmDeletionScreen(): ReactElement {
         </>
       }
     >
-      <Column gap="sm">
+      <Column style={!isCompact && { paddingTop: spacing.lg }}>
         {!isCompact && <IconTile icon={Trash} tone="danger" size={ARTWORK_SIZE} />}
         <Text variant={isCompact ? 'title' : 'display'} role="heading">
           {t('deletion.confirmTitle')}
