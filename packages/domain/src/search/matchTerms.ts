@@ -92,13 +92,10 @@ function addFirstLetterTypoMatches(index: SearchIndex, stem: string, matches: Te
   }
 }
 
-function isRare(index: SearchIndex, matches: TermMatches): boolean {
+export function countPostings(index: SearchIndex, matches: TermMatches): number {
   let postingCount = 0;
-  for (const termIndex of matches.keys()) {
-    postingCount += index.postings[termIndex]!.length;
-    if (postingCount > RARE_POSTING_COUNT) return false;
-  }
-  return true;
+  for (const termIndex of matches.keys()) postingCount += index.postings[termIndex]!.length;
+  return postingCount;
 }
 
 /** Finds the terms that `token` equals or is another word for. */
@@ -117,7 +114,8 @@ export function matchWholeWord(index: SearchIndex, token: string): TermMatches {
 export function matchTerms(index: SearchIndex, token: string): TermMatches {
   const matches = matchWholeWord(index, token);
   addPrefixMatches(index, token, matches);
-  if (token.length >= MIN_TYPO_LENGTH && !/\d/.test(token) && isRare(index, matches)) {
+  const canBeTypo = token.length >= MIN_TYPO_LENGTH && !/\d/.test(token);
+  if (canBeTypo && countPostings(index, matches) <= RARE_POSTING_COUNT) {
     const stem = stemToken(token);
     addTypoMatches(index, stem, matches);
     addFirstLetterTypoMatches(index, stem, matches);

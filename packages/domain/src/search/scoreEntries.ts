@@ -1,20 +1,27 @@
-import type { TermMatches } from './matchTerms';
+import { countPostings, type TermMatches } from './matchTerms';
 import { HEAD_NOUN_FLAG, MAX_WEIGHT, POSTING_SHIFT, type SearchIndex } from './searchIndex';
 
 /** Separates "chocolate milk" from "milk chocolate": English ends on the head noun. */
 const HEAD_NOUN_BONUS = 0.08;
-/** The score of every entry before the first token. Only an entry above 0 is still a candidate. */
-const INITIAL_SCORE = 1e-6;
+
+/** Each has one element per entry. A score is meaningful only for an entry that matched its token. */
+interface ScoreBuffers {
+  /** One byte an entry: most postings read nothing else, and it stays in the CPU cache. */
+  matchedTokenCounts: Uint8Array;
+  scores: Float32Array;
+  previousScores: Float32Array;
+}
 
 /** Reused between queries: allocating them costs more than a query on the product index. */
-const buffersByIndex = new WeakMap<SearchIndex, [Float32Array, Float32Array]>();
+const buffersByIndex = new WeakMap<SearchIndex, ScoreBuffers>();
 
-function getBuffers(index: SearchIndex): [Float32Array, Float32Array] {
+function getBuffers(index: SearchIndex): ScoreBuffers {
   const entryCount = index.boosts.length;
-  const buffers = buffersByIndex.get(index) ?? [
-    new Float32Array(entryCount),
-    new Float32Array(entryCount),
-  ];
+  const buffers = buffersByIndex.get(index) ?? {
+    matchedTokenCounts: new Uint8Array(entryCount),
+    scores: new Float32Array(entryCount),
+    previousScores: new Float32Array(entryCount),
+  };
   buffersByIndex.set(index, buffers);
   return buffers;
 }
@@ -29,13 +36,13 @@ function createPostingScores(tokenCount: number, isLastToken: boolean): number[]
   return postingScores;
 }
 
-/** Adds one token's best match to each candidate, and returns the entries that it matched. */
+/** Adds a token's best match to the entries that matched every earlier token, and returns them. */
 function scoreToken(
   index: SearchIndex,
   matches: TermMatches,
   postingScores: readonly number[],
-  previousScores: Float32Array,
-  scores: Float32Array,
+  earlierTokenCount: number,
+  { matchedTokenCounts, scores, previousScores }: ScoreBuffers,
 ): number[] {
   const shift = POSTING_SHIFT;
   const bitMask = postingScores.length - 1;
@@ -47,11 +54,17 @@ function scoreToken(
     for (let offset = 0; offset < postings.length; offset++) {
       const posting = postings[offset]!;
       entryIndex += posting >> shift;
-      const previousScore = previousScores[entryIndex]!;
-      if (previousScore === 0) continue;
+      const matchedTokenCount = matchedTokenCounts[entryIndex]!;
+      if (matchedTokenCount < earlierTokenCount) continue;
+      const previousScore = earlierTokenCount === 0 ? 0 : previousScores[entryIndex]!;
       const score = previousScore + quality * postingScores[posting & bitMask]!;
-      if (scores[entryIndex] === 0) entryIndexes.push(entryIndex);
-      if (score > scores[entryIndex]!) scores[entryIndex] = score;
+      if (matchedTokenCount === earlierTokenCount) {
+        matchedTokenCounts[entryIndex] = earlierTokenCount + 1;
+        entryIndexes.push(entryIndex);
+        scores[entryIndex] = score;
+      } else if (score > scores[entryIndex]!) {
+        scores[entryIndex] = score;
+      }
     }
   }
   return entryIndexes;
@@ -62,18 +75,22 @@ export function scoreEntries(
   index: SearchIndex,
   tokenMatches: readonly TermMatches[],
 ): { entryIndexes: number[]; scores: Float32Array } {
-  let [scores, previousScores] = getBuffers(index);
-  if (tokenMatches.some((matches) => matches.size === 0)) return { entryIndexes: [], scores };
-  scores.fill(INITIAL_SCORE);
+  // The rarest token goes first, so that the others skip most of their postings.
+  const tokens = tokenMatches
+    .map((matches, position) => ({
+      matches,
+      isLast: position === tokenMatches.length - 1,
+      postingCount: countPostings(index, matches),
+    }))
+    .sort((first, second) => first.postingCount - second.postingCount);
+  const buffers = getBuffers(index);
+  buffers.matchedTokenCounts.fill(0);
   let entryIndexes: number[] = [];
-  for (const [position, matches] of tokenMatches.entries()) {
-    [scores, previousScores] = [previousScores.fill(0), scores];
-    const postingScores = createPostingScores(
-      tokenMatches.length,
-      position === tokenMatches.length - 1,
-    );
-    entryIndexes = scoreToken(index, matches, postingScores, previousScores, scores);
+  for (const [earlierTokenCount, { matches, isLast }] of tokens.entries()) {
+    [buffers.scores, buffers.previousScores] = [buffers.previousScores, buffers.scores];
+    const postingScores = createPostingScores(tokens.length, isLast);
+    entryIndexes = scoreToken(index, matches, postingScores, earlierTokenCount, buffers);
     if (entryIndexes.length === 0) break;
   }
-  return { entryIndexes, scores };
+  return { entryIndexes, scores: buffers.scores };
 }
