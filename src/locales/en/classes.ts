@@ -36,6 +36,7 @@ export const classes = {
     freeAccess: 'Open to every member',
     planAccess: 'Included with any paid coaching plan',
     joinNote: 'You can join {{minutes}} minutes before the start. Nobody can see or hear you.',
+    hostNote: 'The room opens {{minutes}} minutes before the start. We’ll remind you.',
     cancelled: 'This class was cancelled.',
     ended: 'This class has ended.',
   },

@@ -92,7 +92,11 @@ test('a coach sees the targets, restrictions, diary and weights of a client who 
     name: 'Meera',
     targets: { kcalTarget: 1651 },
     restrictions: ['nut_free'],
-    diary: { lastLoggedDate, weights: [{ date: today, kg: 69.5 }] },
+    diary: {
+      lastLoggedDate,
+      days: [{ date: lastLoggedDate }],
+      weights: [{ date: today, kg: 69.5 }],
+    },
   });
   const entries = await coach.api.clients.getDiaryDay({ memberId, date: lastLoggedDate });
   expect(entries).toHaveLength(createMealRecords(lastLoggedDate, 'lunch').length);

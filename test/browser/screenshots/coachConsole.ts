@@ -40,9 +40,10 @@ export async function captureConsole({ openApp, capture }: ScenarioContext) {
   await pressButton(page, 'Sofia Marin');
   await waitForText(page, 'Weight trend');
   await capture(page, 'client');
-  await page
-    .getByRole('textbox', { name: 'Private notes' })
-    .fill('Skipping lunch at work. Ask gently.');
+  const notes = page.getByRole('textbox', { name: 'Private notes' });
+  // Differs from the note of an earlier run against the same emulators.
+  const isSaved = (await notes.inputValue()).endsWith('gently.');
+  await notes.fill(`Skipping lunch at work. Ask ${isSaved ? 'on Friday' : 'gently'}.`);
   await page.getByRole('button', { name: 'Save notes' }).scrollIntoViewIfNeeded();
   await capture(page, 'client-diary');
   await pressButton(page, 'Save notes');

@@ -89,7 +89,7 @@ export async function capturePractice({ openApp, capture, backend }: ScenarioCon
   await waitForText(page, 'Is rice fine');
   await capture(page, 'chats');
   await pressButton(page, /^Back$/);
-  await pressButton(page, MEMBER_NAME);
+  await pressButton(page, new RegExp(`^${MEMBER_NAME}`));
   await waitForText(page, 'Weight trend');
   await capture(page, 'client');
   await pressButton(page, 'Plan meals');

@@ -14,20 +14,24 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, ListGroup, ListRow } from '@/components';
 import { formatRelativeDate, formatTime } from '@/locales/format';
-import { useCurrentDate } from '@/store';
+import { useAccountId, useCurrentDate } from '@/store';
 
 export function ClassFacts({ liveClass }: { liveClass: LiveClass }): ReactElement {
   const { t } = useTranslation('classes');
   const navigation = useNavigation();
   const currentDate = useCurrentDate();
   const { startsAt, coachId, coachName, rsvpCount, isFree } = liveClass;
+  const isHost = useAccountId() === coachId;
+  const joinNote = t(isHost ? 'detail.hostNote' : 'detail.joinNote', {
+    minutes: JOIN_LEAD_MINUTES,
+  });
   const isOpen = isClassOpen(liveClass.status);
   const freeSpotCount = countFreeSpots(liveClass);
   const attendance: string[] = [t('rsvpCount', { count: rsvpCount })];
   if (freeSpotCount !== undefined) attendance.push(t('spotsLeft', { count: freeSpotCount }));
 
   return (
-    <ListGroup footnote={isOpen ? t('detail.joinNote', { minutes: JOIN_LEAD_MINUTES }) : undefined}>
+    <ListGroup footnote={isOpen ? joinNote : undefined}>
       <ListRow
         icon={Calendar}
         title={formatRelativeDate(toLocalDate(startsAt), currentDate, 'full')}
@@ -44,12 +48,14 @@ export function ClassFacts({ liveClass }: { liveClass: LiveClass }): ReactElemen
           subtitle={t(isFree ? 'detail.freeAccess' : 'detail.planAccess')}
         />
       )}
-      <ListRow
-        leading={<Avatar name={coachName} size={40} />}
-        title={coachName}
-        subtitle={t('detail.coach')}
-        onPress={() => navigation.navigate('CoachProfile', { coachId })}
-      />
+      {!isHost && (
+        <ListRow
+          leading={<Avatar name={coachName} size={40} />}
+          title={coachName}
+          subtitle={t('detail.coach')}
+          onPress={() => navigation.navigate('CoachProfile', { coachId })}
+        />
+      )}
     </ListGroup>
   );
 }

@@ -15,6 +15,7 @@ import {
   useFailureToast,
   useToast,
 } from '@/components';
+import { requestPermissionOnce } from '@/services/push/requestPermissionOnce';
 import { useServices } from '@/services/ServicesContext';
 
 import {
@@ -43,6 +44,7 @@ interface ClassEditorProps {
 function ClassEditor({ title, classId, liveClass, defaultValues }: ClassEditorProps): ReactElement {
   const { t } = useTranslation('classes');
   const navigation = useNavigation();
+  const { push } = useServices();
   const confirm = useConfirm();
   const showToast = useToast();
   const reportFailure = useFailureToast();
@@ -61,8 +63,10 @@ function ClassEditor({ title, classId, liveClass, defaultValues }: ClassEditorPr
   }
 
   async function submitClass(values: ClassFormValues): Promise<void> {
-    if (await reportFailure(saveClass({ classId, details: toClassInput(values) })))
-      closeEditor(t('hosting.saved'));
+    if (!(await reportFailure(saveClass({ classId, details: toClassInput(values) })))) return;
+    // The host's reminder is a push.
+    void requestPermissionOnce(push);
+    closeEditor(t('hosting.saved'));
   }
 
   async function confirmCancellation(): Promise<void> {

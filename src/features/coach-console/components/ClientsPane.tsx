@@ -17,6 +17,7 @@ import {
   ScreenBody,
   ScreenCardList,
   SearchField,
+  useIsCompact,
 } from '@/components';
 import { spacing } from '@/theme';
 
@@ -28,6 +29,8 @@ const MIN_SEARCHABLE_COUNT = 8;
 function ClientRow({ client }: { client: ClientSummary }): ReactElement {
   const navigation = useNavigation();
   const { t } = useTranslation('coachConsole');
+  // On a small phone the badges need the width of the avatar.
+  const isCompact = useIsCompact();
   const { memberId, threadId, name, reasons, subscription } = client;
 
   function getSubtitle(): string | undefined {
@@ -37,7 +40,7 @@ function ClientRow({ client }: { client: ClientSummary }): ReactElement {
 
   return (
     <ListRow
-      leading={<Avatar name={name} />}
+      leading={!isCompact && <Avatar name={name} />}
       title={name}
       subtitle={getSubtitle()}
       onPress={() => navigation.navigate('Client', { memberId })}

@@ -45,7 +45,6 @@ export function CoachConsoleScreen({ classesPane }: CoachConsoleScreenProps): Re
   return (
     <Screen
       title={t('title')}
-      subtitle={`${account.name} · ${t(`coaching:kinds.${account.kind}`)}`}
       isScrollable={false}
       headerActions={
         <>

@@ -37,9 +37,10 @@ export function CoachHero({ coach }: { coach: CoachDetail }): ReactElement {
   const { name, kind, headline, rating, ratingCount: count } = coach;
   return (
     <Column gap="lg" style={styles.card}>
-      <Row gap="lg">
+      {/* A name that does not fit beside the avatar moves below it. */}
+      <Row gap="lg" wrap>
         <CoachAvatar coach={coach} size={72} />
-        <Column flex={1} gap="none">
+        <Column gap="none" style={styles.name}>
           <Text variant="title" role="heading" color="onPrimary">
             {name}
           </Text>
@@ -60,7 +61,7 @@ export function CoachHero({ coach }: { coach: CoachDetail }): ReactElement {
           icon={BadgeCheck}
           iconColor="primary"
           value={t('profile.reviewed')}
-          caption={t('profile.credentials')}
+          caption={t('profile.reviewedCaption')}
         />
       </Row>
     </Column>
@@ -69,6 +70,7 @@ export function CoachHero({ coach }: { coach: CoachDetail }): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   card: { padding: spacing.xl, borderRadius: radius.card, backgroundColor: colors.primary },
+  name: { flexShrink: 1 },
   tile: {
     flexGrow: 1,
     paddingHorizontal: spacing.md,

@@ -42,11 +42,12 @@ function ChatView({ threadId }: { threadId: string }): ReactElement {
   }
   const { side, coach, subscription } = thread;
   const peer = getThreadPeer(thread);
+  const peerRole = side === 'member' ? t(`kinds.${coach.kind}`) : t('chat.client');
   return (
     <Screen
       isScrollable={false}
       title={peer.name}
-      subtitle={side === 'member' ? t(`kinds.${coach.kind}`) : t('chat.client')}
+      subtitle={query.error ? t('chat.reconnecting') : peerRole}
       headerLeading={<CoachAvatar coach={peer} size={40} />}
       headerActions={<ChatMenu thread={thread} />}
       footer={
