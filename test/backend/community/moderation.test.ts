@@ -6,7 +6,6 @@ import type { TestBackend, TestUser } from '../../support/backend';
 import { buyPaidPlan, createTestCoach } from '../../support/coaching';
 import {
   addTestComment,
-  createPublishableRecipe,
   listFeedTitles,
   publishTestRecipe,
   reportAsNewMembers,

@@ -1,11 +1,10 @@
-import type { Response } from 'express';
-import type { Request } from 'firebase-functions/https';
-
 import { limitByClientIp } from '../../../functions/src/http/limitByClientIp';
 import { createRequestLimiter } from '../../../functions/src/shared/requestLimiter';
 import { createTestBackend } from '../../support/backend';
 import { observeRpcs } from '../../support/firestore/observeRpcs';
 import { callProcedureByPath, procedures } from '../../support/procedures';
+
+type HandlerParameters = Parameters<ReturnType<typeof limitByClientIp>>;
 
 const REFUSAL = { code: 'TOO_MANY_REQUESTS', reason: 'rate_limited' };
 
@@ -58,9 +57,9 @@ test('counts the anonymous calls of each IP address apart', async () => {
 
 test('answers an HTTP request beyond the limit with 429, without running its handler', async () => {
   const [handler, sendStatus] = [jest.fn(), jest.fn()];
-  const request = { headers: { 'x-forwarded-for': '192.0.2.1' } } as unknown as Request;
-  const sendRequest = () =>
-    limitByClientIp('photo', handler)(backend, request, { sendStatus } as unknown as Response);
+  const request = { headers: { 'x-forwarded-for': '192.0.2.1' } };
+  const parameters = [backend, request, { sendStatus }] as unknown as HandlerParameters;
+  const sendRequest = () => limitByClientIp('photo', handler)(...parameters);
   await sendRequest();
 
   await sendRequest();

@@ -118,7 +118,6 @@ function CoachReview({ coach, onReasonChange, onClose }: CoachReviewProps): Reac
       <CoachBackground coach={coach} />
       {status !== 'declined' && (
         <SheetFooter>
-          {' '}
           <FailureBanner error={error} />
           <Row align="stretch">
             {status !== 'suspended' && (
