@@ -17,7 +17,7 @@ beforeAll(async () => {
 beforeEach(async () => {
   page = await openApp(browser, { user: await createOnboardedMember(sharedBackend) });
   await selectTab(page, 'Plan');
-  await pressButton(page, 'Plan my week');
+  await pressButton(page, /^Plan (my|the whole) week$/);
 });
 
 afterEach(() => page.context().close());

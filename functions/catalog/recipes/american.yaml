@@ -579,3 +579,27 @@ recipes:
       - Simmer the millet, chopped dates, cinnamon and salt in the water for 20 minutes.
       - Off the heat, beat in one mashed banana and the pea protein, loosening with a splash of water.
       - Top with the other banana, sliced, and the pumpkin seeds.
+
+  - id: buckwheat-protein-pancakes
+    title: Buckwheat protein pancakes
+    illustration: pancakes
+    slots: [breakfast]
+    minutes: 20
+    servings: 2
+    storage: freezer
+    ingredients:
+      {
+        buckwheat_flour: 80,
+        pea_protein: 66,
+        banana: 118,
+        flaxseed: 14,
+        baking_powder: 6,
+        water: 280,
+        raspberries: 120,
+        oil: 6,
+        salt: 0.6,
+      }
+    steps:
+      - Mash the banana with the ground flaxseed and water and leave it to thicken for 5 minutes.
+      - Stir in the flour, pea protein, baking powder and salt, and fry small rounds in the oil on low heat, 3 minutes a side.
+      - Crush the raspberries with a fork and spoon them over the stack.

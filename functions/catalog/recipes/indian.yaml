@@ -672,7 +672,7 @@ recipes:
 
   - id: chickpeas-in-roasted-coconut
     title: Chickpeas in roasted coconut gravy
-    illustration: coconut
+    illustration: curry_rice
     slots: [lunch, dinner]
     minutes: 35
     servings: 4

@@ -574,3 +574,16 @@ recipes:
       - Knead the arepa flour with the water and salt, rest it for 5 minutes and pat out four discs.
       - Griddle them in the oil for 7 minutes a side while the drained beans warm with the cumin.
       - Split and stuff with the beans, sliced avocado and pumpkin seeds.
+
+  - id: mango-protein-bowl
+    title: Mango and papaya smoothie bowl
+    illustration: mango
+    slots: [breakfast]
+    minutes: 8
+    servings: 1
+    ingredients:
+      { mango: 150, papaya: 100, pea_protein: 38, pumpkin_seeds: 15, lime_juice: 8, water: 120 }
+    steps:
+      - Freeze the mango in chunks beforehand, or use a bag of frozen pieces.
+      - Blend it with the pea protein, lime juice and water until it is thick enough to hold a spoon.
+      - Top with the diced papaya and the pumpkin seeds.

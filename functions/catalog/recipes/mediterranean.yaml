@@ -556,7 +556,7 @@ recipes:
       - Let it set for 3 minutes, then break it up and keep turning for 6 more, until dry and cooked through. Add the hemp seeds.
 
   - id: gigantes-with-dill
-    title: Baked beans with tomato and dill
+    title: Greek beans with tomato and dill
     illustration: beans
     slots: [lunch, dinner]
     minutes: 50

@@ -233,3 +233,17 @@ recipes:
       - Pit the dates and process them with the tahini to a sticky paste.
       - Pulse in the pea protein and cocoa, adding the water until the mixture holds when pinched.
       - Roll into twelve balls, three to a serving, and chill.
+
+  - id: cocoa-chia-protein-pudding
+    title: Cocoa chia pudding
+    illustration: custard
+    slots: [snack]
+    minutes: 10
+    servings: 3
+    storage: fridge
+    ingredients:
+      { pea_protein: 66, chia_seeds: 36, cocoa: 15, maple_syrup: 30, raspberries: 120, water: 420 }
+    steps:
+      - Whisk the pea protein, cocoa and syrup into the water until no lumps are left.
+      - Stir in the chia seeds, wait 5 minutes and stir again so that they do not clump.
+      - Share between three jars, add the raspberries and keep them in the fridge, where they go on setting.

@@ -13,9 +13,10 @@ export const plan = {
     'That change wasn’t saved, because this week’s recipes are too long. Try a shorter one.',
   empty: {
     title: 'A week you’ll want to cook',
-    message: 'Seven days from your cuisines, sized for {{kcal}} a day, with prep and groceries.',
+    message: 'Meals from your cuisines, sized for {{kcal}} a day, with prep and groceries.',
     generate: 'Plan my week',
-    generateRemaining: 'Plan from today only',
+    generateRemaining: 'Plan from today',
+    generateAll: 'Plan the whole week',
     browse: 'Browse recipes',
   },
   grid: {
@@ -103,8 +104,6 @@ export const plan = {
     showEarlier: 'Show earlier days',
     household_one: 'Amounts are for one person',
     household_other: 'Amounts are for {{count}} people',
-    amount_one: '{{amount}} for one meal',
-    amount_other: '{{amount}} for {{count}} meals',
     frozen: '{{position}} · freeze',
     safety:
       'Nothing stays in the fridge for more than {{days}} days. Freeze the marked portions once they’ve cooled.',

@@ -11,7 +11,7 @@ import type { ScenarioContext } from '../support/Scenario';
 
 async function generateWeek(page: Page): Promise<void> {
   await selectTab(page, 'Plan');
-  await pressButton(page, 'Plan my week');
+  await pressButton(page, /^Plan (my|the whole) week$/);
   await waitForText(page, /^Your week is ready/);
   await page.getByText('Your week is ready').waitFor({ state: 'hidden' });
 }
@@ -61,7 +61,10 @@ export async function captureMidweek({
       devServices.clock.setTime(thursday.getTime());
     },
   });
-  await generateWeek(page);
+  await selectTab(page, 'Plan');
+  await waitForText(page, 'Plan the whole week');
+  await capture(page, 'midweek-empty');
+  await pressButton(page, 'Plan from today');
   await capture(page, 'midweek');
   await selectTab(page, 'Prep');
   await capture(page, 'midweek-prep');
@@ -86,7 +89,7 @@ export async function captureEmptyWeek({
 }: ScenarioContext): Promise<void> {
   const page = await openApp({ user: await createOnboardedMember(backend) });
   await selectTab(page, 'Plan');
-  await page.getByRole('button', { name: 'Plan my week', disabled: false }).waitFor();
+  await page.getByRole('button', { name: /^Plan (my|the whole) week$/, disabled: false }).waitFor();
   await capture(page, 'empty');
   await selectTab(page, 'Prep');
   await capture(page, 'prep-empty');
@@ -148,7 +151,7 @@ export async function captureGroceries({
   await fillSheetField(page.getByLabel('Item', { exact: true }), 'Oat milk');
   await capture(page, 'grocery-add');
   await pressButton(page, 'Add another');
-  await waitForText(page, 'Oat milk added');
+  await waitForText(page, /^Oat milk added/);
   await capture(page, 'grocery-add-another');
   await page.getByLabel('Item', { exact: true }).fill('Kitchen roll');
   await pressButton(page, /^Add$/);
@@ -197,7 +200,7 @@ export async function captureChangedRestrictions({
   await pressButton(page, /^Replace \d+ marked meals/);
   await capture(page, 'unsuitable-replaced');
   await selectTab(page, 'Prep');
-  await pressButton(page, / for 2 meals/);
+  await pressButton(page, /servings · /);
   await page
     .getByRole('heading', { name: 'Ingredients' })
     .evaluate((node) => node.scrollIntoView({ block: 'start' }));

@@ -10,7 +10,11 @@ import {
 import { listLocalDates } from '../dates';
 import type { MealPlan } from '../planner';
 import type { Ingredient } from '../recipes';
-import { generateGroceryList, type GroceryEntry } from './generateGroceryList';
+import {
+  generateGroceryList,
+  type GroceryEntry,
+  listItemRecipeTitles,
+} from './generateGroceryList';
 import {
   calculateAdditionalAmount,
   dismissGroceryItem,
@@ -206,4 +210,19 @@ describe('a deleted item', () => {
     const nextEntries = regenerateList(plan, updateItems(entries, dismissGroceryItem));
     expect(listVisibleNames(nextEntries)).toEqual(['Rice', 'Onions']);
   });
+});
+
+test('lists each planned recipe that uses an item once', () => {
+  const soup = createTestRecipe({ title: 'Soup', ingredients: [{ name: 'lentil', grams: 80 }] });
+  const toast = createTestRecipe({ title: 'Toast', ingredients: [{ name: 'Bread', grams: 60 }] });
+  const plan = createTestPlan([
+    createTestMeal({ slot: 'breakfast', recipe: toast }),
+    createTestMeal({ slot: 'lunch', recipe: soup }),
+    createTestMeal({ slot: 'dinner' }),
+    createTestMeal({ slot: 'snack' }),
+  ]);
+  const lentils = generateGroceryList(plan, []).entriesToSave.find(
+    ({ data }) => data.name === 'Lentils',
+  );
+  expect(listItemRecipeTitles(plan, lentils!.id)).toEqual(['Soup', 'Stew']);
 });

@@ -46,7 +46,7 @@ export function PositionPicker({
                   <IconTile icon={Plus} tone="neutral" size={TILE_SIZE} />
                 )
               }
-              title={formatDate(date, 'full')}
+              title={formatDate(date, 'weekday')}
               subtitle={subtitle}
               onPress={() => onPick(position)}
             />

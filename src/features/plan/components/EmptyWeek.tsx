@@ -31,7 +31,7 @@ interface EmptyWeekProps {
 export function EmptyWeek({
   plan,
   kcalTarget,
-  generation,
+  generation: { generateWeek, generateRemainingDays },
   onChange,
 }: EmptyWeekProps): ReactElement {
   const { t } = useTranslation('plan');
@@ -42,20 +42,21 @@ export function EmptyWeek({
     <ScreenBody
       footer={
         <>
-          {status === 'ready' && generation.generateRemainingDays && (
+          {status === 'ready' && generateRemainingDays && (
             <Button
               variant="plain"
               size="small"
-              label={t('empty.generateRemaining')}
-              onPress={generation.generateRemainingDays}
+              label={t('empty.generateAll')}
+              onPress={generateWeek}
             />
           )}
+          {/* Meals on past days would add groceries, and leftovers that were never cooked. */}
           <Button
             icon={Sparkles}
-            label={t('empty.generate')}
+            label={t(generateRemainingDays ? 'empty.generateRemaining' : 'empty.generate')}
             isLoading={status !== 'ready' && !isBlocked}
             isDisabled={isBlocked}
-            onPress={generation.generateWeek}
+            onPress={generateRemainingDays ?? generateWeek}
           />
         </>
       }

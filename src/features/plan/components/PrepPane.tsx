@@ -38,10 +38,7 @@ function BatchRow({ batch }: { batch: CookingBatch }): ReactElement {
   const navigation = useNavigation();
   const { recipe, servings, portions } = batch;
   const details = [
-    t('prep.amount', {
-      amount: formatFoodAmount(getComponentAmount(batch)),
-      count: portions.length,
-    }),
+    formatFoodAmount(getComponentAmount(batch)),
     recipe.minutes !== undefined && formatQuantity(recipe.minutes, 'min'),
   ];
   return (
@@ -49,6 +46,7 @@ function BatchRow({ batch }: { batch: CookingBatch }): ReactElement {
       leading={<FoodTile illustration={recipe.illustration} />}
       title={recipe.title}
       subtitle={details.filter(Boolean).join(' · ')}
+      accessory={null}
       onPress={() => navigation.navigate('Recipe', { recipe, servings })}
     >
       <Row wrap gap="xs" style={styles.portions}>
@@ -80,13 +78,13 @@ export function PrepPane({ plan, onOpenMeals }: PrepPaneProps): ReactElement {
   const currentDate = useCurrentDate();
   const prepDays = useMemo(() => createPrepSchedule(plan), [plan]);
   const [isEarlierShown, setIsEarlierShown] = useState(false);
-  const batches = prepDays.flatMap((day) => day.batches);
+  const upcomingDays = prepDays.filter(({ date }) => date >= currentDate);
+  const shownDays = isEarlierShown || upcomingDays.length === 0 ? prepDays : upcomingDays;
+  const batches = shownDays.flatMap((day) => day.batches);
   // A dish and its side are two batches for one meal.
   const mealCount = new Set(
     batches.flatMap(({ portions }) => portions.map(({ date, slot }) => `${date} ${slot}`)),
   ).size;
-  const upcomingDays = prepDays.filter(({ date }) => date >= currentDate);
-  const shownDays = isEarlierShown || upcomingDays.length === 0 ? prepDays : upcomingDays;
 
   if (batches.length === 0) {
     return (

@@ -13,7 +13,7 @@ import {
   setGroceryItemChecked,
   shoppingAmountSchema,
 } from '@sorrel/domain';
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -26,11 +26,13 @@ import {
   Row,
   SelectField,
   SheetFooter,
+  Text,
+  useAnnouncement,
   useToast,
 } from '@/components';
 import { useAfterSheetOpens } from '@/components/overlays/useAfterSheetOpens';
 import { formatShoppingUnit, useUnitSystem } from '@/components/recipes';
-import { useRecordActions } from '@/store';
+import { type Undo, useRecordActions } from '@/store';
 import { useStarterRecipes } from '@/store/catalog';
 
 import { getDisplayAmount } from './formatGroceries';
@@ -86,6 +88,10 @@ export function GroceryItemForm({
     if (isNew && !getFieldState('aisle').isTouched) setValue('aisle', findAisle(typedName));
   }, [isNew, typedName, findAisle, getFieldState, setValue]);
 
+  // A toast would cover the form while the next item is typed.
+  const [confirmationText, setConfirmationText] = useState<string>();
+  useAnnouncement(confirmationText);
+
   useAfterSheetOpens(() => isNew && setFocus('name'));
 
   async function saveItem({
@@ -93,28 +99,25 @@ export function GroceryItemForm({
     aisle,
     quantity,
     unit,
-  }: z.output<typeof itemFormSchema>): Promise<void> {
+  }: z.output<typeof itemFormSchema>): Promise<Undo> {
     // The shown amount is converted and rounded, so an untouched one keeps the stored value.
     const isAmountUnchanged = quantity === shownAmount?.quantity && unit === shownAmount.unit;
     const amount = quantity === null ? undefined : { quantity, unit };
     const nextItem = isAmountUnchanged
       ? item
       : setGroceryItemChecked({ ...item, amount }, item.isChecked);
-    const onUndo = await actions.saveRecord(
-      'groceryItem',
-      { ...nextItem, name, aisle },
-      record?.id,
-    );
-    if (isNew) showToast({ message: t('added', { name }), onUndo });
+    return actions.saveRecord('groceryItem', { ...nextItem, name, aisle }, record?.id);
   }
 
   const saveAndClose = handleSubmit(async (values) => {
-    await saveItem(values);
+    const onUndo = await saveItem(values);
+    if (isNew) showToast({ message: t('added', { name: values.name }), onUndo });
     onClose();
   });
 
   const saveAndContinue = handleSubmit(async (values) => {
     await saveItem(values);
+    setConfirmationText(t('form.addedNext', { name: values.name }));
     setFocus('name');
     reset();
   });
@@ -129,6 +132,11 @@ export function GroceryItemForm({
 
   return (
     <>
+      {confirmationText !== undefined && (
+        <Text variant="supporting" color="primary" weight="medium">
+          {confirmationText}
+        </Text>
+      )}
       <FormTextField
         control={control}
         name="name"

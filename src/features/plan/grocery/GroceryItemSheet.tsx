@@ -34,15 +34,15 @@ export function GroceryItemSheet({
       hasUnsavedChanges={isDirty}
       title={t(record ? 'form.editTitle' : 'add')}
     >
-      {recipeTitles.length > 0 && (
-        <Text variant="supporting">{t('form.usedIn', { titles: recipeTitles.join(' · ') })}</Text>
-      )}
       <GroceryItemForm
         weekStart={plan.date}
         record={record}
         onClose={onClose}
         onDirtyChange={setIsDirty}
       />
+      {recipeTitles.length > 0 && (
+        <Text variant="supporting">{t('form.usedIn', { titles: recipeTitles.join(', ') })}</Text>
+      )}
     </Sheet>
   );
 }

@@ -23,11 +23,13 @@ export function RecipeCard({ recipe, isSaved, onPress }: RecipeCardProps): React
   const photoUri = useRecipePhotoUri(recipe);
   const hasWarning = !isSuitable(recipe.ingredients, useProfile().restrictions);
   const { kcal, protein } = calculateRecipeNutrients(recipe);
-  const nutrientText = `${formatKcal(kcal)} · ${t('library.protein', { protein: formatGrams(protein) })}`;
+  const kcalText = formatKcal(kcal);
+  const proteinText = t('library.protein', { protein: formatGrams(protein) });
   const timeText = recipe.minutes !== undefined && formatQuantity(recipe.minutes, 'min');
   const labelParts = [
     recipe.title,
-    nutrientText,
+    kcalText,
+    proteinText,
     timeText,
     isSaved && t('library.collections.saved'),
     hasWarning && t('plan:today.hasWarning'),
@@ -59,9 +61,14 @@ export function RecipeCard({ recipe, isSaved, onPress }: RecipeCardProps): React
         <Text variant="rowTitle" numberOfLines={3}>
           {recipe.title}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {nutrientText}
-        </Text>
+        <Row wrap style={styles.nutrients}>
+          <Text variant="caption" color="textSecondary">
+            {kcalText}
+          </Text>
+          <Text variant="caption" color="protein">
+            {proteinText}
+          </Text>
+        </Row>
       </Column>
     </Card>
   );
@@ -70,6 +77,7 @@ export function RecipeCard({ recipe, isSaved, onPress }: RecipeCardProps): React
 const useStyles = createStyles(({ colors }) => ({
   card: { flexGrow: 1 },
   text: { flexGrow: 1, padding: spacing.md },
+  nutrients: { rowGap: 0 },
   marker: { position: 'absolute', borderRadius: radius.pill, backgroundColor: colors.surface },
   time: { left: spacing.sm, bottom: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: 2 },
   status: { right: spacing.sm, top: spacing.sm, padding: 6 },
