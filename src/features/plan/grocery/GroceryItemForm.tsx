@@ -82,7 +82,7 @@ export function GroceryItemForm({
 
   const { ingredients } = useStarterRecipes();
   const findAisle = useMemo(() => createAisleLookup(ingredients), [ingredients]);
-  const typedName = useWatch({ control, name: 'name' });
+  const [typedName, typedQuantity] = useWatch({ control, name: ['name', 'quantity'] });
   const isNew = record === undefined;
   useEffect(() => {
     if (isNew && !getFieldState('aisle').isTouched) setValue('aisle', findAisle(typedName));
@@ -160,7 +160,7 @@ export function GroceryItemForm({
               label={t('form.unit')}
               options={GROCERY_UNITS.map((unit) => ({
                 value: unit,
-                label: formatShoppingUnit(unit, 2),
+                label: formatShoppingUnit(unit, typedQuantity || 2),
               }))}
               value={field.value}
               onChange={field.onChange}
