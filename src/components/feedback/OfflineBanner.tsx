@@ -6,6 +6,7 @@ import { useIsOnline } from '@/services/network/useIsOnline';
 import { AccountContext } from '@/store/account/AccountContext';
 import { createStyles, radius, spacing } from '@/theme';
 
+import { MAX_PINNED_FONT_SCALE } from '../base/fontScale';
 import { Icon } from '../base/Icon';
 import { Row } from '../base/Stack';
 import { Text } from '../base/Text';
@@ -18,7 +19,12 @@ export function OfflineBanner(): ReactElement | null {
   return (
     <Row justify="center" style={styles.banner}>
       <Icon icon={CloudOff} size={14} color="textSecondary" />
-      <Text variant="caption" color="textSecondary" style={styles.message}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={styles.message}
+      >
         {t(isSignedIn ? 'states.offline' : 'states.offlineTitle')}
       </Text>
     </Row>

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
+import { MAX_PINNED_FONT_SCALE, MaxFontScaleContext } from '../base/fontScale';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import type { Action } from '../buttons/usePendingPress';
@@ -92,7 +93,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={setToast}>
       <SetToastAnchorsContext value={setAnchors}>{children}</SetToastAnchorsContext>
-      {toast && <ToastView toast={toast} anchors={anchors} onHide={() => setToast(null)} />}
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+        {toast && <ToastView toast={toast} anchors={anchors} onHide={() => setToast(null)} />}
+      </MaxFontScaleContext>
     </ToastContext>
   );
 }
