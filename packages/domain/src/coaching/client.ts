@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { LocalDate } from '../dates';
 import type { Cuisine, Restriction } from '../diet';
 import type { DailyTargets, Goal } from '../profile';
+import { compareText } from '../search';
 import { type AttentionReason, calculateAttentionScore } from './attention';
 import type { Subscription } from './subscription';
 
@@ -24,7 +25,7 @@ export function sortClients(clients: readonly ClientSummary[]): ClientSummary[] 
   return [...clients].sort(
     (left, right) =>
       calculateAttentionScore(right.reasons) - calculateAttentionScore(left.reasons) ||
-      left.name.localeCompare(right.name),
+      compareText(left.name, right.name),
   );
 }
 
