@@ -1,4 +1,11 @@
-import { addLocalDays, listLocalDates, type RecordEnvelope, toLocalDate } from '@sorrel/domain';
+import {
+  addLocalDays,
+  listLocalDates,
+  type ProfileFields,
+  type PushedRecord,
+  type RecordEnvelope,
+  toLocalDate,
+} from '@sorrel/domain';
 import { millisecondsInHour } from 'date-fns/constants';
 
 import {
@@ -26,7 +33,7 @@ function createTombstone(record: RecordEnvelope): RecordEnvelope {
   return { ...record, data: undefined, updatedAt: 2000, deletedAt: 2000 };
 }
 
-async function pushRecords(user: TestUser, ...records: RecordEnvelope[]) {
+async function pushRecords(user: TestUser, ...records: PushedRecord[]) {
   const { results } = await user.api.sync.push({ records });
   return results.map(({ status }) => status);
 }
@@ -115,6 +122,7 @@ describe('push', () => {
     ['an unknown type', { type: 'subscription' }],
     ['invalid data', { data: { date: currentDate } }],
     ['a date that differs from its data', { date: '2020-01-01' }],
+    ['a part that its type lacks', { partUpdatedAt: { slot: 1000 } }],
     ['neither data nor a tombstone', { data: undefined }],
   ])('a record with %s is rejected and blocks no other', async (_, fields) => {
     const user = await backend.createTestUser();
@@ -145,7 +153,24 @@ describe('push', () => {
   test('a stale move does not restore a deleted record', async () => {
     const user = await backend.createTestUser();
     await pushRecords(user, { ...createTombstone(createLunch('a')), isDeletedOnAllDates: true });
-    expect(await pushRecords(user, createLunch('a', '2026-03-01'))).toEqual(['superseded']);
+    const move = { ...createLunch('a', '2026-03-01'), isOrderedAcrossDates: true } as const;
+    expect(await pushRecords(user, move)).toEqual(['superseded']);
+  });
+
+  test('edits of different parts are merged, whichever is pushed first', async () => {
+    const user = await backend.createTestUser();
+    const editProfile = (changes: Partial<ProfileFields>, partName: string, updatedAt: number) => ({
+      ...toSeedEnvelope(
+        { type: 'profile', id: 'profile', data: { ...profile, ...changes } },
+        updatedAt,
+      ),
+      partUpdatedAt: { [partName]: updatedAt },
+    });
+    await pushRecords(user, editProfile({ displayName: 'Asha' }, 'displayName', 2000));
+    await pushRecords(user, editProfile({ restrictions: ['vegan'] }, 'restriction:vegan', 1000));
+    expect(await pullRecords(user)).toMatchObject([
+      { data: { displayName: 'Asha', restrictions: ['vegan'] } },
+    ]);
   });
 
   test('concurrent pushes of one account get distinct sequence numbers', async () => {
@@ -218,6 +243,22 @@ describe('activity summary', () => {
     expect(await readActivity(user)).toMatchObject({
       lastLoggedDate: previousDate,
       recentDays: [{ date: previousDate, kcal: 260, entryCount: 2 }],
+    });
+  });
+
+  test.each([
+    ['first', [1000, 2000]],
+    ['last', [2000, 1000]],
+  ])('an entry counts on one day when the move that loses is pushed %s', async (_, timestamps) => {
+    const user = await backend.createTestUser();
+    for (const updatedAt of timestamps) {
+      const date = updatedAt === 2000 ? addLocalDays(currentDate, -1) : currentDate;
+      await pushRecords(user, { ...createLunch('a', date, updatedAt), isOrderedAcrossDates: true });
+    }
+    const date = addLocalDays(currentDate, -1);
+    expect(await readActivity(user)).toMatchObject({
+      lastLoggedDate: date,
+      recentDays: [{ date, kcal: 130, entryCount: 1 }],
     });
   });
 

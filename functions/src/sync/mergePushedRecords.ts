@@ -2,12 +2,14 @@ import {
   getRecordKey,
   isMovableRecordType,
   isNewerVersion,
+  isSameJson,
   MAX_CLOCK_SKEW_MS,
   type PushedRecord,
   type PushResult,
   type RecordEnvelope,
 } from '@sorrel/domain';
 
+import { mergeRecordParts } from './mergeRecordParts';
 import { validateRecord } from './validateRecord';
 
 export interface RecordChange {
@@ -52,10 +54,10 @@ function findCompetingRecord(
     .sort((left, right) => (isNewerVersion(left, right) ? -1 : 1))[0];
 }
 
-/** It has the version of `newerRecord`, so it replaces `record` on every device. */
-function createTombstone(record: RecordEnvelope, newerRecord: RecordEnvelope): RecordEnvelope {
+/** It has the later version of the two, so it replaces `record` on every device. */
+function createTombstone(record: RecordEnvelope, winningRecord: RecordEnvelope): RecordEnvelope {
   const { type, id, date } = record;
-  const { updatedAt, deviceId } = newerRecord;
+  const { updatedAt, deviceId } = isNewerVersion(record, winningRecord) ? record : winningRecord;
   return { type, id, date, updatedAt, deviceId, deletedAt: updatedAt };
 }
 
@@ -76,24 +78,21 @@ export function mergePushedRecords(
     storedRecords.set(getRecordKey(next), next);
   }
 
-  const results = records.map(({ baseUpdatedAt, ...record }): PushResult => {
+  const results = records.map(({ isOrderedAcrossDates, ...record }): PushResult => {
     const current = storedRecords.get(getRecordKey(record));
-    if (current && !isNewerVersion(record, current)) return { status: 'superseded', current };
-    const next = validateRecord(record);
-    if (!next) return { status: 'rejected' };
+    const pushed = validateRecord(record);
+    if (!pushed) return { status: 'rejected' };
+    const next = mergeRecordParts(pushed, current) ?? pushed;
+    if (current && !isNewerVersion(next, current)) return { status: 'superseded', current };
     if (isQuotaExceeded && getStoredLength(next) > getStoredLength(current)) {
       return { status: 'rejected' };
     }
     const competingRecord = findCompetingRecord(next, storedRecords);
     // Lowering the timestamp here would give each retry of the same push a newer version.
-    if (next.updatedAt > serverTime + MAX_CLOCK_SKEW_MS) {
+    if (pushed.updatedAt > serverTime + MAX_CLOCK_SKEW_MS) {
       return { status: 'future_timestamp', current: competingRecord ?? current };
     }
-    const isBaseOutdated = baseUpdatedAt !== undefined && baseUpdatedAt !== current?.updatedAt;
-    if (current && isBaseOutdated && current.deviceId !== next.deviceId) {
-      return { status: 'superseded', current };
-    }
-    if (competingRecord && isNewerVersion(competingRecord, next)) {
+    if (isOrderedAcrossDates && competingRecord && isNewerVersion(competingRecord, next)) {
       const tombstone = createTombstone(next, competingRecord);
       storeRecord(tombstone);
       return { status: 'superseded', current: tombstone };
@@ -103,7 +102,9 @@ export function mergePushedRecords(
       hasUnreportedChange = true;
     }
     storeRecord(next);
-    return { status: 'accepted' };
+    const isStoredAsPushed =
+      next.updatedAt === pushed.updatedAt && isSameJson(next.data, pushed.data);
+    return isStoredAsPushed ? { status: 'accepted' } : { status: 'superseded', current: next };
   });
   return { results, changes, hasUnreportedChange };
 }

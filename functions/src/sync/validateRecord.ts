@@ -1,15 +1,23 @@
 import {
   isDatedRecordType,
   isRecordType,
+  listPartNames,
   MAX_RECORD_DATA_LENGTH,
   parseRecordData,
   type RecordEnvelope,
 } from '@sorrel/domain';
 
+function hasValidParts({ type, updatedAt, partUpdatedAt = {} }: RecordEnvelope): boolean {
+  return Object.entries(partUpdatedAt).every(
+    ([name, editedAt]) => listPartNames(type).includes(name) && editedAt <= updatedAt,
+  );
+}
+
 /** Returns `record` with its parsed data, or `null` when the server must not store it. */
 export function validateRecord(record: RecordEnvelope): RecordEnvelope | null {
   const { type, date, deletedAt } = record;
   if (!isRecordType(type) || isDatedRecordType(type) !== (date !== undefined)) return null;
+  if (!hasValidParts(record)) return null;
   if (!record.data) return deletedAt === undefined ? null : record;
   if (deletedAt !== undefined || record.isDeletedOnAllDates) return null;
   if (record.data.date !== date) return null;

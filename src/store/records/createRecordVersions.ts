@@ -1,8 +1,14 @@
-import { getNextUpdatedAt, isMovableRecordType, type RecordIdentity } from '@sorrel/domain';
+import {
+  getNextUpdatedAt,
+  isMergeableRecordType,
+  isMovableRecordType,
+  listChangedPartNames,
+  type RecordIdentity,
+} from '@sorrel/domain';
 
 import type { RootState } from '../createStore';
 import { selectStoredRecord } from './recordSelectors';
-import { getUnknownFields, type StoredRecord, toRecordBase } from './storedRecord';
+import { getUnknownFields, type StoredRecord } from './storedRecord';
 
 /** The new content of a record; `data` is absent for a deletion. */
 export type RecordChange = RecordIdentity & Pick<StoredRecord, 'data'>;
@@ -21,6 +27,23 @@ function findMovePartner(
 function findMaximum(values: readonly (number | undefined)[]): number | undefined {
   const numbers = values.filter((value) => value !== undefined);
   return numbers.length > 0 ? Math.max(...numbers) : undefined;
+}
+
+function getLastSyncedUpdatedAt(record: StoredRecord): number | undefined {
+  return record.syncState === 'synced' ? record.updatedAt : record.baseUpdatedAt;
+}
+
+/** Returns the unsynced part edits after `change`, or `undefined` when it is a whole write. */
+function createPartUpdatedAt(
+  { type, data }: RecordChange,
+  previous: StoredRecord | undefined,
+  updatedAt: number,
+): StoredRecord['partUpdatedAt'] {
+  if (!isMergeableRecordType(type)) return undefined;
+  const earlierEdits = !previous || previous.syncState === 'synced' ? {} : previous.partUpdatedAt;
+  const partNames = earlierEdits && listChangedPartNames(type, previous?.data, data);
+  if (!partNames) return undefined;
+  return { ...earlierEdits, ...Object.fromEntries(partNames.map((name) => [name, updatedAt])) };
 }
 
 /**
@@ -46,6 +69,11 @@ export function createRecordVersions(
       findMaximum(replacedRecords.map((record) => record.updatedAt)),
     );
     const isDeletedOnAllDates = isMovableRecordType(identity.type) && !movePartner;
+    const isOrderedAcrossDates =
+      isMovableRecordType(identity.type) &&
+      replacedRecords.every(
+        (record) => record.syncState === 'synced' || record.isOrderedAcrossDates,
+      );
     const content = data
       ? { data: { ...getUnknownFields(replacedRecords.find((record) => record.data)), ...data } }
       : { deletedAt: updatedAt, ...(isDeletedOnAllDates && { isDeletedOnAllDates }) };
@@ -55,10 +83,9 @@ export function createRecordVersions(
       updatedAt,
       deviceId,
       syncState: 'pending',
-      baseUpdatedAt: findMaximum(
-        replacedRecords.map((record) => toRecordBase(record).baseUpdatedAt),
-      ),
-      baseData: previous && toRecordBase(previous).baseData,
+      baseUpdatedAt: findMaximum(replacedRecords.map(getLastSyncedUpdatedAt)),
+      partUpdatedAt: createPartUpdatedAt(change, previous, updatedAt),
+      ...(isOrderedAcrossDates && { isOrderedAcrossDates }),
     };
   });
 }

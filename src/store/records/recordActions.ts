@@ -19,6 +19,7 @@ import type { Clock } from '@/services/clock/Clock';
 
 import type { AppStore } from '../createStore';
 import type { StateLoader } from '../persistence/StateLoader';
+import { createInverseChange } from './createInverseChange';
 import { createRecordVersions, type RecordChange } from './createRecordVersions';
 import { type DateRange, getPartitionKey } from './partitionKeys';
 import { putRecords } from './putRecords';
@@ -100,16 +101,21 @@ export function createRecordActions({
   deviceId,
   onWrite,
 }: RecordActionDependencies): RecordActions {
+  function getData(identity: RecordIdentity): RecordChange['data'] {
+    return selectStoredRecord(store.getState(), identity)?.data;
+  }
+
   async function applyChanges(changes: readonly RecordChange[]): Promise<Undo> {
     await loader.loadPartitions(changes.map(getPartitionKey));
-    const inverseChanges = changes.map((change) => ({
-      ...change,
-      data: selectStoredRecord(store.getState(), change)?.data,
-    }));
+    const previousData = changes.map(getData);
     putRecords(store, createRecordVersions(store.getState(), changes, deviceId, clock.now()));
     onWrite();
     return async () => {
-      await applyChanges(inverseChanges);
+      await applyChanges(
+        changes.map((change, index) =>
+          createInverseChange(change, previousData[index], getData(change)),
+        ),
+      );
     };
   }
 

@@ -1,26 +1,20 @@
 import {
-  isMergeableRecordType,
   isRecordType,
   parseRecordData,
+  pushedRecordSchema,
   type RecordData,
-  recordEnvelopeSchema,
   type RecordType,
 } from '@sorrel/domain';
 import { z } from 'zod';
-
-/** In UTF-16 code units. With `MAX_RECORD_DATA_LENGTH` it keeps a stored value under 1 MB. */
-const MAX_BASE_DATA_LENGTH = 100_000;
 
 const syncStateSchema = z.enum(['pending', 'synced', 'failed']);
 export type SyncState = z.infer<typeof syncStateSchema>;
 
 /** A record as this device holds it. Pending records are the outbox. */
-export const storedRecordSchema = recordEnvelopeSchema.extend({
+export const storedRecordSchema = pushedRecordSchema.extend({
   syncState: syncStateSchema,
   /** `updatedAt` of the last synced version that an unsynced record replaces. */
   baseUpdatedAt: z.int().optional(),
-  /** `data` of that version, for a type whose concurrent edits are merged. */
-  baseData: recordEnvelopeSchema.shape.data,
 });
 export type StoredRecord = z.infer<typeof storedRecordSchema>;
 
@@ -65,16 +59,6 @@ export function getUnknownFields(record: StoredRecord | undefined): StoredRecord
   return Object.fromEntries(
     Object.entries(record.data ?? {}).filter(([field]) => !(field in knownData)),
   );
-}
-
-/** Returns the last synced version that an edit of `record` replaces. */
-export function toRecordBase(
-  record: StoredRecord,
-): Pick<StoredRecord, 'baseUpdatedAt' | 'baseData'> {
-  const { type, syncState, updatedAt, data, baseUpdatedAt, baseData } = record;
-  if (syncState !== 'synced') return { baseUpdatedAt, baseData };
-  const isDataKept = isMergeableRecordType(type) && getJsonLength(record) <= MAX_BASE_DATA_LENGTH;
-  return { baseUpdatedAt: updatedAt, baseData: isDataKept ? data : undefined };
 }
 
 const listSortedRecords = memoizeByIdentity((partition: Partition) =>

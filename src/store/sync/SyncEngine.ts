@@ -1,14 +1,12 @@
 import {
-  isMergeableRecordType,
   limitBatchLength,
   MAX_CLOCK_SKEW_MS,
   MAX_PUSH_RECORD_COUNT,
   type PullRequest,
   type PullResponse,
-  type PushedRecord,
+  pushedRecordSchema,
   type PushRequest,
   type PushResponse,
-  recordEnvelopeSchema,
 } from '@sorrel/domain';
 
 import type { Clock } from '@/services/clock/Clock';
@@ -27,14 +25,6 @@ import { syncSlice } from './syncSlice';
 export interface SyncTransport {
   push: (request: PushRequest) => Promise<PushResponse>;
   pull: (request: PullRequest) => Promise<PullResponse>;
-}
-
-/** A write of a mergeable type is conditional, so that this device gets to merge a conflict. */
-function toPushedRecord(record: StoredRecord): PushedRecord {
-  const envelope = recordEnvelopeSchema.parse(record);
-  return isMergeableRecordType(record.type)
-    ? { ...envelope, baseUpdatedAt: record.baseUpdatedAt ?? 0 }
-    : envelope;
 }
 
 /** Exchanges records with the server. Any request can be lost or repeated without harm. */
@@ -85,16 +75,15 @@ export class SyncEngine {
     // A version that the server holds but a restart forgot could be issued again for other data.
     await this.persister.flush();
     if (this.isStopped) return false;
-    const records = batch.map(toPushedRecord);
+    const records = batch.map((record) => pushedRecordSchema.parse(record));
     const { results, previousCursor, cursor, serverTime } = await this.transport.push({ records });
     const clockReading = this.compareClocks(serverTime);
     const state = this.store.getState();
     const resolvedRecords = batch.flatMap((record, index) => {
       const result = results[index];
-      const local = selectStoredRecord(state, record);
-      if (result && local === record) return resolvePushResult(record, result, clockReading);
-      // A record that was edited during the request stays pending, as an edit of the pushed version.
-      return result?.status === 'accepted' ? (mergeServerRecord(local, record) ?? []) : [];
+      // A record that was edited during the request stays pending.
+      const isUnchanged = selectStoredRecord(state, record) === record;
+      return result && isUnchanged ? resolvePushResult(record, result, clockReading) : [];
     });
     putRecords(this.store, resolvedRecords);
     // The edit of a version that is at the skew limit is acceptable only after time has passed.

@@ -1,24 +1,18 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 import fc from 'fast-check';
 
+import {
+  clockSkewArbitrary,
+  networkFaultsArbitrary,
+} from '../../../test/support/sync/faultArbitraries';
 import { InMemorySyncServer } from '../../../test/support/sync/InMemorySyncServer';
 import { SimulatedDevice } from '../../../test/support/sync/SimulatedDevice';
 import { createFoodEntry, ManualClock, syncInOrder } from '../../../test/support/sync/syncFixtures';
 import { selectDailyTotals } from '../records/recordSelectors';
 import { selectSyncStatus } from './useSyncStatus';
 
-const YEAR_MS = 365 * millisecondsInDay;
 const DATES = ['2026-03-31', '2026-04-01', '2026-04-20'];
 
-const skewArbitrary = fc.constantFrom(
-  0,
-  4 * millisecondsInMinute,
-  9 * millisecondsInMinute,
-  -millisecondsInMinute,
-  YEAR_MS,
-  -YEAR_MS,
-);
-const faultArbitrary = fc.constantFrom(null, 'dropRequest' as const, 'dropResponse' as const);
 const stepArbitrary = fc.record({
   deviceIndex: fc.nat(2),
   elapsedMs: fc.constantFrom(0, 0, 1000, 3 * millisecondsInMinute),
@@ -38,10 +32,10 @@ const stepArbitrary = fc.record({
       weight: 4,
       arbitrary: fc.record({
         name: fc.constant('sync'),
-        faults: fc.array(faultArbitrary, { maxLength: 3 }),
+        faults: networkFaultsArbitrary,
       }),
     },
-    fc.record({ name: fc.constant('setClock'), skewMs: skewArbitrary }),
+    fc.record({ name: fc.constant('setClock'), skewMs: clockSkewArbitrary }),
     fc.record({ name: fc.constant('restart') }),
   ),
 });

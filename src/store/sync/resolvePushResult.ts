@@ -1,7 +1,6 @@
-import type { PushResult, RecordEnvelope } from '@sorrel/domain';
+import { type PushResult, type RecordEnvelope, recordEnvelopeSchema } from '@sorrel/domain';
 
 import type { StoredRecord } from '../records/storedRecord';
-import { resolveSupersededRecord } from './mergeServerRecord';
 
 export interface ClockReading {
   deviceTime: number;
@@ -17,13 +16,24 @@ function correctTimestamp(
   serverRecord: RecordEnvelope | undefined,
   { deviceTime, serverTime }: ClockReading,
 ): StoredRecord {
-  const ownUpdatedAt = serverRecord?.deviceId === record.deviceId ? serverRecord.updatedAt : 0;
+  // A merged record can contain a part that this device pushed, whichever device wrote it last.
+  const canContainOwnPush =
+    serverRecord?.deviceId === record.deviceId || (record.partUpdatedAt && serverRecord?.data);
+  const ownUpdatedAt = serverRecord && canContainOwnPush ? serverRecord.updatedAt : 0;
   const updatedAt = Math.max(
     Math.min(record.updatedAt - (deviceTime - serverTime), serverTime),
     (record.baseUpdatedAt ?? 0) + 1,
     ownUpdatedAt + 1,
   );
-  return { ...record, updatedAt, deletedAt: record.data ? undefined : updatedAt };
+  const partUpdatedAt =
+    record.partUpdatedAt &&
+    Object.fromEntries(
+      Object.entries(record.partUpdatedAt).map(([name, editedAt]) => [
+        name,
+        Math.min(editedAt, updatedAt),
+      ]),
+    );
+  return { ...record, updatedAt, partUpdatedAt, deletedAt: record.data ? undefined : updatedAt };
 }
 
 /** Returns the state of a pushed record, which has not changed since, after the server's result. */
@@ -34,9 +44,9 @@ export function resolvePushResult(
 ): StoredRecord {
   switch (result.status) {
     case 'accepted':
-      return { ...record, syncState: 'synced', baseUpdatedAt: undefined, baseData: undefined };
+      return { ...recordEnvelopeSchema.parse(record), syncState: 'synced' };
     case 'superseded':
-      return resolveSupersededRecord(record, result.current);
+      return { ...result.current, syncState: 'synced' };
     case 'future_timestamp':
       return correctTimestamp(record, result.current, clockReading);
     case 'rejected':

@@ -23,6 +23,7 @@ export class SimulatedDevice {
   /** Awaited after the server has handled a request and before the device gets the response. */
   onRequestHandled: (() => Promise<unknown>) | undefined;
   private openedAccount: Account | undefined;
+  private isKillScheduled = false;
 
   constructor(
     private readonly server: SyncTransport,
@@ -66,10 +67,23 @@ export class SimulatedDevice {
     await this.launch();
   }
 
+  /** Runs `action`, kills the app after `writeCount` storage writes, and launches it again. */
+  async killDuring(action: () => Promise<unknown>, writeCount: number): Promise<void> {
+    await this.account.flush();
+    this.storage.remainingWriteCount = writeCount;
+    this.isKillScheduled = true;
+    await action();
+    await this.account.flush();
+    this.isKillScheduled = false;
+    await this.relaunchAfterKill();
+  }
+
   private wrapRequest<Request, Response>(
     send: (request: Request) => Promise<Response>,
   ): (request: Request) => Promise<Response> {
     return async (request) => {
+      const isKilled = this.isKillScheduled && this.storage.remainingWriteCount === 0;
+      if (isKilled) throw new Error('app was killed before the request');
       const fault = this.faults.shift();
       if (fault === 'dropRequest') throw new Error('request was dropped');
       const response = copyAsJson(await send(copyAsJson(request)));

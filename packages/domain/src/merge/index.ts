@@ -1,1 +1,1 @@
-export * from './concurrentEdits';
+export * from './dataParts';

@@ -3,6 +3,5 @@ export * from './editMealPlan';
 export * from './generateMealPlan';
 export * from './meal';
 export * from './mealPlan';
-export * from './mergeMealPlans';
 export * from './planSummary';
 export * from './suggestMeals';

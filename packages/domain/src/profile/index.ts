@@ -1,5 +1,4 @@
 export * from './eligibility';
-export * from './mergeProfiles';
 export * from './profile';
 export * from './profileSections';
 export * from './targets';

@@ -1,4 +1,4 @@
-export * from './mergeRecordData';
 export * from './recordEnvelope';
+export * from './recordParts';
 export * from './recordSchemas';
 export * from './syncProtocol';

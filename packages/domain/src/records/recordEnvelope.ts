@@ -27,6 +27,11 @@ export const recordEnvelopeSchema = z.object({
   deletedAt: z.int().nonnegative().optional(),
   /** Marks the deletion of a movable record, as opposed to the tombstone that a move leaves. */
   isDeletedOnAllDates: z.literal(true).optional(),
+  /**
+   * When each part of a mergeable record was last edited, by part name. An unsynced record lists
+   * only the parts that its device has edited since it was last synced.
+   */
+  partUpdatedAt: z.record(z.string(), z.int().nonnegative()).optional(),
   data: z.record(z.string(), z.unknown()).optional(),
 });
 export type RecordEnvelope = z.infer<typeof recordEnvelopeSchema>;

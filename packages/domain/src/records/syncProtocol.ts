@@ -10,23 +10,23 @@ export const MAX_SYNC_BATCH_LENGTH = 1_000_000;
 export const MAX_CLOCK_SKEW_MS = 5 * millisecondsInMinute;
 export const PULL_PAGE_SIZE = 500;
 
-const pushedRecordSchema = recordEnvelopeSchema.strict().extend({
+export const pushedRecordSchema = recordEnvelopeSchema.extend({
   /**
-   * Makes the write conditional: `updatedAt` of the version that it was made on, or 0 for none.
-   * If another device has stored a different version, the result is `superseded`.
+   * Whether `updatedAt` of a movable record follows the version that it replaced on any date.
+   * Without it the timestamp is not comparable with those on other dates, and never loses to them.
    */
-  baseUpdatedAt: z.int().nonnegative().optional(),
+  isOrderedAcrossDates: z.literal(true).optional(),
 });
 export type PushedRecord = z.infer<typeof pushedRecordSchema>;
 
 export const pushRequestSchema = z.strictObject({
-  records: z.array(pushedRecordSchema).min(1).max(MAX_PUSH_RECORD_COUNT),
+  records: z.array(pushedRecordSchema.strict()).min(1).max(MAX_PUSH_RECORD_COUNT),
 });
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 
 export type PushResult =
   | { status: 'accepted' }
-  /** The server holds `current`, which is the same version, a newer one or not the base. */
+  /** The server holds `current`, which is the same version, a newer one or a merge of both. */
   | { status: 'superseded'; current: RecordEnvelope }
   /** `updatedAt` exceeds the clock skew limit. The device corrects it and pushes again. */
   | { status: 'future_timestamp'; current?: RecordEnvelope }
