@@ -36,7 +36,7 @@ export async function exportText(
 ): Promise<string> {
   const output = new MemoryOutput();
   const exportApi = {
-    startExport: () => api.account.startExport(),
+    startExport: api.account.startExport,
     getExportPage: api.account.getExportPage,
     pullRecords: api.sync.pull,
   };

@@ -1,4 +1,4 @@
-import { exportCursorSchema, exportSectionSchema } from '@sorrel/domain';
+import { exportCursorSchema, exportSectionSchema, startExportRequestSchema } from '@sorrel/domain';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
@@ -13,7 +13,7 @@ const MAX_SIGN_IN_AGE_MS = 5 * millisecondsInMinute;
 const EXPORT_LIMIT: RateLimit = { name: 'export', maxCount: 10, windowMs: millisecondsInHour };
 
 export const accountRouter = createRouter({
-  startExport: memberProcedure.mutation(async ({ ctx }) => {
+  startExport: memberProcedure.input(startExportRequestSchema).mutation(async ({ ctx }) => {
     await enforceMemberRateLimit(ctx, ctx.caller.uid, EXPORT_LIMIT);
     return readExportSummary(ctx, ctx.caller.uid);
   }),

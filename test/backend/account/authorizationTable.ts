@@ -1,4 +1,4 @@
-import { getProductId, getWeekStart } from '@sorrel/domain';
+import { exportSectionSchema, getProductId, getWeekStart } from '@sorrel/domain';
 import type { inferRouterInputs } from '@trpc/server';
 import { randomUUID } from 'node:crypto';
 
@@ -79,7 +79,7 @@ export function createAuthorizationTable(
     account: {
       delete: [MEMBERS],
       getExportPage: [MEMBERS, { section: 'messages', cursor: { threadId } }],
-      startExport: [MEMBERS],
+      startExport: [MEMBERS, { pagedSections: exportSectionSchema.options }],
     },
     accountStatus: { get: [MEMBERS] },
     assignedPlans: {

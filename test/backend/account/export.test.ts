@@ -92,6 +92,13 @@ test('pages through the messages of several chats', async () => {
   expect((await exportDocument(member)).messages).toHaveLength(303);
 });
 
+test('refuses an app that does not know every section', async () => {
+  const { api } = await backend.createTestUser();
+  await expect(api.account.startExport({ pagedSections: ['messages'] })).rejects.toMatchObject({
+    code: 'BAD_REQUEST',
+  });
+});
+
 test('pages through the likes of a member', async () => {
   const member = await backend.createTestUser();
   const batch = backend.firestore.batch();

@@ -23,6 +23,12 @@ export const exportSectionSchema = z.enum([
 ]);
 export type ExportSection = z.infer<typeof exportSectionSchema>;
 
+/** An app that does not know every section is refused, because its file would be incomplete. */
+export const startExportRequestSchema = z.object({
+  pagedSections: z.array(exportSectionSchema).length(exportSectionSchema.options.length),
+});
+export type StartExportRequest = z.infer<typeof startExportRequestSchema>;
+
 /** Where a section continues. The empty object is its start. */
 export const exportCursorSchema = z.object({
   /** The subscription to continue with, in a section that spans several. */

@@ -7,13 +7,14 @@ import {
   type PullRequest,
   type PullResponse,
   type RecordEnvelope,
+  type StartExportRequest,
 } from '@sorrel/domain';
 
 import type { ExportOutput } from './ExportOutput';
 import { RecordArchive } from './RecordArchive';
 
 export interface ExportApi {
-  startExport: () => Promise<ExportSummary>;
+  startExport: (request: StartExportRequest) => Promise<ExportSummary>;
   getExportPage: (request: { section: ExportSection; cursor: ExportCursor }) => Promise<ExportPage>;
   pullRecords: (request: PullRequest) => Promise<PullResponse>;
 }
@@ -98,14 +99,14 @@ export async function writeDataExport(
   unsyncedRecords: readonly RecordEnvelope[],
   exportedAt: number,
 ): Promise<void> {
-  const { sections, lastRecordSequence } = await api.startExport();
+  const pagedSections = exportSectionSchema.options;
+  const { sections, lastRecordSequence } = await api.startExport({ pagedSections });
   const head = { formatVersion: FORMAT_VERSION, exportedAt, ...sections };
   const properties = Object.entries(head).map(
     ([name, value]) => `${JSON.stringify(name)}: ${JSON.stringify(value, null, 2)}`,
   );
   await output.appendText(`{\n${properties.join(',\n')}`);
 
-  const pagedSections = exportSectionSchema.options;
   for (const [sectionIndex, section] of pagedSections.entries()) {
     const progress = interpolateProgress(
       0,
