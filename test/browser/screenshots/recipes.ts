@@ -20,7 +20,7 @@ export async function captureLibrary({ openApp, capture }: ScenarioContext): Pro
   const page = await openApp({ user: TEST_LOGINS.member });
   await selectTab(page, 'Plan');
   await pressButton(page, /^Recipes$/);
-  await waitForText(page, / protein$/);
+  await waitForText(page, /^Baked cod/);
   await capture(page, 'library');
   await page.mouse.move(160, 400);
   await page.mouse.wheel(0, 900);

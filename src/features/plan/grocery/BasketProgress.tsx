@@ -23,7 +23,7 @@ export function BasketProgress({ records, onAdd }: BasketProgressProps): ReactEl
   return (
     <Row gap="lg" style={styles.container}>
       <Column flex={1} gap="xs">
-        <Row wrap aria-hidden justify="space-between" style={styles.labels}>
+        <Row wrap aria-hidden gap="none" justify="space-between">
           <Text
             variant="supporting"
             color={isComplete ? 'primary' : 'text'}
@@ -50,5 +50,4 @@ export function BasketProgress({ records, onAdd }: BasketProgressProps): ReactEl
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
-  labels: { rowGap: 0 },
 });

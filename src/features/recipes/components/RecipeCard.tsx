@@ -61,7 +61,7 @@ export function RecipeCard({ recipe, isSaved, onPress }: RecipeCardProps): React
         <Text variant="rowTitle" numberOfLines={3}>
           {recipe.title}
         </Text>
-        <Row wrap style={styles.nutrients}>
+        <Row wrap gap="none" justify="space-between">
           <Text variant="caption" color="textSecondary">
             {kcalText}
           </Text>
@@ -77,7 +77,6 @@ export function RecipeCard({ recipe, isSaved, onPress }: RecipeCardProps): React
 const useStyles = createStyles(({ colors }) => ({
   card: { flexGrow: 1 },
   text: { flexGrow: 1, padding: spacing.md },
-  nutrients: { rowGap: 0 },
   marker: { position: 'absolute', borderRadius: radius.pill, backgroundColor: colors.surface },
   time: { left: spacing.sm, bottom: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: 2 },
   status: { right: spacing.sm, top: spacing.sm, padding: 6 },

@@ -3,7 +3,7 @@ import { clampNumber, type OwnRecipe, type Recipe } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ScreenList } from '@/components';
+import { ScreenList, SkeletonList } from '@/components';
 import { useContentPadding } from '@/components/layout/ScreenScrollView';
 import { spacing } from '@/theme';
 
@@ -19,6 +19,8 @@ interface RecipeGridProps {
   savedRecipes: readonly Recipe[];
   header: ReactElement | null;
   emptyState: ReactElement | null;
+  /** More recipes will follow `recipes`. */
+  isLoading: boolean;
 }
 
 export function RecipeGrid({
@@ -26,6 +28,7 @@ export function RecipeGrid({
   savedRecipes,
   header,
   emptyState,
+  isLoading,
 }: RecipeGridProps): ReactElement {
   const navigation = useNavigation();
   const contentPadding = useContentPadding();
@@ -46,6 +49,8 @@ export function RecipeGrid({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.inset}
       ListEmptyComponent={<View style={styles.inset}>{emptyState}</View>}
+      ListFooterComponent={isLoading ? <SkeletonList /> : null}
+      ListFooterComponentStyle={styles.inset}
       renderItem={({ item: recipe }) => (
         <View style={styles.cell}>
           <RecipeCard

@@ -5,14 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  EmptyState,
-  IconButton,
-  Screen,
-  SearchField,
-  SegmentedControl,
-  SkeletonList,
-} from '@/components';
+import { EmptyState, IconButton, Screen, SearchField, SegmentedControl } from '@/components';
 import { isDownloadBlocked, RecipeDownloadBanner } from '@/components/recipes';
 import { useProfile } from '@/store';
 import { useRecipeLibrary } from '@/store/plans';
@@ -80,7 +73,7 @@ export function RecipesScreen(): ReactElement {
           action={createAction}
         />
       );
-    return isDownloadBlocked(status) ? null : <SkeletonList />;
+    return null;
   }
 
   return (
@@ -118,6 +111,7 @@ export function RecipesScreen(): ReactElement {
             <RecipeDownloadBanner status={status} retryDownload={retryDownload} />
           ) : null
         }
+        isLoading={collectionId === 'all' && status !== 'ready' && !isDownloadBlocked(status)}
         emptyState={renderEmptyState()}
       />
     </Screen>
