@@ -73,3 +73,4 @@ export { useCloseAfterWrite } from './overlays/useCloseAfterWrite';
 export { useDiscardGuard } from './overlays/useDiscardGuard';
 export { useSubmitOnce } from './overlays/useSubmitOnce';
 export { useIsCompact } from './base/useIsCompact';
+export { useDoubleTapGuard } from './base/useDoubleTapGuard';

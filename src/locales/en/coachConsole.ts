@@ -129,6 +129,7 @@ export const coachConsole = {
     emptyMessage: 'Start from their targets, cuisines and restrictions, then change any meal.',
     generate: 'Generate a week',
     regenerate: 'Regenerate the week',
+    generatedMixed: 'To fit {{name}}’s targets and diet, this week borrows from other cuisines.',
     regenerated: 'New meals, around the locked ones',
     assign: 'Assign to {{name}}',
     assigned: 'Assigned on {{date}}',

@@ -3,6 +3,7 @@ import {
   type ClientDetail,
   type DailyTargets,
   generateMealPlan,
+  hasCuisineShortfall,
   type MealPlan,
   toLocalDate,
 } from '@sorrel/domain';
@@ -51,11 +52,16 @@ export function ClientWeek({ client, targets, plan, week }: ClientWeekProps): Re
     () => ({ recipes, targets, cuisines, restrictions }),
     [recipes, targets, cuisines, restrictions],
   );
-  const generateWeek = (): MealPlan => generateMealPlan(plan, context, { seed: clock.now() });
 
   function changePlan(nextPlan: MealPlan, message?: string): void {
     week.editPlan(nextPlan);
     if (message) showToast({ message, onUndo: () => week.editPlan(plan) });
+  }
+
+  function generateWeek(message?: string): void {
+    const nextPlan = generateMealPlan(plan, context, { seed: clock.now() });
+    const hasOtherCuisines = hasCuisineShortfall(nextPlan, context, plan.date);
+    changePlan(nextPlan, hasOtherCuisines ? t('mealPlan.generatedMixed', { name }) : message);
   }
 
   async function assignPlan(): Promise<void> {
@@ -79,11 +85,7 @@ export function ClientWeek({ client, targets, plan, week }: ClientWeekProps): Re
     );
   if (plan.meals.length === 0) {
     return (
-      <ScreenBody
-        footer={
-          <Button label={t('mealPlan.generate')} onPress={() => changePlan(generateWeek())} />
-        }
-      >
+      <ScreenBody footer={<Button label={t('mealPlan.generate')} onPress={() => generateWeek()} />}>
         <EmptyState
           illustration="bento_box"
           title={t('mealPlan.emptyTitle', { name })}
@@ -103,7 +105,7 @@ export function ClientWeek({ client, targets, plan, week }: ClientWeekProps): Re
             <IconButton
               icon={RefreshCw}
               label={t('mealPlan.regenerate')}
-              onPress={() => changePlan(generateWeek(), t('mealPlan.regenerated'))}
+              onPress={() => generateWeek(t('mealPlan.regenerated'))}
             />
             <Button
               label={

@@ -1,22 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Column, Row, Screen, Text, useBackHandler } from '@/components';
+import { Column, Row, Screen, Text, useBackHandler, useDoubleTapGuard } from '@/components';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { ONBOARDING_STEPS, type OnboardingStep } from '../steps';
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
-
 /** Every step has its button in the same position, so a double tap would also submit the next. */
 function DoubleTapGuard({ children }: { children: ReactNode }): ReactElement {
-  const [isBlocked, setIsBlocked] = useState(true);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsBlocked(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
+  const { isBlocked } = useDoubleTapGuard({ isInitiallyBlocked: true });
   return (
     <View aria-hidden={isBlocked} style={{ pointerEvents: isBlocked ? 'none' : 'auto' }}>
       {children}

@@ -3,8 +3,16 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Banner, Column, EmptyState, ScreenBody, SkeletonList } from '@/components';
+import {
+  Banner,
+  Column,
+  EmptyState,
+  ScreenBody,
+  SkeletonList,
+  useDoubleTapGuard,
+} from '@/components';
 
 import { UnsuitableMealsBanner } from '../components/UnsuitableMealsBanner';
 import { BasketProgress } from './BasketProgress';
@@ -24,9 +32,16 @@ export function GroceryPane({ plan, onOpenMeals }: GroceryPaneProps): ReactEleme
   const editItem = useCallback(({ id }: GroceryRecord) => setEditor({ recordId: id }), []);
   const isOutdated = useIsListOutdated(plan);
   const hasMeals = plan.meals.length > 0;
+  const { isBlocked, blockTaps } = useDoubleTapGuard();
+
+  function generateList(): Promise<boolean> {
+    // Rows take the position of the pressed button.
+    blockTaps();
+    return regenerateItems();
+  }
 
   return (
-    <>
+    <View style={{ flex: 1, pointerEvents: isBlocked ? 'none' : 'auto' }}>
       {records.length === 0 ? (
         <ScreenBody>
           {isLoading ? (
@@ -38,7 +53,7 @@ export function GroceryPane({ plan, onOpenMeals }: GroceryPaneProps): ReactEleme
               message={t(hasMeals ? 'empty.withPlan' : 'empty.withoutPlan')}
               action={
                 hasMeals
-                  ? { label: t('generate'), onPress: regenerateItems }
+                  ? { label: t('generate'), onPress: generateList }
                   : { label: t('empty.openMeals'), onPress: onOpenMeals }
               }
               secondaryAction={{ label: t('add'), onPress: () => setEditor({}) }}
@@ -58,7 +73,7 @@ export function GroceryPane({ plan, onOpenMeals }: GroceryPaneProps): ReactEleme
                     tone="primary"
                     icon={RefreshCw}
                     message={t('outdated')}
-                    action={{ label: t('update'), onPress: regenerateItems }}
+                    action={{ label: t('update'), onPress: generateList }}
                   />
                 )}
               </Column>
@@ -73,6 +88,6 @@ export function GroceryPane({ plan, onOpenMeals }: GroceryPaneProps): ReactEleme
         plan={plan}
         record={records.find(({ id }) => id === editor?.recordId)}
       />
-    </>
+    </View>
   );
 }
