@@ -1,6 +1,6 @@
 import {
   getRecordKey,
-  isMovableRecordType,
+  isMoveTombstone,
   isNewerVersion,
   isSameJson,
   MAX_CLOCK_SKEW_MS,
@@ -10,6 +10,7 @@ import {
 } from '@sorrel/domain';
 
 import { mergeRecordParts } from './mergeRecordParts';
+import { createTombstone, isAuthoritativeForId, listVersionsOnOtherDates } from './movableRecords';
 import { validateRecord } from './validateRecord';
 
 export interface RecordChange {
@@ -34,33 +35,6 @@ export function getStoredLength(record: RecordEnvelope | undefined): number {
   return record ? JSON.stringify(record).length : 0;
 }
 
-/** Returns whether `record` decides the date of a movable record. A move's tombstone does not. */
-export function isAuthoritativeForId(record: RecordEnvelope): boolean {
-  return isMovableRecordType(record.type) && Boolean(record.data ?? record.isDeletedOnAllDates);
-}
-
-/** Returns the stored version, on another date, that competes with `record`. */
-function findCompetingRecord(
-  record: RecordEnvelope,
-  storedRecords: ReadonlyMap<string, RecordEnvelope>,
-): RecordEnvelope | undefined {
-  const isOnStoredDate = storedRecords.get(getRecordKey(record))?.data !== undefined;
-  if (isOnStoredDate || !isAuthoritativeForId(record)) return undefined;
-  return [...storedRecords.values()]
-    .filter(
-      ({ type, id, date }) => type === record.type && id === record.id && date !== record.date,
-    )
-    .filter(isAuthoritativeForId)
-    .sort((left, right) => (isNewerVersion(left, right) ? -1 : 1))[0];
-}
-
-/** It has the later version of the two, so it replaces `record` on every device. */
-function createTombstone(record: RecordEnvelope, winningRecord: RecordEnvelope): RecordEnvelope {
-  const { type, id, date } = record;
-  const { updatedAt, deviceId } = isNewerVersion(record, winningRecord) ? record : winningRecord;
-  return { type, id, date, updatedAt, deviceId, deletedAt: updatedAt };
-}
-
 /**
  * Applies the merge rule to `records` in order, and updates `storedRecords`. It must hold the
  * stored version of each record and, for a movable type, the versions of its id on other dates.
@@ -78,7 +52,8 @@ export function mergePushedRecords(
     storedRecords.set(getRecordKey(next), next);
   }
 
-  const results = records.map(({ isOrderedAcrossDates, ...record }): PushResult => {
+  const results = records.map((pushedRecord): PushResult => {
+    const { isOrderedAcrossDates, ...record } = pushedRecord;
     const current = storedRecords.get(getRecordKey(record));
     const pushed = validateRecord(record);
     if (!pushed) return { status: 'rejected' };
@@ -87,18 +62,24 @@ export function mergePushedRecords(
     if (isQuotaExceeded && getStoredLength(next) > getStoredLength(current)) {
       return { status: 'rejected' };
     }
-    const competingRecord = findCompetingRecord(next, storedRecords);
+    const otherVersions = listVersionsOnOtherDates(next, storedRecords);
+    const competingRecords = isAuthoritativeForId(next) && !current?.data ? otherVersions : [];
+    const [competingRecord] = competingRecords;
     // Lowering the timestamp here would give each retry of the same push a newer version.
     if (pushed.updatedAt > serverTime + MAX_CLOCK_SKEW_MS) {
       return { status: 'future_timestamp', current: competingRecord ?? current };
+    }
+    // The other half of this move has lost or has not arrived, so `current` is the only copy.
+    if (isMoveTombstone(pushedRecord) && current?.data && !otherVersions.some(({ data }) => data)) {
+      return { status: 'superseded', current };
     }
     if (isOrderedAcrossDates && competingRecord && isNewerVersion(competingRecord, next)) {
       const tombstone = createTombstone(next, competingRecord);
       storeRecord(tombstone);
       return { status: 'superseded', current: tombstone };
     }
-    if (competingRecord?.data) {
-      storeRecord(createTombstone(competingRecord, next));
+    for (const displacedRecord of competingRecords.filter(({ data }) => data)) {
+      storeRecord(createTombstone(displacedRecord, next));
       hasUnreportedChange = true;
     }
     storeRecord(next);

@@ -1,8 +1,8 @@
 import {
   getRecordKey,
+  isMovableRecordType,
   type PushedRecord,
   type PushResponse,
-  type RecordEnvelope,
   toLocalDate,
 } from '@sorrel/domain';
 import type { CollectionReference, Query } from 'firebase-admin/firestore';
@@ -11,7 +11,7 @@ import type { ServerContext } from '../context';
 import { ApiError } from '../shared/ApiError';
 import { getUserReference } from '../shared/userDocument';
 import { parseActivitySummary, updateActivitySummary } from './activitySummary';
-import { getStoredLength, isAuthoritativeForId, mergePushedRecords } from './mergePushedRecords';
+import { getStoredLength, mergePushedRecords } from './mergePushedRecords';
 import { getRecordCollection, toRecordDocument, toRecordEnvelope } from './recordDocuments';
 
 /** Limit of the summed JSON length of an account's records: more than sixty years of logs. */
@@ -23,9 +23,10 @@ const MAX_DOCUMENTS_PER_QUERY = 1000;
 /** Returns the queries for the versions that the movable ones of `records` have on any date. */
 function createMovableRecordQueries(
   collection: CollectionReference,
-  records: readonly RecordEnvelope[],
+  records: readonly PushedRecord[],
 ): Query[] {
-  const ids = [...new Set(records.filter(isAuthoritativeForId).map(({ id }) => id))];
+  const movableRecords = records.filter(({ type }) => isMovableRecordType(type));
+  const ids = [...new Set(movableRecords.map(({ id }) => id))];
   const queries: Query[] = [];
   for (let startIndex = 0; startIndex < ids.length; startIndex += MAX_IDS_PER_QUERY) {
     const queryIds = ids.slice(startIndex, startIndex + MAX_IDS_PER_QUERY);

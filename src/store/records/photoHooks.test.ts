@@ -1,6 +1,7 @@
 import {
   createFoodEntry,
   createSyncFixture,
+  syncInOrder,
   TEST_DATE,
 } from '../../../test/support/sync/syncFixtures';
 import { findUnusedPhotoNames } from './photoHooks';
@@ -38,4 +39,19 @@ test('a photo of an entry that is not stored yet is in use', async () => {
   await phone.actions.saveRecord('foodEntry', entry);
   expect(await findUnusedPhotoNames(phone.account, ['new.jpg'])).toEqual([]);
   await phone.account.close();
+});
+
+test('no photo is unused while a move that lost to another phone’s awaits its pull', async () => {
+  const { phone, tablet, clock } = await createSyncFixture();
+  await phone.actions.saveRecord('foodEntry', createFoodEntry({ photoFileName: 'lunch.jpg' }));
+  await syncInOrder(phone, tablet);
+  const [entry] = await phone.actions.readRecords('foodEntry');
+  await phone.actions.updateRecord(entry!, { date: PHOTO_DATE });
+  clock.advanceBy(1000);
+  await tablet.actions.updateRecord(entry!, { date: OTHER_DATE });
+  await tablet.actions.syncNow();
+  phone.faults = [null, 'dropRequest', 'dropRequest'];
+  await phone.actions.syncNow();
+
+  expect(await findUnusedPhotoNames(phone.account, ['lunch.jpg'])).toBeNull();
 });

@@ -21,11 +21,17 @@ export function useLoadedEntryPhotoNames(): string[] {
   return useAppSelector(selectLoadedPhotoNames, shallowEqual);
 }
 
-/** Returns those of `fileNames` that no entry of any date uses. */
+/**
+ * Returns those of `fileNames` that no entry of any date uses, or `null` when the device cannot
+ * sync: a pull can still bring an entry that another phone has moved or restored.
+ */
 export async function findUnusedPhotoNames(
-  { loader, store }: Account,
+  { loader, scheduler, store }: Account,
   fileNames: readonly string[],
-): Promise<string[]> {
+): Promise<string[] | null> {
+  await scheduler.sync();
+  const { isDelayed, hasPulledAll } = store.getState().sync;
+  if (isDelayed || !hasPulledAll) return null;
   await loader.loadRecordsContaining('foodEntry', fileNames);
   const usedNames = new Set(selectLoadedPhotoNames(store.getState()));
   return fileNames.filter((fileName) => !usedNames.has(fileName));

@@ -1,4 +1,5 @@
 import {
+  isMoveTombstone,
   limitBatchLength,
   MAX_CLOCK_SKEW_MS,
   MAX_PUSH_RECORD_COUNT,
@@ -66,7 +67,10 @@ export class SyncEngine {
   }
 
   private selectBatch(): StoredRecord[] {
-    const records = selectUnsyncedRecords(this.store.getState(), 'pending');
+    // The server refuses the tombstone of a move until it has the record on its new date.
+    const records = selectUnsyncedRecords(this.store.getState(), 'pending').sort(
+      (left, right) => Number(isMoveTombstone(left)) - Number(isMoveTombstone(right)),
+    );
     return limitBatchLength(records.slice(0, MAX_PUSH_RECORD_COUNT), getJsonLength);
   }
 

@@ -29,10 +29,10 @@ const RICE: GroceryItem = {
 const CHECKED_RICE = setGroceryItemChecked(RICE, true);
 const REGENERATED_RICE = { ...RICE, amount: LARGER_AMOUNT, plannedAmount: LARGER_AMOUNT };
 
-async function saveData(device: SimulatedDevice, data: MealPlan | GroceryItem) {
-  await ('meals' in data
+function saveData(device: SimulatedDevice, data: MealPlan | GroceryItem) {
+  return 'meals' in data
     ? device.actions.saveRecord('mealPlan', data, data.date)
-    : device.actions.saveRecord('groceryItem', data, 'rice'));
+    : device.actions.saveRecord('groceryItem', data, 'rice');
 }
 
 async function readData(device: SimulatedDevice) {
@@ -141,4 +141,32 @@ test('a deletion wins against an earlier edit', async () => {
   await tablet.actions.deleteRecord({ type: 'groceryItem', id: 'rice', date: RICE.date });
   await syncInOrder(phone, tablet, phone);
   expect((await readData(phone)).item).toBeUndefined();
+});
+
+test('a push that is repeated after a dropped response does not undo a later edit', async () => {
+  const { phone, tablet, clock } = await createSyncFixture();
+  await saveData(phone, RICE);
+  await phone.actions.syncNow();
+  await saveData(phone, CHECKED_RICE);
+  phone.faults = ['dropResponse'];
+  await syncInOrder(phone, tablet);
+  clock.advanceBy(millisecondsInMinute);
+  await saveData(tablet, RICE);
+  await syncInOrder(tablet, phone);
+  expect((await readData(phone)).item).toEqual(RICE);
+});
+
+test.each([
+  ['an edit', createTestPlan([])],
+  ['a new plan', undefined],
+])('Undo of %s keeps the meal that the other phone has added since', async (_name, plan) => {
+  const { phone, tablet } = await createSyncFixture();
+  if (plan) await saveData(phone, plan);
+  await syncInOrder(phone, tablet);
+  const undo = await saveData(phone, createTestPlan([LUNCH]));
+  await saveData(tablet, createTestPlan([DINNER]));
+  await syncInOrder(tablet, phone);
+  await undo();
+  await syncInOrder(phone, tablet);
+  expect((await readData(tablet)).meals).toEqual([DINNER]);
 });

@@ -7,8 +7,16 @@ import {
   syncInOrder,
   TEST_DATE,
 } from '../../../test/support/sync/syncFixtures';
+import type { Undo } from '../records/recordActions';
 
-type Edit = (device: SimulatedDevice) => Promise<unknown>;
+type Edit = (device: SimulatedDevice) => Promise<Undo>;
+
+async function createFixtureWithEntry() {
+  const fixture = await createSyncFixture();
+  await fixture.phone.actions.saveRecord('foodEntry', createFoodEntry());
+  await syncInOrder(fixture.phone, fixture.tablet);
+  return fixture;
+}
 
 async function readEntry(device: SimulatedDevice) {
   return (await device.actions.readRecords('foodEntry'))[0]!;
@@ -39,9 +47,7 @@ describe.each([
   ['the later change syncs first', true],
 ])('two offline phones change one entry, and %s', (_, isLaterFirst) => {
   test.each(CONFLICTS)('%s', async (_name, earlierEdit, laterEdit, expectedDates) => {
-    const { phone, tablet, clock } = await createSyncFixture();
-    await phone.actions.saveRecord('foodEntry', createFoodEntry());
-    await syncInOrder(phone, tablet);
+    const { phone, tablet, clock } = await createFixtureWithEntry();
     clock.advanceBy(millisecondsInMinute);
     await earlierEdit(phone);
     clock.advanceBy(millisecondsInMinute);
@@ -53,16 +59,67 @@ describe.each([
   });
 });
 
-test('a move survives when its tombstone does not mark a deletion and is newer', async () => {
-  const { phone, server } = await createSyncFixture();
-  const entry = { type: 'foodEntry', id: 'lunch', deviceId: 'tablet' };
-  const data = createFoodEntry({ date: '2026-03-01' });
-  await server.push({
-    records: [
-      { ...entry, date: TEST_DATE, updatedAt: 1001, deletedAt: 1001 },
-      { ...entry, date: data.date, updatedAt: 1000, data },
-    ],
-  });
+test('the tombstone of a move does not remove the only copy of an entry', async () => {
+  const { phone, server, clock } = await createFixtureWithEntry();
+  const { type, id, date } = await readEntry(phone);
+  const updatedAt = clock.now() + 1000;
+  const tombstone = { type, id, date, updatedAt, deviceId: 'tablet', deletedAt: updatedAt };
+  await server.push({ records: [{ ...tombstone, isOrderedAcrossDates: true }] });
   await phone.actions.syncNow();
-  expect(await listEntryDates(phone)).toEqual([data.date]);
+  expect(await listEntryDates(phone)).toEqual([TEST_DATE]);
+});
+
+describe('Undo after the other phone has moved the entry leaves it on its first date', () => {
+  test.each([
+    ['a move', moveToMarch],
+    ['a deletion', deleteEntry],
+  ])('Undo of %s', async (_name, edit) => {
+    const { phone, tablet, clock } = await createFixtureWithEntry();
+    const undo = await edit(phone);
+    clock.advanceBy(1000);
+    await moveToMay(tablet);
+    await syncInOrder(tablet, phone);
+    clock.advanceBy(1000);
+    await undo();
+    await syncInOrder(phone, tablet);
+
+    expect(await listEntryDates(phone)).toEqual([TEST_DATE]);
+    expect(await listEntryDates(tablet)).toEqual([TEST_DATE]);
+  });
+});
+
+describe('writes of a release that orders no versions across dates', () => {
+  const createVersion = (date: string, updatedAt: number) => ({
+    type: 'foodEntry',
+    id: 'lunch',
+    deviceId: 'earlier-release',
+    date,
+    updatedAt,
+    data: createFoodEntry({ date }),
+  });
+
+  test('a move that is older than the version it replaces survives', async () => {
+    const { phone, server } = await createSyncFixture();
+    server.insertRecord(createVersion(TEST_DATE, 2000));
+    const tombstone = { ...createVersion(TEST_DATE, 2001), data: undefined, deletedAt: 2001 };
+    await server.push({ records: [createVersion('2026-03-01', 1000), tombstone] });
+    await phone.actions.syncNow();
+    expect(await listEntryDates(phone)).toEqual(['2026-03-01']);
+  });
+
+  test.each([
+    ['deleting', deleteEntry, [TEST_DATE]],
+    ['moving', moveToMay, ['2026-05-01']],
+  ])(
+    '%s one copy of an entry that is on two dates leaves one',
+    async (_name, edit, expectedDates) => {
+      const { phone, server } = await createSyncFixture();
+      server.insertRecord(createVersion('2026-03-01', 1000));
+      server.insertRecord(createVersion(TEST_DATE, 2000));
+      await phone.actions.syncNow();
+      await edit(phone);
+      await phone.actions.syncNow();
+      expect(await listEntryDates(phone)).toEqual(expectedDates);
+    },
+  );
 });

@@ -19,6 +19,11 @@ export const pushedRecordSchema = recordEnvelopeSchema.extend({
 });
 export type PushedRecord = z.infer<typeof pushedRecordSchema>;
 
+/** Returns whether `record` is what a move leaves on its old date, as opposed to a deletion. */
+export function isMoveTombstone(record: PushedRecord): boolean {
+  return Boolean(record.isOrderedAcrossDates) && !record.data && !record.isDeletedOnAllDates;
+}
+
 export const pushRequestSchema = z.strictObject({
   records: z.array(pushedRecordSchema.strict()).min(1).max(MAX_PUSH_RECORD_COUNT),
 });
@@ -26,7 +31,7 @@ export type PushRequest = z.infer<typeof pushRequestSchema>;
 
 export type PushResult =
   | { status: 'accepted' }
-  /** The server holds `current`, which is the same version, a newer one or a merge of both. */
+  /** The server holds `current`, which is the same version, one that wins or a merge of both. */
   | { status: 'superseded'; current: RecordEnvelope }
   /** `updatedAt` exceeds the clock skew limit. The device corrects it and pushes again. */
   | { status: 'future_timestamp'; current?: RecordEnvelope }

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { z } from 'zod';
 
 import { useServices } from '@/services/ServicesContext';
-import { defineDeviceState, useDeviceState } from '@/store';
+import { defineDeviceState, useDeviceState, useIsSyncDelayed } from '@/store';
 import { useAccount } from '@/store/account/AccountContext';
 import { findUnusedPhotoNames, useLoadedEntryPhotoNames } from '@/store/records/photoHooks';
 
@@ -25,6 +25,7 @@ export function usePhotoFileCleanup(): void {
   const [releasedFileNames, setReleasedFileNames, isListLoaded] =
     useDeviceState(releasedFileNamesState);
   const isLoaded = arePhotosLoaded && isListLoaded;
+  const isSyncDelayed = useIsSyncDelayed();
   const usedFileNamesRef = useRef(new Set<string>());
 
   useEffect(() => {
@@ -36,7 +37,9 @@ export function usePhotoFileCleanup(): void {
 
   async function deleteUnusedFiles(fileNames: string[]): Promise<void> {
     // Another entry of the same meal may have moved to a date that is not loaded.
-    for (const fileName of await findUnusedPhotoNames(account, fileNames)) {
+    const unusedFileNames = await findUnusedPhotoNames(account, fileNames);
+    if (!unusedFileNames) return;
+    for (const fileName of unusedFileNames) {
       if (!usedFileNamesRef.current.has(fileName)) await fileStorage.remove(getPhotoPath(fileName));
     }
     setReleasedFileNames((names) => names.filter((name) => !fileNames.includes(name)));
@@ -55,8 +58,8 @@ export function usePhotoFileCleanup(): void {
   }, [isLoaded]);
 
   useEffect(() => {
-    if (!isLoaded || releasedFileNames.length === 0) return;
+    if (!isLoaded || isSyncDelayed || releasedFileNames.length === 0) return;
     const timer = setTimeout(() => deleteReleasedFiles(), DELETION_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isLoaded, releasedFileNames]);
+  }, [isLoaded, isSyncDelayed, releasedFileNames]);
 }
