@@ -4,6 +4,7 @@ import type { FoodEntry } from '../diary';
 import {
   findUsualFoods,
   findUsualMeals,
+  isSameFood,
   listRecentServings,
   refreshCustomFoods,
   type UsualChoice,
@@ -78,4 +79,11 @@ describe('a logged custom food', () => {
   test('is not offered after its deletion', () => {
     expect(refreshCustomFoods([serving], [])).toEqual([]);
   });
+});
+
+test('two quick adds that share an id are different foods when their names differ', () => {
+  const latte = { ...TEST_FOOD, id: 'quick:150', source: 'quick', name: 'Latte' } as const;
+
+  expect(isSameFood(latte, { ...latte, name: 'Toast' })).toBe(false);
+  expect(isSameFood(latte, { ...latte, name: 'latte' })).toBe(true);
 });

@@ -25,10 +25,14 @@ function sortOldestFirst(entries: readonly FoodEntry[]): FoodEntry[] {
   });
 }
 
-/** Photo estimates and quick adds have no stable id, so their name identifies them. */
+/** Identifies photo estimates and quick adds by name: quick adds of equal energy share an id. */
 function getFoodKey({ id, source, name, nutrients }: Food): string {
   if (source === 'quick') return `quick:${name.toLowerCase()}:${nutrients.kcal}`;
   return source === 'ai' ? `ai:${name.toLowerCase()}` : id;
+}
+
+export function isSameFood(left: Food, right: Food): boolean {
+  return getFoodKey(left) === getFoodKey(right);
 }
 
 function keepLastOfEachFood(servings: readonly FoodServing[]): FoodServing[] {

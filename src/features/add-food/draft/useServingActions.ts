@@ -1,4 +1,4 @@
-import type { Food, FoodServing } from '@sorrel/domain';
+import { type Food, type FoodServing, isSameFood } from '@sorrel/domain';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -17,8 +17,8 @@ export function useServingActions(
   const [editor, setEditor] = useState<{ serving: FoodServing; itemId?: string }>();
   const itemId = editor?.itemId;
   const closeEditor = (): void => setEditor(undefined);
-  const findItem = ({ id }: Food): DraftItem | undefined =>
-    draft.addedItems.find(({ food }) => food.id === id);
+  const findItem = (food: Food): DraftItem | undefined =>
+    draft.addedItems.find((item) => isSameFood(item.food, food));
 
   function addServing(serving: FoodServing): void {
     playSelectionHaptic();

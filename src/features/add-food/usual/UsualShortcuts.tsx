@@ -1,14 +1,13 @@
 import {
-  findUsualFoods,
-  findUsualMeals,
   type FoodEntry,
   getDefaultSlot,
   isMealInProgress,
+  isSameFood,
   type LocalDate,
   type MealSlot,
 } from '@sorrel/domain';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -16,13 +15,10 @@ import { SectionLabel } from '@/components';
 import { useLogMeal } from '@/components/food';
 import { useCurrentTime } from '@/services/clock/useCurrentTime';
 import { useCurrentDate, useRecordsOnDate, useSelectedDate } from '@/store';
-import { useMemberFoods } from '@/store/foods';
 import { spacing } from '@/theme';
 
 import { UsualTile } from './UsualTile';
-
-const MAX_MEAL_COUNT = 1;
-const MAX_FOOD_COUNT = 6;
+import { useUsualChoices } from './useUsualChoices';
 
 interface UsualTilesProps {
   date: LocalDate;
@@ -33,17 +29,9 @@ interface UsualTilesProps {
 function UsualTiles({ date, slot, slotEntries }: UsualTilesProps): ReactElement | null {
   const { t } = useTranslation('addFood');
   const logMeal = useLogMeal();
-  const { recentEntries } = useMemberFoods();
-  const choices = useMemo(() => {
-    const earlierEntries = recentEntries.filter((entry) => entry.date < date);
-    return [
-      ...findUsualMeals(earlierEntries, slot, date).slice(0, MAX_MEAL_COUNT),
-      ...findUsualFoods(earlierEntries, slot, date).slice(0, MAX_FOOD_COUNT),
-    ];
-  }, [recentEntries, slot, date]);
+  const choices = useUsualChoices(date, slot);
   if (choices.length === 0) return null;
 
-  const loggedFoodIds = new Set(slotEntries.map(({ food }) => food.id));
   return (
     <>
       <SectionLabel title={t(`usual.titles.${slot}`)} />
@@ -54,7 +42,9 @@ function UsualTiles({ date, slot, slotEntries }: UsualTilesProps): ReactElement 
         contentContainerStyle={styles.tiles}
       >
         {choices.map(({ key, servings }) => {
-          const items = servings.filter(({ food }) => !loggedFoodIds.has(food.id));
+          const items = servings.filter(
+            ({ food }) => !slotEntries.some((entry) => isSameFood(entry.food, food)),
+          );
           return (
             <UsualTile
               key={key}
@@ -80,8 +70,7 @@ export function UsualShortcuts(): ReactElement | null {
   const slotEntries = records.map(({ data }) => data).filter((entry) => entry.slot === slot);
   // Every other hour is the snack slot, and Today does not suggest eating between meals.
   if (!isToday || isLoading || slot === 'snack' || !isMealInProgress(slotEntries, now)) return null;
-  // The key reads the history again: `useMemberFoods` leaves out entries logged since its mount.
-  return <UsualTiles key={`${date}:${slot}`} date={date} slot={slot} slotEntries={slotEntries} />;
+  return <UsualTiles date={date} slot={slot} slotEntries={slotEntries} />;
 }
 
 const styles = StyleSheet.create({
