@@ -5,12 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  formatNumber,
-  formatQuantity,
-  getMeasureName,
-  inflectPortionLabel,
-} from '@/locales/format';
+import { formatMeasureName, formatNumber, formatQuantity } from '@/locales/format';
 import { sizes } from '@/theme';
 
 import { Column, Row } from '../base/Stack';
@@ -76,12 +71,6 @@ export function PortionEditor({
     });
   }
 
-  function formatSuffix({ measure, quantity }: AmountDraft): string {
-    const name = getMeasureName(formatUnit(measure));
-    const isCounted = measure.unit === 'portion' || measure.unit === 'serving';
-    return isCounted ? (inflectPortionLabel(name, quantity || 1) ?? name) : name;
-  }
-
   function formatError(): string {
     if (Number.isNaN(draft.quantity)) return t('common:validation.notANumber');
     const { min, max } = QUANTITY_RULES[draft.measure.unit];
@@ -98,7 +87,7 @@ export function PortionEditor({
           autoFocus={autoFocus}
           value={draft.quantity}
           onChange={(quantity) => updateDraft({ ...draft, quantity })}
-          suffix={formatSuffix(draft)}
+          suffix={formatMeasureName(formatUnit(draft.measure), draft.quantity)}
           error={amount ? undefined : formatError()}
           style={styles.field}
         />

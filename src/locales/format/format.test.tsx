@@ -38,6 +38,10 @@ test.each([
   [2, 'slice with sauce', 'slices with sauce'],
   [2, 'medium', 'medium'],
   [2, 'tbsp', 'tbsp'],
+  [2, 'fl oz', 'fl oz'],
+  [2, 'g', 'g'],
+  [2, 'idli', 'idlis'],
+  [3, 'slice, thin', 'slices, thin'],
   [2, 'can or bottle', '× can or bottle'],
 ])('%d portions labelled "%s" read as "%s"', (quantity, label, expectedLabel) => {
   const amount = { unit: 'portion', quantity, portion: { label, grams: 40 } } as const;

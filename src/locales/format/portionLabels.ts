@@ -2,9 +2,12 @@ import pluralize from 'pluralize';
 
 /** The words before a qualifier: "slice" in "slice with sauce", "cup" in "cup, chopped". */
 const MEASURE_PATTERN = /^.*?(?=,| ?\(| (?:of|with|without|in) |$)/;
-/** Sizes and abbreviations, which are the same for any quantity: "2 medium", "2 tbsp". */
-const INVARIANT_PATTERN =
-  /\b(mini|miniature|small|medium|regular|large|jumbo|thin|thick|whole|individual|each|size|tsp|tbsp|oz)$/;
+/** Adjectives and unit symbols, which are the same for any quantity: "2 medium", "2 tbsp". */
+const INVARIANT_WORDS = new Set([
+  ...['mini', 'miniature', 'small', 'medium', 'regular', 'large', 'jumbo', 'colossal'],
+  ...['thin', 'thick', 'whole', 'individual', 'each', 'size', 'cooked'],
+  ...['tsp', 'tbsp', 'oz', 'lb', 'g', 'kg', 'ml', 'l'],
+]);
 /** Alternatives and dimensions have no regular plural: "can or bottle", "whole 14-inch". */
 const IRREGULAR_PATTERN = /[^\p{L}' -]| or /u;
 
@@ -19,7 +22,14 @@ export function getMeasureName(label: string): string {
  */
 export function inflectPortionLabel(label: string, quantity: number): string | undefined {
   const name = getMeasureName(label);
-  if (quantity <= 1 || INVARIANT_PATTERN.test(name)) return label;
+  const lastWord = name.split(/[ -]/).at(-1) ?? name;
+  if (quantity <= 1 || INVARIANT_WORDS.has(lastWord)) return label;
   if (IRREGULAR_PATTERN.test(name)) return undefined;
   return pluralize.plural(name) + label.slice(name.length);
+}
+
+/** Returns the unit that follows `quantity` in an amount field: "cups" for "cup, chopped". */
+export function formatMeasureName(label: string, quantity: number | null): string {
+  const name = getMeasureName(label);
+  return inflectPortionLabel(name, quantity || 1) ?? name;
 }

@@ -9,15 +9,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Chip, NumberField, NutrientTiles, Row, Sheet, SheetFooter } from '@/components';
-import { formatGrams, formatNumber } from '@/locales/format';
+import { formatGrams, formatMeasureName, formatNumber } from '@/locales/format';
 
 import { DietTagField } from './DietTagField';
-import {
-  formatMeasure,
-  listMeasures,
-  type Measure,
-  selectInitialMeasure,
-} from './ingredientMeasures';
+import { listMeasures, type Measure, selectInitialMeasure } from './ingredientMeasures';
 
 export interface IngredientSelection {
   ingredient: Ingredient;
@@ -85,7 +80,7 @@ function IngredientForm({ selection, confirmLabel, onConfirm }: IngredientFormPr
         label={t('editor.amount')}
         value={quantity}
         onChange={setQuantity}
-        suffix={formatMeasure(measure, quantity)}
+        suffix={formatMeasureName(measure.label, quantity)}
         error={ingredient ? undefined : formatError()}
       />
       <Row wrap role="radiogroup">

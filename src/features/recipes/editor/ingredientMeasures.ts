@@ -1,7 +1,6 @@
 import { type Food, GRAMS_PER_OUNCE, type Ingredient } from '@sorrel/domain';
 
 import { formatShoppingUnit } from '@/components/recipes';
-import { getMeasureName, inflectPortionLabel } from '@/locales/format';
 
 export type Measure = Food['portions'][number];
 
@@ -31,11 +30,4 @@ export function selectInitialMeasure(
   return unitMeasure && Number.isInteger((grams / unitMeasure.grams) * 4)
     ? unitMeasure
     : measures[0];
-}
-
-/** Returns the unit that follows `quantity` in the amount field: "pieces". */
-export function formatMeasure({ label }: Measure, quantity: number | null): string {
-  const name = getMeasureName(label);
-  const isSymbol = name === formatShoppingUnit('g', 1) || name === formatShoppingUnit('ml', 1);
-  return (!isSymbol && inflectPortionLabel(name, quantity || 1)) || name;
 }
