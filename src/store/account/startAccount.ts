@@ -2,6 +2,7 @@ import { setupListeners } from '@reduxjs/toolkit/query';
 import { AppState } from 'react-native';
 
 import type { AppServices } from '@/services/AppServices';
+import { getExportDirectory } from '@/services/fileStorage/exportDirectory';
 
 import { refreshTimeZone } from '../calendar/refreshTimeZone';
 import { trackCurrentDate } from '../calendar/trackCurrentDate';
@@ -14,6 +15,10 @@ import { signOutAccount } from './signOutAccount';
 export function startAccount(account: Account, services: AppServices): () => void {
   const { store, scheduler } = account;
   void refreshTimeZone(account, services.timeZone);
+  // A kill on the export screen leaves its file, which can be as large as all the photos.
+  services.fileStorage
+    .remove(getExportDirectory(account.accountId))
+    .catch((error: unknown) => services.crashReporter.recordError(error));
   const stopTrackingDate = trackCurrentDate(store, services.clock);
 
   const stopListening = setupListeners(store.dispatch, (dispatch, queryEvents) => {

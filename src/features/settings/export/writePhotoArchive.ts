@@ -22,12 +22,12 @@ interface ArchivedPhoto {
 async function readMealPrefixes(
   source: ExportSource,
   output: ExportOutput,
-): Promise<Map<string | undefined, string>> {
-  const prefixByFileName = new Map<string | undefined, string>();
+): Promise<Map<string, string>> {
+  const prefixByFileName = new Map<string, string>();
   for (const range of listLoggedWeeks(source)) {
     for (const { data } of await source.readFoodEntries(range)) {
       // Several entries can share a photo, which takes the date of the first.
-      if (prefixByFileName.has(data.photoFileName)) continue;
+      if (!data.photoFileName || prefixByFileName.has(data.photoFileName)) continue;
       prefixByFileName.set(data.photoFileName, `${data.date}-${data.slot}-`);
     }
     await output.reportProgress(0);
@@ -42,11 +42,14 @@ async function listPhotos(
 ): Promise<ArchivedPhoto[]> {
   const mealDirectory = getMealPhotoDirectory(source.accountId);
   const recipeDirectory = getRecipePhotoDirectory(source.accountId);
-  const prefixByFileName = await readMealPrefixes(source, output);
+  const mealFileNames = await fileStorage.list(mealDirectory);
+  // The prefixes take a read of the whole diary.
+  const prefixByFileName =
+    mealFileNames.length > 0 ? await readMealPrefixes(source, output) : undefined;
   return [
-    ...(await fileStorage.list(mealDirectory)).map((fileName) => ({
+    ...mealFileNames.map((fileName) => ({
       path: `${mealDirectory}/${fileName}`,
-      archivePath: `meals/${prefixByFileName.get(fileName) ?? ''}${fileName}`,
+      archivePath: `meals/${prefixByFileName?.get(fileName) ?? ''}${fileName}`,
     })),
     ...(await fileStorage.list(recipeDirectory)).map((fileName) => ({
       path: `${recipeDirectory}/${fileName}`,

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
+import { getExportDirectory } from '@/services/fileStorage/exportDirectory';
 import { useServices } from '@/services/ServicesContext';
 import type { SharedFile } from '@/services/sharing/FileSharing';
 import { useAccountId, useCurrentDate } from '@/store';
@@ -29,7 +30,7 @@ export function useExport(): ExportControls {
   const { crashReporter, fileSharing, fileStorage } = useServices();
   const writeExport = useExportWriter();
   const currentDate = useCurrentDate();
-  const directory = `exports/${useAccountId()}`;
+  const directory = getExportDirectory(useAccountId());
   const [state, setState] = useState<ExportState>({ status: 'idle' });
   const controller = useRef<AbortController>(null);
 

@@ -1,0 +1,3 @@
+export function getExportDirectory(accountId: string): string {
+  return `exports/${accountId}`;
+}
