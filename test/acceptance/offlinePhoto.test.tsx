@@ -41,6 +41,7 @@ test('a queued photo is not sent after consent is revoked', async () => {
 
 test('signing out deletes the photo files', async () => {
   const device = await queueOfflinePhoto();
+  expect(await device.services.fileStorage.list('photos')).toHaveLength(1);
 
   fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));

@@ -43,12 +43,20 @@ describe('authorization', () => {
     });
   });
 
-  test('connects with state and PKCE, and returns no token', async () => {
+  test('connects with state and PKCE', async () => {
     const url = await fitbit.startAuthorization();
     expect(url).toContain('code_challenge_method=S256');
-    const result = await fitbit.completeAuthorization(server.grantConsent(url));
-    expect(result).toBe('granted');
-    expect(JSON.stringify([url, await fitbit.readSteps(RANGE)])).not.toContain(REFRESH_TOKEN);
+    expect(await fitbit.completeAuthorization(server.grantConsent(url))).toBe('granted');
+  });
+
+  test('never returns the refresh token', async () => {
+    const responses = [
+      await connectFitbit(),
+      await fitbit.getStatus(),
+      await fitbit.readSteps(RANGE),
+    ];
+    expect(responses[0]).toBe('granted');
+    expect(JSON.stringify(responses)).not.toContain(REFRESH_TOKEN);
   });
 
   test('refuses the state of another account', async () => {
@@ -82,7 +90,7 @@ describe('authorization', () => {
     expect(await fitbit.getStatus()).toBe('disconnected');
   });
 
-  test('reports an unticked scope as denied', async () => {
+  test('reports an ungranted scope as denied', async () => {
     server.isScopeGranted = false;
     expect(await connectFitbit()).toBe('denied');
   });
@@ -91,6 +99,9 @@ describe('authorization', () => {
     expect(createFitbitReturnUrl({ code: '4/a&b', state: 's', scope: 'x' })).toBe(
       'sorrel://fitbit?code=4%2Fa%26b&state=s',
     );
+  });
+
+  test('forwards an OAuth error to the app without parameters', () => {
     expect(createFitbitReturnUrl({ error: 'access_denied' })).toBe('sorrel://fitbit');
   });
 });
@@ -112,7 +123,7 @@ describe('readSteps', () => {
     expect(await fitbit.readSteps(RANGE)).toEqual(expectedResult);
   });
 
-  test('stays connected when 429 outlasts the retries', async () => {
+  test('stays connected when every retry gets 429', async () => {
     server.throttledRequestCount = 4;
     await expect(fitbit.readSteps(RANGE)).rejects.toMatchObject({ reason: 'fitbit_unavailable' });
     expect(await fitbit.readSteps(RANGE)).toEqual(expectedResult);
@@ -135,7 +146,7 @@ describe('readSteps', () => {
     });
   });
 
-  test('ends with a disconnect, which revokes the token', async () => {
+  test('is denied after a disconnect, which revokes the token', async () => {
     await fitbit.disconnect();
     expect(server.isRevoked).toBe(true);
     expect(await fitbit.readSteps(RANGE)).toEqual({ status: 'denied' });

@@ -51,20 +51,26 @@ describe('nutrients', () => {
     });
   });
 
-  test('stay the estimate when the name matches a food of very different energy', async () => {
+  test('keep their estimated values when the name matches a food of very different energy', async () => {
     const item = { ...BROCCOLI, kcal: 400, fat: 38 };
 
     expect(await analyzeItem(item)).toEqual(item);
   });
 
-  test('that disagree with their calories are flagged', async () => {
+  test('that disagree with their calories get a low confidence', async () => {
     const item = await analyzeItem({ ...BROCCOLI, name: 'Zzyzx stew', kcal: 900 });
 
     expect(item?.confidence).toBeLessThan(0.5);
   });
 });
 
-test('the analyzer receives the cuisines and a downsized photo without location data', async () => {
+test('the analyzer receives the cuisines', async () => {
+  await member.api.photoAnalysis.analyze({ ...INPUT, cuisines: ['indian'] });
+
+  expect(analyzer.lastPhoto?.cuisines).toEqual(['indian']);
+});
+
+test('the analyzer receives a downsized photo without location data', async () => {
   const image = await sharp({
     create: { width: 3000, height: 1500, channels: 3, background: 'red' },
   })
@@ -72,15 +78,10 @@ test('the analyzer receives the cuisines and a downsized photo without location 
     .jpeg()
     .toBuffer();
 
-  await member.api.photoAnalysis.analyze({
-    ...INPUT,
-    photo: image.toString('base64'),
-    cuisines: ['indian'],
-  });
+  await member.api.photoAnalysis.analyze({ ...INPUT, photo: image.toString('base64') });
 
   const { width, exif } = await sharp(analyzer.lastPhoto?.jpeg).metadata();
   expect({ width, exif }).toEqual({ width: 1024, exif: undefined });
-  expect(analyzer.lastPhoto?.cuisines).toEqual(['indian']);
 });
 
 test.each([

@@ -87,6 +87,7 @@ describe('a code', () => {
       snapshot.id,
       ...Object.values(snapshot.data()),
     ]);
+    expect(docs).not.toHaveLength(0);
     expect(storedValues).not.toContain(code);
     expect(storedValues.join()).not.toContain(email);
   });

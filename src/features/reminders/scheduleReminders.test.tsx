@@ -38,12 +38,16 @@ test('skips a logged lunch today and repeats daily again tomorrow', async () => 
   expect(await scheduleAndListTypes()).toEqual(['daily']);
 });
 
-test('schedules again only after the time zone changes', async () => {
+test('does not reschedule unchanged reminders', async () => {
   await scheduleReminders(device.account, services);
   const send = jest.spyOn(services.push, 'send');
   await scheduleReminders(device.account, services);
   expect(send).not.toHaveBeenCalled();
+});
 
+test('reschedules after the time zone changes', async () => {
+  await scheduleReminders(device.account, services);
+  const send = jest.spyOn(services.push, 'send');
   const nextOffset = new Date(services.clock.now()).getTimezoneOffset() + 60;
   jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(nextOffset);
   await scheduleReminders(device.account, services);
@@ -61,9 +65,14 @@ test('leaves nothing pending when a sign-out overlaps an update', async () => {
   expect(services.push.pendingNotifications).toEqual([]);
 });
 
-test('reports a failure and recovers on the next update', async () => {
+test('stores the delivery state "failed" when scheduling throws', async () => {
   jest.spyOn(services.push, 'send').mockRejectedValueOnce(new Error('scheduler is unavailable'));
   await scheduleReminders(device.account, services);
   expect(await readDeviceState(device.account, reminderDeliveryState)).toBe('failed');
+});
+
+test('schedules on the update after a failure', async () => {
+  jest.spyOn(services.push, 'send').mockRejectedValueOnce(new Error('scheduler is unavailable'));
+  await scheduleReminders(device.account, services);
   expect(await scheduleAndListTypes()).toEqual(['daily']);
 });

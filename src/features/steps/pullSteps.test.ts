@@ -51,7 +51,7 @@ test('takes the higher of two sources that recorded one walk', async () => {
   expect(await pullAndReadSteps()).toBe(6400);
 });
 
-test('does not ask to reconnect after a consent screen was only closed', async () => {
+test('stores no status after a cancelled consent screen', async () => {
   services.deviceSteps.promptResult = 'cancelled';
   await connectSource();
   expect(await readStatus()).toBeUndefined();
@@ -63,7 +63,7 @@ test('never lowers a stored count', async () => {
   expect(await pullAndReadSteps()).toBe(6000);
 });
 
-test('fills in the days since the last pull after a restart', async () => {
+test('backfills the days since the last pull after a restart', async () => {
   await connectSource();
   services.clock.advanceBy(40 * millisecondsInDay);
   services.deviceSteps.days = [{ date: '2027-01-15', steps: 9000 }];
@@ -77,11 +77,17 @@ test('reports a source that returns nothing as empty', async () => {
   expect(await readStatus()).toBe('empty');
 });
 
-test('notices a permission that is withdrawn and then restored in Settings', async () => {
+test('reports a revoked permission as denied', async () => {
   await connectSource();
   services.deviceSteps.isGranted = false;
   await pullSteps(device.account, services);
   expect(await readStatus()).toBe('denied');
+});
+
+test('reconnects a denied source when its permission is restored', async () => {
+  await connectSource();
+  services.deviceSteps.isGranted = false;
+  await pullSteps(device.account, services);
   services.deviceSteps.isGranted = true;
   await pullSteps(device.account, services);
   expect(await readStatus()).toBe('connected');
