@@ -16,7 +16,6 @@ import {
   readVisibleRecipe,
   type RecipeDocument,
 } from './documents';
-import { subtractHiddenComments } from './hiddenComments';
 import { readLikedRecipeIds } from './likes';
 
 const FIELD_BY_SORT = { newest: 'publishedAt', most_liked: 'likeCount' } satisfies Record<
@@ -94,10 +93,12 @@ export async function readFeedPage(
     uid,
     snapshots.map(({ id }) => id),
   );
-  const recipes = snapshots.map((snapshot) =>
-    toPublishedRecipe(snapshot.id, snapshot.data() as RecipeDocument, uid, likedIds),
-  );
-  return { items: await subtractHiddenComments(firestore, uid, recipes), nextCursor };
+  return {
+    items: snapshots.map((snapshot) =>
+      toPublishedRecipe(snapshot.id, snapshot.data() as RecipeDocument, uid, likedIds),
+    ),
+    nextCursor,
+  };
 }
 
 export async function readPublishedRecipe(
@@ -109,9 +110,7 @@ export async function readPublishedRecipe(
     readVisibleRecipe(firestore, uid, recipeId),
     readLikedRecipeIds(firestore, uid, [recipeId]),
   ]);
-  const recipe = toPublishedRecipe(recipeId, document, uid, likedIds);
-  const [visibleRecipe = recipe] = await subtractHiddenComments(firestore, uid, [recipe]);
-  return visibleRecipe;
+  return toPublishedRecipe(recipeId, document, uid, likedIds);
 }
 
 /** Returns the author's published recipes, hidden and removed ones included, the last updated first. */
@@ -122,8 +121,7 @@ export async function readOwnRecipes(
   const { docs } = await queryPublishedRecipes(firestore, uid)
     .limit(MAX_PUBLISHED_RECIPE_COUNT)
     .get();
-  const summaries = docs
+  return docs
     .map((snapshot) => toOwnRecipeSummary(snapshot.id, snapshot.data()))
     .sort((first, second) => second.updatedAt - first.updatedAt);
-  return subtractHiddenComments(firestore, uid, summaries);
 }

@@ -5,7 +5,7 @@ import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import type { RequestContext, ServerContext } from '../context';
-import { getClientIp } from '../http/createRouterHandler';
+import { getClientIp } from '../http/clientIp';
 import { ApiError } from '../shared/ApiError';
 import { consumeCode, issueCode } from '../signIn/signInCodes';
 import { requestAccountDeletion } from './accountDeletion';

@@ -6,9 +6,9 @@ import compression from 'compression';
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
-import type { IncomingMessage } from 'node:http';
 
 import type { RequestContext, ServerContext } from '../context';
+import { getClientIp } from './clientIp';
 import { isWithinStructureLimits } from './structureLimits';
 
 /** Cloud Functions compresses nothing, and the catalog download is four times smaller with it. */
@@ -19,11 +19,6 @@ interface RouterHandlerOptions {
   getContext: () => ServerContext;
   maxBodyBytes: number;
   timeoutMs?: number;
-}
-
-/** Google's front end appends the peer address; earlier entries come from the client. */
-export function getClientIp(request: IncomingMessage): string | undefined {
-  return request.headers['x-forwarded-for']?.toString().split(',').at(-1)?.trim();
 }
 
 export function createRouterHandler({

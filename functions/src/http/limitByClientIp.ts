@@ -2,7 +2,7 @@ import type { Response } from 'express';
 import type { Request } from 'firebase-functions/https';
 
 import type { ServerContext } from '../context';
-import { getClientIp } from './createRouterHandler';
+import { getClientIp } from './clientIp';
 
 const TOO_MANY_REQUESTS_STATUS = 429;
 
