@@ -16,6 +16,7 @@ import {
   readVisibleRecipe,
   type RecipeDocument,
 } from './documents';
+import { countHiddenComments } from './hiddenComments';
 import { readLikedRecipeIds } from './likes';
 
 const FIELD_BY_SORT = { newest: 'publishedAt', most_liked: 'likeCount' } satisfies Record<
@@ -101,6 +102,7 @@ export async function readFeedPage(
   };
 }
 
+/** Unlike a list's, its `commentCount` excludes the comments that a block hides from `uid`. */
 export async function readPublishedRecipe(
   firestore: Firestore,
   uid: string,
@@ -110,7 +112,10 @@ export async function readPublishedRecipe(
     readVisibleRecipe(firestore, uid, recipeId),
     readLikedRecipeIds(firestore, uid, [recipeId]),
   ]);
-  return toPublishedRecipe(recipeId, document, uid, likedIds);
+  const hiddenCount =
+    document.commentCount > 0 ? await countHiddenComments(firestore, uid, recipeId) : 0;
+  const commentCount = document.commentCount - hiddenCount;
+  return toPublishedRecipe(recipeId, { ...document, commentCount }, uid, likedIds);
 }
 
 /** Returns the author's published recipes, hidden and removed ones included, the last updated first. */

@@ -36,7 +36,7 @@ export const communityApi = safetyApi
       }),
       listOwnRecipes: build.query({
         ...callProcedure((api) => api.community.listOwnRecipes.query),
-        providesTags: ['OwnRecipes', 'Blocks'],
+        providesTags: ['OwnRecipes'],
       }),
       publishRecipe: build.mutation({
         ...callProcedure((api) => api.community.publish.mutate),
