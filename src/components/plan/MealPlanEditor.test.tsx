@@ -183,7 +183,7 @@ test('a day that cannot reach the calorie target says so and offers no replannin
   const recipe = createTestRecipe({ ingredients: [createTestIngredient('Lentils', 100)] });
   const meals = MEAL_SLOTS.map((slot) => createTestMeal({ slot, recipe, servings: 2.5 }));
   renderComponent(<StatefulEditor initialPlan={createTestPlan(meals)} />);
-  expect(screen.getByText(/as far as these meals stretch/)).toBeOnTheScreen();
+  expect(screen.getByText(/as far as its meals stretch/)).toBeOnTheScreen();
   expect(screen.queryByText('Replan to fit')).not.toBeOnTheScreen();
 });
 

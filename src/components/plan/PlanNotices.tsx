@@ -1,14 +1,14 @@
 import {
+  findKcalShortfall,
   findOffTargetKcal,
   findProteinShortfall,
-  isAtServingLimit,
   listUnsuitableMeals,
   type LocalDate,
   type MealPlan,
   type PlannerContext,
 } from '@sorrel/domain';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ComponentProps, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -34,28 +34,49 @@ export function PlanNotices({
   onReplaceUnsuitable,
 }: PlanNoticesProps): ReactElement | null {
   const { t } = useTranslation('plan');
-  const [isShortfallDismissed, setIsShortfallDismissed] = useState(false);
-  const [isOffTargetDismissed, setIsOffTargetDismissed] = useState(false);
-  const { kcalTarget } = context.targets;
-  const offTargetKcal =
-    onRegenerateRemaining && !isOffTargetDismissed
-      ? findOffTargetKcal(plan, kcalTarget, currentDate)
-      : undefined;
-  const isKcalUnreachable =
-    offTargetKcal !== undefined &&
-    offTargetKcal < kcalTarget &&
-    isAtServingLimit(plan, currentDate);
-  const shortfall =
-    isShortfallDismissed || offTargetKcal !== undefined
-      ? undefined
-      : findProteinShortfall(plan, context.targets.proteinG);
+  const [isTargetNoticeDismissed, setIsTargetNoticeDismissed] = useState(false);
+  const targetNotice = isTargetNoticeDismissed ? undefined : findTargetNotice();
   const unsuitableMeals = useMemo(
     () => listUnsuitableMeals(plan, context.restrictions),
     [plan, context.restrictions],
   );
   const warningCount = unsuitableMeals.length;
   const unlockedCount = unsuitableMeals.filter(({ isLocked }) => !isLocked).length;
-  if (!shortfall && offTargetKcal === undefined && warningCount === 0) return null;
+
+  /** Returns one notice at most. Calories come first, because fixing them changes the protein. */
+  function findTargetNotice(): ComponentProps<typeof Banner> | undefined {
+    const { kcalTarget, proteinG } = context.targets;
+    const target = formatKcal(kcalTarget);
+    const offTargetKcal = findOffTargetKcal(plan, kcalTarget, currentDate);
+    if (onRegenerateRemaining && offTargetKcal !== undefined) {
+      return {
+        message: t('notices.offTarget', { planned: formatKcal(offTargetKcal), target }),
+        action: { label: t('notices.replan'), onPress: onRegenerateRemaining },
+      };
+    }
+    const kcalShortfall = findKcalShortfall(plan, kcalTarget, currentDate);
+    if (kcalShortfall) {
+      const { dayCount, meanKcal } = kcalShortfall;
+      return {
+        message: t('notices.kcalShortfall', {
+          count: dayCount,
+          planned: formatKcal(meanKcal),
+          target,
+        }),
+      };
+    }
+    const proteinShortfall = findProteinShortfall(plan, proteinG);
+    if (!proteinShortfall) return undefined;
+    return {
+      tone: 'protein',
+      message: t('notices.proteinShortfall', {
+        planned: formatGrams(proteinShortfall.plannedProteinG),
+        target: formatGrams(proteinShortfall.targetProteinG),
+      }),
+    };
+  }
+
+  if (!targetNotice && warningCount === 0) return null;
   return (
     <Column gap="sm" style={styles.notices}>
       {warningCount > 0 && (
@@ -73,29 +94,8 @@ export function PlanNotices({
           }
         />
       )}
-      {offTargetKcal !== undefined && (
-        <Banner
-          message={t(isKcalUnreachable ? 'notices.kcalUnreachable' : 'notices.offTarget', {
-            planned: formatKcal(offTargetKcal),
-            target: formatKcal(kcalTarget),
-          })}
-          action={
-            onRegenerateRemaining && !isKcalUnreachable
-              ? { label: t('notices.replan'), onPress: onRegenerateRemaining }
-              : undefined
-          }
-          onDismiss={() => setIsOffTargetDismissed(true)}
-        />
-      )}
-      {shortfall && (
-        <Banner
-          tone="protein"
-          message={t('notices.proteinShortfall', {
-            planned: formatGrams(shortfall.plannedProteinG),
-            target: formatGrams(shortfall.targetProteinG),
-          })}
-          onDismiss={() => setIsShortfallDismissed(true)}
-        />
+      {targetNotice && (
+        <Banner {...targetNotice} onDismiss={() => setIsTargetNoticeDismissed(true)} />
       )}
     </Column>
   );

@@ -32,8 +32,10 @@ export const plan = {
     proteinShortfall:
       'These days average {{planned}} of protein toward the {{target}} target. A shake or a swap can bring them closer.',
     offTarget: 'The days ahead average {{planned}}, and the target is {{target}}.',
-    kcalUnreachable:
-      'The days ahead average {{planned}} toward the {{target}} target. That’s as far as these meals stretch, so add snacks as you like.',
+    kcalShortfall_one:
+      'One day reaches {{planned}} of the {{target}} target. That’s as far as its meals stretch, so add snacks as you like.',
+    kcalShortfall_other:
+      '{{count}} days average {{planned}} of the {{target}} target. That’s as far as their meals stretch, so add snacks as you like.',
     replan: 'Replan to fit',
     restrictions_one: 'One meal may not suit the dietary restrictions.',
     restrictions_other: '{{count}} meals may not suit the dietary restrictions.',

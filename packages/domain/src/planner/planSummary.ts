@@ -15,6 +15,8 @@ import { listMeals, type MealPlan } from './mealPlan';
 /** The fraction of the protein target that counts as reaching it. */
 export const PROTEIN_REACHED_FRACTION = 0.9;
 const KCAL_TOLERANCE_FRACTION = 0.1;
+/** The planner sizes a day to within this fraction of its target whenever the servings allow it. */
+const PLANNED_KCAL_TOLERANCE_FRACTION = 0.03;
 const MIN_CHOSEN_CUISINE_FRACTION = 0.6;
 
 export interface PlanDay {
@@ -36,25 +38,47 @@ function listFullDays(plan: MealPlan): PlanDay[] {
   return listPlanDays(plan).filter(({ meals }) => meals.length === MEAL_SLOTS.length);
 }
 
-/** Returns the mean kcal of the fully planned days from `startDate` on if it misses `kcalTarget`. */
+function calculateMeanKcal(days: readonly PlanDay[]): number {
+  return sumNutrients(days.map((day) => day.nutrients)).kcal / days.length;
+}
+
+/** Returns whether `day` is short of `kcalTarget` although no serving can grow. */
+function isShortAtServingLimit({ meals, nutrients }: PlanDay, kcalTarget: number): boolean {
+  return (
+    nutrients.kcal < kcalTarget * (1 - PLANNED_KCAL_TOLERANCE_FRACTION) &&
+    meals.every(({ isLocked, servings }) => isLocked === true || servings >= PLANNED_SERVINGS.max)
+  );
+}
+
+/**
+ * Returns the mean kcal of the fully planned days from `startDate` on if it misses `kcalTarget`.
+ * Leaves out the days of `findKcalShortfall`, which replanning does not help.
+ */
 export function findOffTargetKcal(
   plan: MealPlan,
   kcalTarget: number,
   startDate: LocalDate,
 ): number | undefined {
-  const fullDays = listFullDays(plan).filter(({ date }) => date >= startDate);
-  if (fullDays.length === 0) return undefined;
-  const meanKcal = sumNutrients(fullDays.map((day) => day.nutrients)).kcal / fullDays.length;
+  const days = listFullDays(plan).filter(
+    (day) => day.date >= startDate && !isShortAtServingLimit(day, kcalTarget),
+  );
+  if (days.length === 0) return undefined;
+  const meanKcal = calculateMeanKcal(days);
   const isOffTarget = Math.abs(meanKcal - kcalTarget) > kcalTarget * KCAL_TOLERANCE_FRACTION;
   return isOffTarget ? Math.round(meanKcal) : undefined;
 }
 
-/** Returns whether every meal from `startDate` on is locked or has the largest planned servings. */
-export function isAtServingLimit(plan: MealPlan, startDate: LocalDate): boolean {
-  return listMeals(plan).every(
-    ({ date, isLocked, servings }) =>
-      date < startDate || isLocked === true || servings >= PLANNED_SERVINGS.max,
+/** Summarizes the fully planned days from `startDate` on whose largest servings miss `kcalTarget`. */
+export function findKcalShortfall(
+  plan: MealPlan,
+  kcalTarget: number,
+  startDate: LocalDate,
+): { dayCount: number; meanKcal: number } | undefined {
+  const days = listFullDays(plan).filter(
+    (day) => day.date >= startDate && isShortAtServingLimit(day, kcalTarget),
   );
+  if (days.length === 0) return undefined;
+  return { dayCount: days.length, meanKcal: Math.round(calculateMeanKcal(days)) };
 }
 
 /**

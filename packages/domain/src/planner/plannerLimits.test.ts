@@ -4,7 +4,13 @@ import { CUISINES, RESTRICTIONS } from '../diet';
 import type { PlannerContext } from './candidates';
 import { generateMealPlan } from './generateMealPlan';
 import { createMealPlan, type MealPlan } from './mealPlan';
-import { findProteinShortfall, hasCuisineShortfall, isAtServingLimit } from './planSummary';
+import {
+  findKcalShortfall,
+  findOffTargetKcal,
+  findProteinShortfall,
+  hasCuisineShortfall,
+  listPlanDays,
+} from './planSummary';
 
 const context: PlannerContext = {
   recipes: loadStarterRecipes(),
@@ -43,10 +49,17 @@ test('reports a chosen cuisine that has no suitable dishes', () => {
   expect(hasCuisineShortfall(generateWeek(member), member, TEST_WEEK_START)).toBe(true);
 });
 
-test.each([
-  [1900, false],
-  [7000, true],
-])('reports whether %d kcal needs the largest servings', (kcalTarget, isExpected) => {
-  const plan = generateWeek({ targets: { kcalTarget, proteinG: 150 } });
-  expect(isAtServingLimit(plan, TEST_WEEK_START)).toBe(isExpected);
+test.each([1900, 5000, 5200, 5400, 5600, 6000, 7000])(
+  'reports every day that is more than 3%% short of %d kcal',
+  (kcalTarget) => {
+    const plan = generateWeek({ targets: { kcalTarget, proteinG: 150 } });
+    const shortDays = listPlanDays(plan).filter((day) => day.nutrients.kcal < kcalTarget * 0.97);
+    const shortfall = findKcalShortfall(plan, kcalTarget, TEST_WEEK_START);
+    expect(shortfall?.dayCount ?? 0).toBe(shortDays.length);
+  },
+);
+
+test('does not report a target beyond the largest servings as a reason to replan', () => {
+  const plan = generateWeek({ targets: { kcalTarget: 7000, proteinG: 150 } });
+  expect(findOffTargetKcal(plan, 7000, TEST_WEEK_START)).toBeUndefined();
 });

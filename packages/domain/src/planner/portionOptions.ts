@@ -50,7 +50,7 @@ function calculateFractionCost(
     : FRACTIONAL_SERVING_COSTS.quarter;
 }
 
-/** Returns the ways to serve `candidate` that are closest to `slotKcal`, the best first. */
+/** Returns the ways to serve `candidate` that are closest to `slotKcal`, the best first, and the largest. */
 export function listPortionOptions(candidate: Candidate, slotKcal: number): PortionOption[] {
   const { recipe, side, dishNutrients, sideNutrients } = candidate;
   const sideAmounts = side ? listSideServings(side) : [0];
@@ -72,7 +72,11 @@ export function listPortionOptions(candidate: Candidate, slotKcal: number): Port
       });
     }
   }
-  return options.sort((first, second) => first.cost - second.cost).slice(0, MAX_OPTION_COUNT);
+  // `options` grows in size. The largest makes up for other meals that are at their own limit.
+  const largestOption = options.at(-1);
+  return options
+    .sort((first, second) => first.cost - second.cost)
+    .filter((option, index) => index < MAX_OPTION_COUNT || option === largestOption);
 }
 
 export function createPortionedMeal(
