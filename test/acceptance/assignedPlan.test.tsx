@@ -6,6 +6,7 @@ import { loadStarterRecipes } from '../../functions/catalog/recipes/loadStarterR
 import { buyPaidPlan, createTestCoach } from '../support/coaching';
 import { createOnboardedMember } from '../support/onboardedMember';
 import { renderApp } from '../support/renderApp';
+import { simulatePress } from '../support/screenActions';
 import { sharedBackend } from '../support/sharedBackend';
 
 const COACH_MEAL = /lunch: Coach’s lunch/;
@@ -61,4 +62,13 @@ test('an assigned plan is readable offline after a restart', async () => {
   await openPlanTab();
 
   expect(await screen.findByRole('button', { name: COACH_MEAL })).toBeOnTheScreen();
+});
+
+test("Add to plan says that it changes the member's own plan, not the coach's", async () => {
+  await openAssignedPlan();
+  await simulatePress('button', COACH_MEAL);
+  await simulatePress('button', /^View recipe/);
+  await simulatePress('button', 'Add to plan');
+
+  expect(await screen.findByText(/You’re following Anjali R.’s plan/)).toBeOnTheScreen();
 });

@@ -32,3 +32,20 @@ test('the third report hides a recipe and queues it, and a dismissal restores it
   await screen.findByText('Reports dismissed, recipe restored');
   expect((await reporter.api.community.getRecipe({ recipeId })).moderationStatus).toBe('clear');
 });
+
+test('a decision that fails offline keeps its form for a retry', async () => {
+  const { title, recipeId } = await publishUniqueRecipe();
+  await reportAsNewMembers(sharedBackend, { type: 'recipe', id: recipeId }, 1);
+  const user = await createOnboardedMember(sharedBackend, { role: 'moderator' });
+  const device = await renderApp({ user });
+  await simulatePress('button', /^Moderation/);
+  await simulatePress('button', new RegExp(title));
+  await simulatePress('button', 'Remove');
+  await simulatePress('radio', 'Unsafe diet or health advice');
+
+  device.setOnline(false);
+  await simulatePress('button', 'Remove it');
+
+  await screen.findAllByText('You’re offline. Try again when you’re back online.');
+  expect(screen.getByRole('radio', { name: 'Unsafe diet or health advice' })).toBeChecked();
+});
