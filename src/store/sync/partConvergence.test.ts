@@ -154,8 +154,11 @@ async function runSteps(steps: Step[], createValue: (stepIndex: number) => numbe
     device.faults = [];
   }
 
-  clock.advanceBy(millisecondsInMinute);
-  await syncInOrder(...devices, ...devices);
+  for (const device of [...devices, ...devices, ...devices]) {
+    // An edit of a version that is exactly at the skew limit is accepted only after time has passed.
+    clock.advanceBy(1000);
+    await device.actions.syncNow();
+  }
   const values = await readParts(devices[0]!);
   for (const device of devices) {
     await device.launch();
