@@ -173,6 +173,13 @@ describe('push', () => {
     ]);
   });
 
+  test('concurrent moves of one record leave it on one date', async () => {
+    const user = await backend.createTestUser();
+    const dates = listLocalDates('2026-03-01', 3);
+    await Promise.all(dates.map((date) => pushRecords(user, createLunch('a', date))));
+    expect(await readMemberRecords(backend.firestore, user.uid, 'foodEntry')).toHaveLength(1);
+  });
+
   test('concurrent pushes of one account get distinct sequence numbers', async () => {
     const user = await backend.createTestUser();
     const responses = await Promise.all(

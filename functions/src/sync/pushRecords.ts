@@ -52,7 +52,8 @@ export function pushRecords(
     if (user?.get('deletedAt') !== undefined) {
       throw new ApiError('UNAUTHORIZED', 'account_deleted', 'user document has deletedAt');
     }
-    const queryResults = await Promise.all(queries.map((query) => transaction.get(query)));
+    // These need no locks of their own: every write of a record also writes the user document.
+    const queryResults = await Promise.all(queries.map((query) => query.get()));
     const storedRecords = new Map(
       [...snapshots, ...queryResults.flatMap(({ docs }) => docs)]
         .filter(({ exists }) => exists)
