@@ -13,7 +13,7 @@ interface CardSegmentProps {
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
+    <View style={[styles.card, isFirst ? styles.first : styles.overlap, isLast && styles.last]}>
       <View style={!isFirst && styles.divider}>{children}</View>
     </View>
   );
@@ -33,6 +33,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
+  // FlashList keeps an estimated row height that is within 1 pt, which would leave a seam.
+  overlap: { marginTop: -1, paddingTop: 1 },
   last: {
     paddingBottom: spacing.xs,
     borderBottomWidth: 1,
