@@ -41,10 +41,8 @@ export class FakePushService implements PushService {
     this.pendingNotifications = [...otherNotifications, notification];
   }
 
-  async cancel(idPrefix: string): Promise<void> {
-    this.pendingNotifications = this.pendingNotifications.filter(
-      ({ id }) => !id.startsWith(idPrefix),
-    );
+  async cancelAll(): Promise<void> {
+    this.pendingNotifications = [];
   }
 
   hideInForeground(isHidden: (data: unknown) => boolean): () => void {

@@ -19,7 +19,7 @@ export function useDeviceCleanup(session: AuthSession | null | undefined): void 
   useEffect(() => {
     if (!isSignedOut) return;
     const { push, crashReporter } = services;
-    Promise.all([cancelReminders(services), push.cancel(''), push.unregister()]).catch(() =>
+    Promise.all([cancelReminders(services), push.unregister()]).catch(() =>
       crashReporter.log('cancelling notifications failed'),
     );
   }, [services, isSignedOut, isOnline]);

@@ -45,6 +45,12 @@ test('overlapping runs remind a member once', async () => {
   expect(listReminders()).toEqual(['Anjali R.’s doors are open. Tap to join.']);
 });
 
+test('a reminder is still sent when the first runs after the doors open are missed', async () => {
+  const { listReminders } = await createSavedClass();
+  await runJobAfterMinutes(14);
+  expect(listReminders()).toHaveLength(1);
+});
+
 test('the host is reminded', async () => {
   const listReminders = await registerDevice((await createSavedClass()).coach);
   await runJobAfterMinutes(5);

@@ -15,8 +15,6 @@ import { REMINDER_TARGETS } from './reminderTargets';
 
 type ReminderServices = Pick<AppServices, 'clock' | 'crashReporter' | 'push'>;
 
-const NOTIFICATION_ID_PREFIX = 'reminder:';
-
 /** The outcome of the last scheduling: the notification permission, or `failed`. */
 export const reminderDeliveryState = defineDeviceState(
   'reminderDelivery',
@@ -52,7 +50,7 @@ async function listNotifications({ actions }: Account, now: number): Promise<Loc
     now,
   );
   return plan.map(({ topic, trigger }, index) => ({
-    id: `${NOTIFICATION_ID_PREFIX}${topic}:${index}`,
+    id: `reminder:${topic}:${index}`,
     title: i18n.t(`reminders:notifications.${topic}.title`),
     body: i18n.t(`reminders:notifications.${topic}.body`),
     data: REMINDER_TARGETS[topic],
@@ -84,7 +82,7 @@ export async function scheduleReminders(
     try {
       if (signature !== scheduledSignature) {
         await updateDeviceState(account, storedSignatureState, '');
-        await push.cancel(NOTIFICATION_ID_PREFIX);
+        await push.cancelAll();
         for (const notification of notifications) await push.send(notification);
         await updateDeviceState(account, storedSignatureState, signature);
       }
@@ -99,7 +97,7 @@ export async function scheduleReminders(
 
 export async function cancelReminders(services: ReminderServices): Promise<void> {
   await enqueueUpdate(services, async () => {
-    await services.push.cancel(NOTIFICATION_ID_PREFIX);
+    await services.push.cancelAll();
     return undefined;
   });
 }

@@ -28,8 +28,8 @@ export interface PushService {
   unregister(): Promise<void>;
   /** Schedules a local notification. */
   send(notification: LocalNotification): Promise<void>;
-  /** Cancels the pending notifications whose id starts with `idPrefix`, and no others. */
-  cancel(idPrefix: string): Promise<void>;
+  /** Cancels every pending local notification. */
+  cancelAll(): Promise<void>;
   /**
    * While the app is open, shows no notification whose data satisfies `isHidden`. Returns the
    * function that removes this filter.

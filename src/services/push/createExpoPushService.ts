@@ -80,14 +80,7 @@ export function createExpoPushService(): PushService {
       });
     },
 
-    async cancel(idPrefix) {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
-      await Promise.all(
-        requests
-          .filter(({ identifier }) => identifier.startsWith(idPrefix))
-          .map(({ identifier }) => Notifications.cancelScheduledNotificationAsync(identifier)),
-      );
-    },
+    cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
 
     hideInForeground(isHidden) {
       foregroundFilters.add(isHidden);

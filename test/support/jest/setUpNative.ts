@@ -54,6 +54,4 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
-  getAllScheduledNotificationsAsync: jest.fn(),
-  cancelScheduledNotificationAsync: jest.fn(),
 }));
