@@ -102,11 +102,12 @@ export async function mirrorEntitlement(
     // An interrupted purchase loses the member's answer, which may have been to stop sharing.
     const diaryChoice = sharesDiary ?? (isNew ? false : undefined);
     const period = { memberId, coachId, memberName, plan, term, sharesDiary: diaryChoice };
+    // A later state of an earlier period must not hide the current period from its refund.
+    const isLastPeriod = entitlement.expiresAt >= (current?.paidUntil ?? 0);
     const updated = {
       ...applySubscriptionPeriod(current, period, now),
-      paidUntil: Math.max(entitlement.expiresAt, current?.paidUntil ?? 0),
+      ...(isLastPeriod && { paidUntil: entitlement.expiresAt, transactionId }),
       entitlementSignedAt: signedAt,
-      transactionId,
     };
     transaction.set(subscriptionReference, updated);
     transaction.set(getPurchases(firestore).doc(transactionId), { memberId, coachId });

@@ -1,5 +1,6 @@
 import { type Entitlement, getThreadId, isFreePlan } from '@sorrel/domain';
 
+import { readCoach } from '../coaches/coachDocument';
 import type { ServerContext } from '../context';
 import { getPurchases, readPurchase } from './purchaseTransactions';
 import { getSubscriptions, type SubscriptionDocument } from './subscriptionDocument';
@@ -26,6 +27,8 @@ export function revokeEntitlement(
   const { transactionId, memberId, coachId, signedAt } = entitlement;
   const reference = getSubscriptions(firestore).doc(getThreadId(memberId, coachId));
   return firestore.runTransaction(async (transaction) => {
+    // Throws for a deleted coach, whose id must not be stored again.
+    await readCoach(firestore, coachId, transaction);
     const current = (await transaction.get(reference)).data();
     await readPurchase(firestore, entitlement, transaction);
     // A subscription from before `transactionId` was stored is identified by the end of its period.

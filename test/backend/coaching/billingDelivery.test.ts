@@ -1,11 +1,17 @@
-import type { Entitlement } from '@sorrel/domain';
+import { type Entitlement, getThreadId } from '@sorrel/domain';
 import { millisecondsInDay } from 'date-fns/constants';
+import { FieldValue } from 'firebase-admin/firestore';
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { signEntitlement } from '../../../dev/billing/signEntitlement';
+import { getCoaches } from '../../../functions/src/coaches/coachDocument';
 import { DELIVERY_RATE_LIMIT } from '../../../functions/src/subscriptions/billingRouter';
 import { createJwsEntitlementVerifier } from '../../../functions/src/subscriptions/createJwsEntitlementVerifier';
-import { hasActivePaidSubscription } from '../../../functions/src/subscriptions/subscriptionDocument';
+import { getPurchases } from '../../../functions/src/subscriptions/purchaseTransactions';
+import {
+  getSubscriptions,
+  hasActivePaidSubscription,
+} from '../../../functions/src/subscriptions/subscriptionDocument';
 import { createTestBackend, type TestUser } from '../../support/backend';
 import {
   createEntitlement,
@@ -114,6 +120,22 @@ test.each(DELIVERY_ORDERS)('a reversed refund restores the plan, in order %s', a
   expect((await readSubscription())?.expiresAt).toBe(purchase.expiresAt);
 });
 
+test('a refund ends a renewal after a later state of the previous period', async () => {
+  const resignedPurchase = { ...purchase, signedAt: renewal.signedAt + 1 };
+  await deliverInOrder([purchase, renewal, resignedPurchase, createRefund(renewal)]);
+  clock.setTime(purchase.expiresAt);
+  expect(await hasPaidAccess()).toBe(false);
+});
+
+test('a refund ends a subscription that version 1.0.0 stored without transactionId', async () => {
+  await mirrorFromApp(purchase);
+  await getSubscriptions(backend.firestore)
+    .doc(getThreadId(member.uid, coach.uid))
+    .update({ transactionId: FieldValue.delete(), changedAt: FieldValue.delete() });
+  await deliverEntitlement(createRefund(purchase));
+  expect(await hasPaidAccess()).toBe(false);
+});
+
 test('a free plan that follows a refunded one continues', async () => {
   await mirrorFromApp({ ...purchase, autoRenews: false });
   clock.setTime(purchase.expiresAt - millisecondsInDay);
@@ -147,6 +169,15 @@ test('a deployment without a public key refuses every delivery', async () => {
 test('a renewal for a deleted account is refused', async () => {
   await backend.auth.deleteUser(member.uid);
   await expect(deliverEntitlement(renewal)).rejects.toMatchObject({ reason: 'not_found' });
+});
+
+test("a refund does not store a deleted coach's id again", async () => {
+  await getCoaches(backend.firestore).doc(coach.uid).delete();
+  await expect(deliverEntitlement(createRefund(renewal))).rejects.toMatchObject({
+    reason: 'coach_unavailable',
+  });
+  const snapshot = await getPurchases(backend.firestore).doc(renewal.transactionId).get();
+  expect(snapshot.exists).toBe(false);
 });
 
 test('repeats of one state are rate-limited, without blocking its refund', async () => {
