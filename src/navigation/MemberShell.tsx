@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useCallback, useState } from 'react'
 import { AddFoodSheet } from '@/features/add-food/AddFoodSheet';
 import { usePhotoQueue } from '@/features/add-food/photo/pending/usePhotoQueue';
 import { usePhotoFileCleanup } from '@/features/add-food/photo/usePhotoFileCleanup';
+import { useChatCacheCleanup } from '@/features/coaching/hooks/useChatCacheCleanup';
 import { useEntitlementSync } from '@/features/coaching/hooks/useEntitlements';
 import { useOutboxDelivery } from '@/features/coaching/hooks/useOutboxDelivery';
 import { usePushRefresh } from '@/features/notices/hooks/usePushRefresh';
@@ -19,6 +20,7 @@ import { NotificationTapHandler } from './NotificationTapHandler';
 /** A component of its own, so that what these hooks subscribe to does not render the tabs. */
 function MemberTasks(): null {
   useCatalogDownload();
+  useChatCacheCleanup();
   useEntitlementSync();
   useOutboxDelivery();
   usePhotoFileCleanup();

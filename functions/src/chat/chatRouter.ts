@@ -1,4 +1,9 @@
-import { type ChatMessage, type ChatThread, messageTextSchema } from '@sorrel/domain';
+import {
+  type ChatMessage,
+  type ChatThread,
+  MAX_CACHED_THREAD_COUNT,
+  messageTextSchema,
+} from '@sorrel/domain';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
@@ -74,6 +79,18 @@ export const chatRouter = createRouter({
         items: await readChatThreads(firestore, subscriptions, caller.uid, services.clock.now()),
         nextCursor,
       };
+    }),
+
+  /** Returns those of `threadIds` that the caller can still read. */
+  getThreads: memberProcedure
+    .input(z.object({ threadIds: z.array(documentIdSchema).min(1).max(MAX_CACHED_THREAD_COUNT) }))
+    .query(async ({ ctx, input }) => {
+      const { firestore, caller, services } = ctx;
+      const references = input.threadIds.map((id) => getSubscriptions(firestore).doc(id));
+      const subscriptions = (await firestore.getAll(...references))
+        .flatMap((snapshot) => (snapshot.data() as SubscriptionDocument | undefined) ?? [])
+        .filter(({ participantIds }) => participantIds.includes(caller.uid));
+      return readChatThreads(firestore, subscriptions, caller.uid, services.clock.now());
     }),
 
   /** Returns the messages that follow `afterSequence`, or the newest page without it. */

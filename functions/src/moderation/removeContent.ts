@@ -1,16 +1,11 @@
-import type { ChatContent, ReportTarget } from '@sorrel/domain';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { REMOVED_MESSAGE_CONTENT, type ReportTarget } from '@sorrel/domain';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
 import { getMessages } from '../chat/chatMessages';
 import { deleteComment } from '../community/comments';
 import { getRecipes } from '../community/documents';
 import { withdrawRecipe } from '../community/publishRecipe';
 import { getSubscriptions } from '../subscriptions/subscriptionDocument';
-
-const REMOVED_MESSAGE_CONTENT: ChatContent = {
-  type: 'text',
-  text: 'A moderator removed this message.',
-};
 
 /** The message keeps its document, because a thread's sequence numbers have no gaps. */
 async function removeMessage(
@@ -22,8 +17,10 @@ async function removeMessage(
   const threadReference = getSubscriptions(firestore).doc(threadId);
   const thread = (await transaction.get(threadReference)).data();
   const message = await transaction.get(getMessages(firestore, threadId).doc(messageId));
-  if (message.exists) transaction.update(message.ref, { content: REMOVED_MESSAGE_CONTENT });
-  if (thread?.lastMessage?.id === messageId) {
+  if (!thread || !message.exists) return;
+  transaction.update(message.ref, { content: REMOVED_MESSAGE_CONTENT });
+  transaction.update(threadReference, { removedMessageIds: FieldValue.arrayUnion(messageId) });
+  if (thread.lastMessage?.id === messageId) {
     transaction.update(threadReference, 'lastMessage.content', REMOVED_MESSAGE_CONTENT);
   }
 }

@@ -30,11 +30,12 @@ export interface SubscriptionDocument extends SubscriptionTerm, PlanPrice {
   paidUntil: number;
   /** `signedAt` of the newest mirrored entitlement, or 0. */
   entitlementSignedAt: number;
-  /** Of the newest mirrored entitlement. */
+  /** The transaction of the period that ends at `paidUntil`. */
   transactionId?: string;
   sharesDiary: boolean;
   rating?: number;
   lastMessage?: ChatMessage;
+  removedMessageIds?: string[];
   lastActivityAt: number;
   /** Set by every write that changes this client's row in the coach's list. */
   changedAt?: number;

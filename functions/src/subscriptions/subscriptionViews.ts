@@ -53,6 +53,7 @@ export function toChatThread(
     // A coach sees only the average, so that a member can rate honestly.
     ownRating: side === 'member' ? subscription.rating : undefined,
     lastMessage: subscription.lastMessage,
+    removedMessageIds: subscription.removedMessageIds,
     unreadCount: countUnreadMessages(subscription, side),
     peerReadReceipt: subscription.readReceipts[side === 'member' ? 'coach' : 'member'],
   };

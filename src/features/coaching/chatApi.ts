@@ -1,5 +1,5 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
-import type { ChatMessage, ChatThread } from '@sorrel/domain';
+import { type ChatMessage, type ChatThread, redactRemovedMessages } from '@sorrel/domain';
 
 import { callProcedure } from '@/store';
 
@@ -42,6 +42,9 @@ const pollApi = coachingApi.injectEndpoints({
       forceRefetch: ({ currentArg, previousArg }) =>
         currentArg?.afterSequence !== previousArg?.afterSequence,
       merge(chat, { thread, messages, polledSequence }) {
+        if (thread.removedMessageIds?.length !== chat.thread.removedMessageIds?.length) {
+          chat.messages = redactRemovedMessages(chat.messages, thread);
+        }
         chat.thread = copyWithStructuralSharing(chat.thread, thread);
         chat.polledSequence = polledSequence;
         addMessages(chat, messages);

@@ -1,8 +1,13 @@
-import { type ChatThread, MAX_MESSAGE_LENGTH } from '@sorrel/domain';
+import { type ChatThread, MAX_MESSAGE_LENGTH, REMOVED_MESSAGE_CONTENT } from '@sorrel/domain';
 
 import { MAX_DEVICE_STATE_LENGTH } from '@/store/deviceState/deviceState';
 
-import { addCachedChat, type CachedChat, CHAT_CACHE_LIMITS } from './chatCache';
+import {
+  addCachedChat,
+  applyServerRemovals,
+  type CachedChat,
+  CHAT_CACHE_LIMITS,
+} from './chatCache';
 
 function createChat(id: string, { messageCount = 1, text = 'Hello', cachedAt = 0 } = {}) {
   const messages = Array.from({ length: messageCount }, (_, index) => ({
@@ -45,4 +50,25 @@ test('chats of the longest messages fit the limit of a device state', () => {
   const chats = cacheChats(createChats(5, options));
   expect(listIds(chats)).toEqual(['4', '3', '2']);
   expect(JSON.stringify(chats).length).toBeLessThanOrEqual(MAX_DEVICE_STATE_LENGTH);
+});
+
+test('a chat that the server no longer returns is removed', () => {
+  const threads = [createChat('a').thread];
+  const chats = applyServerRemovals([createChat('a'), createChat('b')], ['a', 'b'], threads);
+  expect(listIds(chats)).toEqual(['a']);
+});
+
+test('a chat that was opened during the request is kept', () => {
+  expect(listIds(applyServerRemovals([createChat('b')], ['a'], []))).toEqual(['b']);
+});
+
+test('a message that a moderator removed is redacted, in the preview too', () => {
+  const chat = createChat('a', { messageCount: 2 });
+  const thread = { ...chat.thread, removedMessageIds: ['a-1'] };
+  expect(applyServerRemovals([chat], ['a'], [thread])).toMatchObject([
+    {
+      thread: { lastMessage: { content: REMOVED_MESSAGE_CONTENT } },
+      messages: [{ content: { text: 'Hello' } }, { content: REMOVED_MESSAGE_CONTENT }],
+    },
+  ]);
 });

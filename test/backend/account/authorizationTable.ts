@@ -107,6 +107,7 @@ export function createAuthorizationTable(
       search: [MEMBERS, 'granola'],
     },
     chat: {
+      getThreads: [MEMBERS, { threadIds: [threadId] }],
       listEarlierMessages: [CHAT_PARTICIPANTS, { threadId, beforeSequence: 10 }],
       listThreads: [MEMBERS, {}],
       markRead: [CHAT_PARTICIPANTS, { threadId, sequence: 1 }],

@@ -122,6 +122,14 @@ test('a third account can neither read nor write the thread', async () => {
   }
 });
 
+test("getThreads omits a deleted thread and another member's thread", async () => {
+  const otherThreadId = await buyPaidPlan(backend, await backend.createTestUser(), coach);
+  const threads = await member.api.chat.getThreads({
+    threadIds: [threadId, otherThreadId, `${member.uid}_deleted`],
+  });
+  expect(threads.map(({ id }) => id)).toEqual([threadId]);
+});
+
 test('a block stops messages in both directions', async () => {
   await getUserReference(backend.firestore, member.uid).set({ blockedUids: [coach.uid] });
   await expect(sendText(coach, 'Hi')).rejects.toMatchObject({ reason: 'blocked' });

@@ -191,7 +191,9 @@ test('removes a chat message, which only a participant can report', async () => 
   await expect(author.api.reports.create(report)).rejects.toMatchObject({ code: 'NOT_FOUND' });
   await reader.api.reports.create(report);
   await decideFirstCase(moderator, { action: 'remove', reason: 'unsafe_advice' });
-  expect(JSON.stringify(await reader.api.chat.poll({ threadId }))).not.toContain('Eat nothing');
+  const chat = await reader.api.chat.poll({ threadId });
+  expect(JSON.stringify(chat)).not.toContain('Eat nothing');
+  expect(chat.thread.removedMessageIds).toEqual([id]);
 });
 
 describe('a suspension', () => {

@@ -6,6 +6,8 @@ import { coachPlanSchema } from './coachPlan';
 import { subscriptionSchema } from './subscription';
 
 export const MAX_MESSAGE_LENGTH = 2000;
+/** Chats that a phone stores, and so the most that one request checks. */
+export const MAX_CACHED_THREAD_COUNT = 50;
 
 export const messageTextSchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
 
@@ -24,6 +26,11 @@ export const chatMessageSchema = z.object({
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
 export type ChatContent = ChatMessage['content'];
 
+export const REMOVED_MESSAGE_CONTENT: ChatContent = {
+  type: 'text',
+  text: 'A moderator removed this message.',
+};
+
 const participantSchema = z.object({ id: z.string(), name: z.string() });
 
 /** A subscription and its chat, as one of the two participants sees them. */
@@ -41,6 +48,8 @@ export const chatThreadSchema = z.object({
   renewalPlan: coachPlanSchema.optional(),
   ownRating: z.number().optional(),
   lastMessage: chatMessageSchema.optional(),
+  /** A poll returns only new messages, so this tells a phone which of its copies to redact. */
+  removedMessageIds: z.array(z.string()).optional(),
   unreadCount: z.number(),
   /** `sequence` is the last message that was read, or 0. */
   peerReadReceipt: z.object({ sequence: z.number(), at: z.number() }),
@@ -57,4 +66,15 @@ export function getThreadId(memberId: string, coachId: string): string {
 /** Returns whether the thread accepts messages and its assigned plans can be opened. */
 export function isThreadOpen({ subscription, coach }: ChatThread): boolean {
   return subscription.status !== 'expired' && coach.isAvailable;
+}
+
+export function redactRemovedMessages(
+  messages: readonly ChatMessage[],
+  { removedMessageIds }: ChatThread,
+): ChatMessage[] {
+  return messages.map((message) =>
+    removedMessageIds?.includes(message.id)
+      ? { ...message, content: REMOVED_MESSAGE_CONTENT }
+      : message,
+  );
 }

@@ -24,7 +24,7 @@ function CoachThreads(props: { threads: readonly ChatThread[] }): ReactElement |
   );
 }
 
-/** A component of its own, so that a start with a connection does not load the cache. */
+/** A component of its own, so that Today does not render again at each change of the cache. */
 function CachedCoachThreads(): ReactElement {
   return <CoachThreads threads={useCachedThreads()} />;
 }
