@@ -51,6 +51,7 @@ export { TextField } from './fields/TextField';
 export { TimeDialog, TimeField } from './fields/TimeField';
 export { NutrientTiles } from './food/NutrientTiles';
 export { PortionEditor } from './food/PortionEditor';
+export { SLOT_APPEARANCE } from './food/slotAppearance';
 export { SlotPicker } from './food/SlotPicker';
 export { Badge } from './indicators/Badge';
 export { MacroChips } from './indicators/MacroChips';

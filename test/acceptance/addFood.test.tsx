@@ -121,8 +121,8 @@ test('a favourite is offered with the amount at which it was marked', async () =
   await fillField('Search or type a meal', 'bananna');
   await pressByLabel(/^Banana, 1 /);
   await fillField('Amount', '2');
-  await pressByLabel('Add to favourites');
-  await screen.findByLabelText('Remove from favourites');
+  await pressByLabel('Add to favorites');
+  await screen.findByLabelText('Remove from favorites');
   await pressByLabel('Close');
   await pressByLabel('Clear');
 

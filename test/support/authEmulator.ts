@@ -1,11 +1,11 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import { TEST_LOGIN_PASSWORD } from '../../dev/seed/testLogins';
 
 export const TEST_PASSWORD = TEST_LOGIN_PASSWORD;
 
 export function createTestEmail(): string {
-  return `member-${randomUUID()}@example.com`;
+  return `member-${randomBytes(5).toString('hex')}@example.com`;
 }
 
 /** Signs in at the Auth emulator with a password or a custom token, and returns the ID token. */

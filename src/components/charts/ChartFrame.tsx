@@ -76,7 +76,7 @@ export function ChartFrame({
   const { colors } = useTheme();
   const { t } = useTranslation('charts');
   const [width, setWidth] = useState(useWindowDimensions().width - ESTIMATED_MARGIN);
-  const plotWidth = width - (gridLines.length > 0 ? AXIS_WIDTH : 0);
+  const plotWidth = width - (gridLines.some(({ label }) => label !== '') ? AXIS_WIDTH : 0);
   const { selectedIndex, gesture, moveSelection } = useChartSelection(
     dates,
     selectableIndexes,

@@ -64,11 +64,11 @@ export const account = {
     ready: 'Your file is ready',
     share: 'Share or save',
     problems: {
-      empty: 'There’s no food in your diary for this period yet.',
+      empty: 'There’s no food in your diary for this period. Log a meal, then try again.',
       failed:
         'We couldn’t finish the export. Check that this phone has free space, then try again.',
       incomplete: 'Your diary is still on its way to this phone. Connect, then try again.',
-      no_photos: 'There are no meal or recipe photos on this phone.',
+      no_photos: 'This phone has no meal or recipe photos.',
       offline: 'Account data needs a connection. The food diary and photos work offline.',
       rate_limited: 'That’s a lot of exports. Please try again in an hour.',
     },
@@ -124,7 +124,7 @@ export const account = {
         body: 'Purchase numbers and moderation decisions, without your name or content.',
       },
     },
-    confirmTitle: 'Delete your account for good?',
+    confirmTitle: 'Delete your account for\u00a0good?',
     confirmMessage: 'We can’t bring back the account for {{email}}.',
     confirm: 'Delete my account',
     cancel: 'Keep my account',

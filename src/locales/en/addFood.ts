@@ -49,7 +49,7 @@ export const addFood = {
     noResultsMessage: 'Add it once and it will be here next time.',
     createHint: 'Not listed? Add your own',
     problems: {
-      no_match: 'Not found, so not counted. Tap to search.',
+      no_match: 'Not counted. Tap to find it.',
       amount_out_of_range: 'That amount looks off, so it isn’t counted. Tap to set it.',
       unknown_weight: 'We don’t know its weight, so it isn’t counted. Tap to set it.',
     },
@@ -74,9 +74,10 @@ export const addFood = {
     logged: '{{name}} logged',
     logToSlot: 'Log {{name}} to {{slot}}, {{details}}',
     loggedToSlot: '{{name}} is in {{slot}}',
+    remainingKcal: '{{kcal}} more',
     adjustHint: 'Adds its foods to your meal, so you can change the amounts',
   },
-  favorites: 'Favourites',
+  favorites: 'Favorites',
   more: 'More ways to add',
   quickAdd: {
     title: 'Quick add',

@@ -31,7 +31,7 @@ export const auth = {
   },
   signUp: {
     title: 'Create your account',
-    introduction: 'Your diary is saved to it, so it follows you to any phone.',
+    introduction: 'Your diary will follow you to any phone.',
     submit: 'Create account',
   },
   reset: {

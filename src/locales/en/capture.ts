@@ -13,7 +13,7 @@ export const capture = {
     deniedMessage: 'Allow it to scan, or type the digits.',
     digits: 'Barcode digits',
     digitsPlaceholder: 'Type the number under the bars',
-    digitsError: 'Those digits don’t make a barcode. Check all 8, 12 or 13 of them.',
+    digitsError: 'That isn’t a barcode. Check all 8, 12 or 13 digits.',
     lookUp: 'Look up',
     scanInstead: 'Scan instead',
     scanAnother: 'Scan another',

@@ -37,7 +37,7 @@ export const common = {
   },
   discard: {
     title: 'Discard your changes?',
-    message: 'What you entered here hasn’t been saved.',
+    message: 'What you entered isn’t saved yet.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },

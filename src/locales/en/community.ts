@@ -9,7 +9,7 @@ export const community = {
     noDiet: 'You haven’t set any dietary needs.',
     setDiet: 'Set them',
     emptyTitle: 'No recipes here yet',
-    emptyMessage: 'Be the first to share a favourite.',
+    emptyMessage: 'Be the first to share a favorite.',
     noMatchTitle: 'Nothing matches yet',
     noMatchMessage: 'Try fewer filters, or share a recipe of your own that fits.',
     clearFilters: 'Clear filters',

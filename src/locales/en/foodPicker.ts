@@ -5,7 +5,7 @@ export const foodPicker = {
   promptMessage: 'Search by name, like “paneer” or “olive oil”.',
   noResultsTitle: 'Nothing for “{{query}}”',
   noResultsMessage: 'Try a shorter or more general name.',
-  favorite: { add: 'Add to favourites', remove: 'Remove from favourites' },
+  favorite: { add: 'Add to favorites', remove: 'Remove from favorites' },
   origins: {
     dish: 'Typical recipe',
     custom: 'Your food',

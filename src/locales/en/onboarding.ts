@@ -5,7 +5,7 @@ export const onboarding = {
   goal: { title: 'What’s your goal?', message: 'Any of these is a good place to start.' },
   food: {
     title: 'Food you love',
-    message: 'Pick what you avoid and the cuisines you love, or none at all.',
+    message: 'Pick any that fit, or none at all.',
   },
   targets: {
     title: 'Your starting point',
@@ -23,7 +23,7 @@ export const onboarding = {
   signOut: {
     action: 'Sign out',
     title: 'Leave for now?',
-    message: 'You can finish setting up when you come back.',
+    message: 'You can finish setting up later.',
   },
   loading: {
     title: 'We couldn’t open your diary',

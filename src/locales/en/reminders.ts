@@ -33,7 +33,7 @@ export const reminders = {
   notifications: {
     water: { title: 'Time for some water', body: 'A glass now, if you feel like one.' },
     breakfast: { title: 'Good morning', body: 'Had breakfast? It takes a moment to log.' },
-    lunch: { title: 'Lunchtime', body: 'Enjoy it, and log it when you’re ready.' },
+    lunch: { title: 'Lunchtime', body: 'Enjoy it, and log it when you like.' },
     dinner: { title: 'How was dinner?', body: 'Add it to your day when you have a moment.' },
     steps: { title: 'Fancy a short walk?', body: 'Even five minutes counts.' },
     workout: { title: 'Time to move', body: 'Whatever feels good today is enough.' },

@@ -45,7 +45,7 @@ export const settings = {
     unsyncedTitle_one: '{{count}} change hasn’t synced yet',
     unsyncedTitle_other: '{{count}} changes haven’t synced yet',
     unsyncedMessage:
-      'Signing out clears this phone, and anything not synced is lost. Connect to the internet first to keep it.',
+      'Signing out erases unsynced changes and meal photos from this phone. To keep them, connect to the internet and export your photos first.',
     confirm: 'Sign out anyway',
     title: 'Sign out of Sorrel?',
     message:

@@ -89,6 +89,9 @@ export async function captureNewMember({ openApp, capture, backend }: ScenarioCo
   await pressButton(page, 'Your foods');
   await capture(page, 'custom-food-list');
   await pressButton(page, 'Close');
+  // The browser downloads the illustrations, which a phone has in its bundle.
+  await typeSearch(page, 'dal', 'Moong dal');
+  await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);
   await typeSearch(page, 'dal', 'need a connection');
   await capture(page, 'results-offline');

@@ -6,8 +6,11 @@ import { createOnboardedMember } from '../../support/onboardedMember';
 import { PHOTO_CONSENT_RECORD } from '../../support/photoConsent';
 import { pressExactButton } from '../support/pageActions';
 import type { ScenarioContext } from '../support/Scenario';
+import { createBarcodeSvg, showToCamera } from '../support/showToCamera';
 
 const ANALYSIS_URL = /photoAnalysis\.analyze/;
+/** Not a valid barcode, so that the scanner stays open. */
+const UNREADABLE_MODULES = '1010001101110010011'.repeat(5);
 const PLATE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="1600">
   <rect width="1200" height="1600" fill="#a9805b"/><circle cx="600" cy="800" r="480" fill="#f4f1ea"/>
   <circle cx="600" cy="800" r="380" fill="#e8e3d8"/><circle cx="460" cy="720" r="190" fill="#fffdf6"/>
@@ -76,6 +79,7 @@ export async function capturePhotoFlow({
     records: [{ type: 'foodEntry', data: entry }],
   });
   const page = await openApp({ user });
+  await showToCamera(page, PLATE_SVG);
   await pressExactButton(page, 'Photograph a meal');
   await page.getByRole('button', { name: 'Take photo', disabled: false }).waitFor();
   await capture(page, 'camera');
@@ -176,6 +180,7 @@ export async function captureBarcode({
   capture,
 }: ScenarioContext): Promise<void> {
   const page = await openApp({ user: await createOnboardedMember(backend) });
+  await showToCamera(page, createBarcodeSvg(UNREADABLE_MODULES));
   await pressExactButton(page, 'Scan a barcode');
   await page.getByText('Point at the barcode').waitFor();
   await capture(page, 'scanner');

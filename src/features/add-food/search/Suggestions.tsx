@@ -21,7 +21,7 @@ import type { ServingActions } from '../components/AddableFoodRow';
 import { OneTapRow } from './OneTapRow';
 import { selectSuggestions } from './selectSuggestions';
 
-const EXAMPLES = ['meal', 'weight', 'calories'] as const;
+const EXAMPLES = ['meal', 'calories', 'weight'] as const;
 /** Favourites have no limit, and these rows render each time that the search text is cleared. */
 const COLLAPSED_ROW_COUNT = 10;
 

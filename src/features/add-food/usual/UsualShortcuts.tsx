@@ -49,8 +49,8 @@ function UsualTiles({ date, slot, slotEntries }: UsualTilesProps): ReactElement 
             <UsualTile
               key={key}
               servings={servings}
+              remainingServings={items}
               slot={slot}
-              isLogged={items.length === 0}
               onLog={() => logMeal({ date, slot, items })}
             />
           );

@@ -13,38 +13,61 @@ import { createStyles, radius, spacing } from '@/theme';
 import { formatMealName } from '../formatMealName';
 
 const ILLUSTRATION_SIZE = 36;
+const MAX_ILLUSTRATION_COUNT = 3;
 /** At the default text size. */
-const TILE_WIDTH = { min: 96, max: 156 };
+const TILE_WIDTH = { min: 96, max: 196 };
 
 interface UsualTileProps {
   /** One food, or the foods of a meal. */
   servings: readonly FoodServing[];
+  /** Those of `servings` that are not in the slot yet, which a press logs. */
+  remainingServings: readonly FoodServing[];
   slot: MealSlot;
-  isLogged: boolean;
   onLog: () => Promise<unknown>;
 }
 
-export function UsualTile({ servings, slot, isLogged, onLog }: UsualTileProps): ReactElement {
+export function UsualTile({
+  servings,
+  remainingServings,
+  slot,
+  onLog,
+}: UsualTileProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation(['addFood', 'common']);
   const { fontScale } = useWindowDimensions();
   const { handlePress } = usePendingPress(onLog);
-  const [firstServing] = servings;
+  const isLogged = remainingServings.length === 0;
+
+  function formatDetails(): string {
+    const [firstServing] = servings;
+    if (firstServing && servings.length === 1) {
+      return formatShortAmount(firstServing.amount, firstServing.food.basis);
+    }
+    return isLogged || remainingServings.length === servings.length
+      ? formatKcal(sumServingNutrients(servings).kcal)
+      : t('usual.remainingKcal', { kcal: formatKcal(sumServingNutrients(remainingServings).kcal) });
+  }
+
   const name = formatMealName(servings);
-  const details =
-    firstServing && servings.length === 1
-      ? formatShortAmount(firstServing.amount, firstServing.food.basis)
-      : formatKcal(sumServingNutrients(servings).kcal);
+  const details = formatDetails();
   const labelValues = { name, details, slot: t(`common:slots.${slot}`) };
   return (
     <Touchable
       aria-label={t(isLogged ? 'usual.loggedToSlot' : 'usual.logToSlot', labelValues)}
       disabled={isLogged}
       onPress={handlePress}
-      style={[styles.tile, isLogged && styles.logged, { maxWidth: TILE_WIDTH.max * fontScale }]}
+      style={[
+        styles.tile,
+        isLogged && styles.logged,
+        { maxWidth: TILE_WIDTH.max * Math.max(1, fontScale) },
+      ]}
     >
       <Row justify="space-between">
-        <FoodTile illustration={firstServing?.food.illustration} size={ILLUSTRATION_SIZE} />
+        <Row gap="xs">
+          {servings.slice(0, MAX_ILLUSTRATION_COUNT).map(({ food }, index) => (
+            <FoodTile key={index} illustration={food.illustration} size={ILLUSTRATION_SIZE} />
+          ))}
+        </Row>
         <Icon icon={isLogged ? Check : Plus} color="primary" />
       </Row>
       <Column gap="none">

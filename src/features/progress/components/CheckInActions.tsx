@@ -29,7 +29,7 @@ export function CheckInActions({ checkIn, kcalTarget, saveDecision }: CheckInSta
 
   const acceptLabels = {
     adjust: t('checkIn.accept', proposed),
-    goal_reached: t('checkIn.acceptKeep'),
+    goal_reached: t('checkIn.acceptKeep', proposed),
     unchanged: t('checkIn.acknowledge'),
   };
   return (

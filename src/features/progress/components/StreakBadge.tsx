@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Touchable, useIsCompact } from '@/components';
+import { Badge, Touchable } from '@/components';
 import { formatNumber } from '@/locales/format';
 import { useStreakLength } from '@/store';
 import { sizes } from '@/theme';
@@ -14,7 +14,6 @@ export function StreakBadge(): ReactElement | null {
   const { t } = useTranslation('progress');
   const navigation = useNavigation();
   const count = useStreakLength();
-  const isCompact = useIsCompact();
   if (count === 0) return null;
   return (
     <Touchable
@@ -22,15 +21,11 @@ export function StreakBadge(): ReactElement | null {
       onPress={() => navigation.navigate('Badges')}
       style={styles.target}
     >
-      <Badge
-        tone="accent"
-        icon={Flame}
-        label={isCompact ? formatNumber(count) : t('streak.days', { count })}
-      />
+      <Badge tone="accent" icon={Flame} label={formatNumber(count)} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

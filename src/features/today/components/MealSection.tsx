@@ -5,16 +5,20 @@ import {
   listKnownMacros,
   sumKnownNutrients,
 } from '@sorrel/domain';
-import Apple from 'lucide-react-native/icons/apple';
-import Moon from 'lucide-react-native/icons/moon';
 import Plus from 'lucide-react-native/icons/plus';
-import Sun from 'lucide-react-native/icons/sun';
-import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FoodTile, IconButton, IconTile, ListRow, Row, useIsCompact } from '@/components';
+import {
+  FoodTile,
+  IconButton,
+  IconTile,
+  ListRow,
+  Row,
+  SLOT_APPEARANCE,
+  useIsCompact,
+} from '@/components';
 import { formatKcal, formatNumber } from '@/locales/format';
 import { useFileUri } from '@/services/fileStorage/useFileUri';
 import type { MemberRecord } from '@/store';
@@ -22,13 +26,6 @@ import { sizes, spacing } from '@/theme';
 
 import type { MealListSlots } from '../todaySlots';
 import { EntryRow } from './EntryRow';
-
-const SLOT_TILES = {
-  breakfast: { icon: Sunrise, tone: 'accent' },
-  lunch: { icon: Sun, tone: 'fat' },
-  dinner: { icon: Moon, tone: 'protein' },
-  snack: { icon: Apple, tone: 'primary' },
-} as const;
 
 interface MealSectionProps extends Omit<MealListSlots, 'mealShortcuts'> {
   date: LocalDate;
@@ -60,7 +57,7 @@ export function MealSection({
   const photoFileName = entries.find(({ data }) => data.photoFileName)?.data.photoFileName;
   const photoUri = useFileUri(photoFileName && getPhotoPath?.(photoFileName));
 
-  const { icon, tone } = SLOT_TILES[slot];
+  const { icon, tone } = SLOT_APPEARANCE[slot];
   const tile = photoUri ? (
     <FoodTile photoUri={photoUri} />
   ) : (
