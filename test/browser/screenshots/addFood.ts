@@ -23,7 +23,7 @@ export async function captureSearch({ openApp, capture }: ScenarioContext) {
   await waitForCatalog(page);
   await typeSearch(page, '2 rotis, 150 g paneer', 'We understood');
   await capture(page, 'meal-text');
-  await typeSearch(page, '2 rotis, 150 g paneer, 1 cup zzyzx', 'Not found');
+  await typeSearch(page, '2 rotis, 150 g paneer, 1 cup zzyzx', 'Not counted');
   await capture(page, 'meal-text-unresolved');
   await pressButton(page, /^zzyzx|1 cup zzyzx/);
   await page.locator('[aria-label="Search foods"]:focus').fill('raita');
