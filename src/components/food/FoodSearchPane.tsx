@@ -42,7 +42,7 @@ export function FoodSearchPane({
         onChangeText={setText}
         style={styles.field}
       />
-      <SheetScrollView>
+      <SheetScrollView query={query}>
         <CatalogNotice {...search} />
         {renderResult({ ...search, query })}
       </SheetScrollView>

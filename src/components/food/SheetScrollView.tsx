@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import type { ViewStyle } from 'react-native';
 
 import { spacing } from '@/theme';
@@ -12,9 +12,19 @@ export function useSheetContentStyle(): ViewStyle {
   return { paddingHorizontal: spacing.gutter, paddingBottom: useBottomInset() + spacing.xxl };
 }
 
-export function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
+interface SheetScrollViewProps {
+  /** The search text behind `children`. A change scrolls to the top, where the best match is. */
+  query?: string;
+  children: ReactNode;
+}
+
+export function SheetScrollView({ query, children }: SheetScrollViewProps): ReactElement {
   const contentStyle = useSheetContentStyle();
   const scrollProps = useFocusedInputScroll();
+  const scrollViewRef = scrollProps.ref;
+  useEffect(() => {
+    if (query !== undefined) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [query, scrollViewRef]);
   return (
     <BottomSheetScrollView
       {...scrollProps}

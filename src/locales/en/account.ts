@@ -36,14 +36,14 @@ export const account = {
     contents: 'What to export',
     csv: {
       label: 'Food diary',
-      description: 'A spreadsheet for a dietitian',
+      description: 'A spreadsheet to share',
       footnote:
         'A CSV file with one row for each food. It opens in Excel, Numbers and Google Sheets.',
       fileName: 'sorrel-diary-{{date}}',
     },
     json: {
       label: 'Account data',
-      description: 'Profile, logs, plans and chats',
+      description: 'Logs, plans and chats',
       footnote:
         'A JSON file of everything in your account, with the changes that haven’t synced yet. For the photos on this phone, choose Photos.',
       fileName: 'sorrel-data-{{date}}',
@@ -64,7 +64,7 @@ export const account = {
     ready: 'Your file is ready',
     share: 'Share or save',
     problems: {
-      empty: 'There’s no food in your diary for this period. Log a meal, then try again.',
+      empty: 'There’s no food in your diary for this period.',
       failed:
         'We couldn’t finish the export. Check that this phone has free space, then try again.',
       incomplete: 'Your diary is still on its way to this phone. Connect, then try again.',

@@ -37,7 +37,7 @@ export const common = {
   },
   discard: {
     title: 'Discard your changes?',
-    message: 'What you entered isn’t saved yet.',
+    message: 'They haven’t been saved.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },

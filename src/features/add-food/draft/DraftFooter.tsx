@@ -33,7 +33,7 @@ export function DraftFooter({ draft }: { draft: MealDraft }): ReactElement {
   };
 
   return (
-    <Row gap="md">
+    <Row>
       <Touchable
         aria-label={t('draft.review', { kcal: kcalText, remaining: remainingText })}
         style={styles.summary}
@@ -66,7 +66,7 @@ export function DraftFooter({ draft }: { draft: MealDraft }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 5, justifyContent: 'center', minHeight: sizes.touchTarget },
+  summary: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   total: { flexShrink: 1 },
-  button: { flex: 5 },
+  button: { flex: 1 },
 });

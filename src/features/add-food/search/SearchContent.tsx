@@ -37,7 +37,7 @@ export const SearchContent = memo(function SearchContent({
 
   return (
     <>
-      <SheetScrollView>
+      <SheetScrollView query={text}>
         {isSearching && <CatalogNotice {...search.catalog} />}
         <TypedMeal interpretation={search} draft={draft} />
         {(!isSearching || search.items.length > 0) && draft.addedItems.length > 0 && (

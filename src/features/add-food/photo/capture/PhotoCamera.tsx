@@ -110,6 +110,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 3,
     borderRadius: radius.pill,
     borderColor: colors.onMedia,
+    backgroundColor: colors.mediaScrim,
   },
   shutterCenter: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.onMedia },
   disabled: { opacity: 0.4 },
