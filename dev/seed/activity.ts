@@ -1,7 +1,6 @@
 import {
   addLocalDays,
   BADGE_STREAK_DAYS,
-  countDaysBetween,
   getRangeStart,
   type HabitTemplateId,
   HABIT_TEMPLATES,
@@ -16,6 +15,7 @@ import { habits } from '@/locales/en/habits';
 
 import type { ServerContext } from '../../functions/src/context';
 import { DIARY_DAY_COUNT, SEED_UPDATED_AT } from './diary';
+import { getDayNumber } from './sampleDiary';
 import { saveMemberRecords, type SeedRecord } from './sampleMember';
 import { TEST_LOGINS } from './testLogins';
 
@@ -38,9 +38,8 @@ const HABIT_IDS: HabitTemplateId[] = [
   'herbalTea',
 ];
 
-/** Depends on the date alone, so that seeding on a later day repeats the same records. */
 function createDayRecords(date: LocalDate, isCurrentDate: boolean): SeedRecord[] {
-  const dayNumber = countDaysBetween('2000-01-01', date);
+  const dayNumber = getDayNumber(date);
   const steps = isCurrentDate ? CURRENT_STEPS : Math.round(7600 + 2700 * Math.sin(dayNumber * 2.3));
   const records: SeedRecord[] = [
     { type: 'stepDay', id: 'health.seed', data: { date, steps, source: 'health' } },

@@ -9,8 +9,6 @@ import {
   listLocalDates,
   type LocalDate,
   MEAL_SLOTS,
-  type MealSlot,
-  type ProfileFields,
   roundToDigits,
   toLocalDate,
 } from '@sorrel/domain';
@@ -26,6 +24,14 @@ import { mirrorEntitlement } from '../../functions/src/subscriptions/mirrorEntit
 import { getSubscriptions } from '../../functions/src/subscriptions/subscriptionDocument';
 import { ensureAccount } from './accounts';
 import { FIRST_PLAN_ID, getSampleCoachUid } from './coaches';
+import { createContextAt } from './createContextAt';
+import {
+  ACTIVE_SUBSCRIPTION,
+  EXPIRED_SUBSCRIPTION,
+  SAMPLE_CLIENTS,
+  type SampleClient,
+  type SampleSubscription,
+} from './sampleClients';
 import { createMealRecords } from './sampleDiary';
 import {
   createProfileRecords,
@@ -35,102 +41,9 @@ import {
 } from './sampleMember';
 import { TEST_LOGINS } from './testLogins';
 
-type SampleMessage = [hoursAgo: number, sender: 'member' | 'coach', text: string];
+const CLIENT_DIARY_DAY_COUNT = 21;
 
-interface SampleSubscription {
-  startedDaysAgo: number;
-  isCancelled?: boolean;
-  isDiaryPrivate?: boolean;
-  messages?: SampleMessage[];
-}
-
-interface SampleClient extends SampleSubscription {
-  profile: Partial<ProfileFields> & { displayName: string };
-  daysWithoutLogs?: number;
-  slots?: readonly MealSlot[];
-  weeklyLossKg?: number;
-}
-
-const DIARY_DAY_COUNT = 21;
-
-/** One client for each reason that the console gives, and some who need nothing. */
-const CLIENTS: SampleClient[] = [
-  {
-    profile: { displayName: 'Sofia Marin', restrictions: ['vegetarian', 'nut_free'] },
-    startedDaysAgo: 12,
-    slots: ['breakfast', 'snack'],
-    weeklyLossKg: 0.9,
-  },
-  {
-    profile: {
-      displayName: 'Daniel Kim',
-      sex: 'male',
-      heightCm: 180,
-      weightKg: 96,
-      targetWeightKg: 85,
-    },
-    startedDaysAgo: 18,
-    weeklyLossKg: 1.7,
-  },
-  {
-    profile: { displayName: 'Aisha Bello', restrictions: ['halal'] },
-    startedDaysAgo: 6,
-    messages: [
-      [30, 'coach', 'How did the first week feel?'],
-      [3, 'member', 'Good, but I’m hungry by four every day.'],
-      [2.9, 'member', 'Could we move a snack there?'],
-    ],
-  },
-  { profile: { displayName: 'Tom Becker', sex: 'male' }, startedDaysAgo: 15, daysWithoutLogs: 5 },
-  { profile: { displayName: 'Grace Liu' }, startedDaysAgo: 24, isCancelled: true },
-  {
-    profile: { displayName: 'Rohan Shah', sex: 'male', restrictions: ['jain'] },
-    startedDaysAgo: 9,
-  },
-  { profile: { displayName: 'Nadia Haddad' }, startedDaysAgo: 3, isDiaryPrivate: true },
-];
-
-const ACTIVE_SUBSCRIPTION: SampleSubscription = {
-  startedDaysAgo: 8,
-  messages: [
-    [190, 'coach', 'Welcome, Meera! What does a usual day of eating look like for you?'],
-    [189, 'member', 'Dal and roti most days. Evenings are where I graze.'],
-    [
-      188,
-      'coach',
-      'That’s a good base. Let’s make lunch a little bigger and see what evenings do.',
-    ],
-    [26, 'member', 'Wedding on Saturday. Should I skip lunch that day?'],
-    [
-      25,
-      'coach',
-      'Please don’t! Have your usual dal and enjoy the evening. One meal never undoes a week.',
-    ],
-    [24.5, 'member', 'That’s a relief. Thank you!'],
-    [1, 'coach', 'Your protein has been spot on this week. How are the evenings feeling?'],
-  ],
-};
-
-const EXPIRED_SUBSCRIPTION: SampleSubscription = {
-  startedDaysAgo: 40,
-  isCancelled: true,
-  messages: [
-    [340, 'member', 'I made the bean stew twice this week. The whole house loved it.'],
-    [
-      339,
-      'coach',
-      'That’s what I like to hear. Freeze two portions next time, and Thursday is done.',
-    ],
-    [300, 'coach', 'You’ve built a real routine this month. Come back whenever you want a hand.'],
-    [299, 'member', 'I will. Thank you, Tunde!'],
-  ],
-};
-
-function setClock(context: ServerContext, time: number): ServerContext {
-  return { ...context, services: { ...context.services, clock: { now: () => time } } };
-}
-
-/** Goes through the real purchase and chat code, with the clock set back. */
+/** Calls the production purchase and chat code, at the times in `sample`. */
 async function createSubscription(
   context: ServerContext,
   memberId: string,
@@ -152,7 +65,7 @@ async function createSubscription(
     autoRenews: !sample.isCancelled,
     signedAt: startedAt,
   };
-  await mirrorEntitlement(setClock(context, startedAt), entitlement, !sample.isDiaryPrivate);
+  await mirrorEntitlement(createContextAt(context, startedAt), entitlement, !sample.isDiaryPrivate);
   for (const [hoursAgo, sender, text] of sample.messages ?? []) {
     const senderId = sender === 'member' ? memberId : coachId;
     const draft = {
@@ -161,7 +74,7 @@ async function createSubscription(
       senderId,
       content: { type: 'text', text },
     } as const;
-    await sendChatMessage(setClock(context, now - hoursAgo * millisecondsInHour), draft);
+    await sendChatMessage(createContextAt(context, now - hoursAgo * millisecondsInHour), draft);
   }
 }
 
@@ -176,11 +89,13 @@ async function hasSubscription(
 function createClientRecords(client: SampleClient, currentDate: LocalDate): SeedRecord[] {
   const { daysWithoutLogs = 1, slots = MEAL_SLOTS, weeklyLossKg = 0.4 } = client;
   const profile = createSampleProfile(currentDate, client.profile);
-  const startDate = addLocalDays(currentDate, -DIARY_DAY_COUNT);
-  const diary = listLocalDates(startDate, DIARY_DAY_COUNT + 1 - daysWithoutLogs).flatMap(
+  const startDate = addLocalDays(currentDate, -CLIENT_DIARY_DAY_COUNT);
+  const diary = listLocalDates(startDate, CLIENT_DIARY_DAY_COUNT + 1 - daysWithoutLogs).flatMap(
     (date, dayIndex): SeedRecord[] => {
       const kg = roundToDigits(
-        profile.weightKg - (weeklyLossKg * dayIndex) / 7 + 0.2 * Math.sin(dayIndex * 1.7),
+        profile.weightKg -
+          (weeklyLossKg * dayIndex) / DAYS_PER_WEEK +
+          0.2 * Math.sin(dayIndex * 1.7),
         1,
       );
       return [
@@ -211,7 +126,7 @@ function assignNextWeek(context: ServerContext, currentDate: LocalDate): Promise
 export async function seedClients(context: ServerContext): Promise<void> {
   const { member, coach } = TEST_LOGINS;
   const currentDate = toLocalDate(context.services.clock.now());
-  for (const [index, client] of CLIENTS.entries()) {
+  for (const [index, client] of SAMPLE_CLIENTS.entries()) {
     const uid = `demo-client-${index}`;
     if (await hasSubscription(context, uid, coach.uid)) continue;
     await ensureAccount(context.auth, {

@@ -17,6 +17,7 @@ import { publishRecipe } from '../../functions/src/community/publishRecipe';
 import type { ServerContext } from '../../functions/src/context';
 import { fileReport } from '../../functions/src/moderation/fileReport';
 import { ensureAccount } from './accounts';
+import { createContextAt } from './createContextAt';
 import { createProfileRecords, createSampleProfile, saveMemberRecords } from './sampleMember';
 import { TEST_LOGINS } from './testLogins';
 
@@ -64,9 +65,7 @@ async function seedPost(
   recipe: Recipe,
   publishedAt: number,
 ): Promise<void> {
-  let currentTime = publishedAt;
-  const services = { ...context.services, clock: { now: () => currentTime } };
-  const pastContext = { ...context, services };
+  let pastContext = createContextAt(context, publishedAt);
   const recipeId = getPublishedRecipeId(post.author, recipe.id);
   await saveMemberRecords(pastContext, post.author, [
     { type: 'ownRecipe', id: recipe.id, data: recipe },
@@ -75,7 +74,7 @@ async function seedPost(
   await getRecipes(context.firestore).doc(recipeId).update({ likeCount: post.likeCount });
 
   for (const [index, [authorId, text]] of post.comments.entries()) {
-    currentTime += millisecondsInHour;
+    pastContext = createContextAt(context, publishedAt + (index + 1) * millisecondsInHour);
     const commentId = createStableId(text);
     await addComment(pastContext, authorId, { commentId, recipeId, text });
     if (index === post.reportedCommentIndex) {
@@ -93,15 +92,8 @@ async function seedPost(
 }
 
 export async function seedCommunity(context: ServerContext): Promise<void> {
-  if (
-    !(
-      await getRecipes(context.firestore)
-        .where('authorId', '==', getSampleUid('Noor'))
-        .limit(1)
-        .get()
-    ).empty
-  )
-    return;
+  const seededPosts = getRecipes(context.firestore).where('authorId', '==', getSampleUid('Noor'));
+  if (!(await seededPosts.limit(1).get()).empty) return;
   await seedAuthors(context);
   const text = readFileSync(path.join(__dirname, 'sampleRecipes.yaml'), 'utf8');
   const ingredientTable = loadIngredients();

@@ -1,4 +1,4 @@
-import { addLocalDays, toLocalDate } from '@sorrel/domain';
+import { getRangeStart, toLocalDate } from '@sorrel/domain';
 
 import type { ServerContext } from '../../functions/src/context';
 import { readMemberProfile } from '../../functions/src/sync';
@@ -19,7 +19,7 @@ const DISPLAY_NAMES = [
 /** Gives each test login but the new one a profile, and the member a diary up to today. */
 export async function seedDiaries(context: ServerContext): Promise<void> {
   const currentDate = toLocalDate(context.services.clock.now());
-  const startDate = addLocalDays(currentDate, 1 - DIARY_DAY_COUNT);
+  const startDate = getRangeStart(currentDate, DIARY_DAY_COUNT);
   for (const [uid, displayName] of DISPLAY_NAMES) {
     if (await readMemberProfile(context.firestore, uid)) continue;
     const profile = createSampleProfile(currentDate, { displayName });

@@ -1,7 +1,7 @@
 import {
-  addLocalDays,
   countDaysBetween,
   type Food,
+  getRangeStart,
   listLocalDates,
   type LocalDate,
   MEAL_SLOTS,
@@ -60,7 +60,7 @@ function getCatalogFood(id: string): Food {
 }
 
 /** Depends on the date alone, so that seeding on a later day repeats the same records. */
-function getDayNumber(date: LocalDate): number {
+export function getDayNumber(date: LocalDate): number {
   return countDaysBetween('2000-01-01', date);
 }
 
@@ -97,7 +97,7 @@ function createWeightRecord(date: LocalDate, daysAgo: number): SeedRecord {
 
 /** Returns `dayCount` days of meals, water and weights, with a streak of 12 and today half logged. */
 export function createSampleDiary(currentDate: LocalDate, dayCount: number): SeedRecord[] {
-  return listLocalDates(addLocalDays(currentDate, 1 - dayCount), dayCount).flatMap((date) => {
+  return listLocalDates(getRangeStart(currentDate, dayCount), dayCount).flatMap((date) => {
     const daysAgo = countDaysBetween(date, currentDate);
     if (daysAgo % 13 === 12) return [];
     const slots: readonly MealSlot[] = daysAgo === 0 ? ['breakfast', 'lunch'] : MEAL_SLOTS;

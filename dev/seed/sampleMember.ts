@@ -19,7 +19,7 @@ export type SeedRecord = {
   [Type in RecordType]: { type: Type; id?: string; data: RecordData<Type> };
 }[RecordType];
 
-/** Returns the 30-year-old of acceptance check 1, whose target is 1,651 kcal. */
+/** Returns a 30-year-old member whose daily target is 1,651 kcal. */
 export function createSampleProfile(
   currentDate: LocalDate,
   overrides: Partial<ProfileFields> = {},

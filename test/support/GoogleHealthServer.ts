@@ -19,13 +19,13 @@ interface RollupRequest {
   pageToken?: string;
 }
 
-type Reply = [status: number, body: object];
+type JsonResponse = [status: number, body: object];
 
 function toTimestamp({ year, month, day }: CivilDate): number {
   return Date.UTC(year, month - 1, day);
 }
 
-function createApiError(code: number, reason: string): Reply {
+function createApiError(code: number, reason: string): JsonResponse {
   return [code, { error: { code, message: reason, details: [{ reason }] } }];
 }
 
@@ -62,7 +62,7 @@ export class GoogleHealthServer {
     return { code: 'test-code', state: this.consentParameters.get('state') ?? '' };
   }
 
-  private handleRequest({ url = '', headers }: IncomingMessage, body: string): Reply {
+  private handleRequest({ url = '', headers }: IncomingMessage, body: string): JsonResponse {
     if (url === '/token') return this.issueTokens(new URLSearchParams(body));
     if (url === `/revoke?token=${REFRESH_TOKEN}`) {
       this.isRevoked = true;
@@ -79,7 +79,7 @@ export class GoogleHealthServer {
     return createApiError(404, 'NOT_FOUND');
   }
 
-  private issueTokens(form: URLSearchParams): Reply {
+  private issueTokens(form: URLSearchParams): JsonResponse {
     const challenge = createHash('sha256')
       .update(form.get('code_verifier') ?? '')
       .digest('base64url');
@@ -95,7 +95,7 @@ export class GoogleHealthServer {
     ];
   }
 
-  private readRollupPage({ range, pageToken = '0' }: RollupRequest): Reply {
+  private readRollupPage({ range, pageToken = '0' }: RollupRequest): JsonResponse {
     if (this.throttledRequestCount > 0) {
       this.throttledRequestCount -= 1;
       return createApiError(429, 'RATE_LIMIT_EXCEEDED');

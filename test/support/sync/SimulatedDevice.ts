@@ -18,7 +18,7 @@ function copyAsJson<Value>(value: Value): Value {
 export class SimulatedDevice {
   storage = new InMemoryKeyValueStorage();
   clockSkewMs = 0;
-  /** The fate of each next request, in order; `null` lets one through. */
+  /** The fault of each next request, in order; `null` is a request without a fault. */
   faults: (NetworkFault | null)[] = [];
   /** Awaited after the server has handled a request and before the device gets the response. */
   onRequestHandled: (() => Promise<unknown>) | undefined;

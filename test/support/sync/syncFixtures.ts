@@ -20,7 +20,7 @@ export function createFoodEntry(overrides: Partial<FoodEntry> = {}): FoodEntry {
   return { date: TEST_DATE, slot: 'lunch', food: TEST_FOOD, amount, loggedAt: 0, ...overrides };
 }
 
-/** A clock that stands at local noon on `TEST_DATE` until it is advanced. */
+/** A clock that reports local noon on `TEST_DATE` until it is advanced. */
 export class ManualClock {
   private time = new Date(`${TEST_DATE}T12:00:00`).getTime();
 
