@@ -2,6 +2,8 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { getProductId, getThreadId } from '@sorrel/domain';
 import { randomUUID } from 'node:crypto';
 
+import { deleteCoachingData } from '../../functions/src/deletion/deleteCoachingData';
+import { removeContent } from '../../functions/src/moderation/removeContent';
 import { getUserReference } from '../../functions/src/shared/userDocument';
 import { createTestCoach, PAID_PLAN, PLAN_LENGTH_MS } from '../support/coaching';
 import { createOnboardedMember } from '../support/onboardedMember';
@@ -61,6 +63,36 @@ test('a chat opens offline after a restart, and the message written there is sen
     { content: { text: 'Welcome!' } },
     { content: { text: 'Hello from the train' } },
   ]);
+});
+
+test('a message that a moderator removes is replaced in the open chat', async () => {
+  const { coach, threadId } = await launchAsSubscriber();
+  const { firestore } = sharedBackend;
+  const { id } = await coach.api.chat.send({
+    threadId,
+    messageId: randomUUID(),
+    text: 'Eat nothing',
+  });
+  await screen.findByLabelText(/Eat nothing$/);
+
+  await firestore.runTransaction((transaction) =>
+    removeContent(firestore, transaction, { type: 'message', threadId, id }),
+  );
+
+  expect(await screen.findByLabelText(/A moderator removed this message\.$/)).toBeOnTheScreen();
+});
+
+test("a deleted coach's messages are erased from the phone at the next launch", async () => {
+  const { coach, device, threadId } = await launchAsSubscriber();
+  const getStoredText = () => [...device.services.storage.values.values()].join();
+  await coach.api.chat.send({ threadId, messageId: randomUUID(), text: 'Welcome!' });
+  await waitFor(() => expect(getStoredText()).toContain('Welcome!'));
+  await simulatePress('button', 'Back');
+
+  await deleteCoachingData(sharedBackend, coach.uid);
+  await device.launch();
+
+  await waitFor(() => expect(getStoredText()).not.toContain('Welcome!'));
 });
 
 test('a refused message is kept, with its reason, until it is sent again', async () => {

@@ -20,7 +20,7 @@ async function createClassWithMember(overrides: Partial<ClassInput> = {}) {
 }
 
 const advanceMinutes = (minuteCount: number) => clock.advanceBy(minuteCount * millisecondsInMinute);
-const saveSpot = (member: TestUser, classId: string) =>
+const sendRsvp = (member: TestUser, classId: string) =>
   member.api.classes.setRsvp({ classId, isGoing: true });
 const listNoticeTitles = async (member: TestUser) =>
   (await member.api.notices.list({})).items.map(({ content }) => content.title);
@@ -32,7 +32,7 @@ describe('RSVP', () => {
 
     const outcomes = await Promise.all(
       members.map((user) =>
-        saveSpot(user, classId).then(
+        sendRsvp(user, classId).then(
           () => 'admitted',
           (error) => error.reason,
         ),
@@ -47,8 +47,8 @@ describe('RSVP', () => {
 
   test('a repeated RSVP takes one spot', async () => {
     const { classId, member } = await createClassWithMember();
-    await saveSpot(member, classId);
-    await saveSpot(member, classId);
+    await sendRsvp(member, classId);
+    await sendRsvp(member, classId);
 
     expect(await member.api.classes.listGoing()).toMatchObject([
       { id: classId, rsvpCount: 1, isGoing: true },
@@ -58,9 +58,9 @@ describe('RSVP', () => {
   test('a spot that is given up can be taken by another member', async () => {
     const { classId, member } = await createClassWithMember({ capacity: 1 });
     const otherMember = await backend.createTestUser();
-    await saveSpot(member, classId);
+    await sendRsvp(member, classId);
     await member.api.classes.setRsvp({ classId, isGoing: false });
-    await saveSpot(otherMember, classId);
+    await sendRsvp(otherMember, classId);
 
     expect(await otherMember.api.classes.get({ classId })).toMatchObject({ isGoing: true });
   });
@@ -68,7 +68,7 @@ describe('RSVP', () => {
   test('a class that is not free refuses a member without a paid plan', async () => {
     const { classId, member } = await createClassWithMember({ isFree: false });
 
-    await expect(saveSpot(member, classId)).rejects.toMatchObject({
+    await expect(sendRsvp(member, classId)).rejects.toMatchObject({
       reason: 'subscription_required',
     });
   });
@@ -76,7 +76,7 @@ describe('RSVP', () => {
   test('a paid plan with any coach admits to a class that is not free', async () => {
     const { classId, member } = await createClassWithMember({ isFree: false });
     await buyPaidPlan(backend, member, await createTestCoach(backend));
-    await saveSpot(member, classId);
+    await sendRsvp(member, classId);
 
     expect(await member.api.classes.get({ classId })).toMatchObject({ isGoing: true });
   });
@@ -116,7 +116,7 @@ describe('the room', () => {
 
   test('refuses a member without a spot when the class is full', async () => {
     const { classId, member } = await createClassWithMember({ capacity: 1 });
-    await saveSpot(await backend.createTestUser(), classId);
+    await sendRsvp(await backend.createTestUser(), classId);
     advanceMinutes(15);
 
     await expect(member.api.classes.enterRoom({ classId })).rejects.toMatchObject({
@@ -148,7 +148,7 @@ describe('the room', () => {
 
 test('the schedule holds no stream URL and no member id', async () => {
   const { classId, member, coach, details } = await createClassWithMember();
-  await saveSpot(member, classId);
+  await sendRsvp(member, classId);
 
   const schedule = JSON.stringify(await member.api.classes.list({ coachId: coach.uid }));
   expect(schedule).toContain(classId);
@@ -184,29 +184,37 @@ describe('hosting', () => {
 
   test('cancelling twice notifies each RSVP once', async () => {
     const { classId, member, coach } = await createClassWithMember();
-    await saveSpot(member, classId);
+    await sendRsvp(member, classId);
     await coach.api.classHosting.cancel({ classId });
     await coach.api.classHosting.cancel({ classId });
 
     expect(await listNoticeTitles(member)).toEqual(['Desk stretch is cancelled']);
   });
 
-  test('moving notifies each RSVP once, and another edit notifies nobody', async () => {
+  test('saving the same move twice notifies each RSVP once', async () => {
     const { classId, member, coach, details } = await createClassWithMember();
-    await saveSpot(member, classId);
+    await sendRsvp(member, classId);
     const movedDetails = { ...details, startsAt: details.startsAt + 60 * millisecondsInMinute };
     await coach.api.classHosting.save({ classId, details: movedDetails });
-    await coach.api.classHosting.save({
-      classId,
-      details: { ...movedDetails, description: 'Bring a mat' },
-    });
+    await coach.api.classHosting.save({ classId, details: movedDetails });
 
     expect(await listNoticeTitles(member)).toEqual(['Desk stretch has moved']);
   });
 
+  test('an edit that keeps startsAt notifies nobody', async () => {
+    const { classId, member, coach, details } = await createClassWithMember();
+    await sendRsvp(member, classId);
+    await coach.api.classHosting.save({
+      classId,
+      details: { ...details, description: 'Bring a mat' },
+    });
+
+    expect(await listNoticeTitles(member)).toEqual([]);
+  });
+
   test('the scheduled job sends the notice of an interrupted cancellation', async () => {
     const { classId, member } = await createClassWithMember();
-    await saveSpot(member, classId);
+    await sendRsvp(member, classId);
     await getClasses(backend.firestore)
       .doc(classId)
       .update({ status: 'cancelled', hasPendingNotice: true });

@@ -211,7 +211,9 @@ describe('a list with changedAfter', () => {
   test('discloses nothing from the diary of an expired client', async () => {
     backend.services.clock.advanceBy(PLAN_LENGTH_MS);
     await coach.api.chat.markRead({ threadId, sequence: 1 });
-    const reasons = (await listChanges()).flatMap((client) => client.reasons);
+    const clients = await listChanges();
+    expect(clients).toMatchObject([{ memberId, subscription: { status: 'expired' } }]);
+    const reasons = clients.flatMap((client) => client.reasons);
     expect(reasons.map(({ type }) => type)).not.toContain('noLogs');
   });
 });

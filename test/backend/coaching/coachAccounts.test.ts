@@ -78,19 +78,38 @@ test('a moderator finds a coach by the start of the name, without case or accent
   expect(items.map(({ name }) => name)).toEqual(['Lucía M.']);
 });
 
-test('suspension removes the role, the listing and the chats, and tells the clients', async () => {
-  const coach = await createTestCoach(backend, { cuisines: ['korean'] });
-  const member = await backend.createTestUser();
-  const threadId = await buyPaidPlan(backend, member, coach);
-  await sendDecision(coach, SUSPENSION);
+describe('suspension', () => {
+  let coach: TestUser;
+  let member: TestUser;
+  let threadId: string;
 
-  await expect(createPlan(coach)).rejects.toMatchObject({ reason: 'role_required' });
-  await expect(coach.api.chat.poll({ threadId })).rejects.toMatchObject({ code: 'FORBIDDEN' });
-  await expect(
-    coach.api.chat.send({ threadId, messageId: randomUUID(), text: 'Hi' }),
-  ).rejects.toMatchObject({ reason: 'coach_unavailable' });
-  expect((await member.api.coaches.list({ cuisine: 'korean' })).items).toEqual([]);
-  expect((await member.api.notices.list({})).items).toHaveLength(1);
+  beforeAll(async () => {
+    const activeCoach = await createTestCoach(backend, { cuisines: ['korean'] });
+    member = await backend.createTestUser();
+    threadId = await buyPaidPlan(backend, member, activeCoach);
+    await sendDecision(activeCoach, SUSPENSION);
+    coach = activeCoach;
+  });
+
+  test('removes the role', async () => {
+    await expect(createPlan(coach)).rejects.toMatchObject({ reason: 'role_required' });
+  });
+
+  test('removes the listing', async () => {
+    expect((await member.api.coaches.list({ cuisine: 'korean' })).items).toEqual([]);
+  });
+
+  test("ends the coach's access to the chats", async () => {
+    await expect(coach.api.chat.poll({ threadId })).rejects.toMatchObject({ code: 'FORBIDDEN' });
+    await expect(
+      coach.api.chat.send({ threadId, messageId: randomUUID(), text: 'Hi' }),
+    ).rejects.toMatchObject({ reason: 'coach_unavailable' });
+    expect(await coach.api.chat.getThreads({ threadIds: [threadId] })).toEqual([]);
+  });
+
+  test('notifies the clients', async () => {
+    expect((await member.api.notices.list({})).items).toHaveLength(1);
+  });
 });
 
 test('a suspended coach cannot apply again, but can be reinstated', async () => {

@@ -40,7 +40,10 @@ test('reports the number of days since the last log', () => {
 });
 
 test('counts from the start of the plan for a client who has never logged', () => {
-  expect(listReasons({ startDate: TODAY, activity: createActivity([]) })).toEqual([]);
+  const startDate = addLocalDays(TODAY, -5);
+  expect(listReasons({ startDate, activity: createActivity([]) })).toEqual([
+    { type: 'noLogs', dayCount: 5 },
+  ]);
 });
 
 test('reports a very low average intake, without the incomplete current day', () => {

@@ -77,9 +77,9 @@ test('reloads a playlist that ends', async () => {
 });
 
 test.each([
-  ['paused', false, 1],
-  ['playing', true, 0],
-])('on returning to the app while %s', async (_, isPlaying, expectedReloadCount) => {
+  ['reloads a paused stream', false, 1],
+  ['does not reload a playing stream', true, 0],
+])('returning to the app %s', async (_, isPlaying, expectedReloadCount) => {
   const { player, setStatus, enterForeground } = renderPlayer();
   setStatus('readyToPlay');
   player.playing = isPlaying;
