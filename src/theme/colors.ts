@@ -67,6 +67,7 @@ export const darkColors: Colors = {
   proteinFill: '#6FA6E3',
   carbsFill: '#7DBB73',
   fatFill: '#D6AE3C',
+  media: '#090B09',
   scrim: 'rgba(0, 0, 0, 0.6)',
   shadow: 'rgba(0, 0, 0, 0.4)',
 };

@@ -18,7 +18,7 @@ export const coachConsole = {
     submit: 'Send application',
     pendingTitle: 'We have your application',
     pendingMessage: 'A moderator is reviewing it. We’ll let you know as soon as they decide.',
-    declinedTitle: 'We couldn’t approve your application yet',
+    declinedTitle: 'We can’t approve it just yet',
     suspendedTitle: 'Your coaching is paused',
     suspendedMessage:
       'A moderator wrote: “{{reason}}” Your own diary is not affected. Contact support if you think this is a mistake.',
@@ -77,7 +77,7 @@ export const coachConsole = {
   clients: {
     search: 'Search clients',
     needsAttention: 'Needs attention',
-    onTrack: 'Nothing waiting',
+    onTrack: 'All quiet',
     reply: 'Reply to {{name}}',
     diaryPrivate: 'Diary not shared',
     emptyTitle: 'No clients yet',
@@ -106,6 +106,7 @@ export const coachConsole = {
     cuisines: 'Cuisines',
     anyCuisine: 'No preference',
     intake: 'Average daily intake',
+    intakeTarget: 'The dashed line is their target of {{kcal}}.',
     loggedDays: '{{count}} of {{dayCount}} days logged',
     noIntake: 'No meals logged in the {{dayCount}} days before today.',
     weight: 'Weight trend',

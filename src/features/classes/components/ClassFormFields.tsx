@@ -47,6 +47,7 @@ export function ClassFormFields({
         control={control}
         name="description"
         label={t('editor.description')}
+        placeholder={t('editor.descriptionPlaceholder')}
         multiline
         maxLength={CLASS_LIMITS.description.max}
       />

@@ -43,6 +43,19 @@ function ClassDetail({ liveClass }: { liveClass: LiveClass }): ReactElement {
       onPress={toggleSpot}
     />
   );
+  const openClassButton = showsJoin ? <JoinButton liveClass={liveClass} now={now} /> : spotButton;
+  const scheduleButton = (
+    <Button
+      label={t('detail.seeSchedule')}
+      onPress={() =>
+        navigation.navigate(
+          'Tabs',
+          { screen: 'Connect', params: { pane: 'classes' } },
+          { pop: true },
+        )
+      }
+    />
+  );
 
   return (
     <Screen
@@ -57,7 +70,7 @@ function ClassDetail({ liveClass }: { liveClass: LiveClass }): ReactElement {
           />
         )
       }
-      footer={isOpen && (showsJoin ? <JoinButton liveClass={liveClass} now={now} /> : spotButton)}
+      footer={isOpen ? openClassButton : !isHost && scheduleButton}
     >
       <ClassHero liveClass={{ ...liveClass, status }} />
       {!isOpen && (

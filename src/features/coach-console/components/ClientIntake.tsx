@@ -46,6 +46,11 @@ export function ClientIntake({ diary, kcalTarget }: ClientIntakeProps): ReactEle
               formatValue={({ kcal = 0 }) => formatKcal(kcal)}
               summary={`${t('client.kcalTarget', { kcal: formatKcal(averageKcal) })}, ${loggedLabel}`}
             />
+            {kcalTarget !== undefined && (
+              <Text variant="supporting">
+                {t('client.intakeTarget', { kcal: formatKcal(kcalTarget) })}
+              </Text>
+            )}
           </>
         )}
       </Card>

@@ -37,7 +37,7 @@ export function ClientOverview({ client }: { client: ClientDetail }): ReactEleme
       </ListRow>
       <ListRow
         icon={ShieldAlert}
-        tone="accent"
+        tone={restrictions ? 'accent' : 'neutral'}
         title={t('client.restrictions')}
         subtitle={restrictions || t('client.noRestrictions')}
       />

@@ -1,4 +1,4 @@
-import type { ChatThread } from '@sorrel/domain';
+import { type ChatThread, isThreadOpen } from '@sorrel/domain';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +40,7 @@ export function EmptyChat({ thread }: { thread: ChatThread }): ReactElement {
       />
       {isMember && (
         <>
-          <MessageStarters threadId={thread.id} />
+          {isThreadOpen(thread) && <MessageStarters threadId={thread.id} />}
           <Text variant="supporting" align="center">
             {t('chat.notForEmergencies')}
           </Text>

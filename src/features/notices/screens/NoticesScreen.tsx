@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, EmptyState, ListGroup, ListRow, PagedList, Row, Screen, Text } from '@/components';
 import { formatRelativeDate, formatTime } from '@/locales/format';
 import { useCurrentDate } from '@/store';
-import type { Tone } from '@/theme';
+import { spacing, type Tone } from '@/theme';
 
 import { useListNoticesInfiniteQuery, useMarkNoticesReadMutation } from '../noticesApi';
 
@@ -54,7 +54,7 @@ export function NoticesScreen({
                 subtitle={body}
                 onPress={target && (() => onOpenTarget(target))}
               >
-                <Row>
+                <Row style={{ marginTop: spacing.xs }}>
                   {!isRead && <Badge tone="accent" label={t('unread')} />}
                   <Text variant="caption" color="textSecondary">
                     {formatRelativeDate(toLocalDate(createdAt), currentDate, 'short')} ·{' '}
