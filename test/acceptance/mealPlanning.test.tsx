@@ -24,7 +24,7 @@ test('one tap plans the week, and one tap on Today logs the planned meal offline
   await pressWhenEnabled('Plan', 'tab');
   await pressWhenEnabled(/^Plan (my|the whole) week$/);
   await screen.findByText('Your week is ready');
-  expect(screen.getAllByLabelText(/day (breakfast|lunch|dinner|snack): /)).toHaveLength(28);
+  expect(await screen.findAllByLabelText(/day (breakfast|lunch|dinner|snack): /)).toHaveLength(28);
 
   device.setOnline(false);
   await pressWhenEnabled('Today', 'tab');

@@ -24,6 +24,8 @@ interface MealsPaneProps {
   isReadOnly: boolean;
   onChange: (plan: MealPlan, message?: string) => void;
   onSelectWeek: (weekStart: LocalDate) => void;
+  /** Called when a press starts to fill an empty week or the grocery list. */
+  onGenerate: () => void;
   onOpenGrocery: () => void;
 }
 
@@ -32,6 +34,7 @@ export function MealsPane({
   isReadOnly,
   onChange,
   onSelectWeek,
+  onGenerate,
   onOpenGrocery,
 }: MealsPaneProps): ReactElement {
   const { t } = useTranslation(['plan', 'grocery', 'recipes']);
@@ -39,11 +42,15 @@ export function MealsPane({
   const currentDate = useCurrentDate();
   const context = usePlannerContext();
   const { status } = useStarterRecipes();
-  const generation = usePlanGeneration(plan, context, onChange);
+  const generation = usePlanGeneration(plan, context, (nextPlan, message) => {
+    if (plan.meals.length === 0) onGenerate();
+    onChange(nextPlan, message);
+  });
   const groceryList = useGroceryList(plan);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   async function generateGroceries(): Promise<void> {
+    onGenerate();
     await groceryList.regenerateItems();
     onOpenGrocery();
   }

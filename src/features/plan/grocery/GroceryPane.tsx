@@ -3,16 +3,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import {
-  Banner,
-  Column,
-  EmptyState,
-  ScreenBody,
-  SkeletonList,
-  useDoubleTapGuard,
-} from '@/components';
+import { Banner, Column, EmptyState, ScreenBody, SkeletonList } from '@/components';
 
 import { UnsuitableMealsBanner } from '../components/UnsuitableMealsBanner';
 import { BasketProgress } from './BasketProgress';
@@ -22,26 +14,25 @@ import { type GroceryRecord, useGroceryList, useIsListOutdated } from './useGroc
 
 interface GroceryPaneProps {
   plan: MealPlan;
+  onGenerate: () => void;
   onOpenMeals: () => void;
 }
 
-export function GroceryPane({ plan, onOpenMeals }: GroceryPaneProps): ReactElement {
+export function GroceryPane({ plan, onGenerate, onOpenMeals }: GroceryPaneProps): ReactElement {
   const { t } = useTranslation('grocery');
   const { records, isLoading, regenerateItems } = useGroceryList(plan);
   const [editor, setEditor] = useState<{ recordId?: string }>();
   const editItem = useCallback(({ id }: GroceryRecord) => setEditor({ recordId: id }), []);
   const isOutdated = useIsListOutdated(plan);
   const hasMeals = plan.meals.length > 0;
-  const { isBlocked, blockTaps } = useDoubleTapGuard();
 
   function generateList(): Promise<boolean> {
-    // Rows take the position of the pressed button.
-    blockTaps();
+    onGenerate();
     return regenerateItems();
   }
 
   return (
-    <View style={{ flex: 1, pointerEvents: isBlocked ? 'none' : 'auto' }}>
+    <>
       {records.length === 0 ? (
         <ScreenBody>
           {isLoading ? (
@@ -88,6 +79,6 @@ export function GroceryPane({ plan, onOpenMeals }: GroceryPaneProps): ReactEleme
         plan={plan}
         record={records.find(({ id }) => id === editor?.recordId)}
       />
-    </View>
+    </>
   );
 }

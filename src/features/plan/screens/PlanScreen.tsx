@@ -2,8 +2,15 @@ import { CommonActions, type StaticScreenProps, useNavigation } from '@react-nav
 import { getWeekStart, type LocalDate } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Screen, ScreenBody, SegmentedControl, SkeletonList } from '@/components';
+import {
+  Screen,
+  ScreenBody,
+  SegmentedControl,
+  SkeletonList,
+  useDoubleTapGuard,
+} from '@/components';
 import { formatWeekRange, formatWeekTitle, usePlanWriter, WeekButtons } from '@/components/plan';
 import { useCurrentDate, useRefetchOnScreenFocus } from '@/store';
 import { useFollowedPlan } from '@/store/plans';
@@ -32,6 +39,8 @@ export function PlanScreen({ route }: StaticScreenProps<PlanParams | undefined>)
   const { plan, isLoading, savePlan } = week;
   useRefetchOnScreenFocus(week.refetchAssignedPlans);
   const writePlan = usePlanWriter(savePlan);
+  // Generating puts a grocery row or another button where the pressed button was.
+  const { isBlocked, blockTaps } = useDoubleTapGuard();
 
   function setParams(params: PlanParams): void {
     navigation.dispatch(CommonActions.setParams(params));
@@ -52,13 +61,16 @@ export function PlanScreen({ route }: StaticScreenProps<PlanParams | undefined>)
       );
     }
     if (pane === 'prep') return <PrepPane plan={plan} onOpenMeals={openMeals} />;
-    if (pane === 'grocery') return <GroceryPane plan={plan} onOpenMeals={openMeals} />;
+    if (pane === 'grocery') {
+      return <GroceryPane plan={plan} onGenerate={blockTaps} onOpenMeals={openMeals} />;
+    }
     return (
       <MealsPane
         plan={plan}
         isReadOnly={week.coachId !== undefined}
         onChange={writePlan}
         onSelectWeek={selectWeek}
+        onGenerate={blockTaps}
         onOpenGrocery={() => setParams({ pane: 'grocery' })}
       />
     );
@@ -87,7 +99,9 @@ export function PlanScreen({ route }: StaticScreenProps<PlanParams | undefined>)
       }
       isScrollable={false}
     >
-      {renderPane()}
+      <View aria-hidden={isBlocked} style={{ flex: 1, pointerEvents: isBlocked ? 'none' : 'auto' }}>
+        {renderPane()}
+      </View>
     </Screen>
   );
 }
