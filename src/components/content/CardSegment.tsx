@@ -33,7 +33,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
-  // FlashList keeps an estimated row height that is within 1 pt, which would leave a seam.
+  // FlashList keeps an estimated row height that is within a pixel, which would leave a seam.
   overlap: { marginTop: -1, paddingTop: 1 },
   last: {
     paddingBottom: spacing.xs,

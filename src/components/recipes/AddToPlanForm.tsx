@@ -45,6 +45,7 @@ export function AddToPlanForm({ recipe, onDone }: AddToPlanFormProps): ReactElem
   return (
     <>
       <SegmentedControl
+        role="radio"
         options={[
           { value: currentWeekStart, label: t('weeks.current') },
           { value: addLocalDays(currentWeekStart, DAYS_PER_WEEK), label: t('weeks.next') },

@@ -58,7 +58,7 @@ export const plan = {
     search: 'Search all recipes',
     suggestions: 'Fits this day',
     results: 'Recipes',
-    summary: '{{servings}} · {{kcal}} · {{protein}} protein',
+    summary: '{{servings}} · {{kcal}} · {{protein}}\u00a0protein',
     noMatch: 'Try another dish, or an ingredient.',
   },
   move: {

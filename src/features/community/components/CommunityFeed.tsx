@@ -33,13 +33,16 @@ export function ShareRecipeButton(): ReactElement {
 function EmptyFeed({ onClearFilters }: { onClearFilters?: () => void }): ReactElement {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
+  const shareAction = { label: t('share'), onPress: () => navigation.navigate('SharedRecipes') };
   return (
     <EmptyState
       illustration="shallow_pan_of_food"
       title={t(onClearFilters ? 'feed.noMatchTitle' : 'feed.emptyTitle')}
       message={t(onClearFilters ? 'feed.noMatchMessage' : 'feed.emptyMessage')}
-      action={{ label: t('share'), onPress: () => navigation.navigate('SharedRecipes') }}
-      secondaryAction={onClearFilters && { label: t('feed.clearFilters'), onPress: onClearFilters }}
+      action={
+        onClearFilters ? { label: t('feed.clearFilters'), onPress: onClearFilters } : shareAction
+      }
+      secondaryAction={onClearFilters && shareAction}
     />
   );
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { FEED_SORTS } from '@sorrel/domain';
 import BookUser from 'lucide-react-native/icons/book-user';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Leaf from 'lucide-react-native/icons/leaf';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -63,7 +62,6 @@ export function FeedFilters({ selection, onChange }: FeedFiltersProps): ReactEle
       />
       <Chip
         role="checkbox"
-        icon={Leaf}
         label={t('feed.fitsDiet')}
         isSelected={selection.fitsDiet}
         onPress={toggleDietFilter}

@@ -77,7 +77,13 @@ export function RecipeCard({ recipe, isSaved, onPress }: RecipeCardProps): React
 const useStyles = createStyles(({ colors }) => ({
   card: { flexGrow: 1 },
   text: { flexGrow: 1, padding: spacing.md },
-  marker: { position: 'absolute', borderRadius: radius.pill, backgroundColor: colors.surface },
+  marker: {
+    position: 'absolute',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
   time: { left: spacing.sm, bottom: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: 2 },
   status: { right: spacing.sm, top: spacing.sm, padding: 6 },
 }));
