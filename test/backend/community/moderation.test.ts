@@ -202,12 +202,20 @@ describe('a suspension', () => {
     await decideFirstCase(moderator, { action: 'suspend', reason: 'harassment' });
   };
 
-  test('stops posts and hides recipes until the account is reinstated', async () => {
+  test('stops posts', async () => {
     await suspendPerson(author.uid);
     await expect(publishTestRecipe(author)).rejects.toMatchObject({ reason: 'account_suspended' });
+  });
+
+  test('hides recipes', async () => {
+    await suspendPerson(author.uid);
     expect(await listFeedTitles(reader)).toEqual([]);
+  });
+
+  test('is undone by a reinstatement, and both are logged', async () => {
+    await suspendPerson(author.uid);
     await moderator.api.moderation.reinstate({ personId: author.uid });
-    await addTestComment(author, recipeId);
+    await expect(addTestComment(author, recipeId)).resolves.toBeDefined();
     expect(await listFeedTitles(reader)).toEqual(['Chickpeas']);
     expect(await listActions()).toEqual(['account_reinstated', 'account_suspended']);
   });

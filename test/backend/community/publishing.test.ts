@@ -78,11 +78,16 @@ describe('a photo', () => {
     expect(storedPhoto!.includes(EXIF_MARKER)).toBe(false);
   });
 
-  test('stays through an edit and is deleted by unpublishing', async () => {
+  test('stays through an edit', async () => {
     const recipe = createPublishableRecipe();
     const recipeId = await publishTestRecipe(author, recipe, await createTestPhoto());
     await publishTestRecipe(author, { ...recipe, title: 'Edited' });
     expect((await readRecipe(recipeId)).photoId).toBeDefined();
+  });
+
+  test('is deleted by unpublishing', async () => {
+    const recipe = createPublishableRecipe();
+    await publishTestRecipe(author, recipe, await createTestPhoto());
     await author.api.community.unpublish({ sourceRecipeId: recipe.id });
     expect((await backend.firestore.collection('photos').get()).size).toBe(0);
   });
