@@ -5,6 +5,8 @@ import { z } from 'zod';
 export interface ContentFood {
   food: Food;
   synonyms: string[];
+  /** Words that a query may add to the name or a synonym. */
+  keywords?: string;
 }
 
 /** The YAML fields that everyday foods and dishes have in common. */

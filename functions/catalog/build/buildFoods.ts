@@ -37,11 +37,12 @@ function indexContentFoods(
   contentFoods: readonly ContentFood[],
   { first, last }: typeof EVERYDAY_BOOSTS,
 ): IndexedFood[] {
-  return contentFoods.map(({ food, synonyms }, rank) => ({
+  return contentFoods.map(({ food, synonyms, keywords }, rank) => ({
     food,
     document: {
       name: food.name,
       synonyms,
+      keywords,
       boost: first + ((last - first) * rank) / contentFoods.length,
     },
   }));

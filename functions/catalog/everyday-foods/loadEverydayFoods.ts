@@ -26,6 +26,7 @@ export function loadEverydayFoods(): EverydayFood[] {
       illustration,
     },
     synonyms,
+    keywords: /\braw\b/.test(getSr28Food(sr28).description) ? 'raw fresh' : undefined,
     ndbNumber: sr28,
   }));
 }

@@ -4,6 +4,7 @@ import {
   extractTerms,
   type FoodMatch,
   type FoodSearcher,
+  isDescriptor,
   tokenize,
 } from '../search';
 import { findWholePortion } from './selectPortion';
@@ -21,9 +22,9 @@ const MAX_NAME_WORD_COUNT = 3;
 const CONJUNCTION_PATTERN = /\b(and|with|on|n)\b|&/i;
 /** A food with a smaller default amount flavours the next word: "vinegar crisps", "honey ham". */
 const MIN_SEPARATE_FOOD_GRAMS = 25;
-/** Words that do not change the energy of a food, and can be dropped when no name has them. */
-const DESCRIPTORS = new Set(
-  'baked boiled boneless chilled chopped cold cooked cubed diced fresh frozen grated green grilled hot mashed melted peeled plain poached raw red ripe roast roasted shredded skinless sliced steamed toasted warm whole'.split(
+/** Like descriptors, these words can be dropped when no name has them. */
+const STATE_WORDS = new Set(
+  'baked boiled chilled cold cooked fresh frozen green grilled hot mashed melted plain poached raw red roast roasted sauteed seared steamed toasted warm whole'.split(
     ' ',
   ),
 );
@@ -48,7 +49,7 @@ function matchWords(searcher: FoodSearcher, words: readonly string[]): FoodMatch
 }
 
 export function matchFood(searcher: FoodSearcher, words: readonly string[]): FoodMatch | undefined {
-  const essentialWords = words.filter((word) => !DESCRIPTORS.has(word));
+  const essentialWords = words.filter((word) => !isDescriptor(word) && !STATE_WORDS.has(word));
   if (essentialWords.length === 0) return undefined;
   const match = matchWords(searcher, words);
   return (

@@ -9,7 +9,7 @@ export interface Phrase {
   conjunction?: string;
 }
 
-const SEPARATORS = [',', ';', '+', '\n', 'plus', 'then'];
+const SEPARATORS = [',', ';', '+', '\n', 'plus', 'then', 'y'];
 const CONJUNCTIONS = ['and', 'with', '&', 'on'];
 const FILLER_PATTERN =
   /\b(i (just )?(had|ate|drank)|(just )?(had|ate|drank)|for (breakfast|brunch|lunch|dinner|supper|dessert|a snack)|on (the side|top)|(a (little )?)?bit of|about|around|approx(imately)?|roughly|some|also|topped|served|left-?overs?|home-?made|organic)\b|\b(breakfast|lunch|dinner|snack) ?:/gi;

@@ -1,5 +1,6 @@
 import type { Food } from '../foods';
-import { queryIndex, type SearchHit } from './queryIndex';
+import { queryFoodIndex } from './queryFoodIndex';
+import type { SearchHit } from './queryIndex';
 import { buildSearchIndex, type SearchIndex } from './searchIndex';
 import { extractTerms, tokenize } from './tokenize';
 
@@ -21,7 +22,7 @@ export function createFoodSearcher(
 ): FoodSearcher {
   return {
     search: (query, limit) =>
-      queryIndex(index, query, limit).map(({ documentIndex, ...hit }) => ({
+      queryFoodIndex(index, query, limit).map(({ documentIndex, ...hit }) => ({
         ...hit,
         food: getFood(documentIndex),
       })),

@@ -118,7 +118,7 @@ export function matchTerms(index: SearchIndex, token: string): TermMatches {
   if (canBeTypo && countPostings(index, matches) <= RARE_POSTING_COUNT) {
     const stem = stemToken(token);
     addTypoMatches(index, stem, matches);
-    addFirstLetterTypoMatches(index, stem, matches);
+    if (stem.length > MIN_TYPO_LENGTH) addFirstLetterTypoMatches(index, stem, matches);
   }
   return matches;
 }

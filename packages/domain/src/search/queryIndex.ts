@@ -57,7 +57,7 @@ function listRespacedQueries(index: SearchIndex, tokens: readonly string[]): str
 }
 
 /** Returns the `limit` best hits, one a document: its synonyms are separate entries. */
-function selectBestHits(hits: SearchHit[], limit: number): SearchHit[] {
+export function selectBestHits(hits: SearchHit[], limit: number): SearchHit[] {
   hits.sort(
     (first, second) => second.score - first.score || first.documentIndex - second.documentIndex,
   );

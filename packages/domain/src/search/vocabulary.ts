@@ -65,9 +65,17 @@ const EQUIVALENT_WORD_GROUPS = [
   'mung moong',
   'semolina suji sooji rava',
   'jaggery gur',
-  'chicken murgh',
-  'egg anda',
-  'rice chawal',
+  'chicken murgh pollo',
+  'egg anda huevo',
+  'rice chawal arroz',
+  'curry sabzi sabji subzi',
+  'sandwich butty sarnie',
+  'kofta kofte kefta',
+  'laddu ladoo laddoo',
+  'paratha parantha',
+  'idli idly',
+  'sambar sambhar',
+  'ramen ramyun ramyeon',
 ];
 
 const EQUIVALENT_TERMS = new Map(
