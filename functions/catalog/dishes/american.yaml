@@ -90,7 +90,7 @@ dishes:
     ingredients: { oats: 45, milk: 130, greek_yogurt: 65, chia_seeds: 10, honey: 10 }
   - id: oatmeal-with-milk
     name: Oatmeal with milk
-    synonyms: [porridge, porridge with milk]
+    synonyms: [porridge, porridge with milk, oats with milk]
     portions: { bowl: 260, cup: 240 }
     illustration: bowl_with_spoon
     cookedWeightG: 260
@@ -241,3 +241,191 @@ dishes:
     illustration: broccoli
     cookedWeightG: 150
     ingredients: { zucchini: 70, red_pepper: 55, carrot: 45, onion: 35, olive_oil: 8, salt: 1.1 }
+  - id: chicken-alfredo
+    name: Chicken Alfredo
+    synonyms: [chicken fettuccine alfredo]
+    portions: { plate: 380, cup: 200 }
+    illustration: spaghetti
+    cookedWeightG: 380
+    ingredients: { pasta: 80, chicken_breast: 110, cream: 60, parmesan: 20, butter: 10, salt: 1.5 }
+  - id: chicken-pasta
+    name: Chicken pasta
+    synonyms: [pasta with chicken]
+    portions: { plate: 380, cup: 200 }
+    illustration: spaghetti
+    cookedWeightG: 380
+    ingredients: { pasta: 80, chicken_breast: 120, marinara: 100, olive_oil: 7, salt: 1 }
+  - id: bacon-egg-and-cheese-sandwich
+    name: Bacon, egg and cheese sandwich
+    portions: { sandwich: 165 }
+    illustration: sandwich
+    cookedWeightG: 165
+    ingredients: { burger_bun: 65, egg: 55, cooked_bacon: 22, cheddar: 21, butter: 5 }
+  - id: peanut-butter-toast
+    name: Peanut butter toast
+    synonyms: [toast with peanut butter, peanut butter on toast]
+    portions: { slice: 45 }
+    illustration: bread
+    cookedWeightG: 45
+    ingredients: { whole_wheat_bread: 32, peanut_butter: 16 }
+  - id: protein-pancakes
+    name: Protein pancakes
+    portions: { pancake: 50, serving: 150 }
+    illustration: pancakes
+    cookedWeightG: 150
+    ingredients: { oats: 35, egg: 50, whey_protein: 20, milk: 60, oil: 3, baking_powder: 2 }
+  - id: pizza-hawaiian
+    name: Pizza, Hawaiian
+    synonyms: [ham and pineapple pizza]
+    portions: { slice: 110, whole (12-inch): 660 }
+    illustration: pizza
+    cookedWeightG: 660
+    ingredients:
+      {
+        flour: 220,
+        marinara: 100,
+        whole_mozzarella: 140,
+        ham: 80,
+        pineapple: 80,
+        olive_oil: 12,
+        salt: 4,
+      }
+  - id: pizza-vegetable
+    name: Pizza, vegetable
+    synonyms: [veggie pizza, vegetarian pizza]
+    portions: { slice: 110, whole (12-inch): 660 }
+    illustration: pizza
+    cookedWeightG: 660
+    ingredients:
+      {
+        flour: 220,
+        marinara: 100,
+        whole_mozzarella: 140,
+        green_pepper: 60,
+        mushroom: 60,
+        onion: 45,
+        olives: 20,
+        olive_oil: 12,
+        salt: 4,
+      }
+  - id: pizza-chicken
+    name: Pizza, chicken
+    synonyms: [barbecue chicken pizza]
+    portions: { slice: 110, whole (12-inch): 660 }
+    illustration: pizza
+    cookedWeightG: 660
+    ingredients:
+      {
+        flour: 220,
+        marinara: 70,
+        barbecue_sauce: 30,
+        whole_mozzarella: 140,
+        chicken_breast: 150,
+        onion: 40,
+        olive_oil: 12,
+        salt: 4,
+      }
+  - id: ice-cream-cookies-and-cream
+    name: Ice cream, cookies and cream
+    synonyms: [cookies and cream ice cream, oreo ice cream]
+    portions: { scoop: 66, cup: 132 }
+    illustration: ice_cream
+    cookedWeightG: 100
+    ingredients: { cream: 30, whole_milk: 44, sugar: 17, flour: 5, cocoa: 1.5, oil: 2.5 }
+  - id: ice-cream-mint-chocolate-chip
+    name: Ice cream, mint chocolate chip
+    synonyms: [chocolate chip ice cream, stracciatella]
+    portions: { scoop: 66, cup: 132 }
+    illustration: ice_cream
+    cookedWeightG: 100
+    ingredients: { cream: 30, whole_milk: 47, sugar: 15, dark_chocolate: 8 }
+  - id: ice-cream-cookie-dough
+    name: Ice cream, cookie dough
+    synonyms: [ben and jerry's]
+    portions: { scoop: 70, cup: 200 }
+    illustration: ice_cream
+    cookedWeightG: 100
+    ingredients: { cream: 34, whole_milk: 33, sugar: 19, flour: 6, butter: 3, dark_chocolate: 5 }
+  - id: carrot-cake
+    name: Carrot cake
+    portions: { slice: 110 }
+    illustration: shortcake
+    cookedWeightG: 110
+    ingredients:
+      {
+        flour: 19,
+        sugar: 32,
+        oil: 14,
+        egg: 13,
+        carrot: 22,
+        cream_cheese: 12,
+        butter: 4,
+        walnuts: 4,
+      }
+  - id: mixed-berries
+    name: Mixed berries
+    synonyms: [berries]
+    portions: { cup: 145, handful: 60 }
+    illustration: blueberries
+    cookedWeightG: 150
+    ingredients: { strawberries: 60, blueberries: 50, raspberries: 40 }
+  - id: buttered-toast
+    name: Buttered toast
+    portions: { slice: 33 }
+    illustration: bread
+    cookedWeightG: 33
+    ingredients: { white_bread: 31, butter: 5 }
+  - id: egg-and-cheese-sandwich
+    name: Egg and cheese sandwich
+    portions: { sandwich: 140 }
+    illustration: sandwich
+    cookedWeightG: 140
+    ingredients: { burger_bun: 65, egg: 55, cheddar: 21, butter: 5 }
+  - id: bacon-egg-and-cheese-bagel
+    name: Bacon, egg and cheese bagel
+    synonyms: [breakfast bagel]
+    portions: { bagel: 200 }
+    illustration: bagel
+    cookedWeightG: 200
+    ingredients: { bagel: 100, egg: 55, cooked_bacon: 22, cheddar: 21, butter: 5 }
+  - id: egg-bites
+    name: Egg bites
+    synonyms: [baked egg cups]
+    portions: { piece: 65 }
+    illustration: cooking
+    cookedWeightG: 130
+    ingredients: { egg: 80, cottage_cheese: 40, swiss_cheese: 18, cooked_bacon: 8 }
+  - id: kale-salad
+    name: Kale salad
+    portions: { bowl: 150, cup: 60 }
+    illustration: green_salad
+    cookedWeightG: 150
+    ingredients: { kale: 105, olive_oil: 12, lemon_juice: 12, parmesan: 10, almonds: 11 }
+  - id: energy-balls
+    name: Energy balls
+    synonyms: [bliss ball, protein ball]
+    portions: { ball: 25 }
+    illustration: cookie
+    cookedWeightG: 250
+    ingredients: { dates: 110, oats: 55, peanut_butter: 60, honey: 15, cocoa: 10 }
+  - id: chicken-piccata
+    name: Chicken piccata
+    portions: { serving: 220 }
+    illustration: poultry_leg
+    cookedWeightG: 220
+    ingredients:
+      {
+        chicken_breast: 190,
+        flour: 10,
+        butter: 12,
+        olive_oil: 7,
+        chicken_broth: 45,
+        lemon_juice: 15,
+        capers: 8,
+      }
+  - id: honey-garlic-chicken
+    name: Honey garlic chicken
+    portions: { serving: 180 }
+    illustration: poultry_leg
+    cookedWeightG: 180
+    ingredients: { chicken_thigh: 200, honey: 22, soy_sauce: 12, garlic: 6, oil: 6 }

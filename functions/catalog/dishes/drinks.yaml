@@ -1,7 +1,7 @@
 dishes:
   - id: latte
     name: Latte
-    synonyms: [caffè latte, café latte, café con leche, café au lait]
+    synonyms: [caffè latte, café latte, café con leche, café au lait, skinny latte]
     portions: { medium: 360, small: 240, large: 480, cup: 243 }
     illustration: hot_beverage
     cookedWeightG: 360
@@ -75,7 +75,7 @@ dishes:
     ingredients: { espresso: 60, oats: 28, oil: 4.5, water: 270 }
   - id: vanilla-latte
     name: Vanilla latte
-    synonyms: [caramel latte, caramel macchiato]
+    synonyms: [caramel latte, caramel macchiato, pumpkin spice latte]
     portions: { medium: 360, small: 240, large: 480, cup: 248 }
     illustration: hot_beverage
     cookedWeightG: 360
@@ -130,7 +130,7 @@ dishes:
     ingredients: { oats: 23, oil: 3.6, salt: 0.2, water: 220 }
   - id: protein-shake
     name: Protein shake
-    synonyms: [whey shake]
+    synonyms: [whey shake, premier protein, protein smoothie]
     portions: { shake: 330, cup: 245 }
     illustration: cup_with_straw
     cookedWeightG: 330
@@ -247,3 +247,64 @@ dishes:
     illustration: wine_glass
     cookedWeightG: 180
     ingredients: { white_wine: 90, spirit: 16, sugar: 14, water: 60 }
+  - id: coffee-with-cream
+    name: Coffee with cream
+    synonyms: [coffee with creamer, coffee with half and half]
+    portions: { cup: 250, mug: 330 }
+    illustration: hot_beverage
+    cookedWeightG: 250
+    ingredients: { coffee: 225, cream: 8, whole_milk: 17 }
+  - id: coffee-with-sugar
+    name: Coffee with sugar
+    synonyms: [sweet black coffee]
+    portions: { cup: 245, mug: 325 }
+    illustration: hot_beverage
+    cookedWeightG: 245
+    ingredients: { coffee: 237, sugar: 8 }
+  - id: almond-milk-latte
+    name: Almond milk latte
+    synonyms: [almond latte]
+    portions: { medium: 360, cup: 240 }
+    illustration: hot_beverage
+    cookedWeightG: 360
+    ingredients: { espresso: 60, almond_milk: 300 }
+  - id: kopi
+    name: Kopi
+    synonyms: [coffee with condensed milk]
+    portions: { cup: 200 }
+    illustration: hot_beverage
+    cookedWeightG: 200
+    ingredients: { coffee: 170, condensed_milk: 30 }
+  - id: sugarcane-juice
+    name: Sugarcane juice
+    synonyms: [ganne ka ras]
+    portions: { glass: 250, cup: 250 }
+    illustration: cup_with_straw
+    cookedWeightG: 250
+    ingredients: { water: 210, sugar: 38, lime_juice: 2 }
+  - id: probiotic-milk-drink
+    name: Probiotic milk drink
+    synonyms: [yakult]
+    portions: { bottle: 70, cup: 255 }
+    illustration: glass_of_milk
+    cookedWeightG: 100
+    ingredients: { water: 82, sugar: 14, milk_powder: 4 }
+  - id: hard-seltzer
+    name: Hard seltzer
+    synonyms: [white claw]
+    portions: { can: 355, cup: 237 }
+    illustration: cocktail_glass
+    cookedWeightG: 355
+    ingredients: { water: 311, spirit: 42, sugar: 2 }
+  - id: soju
+    name: Soju
+    portions: { shot: 50, bottle: 355, cup: 234 }
+    illustration: sake
+    cookedWeightG: 100
+    ingredients: { spirit: 42, water: 58 }
+  - id: espresso-martini
+    name: Espresso martini
+    portions: { glass: 120 }
+    illustration: cocktail_glass
+    cookedWeightG: 120
+    ingredients: { spirit: 55, espresso: 32, sugar: 14, water: 19 }

@@ -727,7 +727,7 @@ dishes:
       }
   - id: bhel-puri
     name: Bhel puri
-    synonyms: [bhel, jhal muri]
+    synonyms: [bhel, jhal muri, chaat]
     portions: { plate: 120 }
     illustration: green_salad
     cookedWeightG: 120
@@ -745,7 +745,7 @@ dishes:
       }
   - id: sev
     name: Sev
-    synonyms: [bhujia, namkeen]
+    synonyms: [bhujia, namkeen, aloo bhujia]
     portions: { handful: 30, tbsp: 8 }
     illustration: popcorn
     cookedWeightG: 30
@@ -830,8 +830,180 @@ dishes:
     ingredients: { unsalted_curd: 8, semolina: 1, sugar: 15, water: 30 }
   - id: kaju-katli
     name: Kaju katli
-    synonyms: [kaju barfi]
+    synonyms: [kaju barfi, barfi]
     portions: { piece: 12 }
     illustration: candy
     cookedWeightG: 12
     ingredients: { cashews: 7, sugar: 4.5, ghee: 0.3 }
+  - id: dal-chawal
+    name: Dal chawal
+    synonyms: [dal rice, dal bhat]
+    portions: { plate: 350, bowl: 280, katori: 140 }
+    illustration: curry_rice
+    cookedWeightG: 350
+    ingredients:
+      { white_rice: 65, toor_dal: 35, onion: 20, tomato: 20, ghee: 6, turmeric: 0.5, salt: 2 }
+  - id: rajma-chawal
+    name: Rajma chawal
+    portions: { plate: 380, bowl: 280 }
+    illustration: curry_rice
+    cookedWeightG: 380
+    ingredients:
+      {
+        white_rice: 65,
+        dry_kidney_beans: 42,
+        onion: 35,
+        tomato: 45,
+        oil: 8,
+        garam_masala: 1,
+        salt: 2,
+      }
+  - id: chole-bhature
+    name: Chole bhature
+    synonyms: [chana bhatura]
+    portions: { plate: 340 }
+    illustration: flatbread
+    cookedWeightG: 340
+    ingredients:
+      {
+        flour: 95,
+        yogurt: 20,
+        dry_chickpeas: 55,
+        onion: 30,
+        tomato: 35,
+        oil: 32,
+        garam_masala: 2,
+        salt: 3,
+      }
+  - id: chana-dal
+    name: Chana dal
+    synonyms: [cholar dal]
+    portions: { katori: 150, bowl: 250, cup: 240 }
+    illustration: pot_of_food
+    cookedWeightG: 600
+    ingredients: { dry_chickpeas: 150, onion: 60, tomato: 70, oil: 16, turmeric: 1, salt: 4 }
+  - id: paneer-paratha
+    name: Paneer paratha
+    portions: { paratha: 120 }
+    illustration: flatbread
+    cookedWeightG: 120
+    ingredients: { whole_wheat_flour: 45, paneer: 40, onion: 8, ghee: 8, salt: 1 }
+  - id: gobi-paratha
+    name: Gobi paratha
+    synonyms: [mooli paratha]
+    portions: { paratha: 120 }
+    illustration: flatbread
+    cookedWeightG: 120
+    ingredients: { whole_wheat_flour: 45, cauliflower: 55, ghee: 8, salt: 1 }
+  - id: tandoori-roti
+    name: Tandoori roti
+    portions: { roti: 55 }
+    illustration: flatbread
+    cookedWeightG: 55
+    ingredients: { whole_wheat_flour: 42, salt: 0.5 }
+  - id: ragi-roti
+    name: Ragi roti
+    synonyms: [nachni bhakri, finger millet roti]
+    portions: { roti: 55 }
+    illustration: flatbread
+    cookedWeightG: 55
+    ingredients: { millet_flour: 33, onion: 5, oil: 2, salt: 0.4 }
+  - id: ragi-mudde
+    name: Ragi mudde
+    synonyms: [ragi ball]
+    portions: { ball: 200 }
+    illustration: rice_ball
+    cookedWeightG: 200
+    ingredients: { millet_flour: 60, salt: 0.5 }
+  - id: rava-dosa
+    name: Rava dosa
+    portions: { dosa: 90 }
+    illustration: flatbread
+    cookedWeightG: 90
+    ingredients: { semolina: 18, rice_flour: 18, flour: 6, onion: 10, oil: 7, salt: 0.8 }
+  - id: puttu
+    name: Puttu
+    portions: { piece: 110 }
+    illustration: cooked_rice
+    cookedWeightG: 110
+    ingredients: { rice_flour: 50, coconut: 15, salt: 0.5 }
+  - id: kadai-paneer
+    name: Kadai paneer
+    synonyms: [paneer curry, paneer masala]
+    portions: { katori: 150, bowl: 250, cup: 230 }
+    illustration: curry_rice
+    cookedWeightG: 550
+    ingredients:
+      { paneer: 200, green_pepper: 110, onion: 120, tomato: 200, oil: 25, garam_masala: 4, salt: 4 }
+  - id: lauki-sabzi
+    name: Lauki sabzi
+    synonyms: [bottle gourd curry, dudhi sabzi]
+    portions: { katori: 150, bowl: 250 }
+    illustration: pot_of_food
+    cookedWeightG: 480
+    ingredients: { bottle_gourd: 450, onion: 60, tomato: 80, oil: 18, turmeric: 1, salt: 4 }
+  - id: sabudana-khichdi
+    name: Sabudana khichdi
+    synonyms: [sago khichdi]
+    portions: { plate: 200, katori: 120 }
+    illustration: cooked_rice
+    cookedWeightG: 400
+    ingredients: { tapioca: 150, potato: 90, peanuts: 45, ghee: 20, salt: 3 }
+  - id: gobi-manchurian
+    name: Gobi Manchurian
+    synonyms: [veg manchurian]
+    portions: { plate: 200, katori: 130 }
+    illustration: takeout_box
+    cookedWeightG: 400
+    ingredients:
+      {
+        cauliflower: 300,
+        flour: 35,
+        cornstarch: 30,
+        oil: 40,
+        onion: 50,
+        soy_sauce: 18,
+        ketchup: 30,
+      }
+  - id: chicken-65
+    name: Chicken 65
+    synonyms: [chilli chicken]
+    portions: { serving: 150, piece: 25 }
+    illustration: poultry_leg
+    cookedWeightG: 300
+    ingredients:
+      { chicken_thigh: 350, yogurt: 30, cornstarch: 25, oil: 28, chili_powder: 4, salt: 4 }
+  - id: chicken-kathi-roll
+    name: Chicken kathi roll
+    synonyms: [chicken roll, frankie]
+    portions: { roll: 200 }
+    illustration: burrito
+    cookedWeightG: 200
+    ingredients: { flour: 55, chicken_thigh: 95, egg: 25, onion: 25, oil: 15, salt: 2 }
+  - id: kachori
+    name: Kachori
+    portions: { piece: 50 }
+    illustration: stuffed_flatbread
+    cookedWeightG: 50
+    ingredients: { flour: 22, moong_dal: 8, oil: 12, salt: 0.6 }
+  - id: roasted-chana
+    name: Roasted chana
+    synonyms: [roasted chickpeas, bhuna chana]
+    portions: { handful: 30, katori: 100 }
+    illustration: beans
+    cookedWeightG: 96
+    ingredients: { dry_chickpeas: 100, salt: 1 }
+  - id: achar
+    name: Achar
+    synonyms: [indian pickle, mango pickle, lime pickle]
+    portions: { tsp: 7, tbsp: 20 }
+    illustration: jar
+    cookedWeightG: 100
+    ingredients: { mango: 70, oil: 16, salt: 10, chili_powder: 3, mustard_seeds: 2 }
+  - id: rasmalai
+    name: Rasmalai
+    synonyms: [ras malai]
+    portions: { piece: 70 }
+    illustration: custard
+    cookedWeightG: 280
+    ingredients: { whole_milk: 480, sugar: 55, pistachios: 6 }

@@ -2,7 +2,7 @@ cuisine: japanese
 dishes:
   - id: salmon-nigiri
     name: Salmon nigiri
-    synonyms: [sushi, nigiri, 寿司, すし]
+    synonyms: [nigiri]
     portions: { piece: 35 }
     illustration: sushi
     cookedWeightG: 35
@@ -147,7 +147,7 @@ dishes:
       }
   - id: chicken-katsu
     name: Chicken katsu
-    synonyms: [katsu]
+    synonyms: [katsu, breaded chicken, chicken schnitzel]
     portions: { cutlet: 160 }
     illustration: poultry_leg
     cookedWeightG: 160
@@ -313,3 +313,52 @@ dishes:
     illustration: dango
     cookedWeightG: 55
     ingredients: { sticky_rice: 13, adzuki_beans: 7, sugar: 15, water: 25 }
+  - id: katsudon
+    name: Katsudon
+    portions: { bowl: 480 }
+    illustration: bowl_with_spoon
+    cookedWeightG: 480
+    ingredients:
+      {
+        short_grain_rice: 100,
+        pork_chop: 110,
+        breadcrumbs: 18,
+        egg: 65,
+        onion: 40,
+        oil: 18,
+        soy_sauce: 18,
+        sugar: 7,
+      }
+  - id: instant-noodles-prepared
+    name: Instant noodles, prepared
+    synonyms: [cup noodles, pot noodle, cooked instant noodles]
+    portions: { cup: 300, bowl: 450 }
+    illustration: steaming_bowl
+    cookedWeightG: 300
+    ingredients: { wheat_noodles: 52, palm_oil: 10, soy_sauce: 15, salt: 1 }
+  - id: seaweed-salad
+    name: Seaweed salad
+    synonyms: [wakame salad]
+    portions: { serving: 70, cup: 100 }
+    illustration: leafy_green
+    cookedWeightG: 100
+    ingredients: { wakame: 82, sesame_oil: 4, sugar: 6, soy_sauce: 5, sesame_seeds: 3 }
+  - id: sushi-assorted
+    name: Sushi, assorted
+    synonyms: [sushi, sushi platter, 寿司, すし]
+    portions: { piece: 30, plate: 240 }
+    illustration: sushi
+    cookedWeightG: 240
+    ingredients:
+      {
+        short_grain_rice: 68,
+        salmon: 25,
+        tuna_steak: 22,
+        shrimp: 15,
+        avocado: 10,
+        cucumber: 10,
+        nori: 2,
+        rice_vinegar: 12,
+        sugar: 6,
+        salt: 1.5,
+      }

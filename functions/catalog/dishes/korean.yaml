@@ -226,3 +226,10 @@ dishes:
     illustration: leafy_green
     cookedWeightG: 70
     ingredients: { spinach: 90, sesame_oil: 2.5, soy_sauce: 3, sesame_seeds: 1, salt: 0.1 }
+  - id: roasted-seaweed
+    name: Roasted seaweed
+    synonyms: [seaweed snack, gim, nori]
+    portions: { pack: 5, sheet: 0.5 }
+    illustration: leafy_green
+    cookedWeightG: 100
+    ingredients: { dried_wakame: 62, sesame_oil: 35, salt: 3 }

@@ -127,7 +127,7 @@ dishes:
       }
   - id: gambas-al-ajillo
     name: Gambas al ajillo
-    synonyms: [garlic shrimp, garlic prawns]
+    synonyms: [garlic shrimp, garlic prawns, shrimp scampi]
     portions: { serving: 130 }
     illustration: shrimp
     cookedWeightG: 130

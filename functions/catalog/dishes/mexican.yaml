@@ -241,3 +241,23 @@ dishes:
     illustration: baguette_bread
     cookedWeightG: 30
     ingredients: { flour: 11, oil: 6, sugar: 4, butter: 1, water: 10 }
+  - id: shrimp-taco
+    name: Shrimp taco
+    synonyms: [taco de camarón]
+    portions: { taco: 110 }
+    illustration: taco
+    cookedWeightG: 110
+    ingredients: { corn_tortilla: 28, shrimp: 60, cabbage: 18, salsa: 10, mayonnaise: 7, oil: 3 }
+  - id: ham-omelet
+    name: Ham omelet
+    synonyms: [huevos con jamón]
+    portions: { serving: 135 }
+    illustration: cooking
+    cookedWeightG: 135
+    ingredients: { egg: 100, ham: 40, oil: 6 }
+  - id: molletes
+    name: Molletes
+    portions: { piece: 110 }
+    illustration: baguette_bread
+    cookedWeightG: 110
+    ingredients: { baguette: 40, pinto_beans: 40, whole_mozzarella: 22, salsa: 15, lard: 3 }

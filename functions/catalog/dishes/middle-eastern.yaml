@@ -286,3 +286,33 @@ dishes:
     illustration: pie
     cookedWeightG: 120
     ingredients: { phyllo: 32, whole_mozzarella: 38, ghee: 14, sugar: 26, pistachios: 3, water: 15 }
+  - id: fatayer
+    name: Fatayer
+    synonyms: [spinach fatayer]
+    portions: { piece: 50 }
+    illustration: stuffed_flatbread
+    cookedWeightG: 200
+    ingredients: { flour: 85, spinach: 100, onion: 25, olive_oil: 18, lemon_juice: 8, salt: 2 }
+  - id: pide
+    name: Pide
+    synonyms: [turkish pide]
+    portions: { pide: 280, slice: 55 }
+    illustration: stuffed_flatbread
+    cookedWeightG: 280
+    ingredients:
+      {
+        flour: 120,
+        ground_beef: 80,
+        whole_mozzarella: 35,
+        tomato: 30,
+        onion: 20,
+        butter: 8,
+        salt: 3,
+      }
+  - id: halloumi-wrap
+    name: Halloumi wrap
+    portions: { wrap: 220 }
+    illustration: burrito
+    cookedWeightG: 220
+    ingredients:
+      { flour_tortilla: 65, whole_mozzarella: 80, hummus: 25, tomato: 30, lettuce: 25, salt: 1.5 }

@@ -438,3 +438,87 @@ dishes:
         water: 70,
         salt: 1.3,
       }
+  - id: sisig
+    name: Sisig
+    synonyms: [pork sisig]
+    portions: { serving: 150, cup: 180 }
+    illustration: shallow_pan_of_food
+    cookedWeightG: 300
+    ingredients:
+      {
+        pork_shoulder: 260,
+        pork_belly: 110,
+        onion: 60,
+        lime_juice: 15,
+        soy_sauce: 15,
+        mayonnaise: 15,
+      }
+  - id: lechon
+    name: Lechon
+    synonyms: [lechon kawali, crispy pork belly, siu yuk]
+    portions: { serving: 100 }
+    illustration: meat_on_bone
+    cookedWeightG: 300
+    ingredients: { pork_belly: 190, pork_shoulder: 210, salt: 5 }
+  - id: longganisa
+    name: Longganisa
+    synonyms: [filipino sausage]
+    portions: { link: 45 }
+    illustration: hot_dog
+    cookedWeightG: 180
+    ingredients: { ground_pork: 210, brown_sugar: 20, garlic: 8, salt: 3 }
+  - id: ayam-goreng
+    name: Ayam goreng
+    synonyms: [indonesian fried chicken]
+    portions: { piece: 100 }
+    illustration: poultry_leg
+    cookedWeightG: 300
+    ingredients: { chicken_with_skin: 380, oil: 12, shallot: 20, turmeric: 2, salt: 4 }
+  - id: bakso
+    name: Bakso
+    synonyms: [meatball soup]
+    portions: { bowl: 450 }
+    illustration: steaming_bowl
+    cookedWeightG: 450
+    ingredients: { ground_beef: 90, tapioca: 15, rice_noodles: 35, beef_broth: 250, bok_choy: 25 }
+  - id: sambal
+    name: Sambal
+    synonyms: [sambal belacan]
+    portions: { tbsp: 15, tsp: 5 }
+    illustration: hot_pepper
+    cookedWeightG: 150
+    ingredients: { red_chili: 100, shallot: 40, tomato: 40, oil: 15, sugar: 8, salt: 4 }
+  - id: kaya-toast
+    name: Kaya toast
+    portions: { serving: 80 }
+    illustration: bread
+    cookedWeightG: 80
+    ingredients: { white_bread: 52, butter: 12, sugar: 9, coconut_milk: 7, egg: 6 }
+  - id: com-tam
+    name: Cơm tấm
+    synonyms: [broken rice with pork]
+    portions: { plate: 380 }
+    illustration: cooked_rice
+    cookedWeightG: 380
+    ingredients: { white_rice: 80, pork_chop: 130, cucumber: 30, fish_sauce: 14, sugar: 9, oil: 8 }
+  - id: bun-bo-hue
+    name: Bún bò Huế
+    synonyms: [bun bo]
+    portions: { bowl: 650 }
+    illustration: steaming_bowl
+    cookedWeightG: 650
+    ingredients:
+      {
+        rice_noodles: 70,
+        stewing_beef: 100,
+        pork_shoulder: 35,
+        beef_broth: 350,
+        fish_sauce: 12,
+        oil: 6,
+      }
+  - id: coconut-rice
+    name: Coconut rice
+    portions: { cup: 180, plate: 250 }
+    illustration: cooked_rice
+    cookedWeightG: 560
+    ingredients: { jasmine_rice: 200, coconut_milk: 150, salt: 3 }

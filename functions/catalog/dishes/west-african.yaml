@@ -220,3 +220,17 @@ dishes:
     illustration: pie
     cookedWeightG: 130
     ingredients: { flour: 48, butter: 21, ground_beef: 32, potato: 20, carrot: 8, salt: 0.6 }
+  - id: fried-yam
+    name: Fried yam
+    synonyms: [dundun, yam chips]
+    portions: { serving: 180, piece: 35 }
+    illustration: french_fries
+    cookedWeightG: 180
+    ingredients: { yam: 240, oil: 14, salt: 1.5 }
+  - id: beans-porridge
+    name: Beans porridge
+    synonyms: [ewa oloyin]
+    portions: { plate: 320, cup: 240 }
+    illustration: beans
+    cookedWeightG: 640
+    ingredients: { dry_black_eyed_peas: 200, palm_oil: 35, onion: 60, red_pepper: 50, salt: 5 }

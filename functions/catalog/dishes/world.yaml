@@ -1,7 +1,7 @@
 dishes:
   - id: roast-potatoes
     name: Roast potatoes
-    synonyms: [roasted potatoes, potato wedges]
+    synonyms: [roasted potatoes, potato wedges, fried potatoes, home fries]
     portions: { serving: 150, piece: 40 }
     illustration: potato
     cookedWeightG: 150
@@ -382,3 +382,134 @@ dishes:
     illustration: beans
     cookedWeightG: 265
     ingredients: { baked_beans: 207, white_bread: 58, butter: 5 }
+  - id: bacon-sandwich
+    name: Bacon sandwich
+    synonyms: [bacon roll, bacon bap]
+    portions: { sandwich: 125 }
+    illustration: sandwich
+    cookedWeightG: 125
+    ingredients: { white_bread: 72, cooked_bacon: 35, butter: 7, ketchup: 11 }
+  - id: bangers-and-mash
+    name: Bangers and mash
+    synonyms: [sausage and mash]
+    portions: { plate: 400 }
+    illustration: shallow_pan_of_food
+    cookedWeightG: 400
+    ingredients:
+      { pork_sausage: 120, potato: 220, butter: 12, milk: 35, beef_broth: 60, onion: 20, flour: 4 }
+  - id: roast-dinner
+    name: Roast dinner
+    synonyms: [sunday roast, roast chicken dinner]
+    portions: { plate: 500 }
+    illustration: poultry_leg
+    cookedWeightG: 500
+    ingredients:
+      {
+        chicken_with_skin: 160,
+        potato: 220,
+        carrot: 70,
+        peas: 55,
+        oil: 14,
+        chicken_broth: 70,
+        flour: 5,
+        salt: 2,
+      }
+  - id: tuna-pasta-bake
+    name: Tuna pasta bake
+    synonyms: [tuna pasta]
+    portions: { plate: 350, cup: 220 }
+    illustration: spaghetti
+    cookedWeightG: 350
+    ingredients:
+      { pasta: 70, canned_tuna: 60, canned_tomato: 100, corn: 25, cheddar: 30, olive_oil: 5 }
+  - id: digestive-biscuit
+    name: Digestive biscuit
+    synonyms: [digestive, hobnob]
+    portions: { biscuit: 15 }
+    illustration: cookie
+    cookedWeightG: 100
+    ingredients: { flour: 48, whole_wheat_flour: 16, palm_oil: 20, sugar: 17, salt: 1.2 }
+  - id: chocolate-digestive-biscuit
+    name: Chocolate digestive biscuit
+    synonyms: [chocolate digestive, chocolate biscuit]
+    portions: { biscuit: 17 }
+    illustration: cookie
+    cookedWeightG: 100
+    ingredients:
+      { flour: 35, whole_wheat_flour: 11, palm_oil: 14, sugar: 18, dark_chocolate: 22, salt: 0.9 }
+  - id: speculoos-biscuit
+    name: Speculoos biscuit
+    synonyms: [biscoff]
+    portions: { biscuit: 8 }
+    illustration: cookie
+    cookedWeightG: 100
+    ingredients: { flour: 48, brown_sugar: 37, palm_oil: 18, cinnamon: 0.5, salt: 0.9 }
+  - id: stroopwafel
+    name: Stroopwafel
+    synonyms: [syrup waffle]
+    portions: { piece: 32 }
+    illustration: waffle
+    cookedWeightG: 100
+    ingredients: { flour: 36, brown_sugar: 42, butter: 24, egg: 5 }
+  - id: macaron
+    name: Macaron
+    synonyms: [french macaron]
+    portions: { piece: 15 }
+    illustration: cookie
+    cookedWeightG: 100
+    ingredients: { almonds: 24, sugar: 44, egg_white: 18, cream: 10, dark_chocolate: 12 }
+  - id: creme-brulee
+    name: Crème brûlée
+    portions: { ramekin: 120 }
+    illustration: custard
+    cookedWeightG: 120
+    ingredients: { cream: 80, egg_yolk: 20, sugar: 18, whole_milk: 10 }
+  - id: spatzle
+    name: Spätzle
+    synonyms: [spaetzle]
+    portions: { plate: 200, cup: 140 }
+    illustration: spaghetti
+    cookedWeightG: 200
+    ingredients: { flour: 70, egg: 40, butter: 7, salt: 1 }
+  - id: syrniki
+    name: Syrniki
+    synonyms: [cottage cheese pancakes]
+    portions: { piece: 55 }
+    illustration: pancakes
+    cookedWeightG: 220
+    ingredients: { cottage_cheese: 170, egg: 25, flour: 30, sugar: 15, oil: 10 }
+  - id: currywurst
+    name: Currywurst
+    portions: { serving: 200 }
+    illustration: hot_dog
+    cookedWeightG: 200
+    ingredients: { smoked_sausage: 130, ketchup: 65, curry_powder: 2, oil: 3 }
+  - id: boerewors
+    name: Boerewors
+    synonyms: [wors]
+    portions: { piece: 120 }
+    illustration: meat_on_bone
+    cookedWeightG: 120
+    ingredients: { ground_beef_regular: 105, ground_pork: 50, coriander: 1.5, vinegar: 3, salt: 2 }
+  - id: chakalaka
+    name: Chakalaka
+    portions: { serving: 120, cup: 240 }
+    illustration: pot_of_food
+    cookedWeightG: 480
+    ingredients:
+      {
+        baked_beans: 200,
+        carrot: 120,
+        onion: 80,
+        green_pepper: 70,
+        tomato: 100,
+        oil: 18,
+        curry_powder: 5,
+      }
+  - id: tibs
+    name: Tibs
+    synonyms: [beef tibs]
+    portions: { plate: 220 }
+    illustration: shallow_pan_of_food
+    cookedWeightG: 220
+    ingredients: { beef_sirloin: 200, onion: 60, tomato: 40, ghee: 14, jalapeno: 10, salt: 2 }

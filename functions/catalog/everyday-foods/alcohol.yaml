@@ -89,7 +89,7 @@
 - id: cream-liqueur
   name: Cream liqueur
   sr28: '14415'
-  synonyms: [irish cream]
+  synonyms: [irish cream, baileys]
   portions: { shot: 47, cup: 249 }
   illustration: tumbler_glass
 - id: pina-colada

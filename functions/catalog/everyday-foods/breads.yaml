@@ -1,13 +1,27 @@
 - id: bread-white
   name: Bread, white
   sr28: '18069'
-  synonyms: [bread, white bread, sandwich bread, pan blanco, ब्रेड, 面包, パン, 빵, خبز, хлеб]
+  synonyms:
+    [
+      bread,
+      white bread,
+      sandwich bread,
+      pan blanco,
+      pan,
+      pan de caja,
+      ब्रेड,
+      面包,
+      パン,
+      빵,
+      خبز,
+      хлеб,
+    ]
   portions: { slice: 29, thick slice: 40 }
   illustration: bread
 - id: toast-white
   name: Toast, white
   sr28: '18070'
-  synonyms: [toast, white toast, pan tostado]
+  synonyms: [toast, white toast, pan tostado, toasted bread]
   portions: { slice: 26, thick slice: 36 }
   illustration: bread
 - id: bread-whole-wheat
@@ -48,7 +62,7 @@
 - id: sourdough-bread
   name: Sourdough bread
   sr28: '18029'
-  synonyms: [sourdough]
+  synonyms: [sourdough, sourdough toast]
   portions: { slice: 50, small slice: 32 }
   illustration: bread
 - id: rye-bread
@@ -65,7 +79,7 @@
   name: Baguette
   sr28: '18029'
   synonyms: [french bread, french stick]
-  portions: { piece: 60, slice: 20, whole: 250 }
+  portions: { piece: 60, slice: 20, whole baguette: 250 }
   illustration: baguette_bread
 - id: ciabatta
   name: Ciabatta
@@ -91,7 +105,7 @@
 - id: bread-roll
   name: Bread roll
   sr28: '18342'
-  synonyms: [dinner roll, pav]
+  synonyms: [dinner roll, pav, bolillo]
   portions: { roll: 35, large roll: 60 }
   illustration: bread
 - id: burger-bun
@@ -103,7 +117,7 @@
 - id: naan
   name: Naan
   sr28: '28307'
-  synonyms: [naan bread, nan, नान]
+  synonyms: [naan bread, nan, flatbread, नान]
   portions: { naan: 90, half: 45 }
   illustration: flatbread
 - id: paratha
@@ -178,4 +192,27 @@
   name: Croutons
   sr28: '18242'
   portions: { tbsp: 3, cup: 30 }
+  illustration: bread
+- id: brioche
+  name: Brioche
+  sr28: '18027'
+  portions: { slice: 40 }
+  illustration: bread
+- id: tostada-shell
+  name: Tostada shell
+  sr28: '18952'
+  synonyms: [tostada]
+  portions: { piece: 12 }
+  illustration: flatbread
+- id: pandesal
+  name: Pandesal
+  sr28: '18353'
+  synonyms: [pan de sal]
+  portions: { roll: 35 }
+  illustration: bread
+- id: rusk
+  name: Rusk
+  sr28: '18224'
+  synonyms: [toast rusk, zwieback]
+  portions: { piece: 10 }
   illustration: bread

@@ -58,6 +58,7 @@
 - id: brown-sugar
   name: Brown sugar
   sr28: '19334'
+  synonyms: [jaggery, piloncillo, panela sugar]
   portions: { tsp: 4.6, tbsp: 13.8, cup: 220 }
   illustration: spoon
 - id: maple-syrup
@@ -160,7 +161,7 @@
 - id: vinaigrette
   name: Vinaigrette
   sr28: '04135'
-  synonyms: [oil and vinegar]
+  synonyms: [oil and vinegar, balsamic vinaigrette, balsamic dressing]
   portions: { tbsp: 16 }
   illustration: jar
 - id: thousand-island-dressing
@@ -267,3 +268,21 @@
   synonyms: [sal, namak]
   portions: { pinch: 0.4, tsp: 6 }
   illustration: salt
+- id: stevia
+  name: Stevia
+  sr28: '19918'
+  synonyms: [sweetener]
+  portions: { packet: 1 }
+  illustration: spoon
+- id: cooking-spray
+  name: Cooking spray
+  sr28: '04679'
+  synonyms: [oil spray]
+  portions: { spray: 0.3 }
+  illustration: pouring_liquid
+- id: passata
+  name: Passata
+  sr28: '11547'
+  synonyms: [tomato purée]
+  portions: { cup: 250, tbsp: 16 }
+  illustration: canned_food

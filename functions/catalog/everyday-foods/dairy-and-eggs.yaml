@@ -1,7 +1,7 @@
 - id: egg
   name: Egg
   sr28: '01129'
-  synonyms: [boiled egg, hard-boiled egg, anda, huevo, अंडा, 鸡蛋, 卵, 계란, بيض, яйцо]
+  synonyms: [anda, huevo, whole egg, hen egg, अंडा, 鸡蛋, 卵, 계란, بيض, яйцо]
   portions: { large: 50, medium: 44, small: 38, 'cup, chopped': 136 }
   illustration: egg
 - id: milk-whole
@@ -14,6 +14,8 @@
       full cream milk,
       doodh,
       leche,
+      lactose-free milk,
+      cow's milk,
       दूध,
       牛奶,
       牛乳,
@@ -28,25 +30,26 @@
 - id: cheddar-cheese
   name: Cheddar cheese
   sr28: '01009'
-  synonyms: [cheese, cheddar, queso]
+  synonyms: [cheese, cheddar, queso, cheddar slice]
   portions: { slice: 28, 'cup, shredded': 113, cube: 17, tbsp: 7 }
   illustration: cheese_wedge
 - id: yogurt-plain
   name: Yogurt, plain
   sr28: '01116'
-  synonyms: [yogurt, yoghurt, natural yogurt, curd, dahi, yogur, दही, 酸奶, زبادي, йогурт]
+  synonyms:
+    [yogurt, yoghurt, natural yogurt, curd, dahi, yogur, full-fat yogurt, दही, 酸奶, زبادي, йогурт]
   portions: { cup: 245, pot: 170, katori: 150, tbsp: 15 }
   illustration: bowl_with_spoon
 - id: butter
   name: Butter
   sr28: '01001'
-  synonyms: [makhan, mantequilla]
+  synonyms: [makhan, mantequilla, salted butter, lurpak]
   portions: { tbsp: 14.2, tsp: 4.7, pat: 5, stick: 113 }
   illustration: butter
 - id: greek-yogurt-low-fat
   name: Greek yogurt, low-fat
   sr28: '01287'
-  synonyms: [greek yogurt, greek yoghurt]
+  synonyms: [greek yogurt, greek yoghurt, plain greek yogurt, fage]
   portions: { pot: 170, cup: 245, tbsp: 15 }
   illustration: bowl_with_spoon
 - id: milk-2
@@ -70,7 +73,7 @@
 - id: fried-egg
   name: Fried egg
   sr28: '01128'
-  synonyms: [sunny side up, huevo frito]
+  synonyms: [sunny side up, huevo frito, egg over easy]
   portions: { large: 46, medium: 40 }
   illustration: cooking
 - id: omelet
@@ -152,7 +155,7 @@
 - id: greek-yogurt-nonfat
   name: Greek yogurt, nonfat
   sr28: '01256'
-  synonyms: [fat-free greek yogurt, '0% greek yogurt', skyr]
+  synonyms: [fat-free greek yogurt, '0% greek yogurt', fage 0%, chobani]
   portions: { pot: 170, cup: 245, tbsp: 15 }
   illustration: bowl_with_spoon
 - id: greek-yogurt-whole-milk
@@ -175,7 +178,7 @@
 - id: yogurt-fruit
   name: Yogurt, fruit
   sr28: '01121'
-  synonyms: [strawberry yogurt, flavored yogurt]
+  synonyms: [strawberry yogurt, flavored yogurt, activia, yoplait]
   portions: { pot: 170, cup: 245 }
   illustration: bowl_with_spoon
 - id: yogurt-vanilla
@@ -198,7 +201,7 @@
 - id: parmesan
   name: Parmesan
   sr28: '01033'
-  synonyms: [parmigiano, grana padano]
+  synonyms: [parmigiano, grana padano, parm]
   portions: { tbsp: 5, piece: 28, cup: 100 }
   illustration: cheese_wedge
 - id: feta
@@ -215,7 +218,7 @@
 - id: cream-cheese
   name: Cream cheese
   sr28: '01017'
-  synonyms: [soft cheese]
+  synonyms: [soft cheese, philadelphia]
   portions: { tbsp: 14.5, cup: 232 }
   illustration: cheese_wedge
 - id: swiss-cheese
@@ -276,6 +279,7 @@
 - id: queso-fresco
   name: Queso fresco
   sr28: '01228'
+  synonyms: [fresh cheese]
   portions: { serving: 30, cup: 122 }
   illustration: cheese_wedge
 - id: ghee
@@ -292,7 +296,7 @@
 - id: heavy-cream
   name: Heavy cream
   sr28: '01053'
-  synonyms: [cream, double cream, whipping cream, crema]
+  synonyms: [cream, double cream, whipping cream, crema, fresh cream, malai]
   portions: { tbsp: 15, cup: 238 }
   illustration: glass_of_milk
 - id: light-cream
@@ -324,3 +328,60 @@
   synonyms: [creamer]
   portions: { tbsp: 15, cup: 240 }
   illustration: glass_of_milk
+- id: egg-boiled
+  name: Egg, boiled
+  sr28: '01129'
+  synonyms: [boiled egg, hard-boiled egg, soft-boiled egg]
+  portions: { large: 50, medium: 44, small: 38 }
+  illustration: egg
+- id: skyr
+  name: Skyr
+  sr28: '01256'
+  synonyms: [icelandic yogurt]
+  portions: { container: 150, cup: 245, tbsp: 15 }
+  illustration: bowl_with_spoon
+- id: butter-unsalted
+  name: Butter, unsalted
+  sr28: '01145'
+  portions: { tbsp: 14, tsp: 5, pat: 5 }
+  illustration: butter
+- id: cottage-cheese-low-fat
+  name: Cottage cheese, low-fat
+  sr28: '01015'
+  portions: { cup: 226, serving: 113, tbsp: 14 }
+  illustration: bowl_with_spoon
+- id: cream-cheese-light
+  name: Cream cheese, light
+  sr28: '43274'
+  synonyms: [low-fat cream cheese]
+  portions: { tbsp: 15, serving: 30 }
+  illustration: cheese_wedge
+- id: cheddar-reduced-fat
+  name: Cheddar, reduced-fat
+  sr28: '01260'
+  synonyms: [low-fat cheese, light cheese]
+  portions: { slice: 21, serving: 28 }
+  illustration: cheese_wedge
+- id: edam
+  name: Edam
+  sr28: '01018'
+  synonyms: [babybel]
+  portions: { piece: 21, slice: 28 }
+  illustration: cheese_wedge
+- id: cheese-spread
+  name: Cheese spread
+  sr28: '01048'
+  synonyms: [laughing cow, cheese triangle, dairylea]
+  portions: { wedge: 18, tbsp: 16 }
+  illustration: cheese_wedge
+- id: omelet-per-egg
+  name: Omelet, per egg
+  sr28: '01130'
+  synonyms: [egg omelet]
+  portions: { egg: 61 }
+  illustration: cooking
+- id: egg-raw
+  name: Egg, raw
+  sr28: '01123'
+  portions: { large: 50, medium: 44, small: 38 }
+  illustration: egg

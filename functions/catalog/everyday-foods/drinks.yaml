@@ -2,19 +2,36 @@
   name: Coffee, black
   sr28: '14209'
   synonyms:
-    [coffee, filter coffee, drip coffee, americano, café, कॉफी, 咖啡, コーヒー, 커피, قهوة, кофе]
+    [
+      coffee,
+      filter coffee,
+      drip coffee,
+      americano,
+      café,
+      black coffee,
+      iced americano,
+      long black,
+      kopi o,
+      black iced coffee,
+      कॉफी,
+      咖啡,
+      コーヒー,
+      커피,
+      قهوة,
+      кофе,
+    ]
   portions: { cup: 237, mug: 350 }
   illustration: hot_beverage
 - id: tea-black
   name: Tea, black
   sr28: '14355'
-  synonyms: [tea, té, 红茶, شاي, чай]
+  synonyms: [tea, té, unsweetened tea, unsweetened iced tea, 红茶, شاي, чай]
   portions: { cup: 237, mug: 350 }
   illustration: teacup
 - id: water
   name: Water
   sr28: '14411'
-  synonyms: [agua, pani, tap water, पानी, 水, 물, ماء, вода]
+  synonyms: [agua, pani, tap water, lemon water, mineral water, पानी, 水, 물, ماء, вода]
   portions: { glass: 250, cup: 237, bottle: 500 }
   illustration: droplet
 - id: orange-juice
@@ -38,6 +55,7 @@
 - id: coffee-instant
   name: Coffee, instant
   sr28: '14215'
+  synonyms: [nescafe]
   portions: { cup: 238, mug: 350 }
   illustration: hot_beverage
 - id: coffee-decaf
@@ -133,13 +151,13 @@
 - id: diet-cola
   name: Diet cola
   sr28: '14416'
-  synonyms: [diet coke, coke zero, diet soda, diet pepsi, pepsi max]
+  synonyms: [diet coke, coke zero, diet soda, diet pepsi, pepsi max, coke no sugar]
   portions: { can: 355, glass: 250, bottle: 500, cup: 237 }
   illustration: cup_with_straw
 - id: lemon-lime-soda
   name: Lemon-lime soda
   sr28: '14144'
-  synonyms: [sprite, '7up']
+  synonyms: [sprite, '7up', mountain dew]
   portions: { can: 369, glass: 260, cup: 246 }
   illustration: cup_with_straw
 - id: orange-soda
@@ -151,6 +169,7 @@
 - id: ginger-ale
   name: Ginger ale
   sr28: '14136'
+  synonyms: [ginger beer]
   portions: { can: 366, glass: 255, cup: 244 }
   illustration: cup_with_straw
 - id: tonic-water
@@ -167,13 +186,13 @@
 - id: energy-drink
   name: Energy drink
   sr28: '14154'
-  synonyms: [red bull]
+  synonyms: [red bull, monster energy]
   portions: { can: 258, large can: 490, cup: 248 }
   illustration: cup_with_straw
 - id: sports-drink
   name: Sports drink
   sr28: '14460'
-  synonyms: [gatorade, isotonic drink]
+  synonyms: [gatorade, isotonic drink, powerade]
   portions: { bottle: 609, cup: 244 }
   illustration: cup_with_straw
 - id: smoothie-strawberry-banana
@@ -191,6 +210,7 @@
 - id: milkshake-chocolate
   name: Milkshake, chocolate
   sr28: '01110'
+  synonyms: [wendy's frosty]
   portions: { glass: 300, cup: 227 }
   illustration: cup_with_straw
 - id: horchata
@@ -216,3 +236,32 @@
   synonyms: [plant protein powder, vegan protein powder]
   portions: { scoop: 32, tbsp: 8 }
   illustration: glass_of_milk
+- id: cold-brew-coffee
+  name: Cold brew coffee
+  sr28: '14209'
+  synonyms: [nitro cold brew]
+  portions: { glass: 355, cup: 237 }
+  illustration: cup_with_straw
+- id: root-beer
+  name: Root beer
+  sr28: '14157'
+  portions: { can: 370, cup: 246 }
+  illustration: cup_with_straw
+- id: energy-drink-sugar-free
+  name: Energy drink, sugar-free
+  sr28: '14061'
+  synonyms: [celsius, monster zero, monster ultra, sugar-free red bull]
+  portions: { can: 250, large can: 473, cup: 240 }
+  illustration: cup_with_straw
+- id: malted-milk-drink
+  name: Malted milk drink
+  sr28: '14312'
+  synonyms: [horlicks]
+  portions: { cup: 265, mug: 300 }
+  illustration: hot_beverage
+- id: chocolate-malt-drink
+  name: Chocolate malt drink
+  sr28: '14316'
+  synonyms: [milo, bournvita, ovaltine]
+  portions: { cup: 265, mug: 300 }
+  illustration: hot_beverage

@@ -1,7 +1,7 @@
 - id: salmon-cooked
   name: Salmon, cooked
   sr28: '15237'
-  synonyms: [salmon, baked salmon, grilled salmon, salmon fillet]
+  synonyms: [salmon, baked salmon, grilled salmon, salmon fillet, pan-fried salmon]
   portions: { fillet: 150, serving: 85 }
   illustration: fish
 - id: tuna-canned-in-water
@@ -24,13 +24,13 @@
 - id: tuna-steak-cooked
   name: Tuna steak, cooked
   sr28: '15221'
-  synonyms: [ahi tuna]
+  synonyms: [ahi tuna, fresh tuna]
   portions: { steak: 140, serving: 85 }
   illustration: fish
 - id: cod-cooked
   name: Cod, cooked
   sr28: '15016'
-  synonyms: [fish, white fish, pescado, bacalao fresco]
+  synonyms: [fish, white fish, pescado, bacalao fresco, cod fillet, fish fillet, grilled fish]
   portions: { fillet: 180, serving: 85 }
   illustration: fish
 - id: tilapia-cooked
@@ -77,7 +77,7 @@
   name: Trout, cooked
   sr28: '15241'
   synonyms: [trucha]
-  portions: { fillet: 71, whole: 143 }
+  portions: { fillet: 71, whole trout: 143 }
   illustration: fish
 - id: sea-bass-cooked
   name: Sea bass, cooked
@@ -127,7 +127,7 @@
 - id: fried-shrimp
   name: Fried shrimp
   sr28: '15150'
-  synonyms: [breaded prawns, scampi]
+  synonyms: [breaded prawns, breaded scampi]
   portions: { serving: 85, piece: 11 }
   illustration: fried_shrimp
 - id: crab-cooked
@@ -182,3 +182,25 @@
   synonyms: [pulpo]
   portions: { serving: 85 }
   illustration: squid
+- id: carp-cooked
+  name: Carp, cooked
+  sr28: '15009'
+  synonyms: [rohu, katla]
+  portions: { piece: 85, fillet: 170 }
+  illustration: fish
+- id: milkfish-cooked
+  name: Milkfish, cooked
+  sr28: '15202'
+  synonyms: [bangus]
+  portions: { serving: 85, fillet: 170 }
+  illustration: fish
+- id: shrimp-raw
+  name: Shrimp, raw
+  sr28: '15270'
+  portions: { serving: 113, piece: 6 }
+  illustration: shrimp
+- id: cod-raw
+  name: Cod, raw
+  sr28: '15015'
+  portions: { fillet: 150, serving: 113 }
+  illustration: fish

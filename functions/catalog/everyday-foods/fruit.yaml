@@ -7,7 +7,22 @@
 - id: apple
   name: Apple
   sr28: '09003'
-  synonyms: [manzana, seb, pomme, सेब, 苹果, りんご, 사과, تفاح, яблоко]
+  synonyms:
+    [
+      manzana,
+      seb,
+      pomme,
+      red apple,
+      gala apple,
+      fuji apple,
+      pink lady apple,
+      सेब,
+      苹果,
+      りんご,
+      사과,
+      تفاح,
+      яблоко,
+    ]
   portions: { medium: 182, small: 149, large: 223, 'cup, sliced': 109 }
   illustration: red_apple
 - id: orange
@@ -31,32 +46,32 @@
 - id: grapes
   name: Grapes
   sr28: '09132'
-  synonyms: [uvas, angoor]
+  synonyms: [uvas, angoor, red grapes, green grapes, seedless grapes]
   portions: { cup: 151, grape: 5, handful: 80 }
   illustration: grapes
 - id: avocado
   name: Avocado
   sr28: '09037'
   synonyms: [aguacate, palta, avo]
-  portions: { whole: 136, half: 68, slice: 15, 'cup, sliced': 146 }
+  portions: { whole avocado: 136, half: 68, slice: 15, 'cup, sliced': 146 }
   illustration: avocado
 - id: watermelon
   name: Watermelon
   sr28: '09326'
   synonyms: [sandía, tarbooz]
-  portions: { 'cup, diced': 152, wedge: 286, whole: 4518 }
+  portions: { 'cup, diced': 152, wedge: 286, whole watermelon: 4518 }
   illustration: watermelon
 - id: mango
   name: Mango
   sr28: '09176'
   synonyms: [aam]
-  portions: { whole: 207, 'cup, sliced': 165 }
+  portions: { whole mango: 207, 'cup, sliced': 165 }
   illustration: mango
 - id: pineapple
   name: Pineapple
   sr28: '09266'
   synonyms: [piña, ananas]
-  portions: { 'cup, diced': 165, slice: 84, whole: 905 }
+  portions: { 'cup, diced': 165, slice: 84, whole pineapple: 905 }
   illustration: pineapple
 - id: mandarin
   name: Mandarin
@@ -67,8 +82,8 @@
 - id: clementine
   name: Clementine
   sr28: '09433'
-  synonyms: [easy peeler]
-  portions: { whole: 74 }
+  synonyms: [easy peeler, cuties, halos]
+  portions: { whole clementine: 74 }
   illustration: tangerine
 - id: pear
   name: Pear
@@ -91,13 +106,13 @@
   name: Plum
   sr28: '09279'
   synonyms: [ciruela]
-  portions: { whole: 66, 'cup, sliced': 165 }
+  portions: { whole plum: 66, 'cup, sliced': 165 }
   illustration: peach
 - id: apricot
   name: Apricot
   sr28: '09021'
   synonyms: [albaricoque, khubani]
-  portions: { whole: 35, cup: 155 }
+  portions: { whole apricot: 35, cup: 155 }
   illustration: peach
 - id: raspberries
   name: Raspberries
@@ -121,24 +136,24 @@
   name: Kiwi
   sr28: '09148'
   synonyms: [kiwifruit, kiwi fruit]
-  portions: { whole: 69, 'cup, sliced': 180 }
+  portions: { whole kiwi: 69, 'cup, sliced': 180 }
   illustration: kiwi_fruit
 - id: cantaloupe
   name: Cantaloupe
   sr28: '09181'
   synonyms: [melon, rockmelon, muskmelon, kharbuja]
-  portions: { 'cup, diced': 156, wedge: 69, whole: 552 }
+  portions: { 'cup, diced': 156, wedge: 69, whole cantaloupe: 552 }
   illustration: melon
 - id: honeydew-melon
   name: Honeydew melon
   sr28: '09184'
-  portions: { 'cup, diced': 170, wedge: 125, whole: 1000 }
+  portions: { 'cup, diced': 170, wedge: 125, whole honeydew melon: 1000 }
   illustration: melon
 - id: grapefruit
   name: Grapefruit
   sr28: '09112'
   synonyms: [toronja]
-  portions: { whole: 246, half: 123, cup: 230 }
+  portions: { whole grapefruit: 246, half: 123, cup: 230 }
   illustration: tangerine
 - id: papaya
   name: Papaya
@@ -150,25 +165,25 @@
   name: Pomegranate
   sr28: '09286'
   synonyms: [anar, granada, pomegranate seeds]
-  portions: { cup: 174, whole: 160, tbsp: 11 }
+  portions: { cup: 174, whole pomegranate: 160, tbsp: 11 }
   illustration: red_apple
 - id: guava
   name: Guava
   sr28: '09139'
   synonyms: [amrood, guayaba]
-  portions: { whole: 55, cup: 165 }
+  portions: { whole guava: 55, cup: 165 }
   illustration: pear
 - id: lemon
   name: Lemon
   sr28: '09150'
   synonyms: [limón, nimbu]
-  portions: { whole: 58, wedge: 7 }
+  portions: { whole lemon: 58, wedge: 7 }
   illustration: lemon
 - id: lime
   name: Lime
   sr28: '09159'
   synonyms: [lima]
-  portions: { whole: 67, wedge: 8 }
+  portions: { whole lime: 67, wedge: 8 }
   illustration: lemon
 - id: fig
   name: Fig
@@ -186,13 +201,13 @@
   name: Passion fruit
   sr28: '09231'
   synonyms: [maracuyá, granadilla]
-  portions: { whole: 18, cup: 236 }
+  portions: { whole passion fruit: 18, cup: 236 }
   illustration: grapes
 - id: persimmon
   name: Persimmon
   sr28: '09263'
   synonyms: [kaki, sharon fruit]
-  portions: { whole: 168 }
+  portions: { whole persimmon: 168 }
   illustration: tangerine
 - id: jackfruit
   name: Jackfruit
@@ -204,7 +219,7 @@
   name: Sapodilla
   sr28: '09313'
   synonyms: [chikoo, sapota]
-  portions: { whole: 100, cup: 241 }
+  portions: { whole sapodilla: 100, cup: 241 }
   illustration: kiwi_fruit
 - id: durian
   name: Durian
@@ -280,3 +295,9 @@
   synonyms: [tinned peaches]
   portions: { cup: 250, half: 98 }
   illustration: peach
+- id: apple-green
+  name: Apple, green
+  sr28: '09502'
+  synonyms: [granny smith]
+  portions: { medium: 167, large: 206, small: 144 }
+  illustration: red_apple

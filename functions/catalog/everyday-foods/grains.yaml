@@ -11,6 +11,9 @@
       jasmine rice,
       chawal,
       arroz,
+      arroz blanco,
+      ofada rice,
+      nasi putih,
       चावल,
       米饭,
       ご飯,
@@ -35,7 +38,7 @@
 - id: oats-dry
   name: Oats, dry
   sr28: '08120'
-  synonyms: [oats, rolled oats, porridge oats]
+  synonyms: [oats, rolled oats, porridge oats, steel cut oats, old-fashioned oats, quick oats]
   portions: { serving: 40, cup: 81, tbsp: 5 }
   illustration: bowl_with_spoon
 - id: brown-rice-cooked
@@ -106,7 +109,8 @@
 - id: instant-noodles-dry
   name: Instant noodles, dry
   sr28: '06583'
-  synonyms: [instant ramen, ramen noodles, maggi, indomie, 라면, 方便面]
+  synonyms:
+    [instant ramen, ramen noodles, maggi, indomie, instant noodles, shin ramen, 라면, 方便面]
   portions: { packet: 85 }
   illustration: steaming_bowl
 - id: instant-oatmeal-flavored-dry
@@ -206,4 +210,65 @@
   sr28: '16157'
   synonyms: [besan, gram flour]
   portions: { cup: 92, tbsp: 6 }
+  illustration: sheaf_of_rice
+- id: frosted-corn-flakes
+  name: Frosted corn flakes
+  sr28: '08069'
+  synonyms: [frosted flakes, frosties, zucaritas]
+  portions: { cup: 40, bowl: 40 }
+  illustration: bowl_with_spoon
+- id: bran-flakes
+  name: Bran flakes
+  sr28: '08029'
+  portions: { cup: 40, bowl: 40 }
+  illustration: bowl_with_spoon
+- id: raisin-bran
+  name: Raisin bran
+  sr28: '08060'
+  synonyms: [sultana bran]
+  portions: { cup: 59, bowl: 59 }
+  illustration: bowl_with_spoon
+- id: honey-oat-cereal
+  name: Honey oat cereal
+  sr28: '08045'
+  synonyms: [honey nut cheerios]
+  portions: { cup: 37, bowl: 37 }
+  illustration: bowl_with_spoon
+- id: chocolate-rice-cereal
+  name: Chocolate rice cereal
+  sr28: '08014'
+  synonyms: [coco pops, cocoa krispies]
+  portions: { cup: 41, bowl: 41 }
+  illustration: bowl_with_spoon
+- id: rice-and-wheat-flakes
+  name: Rice and wheat flakes
+  sr28: '08067'
+  synonyms: [special k]
+  portions: { cup: 31, bowl: 35 }
+  illustration: bowl_with_spoon
+- id: shredded-wheat
+  name: Shredded wheat
+  sr28: '08147'
+  portions: { biscuit: 24, cup: 49 }
+  illustration: bowl_with_spoon
+- id: wheat-squares-cereal
+  name: Wheat squares cereal
+  sr28: '08082'
+  synonyms: [shreddies, wheat chex]
+  portions: { bowl: 45, cup: 63 }
+  illustration: bowl_with_spoon
+- id: quinoa-uncooked
+  name: Quinoa, uncooked
+  sr28: '20035'
+  portions: { serving: 45, cup: 170 }
+  illustration: sheaf_of_rice
+- id: brown-rice-uncooked
+  name: Brown rice, uncooked
+  sr28: '20036'
+  portions: { serving: 45, cup: 185 }
+  illustration: sheaf_of_rice
+- id: couscous-uncooked
+  name: Couscous, uncooked
+  sr28: '20028'
+  portions: { serving: 45, cup: 173 }
   illustration: sheaf_of_rice

@@ -12,6 +12,12 @@ interface EverydayFood extends ContentFood {
   ndbNumber: string;
 }
 
+/** Returns the words for an uncooked food, so that "raw oats" finds "Oats, dry". */
+function getStateKeywords(name: string, sr28Description: string): string | undefined {
+  if (/, (dry|uncooked)$/.test(name)) return 'raw uncooked dry dried';
+  return /\braw\b/.test(sr28Description) ? 'raw uncooked fresh' : undefined;
+}
+
 /** Returns the foods of every YAML file in this directory, the most commonly eaten first. */
 export function loadEverydayFoods(): EverydayFood[] {
   const entries = mergeByPopularity(readYamlDirectory(__dirname, fileSchema));
@@ -26,7 +32,7 @@ export function loadEverydayFoods(): EverydayFood[] {
       illustration,
     },
     synonyms,
-    keywords: /\braw\b/.test(getSr28Food(sr28).description) ? 'raw fresh' : undefined,
+    keywords: getStateKeywords(name, getSr28Food(sr28).description),
     ndbNumber: sr28,
   }));
 }

@@ -8,6 +8,11 @@
       roast chicken breast,
       pollo,
       murgh,
+      chicken fillet,
+      pechuga de pollo,
+      boiled chicken,
+      chicken without skin,
+      smoked chicken,
       चिकन,
       鸡肉,
       鶏肉,
@@ -26,7 +31,7 @@
 - id: steak-sirloin-cooked
   name: Steak, sirloin, cooked
   sr28: '13930'
-  synonyms: [steak, beef steak, bistec]
+  synonyms: [steak, beef steak, bistec, grilled steak]
   portions: { steak: 170, serving: 85 }
   illustration: cut_of_meat
 - id: bacon-cooked
@@ -50,7 +55,7 @@
 - id: pork-sausage-cooked
   name: Pork sausage, cooked
   sr28: '07064'
-  synonyms: [sausage, breakfast sausage, banger, salchicha]
+  synonyms: [sausage, breakfast sausage, banger, salchicha, sausage patty]
   portions: { sausage: 48, small link: 23, patty: 27 }
   illustration: hot_dog
 - id: pork-roasted
@@ -103,7 +108,7 @@
 - id: fried-chicken
   name: Fried chicken
   sr28: '05007'
-  synonyms: [pollo frito]
+  synonyms: [pollo frito, kfc, kfc chicken]
   portions: { piece: 130, drumstick: 75 }
   illustration: poultry_leg
 - id: chicken-breast-raw
@@ -201,7 +206,7 @@
 - id: pork-ribs-cooked
   name: Pork ribs, cooked
   sr28: '10193'
-  synonyms: [ribs, baby back ribs, spare ribs, costillas]
+  synonyms: [ribs, baby back ribs, spare ribs, costillas, barbecue ribs]
   portions: { serving: 140, rib: 35, half rack: 220 }
   illustration: meat_on_bone
 - id: ground-pork-cooked
@@ -343,4 +348,35 @@
   sr28: '13373'
   synonyms: [chuck roast, braised beef]
   portions: { serving: 113, slice: 42 }
+  illustration: cut_of_meat
+- id: chicken-thigh-raw
+  name: Chicken thigh, raw
+  sr28: '05096'
+  portions: { thigh: 149, serving: 113 }
+  illustration: poultry_leg
+- id: chicken-patty-breaded
+  name: Chicken patty, breaded
+  sr28: '05324'
+  synonyms: [chicken cutlet]
+  portions: { patty: 60 }
+  illustration: poultry_leg
+- id: ground-beef-extra-lean-raw
+  name: Ground beef, extra lean, raw
+  sr28: '23557'
+  portions: { serving: 113 }
+  illustration: cut_of_meat
+- id: ground-turkey-raw
+  name: Ground turkey, raw
+  sr28: '05665'
+  portions: { serving: 113 }
+  illustration: poultry_leg
+- id: steak-sirloin-raw
+  name: Steak, sirloin, raw
+  sr28: '13929'
+  portions: { steak: 225, serving: 113 }
+  illustration: cut_of_meat
+- id: pork-tenderloin-raw
+  name: Pork tenderloin, raw
+  sr28: '10060'
+  portions: { serving: 113 }
   illustration: cut_of_meat

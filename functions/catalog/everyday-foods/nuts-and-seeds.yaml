@@ -31,7 +31,7 @@
 - id: mixed-nuts
   name: Mixed nuts
   sr28: '12635'
-  synonyms: [nuts]
+  synonyms: [nuts, dry fruits]
   portions: { handful: 28, cup: 131 }
   illustration: chestnut
 - id: pistachios
@@ -124,3 +124,9 @@
   synonyms: [shredded coconut]
   portions: { tbsp: 5, cup: 80 }
   illustration: coconut
+- id: peanut-powder
+  name: Peanut powder
+  sr28: '16100'
+  synonyms: [pb2, powdered peanut butter]
+  portions: { tbsp: 6 }
+  illustration: peanuts

@@ -34,8 +34,8 @@
   illustration: pizza
 - id: cheeseburger
   name: Cheeseburger
-  sr28: '21098'
-  portions: { burger: 219, small burger: 127 }
+  sr28: '21398'
+  portions: { burger: 199, small burger: 127 }
   illustration: hamburger
 - id: oven-fries
   name: Oven fries
@@ -56,7 +56,7 @@
 - id: chicken-nuggets
   name: Chicken nuggets
   sr28: '21229'
-  synonyms: [nuggets]
+  synonyms: [nuggets, mcnuggets]
   portions: { serving of 6: 96, nugget: 16 }
   illustration: poultry_leg
 - id: chicken-tenders
@@ -68,7 +68,7 @@
 - id: crispy-chicken-sandwich
   name: Crispy chicken sandwich
   sr28: '21230'
-  synonyms: [chicken burger]
+  synonyms: [chicken burger, mcchicken, zinger burger, fried chicken sandwich]
   portions: { sandwich: 219 }
   illustration: hamburger
 - id: grilled-chicken-sandwich
@@ -103,7 +103,7 @@
 - id: egg-muffin-sandwich
   name: Egg muffin sandwich
   sr28: '21021'
-  synonyms: [breakfast sandwich]
+  synonyms: [breakfast sandwich, egg mcmuffin]
   portions: { sandwich: 126 }
   illustration: sandwich
 - id: grilled-chicken-wrap
@@ -303,7 +303,7 @@
 - id: beef-stir-fry
   name: Beef stir-fry
   sr28: '36603'
-  synonyms: [beef and broccoli, beef and vegetables]
+  synonyms: [beef and broccoli, beef and vegetables, mongolian beef]
   portions: { serving: 300, cup: 160 }
   illustration: takeout_box
 - id: egg-roll
@@ -433,3 +433,43 @@
   synonyms: [yogurt with granola]
   portions: { pot: 149 }
   illustration: bowl_with_spoon
+- id: bacon-cheeseburger
+  name: Bacon cheeseburger
+  sr28: '21097'
+  synonyms: [bacon burger]
+  portions: { burger: 211 }
+  illustration: hamburger
+- id: double-cheeseburger
+  name: Double cheeseburger
+  sr28: '21395'
+  synonyms: [double burger]
+  portions: { burger: 155 }
+  illustration: hamburger
+- id: fish-sandwich
+  name: Fish sandwich
+  sr28: '21106'
+  synonyms: [filet-o-fish, fish burger]
+  portions: { sandwich: 134 }
+  illustration: hamburger
+- id: sausage-and-egg-muffin
+  name: Sausage and egg muffin
+  sr28: '21022'
+  synonyms: [sausage mcmuffin]
+  portions: { sandwich: 165 }
+  illustration: sandwich
+- id: tuna-sub
+  name: Tuna sub
+  sr28: '21126'
+  portions: { 6-inch: 237, footlong: 474 }
+  illustration: sandwich
+- id: taquito-chicken
+  name: Taquito, chicken
+  sr28: '32006'
+  synonyms: [taquitos, flautas, tacos dorados]
+  portions: { piece: 42 }
+  illustration: taco
+- id: burrito-bean
+  name: Burrito, bean
+  sr28: '21060'
+  portions: { burrito: 190 }
+  illustration: burrito

@@ -43,6 +43,7 @@
 - id: baked-beans
   name: Baked beans
   sr28: '16006'
+  synonyms: [heinz beans]
   portions: { cup: 254, half can: 207, tbsp: 16 }
   illustration: beans
 - id: refried-beans
@@ -90,7 +91,7 @@
   name: Hummus
   sr28: '16158'
   synonyms: [houmous, hommus, حمص]
-  portions: { tbsp: 15, serving: 60, cup: 246 }
+  portions: { serving: 60, tbsp: 15, cup: 246 }
   illustration: bowl_with_spoon
 - id: falafel
   name: Falafel
@@ -131,7 +132,7 @@
 - id: veggie-burger-patty
   name: Veggie burger patty
   sr28: '16147'
-  synonyms: [veggie burger, vegetarian burger]
+  synonyms: [veggie burger, vegetarian burger, beyond burger, impossible burger]
   portions: { patty: 70 }
   illustration: hamburger
 - id: vegetarian-sausage
@@ -140,3 +141,23 @@
   synonyms: [veggie sausage]
   portions: { link: 25, patty: 38 }
   illustration: hot_dog
+- id: lentils-dry
+  name: Lentils, dry
+  sr28: '16069'
+  portions: { serving: 50, cup: 192 }
+  illustration: beans
+- id: chickpeas-dry
+  name: Chickpeas, dry
+  sr28: '16056'
+  portions: { serving: 50, cup: 200 }
+  illustration: beans
+- id: black-beans-dry
+  name: Black beans, dry
+  sr28: '16014'
+  portions: { serving: 50, cup: 194 }
+  illustration: beans
+- id: kidney-beans-dry
+  name: Kidney beans, dry
+  sr28: '16032'
+  portions: { serving: 50, cup: 184 }
+  illustration: beans

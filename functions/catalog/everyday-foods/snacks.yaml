@@ -15,7 +15,7 @@
 - id: tortilla-chips
   name: Tortilla chips
   sr28: '19056'
-  synonyms: [corn chips, totopos, doritos]
+  synonyms: [corn chips, totopos]
   portions: { serving: 28, chip: 2.5 }
   illustration: ear_of_corn
 - id: popcorn
@@ -66,7 +66,7 @@
 - id: crispbread
   name: Crispbread
   sr28: '18216'
-  synonyms: [rye crispbread, knäckebröd]
+  synonyms: [rye crispbread, knäckebröd, ryvita]
   portions: { slice: 10 }
   illustration: rice_cracker
 - id: rice-cakes
@@ -89,7 +89,7 @@
 - id: protein-bar
   name: Protein bar
   sr28: '25015'
-  synonyms: [energy bar]
+  synonyms: [energy bar, quest bar]
   portions: { bar: 60 }
   illustration: chocolate_bar
 - id: trail-mix
@@ -138,3 +138,26 @@
   synonyms: [poppadom, papadum, appalam]
   portions: { piece: 10 }
   illustration: flatbread
+- id: tortilla-chips-nacho-cheese
+  name: Tortilla chips, nacho cheese
+  sr28: '19057'
+  synonyms: [doritos, takis]
+  portions: { small bag: 28, handful: 28, chip: 2.5 }
+  illustration: popcorn
+- id: makhana
+  name: Makhana
+  sr28: '12013'
+  synonyms: [fox nuts, lotus seeds]
+  portions: { cup: 32, handful: 10 }
+  illustration: popcorn
+- id: cream-crackers
+  name: Cream crackers
+  sr28: '18962'
+  portions: { cracker: 8 }
+  illustration: rice_cracker
+- id: crisp-rice-bar
+  name: Crisp rice bar
+  sr28: '19438'
+  synonyms: [rice krispies treat]
+  portions: { bar: 22 }
+  illustration: chocolate_bar

@@ -1,7 +1,7 @@
 - id: milk-chocolate
   name: Milk chocolate
   sr28: '19120'
-  synonyms: [chocolate, chocolate bar]
+  synonyms: [chocolate, chocolate bar, dairy milk, cadbury, hershey's]
   portions: { bar: 44, square: 6 }
   illustration: chocolate_bar
 - id: dark-chocolate
@@ -70,7 +70,7 @@
 - id: ice-cream-bar
   name: Ice cream bar
   sr28: '01237'
-  synonyms: [choc ice]
+  synonyms: [choc ice, magnum]
   portions: { bar: 50 }
   illustration: ice_cream
 - id: frozen-yogurt
@@ -94,7 +94,7 @@
 - id: tea-biscuit
   name: Tea biscuit
   sr28: '28351'
-  synonyms: [biscuit, biscuits, marie biscuit, rich tea]
+  synonyms: [biscuit, biscuits, marie biscuit, rich tea, parle-g, glucose biscuit]
   portions: { biscuit: 6 }
   illustration: cookie
 - id: chocolate-sandwich-cookie
@@ -260,7 +260,7 @@
 - id: gummy-candy
   name: Gummy candy
   sr28: '19106'
-  synonyms: [candy, sweets, gummy bears, wine gums]
+  synonyms: [candy, sweets, gummy bears, wine gums, haribo]
   portions: { handful: 30, piece: 3.6 }
   illustration: candy
 - id: hard-candy
@@ -284,4 +284,46 @@
   sr28: '19117'
   synonyms: [halvah, sesame halva]
   portions: { piece: 28 }
+  illustration: candy
+- id: chocolate-caramel-biscuit-bar
+  name: Chocolate caramel biscuit bar
+  sr28: '19160'
+  synonyms: [twix]
+  portions: { bar: 50, finger: 25 }
+  illustration: chocolate_bar
+- id: chocolate-nougat-bar
+  name: Chocolate nougat bar
+  sr28: '19135'
+  synonyms: [mars bar, milky way]
+  portions: { bar: 52, fun size: 17 }
+  illustration: chocolate_bar
+- id: peanut-butter-cup
+  name: Peanut butter cup
+  sr28: '19150'
+  synonyms: [reese's]
+  portions: { piece: 21 }
+  illustration: chocolate_bar
+- id: vanilla-sandwich-cookie
+  name: Vanilla sandwich cookie
+  sr28: '18210'
+  synonyms: [custard cream, golden oreo, cream biscuit]
+  portions: { cookie: 12 }
+  illustration: cookie
+- id: ginger-biscuit
+  name: Ginger biscuit
+  sr28: '18172'
+  synonyms: [gingersnap, ginger nut]
+  portions: { biscuit: 10 }
+  illustration: cookie
+- id: wafer-cookie
+  name: Wafer cookie
+  sr28: '18209'
+  synonyms: [wafer, wafer biscuit]
+  portions: { cookie: 12 }
+  illustration: cookie
+- id: chewing-gum-sugar-free
+  name: Chewing gum, sugar-free
+  sr28: '43060'
+  synonyms: [gum, chewing gum]
+  portions: { piece: 2 }
   illustration: candy

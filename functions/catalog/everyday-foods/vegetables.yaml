@@ -26,18 +26,18 @@
   name: Cucumber
   sr28: '11205'
   synonyms: [kheera, pepino]
-  portions: { 'cup, sliced': 104, whole: 301, slice: 7 }
+  portions: { 'cup, sliced': 104, whole cucumber: 301, slice: 7 }
   illustration: cucumber
 - id: lettuce
   name: Lettuce
   sr28: '11253'
-  synonyms: [salad leaves, mixed greens, lechuga]
+  synonyms: [salad leaves, mixed greens, lechuga, spring mix]
   portions: { cup: 36, bowl: 85, leaf: 10 }
   illustration: leafy_green
 - id: spinach-raw
   name: Spinach, raw
   sr28: '11457'
-  synonyms: [spinach, baby spinach, palak, espinaca]
+  synonyms: [spinach, baby spinach, palak, espinaca, spinach salad]
   portions: { cup: 30, handful: 25 }
   illustration: leafy_green
 - id: onion
@@ -118,7 +118,7 @@
   name: Spring onion
   sr28: '11291'
   synonyms: [scallion, green onion]
-  portions: { whole: 15, tbsp: 6, 'cup, chopped': 100 }
+  portions: { whole spring onion: 15, tbsp: 6, 'cup, chopped': 100 }
   illustration: onion
 - id: garlic
   name: Garlic
@@ -164,6 +164,7 @@
 - id: mushrooms-cooked
   name: Mushrooms, cooked
   sr28: '11261'
+  synonyms: [sautéed mushrooms]
   portions: { cup: 156, mushroom: 12 }
   illustration: mushroom
 - id: shiitake-mushrooms-cooked
@@ -218,13 +219,13 @@
   name: Cauliflower, raw
   sr28: '11135'
   synonyms: [cauliflower rice]
-  portions: { 'cup, chopped': 107, floret: 13, whole: 588 }
+  portions: { 'cup, chopped': 107, floret: 13, whole cauliflower: 588 }
   illustration: broccoli
 - id: cabbage
   name: Cabbage
   sr28: '11109'
   synonyms: [patta gobi, repollo]
-  portions: { cup: 70, leaf: 23, whole: 908 }
+  portions: { cup: 70, leaf: 23, whole cabbage: 908 }
   illustration: leafy_green
 - id: cabbage-cooked
   name: Cabbage, cooked
@@ -288,7 +289,7 @@
   name: Beets, cooked
   sr28: '11081'
   synonyms: [beetroot, remolacha, chukandar]
-  portions: { whole: 50, 'cup, sliced': 170 }
+  portions: { whole beet: 50, 'cup, sliced': 170 }
   illustration: roasted_sweet_potato
 - id: butternut-squash-baked
   name: Butternut squash, baked
@@ -330,12 +331,12 @@
   name: Daikon
   sr28: '11430'
   synonyms: [mooli, white radish]
-  portions: { 'cup, sliced': 116, whole: 338 }
+  portions: { 'cup, sliced': 116, whole daikon: 338 }
   illustration: carrot
 - id: parsnip-cooked
   name: Parsnip, cooked
   sr28: '11299'
-  portions: { 'cup, sliced': 156, whole: 98 }
+  portions: { 'cup, sliced': 156, whole parsnip: 98 }
   illustration: carrot
 - id: turnip-cooked
   name: Turnip, cooked
@@ -353,7 +354,7 @@
   name: Leek, cooked
   sr28: '11247'
   synonyms: [puerro]
-  portions: { whole: 124, cup: 104 }
+  portions: { whole leek: 124, cup: 104 }
   illustration: onion
 - id: artichoke-cooked
   name: Artichoke, cooked
@@ -377,7 +378,7 @@
   name: Plantain, boiled
   sr28: '09278'
   synonyms: [plantain, matoke, plátano macho]
-  portions: { 'cup, sliced': 154, whole: 180 }
+  portions: { 'cup, sliced': 154, whole plantain: 180 }
   illustration: banana
 - id: plantain-fried
   name: Plantain, fried
@@ -412,7 +413,7 @@
   name: Pickle, dill
   sr28: '11937'
   synonyms: [pickles, gherkin]
-  portions: { spear: 35, whole: 65, slice: 7 }
+  portions: { spear: 35, whole pickle: 65, slice: 7 }
   illustration: cucumber
 - id: kimchi
   name: Kimchi
@@ -431,3 +432,25 @@
   synonyms: [tinned tomatoes, chopped tomatoes]
   portions: { cup: 240, can: 400 }
   illustration: tomato
+- id: onion-sauteed
+  name: Onion, sautéed
+  sr28: '11286'
+  synonyms: [fried onion, grilled onion, caramelized onion]
+  portions: { serving: 45, cup: 87, tbsp: 8 }
+  illustration: onion
+- id: nopales-cooked
+  name: Nopales, cooked
+  sr28: '11964'
+  synonyms: [nopal, cactus]
+  portions: { cup: 149 }
+  illustration: leafy_green
+- id: potato-raw
+  name: Potato, raw
+  sr28: '11352'
+  portions: { medium: 213, small: 170, large: 369 }
+  illustration: potato
+- id: sweet-potato-raw
+  name: Sweet potato, raw
+  sr28: '11507'
+  portions: { medium: 130 }
+  illustration: roasted_sweet_potato

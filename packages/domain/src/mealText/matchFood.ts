@@ -28,6 +28,7 @@ const STATE_WORDS = new Set(
     ' ',
   ),
 );
+const AIR_FRIED_PATTERN = /\bair fr(ied|yer)\b/;
 
 function findBestMatch(searcher: FoodSearcher, words: readonly string[]): FoodMatch | undefined {
   let bestMatch: FoodMatch | undefined;
@@ -49,7 +50,11 @@ function matchWords(searcher: FoodSearcher, words: readonly string[]): FoodMatch
 }
 
 export function matchFood(searcher: FoodSearcher, words: readonly string[]): FoodMatch | undefined {
-  const essentialWords = words.filter((word) => !isDescriptor(word) && !STATE_WORDS.has(word));
+  const essentialWords = words
+    .join(' ')
+    .replace(AIR_FRIED_PATTERN, '')
+    .split(' ')
+    .filter((word) => word !== '' && !isDescriptor(word) && !STATE_WORDS.has(word));
   if (essentialWords.length === 0) return undefined;
   const match = matchWords(searcher, words);
   return (

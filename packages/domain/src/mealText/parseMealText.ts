@@ -152,10 +152,12 @@ function trimName(item: MeasuredName, searcher: FoodSearcher): MeasuredName {
   if (negationIndex >= 0) return { ...item, nameWords: nameWords.slice(0, negationIndex) };
   const keepsUnitWord =
     isCommonFoodName(searcher, nameWords) || !matchFood(searcher, nameWords.slice(0, -1));
+  // "apple slices" is an uncounted number of them, not one slice.
+  const isUncounted = measure.count === undefined && nameWords.at(-1) === `${unit?.name}s`;
   return {
     ...item,
     nameWords: keepsUnitWord ? nameWords : nameWords.slice(0, -1),
-    measure: { ...measure, unit },
+    measure: isUncounted ? measure : { ...measure, unit },
   };
 }
 

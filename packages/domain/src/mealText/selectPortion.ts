@@ -7,9 +7,9 @@ const ITEM_LABELS = ['medium', 'whole', 'piece', 'large', 'small'];
 /** Grams per millilitre of chopped or loose food, for a food without a measured volume. */
 const LOOSE_FOOD_DENSITY = 0.75;
 
-/** Returns "cup" for "cup, sliced". */
+/** Returns "cup" for "cup, sliced", and "whole" for "whole avocado". */
 function getBaseLabel({ label }: Portion): string {
-  return label.replace(/\s*[,(].*/, '');
+  return label.startsWith('whole') ? 'whole' : label.replace(/\s*[,(].*/, '');
 }
 
 function findPortion(food: Food, label: string): Portion | undefined {
@@ -24,7 +24,7 @@ function findFirstPortion(food: Food, labels: readonly string[]): Portion | unde
 }
 
 export function findWholePortion(food: Food): Portion | undefined {
-  return food.portions.find(({ label }) => label.startsWith('whole'));
+  return food.portions.find((portion) => getBaseLabel(portion) === 'whole');
 }
 
 /** Returns grams per millilitre, or `undefined` when no portion of `food` is a known volume. */

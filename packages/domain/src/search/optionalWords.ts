@@ -31,6 +31,7 @@ const BRANDS = [
     ' ',
   ),
 ];
+const NEGATION = '(?:no|without) [a-z]+';
 
 function createPhrasePattern(phrases: readonly string[]): RegExp {
   return new RegExp(`(?:^| )(?:${phrases.join('|')})(?= |$)`, 'g');
@@ -42,7 +43,7 @@ const DESCRIPTOR_PATTERN = createPhrasePattern([
   ...SIZES,
   ...PORTION_PHRASES,
 ]);
-const MINOR_QUALIFIER_PATTERN = createPhrasePattern([...COOKING_METHODS, ...BRANDS]);
+const MINOR_QUALIFIER_PATTERN = createPhrasePattern([...COOKING_METHODS, ...BRANDS, NEGATION]);
 
 export function isDescriptor(word: string): boolean {
   return DESCRIPTORS.includes(word);
@@ -53,7 +54,7 @@ export function removeDescriptors(text: string): string {
   return text.replace(DESCRIPTOR_PATTERN, '').trim();
 }
 
-/** Removes cooking methods and brands from `text`, which is tokens joined by spaces. */
+/** Removes cooking methods, brands and negations from `text`, which is tokens joined by spaces. */
 export function removeMinorQualifiers(text: string): string {
   return text.replace(MINOR_QUALIFIER_PATTERN, '').trim();
 }

@@ -35,7 +35,7 @@ function findDescribedHits(
 
 /**
  * Like `queryIndex`, and also searches without the words that a generic food's name leaves out.
- * Hits that ignore a brand or a cooking method are partial, and replace the others if they are better.
+ * Hits that ignore a minor qualifier are partial, and replace the others if they score higher.
  */
 export function queryFoodIndex(index: SearchIndex, query: string, limit: number): SearchHit[] {
   const text = tokenize(query.slice(0, MAX_SEARCH_QUERY_LENGTH)).join(' ');
@@ -54,5 +54,7 @@ export function queryFoodIndex(index: SearchIndex, query: string, limit: number)
   const [bestHit] = hits;
   const [bestGenericHit] = genericHits;
   if (!bestGenericHit) return hits;
-  return bestHit && !bestHit.isPartial && bestHit.score >= bestGenericHit.score ? hits : genericHits;
+  return bestHit && !bestHit.isPartial && bestHit.score >= bestGenericHit.score
+    ? hits
+    : genericHits;
 }

@@ -103,12 +103,14 @@ function findCandidateHits(
 export function findCompleteHits(index: SearchIndex, query: string, limit: number): SearchHit[] {
   const tokens = parseQuery(query);
   if (tokens.length === 0) return [];
-  const tokenMatches = tokens.map((token) => matchTerms(index, token));
+  // A repeated word counts once, or "taco bell taco" would cover all of "Taco sauce".
+  const uniqueTokens = tokens.filter((token, position) => tokens.lastIndexOf(token) === position);
+  const tokenMatches = uniqueTokens.map((token) => matchTerms(index, token));
   const hits = findCandidateHits(index, tokenMatches, 1, limit);
 
   for (const respacedTokens of listRespacedQueries(index, tokens)) {
     const matches = respacedTokens.map(
-      (token) => tokenMatches[tokens.indexOf(token)] ?? matchTerms(index, token),
+      (token) => tokenMatches[uniqueTokens.indexOf(token)] ?? matchTerms(index, token),
     );
     hits.push(...findCandidateHits(index, matches, RESPACED_FACTOR, limit));
   }

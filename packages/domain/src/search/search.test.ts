@@ -80,6 +80,54 @@ describe('catalog search', () => {
   });
 });
 
+describe('search with words that a name omits', () => {
+  const qualifiedDocuments: SearchDocument[] = [
+    { name: 'Tomato', boost: 0.55 },
+    { name: 'French fries', synonyms: ['fries'], boost: 0.55 },
+    { name: 'Peanuts, roasted', boost: 0.55 },
+    { name: 'Cheeseburger', boost: 0.55 },
+    { name: 'Taco', boost: 0.55 },
+    { name: 'Coffee', boost: 0.55 },
+    { name: 'Coffee with sugar', boost: 0.55 },
+    { name: 'Pasta with sliced franks in tomato sauce', boost: 0.15 },
+    { name: 'Chicken strips', keywords: "McDonald's chicken fries", boost: 0.15 },
+    { name: "Cheeseburger (McDonald's)", boost: 0.15 },
+    { name: 'Peanuts, boiled', boost: 0.15 },
+    { name: 'Taco sauce', keywords: 'Taco Bell', boost: 0.15 },
+  ];
+  const searcher = createFoodSearcher(buildSearchIndex(qualifiedDocuments), (index) =>
+    createFood(qualifiedDocuments[index]!.name),
+  );
+
+  test.each([
+    ['a descriptor', 'sliced tomato', 'Tomato'],
+    ['a size', 'large tomato', 'Tomato'],
+    ['a portion', 'cup of coffee', 'Coffee'],
+  ])('matches completely without %s', (_description, query, name) => {
+    expect(searcher.search(query, 1)).toMatchObject([{ food: { name }, isPartial: false }]);
+  });
+
+  test.each([
+    ['a brand that is only a keyword of another food', "McDonald's fries", 'French fries'],
+    ['a brand that repeats the name', 'taco bell taco', 'Taco'],
+    ['a cooking method', 'air fried tomato', 'Tomato'],
+    ['a negation', 'coffee no sugar', 'Coffee'],
+  ])('matches partially without %s', (_description, query, name) => {
+    expect(searcher.search(query, 1)).toMatchObject([{ food: { name }, isPartial: true }]);
+  });
+
+  test.each([
+    ['brand', 'mcdonalds cheeseburger', "Cheeseburger (McDonald's)"],
+    ['cooking method', 'boiled peanuts', 'Peanuts, boiled'],
+  ])('prefers a food whose name has the %s', (_description, query, expectedName) => {
+    expect(searchNames(query, searcher)[0]).toBe(expectedName);
+  });
+
+  test('searches for a descriptor that is the whole query', () => {
+    expect(searchNames('sliced', searcher)).toEqual(['Pasta with sliced franks in tomato sauce']);
+  });
+});
+
 describe("search of the member's foods", () => {
   function createSearcher(...names: string[]): FoodSearcher {
     const memberFoods = names.map((name) => createFood(name, 'custom'));

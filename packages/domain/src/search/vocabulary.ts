@@ -74,6 +74,8 @@ const EQUIVALENT_WORD_GROUPS = [
   'laddu ladoo laddoo',
   'paratha parantha',
   'idli idly',
+  'feta fetta',
+  'cappuccino cappucino capuccino',
   'sambar sambhar',
   'ramen ramyun ramyeon',
 ];
