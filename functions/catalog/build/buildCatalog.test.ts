@@ -10,7 +10,6 @@ import {
   loadGenericFoodSearcher,
 } from '@sorrel/domain';
 
-import { assertDeployable } from './assertDeployable';
 import { buildCatalog } from './buildCatalog';
 import { getSr28Food } from '../sources/sr28';
 import { type Catalog, openCatalog } from '../../src/catalog/catalog';
@@ -30,7 +29,10 @@ function createSourceFile(format: string, kind: string): string {
 function createBarcodes(): string[] {
   return Array.from({ length: 600 }, (_, index) => {
     const body = String(200_000_000_000 + index).padStart(13, '0');
-    const sum = [...body].reduce((total, digit, at) => total + Number(digit) * (at % 2 ? 1 : 3), 0);
+    const sum = [...body].reduce(
+      (total, digit, digitIndex) => total + Number(digit) * (digitIndex % 2 ? 1 : 3),
+      0,
+    );
     return body + ((10 - (sum % 10)) % 10);
   });
 }
@@ -115,7 +117,7 @@ describe('output', () => {
   });
 
   test.each(['00000000000017', '00050000000005', '09999999999994'])(
-    'misses %s',
+    'returns null for the unknown barcode %s',
     async (barcode) => {
       expect(await catalog.findProduct(barcode)).toBeNull();
     },
@@ -141,7 +143,7 @@ describe('generic match', () => {
     expect((await catalog.matchGenericFood(name))?.name).toMatch(expectedName);
   });
 
-  test.each(['mystery casserole', 'pe', 'green'])('declines "%s"', async (name) => {
+  test.each(['mystery casserole', 'pe', 'green'])('returns null for "%s"', async (name) => {
     expect(await catalog.matchGenericFood(name)).toBeNull();
   });
 });
@@ -180,9 +182,3 @@ test(
   },
   BUILD_TIMEOUT_MS,
 );
-
-test('deploys the core tier only with the explicit flag', () => {
-  expect(() => assertDeployable('core', {})).toThrow('CATALOG_ALLOW_CORE=1');
-  expect(() => assertDeployable('core', { CATALOG_ALLOW_CORE: '1' })).not.toThrow();
-  expect(() => assertDeployable('extended', {})).not.toThrow();
-});

@@ -22,8 +22,11 @@ test.each([
   expect(formatBrandedName(name)).toBe(expectedName);
 });
 
-test('illustrates a food by its head noun, and else by its category', () => {
+test('illustrates a food by its head noun', () => {
   expect(selectIllustration('Chicken soup with rice')).toBe('steaming_bowl');
+});
+
+test('illustrates a food with an unknown name by its category', () => {
   expect(selectIllustration('Gjetost', 'Whey cheese')).toBe('cheese_wedge');
 });
 
@@ -34,9 +37,8 @@ test('offers a serving of several units and the single unit', () => {
   ]);
 });
 
-test('makes the measure that equals the serving the default, and omits survey aids', () => {
+test('makes the measure that equals the serving the default', () => {
   const measures = [
-    { description: '1 cubic inch', grams: 17 },
     { description: '1 cup, NFS', grams: 140 },
     { description: '1 slice', grams: 28 },
   ];
@@ -44,4 +46,12 @@ test('makes the measure that equals the serving the default, and omits survey ai
     { label: 'slice', grams: 28 },
     { label: 'cup', grams: 140 },
   ]);
+});
+
+test("omits a survey's geometric measure", () => {
+  const measures = [
+    { description: '1 cubic inch', grams: 17 },
+    { description: '1 slice', grams: 28 },
+  ];
+  expect(createPortions(undefined, measures)).toEqual([{ label: 'slice', grams: 28 }]);
 });

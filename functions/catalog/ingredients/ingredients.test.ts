@@ -12,8 +12,8 @@ test('has a valid snapshot for every ingredient', () => {
 });
 
 test('has a distinct grocery name for every ingredient', () => {
-  const keys = ingredients.map(({ name }) => normalizeIngredientName(name));
-  expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
+  const names = ingredients.map(({ name }) => normalizeIngredientName(name));
+  expect(names.filter((name, index) => names.indexOf(name) !== index)).toEqual([]);
 });
 
 // The names are an independent check of the tags, which every restriction relies on.
@@ -61,6 +61,6 @@ test.each<[key: string, tag: DietTag]>([
   expect(table.get(key)?.food.dietTags).toContain(tag);
 });
 
-test('names an unknown key', () => {
+test('throws an error that names an unknown key', () => {
   expect(() => resolveIngredients({ onoin: 100 }, table)).toThrow('"onoin"');
 });

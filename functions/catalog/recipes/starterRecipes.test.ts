@@ -20,13 +20,21 @@ test('has at least 240 dishes besides sides and snacks', () => {
   expect(dishes.length).toBeGreaterThanOrEqual(240);
 });
 
-test.each(CUISINES)('covers a week of %s breakfasts, lunches and dinners', (cuisine) => {
+describe.each(CUISINES)('the cuisine %s', (cuisine) => {
   const cuisineDishes = dishes.filter((recipe) => recipe.cuisine === cuisine);
-  const countDishes = (slot: Recipe['slots'][number]) =>
-    cuisineDishes.filter(({ slots }) => slots.includes(slot)).length;
-  expect(cuisineDishes.length).toBeGreaterThanOrEqual(16);
-  expect(countDishes('breakfast')).toBeGreaterThanOrEqual(3);
-  expect(Math.min(countDishes('lunch'), countDishes('dinner'))).toBeGreaterThanOrEqual(9);
+
+  test('has at least 16 dishes', () => {
+    expect(cuisineDishes.length).toBeGreaterThanOrEqual(16);
+  });
+
+  test.each([
+    [3, 'breakfast'],
+    [9, 'lunch'],
+    [9, 'dinner'],
+  ] as const)('has at least %d dishes for %s', (minCount, slot) => {
+    const slotDishes = cuisineDishes.filter(({ slots }) => slots.includes(slot));
+    expect(slotDishes.length).toBeGreaterThanOrEqual(minCount);
+  });
 });
 
 test.each(MEAL_SLOTS)('has a choice for %s under all restrictions at once', (slot) => {
@@ -52,11 +60,12 @@ test('has a cooked weight for every staple', () => {
   ).toEqual([]);
 });
 
-test('has three to five steps in every recipe, and no step twice', () => {
+test('has three to five steps in every recipe', () => {
+  expect(listTitles(recipes, ({ steps }) => steps.length < 3 || steps.length > 5)).toEqual([]);
+});
+
+test('has no step twice', () => {
   const steps = recipes.flatMap((recipe) => recipe.steps);
-  expect(
-    listTitles(recipes, (recipe) => recipe.steps.length < 3 || recipe.steps.length > 5),
-  ).toEqual([]);
   expect(steps.filter((step, index) => steps.indexOf(step) !== index)).toEqual([]);
 });
 

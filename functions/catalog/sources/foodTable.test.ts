@@ -11,9 +11,13 @@ function readFile(content: string | Buffer, fileName = 'foods.csv') {
   return readFoodTable(createTemporaryDirectory({ [fileName]: content }), true);
 }
 
-test('keeps identifiers as text and an empty cell as unknown', async () => {
+test('keeps an identifier as text', async () => {
   const [food] = await readFile(CLEAN_FILE);
   expect(food).toMatchObject({ sourceId: '007', name: 'Poire, pochée' });
+});
+
+test('reads an empty cell as unknown', async () => {
+  const [food] = await readFile(CLEAN_FILE);
   expect(food?.nutrientsPer100G).toEqual({ kcal: 57, protein: 0.4, fat: 0.1, carbs: 15.2 });
 });
 

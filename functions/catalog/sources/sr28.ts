@@ -18,6 +18,7 @@ export interface Sr28Food {
   measures: Measure[];
 }
 
+/** Zero-based column indexes of ABBREV.txt. Values are per 100 g. */
 const ABBREV_COLUMNS = {
   kcal: 3,
   protein: 4,
