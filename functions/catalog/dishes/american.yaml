@@ -429,3 +429,30 @@ dishes:
     illustration: poultry_leg
     cookedWeightG: 180
     ingredients: { chicken_thigh: 200, honey: 22, soy_sauce: 12, garlic: 6, oil: 6 }
+  - id: baked-oats
+    name: Baked oats
+    synonyms: [baked oatmeal]
+    portions: { serving: 200 }
+    illustration: bowl_with_spoon
+    cookedWeightG: 200
+    ingredients: { oats: 45, banana: 60, egg: 25, milk: 90, maple_syrup: 8, baking_powder: 2 }
+  - id: chicken-salad-sandwich
+    name: Chicken salad sandwich
+    portions: { sandwich: 170 }
+    illustration: sandwich
+    cookedWeightG: 170
+    ingredients: { white_bread: 58, chicken_breast: 95, mayonnaise: 22, celery: 12, lettuce: 8 }
+  - id: buffalo-chicken-dip
+    name: Buffalo chicken dip
+    portions: { serving: 60, tbsp: 15 }
+    illustration: pot_of_food
+    cookedWeightG: 600
+    ingredients:
+      { chicken_breast: 300, cream_cheese: 200, hot_sauce: 90, cheddar: 80, sour_cream: 40 }
+  - id: lobster-roll
+    name: Lobster roll
+    synonyms: [crab roll]
+    portions: { roll: 170 }
+    illustration: sandwich
+    cookedWeightG: 170
+    ingredients: { burger_bun: 50, crab: 95, mayonnaise: 16, butter: 5, celery: 6 }

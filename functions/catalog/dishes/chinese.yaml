@@ -275,3 +275,34 @@ dishes:
     illustration: pie
     cookedWeightG: 65
     ingredients: { puff_pastry: 24, egg: 16, whole_milk: 22, sugar: 9 }
+  - id: singapore-noodles
+    name: Singapore noodles
+    portions: { plate: 350 }
+    illustration: steaming_bowl
+    cookedWeightG: 350
+    ingredients:
+      {
+        rice_noodles: 85,
+        shrimp: 50,
+        egg: 40,
+        onion: 30,
+        red_pepper: 30,
+        oil: 16,
+        curry_powder: 3,
+        soy_sauce: 12,
+      }
+  - id: wonton-noodle-soup
+    name: Wonton noodle soup
+    synonyms: [wonton noodles]
+    portions: { bowl: 550 }
+    illustration: steaming_bowl
+    cookedWeightG: 550
+    ingredients:
+      {
+        egg_noodles: 65,
+        wonton_wrappers: 32,
+        shrimp: 40,
+        ground_pork: 30,
+        chicken_broth: 280,
+        bok_choy: 30,
+      }

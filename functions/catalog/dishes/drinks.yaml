@@ -168,7 +168,7 @@ dishes:
     ingredients: { yogurt: 185, sugar: 20, water: 55 }
   - id: chaas
     name: Chaas
-    synonyms: [ayran, salted lassi, doogh, mattha, छाछ]
+    synonyms: [ayran, salted lassi, doogh, mattha, laban, छाछ]
     portions: { glass: 250, cup: 243 }
     illustration: glass_of_milk
     cookedWeightG: 250
@@ -308,3 +308,22 @@ dishes:
     illustration: cocktail_glass
     cookedWeightG: 120
     ingredients: { spirit: 55, espresso: 32, sugar: 14, water: 19 }
+  - id: negroni
+    name: Negroni
+    portions: { glass: 90 }
+    illustration: tumbler_glass
+    cookedWeightG: 90
+    ingredients: { spirit: 62, sugar: 11, water: 17 }
+  - id: paloma
+    name: Paloma
+    portions: { glass: 240 }
+    illustration: tropical_drink
+    cookedWeightG: 240
+    ingredients: { spirit: 50, lime_juice: 15, sugar: 16, water: 159 }
+  - id: badam-milk
+    name: Badam milk
+    synonyms: [almond saffron milk]
+    portions: { glass: 220, cup: 245 }
+    illustration: glass_of_milk
+    cookedWeightG: 220
+    ingredients: { whole_milk: 210, almonds: 12, sugar: 14 }

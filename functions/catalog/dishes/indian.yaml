@@ -20,7 +20,16 @@ dishes:
       }
   - id: chicken-curry
     name: Chicken curry
-    synonyms: [murgh curry, chicken masala, curry, चिकन करी]
+    synonyms:
+      [
+        murgh curry,
+        chicken masala,
+        curry,
+        chicken karahi,
+        chicken jalfrezi,
+        chicken madras,
+        चिकन करी,
+      ]
     portions: { bowl: 250, katori: 150, cup: 240 }
     illustration: curry_rice
     cookedWeightG: 250
@@ -163,7 +172,7 @@ dishes:
       }
   - id: paneer-butter-masala
     name: Paneer butter masala
-    synonyms: [paneer makhani, shahi paneer, paneer tikka masala]
+    synonyms: [paneer makhani, shahi paneer, paneer tikka masala, malai kofta]
     portions: { katori: 150, bowl: 250, cup: 240 }
     illustration: curry_rice
     cookedWeightG: 150
@@ -271,7 +280,7 @@ dishes:
       { white_rice: 40, moong_dal: 25, ghee: 7, cumin: 1, turmeric: 0.5, water: 195, salt: 1.9 }
   - id: vegetable-biryani
     name: Vegetable biryani
-    synonyms: [veg biryani]
+    synonyms: [veg biryani, egg biryani]
     portions: { plate: 300, cup: 170, katori: 130 }
     illustration: curry_rice
     cookedWeightG: 300
@@ -441,7 +450,7 @@ dishes:
       }
   - id: aloo-sabzi
     name: Aloo sabzi
-    synonyms: [potato curry, bombay potatoes, jeera aloo]
+    synonyms: [potato curry, bombay potatoes, jeera aloo, dum aloo, saag aloo]
     portions: { katori: 150, cup: 190 }
     illustration: potato
     cookedWeightG: 150
@@ -673,7 +682,7 @@ dishes:
     ingredients: { chickpea_flour: 28, onion: 12, tomato: 10, oil: 4, water: 20, salt: 0.5 }
   - id: pakora
     name: Pakora
-    synonyms: [bhaji, onion bhaji, bhajiya, pakoda, पकौड़ा]
+    synonyms: [bhaji, onion bhaji, bhajiya, pakoda, bread pakora, पकौड़ा]
     portions: { piece: 25, plate: 125 }
     illustration: falafel
     cookedWeightG: 25
@@ -745,7 +754,7 @@ dishes:
       }
   - id: sev
     name: Sev
-    synonyms: [bhujia, namkeen, aloo bhujia]
+    synonyms: [bhujia, namkeen, aloo bhujia, murukku, chakli]
     portions: { handful: 30, tbsp: 8 }
     illustration: popcorn
     cookedWeightG: 30
@@ -1007,3 +1016,71 @@ dishes:
     illustration: custard
     cookedWeightG: 280
     ingredients: { whole_milk: 480, sugar: 55, pistachios: 6 }
+  - id: dahi-vada
+    name: Dahi vada
+    synonyms: [dahi bhalla]
+    portions: { plate: 200, piece: 100 }
+    illustration: bowl_with_spoon
+    cookedWeightG: 200
+    ingredients: { urad_dal: 32, yogurt: 110, oil: 10, tamarind: 6, sugar: 7, salt: 1.5 }
+  - id: misal-pav
+    name: Misal pav
+    portions: { plate: 330 }
+    illustration: pot_of_food
+    cookedWeightG: 330
+    ingredients:
+      {
+        moong_dal: 40,
+        white_bread: 70,
+        chickpea_flour: 15,
+        onion: 35,
+        tomato: 25,
+        oil: 20,
+        salt: 3,
+      }
+  - id: idiyappam
+    name: Idiyappam
+    synonyms: [string hoppers]
+    portions: { piece: 45 }
+    illustration: cooked_rice
+    cookedWeightG: 45
+    ingredients: { rice_flour: 18, salt: 0.2 }
+  - id: khakhra
+    name: Khakhra
+    portions: { piece: 15 }
+    illustration: flatbread
+    cookedWeightG: 15
+    ingredients: { whole_wheat_flour: 13, oil: 1.6, salt: 0.3 }
+  - id: chikki
+    name: Chikki
+    synonyms: [peanut chikki, gajak]
+    portions: { piece: 20 }
+    illustration: candy
+    cookedWeightG: 100
+    ingredients: { peanuts: 52, brown_sugar: 48 }
+  - id: shrikhand
+    name: Shrikhand
+    portions: { katori: 100 }
+    illustration: bowl_with_spoon
+    cookedWeightG: 100
+    ingredients: { strained_yogurt: 70, sugar: 27, pistachios: 3 }
+  - id: peda
+    name: Peda
+    synonyms: [milk peda]
+    portions: { piece: 25 }
+    illustration: candy
+    cookedWeightG: 100
+    ingredients: { milk_powder: 40, sugar: 35, ghee: 12 }
+  - id: kulfi
+    name: Kulfi
+    portions: { stick: 70 }
+    illustration: ice_cream
+    cookedWeightG: 280
+    ingredients: { whole_milk: 560, sugar: 45, pistachios: 12 }
+  - id: chilli-paneer
+    name: Chilli paneer
+    portions: { plate: 200, katori: 130 }
+    illustration: takeout_box
+    cookedWeightG: 400
+    ingredients:
+      { paneer: 200, cornstarch: 20, green_pepper: 80, onion: 80, oil: 25, soy_sauce: 18 }

@@ -218,3 +218,9 @@ dishes:
     illustration: custard
     cookedWeightG: 120
     ingredients: { cream: 72, whole_milk: 35, sugar: 14, gelatin: 1.2 }
+  - id: cannoli
+    name: Cannoli
+    portions: { piece: 75 }
+    illustration: cookie
+    cookedWeightG: 75
+    ingredients: { ricotta: 38, flour: 14, sugar: 13, oil: 6, dark_chocolate: 4 }

@@ -168,7 +168,7 @@ dishes:
       { pork_shoulder: 160, onion: 50, gochujang: 22, sugar: 5, sesame_oil: 6, salt: 0.3 }
   - id: pajeon
     name: Pajeon
-    synonyms: [haemul pajeon, korean pancake, 파전]
+    synonyms: [haemul pajeon, korean pancake, kimchi pancake, 파전]
     portions: { pancake: 200, wedge: 35 }
     illustration: pancakes
     cookedWeightG: 200

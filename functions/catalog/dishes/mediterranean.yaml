@@ -17,7 +17,7 @@ dishes:
     ingredients: { strained_yogurt: 44, cucumber: 18, olive_oil: 2, garlic: 1, salt: 0.4 }
   - id: gyro
     name: Gyro
-    synonyms: [gyro wrap, γύρος]
+    synonyms: [gyro wrap, chicken gyro, γύρος]
     portions: { wrap: 300 }
     illustration: stuffed_flatbread
     cookedWeightG: 300

@@ -160,6 +160,7 @@ dishes:
       }
   - id: carnitas
     name: Carnitas
+    synonyms: [cochinita pibil]
     portions: { serving: 100, cup: 135 }
     illustration: cut_of_meat
     cookedWeightG: 100
@@ -213,7 +214,7 @@ dishes:
     ingredients: { corn: 105, mayonnaise: 14, queso_fresco: 14, lime_juice: 3, salt: 0.5 }
   - id: sope
     name: Sope
-    synonyms: [gordita]
+    synonyms: [gordita, huarache]
     portions: { piece: 120 }
     illustration: flatbread
     cookedWeightG: 120
@@ -261,3 +262,10 @@ dishes:
     illustration: baguette_bread
     cookedWeightG: 110
     ingredients: { baguette: 40, pinto_beans: 40, whole_mozzarella: 22, salsa: 15, lard: 3 }
+  - id: chipotle-mayonnaise
+    name: Chipotle mayonnaise
+    synonyms: [chipotle sauce, spicy mayo]
+    portions: { tbsp: 15 }
+    illustration: jar
+    cookedWeightG: 100
+    ingredients: { mayonnaise: 75, sour_cream: 10, hot_sauce: 13, smoked_paprika: 2 }

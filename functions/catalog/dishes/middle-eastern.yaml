@@ -19,7 +19,7 @@ dishes:
       }
   - id: doner-kebab
     name: Doner kebab
-    synonyms: [döner, kebab]
+    synonyms: [döner, kebab, kebab wrap]
     portions: { kebab: 330 }
     illustration: stuffed_flatbread
     cookedWeightG: 330
@@ -101,7 +101,7 @@ dishes:
     ingredients: { eggplant: 75, tahini: 7, olive_oil: 2, lemon_juice: 4, salt: 0.4 }
   - id: kofta
     name: Kofta
-    synonyms: [kofte, kafta, kabab koobideh, كفتة]
+    synonyms: [kofte, kafta, kabab koobideh, ćevapi, كفتة]
     portions: { skewer: 70 }
     illustration: oden
     cookedWeightG: 70
@@ -316,3 +316,22 @@ dishes:
     cookedWeightG: 220
     ingredients:
       { flour_tortilla: 65, whole_mozzarella: 80, hummus: 25, tomato: 30, lettuce: 25, salt: 1.5 }
+  - id: fatteh
+    name: Fatteh
+    portions: { bowl: 320 }
+    illustration: bowl_with_spoon
+    cookedWeightG: 320
+    ingredients: { chickpeas: 140, yogurt: 120, pita: 40, tahini: 14, ghee: 7, pine_nuts: 5 }
+  - id: gozleme
+    name: Gözleme
+    portions: { piece: 180 }
+    illustration: stuffed_flatbread
+    cookedWeightG: 180
+    ingredients: { flour: 80, spinach: 60, feta: 40, olive_oil: 9, salt: 1 }
+  - id: maamoul
+    name: Maamoul
+    synonyms: [date cookie]
+    portions: { piece: 35 }
+    illustration: cookie
+    cookedWeightG: 100
+    ingredients: { semolina: 42, butter: 22, dates: 33, sugar: 6 }

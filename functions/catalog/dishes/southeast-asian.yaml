@@ -522,3 +522,18 @@ dishes:
     illustration: cooked_rice
     cookedWeightG: 560
     ingredients: { jasmine_rice: 200, coconut_milk: 150, salt: 3 }
+  - id: tinola
+    name: Tinola
+    synonyms: [tinolang manok]
+    portions: { bowl: 400 }
+    illustration: steaming_bowl
+    cookedWeightG: 400
+    ingredients:
+      { chicken_with_skin: 130, green_papaya: 80, spinach: 25, ginger: 6, oil: 4, fish_sauce: 10 }
+  - id: halo-halo
+    name: Halo-halo
+    portions: { glass: 350 }
+    illustration: shaved_ice
+    cookedWeightG: 350
+    ingredients:
+      { evaporated_milk: 80, sugar: 35, adzuki_beans: 12, plantain: 30, coconut: 15, water: 165 }

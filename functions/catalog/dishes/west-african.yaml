@@ -131,7 +131,7 @@ dishes:
       { spinach: 140, stewing_beef: 55, red_pepper: 50, palm_oil: 17, onion: 20, salt: 1.3 }
   - id: okra-soup
     name: Okra soup
-    synonyms: [okro soup, soupou kandia]
+    synonyms: [okro soup, soupou kandia, bamia]
     portions: { bowl: 250 }
     illustration: pot_of_food
     cookedWeightG: 250
@@ -202,7 +202,7 @@ dishes:
     ingredients: { yam: 220, red_pepper: 35, tomato: 30, palm_oil: 15, water: 45, salt: 1.9 }
   - id: puff-puff
     name: Puff-puff
-    synonyms: [bofrot]
+    synonyms: [bofrot, vetkoek]
     portions: { piece: 30 }
     illustration: doughnut
     cookedWeightG: 30

@@ -513,3 +513,45 @@ dishes:
     illustration: shallow_pan_of_food
     cookedWeightG: 220
     ingredients: { beef_sirloin: 200, onion: 60, tomato: 40, ghee: 14, jalapeno: 10, salt: 2 }
+  - id: sticky-toffee-pudding
+    name: Sticky toffee pudding
+    portions: { serving: 120 }
+    illustration: shortcake
+    cookedWeightG: 120
+    ingredients: { dates: 22, flour: 22, brown_sugar: 32, butter: 16, cream: 16, egg: 12 }
+  - id: cassoulet
+    name: Cassoulet
+    synonyms: [fabada]
+    portions: { bowl: 350 }
+    illustration: pot_of_food
+    cookedWeightG: 350
+    ingredients:
+      {
+        white_beans: 210,
+        smoked_sausage: 55,
+        pork_shoulder: 60,
+        onion: 25,
+        canned_tomato: 35,
+        lard: 5,
+      }
+  - id: bigos
+    name: Bigos
+    portions: { bowl: 300 }
+    illustration: pot_of_food
+    cookedWeightG: 300
+    ingredients:
+      { cabbage: 230, smoked_sausage: 50, pork_shoulder: 55, onion: 25, tomato_paste: 8, salt: 3 }
+  - id: olivier-salad
+    name: Olivier salad
+    synonyms: [russian salad, ensaladilla rusa]
+    portions: { serving: 150, cup: 210 }
+    illustration: green_salad
+    cookedWeightG: 300
+    ingredients:
+      { potato: 105, carrot: 35, egg: 45, ham: 45, peas: 25, pickles: 15, mayonnaise: 38 }
+  - id: caldo-verde
+    name: Caldo verde
+    portions: { bowl: 350 }
+    illustration: steaming_bowl
+    cookedWeightG: 350
+    ingredients: { potato: 130, kale: 45, chorizo: 20, onion: 25, olive_oil: 7, salt: 2 }

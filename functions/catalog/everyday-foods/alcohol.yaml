@@ -1,7 +1,7 @@
 - id: beer
   name: Beer
   sr28: '14003'
-  synonyms: [lager, cerveza, ale, stout, guinness, heineken, budweiser, corona, pilsner]
+  synonyms: [lager, cerveza, ale, stout, guinness, heineken, budweiser, corona, pilsner, pale ale]
   portions: { can: 356, bottle: 356, pint: 475, UK pint: 570, cup: 237 }
   illustration: beer_mug
 - id: red-wine

@@ -27,7 +27,15 @@
 - id: bread-whole-wheat
   name: Bread, whole wheat
   sr28: '18075'
-  synonyms: [wholemeal bread, brown bread, whole grain bread, pan integral]
+  synonyms:
+    [
+      wholemeal bread,
+      brown bread,
+      whole grain bread,
+      pan integral,
+      ezekiel bread,
+      sprouted grain bread,
+    ]
   portions: { slice: 32, thick slice: 44 }
   illustration: bread
 - id: flour-tortilla
@@ -196,6 +204,7 @@
 - id: brioche
   name: Brioche
   sr28: '18027'
+  synonyms: [challah]
   portions: { slice: 40 }
   illustration: bread
 - id: tostada-shell

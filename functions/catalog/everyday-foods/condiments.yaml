@@ -13,7 +13,7 @@
 - id: honey
   name: Honey
   sr28: '19296'
-  synonyms: [miel, shahad]
+  synonyms: [miel, shahad, raw honey]
   portions: { tbsp: 21, tsp: 7 }
   illustration: honey_pot
 - id: mayonnaise

@@ -128,7 +128,7 @@
 - id: kefir
   name: Kefir
   sr28: '01289'
-  synonyms: [кефир]
+  synonyms: [drinking yogurt, кефир]
   portions: { cup: 243, glass: 250 }
   illustration: glass_of_milk
 - id: buttermilk
@@ -385,3 +385,9 @@
   sr28: '01123'
   portions: { large: 50, medium: 44, small: 38 }
   illustration: egg
+- id: milk-powder-skim
+  name: Milk powder, skim
+  sr28: '01091'
+  synonyms: [powdered milk, milk powder]
+  portions: { tbsp: 8, cup: 120 }
+  illustration: glass_of_milk

@@ -25,7 +25,7 @@
 - id: tea-black
   name: Tea, black
   sr28: '14355'
-  synonyms: [tea, té, unsweetened tea, unsweetened iced tea, 红茶, شاي, чай]
+  synonyms: [tea, té, unsweetened tea, unsweetened iced tea, earl grey, 红茶, شاي, чай]
   portions: { cup: 237, mug: 350 }
   illustration: teacup
 - id: water

@@ -99,6 +99,7 @@
 - id: catfish-cooked
   name: Catfish, cooked
   sr28: '15235'
+  synonyms: [basa, pangasius]
   portions: { fillet: 143 }
   illustration: fish
 - id: herring-pickled

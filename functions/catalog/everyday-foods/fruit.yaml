@@ -28,7 +28,7 @@
 - id: orange
   name: Orange
   sr28: '09200'
-  synonyms: [naranja, santra]
+  synonyms: [naranja, santra, blood orange]
   portions: { medium: 131, small: 96, large: 184, cup: 180 }
   illustration: tangerine
 - id: strawberries

@@ -26,7 +26,7 @@
 - id: pasta-cooked
   name: Pasta, cooked
   sr28: '20121'
-  synonyms: [pasta, spaghetti, penne, macaroni, fusilli, linguine, tagliatelle]
+  synonyms: [pasta, spaghetti, penne, macaroni, fusilli, linguine, tagliatelle, orzo]
   portions: { cup: 140, plate: 250 }
   illustration: spaghetti
 - id: oatmeal-cooked
@@ -166,13 +166,13 @@
 - id: bulgur-cooked
   name: Bulgur, cooked
   sr28: '20013'
-  synonyms: [bulgar wheat, cracked wheat, dalia]
+  synonyms: [bulgar wheat, cracked wheat, dalia, freekeh]
   portions: { cup: 182 }
   illustration: cooked_rice
 - id: barley-cooked
   name: Barley, cooked
   sr28: '20006'
-  synonyms: [pearl barley]
+  synonyms: [pearl barley, farro]
   portions: { cup: 157 }
   illustration: cooked_rice
 - id: millet-cooked

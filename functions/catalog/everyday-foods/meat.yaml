@@ -102,7 +102,7 @@
 - id: roast-chicken-with-skin
   name: Roast chicken with skin
   sr28: '05009'
-  synonyms: [roast chicken, rotisserie chicken]
+  synonyms: [roast chicken, rotisserie chicken, peri peri chicken]
   portions: { serving: 120, quarter: 180, 'cup, chopped': 140 }
   illustration: poultry_leg
 - id: fried-chicken
@@ -166,7 +166,7 @@
 - id: beef-patty-cooked
   name: Beef patty, cooked
   sr28: '23573'
-  synonyms: [burger patty, hamburger patty]
+  synonyms: [burger patty, hamburger patty, burger no bun, bunless burger]
   portions: { patty: 85 }
   illustration: cut_of_meat
 - id: roast-beef
@@ -206,7 +206,7 @@
 - id: pork-ribs-cooked
   name: Pork ribs, cooked
   sr28: '10193'
-  synonyms: [ribs, baby back ribs, spare ribs, costillas, barbecue ribs]
+  synonyms: [ribs, baby back ribs, spare ribs, costillas, barbecue ribs, pork spare ribs]
   portions: { serving: 140, rib: 35, half rack: 220 }
   illustration: meat_on_bone
 - id: ground-pork-cooked

@@ -46,6 +46,7 @@
 - id: hash-browns
   name: Hash browns
   sr28: '21026'
+  synonyms: [latkes, potato waffles]
   portions: { patty: 55, cup: 156 }
   illustration: potato
 - id: onion-rings
@@ -56,7 +57,7 @@
 - id: chicken-nuggets
   name: Chicken nuggets
   sr28: '21229'
-  synonyms: [nuggets, mcnuggets]
+  synonyms: [nuggets, mcnuggets, popcorn chicken]
   portions: { serving of 6: 96, nugget: 16 }
   illustration: poultry_leg
 - id: chicken-tenders

@@ -97,7 +97,7 @@
   name: Falafel
   sr28: '16138'
   synonyms: [taameya, فلافل]
-  portions: { piece: 17, serving: 85 }
+  portions: { serving: 85, piece: 17 }
   illustration: falafel
 - id: tofu-firm
   name: Tofu, firm

@@ -38,7 +38,7 @@
 - id: soft-pretzel
   name: Soft pretzel
   sr28: '43109'
-  synonyms: [brezel]
+  synonyms: [brezel, pretzel bun]
   portions: { medium: 115 }
   illustration: pretzel
 - id: crackers

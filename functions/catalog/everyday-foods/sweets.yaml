@@ -106,7 +106,7 @@
 - id: oatmeal-cookie
   name: Oatmeal cookie
   sr28: '18178'
-  synonyms: [oat biscuit]
+  synonyms: [oat biscuit, anzac biscuit]
   portions: { cookie: 18 }
   illustration: cookie
 - id: shortbread
@@ -127,7 +127,7 @@
 - id: vanilla-cake
   name: Vanilla cake
   sr28: '18141'
-  synonyms: [birthday cake, frosted cake]
+  synonyms: [birthday cake, frosted cake, victoria sponge]
   portions: { slice: 67 }
   illustration: birthday_cake
 - id: sponge-cake
@@ -327,3 +327,8 @@
   synonyms: [gum, chewing gum]
   portions: { piece: 2 }
   illustration: candy
+- id: sugar-cookie
+  name: Sugar cookie
+  sr28: '18204'
+  portions: { cookie: 17 }
+  illustration: cookie

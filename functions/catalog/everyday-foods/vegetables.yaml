@@ -13,7 +13,7 @@
 - id: broccoli-cooked
   name: Broccoli, cooked
   sr28: '11091'
-  synonyms: [broccoli, steamed broccoli, brócoli]
+  synonyms: [broccoli, steamed broccoli, brócoli, tenderstem, broccolini]
   portions: { cup: 156, floret: 10, spear: 37 }
   illustration: broccoli
 - id: carrot

@@ -7,8 +7,9 @@ import { getEquivalentTerms } from './vocabulary';
 export type TermMatches = Map<number, number>;
 
 const EQUIVALENT_QUALITY = 0.93;
-const PREFIX_BASE_QUALITY = 0.65;
-const PREFIX_LENGTH_QUALITY = 0.2;
+const PREFIX_BASE_QUALITY = 0.72;
+/** Small, so that "sa" finds the common "salmon" before the short synonym "saba". */
+const PREFIX_LENGTH_QUALITY = 0.08;
 const TYPO_BASE_QUALITY = 0.9;
 const TYPO_EDIT_PENALTY = 0.12;
 const TYPO_PREFIX_PENALTY = 0.15;

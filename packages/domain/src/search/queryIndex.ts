@@ -23,6 +23,8 @@ const MAX_PARTIAL_TOKEN_COUNT = 5;
 const MIN_COMPOUND_PART_LENGTH = 3;
 const RESPACED_FACTOR = 0.97;
 const PARTIAL_FACTOR = 0.7;
+/** English ends on the head noun: an egg biryani is a biryani, not an egg. */
+const WITHOUT_HEAD_NOUN_FACTOR = 0.55;
 
 function parseQuery(query: string): string[] {
   const text = query.slice(0, MAX_SEARCH_QUERY_LENGTH);
@@ -88,7 +90,7 @@ function findCandidateHits(
       documentIndex: index.documentIndexes[entryIndex]!,
       similarity,
       score,
-      isPartial: factor === PARTIAL_FACTOR,
+      isPartial: factor <= PARTIAL_FACTOR,
       synonym: index.synonyms[entryIndex],
     });
     if (hits.length === 2 * limit) {
@@ -124,7 +126,9 @@ function findPartialHits(index: SearchIndex, query: string, limit: number): Sear
   const tokenMatches = tokens.map((token) => matchWholeWord(index, token));
   const hits = tokenMatches.flatMap((ignoredMatches) => {
     const matches = tokenMatches.filter((other) => other !== ignoredMatches);
-    return findCandidateHits(index, matches, PARTIAL_FACTOR, limit);
+    const factor =
+      ignoredMatches === tokenMatches.at(-1) ? WITHOUT_HEAD_NOUN_FACTOR : PARTIAL_FACTOR;
+    return findCandidateHits(index, matches, factor, limit);
   });
   return selectBestHits(hits, limit);
 }

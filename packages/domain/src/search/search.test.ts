@@ -75,6 +75,10 @@ describe('catalog search', () => {
     ]);
   });
 
+  test('ignores an earlier word rather than the head noun', () => {
+    expect(searchNames('ham kebab')[0]).toBe('Kebab');
+  });
+
   test.each(['', '  ', '?!', 'xqzvw', 'constructor'])('finds nothing for "%s"', (query) => {
     expect(searchNames(query)).toEqual([]);
   });
