@@ -10,7 +10,7 @@ import type { ScenarioContext } from '../support/Scenario';
 
 async function openProgress(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Progress' }).click();
-  await page.getByText('Your weekly check-in').waitFor();
+  await page.getByText('Weekly check-in', { exact: true }).waitFor();
 }
 
 async function scrollToChart(page: Page, name: RegExp): Promise<void> {

@@ -27,14 +27,11 @@ export function CheckInActions({ checkIn, kcalTarget, saveDecision }: CheckInSta
     });
   }
 
-  const acceptLabels = {
-    adjust: t('checkIn.accept', proposed),
-    goal_reached: t('checkIn.acceptKeep', proposed),
-    unchanged: t('checkIn.acknowledge'),
-  };
+  const acceptLabel =
+    checkIn.outcome === 'unchanged' ? t('checkIn.acknowledge') : t('checkIn.accept', proposed);
   return (
     <>
-      <Button label={acceptLabels[checkIn.outcome]} onPress={() => submitDecision('accepted')} />
+      <Button label={acceptLabel} onPress={() => submitDecision('accepted')} />
       {checkIn.outcome !== 'unchanged' && (
         <Button
           variant="plain"

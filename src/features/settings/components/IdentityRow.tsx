@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, ListRow } from '@/components';
+import { Avatar, ListRow, Text } from '@/components';
 import { useSession } from '@/services/auth/useSession';
 import { useProfile } from '@/store';
 
@@ -17,7 +17,10 @@ export function IdentityRow(): ReactElement {
       leading={<Avatar name={displayName} size={56} tone="primary" />}
       onPress={() => navigation.navigate('EditProfile')}
       title={displayName}
-      subtitle={session?.email}
-    />
+    >
+      <Text variant="supporting" numberOfLines={1} ellipsizeMode="middle">
+        {session?.email}
+      </Text>
+    </ListRow>
   );
 }

@@ -41,7 +41,7 @@ export function StepsCard(): ReactElement {
         </Text>
         {prompt ? (
           <Text variant="supporting" weight="semibold" color="accent">
-            {`· ${prompt}`}
+            {prompt}
           </Text>
         ) : (
           <Text variant="supporting">{t('ofGoal', formattedValues)}</Text>
