@@ -20,13 +20,13 @@ interface SheetScrollViewProps {
 
 export function SheetScrollView({ query, children }: SheetScrollViewProps): ReactElement {
   const contentStyle = useSheetContentStyle();
-  const scrollProps = useFocusedInputScroll();
-  const scrollViewRef = scrollProps.ref;
+  const { ref: scrollViewRef, ...scrollProps } = useFocusedInputScroll();
   useEffect(() => {
     if (query !== undefined) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [query, scrollViewRef]);
   return (
     <BottomSheetScrollView
+      ref={scrollViewRef}
       {...scrollProps}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

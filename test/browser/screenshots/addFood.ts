@@ -91,7 +91,7 @@ export async function captureNewMember({ openApp, capture, backend }: ScenarioCo
   await pressButton(page, 'Close');
   // The browser downloads the illustrations, which a phone has in its bundle.
   await typeSearch(page, 'dal', 'Moong dal');
-  await page.waitForLoadState('networkidle');
+  await page.waitForFunction(() => Array.from(document.images).every(({ complete }) => complete));
   await page.context().setOffline(true);
   await typeSearch(page, 'dal', 'need a connection');
   await capture(page, 'results-offline');

@@ -36,7 +36,6 @@ export function Viewfinder({
       {isCameraOn && (
         <CameraView enableTorch={isTorchOn} style={StyleSheet.absoluteFill} {...cameraProps} />
       )}
-      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
       <View style={styles.overlay}>
         {header}
         <View style={styles.target}>
@@ -60,8 +59,6 @@ export function Viewfinder({
 
 const useStyles = createStyles(({ colors }) => ({
   frame: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.media },
-  // Keeps the white brackets visible over a white plate or label.
-  scrim: { backgroundColor: colors.mediaScrim, opacity: 0.4 },
   overlay: { flex: 1, gap: spacing.lg, padding: spacing.lg },
   target: { flex: 1, margin: spacing.sm },
 }));

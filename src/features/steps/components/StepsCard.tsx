@@ -35,7 +35,7 @@ export function StepsCard(): ReactElement {
         <Icon icon={Footprints} size={18} color="accent" />
         <Text variant="rowTitle">{t('title')}</Text>
       </Row>
-      <Row gap="xs" align="baseline" wrap>
+      <Row gap={prompt ? 'sm' : 'xs'} align="baseline" wrap>
         <Text variant="heading" weight="bold" isTabular>
           {formattedValues.steps}
         </Text>
