@@ -9,12 +9,15 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   isDisabled?: boolean;
+  /** Names the switch where `title` alone is ambiguous. */
+  accessibilityLabel?: string;
 }
 
 export function SwitchRow({
   isOn,
   onChange,
   isDisabled,
+  accessibilityLabel,
   ...rowProps
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
@@ -25,7 +28,7 @@ export function SwitchRow({
       trailing={
         <Switch
           // `Switch` does not translate `aria-label` for the native view.
-          accessibilityLabel={rowProps.title}
+          accessibilityLabel={accessibilityLabel ?? rowProps.title}
           value={isOn}
           onValueChange={onChange}
           disabled={isDisabled}

@@ -13,7 +13,7 @@ import { Text } from '../base/Text';
 import { IconButton } from '../buttons/IconButton';
 import { ActionBar } from '../layout/ActionBar';
 import { SetSheetFooterContext } from './SheetFooter';
-import { SHEET_HANDLE_HEIGHT } from './sheetParts';
+import { SHEET_HANDLE_HEIGHT, SHEET_TOP_MARGIN } from './sheetParts';
 import { useToastAnchor } from './toastAnchors';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
 
@@ -46,7 +46,10 @@ function SheetLayout({
   const [footerHeight, setFooterHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(Infinity);
   const scrollProps = useFocusedInputScroll(footer ? footerHeight : 0);
-  const isShort = contentHeight <= useWindowDimensions().height * MAX_SHORT_SHEET_HEIGHT_RATIO;
+  const windowHeight = useWindowDimensions().height;
+  const maxContentHeight = windowHeight - insets.top - SHEET_TOP_MARGIN - SHEET_HANDLE_HEIGHT;
+  const isOverflowing = Number.isFinite(contentHeight) && contentHeight > maxContentHeight;
+  const isShort = contentHeight <= windowHeight * MAX_SHORT_SHEET_HEIGHT_RATIO;
   // A short sheet without a footer, such as a menu, ends in controls, so a toast clears all of it.
   useToastAnchor(footer ? footerHeight : isShort ? contentHeight + SHEET_HANDLE_HEIGHT : 0);
 
@@ -96,7 +99,11 @@ function SheetLayout({
         <Column
           gap="sm"
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+          style={[
+            styles.footer,
+            isOverflowing && styles.footerEdge,
+            { paddingBottom: insets.bottom + spacing.md },
+          ]}
         >
           <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{footer}</MaxFontScaleContext>
         </Column>
@@ -125,6 +132,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   body: { paddingHorizontal: spacing.gutter },
+  footerEdge: { borderTopWidth: 1, borderColor: colors.border },
   footer: {
     position: 'absolute',
     left: 0,

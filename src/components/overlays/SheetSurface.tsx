@@ -4,11 +4,9 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/theme';
-
 import { useAnnouncement } from '../base/announcements';
 import { SheetContent, type SheetContentProps } from './SheetContent';
-import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
+import { SHEET_TOP_MARGIN, SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
 import { SheetIdContext, SheetStackContext } from './sheetStack';
 import { useBackHandler } from './useBackHandler';
 import { useConfirmDiscard } from './useDiscardGuard';
@@ -99,7 +97,7 @@ export function SheetSurface({
         keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
         keyboardBlurBehavior="restore"
         snapPoints={isFullHeight ? FULL_SNAP_POINTS : undefined}
-        topInset={insets.top + spacing.md}
+        topInset={insets.top + SHEET_TOP_MARGIN}
         onClose={requestClose}
       >
         <SheetIdContext value={sheetId}>

@@ -6,11 +6,13 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, radius } from '@/theme';
+import { createStyles, radius, spacing } from '@/theme';
 
 const HANDLE_BAR_HEIGHT = 4;
 const HANDLE_MARGIN = 10;
 export const SHEET_HANDLE_HEIGHT = HANDLE_BAR_HEIGHT + 2 * HANDLE_MARGIN;
+/** Between the top safe-area inset and a sheet at its full height. */
+export const SHEET_TOP_MARGIN = spacing.md;
 
 // The library's own parts are three untranslated screen reader stops, two of them announced as
 // adjustable. These are silent; the sheet's Close button does their job.

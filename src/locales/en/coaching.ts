@@ -54,8 +54,8 @@ export const coaching = {
     emptyTitle: 'Coaches are on their way',
     emptyMessage: 'Are you a dietitian, nutritionist, trainer or yoga instructor? Be the first.',
     apply: 'Apply to coach',
-    noMatchTitle: 'No coach matches all of those',
-    noMatchMessage: 'Remove a filter to see more coaches.',
+    noMatchTitle: 'No matching coaches',
+    noMatchMessage: 'Remove a filter to see more.',
     clearFilters: 'Clear filters',
   },
   profile: {

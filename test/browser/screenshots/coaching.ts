@@ -29,7 +29,7 @@ export async function captureDirectory(context: ScenarioContext) {
   await waitForText(page, FIRST_COACH_HEADLINE);
   await capture(page, 'directory');
   await chooseFilter(page, 'Cuisine', 'Italian');
-  await waitForText(page, 'No coach matches');
+  await waitForText(page, 'No matching coaches');
   await capture(page, 'directory-no-match');
   await page.context().setOffline(true);
   await pressButton(page, 'Remove filter: Dietitian');

@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components';
+import { IconButton, useIsCompact } from '@/components';
 import { formatTerm } from '@/components/coaching';
 import { SafetyMenu } from '@/components/safety';
 
@@ -14,6 +14,8 @@ export function ChatMenu({ thread }: { thread: ChatThread }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const actions = useChatMenuActions(thread);
+  const { subscription } = thread;
+  const separator = useIsCompact() ? '\n' : ' · ';
   return (
     <>
       <IconButton icon={Ellipsis} label={t('actions.more')} onPress={() => setIsOpen(true)} />
@@ -21,10 +23,10 @@ export function ChatMenu({ thread }: { thread: ChatThread }): ReactElement {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={getThreadPeer(thread).name}
-        subtitle={`${thread.subscription.planTitle} · ${formatTerm(thread.subscription)}`}
+        subtitle={[subscription.planTitle, formatTerm(subscription)].join(separator)}
         actions={actions}
         person={getThreadPeer(thread)}
-        hasCoachingPlan={thread.subscription.status !== 'expired'}
+        hasCoachingPlan={subscription.status !== 'expired'}
       />
     </>
   );

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Card, Column, Icon, Row, Text } from '@/components';
+import { Badge, Card, Column, Icon, Row, Text, useIsCompact } from '@/components';
 import { CoachAvatar, FoodTags, formatCoachSubtitle } from '@/components/coaching';
 
 import { formatRating } from '../formatRating';
@@ -19,11 +19,12 @@ interface CoachCardProps {
 export function CoachCard({ coach, formatPrice }: CoachCardProps): ReactElement {
   const { t } = useTranslation('coaching');
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const { rating, lowestPrice } = coach;
   return (
     <Card onPress={() => navigation.navigate('CoachProfile', { coachId: coach.id })}>
       <Row gap="md">
-        <CoachAvatar coach={coach} size={52} />
+        <CoachAvatar coach={coach} size={isCompact ? 44 : 52} />
         <Column flex={1} gap="none">
           <Row gap="xs">
             <Text variant="heading" numberOfLines={1} style={styles.name}>
@@ -31,7 +32,7 @@ export function CoachCard({ coach, formatPrice }: CoachCardProps): ReactElement 
             </Text>
             <Icon icon={BadgeCheck} size={16} color="primary" />
           </Row>
-          <Text variant="supporting" numberOfLines={2}>
+          <Text variant="supporting" numberOfLines={isCompact ? 3 : 2}>
             {formatCoachSubtitle(coach)}
           </Text>
         </Column>
@@ -51,7 +52,11 @@ export function CoachCard({ coach, formatPrice }: CoachCardProps): ReactElement 
       </Row>
       <Text>{coach.headline}</Text>
       <Row justify="space-between" gap="md">
-        <FoodTags cuisines={coach.cuisines} diets={coach.specialties} maxCount={2} />
+        <FoodTags
+          cuisines={coach.cuisines}
+          diets={coach.specialties}
+          maxCount={isCompact ? 1 : 2}
+        />
         {lowestPrice && (
           <Text variant="supporting" style={styles.price}>
             {!isFreePlan(lowestPrice) && `${t('price.from')} `}

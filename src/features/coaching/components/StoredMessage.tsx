@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, Icon, IconTile, Row, Text } from '@/components';
+import { Button, Column, Icon, IconTile, Row, Text, useIsCompact } from '@/components';
 import { formatDate, formatKcal, formatTime } from '@/locales/format';
 import { usePlanChoice } from '@/store/plans';
 
@@ -30,6 +30,7 @@ function MealPlanBubble({
   const [, setPlanChoice] = usePlanChoice(weekStart);
   const isOwn = thread.side === 'coach';
   const canOpen = isThreadOpen(thread);
+  const isCompact = useIsCompact();
 
   function openPlan(): void {
     if (isOwn) {
@@ -47,7 +48,7 @@ function MealPlanBubble({
   return (
     <MessageBubble isOwn={isOwn} isFilled={false} onPress={canOpen ? openPlan : undefined}>
       <Row gap="md">
-        <IconTile icon={CalendarDays} />
+        {!isCompact && <IconTile icon={CalendarDays} />}
         <Column gap="none" style={{ flexShrink: 1 }}>
           <Text variant="rowTitle">{t(isOwn ? 'chat.mealPlanCoach' : 'chat.mealPlanMember')}</Text>
           <Text variant="supporting">

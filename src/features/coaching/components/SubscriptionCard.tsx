@@ -30,7 +30,7 @@ export function SubscriptionCard({ thread }: { thread: ChatThread }): ReactEleme
       <ListRow
         leading={<CoachAvatar coach={coach} size={48} />}
         title={coach.name}
-        subtitle={`${planTitle} · ${price}`}
+        subtitle={`${planTitle}\n${price}`}
         onPress={() => navigation.navigate('CoachProfile', { coachId: coach.id })}
       >
         <Row style={{ marginTop: spacing.xs }}>
@@ -39,7 +39,8 @@ export function SubscriptionCard({ thread }: { thread: ChatThread }): ReactEleme
       </ListRow>
       {!isExpired && (
         <SwitchRow
-          title={t('subscriptions.shareDiary', { name: coach.name })}
+          title={t('purchase.shareDiary')}
+          accessibilityLabel={t('subscriptions.shareDiary', { name: coach.name })}
           subtitle={t(sharesDiary ? 'subscriptions.sharingOn' : 'subscriptions.sharingOff')}
           isOn={sharesDiary}
           isDisabled={sharingRequest.isLoading}
