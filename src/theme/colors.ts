@@ -2,6 +2,8 @@ export const lightColors = {
   background: '#F8F4EC',
   surface: '#FFFDF9',
   inset: '#EEE8DC',
+  /** The selected part of an inset control. */
+  raised: '#FFFDF9',
   border: '#E4DCCC',
   borderStrong: '#8C8471',
   text: '#252A23',
@@ -43,6 +45,7 @@ export const darkColors: Colors = {
   background: '#141814',
   surface: '#1E241F',
   inset: '#2A312A',
+  raised: '#465246',
   border: '#303830',
   borderStrong: '#73806F',
   text: '#F3F1E9',

@@ -88,6 +88,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: `inset 0 0 0 1.5px ${colors.primary}`,
   },
-  selectedTab: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` },
+  selectedTab: { backgroundColor: colors.raised, boxShadow: `0 1px 3px ${colors.shadow}` },
   label: { fontSize: 14 },
 }));
