@@ -54,7 +54,7 @@ test('a push in the open app takes a cancelled class off Today', async () => {
   await coach.api.classHosting.cancel({ classId });
   act(() => push.emitDelivery({ screen: 'ClassDetail', params: { classId } }));
 
-  await waitFor(() => expect(screen.queryByText('Morning flow')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Morning flow')).not.toBeOnTheScreen());
   expect(await screen.findByLabelText('1 new notification')).toBeOnTheScreen();
 });
 

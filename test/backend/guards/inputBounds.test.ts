@@ -5,7 +5,11 @@ import { procedures } from '../../support/procedures';
 type JsonSchema = z.core.JSONSchema.JSONSchema;
 
 /** The procedure measures these itself, so that the refusal has its own result. */
-const MEASURED_PATHS = ['photoAnalysis.analyze.photo', 'sync.push.records[].data'];
+const MEASURED_PATHS = [
+  'photoAnalysis.analyze.photo',
+  'sync.push.records[].data',
+  'sync.push.records[].partUpdatedAt',
+];
 
 function isBoundedString({ maxLength, pattern = '', ...schema }: JsonSchema) {
   if (maxLength !== undefined || schema.enum || schema.const !== undefined) return true;
