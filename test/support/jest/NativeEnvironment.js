@@ -1,5 +1,15 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 
+/**
+ * A long render blocks the event loop while an emulator closes its idle socket. Node's `fetch`
+ * would then reuse that socket and fail, which the app reports as being offline.
+ */
+function fetchWithoutKeepAlive(input, init) {
+  const request = new Request(input, init);
+  request.headers.set('connection', 'close');
+  return fetch(request);
+}
+
 module.exports = class NativeEnvironment extends ReactNativeEnvironment {
   #timers = new Set();
 
@@ -7,7 +17,7 @@ module.exports = class NativeEnvironment extends ReactNativeEnvironment {
     super(config, context);
     // The jest-expo preset replaces these with stubs; setUpNative.ts restores them.
     this.global.nodeFetchApi = {
-      fetch,
+      fetch: fetchWithoutKeepAlive,
       Headers,
       Request,
       Response,
