@@ -263,7 +263,7 @@ dishes:
     ingredients: { burger_bun: 65, egg: 55, cooked_bacon: 22, cheddar: 21, butter: 5 }
   - id: peanut-butter-toast
     name: Peanut butter toast
-    synonyms: [toast with peanut butter, peanut butter on toast]
+    synonyms: [toast with peanut butter, peanut butter on toast, PB toast]
     portions: { slice: 45 }
     illustration: bread
     cookedWeightG: 45

@@ -1084,3 +1084,10 @@ dishes:
     cookedWeightG: 400
     ingredients:
       { paneer: 200, cornstarch: 20, green_pepper: 80, onion: 80, oil: 25, soy_sauce: 18 }
+  - id: sprouts-salad
+    name: Sprouts salad
+    synonyms: [moong sprouts salad, sprouts chaat]
+    portions: { bowl: 150, cup: 120 }
+    illustration: green_salad
+    cookedWeightG: 300
+    ingredients: { moong_dal: 80, onion: 40, tomato: 50, lemon_juice: 10, salt: 2 }

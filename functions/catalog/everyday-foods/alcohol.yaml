@@ -38,7 +38,7 @@
   name: Sparkling wine
   sr28: '14106'
   synonyms: [prosecco, champagne, cava]
-  portions: { flute: 125, bottle: 745, cup: 235 }
+  portions: { flute: 125, bottle: 745, glass: 125, cup: 235 }
   illustration: bottle_with_popping_cork
 - id: dessert-wine
   name: Dessert wine
@@ -49,48 +49,48 @@
 - id: vodka
   name: Vodka
   sr28: '14051'
-  portions: { shot: 42, UK measure: 23, cup: 222 }
+  portions: { shot: 42, UK measure: 23, glass: 42, cup: 222 }
   illustration: tumbler_glass
 - id: whiskey
   name: Whiskey
   sr28: '14550'
   synonyms: [whisky, bourbon, scotch]
-  portions: { shot: 42, UK measure: 23, cup: 222 }
+  portions: { shot: 42, UK measure: 23, glass: 42, cup: 222 }
   illustration: tumbler_glass
 - id: gin
   name: Gin
   sr28: '14037'
-  portions: { shot: 42, UK measure: 23, cup: 222 }
+  portions: { shot: 42, UK measure: 23, glass: 42, cup: 222 }
   illustration: tumbler_glass
 - id: rum
   name: Rum
   sr28: '14050'
   synonyms: [ron]
-  portions: { shot: 42, UK measure: 23, cup: 222 }
+  portions: { shot: 42, UK measure: 23, glass: 42, cup: 222 }
   illustration: tumbler_glass
 - id: tequila
   name: Tequila
   sr28: '14037'
   synonyms: [mezcal]
-  portions: { shot: 42, UK measure: 23, cup: 222 }
+  portions: { shot: 42, UK measure: 23, glass: 42, cup: 222 }
   illustration: tumbler_glass
 - id: brandy
   name: Brandy
   sr28: '14037'
   synonyms: [cognac]
-  portions: { shot: 42, UK measure: 23, cup: 222 }
+  portions: { shot: 42, UK measure: 23, glass: 42, cup: 222 }
   illustration: tumbler_glass
 - id: sake
   name: Sake
   sr28: '43479'
   synonyms: [rice wine]
-  portions: { small cup: 45, flask: 180, cup: 233 }
+  portions: { small cup: 45, flask: 180, glass: 90, cup: 233 }
   illustration: sake
 - id: cream-liqueur
   name: Cream liqueur
   sr28: '14415'
   synonyms: [irish cream, baileys]
-  portions: { shot: 47, cup: 249 }
+  portions: { shot: 47, glass: 47, cup: 249 }
   illustration: tumbler_glass
 - id: pina-colada
   name: Piña colada

@@ -113,7 +113,7 @@
 - id: bread-roll
   name: Bread roll
   sr28: '18342'
-  synonyms: [dinner roll, pav, bolillo]
+  synonyms: [dinner roll, pav, bolillo, brötchen, semmel]
   portions: { roll: 35, large roll: 60 }
   illustration: bread
 - id: burger-bun

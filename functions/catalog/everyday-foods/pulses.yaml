@@ -161,3 +161,9 @@
   sr28: '16032'
   portions: { serving: 50, cup: 184 }
   illustration: beans
+- id: soya-chunks-dry
+  name: Soya chunks, dry
+  sr28: '16106'
+  synonyms: [soy chunks, textured vegetable protein, TVP]
+  portions: { serving: 30, cup: 88 }
+  illustration: beans
