@@ -41,7 +41,7 @@ export class FakePushService implements PushService {
     this.pendingNotifications = [...otherNotifications, notification];
   }
 
-  async cancelAll(): Promise<void> {
+  async cancel(): Promise<void> {
     this.pendingNotifications = [];
   }
 

@@ -82,7 +82,7 @@ export async function scheduleReminders(
     try {
       if (signature !== scheduledSignature) {
         await updateDeviceState(account, storedSignatureState, '');
-        await push.cancelAll();
+        await push.cancel();
         for (const notification of notifications) await push.send(notification);
         await updateDeviceState(account, storedSignatureState, signature);
       }
@@ -97,7 +97,7 @@ export async function scheduleReminders(
 
 export async function cancelReminders(services: ReminderServices): Promise<void> {
   await enqueueUpdate(services, async () => {
-    await services.push.cancelAll();
+    await services.push.cancel();
     return undefined;
   });
 }

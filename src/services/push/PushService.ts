@@ -29,7 +29,7 @@ export interface PushService {
   /** Schedules a local notification. */
   send(notification: LocalNotification): Promise<void>;
   /** Cancels every pending local notification. */
-  cancelAll(): Promise<void>;
+  cancel(): Promise<void>;
   /**
    * While the app is open, shows no notification whose data satisfies `isHidden`. Returns the
    * function that removes this filter.

@@ -80,7 +80,7 @@ export function createExpoPushService(): PushService {
       });
     },
 
-    cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+    cancel: () => Notifications.cancelAllScheduledNotificationsAsync(),
 
     hideInForeground(isHidden) {
       foregroundFilters.add(isHidden);
