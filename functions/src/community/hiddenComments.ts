@@ -2,10 +2,9 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { readBlockedUids } from '../blocks/blockedMembers';
 import { queryBlockers } from '../blocks/blockList';
+import { splitForInFilter } from '../shared/splitForInFilter';
 import { getComments } from './documents';
 
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_IN_VALUE_COUNT = 30;
 /** These bound the reads. Beyond either, the count is too low; the comments stay hidden. */
 const MAX_BLOCKER_COUNT = 30;
 const MAX_COMMENTS_PER_QUERY = 1000;
@@ -21,15 +20,12 @@ export async function countHiddenComments(
     queryBlockers(firestore, uid).limit(MAX_BLOCKER_COUNT).get(),
   ]);
   const authorIds = [...new Set([...blockedUids, ...blockers.docs.map(({ id }) => id)])];
-  const queries = [];
-  for (let index = 0; index < authorIds.length; index += MAX_IN_VALUE_COUNT) {
-    queries.push(
-      getComments(firestore)
-        .where('recipeId', '==', recipeId)
-        .where('authorId', 'in', authorIds.slice(index, index + MAX_IN_VALUE_COUNT))
-        .limit(MAX_COMMENTS_PER_QUERY),
-    );
-  }
+  const queries = splitForInFilter(authorIds).map((queryAuthorIds) =>
+    getComments(firestore)
+      .where('recipeId', '==', recipeId)
+      .where('authorId', 'in', queryAuthorIds)
+      .limit(MAX_COMMENTS_PER_QUERY),
+  );
   const snapshots = await Promise.all(queries.map((query) => query.count().get()));
   return snapshots.reduce((sum, snapshot) => sum + snapshot.data().count, 0);
 }

@@ -9,6 +9,7 @@ import type { CollectionReference, Query } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../context';
 import { ApiError } from '../shared/ApiError';
+import { splitForInFilter } from '../shared/splitForInFilter';
 import { getUserReference } from '../shared/userDocument';
 import { parseActivitySummary, updateActivitySummary } from './activitySummary';
 import { getStoredLength, mergePushedRecords } from './mergePushedRecords';
@@ -16,8 +17,6 @@ import { getRecordCollection, toRecordDocument, toRecordEnvelope } from './recor
 
 /** Limit of the summed JSON length of an account's records: more than sixty years of logs. */
 export const MAX_ACCOUNT_RECORDS_LENGTH = 200_000_000;
-/** Firestore's limit for an `in` filter. */
-const MAX_IDS_PER_QUERY = 30;
 const MAX_DOCUMENTS_PER_QUERY = 1000;
 
 /** Returns the queries for the versions that the movable ones of `records` have on any date. */
@@ -27,12 +26,9 @@ function createMovableRecordQueries(
 ): Query[] {
   const movableRecords = records.filter(({ type }) => isMovableRecordType(type));
   const ids = [...new Set(movableRecords.map(({ id }) => id))];
-  const queries: Query[] = [];
-  for (let startIndex = 0; startIndex < ids.length; startIndex += MAX_IDS_PER_QUERY) {
-    const queryIds = ids.slice(startIndex, startIndex + MAX_IDS_PER_QUERY);
-    queries.push(collection.where('id', 'in', queryIds).limit(MAX_DOCUMENTS_PER_QUERY));
-  }
-  return queries;
+  return splitForInFilter(ids).map((queryIds) =>
+    collection.where('id', 'in', queryIds).limit(MAX_DOCUMENTS_PER_QUERY),
+  );
 }
 
 /** Stores the newer of `records` under `users/{uid}`. Repeating a push writes nothing. */
