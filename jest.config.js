@@ -99,7 +99,7 @@ module.exports = {
       ...createNodeProject('backend', ['test/backend/**/*.test.ts']),
       setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/checkFirestoreConfiguration.ts`],
     }),
-    addEmulators(createNativeProject('ios', 'ios', ['test/acceptance/**/*.test.tsx'])),
+    addEmulators(createNativeProject('ios', 'ios', ['test/{acceptance,flows}/**/*.test.tsx'])),
     addEmulators(createNativeProject('android', 'android', ['test/acceptance/**/*.test.tsx'])),
   ],
 };
