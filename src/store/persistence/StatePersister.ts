@@ -1,3 +1,5 @@
+import { isSameJson } from '@sorrel/domain';
+
 import type { AppStore, RootState } from '../createStore';
 import { getPartitionKey, type PartitionKey } from '../records/partitionKeys';
 import { listUnsyncedRecords } from '../records/storedRecord';
@@ -140,7 +142,7 @@ export class StatePersister {
   private async writeValue(key: string, value: unknown): Promise<void> {
     const savedValue = this.savedValues.get(key);
     if (value === savedValue) return;
-    if (JSON.stringify(value) !== JSON.stringify(savedValue)) await this.storage.write(key, value);
+    if (!isSameJson(value, savedValue)) await this.storage.write(key, value);
     this.savedValues.set(key, value);
   }
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type Recipe, recipeSchema } from '@sorrel/domain';
+import { isSameJson, type Recipe, recipeSchema } from '@sorrel/domain';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -50,8 +50,7 @@ export function RecipeScreen({
   const photoUri = useRecipePhotoUri(ownRecord?.data);
   const recipe = ownRecord?.data ?? snapshot;
   const isPlanOutdated =
-    servings !== undefined &&
-    JSON.stringify(recipeSchema.parse(recipe)) !== JSON.stringify(recipeSchema.parse(snapshot));
+    servings !== undefined && !isSameJson(recipeSchema.parse(recipe), recipeSchema.parse(snapshot));
 
   async function confirmDeletion(record: MemberRecord<'ownRecipe'>): Promise<void> {
     const isConfirmed = await confirm({
